@@ -1,0 +1,38 @@
+import { execSync } from 'node:child_process';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { expoEnvironment } from './expo-environment.js';
+import { whenStale } from './when-stale.js';
+
+const output = 'dist/web';
+
+async function compressAhead(file) {
+  const content = await readFile(file);
+  await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+  await writeFile(
+    `${file}.br`,
+    await promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  );
+}
+
+export function buildWeb() {
+  const appFiles = ['src', 'assets', 'public', 'index.ts', 'app.config.js', 'metro.config.js'].map((path) =>
+    join('app', path),
+  );
+  const inputs = ['package-lock.json', 'domain/src', ...appFiles];
+  return whenStale({ stamp: join(output, '.built'), inputs, settings: [process.env.BUGSNAG_API_KEY] }, async () => {
+    console.log('Building the web app. The first time takes a minute or two…');
+    execSync(`npx expo export --platform web --output-dir ../${output}`, {
+      cwd: 'app',
+      stdio: 'inherit',
+      // The built app calls the origin that serves it.
+      env: { ...process.env, ...expoEnvironment, API_URL: '' },
+    });
+    const files = await readdir(output, { recursive: true });
+    await Promise.all(
+      files.filter((file) => /\.(js|css|html|ttf)$/.test(file)).map((file) => compressAhead(join(output, file))),
+    );
+  });
+}

@@ -1,0 +1,4 @@
+import { buildServer } from './build-server.js';
+import { buildWeb } from './build-web.js';
+
+await Promise.all([buildServer(), buildWeb()]);
