@@ -1,0 +1,29 @@
+export const modules = ['timesheet', 'staff', 'taken', 'given', 'cash', 'notes', 'export'] as const;
+export const levels = ['none', 'view', 'edit'] as const;
+export const roles = ['owner', 'subuser', 'staff_viewer'] as const;
+
+export type Module = (typeof modules)[number];
+export type Level = (typeof levels)[number];
+export type Role = (typeof roles)[number];
+export type Permissions = Record<Module, Level>;
+
+export interface Rights {
+  role: Role;
+  permissions: Permissions;
+}
+
+/** Who may call a route or open a screen. The database decides which rows they then get. */
+export type Access =
+  'public' | 'member' | 'owner' | { level: 'view' | 'edit'; anyOf: readonly Module[]; staffViewer?: boolean };
+
+export const view = (...anyOf: Module[]): Access => ({ level: 'view', anyOf });
+export const edit = (...anyOf: Module[]): Access => ({ level: 'edit', anyOf });
+/** As `view`, and also a staff viewer, who gets only their own rows. */
+export const viewOrOwn = (...anyOf: Module[]): Access => ({ level: 'view', anyOf, staffViewer: true });
+
+export function allows({ role, permissions }: Rights, access: Access): boolean {
+  if (access === 'public' || access === 'member') return true;
+  if (access === 'owner') return role === 'owner';
+  if (role === 'staff_viewer') return access.staffViewer === true;
+  return access.anyOf.some((module) => permissions[module] === 'edit' || permissions[module] === access.level);
+}

@@ -1,0 +1,115 @@
+import * as z from 'zod';
+import { edit, view } from '../access/permissions';
+import { balance, bulkRows, day, fails, id, longText, name, out, positiveMoney, signedMoney } from '../api/fields';
+import { changesTo, crudRoutes, idFilters, period, route } from '../api/route';
+import { accountTypes, directions, movementKinds } from './rules';
+
+const account = z.object({
+  id: out.id,
+  name: out.text,
+  type: z.enum(accountTypes),
+  opening_balance: out.money,
+  balance: out.money,
+  version: out.count,
+});
+export type CashAccount = z.output<typeof account>;
+
+const accountFields = { name, type: z.enum(accountTypes), opening_balance: signedMoney.optional() };
+
+export const accountRoutes = crudRoutes({
+  path: '/cash-accounts',
+  noun: 'a cash account',
+  readers: view('cash'),
+  writers: edit('cash'),
+  row: account,
+  filters: {},
+  create: z.strictObject(accountFields),
+  update: changesTo(accountFields),
+});
+
+const movement = z.object({
+  id: out.id,
+  cash_account_id: out.id,
+  direction: z.enum(directions),
+  amount: out.money,
+  date: out.day,
+  kind: z.enum(movementKinds),
+  ref_id: out.id.nullable(),
+  party_name: out.text.nullable(),
+  project_id: out.id.nullable(),
+  assignment_id: out.id.nullable(),
+  transfer_pair_id: out.id.nullable(),
+  other_account_id: out.id.nullable(),
+  description: out.text,
+  version: out.count,
+});
+export type Movement = z.output<typeof movement>;
+
+const movementFields = {
+  cash_account_id: id,
+  direction: z.enum(directions),
+  amount: positiveMoney,
+  date: day,
+  kind: z.enum(movementKinds),
+  ref_id: id.nullish().meta({ description: 'The person, the contractor or, for a collection, the taken project' }),
+  project_id: id.nullish(),
+  assignment_id: id.nullish(),
+  description: longText.optional(),
+  expected_balance: balance.optional().meta({ description: "The party's whole balance as the form saw it" }),
+};
+const newMovement = z.strictObject(movementFields);
+export type NewMovement = z.output<typeof newMovement>;
+
+const savedMovements = z.object({
+  items: z.array(movement),
+  change_id: out.text.meta({ description: 'Undoes this save' }),
+});
+
+export const movementRoutes = {
+  ...crudRoutes({
+    path: '/cash-movements',
+    noun: 'a cash movement',
+    readers: view('cash'),
+    writers: edit('cash'),
+    row: movement,
+    filters: {
+      ...idFilters('cash_account_id', 'ref_id', 'project_id', 'assignment_id', 'transfer_pair_id'),
+      kind: z.enum(movementKinds).optional(),
+      ...period,
+    },
+    create: newMovement,
+    update: changesTo({
+      ...movementFields,
+      other_account_id: id.meta({ description: "For a transfer: the other leg's account" }),
+    }),
+  }),
+  createMany: route({
+    method: 'POST',
+    path: '/cash-movements/bulk',
+    summary: 'Add many movements, all or nothing',
+    access: edit('cash'),
+    body: z.strictObject({ movements: bulkRows(newMovement) }),
+    response: savedMovements,
+    creates: true,
+  }),
+  transfer: route({
+    method: 'POST',
+    path: '/transfers',
+    summary: 'Move money between two accounts',
+    access: edit('cash'),
+    body: z
+      .strictObject({
+        from_account_id: id,
+        to_account_id: id,
+        amount: positiveMoney,
+        date: day,
+        description: longText.optional(),
+      })
+      .refine(
+        (transfer) => transfer.from_account_id !== transfer.to_account_id,
+        fails('same_account', 'to_account_id'),
+      ),
+    response: savedMovements,
+    creates: true,
+  }),
+};

@@ -1,0 +1,5 @@
+export const historyErrors = {
+  cannot_undo: [409, 'This kind of change cannot be undone. Edit the row instead.'],
+  already_undone: [409, 'This has already been taken back.'],
+  changed_since: [409, 'This cannot be taken back: something in it has changed since.'],
+} as const;

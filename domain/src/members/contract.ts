@@ -1,0 +1,174 @@
+import { validate as isEmail } from 'email-validator';
+import * as z from 'zod';
+import { levels, modules, roles } from '../access/permissions';
+import { day, fails, id, name, optionalText, out, shortText } from '../api/fields';
+import { changesTo, idFilters, pageOf, paging, route } from '../api/route';
+import { isTimeZone } from '../calendar/dates';
+
+/** A Turkish keyboard capitalises i as İ, which would otherwise lower-case to two characters. */
+const normalizeEmail = (text: string): string => text.trim().replace(/[İı]/g, 'i').toLowerCase();
+
+export const email = z
+  .string()
+  .max(320, fails('invalid_email'))
+  .overwrite(normalizeEmail)
+  .refine(isEmail, fails('invalid_email'));
+export const newPassword = z.string().min(8, fails('password_length')).max(128, fails('password_length'));
+const password = z.string().min(1).max(128, fails('password_length'));
+const timeZone = z.string().trim().max(64, fails('invalid_time_zone')).refine(isTimeZone, fails('invalid_time_zone'));
+const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, fails('invalid_currency'));
+const someLevels = z.partialRecord(z.enum(modules), z.enum(levels));
+const allLevels = z.record(z.enum(modules), z.enum(levels));
+const token = z.object({ token: out.text });
+
+const company = z.object({
+  id: out.id,
+  name: out.text,
+  owner_id: out.id,
+  currency: out.text,
+  time_zone: out.text,
+  closed_through: out.day.nullable(),
+  address: out.text.nullable(),
+  phone: out.text.nullable(),
+  tax_no: out.text.nullable(),
+  created_at: out.instant,
+  version: out.count,
+});
+
+const me = z.object({
+  user_id: out.id,
+  email: out.text,
+  role: z.enum(roles),
+  staff_id: out.id.nullable(),
+  permissions: allLevels,
+  today: out.day,
+  company,
+});
+
+const member = z.object({
+  id: out.id,
+  user_id: out.id.nullable(),
+  email: out.text.nullable(),
+  name: out.text.nullable(),
+  role: z.enum(roles),
+  staff_id: out.id.nullable(),
+  staff_name: out.text.nullable(),
+  permissions: allLevels,
+  status: z.enum(['invited', 'active', 'revoked']),
+  code_expires_at: out.instant.nullable(),
+  version: out.count,
+});
+const memberWithCode = member.extend({ invite_code: out.text.nullable() });
+
+export type Company = z.output<typeof company>;
+export type Me = z.output<typeof me>;
+export type Member = z.output<typeof member>;
+
+export const authRoutes = {
+  signUp: route({
+    method: 'POST',
+    path: '/auth/signup',
+    summary: 'Create a company and its owner',
+    access: 'public',
+    body: z.strictObject({
+      email,
+      password: newPassword,
+      company_name: shortText.optional(),
+      currency: currency.default('TRY'),
+      time_zone: timeZone.default('Europe/Istanbul'),
+    }),
+    response: token,
+    creates: true,
+  }),
+  signIn: route({
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in',
+    access: 'public',
+    body: z.strictObject({ email, password }),
+    response: token,
+  }),
+  acceptInvite: route({
+    method: 'POST',
+    path: '/invites/accept',
+    summary: 'Join a company with an invitation code, or set a forgotten password with a new code',
+    access: 'public',
+    body: z.strictObject({ code: name, email, password: newPassword }),
+    response: token,
+  }),
+  signOut: route({ method: 'POST', path: '/auth/logout', summary: 'End this session', access: 'member' }),
+  changePassword: route({
+    method: 'POST',
+    path: '/auth/password',
+    summary: 'Change the password, which ends the other sessions',
+    access: 'member',
+    body: z.strictObject({ current_password: password, new_password: newPassword }),
+  }),
+  me: route({ method: 'GET', path: '/me', summary: 'Read who is signed in', access: 'member', response: me }),
+};
+
+export const companyRoutes = {
+  update: route({
+    method: 'PATCH',
+    path: '/company',
+    summary: 'Change the company, or close its books through a date',
+    access: 'owner',
+    body: changesTo({
+      name,
+      time_zone: timeZone,
+      closed_through: day.nullable(),
+      address: optionalText,
+      phone: optionalText,
+      tax_no: optionalText,
+    }),
+    response: company,
+  }),
+};
+
+export const memberRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/members',
+    summary: 'List members and invitations',
+    access: 'owner',
+    query: z.object({ ...paging, ...idFilters('user_id', 'staff_id') }),
+    response: pageOf(member),
+  }),
+  invite: route({
+    method: 'POST',
+    path: '/invites',
+    summary: 'Invite a sub-user or a staff viewer',
+    access: 'owner',
+    body: z
+      .strictObject({
+        role: z.enum(['subuser', 'staff_viewer']),
+        name: optionalText.optional(),
+        permissions: someLevels.optional(),
+        staff_id: id.nullish(),
+      })
+      .refine((invite) => invite.role !== 'staff_viewer' || invite.staff_id, fails('required', 'staff_id')),
+    response: memberWithCode,
+    creates: true,
+    secrets: ['invite_code'],
+  }),
+  update: route({
+    method: 'PATCH',
+    path: '/members/:id',
+    summary: 'Change the named permissions of a member, or revoke them',
+    access: 'owner',
+    body: changesTo({ name: optionalText, permissions: someLevels, status: z.enum(['active', 'revoked']) }),
+    response: member,
+  }),
+  newCode: route({
+    method: 'POST',
+    path: '/members/:id/code',
+    summary: 'Issue a new code for an invitation or a forgotten password',
+    access: 'owner',
+    response: memberWithCode,
+    secrets: ['invite_code'],
+  }),
+};

@@ -1,0 +1,18 @@
+export const memberErrors = {
+  invalid_email: [400, 'Enter an e-mail address such as ali@example.com.'],
+  password_length: [400, 'Use 8 to 128 characters.'],
+  invalid_time_zone: [400, 'This is not a known time zone.'],
+  invalid_currency: [400, 'Use a three-letter currency code such as TRY.'],
+  wrong_credentials: [401, 'The e-mail or password is wrong.'],
+  access_revoked: [401, 'Your access has been removed. Ask the owner for a new invitation.'],
+  wrong_password: [400, 'This password is wrong.'],
+  wrong_code: [400, 'This code is not right. Check it, or ask the owner for a new one.'],
+  code_used: [400, 'This code has been used. Sign in, or ask the owner for a new one.'],
+  code_expired: [400, 'This code has expired. Ask the owner for a new one.'],
+  code_for_other_email: [400, 'This code was made for another e-mail address.'],
+  signup_closed: [403, 'This server takes no new companies. Ask the owner for an invitation.'],
+  email_taken: [409, 'This e-mail already has an account. Sign in, or use another address.'],
+  owner_is_fixed: [409, 'The owner always has full access.'],
+  invite_not_accepted: [409, 'This invitation was never accepted. Make a new one.'],
+  member_revoked: [409, 'This member has no access any more.'],
+} as const;

@@ -1,0 +1,51 @@
+import type { Language } from '../text/language';
+import { fromUnits, toUnits } from './decimal';
+import { formatDecimal, formatQuantity, separators } from './format';
+
+export type NumberKind = 'money' | 'quantity';
+
+export type TypedNumber =
+  | { value: string }
+  | { problem: 'required' | 'invalid_number' | 'too_many_decimals' }
+  | { problem: 'ambiguous_number'; readings: string[] };
+
+const places: Record<NumberKind, number> = { money: 2, quantity: 3 };
+const ignored = /[\s'’₺$€£]|TRY|TL\.?|USD|EUR|GBP/gi;
+const grouped = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
+const withoutMarks = (digits: string): string => digits.replace(/[.,]/g, '');
+
+/** Reads a number as people type it, and never guesses between two readings. */
+export function readTypedNumber(text: string, kind: NumberKind, language: Language): TypedNumber {
+  const cleaned = text.replace(ignored, '');
+  if (cleaned === '') return { problem: 'required' };
+  const [, sign, digits] = /^([-−–+]?)([\d.,]*\d[.,]?)$/.exec(cleaned) ?? [];
+  if (digits === undefined) return { problem: 'invalid_number' };
+
+  const decimalOf = (whole: string, fraction: string): string => {
+    const units = toUnits(`${withoutMarks(whole)}.${fraction}`, places[kind]);
+    return fromUnits(sign && sign !== '+' ? -units : units, places[kind]);
+  };
+  const [, whole = digits, mark, fraction = ''] = /^(.*)([.,])(\d*)$/.exec(digits) ?? [];
+
+  if (grouped.test(digits)) {
+    const asThousands = decimalOf(digits, '');
+    if (/[.,]/.test(whole) || (kind === 'money' && mark === separators[language].thousands)) {
+      return { value: asThousands };
+    }
+    const significant = fraction.replace(/0+$/, '');
+    const asDecimal = significant.length <= places[kind] ? [decimalOf(whole, significant)] : [];
+    return { problem: 'ambiguous_number', readings: [asThousands, ...asDecimal] };
+  }
+  if (/[.,]/.test(whole) && (!grouped.test(whole) || whole.includes(mark ?? ''))) return { problem: 'invalid_number' };
+
+  // A fourth decimal of zero is how a quantity such as 1.2550 is written without doubt.
+  const decimals = kind === 'quantity' ? fraction.replace(/0+$/, '') : fraction;
+  return decimals.length > places[kind] ? { problem: 'too_many_decimals' } : { value: decimalOf(whole, decimals) };
+}
+
+/** The text for an input that `readTypedNumber` reads back as the same value. */
+export function writeTypedNumber(value: string, kind: NumberKind, language: Language): string {
+  if (kind === 'money') return formatDecimal(value, language);
+  const text = formatQuantity(value, language).replaceAll(separators[language].thousands, '');
+  return grouped.test(text.replace('-', '')) ? `${text}0` : text;
+}

@@ -1,0 +1,4 @@
+export const staffErrors = {
+  start_after_entries: [400, 'There is an entry on %{date}, so the start date cannot be later.'],
+  only_wage: [409, 'A person needs at least one wage. Correct this one instead.'],
+} as const;

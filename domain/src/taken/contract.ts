@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import { edit, view } from '../access/permissions';
+import { day, id, longText, money, name, optionalText, out, quantity, shortText } from '../api/fields';
+import { changesTo, crudRoutes, idFilters } from '../api/route';
+
+const client = z.object({
+  id: out.id,
+  name: out.text,
+  phone: out.text.nullable(),
+  tax_no: out.text.nullable(),
+  balance: out.money,
+  version: out.count,
+});
+export type Client = z.output<typeof client>;
+
+const clientFields = { name, phone: optionalText.optional(), tax_no: optionalText.optional() };
+
+export const clientRoutes = crudRoutes({
+  path: '/clients',
+  noun: 'a client',
+  readers: view('taken'),
+  writers: edit('taken'),
+  row: client,
+  filters: {},
+  create: z.strictObject(clientFields),
+  update: changesTo(clientFields),
+});
+
+export const projectStatuses = ['offer', 'active', 'done', 'cancelled'] as const;
+
+const project = z.object({
+  id: out.id,
+  client_id: out.id.nullable(),
+  client_name: out.text.nullable(),
+  name: out.text,
+  status: z.enum(projectStatuses),
+  start_date: out.day.nullable(),
+  total: out.hiddenMoney,
+  collected: out.hiddenMoney,
+  balance: out.hiddenMoney,
+  version: out.count,
+});
+export type Project = z.output<typeof project>;
+
+const projectFields = { client_id: id, name, status: z.enum(projectStatuses).optional(), start_date: day.nullish() };
+
+export const projectRoutes = crudRoutes({
+  path: '/taken-projects',
+  noun: 'a taken project',
+  readers: view('taken', 'given', 'timesheet'),
+  writers: edit('taken'),
+  row: project,
+  filters: idFilters('client_id'),
+  create: z.strictObject(projectFields),
+  update: changesTo(projectFields),
+});
+
+const workItem = z.object({
+  id: out.id,
+  project_id: out.id,
+  description: out.text,
+  unit: out.text,
+  quantity: out.text,
+  unit_price: out.hiddenMoney,
+  total: out.hiddenMoney,
+  version: out.count,
+});
+export type WorkItem = z.output<typeof workItem>;
+
+const workItemFields = { description: longText.min(1), unit: shortText, quantity, unit_price: money };
+
+export const workItemRoutes = crudRoutes({
+  path: '/work-items',
+  noun: 'a work item',
+  readers: view('taken', 'given'),
+  writers: edit('taken'),
+  row: workItem,
+  filters: idFilters('project_id'),
+  create: z.strictObject({ project_id: id, ...workItemFields }),
+  update: changesTo(workItemFields),
+});

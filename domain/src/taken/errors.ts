@@ -1,0 +1,3 @@
+export const takenErrors = {
+  no_work_items: [400, 'Add a work item before making an offer letter.'],
+} as const;

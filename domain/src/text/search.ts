@@ -1,0 +1,24 @@
+import type { Language } from './language';
+
+/** Search ignores case and accents, and takes İ I ı i as one letter. */
+export const foldText = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replaceAll('ı', 'i')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** True when every typed word is somewhere in the text. */
+export function matchesSearch(text: string, search: string): boolean {
+  const folded = foldText(text);
+  return foldText(search)
+    .split(' ')
+    .every((word) => folded.includes(word));
+}
+
+export function sortByName<Row>(rows: readonly Row[], nameOf: (row: Row) => string, language: Language): Row[] {
+  const collator = new Intl.Collator(language, { numeric: true });
+  return [...rows].sort((a, b) => collator.compare(nameOf(a), nameOf(b)));
+}

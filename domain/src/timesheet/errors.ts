@@ -1,0 +1,7 @@
+export const timesheetErrors = {
+  overtime_range: [400, 'Overtime runs from 0 to 16 hours, with at most one decimal.'],
+  overtime_on_absent_day: [400, 'An absent day cannot have overtime.'],
+  duplicate_day: [400, 'This person and date appear twice in one save.'],
+  range_too_long: [400, 'The dates may span at most 366 days.'],
+  before_start_date: [400, 'This is before the start date, %{start_date}.'],
+} as const;

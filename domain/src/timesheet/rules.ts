@@ -1,0 +1,29 @@
+import { scale, type Money } from '../money/decimal';
+
+export const dayTypes = ['full', 'half', 'double', 'absent'] as const;
+export const overtimeRates = [1, 2, 3] as const;
+export const mostOvertimeHours = 16;
+export const longestSaveInDays = 366;
+
+export type DayType = (typeof dayTypes)[number];
+export type OvertimeRate = (typeof overtimeRates)[number];
+
+/** What is written for one person on one day. */
+export interface Mark {
+  day_type: DayType;
+  overtime_hours: number;
+  overtime_rate: OvertimeRate;
+}
+
+export const fullDay: Mark = { day_type: 'full', overtime_hours: 0, overtime_rate: 1 };
+export const dayValues: Record<DayType, number> = { full: 1, half: 0.5, double: 2, absent: 0 };
+export const daySymbols: Record<DayType, string> = { full: '1', half: '½', double: '2', absent: '–' };
+
+export const workedDays = (marks: readonly Pick<Mark, 'day_type'>[]): number =>
+  marks.reduce((days, mark) => days + dayValues[mark.day_type], 0);
+
+/** The live preview of what the database's `entry_amount` will store. */
+export function entryAmount(wage: Money, mark: Mark): Money {
+  const tenthsOfAnHour = dayValues[mark.day_type] * 80 + Math.round(mark.overtime_hours * 10) * mark.overtime_rate;
+  return scale(wage, BigInt(tenthsOfAnHour), 80n);
+}
