@@ -1,0 +1,72 @@
+-- Requests run as this role. It owns nothing, so every policy and column grant binds it.
+do $$
+begin
+  if to_regrole('timesheet_runtime') is null then
+    create role timesheet_runtime nologin;
+  end if;
+  if not exists (select from pg_auth_members
+                 where roleid = to_regrole('timesheet_runtime') and member = to_regrole(quote_ident(current_user))
+                   and not admin_option) then
+    grant timesheet_runtime to current_user;
+  end if;
+end $$;
+
+-- The runtime role may call the functions in `public`, and can name nothing in `private`.
+alter default privileges revoke execute on functions from public;
+alter default privileges in schema public grant execute on functions to timesheet_runtime;
+grant usage on schema public to timesheet_runtime;
+
+-- Orders rows of every table by when they were first saved.
+create sequence save_order;
+grant usage on sequence save_order to timesheet_runtime;
+
+-- The one place that reads the time, so that a test database can replace it.
+create function clock() returns timestamptz language sql stable return now();
+
+-- Starts with the time, so that new rows land together in an index however large it is.
+create function new_id() returns uuid language sql
+return overlay(gen_random_uuid()::text placing to_hex(date_part('epoch', now())::bigint) from 1)::uuid;
+
+-- Search ignores case and accents, and takes İ I ı i as one letter.
+create function fold_text(value text) returns text language sql immutable
+return lower(translate(regexp_replace(normalize(value, nfd), '[\u0300-\u036f]', '', 'g'), 'ıI', 'ii'));
+
+-- Ends the request with one of the API's error codes. `params` reaches the member, so it never holds hidden money.
+create function refuse(code text, field text default null, params jsonb default null) returns void
+language plpgsql as $$
+begin
+  raise exception using errcode = 'TS000', message = code,
+    hint = jsonb_strip_nulls(jsonb_build_object('field', field, 'params', params));
+end $$;
+
+create function private.bump_version() returns trigger language plpgsql as $$
+begin
+  new.version := old.version + 1;
+  return new;
+end $$;
+
+create procedure private.keep_versions(target regclass) language plpgsql as $$
+begin
+  execute format('create trigger bump_version before update on %s for each row execute function private.bump_version()', target);
+end $$;
+
+-- Runs `handler` once a statement, with the changed rows as `old_rows` and `new_rows`.
+create procedure private.after_changes(target regclass, handler text) language plpgsql as $$
+begin
+  execute format($triggers$
+    create trigger %2$s_insert after insert on %1$s referencing new table as new_rows
+      for each statement execute function private.%2$s();
+    create trigger %2$s_update after update on %1$s referencing old table as old_rows new table as new_rows
+      for each statement execute function private.%2$s();
+    create trigger %2$s_delete after delete on %1$s referencing old table as old_rows
+      for each statement execute function private.%2$s();
+  $triggers$, target, handler);
+end $$;
+
+-- Gives each new row its zeroed totals. Arguments: the totals table and its key column.
+create function private.open_totals() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  execute format('insert into %I (company_id, %I) values ($1, $2)', tg_argv[0], tg_argv[1]) using new.company_id, new.id;
+  return null;
+end $$;
