@@ -1,0 +1,75 @@
+import { isErrorCode, type ErrorCode } from '@timesheet/domain/api/errors';
+import pg from 'pg';
+import { Refusal } from '../http/refusal';
+
+/** Why a row cannot be deleted, by the table that points at it. */
+const reasonsInUse: Partial<Record<string, ErrorCode>> = {
+  timesheet_entries: 'has_entries',
+  cash_movements: 'has_movements',
+  staff_adjustments: 'has_adjustments',
+  assignments: 'has_assignments',
+  taken_projects: 'has_projects',
+  offer_letters: 'has_offer_letters',
+  notes: 'has_notes',
+};
+
+/** The API shows these typed columns as one field. */
+const fieldsOfColumns: Partial<Record<string, string>> = {
+  'cash_movements.staff_id': 'ref_id',
+  'cash_movements.contractor_id': 'ref_id',
+  'notes.staff_id': 'linked_id',
+  'notes.project_id': 'linked_id',
+  'notes.contractor_id': 'linked_id',
+};
+
+/** The refusal that a database error stands for, if any. Its `detail` can hold a wage, and is never read. */
+export function refusalFrom(error: unknown, deleting = false): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (!(error instanceof pg.DatabaseError)) return undefined;
+  const { table = '', constraint = '' } = error;
+
+  if (error.code === 'TS000' && isErrorCode(error.message)) {
+    const { field, params } = JSON.parse(error.hint ?? '{}') as { field?: string; params?: Record<string, string> };
+    return new Refusal(error.message, { fields: field ? { [field]: error.message } : undefined, params });
+  }
+
+  // A constraint that users can meet is named `field:code`.
+  const [field = '', code = ''] = constraint.split(':');
+  if (isErrorCode(code)) return Refusal.at(field, code);
+
+  switch (error.code) {
+    case '23503': {
+      const reason = reasonsInUse[table];
+      if (deleting && reason) return new Refusal(reason);
+      const column = /company_id_(.+)_fkey$/.exec(constraint)?.[1] ?? 'id';
+      return Refusal.at(fieldsOfColumns[`${table}.${column}`] ?? column, 'not_found');
+    }
+    case '22003':
+      return new Refusal('amount_too_large');
+    case '42501':
+      return new Refusal('not_permitted');
+    default:
+      return undefined;
+  }
+}
+
+/** Awaits a bulk write. If the database refuses it, points at the rows that hold the values that it named. */
+export async function namingRows<Result>(
+  list: string,
+  rows: readonly object[],
+  write: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await write;
+  } catch (error) {
+    const refusal = refusalFrom(error);
+    const [field] = Object.keys(refusal?.details.fields ?? {});
+    if (!refusal || field === undefined) throw error;
+    const params = Object.entries(refusal.details.params ?? {});
+    const isNamed = (row: object): boolean =>
+      params.length > 0 && params.every(([name, value]) => !(name in row) || Reflect.get(row, name) === value);
+    const paths = rows.flatMap((row, index) => (isNamed(row) ? [`${list}.${index}.${field}`] : []));
+    const fields = Object.fromEntries((paths.length > 0 ? paths : [field]).map((path) => [path, refusal.code]));
+    throw new Refusal(refusal.code, { ...refusal.details, fields });
+  }
+}

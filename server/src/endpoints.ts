@@ -1,0 +1,26 @@
+import { cashEndpoints } from './cash/routes';
+import { givenEndpoints } from './given/routes';
+import { historyEndpoints } from './history/routes';
+import { homeEndpoints } from './home/routes';
+import type { Endpoint } from './http/endpoint';
+import { healthEndpoint } from './http/health';
+import { authEndpoints } from './members/auth-routes';
+import { memberEndpoints } from './members/routes';
+import { noteEndpoints } from './notes/routes';
+import { staffEndpoints } from './staff/routes';
+import { takenEndpoints } from './taken/routes';
+import { timesheetEndpoints } from './timesheet/routes';
+
+export const endpoints: Endpoint[] = [
+  healthEndpoint,
+  ...authEndpoints,
+  ...memberEndpoints,
+  ...homeEndpoints,
+  ...staffEndpoints,
+  ...timesheetEndpoints,
+  ...cashEndpoints,
+  ...givenEndpoints,
+  ...takenEndpoints,
+  ...noteEndpoints,
+  ...historyEndpoints,
+];

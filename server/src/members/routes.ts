@@ -1,0 +1,34 @@
+import { authRoutes, companyRoutes, memberRoutes, type Company, type Member } from '@timesheet/domain/members/contract';
+import sql from 'sql-template-tag';
+import type { Queries } from '../db/database';
+import { Table } from '../db/table';
+import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
+import { Refusal } from '../http/refusal';
+import { hashCode, newCode } from './secrets';
+
+const companies = new Table<Company>('companies');
+const members = new Table<Member>('members', 'member_rows');
+
+async function withNewCode(db: Queries, id: string): Promise<Member & { invite_code: string }> {
+  const code = newCode();
+  await db.run(sql`select issue_code(${id}, ${hashCode(code)})`);
+  return { ...(await members.get(db, id)), invite_code: code };
+}
+
+export const memberEndpoints: Endpoint[] = [
+  endpoint(authRoutes.me, async ({ db, caller }) => ({
+    ...caller,
+    company: await companies.get(db, caller.company_id),
+  })),
+  endpoint(companyRoutes.update, ({ db, caller, body }) => companies.update(db, caller.company_id, body)),
+
+  ...crudEndpoints(members, { list: memberRoutes.list }),
+  endpoint(memberRoutes.newCode, ({ db, id }) => withNewCode(db, id)),
+  endpoint(memberRoutes.invite, async ({ db, body }) => withNewCode(db, await members.insert(db, body))),
+
+  endpoint(memberRoutes.update, async ({ db, id, body }) => {
+    const { role, permissions } = await members.get(db, id);
+    if (role === 'owner' && body.permissions) throw Refusal.at('permissions', 'owner_is_fixed');
+    return members.update(db, id, { ...body, permissions: { ...permissions, ...body.permissions } });
+  }),
+];

@@ -1,0 +1,25 @@
+import { linkTypes, noteRoutes, type Note } from '@timesheet/domain/notes/contract';
+import { newestFirst } from '../db/paging';
+import { Table, type Columns } from '../db/table';
+import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
+import { Refusal } from '../http/refusal';
+
+const notes = new Table<Note>('notes', 'note_rows', newestFirst);
+
+/** Spreads the link over the typed columns that carry the foreign keys. */
+function linkColumns({ linked_type, linked_id }: Partial<Pick<Note, 'linked_type' | 'linked_id'>>): Columns {
+  if (!linked_type !== !linked_id) throw Refusal.at(linked_type ? 'linked_id' : 'linked_type', 'required');
+  return Object.fromEntries(linkTypes.map((type) => [`${type}_id`, type === linked_type ? linked_id : null]));
+}
+
+const { create, update, ...plainRoutes } = noteRoutes;
+
+export const noteEndpoints: Endpoint[] = [
+  ...crudEndpoints(notes, plainRoutes),
+  endpoint(create, ({ db, body: note }) => notes.create(db, { body: note.body, ...linkColumns(note) })),
+  endpoint(update, async ({ db, id, body: { body, version, ...link } }) => {
+    const unlinks = link.linked_type === null || link.linked_id === null;
+    const kept = unlinks ? {} : await notes.get(db, id);
+    return notes.update(db, id, { body, version, ...linkColumns({ ...kept, ...link }) });
+  }),
+];

@@ -1,0 +1,10 @@
+import { fileURLToPath } from 'node:url';
+
+// This file and the bundles in dist/server both lie two folders below the package's root.
+const fromRoot = (path: string): string => fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+export const paths = {
+  migrations: fromRoot('server/migrations'),
+  webApp: fromRoot('dist/web'),
+  embeddedWorker: fromRoot('dist/server/embedded-worker.js'),
+};

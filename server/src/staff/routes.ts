@@ -1,0 +1,41 @@
+import { signOf } from '@timesheet/domain/money/decimal';
+import { adjustmentRoutes, staffRoutes, type Adjustment, type Person } from '@timesheet/domain/staff/contract';
+import sql from 'sql-template-tag';
+import { latestDateFirst } from '../db/paging';
+import { Table } from '../db/table';
+import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
+import { Refusal } from '../http/refusal';
+import { changeWage } from './wages';
+
+const staff = new Table<Person>('staff', 'staff_rows');
+const adjustments = new Table<Adjustment>('staff_adjustments', 'staff_adjustments', latestDateFirst);
+
+const { create, update, ...plainRoutes } = staffRoutes;
+
+export const staffEndpoints: Endpoint[] = [
+  ...crudEndpoints(staff, plainRoutes),
+  ...crudEndpoints(adjustments, adjustmentRoutes),
+
+  endpoint(create, async ({ db, body: { daily_wage, opening_balance, ...person } }) => {
+    const id = await staff.insert(db, person);
+    await db.run(
+      sql`insert into wages (staff_id, from_date, amount) values (${id}, ${person.start_date}, ${daily_wage})`,
+    );
+    if (opening_balance && signOf(opening_balance) !== 0) {
+      // It stands at the start date, or at the nearest day that may be written.
+      await db.run(sql`
+        insert into staff_adjustments (staff_id, date, kind, amount)
+        select ${id}, least(greatest(${person.start_date}::date, closed_through + 1), today()), 'opening', ${opening_balance}
+        from companies`);
+    }
+    return staff.get(db, id);
+  }),
+
+  endpoint(update, async ({ db, id, body: { daily_wage, wage_from, ...changes } }) => {
+    if (wage_from && daily_wage === undefined) throw Refusal.at('daily_wage', 'required');
+    const person = await staff.update(db, id, changes);
+    if (daily_wage === undefined || (daily_wage === person.daily_wage && !wage_from)) return person;
+    await changeWage(db, person, daily_wage, wage_from);
+    return staff.get(db, id);
+  }),
+];

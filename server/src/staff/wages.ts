@@ -1,0 +1,29 @@
+import type { Day } from '@timesheet/domain/calendar/dates';
+import type { Money } from '@timesheet/domain/money/decimal';
+import type { Person } from '@timesheet/domain/staff/contract';
+import sql from 'sql-template-tag';
+import type { Queries } from '../db/database';
+
+/** Today, or the start date while the person has no entries. */
+async function defaultWageDate(db: Queries, person: Person): Promise<Day> {
+  const { date } = await db.one<{ date: Day }>(sql`
+    select case when exists (select from timesheet_entries where staff_id = ${person.id})
+                then today() else ${person.start_date}::date end as date`);
+  return date;
+}
+
+/** Sets the wage from a date until the next change. Saved entries keep their snapshots. */
+export async function changeWage(db: Queries, person: Person, amount: Money, from?: Day): Promise<void> {
+  const date = from ?? (await defaultWageDate(db, person));
+  // The first wage covers every earlier day. Once the start date has moved back, its own date has to say so,
+  // or it would read as a later change and cut the new wage short.
+  await db.run(sql`
+    update wages set from_date = ${person.start_date}
+    where staff_id = ${person.id} and from_date > ${person.start_date}
+      and from_date = (select min(from_date) from wages where staff_id = ${person.id})`);
+  await db.run(sql`
+    insert into wages (staff_id, from_date, amount)
+    select ${person.id}, case when ${date}::date > ${person.start_date} then ${date}::date else max(from_date) end, ${amount}
+    from wages where staff_id = ${person.id} and from_date <= ${person.start_date}
+    on conflict (company_id, staff_id, from_date) do update set amount = excluded.amount`);
+}

@@ -1,0 +1,29 @@
+import { timesheetRoutes, type Entry, type NewEntry } from '@timesheet/domain/timesheet/contract';
+import sql from 'sql-template-tag';
+import { latestDateFirst } from '../db/paging';
+import { namingRows } from '../db/refusals';
+import { Table } from '../db/table';
+import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
+
+const entries = new Table<Entry>('timesheet_entries', 'entry_rows', latestDateFirst);
+
+export const timesheetEndpoints: Endpoint[] = [
+  ...crudEndpoints(entries, timesheetRoutes),
+
+  endpoint(timesheetRoutes.save, async ({ db, body }) => {
+    const column = (field: keyof NewEntry, fallback: number | null = null): unknown[] =>
+      body.entries.map((entry) => entry[field] ?? fallback);
+    const save = db.one<{ skipped: string[]; change_id: string }>(sql`
+      select save_entries(${column('staff_id')}, ${column('date')}, ${column('day_type')}, ${column('overtime_hours', 0)},
+                          ${column('overtime_rate', 1)}, ${column('project_id')}, ${column('replaces_version')},
+                          ${body.overwrite}, ${body.move_start_date}) as skipped,
+             current_change() as change_id`);
+    const { skipped, change_id } = await namingRows('entries', body.entries, save);
+    return {
+      written: body.entries.length - skipped.length,
+      skipped: skipped.length,
+      skipped_entries: skipped.length > 0 ? await entries.getMany(db, skipped) : [],
+      change_id,
+    };
+  }),
+];
