@@ -9,6 +9,8 @@ begin
                    and not admin_option) then
     grant timesheet_runtime to current_user;
   end if;
+exception when unique_violation or duplicate_object then
+  null; -- Roles belong to the whole server, and another database's migration has just made this one.
 end $$;
 
 -- The runtime role may call the functions in `public`, and can name nothing in `private`.
