@@ -1,3 +1,4 @@
+import { backupEndpoints } from './backups/routes';
 import { cashEndpoints } from './cash/routes';
 import { givenEndpoints } from './given/routes';
 import { historyEndpoints } from './history/routes';
@@ -23,4 +24,5 @@ export const endpoints: Endpoint[] = [
   ...takenEndpoints,
   ...noteEndpoints,
   ...historyEndpoints,
+  ...backupEndpoints,
 ];
