@@ -9,6 +9,7 @@ import { authEndpoints } from './members/auth-routes';
 import { memberEndpoints } from './members/routes';
 import { noteEndpoints } from './notes/routes';
 import { staffEndpoints } from './staff/routes';
+import { statementEndpoints } from './statements/routes';
 import { takenEndpoints } from './taken/routes';
 import { timesheetEndpoints } from './timesheet/routes';
 
@@ -23,6 +24,7 @@ export const endpoints: Endpoint[] = [
   ...givenEndpoints,
   ...takenEndpoints,
   ...noteEndpoints,
+  ...statementEndpoints,
   ...historyEndpoints,
   ...backupEndpoints,
 ];

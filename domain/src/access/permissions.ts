@@ -14,16 +14,22 @@ export interface Rights {
 
 /** Who may call a route or open a screen. The database decides which rows they then get. */
 export type Access =
-  'public' | 'member' | 'owner' | { level: 'view' | 'edit'; anyOf: readonly Module[]; staffViewer?: boolean };
+  | 'public'
+  | 'member'
+  | 'owner'
+  | { allOf: readonly Access[] }
+  | { level: 'view' | 'edit'; anyOf: readonly Module[]; staffViewer?: boolean };
 
 export const view = (...anyOf: Module[]): Access => ({ level: 'view', anyOf });
 export const edit = (...anyOf: Module[]): Access => ({ level: 'edit', anyOf });
 /** As `view`, and also a staff viewer, who gets only their own rows. */
 export const viewOrOwn = (...anyOf: Module[]): Access => ({ level: 'view', anyOf, staffViewer: true });
 
-export function allows({ role, permissions }: Rights, access: Access): boolean {
+export function allows(rights: Rights, access: Access): boolean {
+  const { role, permissions } = rights;
   if (access === 'public' || access === 'member') return true;
   if (access === 'owner') return role === 'owner';
+  if ('allOf' in access) return access.allOf.every((part) => allows(rights, part));
   if (role === 'staff_viewer') return access.staffViewer === true;
   return access.anyOf.some((module) => permissions[module] === 'edit' || permissions[module] === access.level);
 }

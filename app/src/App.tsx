@@ -1,0 +1,54 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync as loadFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureRoot } from '@/components/layout/GestureRoot';
+import { QuestionHost } from '@/components/overlays/QuestionHost';
+import { paperTheme } from '@/constants/library-themes';
+import { useTheme } from '@/hooks/useTheme';
+import { Navigator } from '@/navigation/Navigator';
+import { watchConnection } from '@/services/connection';
+import { markPageLanguage } from '@/services/page-language';
+import { usePreferences } from '@/services/preferences';
+import { restoreSession } from '@/services/session';
+import { SessionScope } from './SessionScope';
+
+/** Whatever fails here, the app still opens: with the system's font, or at Sign in. */
+function launch(): Promise<unknown> {
+  watchConnection();
+  return Promise.allSettled([
+    loadFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font }),
+    usePreferences.persist.rehydrate(),
+    restoreSession(),
+  ]);
+}
+
+export function App(): ReactElement | null {
+  const theme = useTheme();
+  const paper = useMemo(() => paperTheme(theme), [theme]);
+  const language = usePreferences((preferences) => preferences.language);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => void launch().then(() => setIsReady(true)), []);
+  useEffect(() => markPageLanguage(language), [language]);
+
+  if (!isReady) return null;
+  return (
+    <GestureRoot>
+      <SafeAreaProvider>
+        <PaperProvider theme={paper}>
+          <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+          <SessionScope>
+            <Navigator />
+            <QuestionHost />
+          </SessionScope>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, space } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { Icon, type IconName } from '../Icon';
+import { Column } from '../layout/Stack';
+import { Text } from '../Text';
+
+interface Props {
+  label?: string;
+  hint?: string;
+  error?: string;
+  warning?: string;
+  children: ReactNode;
+}
+
+/** A control with its label above it, and its error or hint below. */
+export function FieldFrame({ label, hint, error, warning, children }: Props): ReactElement {
+  return (
+    <Column gap="xs">
+      {!!label && (
+        <Text variant="label" color="muted">
+          {label}
+        </Text>
+      )}
+      {children}
+      {!!(error ?? hint) && (
+        <Text variant="caption" color={error ? 'red' : 'muted'} role={error ? 'alert' : undefined}>
+          {error ?? hint}
+        </Text>
+      )}
+      {!!warning && (
+        <Text variant="caption" color="orange">
+          {warning}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+interface BoxProps {
+  text: string;
+  icon: IconName;
+  isEmpty: boolean;
+  hasError: boolean;
+}
+
+/** The look of a text input, for a value that is picked rather than typed. */
+export function ValueBox({ text, icon, isEmpty, hasError }: BoxProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, hasError && styles.wrong]}>
+      <Text variant="input" color={isEmpty ? 'muted' : 'text'} numberOfLines={1} style={styles.text}>
+        {text}
+      </Text>
+      <Icon name={icon} size={18} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    minHeight: space.xxl,
+    paddingHorizontal: space.m,
+    borderRadius: radius.m,
+    borderWidth: 1,
+    borderColor: theme.outline,
+    backgroundColor: theme.card,
+  },
+  wrong: { borderColor: theme.red.text, borderWidth: 2 },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useLocale } from '@/hooks/useLocale';
+import type { SaveForm } from '@/hooks/useSaveForm';
+import { Button } from '../Button';
+import { Sheet, type SheetProps } from '../overlays/Sheet';
+import { SaveBar } from './SaveBar';
+
+interface Props<Values extends FieldValues> extends Omit<SheetProps, 'footer' | 'list'> {
+  form: SaveForm<Values>;
+  saveLabel?: string;
+  /** Adds a Delete button under the fields. */
+  onDelete?: (() => void) | false;
+}
+
+/** A short form over the screen that it changes. It asks before input is thrown away. */
+export function FormSheet<Values extends FieldValues>({
+  form,
+  saveLabel,
+  onDelete,
+  onClose,
+  children,
+  ...sheet
+}: Props<Values>): ReactElement {
+  const { t } = useLocale();
+  const mayDiscard = useDiscardGuard(form.hasUnsavedInput);
+  async function close(): Promise<void> {
+    if (await mayDiscard()) onClose();
+  }
+  return (
+    <Sheet {...sheet} onClose={close} footer={<SaveBar form={form} label={saveLabel} />}>
+      {children}
+      {onDelete && (
+        <Button
+          look="plain"
+          tone="red"
+          icon="trash-outline"
+          label={t('common.delete')}
+          disabled={!form.saver.canSave}
+          onPress={onDelete}
+        />
+      )}
+    </Sheet>
+  );
+}

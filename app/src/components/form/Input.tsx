@@ -1,0 +1,27 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { radius, space, typeScale } from '@/constants/theme';
+
+export type InputProps = ComponentProps<typeof TextInput>;
+
+export function Input({ style, ...props }: InputProps): ReactElement {
+  return (
+    <TextInput
+      mode="outlined"
+      dense
+      aria-invalid={props.error}
+      outlineStyle={styles.outline}
+      contentStyle={props.multiline && styles.lines}
+      style={[styles.input, !props.multiline && styles.oneLine, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontSize: typeScale.input.fontSize },
+  oneLine: { height: space.xxl },
+  lines: { minHeight: 112, paddingTop: space.m - space.xs, paddingBottom: space.m - space.xs },
+  outline: { borderRadius: radius.m },
+});

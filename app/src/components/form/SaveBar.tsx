@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLocale } from '@/hooks/useLocale';
+import type { Saver } from '@/hooks/useSave';
+import { Button } from '../Button';
+import { Column, Row } from '../layout/Stack';
+import { Text } from '../Text';
+import { SaveError } from './SaveError';
+
+interface Props {
+  /** A whole `SaveForm` fits here. */
+  form: { saver: Saver; submit(): void; shownFields?: ReadonlySet<string> };
+  label?: string;
+  disabled?: boolean;
+  /** What will be saved, beside the button: a total with its count under it. */
+  summary?: { title: string; caption?: string };
+}
+
+/** The footer of every form: the last failure, and Save, which is disabled offline. */
+export function SaveBar({ form: { saver, submit, shownFields }, label, disabled, summary }: Props): ReactElement {
+  const { t } = useLocale();
+  return (
+    <>
+      <SaveError saver={saver} shownFields={shownFields} onRetry={submit} />
+      <Row>
+        {summary && (
+          <Column grow gap="none" aria-live="polite">
+            <Text variant="heading">{summary.title}</Text>
+            <Text variant="caption" color="muted">
+              {summary.caption}
+            </Text>
+          </Column>
+        )}
+        <Button
+          label={label ?? t('common.save')}
+          onPress={submit}
+          busy={saver.isSaving}
+          disabled={disabled || !saver.canSave}
+          style={summary ? styles.beside : styles.alone}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ alone: { flex: 1 }, beside: { minWidth: 128 } });

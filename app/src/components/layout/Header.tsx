@@ -1,0 +1,55 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { useTheme } from '@/hooks/useTheme';
+import { IconButton } from '../Button';
+import { Text } from '../Text';
+import { Bar } from './Bar';
+import { Column, Row } from './Stack';
+
+interface Props {
+  title: string;
+  actions?: ReactNode;
+  fullWidth?: boolean;
+}
+
+export function Header({ title, actions, fullWidth }: Props): ReactElement {
+  const { t } = useLocale();
+  const theme = useTheme();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const hasBack = useNavigationState((state) => state.routes[0]?.key !== key);
+  return (
+    <Bar style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
+      <Row style={[styles.row, !fullWidth && styles.readable]}>
+        {hasBack && (
+          <IconButton look="square" icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
+        )}
+        <Column grow gap="xs" style={hasBack && styles.afterBack}>
+          <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
+            {title}
+          </Text>
+          <LinearGradient
+            colors={[theme.blue.fill, theme.indigo.fill]}
+            start={[0, 0]}
+            end={[1, 0]}
+            style={styles.line}
+          />
+        </Column>
+        {actions}
+      </Row>
+    </Bar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { zIndex: 2 },
+  row: { height: size.header, paddingHorizontal: space.m, width: '100%', alignSelf: 'center' },
+  readable: { maxWidth: size.content },
+  afterBack: { marginLeft: space.xs },
+  line: { width: 36, height: 3, borderRadius: radius.pill },
+});

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { ToastHost } from '../overlays/ToastHost';
+import { Header } from './Header';
+import { OfflineBanner } from './OfflineBanner';
+import { Column } from './Stack';
+
+/** How much of the screen's bottom the tab bar covers, not counting the home bar. */
+export const TabBarHeight = createContext(0);
+
+const UnderBars = createContext({ top: 0, bottom: 0 });
+
+interface Props {
+  title: string;
+  /** Round buttons on the right of the header. */
+  actions?: ReactNode;
+  /** Stays at the bottom, above the keyboard: the main action. */
+  footer?: ReactNode;
+  fullWidth?: boolean;
+  /** One `ScreenScroll` or `ScreenList`, and any open sheets. */
+  children: ReactNode;
+}
+
+export function Screen({ title, actions, footer, fullWidth, children }: Props): ReactElement {
+  const themed = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const bottom = useContext(TabBarHeight) + insets.bottom;
+  const hasFooter = Boolean(footer);
+  const underBars = useMemo(() => ({ top: size.header, bottom: hasFooter ? 0 : bottom }), [hasFooter, bottom]);
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+      <View role="main" style={[styles.fill, { paddingBottom: bottom, paddingRight: insets.right }]}>
+        <Header title={title} actions={actions} fullWidth={fullWidth} />
+        <OfflineBanner />
+        <View style={styles.fill}>
+          <UnderBars value={underBars}>{children}</UnderBars>
+          <ToastHost />
+        </View>
+        {hasFooter && (
+          <View style={themed.footer}>
+            <Column style={[styles.readable, styles.footerContent]}>{footer}</Column>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Lets a screen's scroll view run under the translucent bars, and keeps its content clear of them. */
+export function useScreenScrolling(): Pick<
+  ScrollViewProps,
+  'style' | 'contentContainerStyle' | 'keyboardShouldPersistTaps'
+> {
+  const { top, bottom } = useContext(UnderBars);
+  return useMemo(
+    () => ({
+      style: { marginTop: -top, marginBottom: -bottom },
+      contentContainerStyle: [styles.readable, { paddingTop: top + space.m, paddingBottom: bottom + space.m }],
+      keyboardShouldPersistTaps: 'handled',
+    }),
+    [top, bottom],
+  );
+}
+
+export function ScreenScroll({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView {...useScreenScrolling()}>
+      <Blocks>{children}</Blocks>
+    </ScrollView>
+  );
+}
+
+/** The cards and controls of a screen, evenly spaced. */
+export function Blocks({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.blocks}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  readable: { width: '100%', maxWidth: size.content, alignSelf: 'center', paddingHorizontal: space.m },
+  footerContent: { paddingVertical: space.s },
+  blocks: { gap: space.m - space.xs },
+});
+
+const useStyles = themedStyles((theme) => ({
+  footer: { backgroundColor: theme.card, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: theme.line },
+}));

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { space } from '@/constants/theme';
+import type { Loadable } from '@/hooks/useApi';
+import { CardSlice } from '../Card';
+import { LoadState } from '../Loaded';
+import { Blocks, useScreenScrolling } from './Screen';
+
+interface Props<Row> extends Pick<FlatListProps<Row>, 'extraData' | 'initialNumToRender' | 'onScrollToIndexFailed'> {
+  /** Gives the loading and error states, and the next page when it has one. */
+  query: Loadable<unknown> & { loadMore?(): void };
+  rows: readonly Row[] | undefined;
+  renderRow(row: Row): ReactNode;
+  /** Scrolls away above the rows. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Shown when the list has loaded and has no rows. */
+  empty: ReactNode;
+  ref?: Ref<FlatList<Row>>;
+}
+
+/** A screen's long list, drawn as one card and only as far as it is seen. */
+export function ScreenList<Row extends { id: string }>(props: Props<Row>): ReactElement {
+  const { query, rows = [], renderRow, header, footer, empty, ...listProps } = props;
+  return (
+    <FlatList
+      initialNumToRender={12}
+      windowSize={7}
+      {...useScreenScrolling()}
+      {...listProps}
+      data={rows}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item, index }) => (
+        <CardSlice isFirst={index === 0} isLast={index === rows.length - 1}>
+          {renderRow(item)}
+        </CardSlice>
+      )}
+      onEndReached={query.loadMore}
+      ListHeaderComponent={
+        <View style={!!header && styles.header}>
+          <Blocks>
+            {header}
+            <LoadState query={query} />
+          </Blocks>
+        </View>
+      }
+      ListEmptyComponent={query.data === undefined ? null : <>{empty}</>}
+      ListFooterComponent={footer ? <Blocks>{footer}</Blocks> : null}
+      ListFooterComponentStyle={styles.footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: space.m - space.xs },
+  footer: { marginTop: space.m - space.xs },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { radius, space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { themedStyles } from '@/hooks/useTheme';
+import { useOverlays } from '@/services/overlays';
+import { Button } from '../Button';
+import { Column } from '../layout/Stack';
+import { Text } from '../Text';
+
+/** Shows the open question if this is the topmost sheet, or the app's root while there is none. */
+export function QuestionHost({ sheetId }: { sheetId?: string }): ReactElement | null {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const question = useOverlays((overlays) => (overlays.sheets.at(-1) === sheetId ? overlays.question : undefined));
+  if (!question) return null;
+
+  const cancel = (): void => question.reply('cancel');
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={question.title}
+      onRequestClose={cancel}
+    >
+      <Dialog visible dismissable={false} style={styles.dialog}>
+        <Column gap="m" style={styles.content}>
+          <Text variant="title" role="heading" aria-level={2}>
+            {question.title}
+          </Text>
+          {!!question.message && <Text color="muted">{question.message}</Text>}
+          {/* Cancel comes first for the keyboard, and last for the eye. */}
+          <Column style={styles.buttons}>
+            <Button look="plain" label={question.cancelLabel ?? t('common.cancel')} onPress={cancel} />
+            {!!question.alternativeLabel && (
+              <Button look="tinted" label={question.alternativeLabel} onPress={() => question.reply('alternative')} />
+            )}
+            <Button
+              tone={question.destructive ? 'red' : 'blue'}
+              label={question.confirmLabel}
+              onPress={() => question.reply('confirm')}
+            />
+          </Column>
+        </Column>
+      </Dialog>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  dialog: { width: '88%', maxWidth: 400, alignSelf: 'center', borderRadius: radius.xl, backgroundColor: theme.raised },
+  content: { paddingHorizontal: space.l, paddingBottom: space.m },
+  buttons: { flexDirection: 'column-reverse' },
+}));

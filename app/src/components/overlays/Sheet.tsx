@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { themedStyles, useIsWide } from '@/hooks/useTheme';
+import { useOverlays } from '@/services/overlays';
+import { IconButton } from '../Button';
+import { OfflineBanner } from '../layout/OfflineBanner';
+import { Column, Row } from '../layout/Stack';
+import { Text } from '../Text';
+import { QuestionHost } from './QuestionHost';
+import { ToastHost } from './ToastHost';
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Round buttons beside the close button. */
+  actions?: ReactNode;
+  footer?: ReactNode;
+  /** The content is a list that scrolls by itself. */
+  list?: boolean;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered. A sheet that opens over another must be rendered inside it, for iOS. */
+export function Sheet({ title, onClose, actions, footer, list, children }: SheetProps): ReactElement | null {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  const id = useId();
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    useOverlays.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
+    return () => useOverlays.setState(({ sheets }) => ({ sheets: sheets.filter((open) => open !== id) }));
+  }, [id, isFocused]);
+
+  if (!isFocused) return null;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + space.l }, isWide && styles.centred]}
+      >
+        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }, isWide && styles.floating]}>
+          <Row style={styles.header}>
+            <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            {actions}
+            <IconButton tone="grey" icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <OfflineBanner />
+          <View style={styles.body}>
+            {list ? (
+              children
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
+            <ToastHost sheetId={id} />
+          </View>
+          {!!footer && <Column style={styles.footer}>{footer}</Column>}
+        </View>
+      </KeyboardAvoidingView>
+      <QuestionHost sheetId={id} />
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: theme.backdrop },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: size.sheet,
+    flexShrink: 1,
+    overflow: 'hidden',
+    backgroundColor: theme.card,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+  },
+  floating: { marginBottom: space.l, borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl },
+  header: { padding: space.m, paddingBottom: space.s },
+  title: { flex: 1 },
+  body: { flexShrink: 1 },
+  content: { gap: space.m, padding: space.m, paddingTop: space.s },
+  footer: { padding: space.m, paddingTop: space.s },
+}));

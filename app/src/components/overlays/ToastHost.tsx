@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Snackbar } from 'react-native-paper';
+import { radius, size, typeScale } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { showToast, useOverlays } from '@/services/overlays';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+/** Shows the toast if this is the topmost screen or sheet. */
+export function ToastHost({ sheetId }: { sheetId?: string }): ReactElement | null {
+  const { t } = useLocale();
+  const theme = useTheme();
+  const styles = useStyles();
+  const toast = useOverlays((overlays) => (overlays.sheets.at(-1) === sheetId ? overlays.toast : undefined));
+  if (!useIsFocused() || !toast) return null;
+
+  const dismiss = (): void => {
+    if (useOverlays.getState().toast === toast) showToast(undefined);
+  };
+  return (
+    <Snackbar
+      key={toast.message}
+      visible
+      role="status"
+      onDismiss={dismiss}
+      duration={toast.action ? 15_000 : 6000}
+      action={toast.action && { ...toast.action, textColor: theme.onSolid, labelStyle: typeScale.strong }}
+      icon={() => <Icon name="close" color="onSolid" />}
+      iconAccessibilityLabel={t('common.close')}
+      onIconPress={dismiss}
+      wrapperStyle={styles.wrapper}
+      style={styles.toast}
+    >
+      <Text color="onSolid">{toast.message}</Text>
+    </Snackbar>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  wrapper: { maxWidth: size.sheet, alignSelf: 'center', paddingBottom: 0 },
+  toast: { borderRadius: radius.m, backgroundColor: theme.grey.solid },
+}));

@@ -1,0 +1,54 @@
+import { historyRoutes } from '@timesheet/domain/history/contract';
+import { call, type Call } from '@/services/api';
+import { confirm, showToast, type Question, type Toast } from '@/services/overlays';
+import { useLocale } from './useLocale';
+import { useSave } from './useSave';
+
+interface ActionOptions<Answer> {
+  /** Asked first. */
+  question?: Question;
+  onDone?(answer: Answer): unknown;
+}
+
+interface Action {
+  run<Answer>(request: Call<Answer>, options?: ActionOptions<Answer>): Promise<void>;
+  /** Deletes after a question whose message names what will go and which balance will change. */
+  remove(request: Call, question: Pick<Question, 'title' | 'message'>, onDone?: () => void): Promise<void>;
+  /** A toast's button that takes a save back. It still works after the screen has closed. */
+  undoAction(changeId: string): Toast['action'];
+  isRunning: boolean;
+  canRun: boolean;
+}
+
+/** A write that has no form: a delete, a change of status, an undo. A failure shows as a toast. */
+export function useAction(): Action {
+  const { t, problem } = useLocale();
+  const { save, retry, isSaving, canSave } = useSave();
+
+  const run: Action['run'] = async (request, { question, onDone } = {}) => {
+    if (question && !(await confirm(question))) return;
+    await save(request, {
+      onSaved: onDone,
+      onRefused: (error) =>
+        showToast({
+          message: problem(error),
+          action: error.isIndefinite ? { label: t('common.retry'), onPress: retry } : undefined,
+        }),
+    });
+  };
+
+  return {
+    run,
+    remove: (request, question, onDone) =>
+      run(request, { question: { ...question, confirmLabel: t('common.delete'), destructive: true }, onDone }),
+    undoAction: (change_id) => ({
+      label: t('common.undo'),
+      onPress: () =>
+        void run(call(historyRoutes.undo, { body: { change_id } }), {
+          onDone: () => showToast({ message: t('common.undone') }),
+        }),
+    }),
+    isRunning: isSaving,
+    canRun: canSave,
+  };
+}

@@ -1,0 +1,57 @@
+import type { BodyOf, Route } from '@timesheet/domain/api/route';
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { Call } from '@/services/api';
+import type { SaveOutcomes } from './useSave';
+import { useSaveForm, type SaveForm } from './useSaveForm';
+
+interface RecordFormOptions<Row, Values, Create> extends SaveOutcomes<Row> {
+  routes: { create: Create; update: Route };
+  /** The row to edit. Without one, the form adds a row. */
+  row: Row | undefined;
+  valuesOf(row: Row | undefined): Values;
+  bodyOf(values: Values): BodyOf<Create>;
+  /** A last question before sending. False keeps the form open. */
+  beforeSave?(values: Values): Promise<boolean>;
+}
+
+const differences = <Fields extends object>(next: Fields, base: Fields): Partial<Fields> =>
+  Object.fromEntries(
+    Object.entries(next).filter(([name, value]) => value !== Reflect.get(base, name)),
+  ) as Partial<Fields>;
+
+/**
+ * Adds or edits one row. An edit sends only what the user changed, with the version that they saw. If someone else
+ * got there first, the form shows their values and keeps the user's, and saving again applies them.
+ */
+export function useRecordForm<
+  Row extends { id: string; version: number },
+  Values extends FieldValues,
+  Create extends Route,
+>(options: RecordFormOptions<Row, Values, Create>): SaveForm<Values> {
+  const { routes, valuesOf, bodyOf } = options;
+  const [seen, setSeen] = useState(options.row);
+  const [theirs, setTheirs] = useState<Partial<Values>>();
+
+  const form: SaveForm<Values> = useSaveForm({
+    defaults: valuesOf(seen),
+    async request(values): Promise<Call<Row> | undefined> {
+      if (options.beforeSave && !(await options.beforeSave(values))) return undefined;
+      if (!seen) return { route: routes.create, body: bodyOf(values) };
+      const changes = differences(bodyOf(values) as object, bodyOf(valuesOf(seen)) as object);
+      return { route: routes.update, id: seen.id, body: { ...changes, version: seen.version } };
+    },
+    onSaved: options.onSaved,
+    onRefused(error) {
+      if (error.code === 'stale_version') {
+        const current = error.current as Row;
+        const mine = differences(form.getValues(), valuesOf(seen));
+        setTheirs(differences(valuesOf(current), valuesOf(seen)));
+        setSeen(current);
+        form.reset({ ...valuesOf(current), ...mine }, { keepDefaultValues: true });
+      }
+      options.onRefused?.(error);
+    },
+  });
+  return { ...form, theirs };
+}

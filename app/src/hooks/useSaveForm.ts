@@ -1,0 +1,60 @@
+import { useRef, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import type { Call } from '@/services/api';
+import { useSave, type SaveOutcomes, type Saver } from './useSave';
+
+/** What the field components, `FormSheet` and `SaveError` take. */
+export interface SaveForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  saver: Saver;
+  submit(): void;
+  /** Whether closing now would throw input away. */
+  hasUnsavedInput(): boolean;
+  /** The fields on screen, which show their own errors. */
+  shownFields: Set<string>;
+  /** The values that someone else has changed since the form was opened. */
+  theirs?: Partial<Values>;
+}
+
+export interface SaveFormOptions<Values extends FieldValues, Answer> extends SaveOutcomes<Answer> {
+  defaults: Values;
+  /** Name the form's fields as the body's, and each error lands beside its field. Nothing is sent for `undefined`. */
+  request(values: Values): Call<Answer> | undefined | Promise<Call<Answer> | undefined>;
+}
+
+/** A form whose rules are its route's contract. A refusal keeps all input. */
+export function useSaveForm<Values extends FieldValues, Answer>(
+  options: SaveFormOptions<Values, Answer>,
+): SaveForm<Values> {
+  const form = useForm<Values>({ defaultValues: options.defaults as DefaultValues<Values> });
+  const saver = useSave();
+  const [shownFields] = useState(() => new Set<string>());
+  const isSaved = useRef(false);
+  const { isDirty } = form.formState;
+
+  async function submit(): Promise<void> {
+    form.clearErrors();
+    const request = await options.request(form.getValues());
+    if (!request) return;
+    await saver.save(request, {
+      onSaved(answer) {
+        isSaved.current = true;
+        return options.onSaved?.(answer);
+      },
+      onRefused(error) {
+        const shown = [...shownFields].filter((name) => name in error.fields);
+        shown.forEach((name, index) =>
+          form.setError(name as Path<Values>, { type: error.fields[name] }, { shouldFocus: index === 0 }),
+        );
+        options.onRefused?.(error);
+      },
+    });
+  }
+
+  return {
+    ...form,
+    saver,
+    shownFields,
+    submit: () => void (saver.canSave && submit()),
+    hasUnsavedInput: () => isDirty && !isSaved.current,
+  };
+}

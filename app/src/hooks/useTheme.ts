@@ -1,0 +1,22 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { size, themes, type Theme } from '@/constants/theme';
+import { usePreferences } from '@/services/preferences';
+
+export function useTheme(): Theme {
+  const choice = usePreferences((preferences) => preferences.theme);
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return themes[choice === 'automatic' ? deviceScheme : choice];
+}
+
+/** Makes a hook that gives these styles in the current theme. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  define: (theme: Theme) => Styles,
+): () => Styles {
+  const sheets = { light: StyleSheet.create(define(themes.light)), dark: StyleSheet.create(define(themes.dark)) };
+  return function useStyles() {
+    return sheets[useTheme().scheme];
+  };
+}
+
+/** Wide enough for the side rail. */
+export const useIsWide = (): boolean => useWindowDimensions().width >= size.wideFrom;

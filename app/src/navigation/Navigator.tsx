@@ -1,0 +1,72 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useContext, useMemo, type ComponentType, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+import { TabBarHeight } from '@/components/layout/Screen';
+import { navigationTheme } from '@/constants/library-themes';
+import { size } from '@/constants/theme';
+import { MeContext, useMe } from '@/hooks/useMe';
+import { useIsWide, useTheme } from '@/hooks/useTheme';
+import { CrashBoundary } from '@/screens/crash/CrashBoundary';
+import { linkingFor } from './linking';
+import { hasTabs, reachableScreens } from './reachable';
+import { tabs, type ScreenName } from './routes';
+import { screens } from './screens';
+import { TabBar } from './TabBar';
+
+// Takes hidden tabs out of the page, and so out of the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
+
+const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+function ScreenStack({ first }: { first: ScreenName }): ReactElement {
+  return (
+    <Stack.Navigator
+      initialRouteName={first}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+    >
+      {reachableScreens(useContext(MeContext)).map((name) => (
+        <Stack.Screen key={name} name={name} component={(screens[name] ?? screens.More) as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+function TabbedScreens(): ReactElement {
+  const reachable = reachableScreens(useMe());
+  const isWide = useIsWide();
+  return (
+    <TabBarHeight value={isWide ? 0 : size.tabBar}>
+      <Tabs.Navigator
+        backBehavior="history"
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {Object.entries(tabs)
+          .filter(([, { first }]) => reachable.includes(first))
+          .map(([name, { first }]) => (
+            <Tabs.Screen key={name} name={name}>
+              {() => <ScreenStack first={first} />}
+            </Tabs.Screen>
+          ))}
+      </Tabs.Navigator>
+    </TabBarHeight>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const me = useContext(MeContext);
+  const theme = useTheme();
+  return (
+    <NavigationContainer
+      theme={useMemo(() => navigationTheme(theme), [theme])}
+      linking={useMemo(() => linkingFor(me), [me])}
+    >
+      {hasTabs(me) ? <TabbedScreens /> : <ScreenStack first={reachableScreens(me)[0]} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/Card';
+import { SaveBar } from '@/components/form/SaveBar';
+import { IconTile } from '@/components/Icon';
+import { LanguageSwitch } from '@/components/LanguageSwitch';
+import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { Column, Row } from '@/components/layout/Stack';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
+import type { SaveForm } from '@/hooks/useSaveForm';
+
+interface Props<Values extends FieldValues> {
+  title: string;
+  introduction: string;
+  form: SaveForm<Values>;
+  submitLabel: string;
+  /** The other ways in. */
+  links?: ReactNode;
+  children: ReactNode;
+}
+
+export function AuthPage<Values extends FieldValues>({
+  title,
+  introduction,
+  form,
+  submitLabel,
+  links,
+  children,
+}: Props<Values>): ReactElement {
+  return (
+    <Screen title={title}>
+      <ScreenScroll>
+        <Column gap="m" style={styles.page}>
+          <Row gap="m">
+            <IconTile name="calendar" size={56} />
+            <Text color="muted" style={styles.introduction}>
+              {introduction}
+            </Text>
+          </Row>
+          <Card style={styles.fields}>
+            {children}
+            <SaveBar form={form} label={submitLabel} />
+          </Card>
+          {links}
+          <LanguageSwitch />
+        </Column>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingTop: space.s },
+  introduction: { flex: 1 },
+  fields: { gap: space.m },
+});

@@ -1,0 +1,1 @@
+export { MoreScreen as More } from './MoreScreen';

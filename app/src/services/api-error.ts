@@ -1,0 +1,34 @@
+import { isErrorCode, type ErrorBody, type ErrorCode, type FieldErrors } from '@timesheet/domain/api/errors';
+import { isAxiosError } from 'axios';
+
+/** The server's codes, and the two ways of getting no answer. */
+export type ProblemCode = ErrorCode | 'timeout' | 'no_answer';
+
+export class ApiError extends Error {
+  readonly fields: FieldErrors;
+  readonly params: Record<string, string>;
+  readonly current: unknown;
+
+  constructor(
+    readonly code: ProblemCode,
+    { fields = {}, params = {}, current }: Partial<ErrorBody> = {},
+  ) {
+    super(code);
+    this.fields = fields;
+    this.params = params;
+    this.current = current;
+  }
+
+  static from(error: unknown): ApiError {
+    if (error instanceof ApiError) return error;
+    if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) return new ApiError('server_error');
+    const body = error.response?.data;
+    if (body?.code && isErrorCode(body.code)) return new ApiError(body.code, body);
+    return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'no_answer');
+  }
+
+  /** The request may or may not have taken effect, and sending it again is the way to find out. */
+  get isIndefinite(): boolean {
+    return ['timeout', 'no_answer', 'server_error', 'database_unavailable'].includes(this.code);
+  }
+}

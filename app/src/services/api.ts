@@ -1,0 +1,90 @@
+import { pathOf, type AnswerOf, type Page, type Route, type Sent } from '@timesheet/domain/api/route';
+import { limits } from '@timesheet/domain/api/fields';
+import { authRoutes } from '@timesheet/domain/members/contract';
+import { create } from 'axios';
+import { ApiError } from './api-error';
+import { apiUrl } from './api-url';
+import { probeConnection } from './connection';
+import { beginSession, forgetSession, rememberMe, useSession } from './session';
+
+/** A request that has not been sent yet. */
+export interface Call<Answer = unknown> {
+  route: Route;
+  id?: string;
+  query?: object;
+  body?: unknown;
+  /** Never set: it carries the answer's type. */
+  answer?: Answer;
+}
+
+type SentIfNeeded<R extends Route> = Record<never, never> extends Sent<R> ? [sent?: Sent<R>] : [sent: Sent<R>];
+
+export const call = <R extends Route>(route: R, ...[sent]: SentIfNeeded<R>): Call<AnswerOf<R>> => ({
+  route,
+  ...(sent as object | undefined),
+});
+
+const client = create({ baseURL: apiUrl, timeout: 15_000, transitional: { clarifyTimeoutError: true } });
+
+interface SendOptions {
+  idempotencyKey?: string;
+  token?: string | null;
+}
+
+/** Rejects only with an `ApiError`. */
+export async function send<Answer>(
+  { route, id, query, body }: Call<Answer>,
+  { idempotencyKey, token = useSession.getState().token }: SendOptions = {},
+): Promise<Answer> {
+  try {
+    const { data } = await client.request<Answer>({
+      method: route.method,
+      url: pathOf(route, { id }),
+      params: query,
+      data: route.method === 'POST' ? (body ?? {}) : body,
+      headers: { Authorization: token ? `Bearer ${token}` : undefined, 'Idempotency-Key': idempotencyKey },
+    });
+    return data;
+  } catch (cause) {
+    const error = ApiError.from(cause);
+    const isCurrentSession = token !== null && token === useSession.getState().token;
+    if (error.isIndefinite) void probeConnection();
+    if (isCurrentSession && error.code === 'not_signed_in') await forgetSession({ wasEnded: true });
+    if (isCurrentSession && error.code === 'not_permitted' && route !== authRoutes.me) void refreshMe();
+    throw error;
+  }
+}
+
+export const pageCall = <Answer>(list: Call<Answer>, cursor: string | null, limit?: number): Call<Answer> => ({
+  ...list,
+  query: { limit, ...list.query, cursor: cursor ?? undefined },
+});
+
+/** The first page's answer, with the items of every page. */
+export async function sendForAllPages<Answer extends Page<unknown>>(list: Call<Answer>): Promise<Answer> {
+  const whole = await send(pageCall(list, null, limits.page));
+  while (whole.next_cursor) {
+    const page = await send(pageCall(list, whole.next_cursor, limits.page));
+    whole.items.push(...page.items);
+    whole.next_cursor = page.next_cursor;
+  }
+  return whole;
+}
+
+/** Picks up changed permissions and settings. When it fails, the last known ones stay. */
+export async function refreshMe(): Promise<void> {
+  const { token } = useSession.getState();
+  const me = token ? await send(call(authRoutes.me)).catch(() => undefined) : undefined;
+  if (me && token === useSession.getState().token) await rememberMe(me);
+}
+
+export async function signInWith({ token }: { token: string }): Promise<void> {
+  await beginSession(token, await send(call(authRoutes.me), { token }));
+}
+
+export async function signOut(): Promise<void> {
+  const { token } = useSession.getState();
+  await forgetSession();
+  // Offline the server cannot be told, but this device no longer has the token.
+  await send(call(authRoutes.signOut), { token }).catch(() => undefined);
+}

@@ -1,0 +1,60 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type { Me } from '@timesheet/domain/members/contract';
+import Constants from 'expo-constants';
+import { userStorage, useSession } from './session';
+
+const mostStoredCharacters = 1_000_000;
+const storedFor = 14 * 24 * 60 * 60 * 1000;
+
+/** Changes with the user and with what they may see. A cache from another scope is thrown away. */
+export const scopeOf = ({ user_id, company, role, permissions }: Me): string =>
+  JSON.stringify([Constants.expoConfig?.version, user_id, company.id, role, permissions]);
+
+export const createQueryClient = (): QueryClient =>
+  new QueryClient({ defaultOptions: { queries: { retry: false, staleTime: 5000, gcTime: storedFor } } });
+
+const isPaged = (data: unknown): data is InfiniteData<unknown> =>
+  typeof data === 'object' && data !== null && 'pageParams' in data;
+
+/** Keeps the most recently loaded answers that fit, and only the first page of a long list. */
+function serializeRecent({ clientState, ...cache }: PersistedClient): string {
+  let room = mostStoredCharacters;
+  const queries = [...clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(({ state, ...query }) => {
+      const data = isPaged(state.data)
+        ? { pages: state.data.pages.slice(0, 1), pageParams: state.data.pageParams.slice(0, 1) }
+        : state.data;
+      const length = room > 0 ? JSON.stringify(data).length : Infinity;
+      if (length > room) return [];
+      room -= length;
+      // Stored as stale, so that a restart shows it at once and then loads it afresh.
+      return [
+        {
+          ...query,
+          state: { ...state, data, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+        },
+      ];
+    });
+  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
+
+export function persistenceFor(scope: string): Omit<PersistQueryClientOptions, 'queryClient'> {
+  async function setItem(key: string, value: string): Promise<void> {
+    const { me } = useSession.getState();
+    if (me && scopeOf(me) === scope) await userStorage.setItem(key, value);
+  }
+  return {
+    buster: scope,
+    maxAge: storedFor,
+    persister: createAsyncStoragePersister({
+      key: 'cache',
+      storage: { ...userStorage, setItem },
+      serialize: serializeRecent,
+    }),
+    // By default a query is dropped once a refetch fails, which is just when it is needed.
+    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+  };
+}

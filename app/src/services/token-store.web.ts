@@ -1,0 +1,7 @@
+import type { TokenStore } from './token-store';
+
+export const tokenStore: TokenStore = {
+  read: async () => localStorage.getItem('token'),
+  write: async (token) => localStorage.setItem('token', token),
+  clear: async () => localStorage.removeItem('token'),
+};
