@@ -1,1 +1,1 @@
-export {};
+export { NotesScreen as Notes } from './NotesScreen';

@@ -1,0 +1,95 @@
+import { zero } from '@timesheet/domain/money/decimal';
+import { workItemRoutes, type WorkItem } from '@timesheet/domain/taken/contract';
+import { lineTotal } from '@timesheet/domain/taken/rules';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FormSheet } from '@/components/form/FormSheet';
+import { NumberField } from '@/components/form/NumberField';
+import { decimalIn } from '@/components/form/NumberInput';
+import { TextField } from '@/components/form/TextField';
+import { Column, Row } from '@/components/layout/Stack';
+import { LoadState } from '@/components/Loaded';
+import { Sheet } from '@/components/overlays/Sheet';
+import { Text } from '@/components/Text';
+import { useAction } from '@/hooks/useAction';
+import { useAll } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { call } from '@/services/api';
+import { WorkItemRow } from './WorkItemRow';
+
+interface Props {
+  projectId: string;
+  onClose(): void;
+}
+
+function WorkItemForm({ projectId, item, onClose }: Props & { item?: WorkItem }): ReactElement {
+  const { t, money } = useLocale();
+  const { remove } = useAction();
+  const form = useRecordForm({
+    routes: workItemRoutes,
+    row: item,
+    valuesOf: (row) => ({
+      description: row?.description ?? '',
+      unit: row?.unit ?? '',
+      quantity: row?.quantity ?? '',
+      unit_price: row?.unit_price ?? '',
+    }),
+    bodyOf: (values) => ({ ...values, project_id: projectId }),
+    onSaved: onClose,
+  });
+  const [quantity, price] = useWatch({ control: form.control, name: ['quantity', 'unit_price'] }).map(decimalIn);
+
+  const deleteItem = ({ id, description, total }: WorkItem): Promise<void> =>
+    remove(
+      call(workItemRoutes.remove, { id }),
+      {
+        title: t('taken.deleteItemTitle'),
+        message: t('taken.deleteItem', { description, total: money(total ?? zero) }),
+      },
+      onClose,
+    );
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(item ? 'taken.editItem' : 'taken.addItem')}
+      onClose={onClose}
+      onDelete={item && (() => deleteItem(item))}
+    >
+      <TextField form={form} name="description" label={t('common.description')} autoFocus={!item} />
+      <Row style={{ alignItems: 'flex-start' }}>
+        <Column grow>
+          <NumberField form={form} name="quantity" kind="quantity" label={t('taken.quantity')} />
+        </Column>
+        <Column grow>
+          <TextField form={form} name="unit" label={t('taken.unit')} hint={t('taken.unitHint')} />
+        </Column>
+      </Row>
+      <NumberField form={form} name="unit_price" label={t('taken.unitPrice')} />
+      <Row aria-live="polite">
+        <Column grow>
+          <Text color="muted">{t('taken.lineTotal')}</Text>
+        </Column>
+        <Text variant="heading">{quantity && price ? money(lineTotal(quantity, price)) : '–'}</Text>
+      </Row>
+    </FormSheet>
+  );
+}
+
+/** Adds an item, or with `id` edits it. Without the right to edit, it only shows the item. */
+export function WorkItemSheet({ id, ...props }: Props & { id?: string }): ReactElement {
+  const { t } = useLocale();
+  const canEdit = useCan(workItemRoutes.update.access);
+  const items = useAll(id && call(workItemRoutes.list, { query: { project_id: props.projectId } }));
+  const item = items.data?.find((row) => row.id === id);
+
+  if (canEdit && (item || !id)) return <WorkItemForm {...props} item={item} />;
+  return (
+    <Sheet title={t('taken.item')} onClose={props.onClose}>
+      <LoadState query={items} />
+      {item ? <WorkItemRow item={item} /> : items.data && <Text color="muted">{t('errors.not_found')}</Text>}
+    </Sheet>
+  );
+}
