@@ -1,9 +1,10 @@
 import * as z from 'zod';
-import { edit, viewOrOwn } from '../access/permissions';
-import { bulkRows, day, fails, id, out, version } from '../api/fields';
-import { changesTo, crudRoutes, idFilters, period, route } from '../api/route';
+import { edit, view, viewOrOwn } from '../access/permissions';
+import { bulkRows, day, fails, id, limits, month, out, version } from '../api/fields';
+import { changesTo, crudRoutes, idFilters, pageOf, pageSize, paging, period, route } from '../api/route';
 import { lengthInDays } from '../calendar/dates';
-import { dayTypes, longestSaveInDays, mostOvertimeHours, overtimeRates } from './rules';
+import { monthSheet } from './month-sheet';
+import { dayTypes, isOvertimeAllowed, longestSaveInDays, overtimeRates } from './rules';
 
 export const entry = z.object({
   id: out.id,
@@ -24,15 +25,9 @@ export const entry = z.object({
 });
 export type Entry = z.output<typeof entry>;
 
-const overtimeHours = z
-  .number()
-  .min(0, fails('overtime_range'))
-  .max(mostOvertimeHours, fails('overtime_range'))
-  .refine((hours) => Math.round(hours * 10) / 10 === hours, fails('overtime_range'));
-
 const markFields = {
   day_type: z.enum(dayTypes),
-  overtime_hours: overtimeHours.optional(),
+  overtime_hours: z.number().refine(isOvertimeAllowed, fails('overtime_range')).optional(),
   overtime_rate: z.literal(overtimeRates).optional(),
   project_id: id.nullish(),
 };
@@ -42,11 +37,9 @@ const newEntry = z
     staff_id: id,
     date: day,
     ...markFields,
-    replaces_version: version
-      .optional()
-      .meta({
-        description: 'Overwrites the standing entry only if it still has this version; else the day is skipped',
-      }),
+    replaces_version: version.optional().meta({
+      description: 'Overwrites the standing entry only if it still has this version; else the day is skipped',
+    }),
   })
   .refine(
     (mark) => mark.day_type !== 'absent' || !mark.overtime_hours,
@@ -66,6 +59,17 @@ function checkDates(entries: NewEntry[], context: z.RefinementCtx): void {
   if (from && to && lengthInDays({ from, to }) > longestSaveInDays) context.addIssue('range_too_long');
 }
 
+/** One person on one day. `daily_wage` is what a save would pay: the standing entry's, else the one that applies. */
+const personDay = z.object({
+  id: out.id,
+  staff_id: out.id,
+  name: out.text,
+  start_date: out.day,
+  daily_wage: out.hiddenMoney,
+  entry: entry.nullable(),
+});
+export type PersonDay = z.output<typeof personDay>;
+
 // Entries are added only in bulk, so there is no `create`.
 const { create: _create, ...singleEntryRoutes } = crudRoutes({
   path: '/timesheet',
@@ -80,6 +84,41 @@ const { create: _create, ...singleEntryRoutes } = crudRoutes({
 
 export const timesheetRoutes = {
   ...singleEntryRoutes,
+  crew: route({
+    method: 'GET',
+    path: '/timesheet/crew',
+    summary: 'List the active people, each with their wage and entry on a date',
+    access: view('timesheet'),
+    query: z.object({ ...paging, limit: pageSize.default(limits.page), date: day }),
+    response: pageOf(personDay),
+  }),
+  lastCrew: route({
+    method: 'GET',
+    path: '/timesheet/last-crew',
+    summary: 'Find who worked on the last day marked before a date, on one project or with none',
+    access: view('timesheet'),
+    query: z.object({ before: day, ...idFilters('project_id') }),
+    response: z.object({ date: out.day.nullable(), staff_ids: z.array(out.id) }),
+  }),
+  days: route({
+    method: 'GET',
+    path: '/timesheet/days',
+    summary: "List every date of a period, each with one person's wage and entry",
+    access: viewOrOwn('timesheet', 'staff'),
+    query: z
+      .object({ staff_id: id, from: day, to: day })
+      .refine(({ from, to }) => from <= to, fails('ends_before_start', 'to'))
+      .refine((dates) => lengthInDays(dates) <= longestSaveInDays, fails('range_too_long', 'to')),
+    response: z.object({ items: z.array(personDay.extend({ date: out.day })) }),
+  }),
+  month: route({
+    method: 'GET',
+    path: '/timesheet/month',
+    summary: 'Read the month sheet: people by days, with their totals',
+    access: view('timesheet'),
+    query: z.object({ month, ...idFilters('project_id') }),
+    response: monthSheet,
+  }),
   save: route({
     method: 'POST',
     path: '/timesheet/bulk',
@@ -98,3 +137,5 @@ export const timesheetRoutes = {
     }),
   }),
 };
+
+export type SaveResult = z.output<typeof timesheetRoutes.save.response>;

@@ -22,8 +22,26 @@ export const daySymbols: Record<DayType, string> = { full: '1', half: '½', doub
 export const workedDays = (marks: readonly Pick<Mark, 'day_type'>[]): number =>
   marks.reduce((days, mark) => days + dayValues[mark.day_type], 0);
 
+export const isOvertimeAllowed = (hours: number): boolean =>
+  hours >= 0 && hours <= mostOvertimeHours && Math.round(hours * 10) / 10 === hours;
+
+/** Only the mark, out of anything that holds one. */
+export const markOf = ({ day_type, overtime_hours, overtime_rate }: Mark): Mark => ({
+  day_type,
+  overtime_hours,
+  overtime_rate,
+});
+
+/** Someone who was absent worked no overtime. */
+export const withDayType = (mark: Mark, day_type: DayType): Mark =>
+  day_type === 'absent' ? { ...fullDay, day_type } : { ...markOf(mark), day_type };
+
 /** The live preview of what the database's `entry_amount` will store. */
 export function entryAmount(wage: Money, mark: Mark): Money {
   const tenthsOfAnHour = dayValues[mark.day_type] * 80 + Math.round(mark.overtime_hours * 10) * mark.overtime_rate;
   return scale(wage, BigInt(tenthsOfAnHour), 80n);
 }
+
+/** Nothing while the wage is hidden, or the overtime as typed could not be saved. */
+export const previewAmount = (wage: Money | null, mark: Mark): Money | null =>
+  wage !== null && isOvertimeAllowed(mark.overtime_hours) ? entryAmount(wage, mark) : null;

@@ -1,14 +1,14 @@
-import { timesheetRoutes, type Entry, type NewEntry } from '@timesheet/domain/timesheet/contract';
+import { timesheetRoutes, type NewEntry } from '@timesheet/domain/timesheet/contract';
 import sql from 'sql-template-tag';
-import { latestDateFirst } from '../db/paging';
 import { namingRows } from '../db/refusals';
-import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
-
-const entries = new Table<Entry>('timesheet_entries', 'entry_rows', latestDateFirst);
+import { crewOn, daysOfPerson, entries, lastCrew } from './queries';
 
 export const timesheetEndpoints: Endpoint[] = [
   ...crudEndpoints(entries, timesheetRoutes),
+  endpoint(timesheetRoutes.crew, ({ db, query }) => crewOn(db, query)),
+  endpoint(timesheetRoutes.lastCrew, ({ db, query }) => lastCrew(db, query)),
+  endpoint(timesheetRoutes.days, async ({ db, query }) => ({ items: await daysOfPerson(db, query) })),
 
   endpoint(timesheetRoutes.save, async ({ db, body }) => {
     const column = (field: keyof NewEntry, fallback: number | null = null): unknown[] =>

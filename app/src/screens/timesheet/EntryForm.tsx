@@ -1,0 +1,112 @@
+import type { Day } from '@timesheet/domain/calendar/dates';
+import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/contract';
+import { fullDay, markOf, previewAmount } from '@timesheet/domain/timesheet/rules';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { IconButton } from '@/components/Button';
+import { Figures } from '@/components/Card';
+import { FormSheet } from '@/components/form/FormSheet';
+import { PickField } from '@/components/form/PickField';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useAction } from '@/hooks/useAction';
+import { useLocale } from '@/hooks/useLocale';
+import { useProjectOptions } from '@/hooks/useProjects';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { useNavigate } from '@/navigation/useNavigate';
+import { call } from '@/services/api';
+import { confirm } from '@/services/overlays';
+import { describeMark } from '@/utils/describe-mark';
+import { MarkFields } from './MarkFields';
+import { describeEntry } from './wording';
+
+interface Props {
+  title: string;
+  day: PersonDay;
+  date: Day;
+  projectId?: string;
+  onClose(): void;
+}
+
+export function EntryForm({ title, day, date, projectId, onClose }: Props): ReactElement {
+  const locale = useLocale();
+  const { t, money } = locale;
+  const { open } = useNavigate();
+  const action = useAction();
+  const projects = useProjectOptions(t('common.noProject'));
+  const [standing, setStanding] = useState(day.entry);
+  const theirs = standing !== day.entry && standing;
+
+  const form = useSaveForm({
+    defaults: {
+      mark: markOf(day.entry ?? fullDay),
+      project_id: day.entry ? day.entry.project_id : (projectId ?? null),
+    },
+    async request({ mark, project_id }) {
+      const move_start_date = date < day.start_date;
+      const question = {
+        title: t('timesheet.beforeStart.title'),
+        message: t('timesheet.beforeStart.oneDay', { name: day.name, date: locale.day(day.start_date) }),
+        confirmLabel: t('timesheet.beforeStart.include'),
+      };
+      if (move_start_date && !(await confirm(question))) return undefined;
+      const entry = { staff_id: day.staff_id, date, ...mark, project_id, replaces_version: standing?.version };
+      return call(timesheetRoutes.save, { body: { entries: [entry], move_start_date } });
+    },
+    onSaved: ({ skipped_entries: [inTheWay] }) => (inTheWay ? setStanding(inTheWay) : onClose()),
+  });
+  const mark = useWatch({ control: form.control, name: 'mark' });
+  const wage = standing?.wage_snapshot ?? day.daily_wage;
+  const amount = previewAmount(wage, mark);
+
+  function remove(): void {
+    if (!standing) return;
+    const facts = { name: day.name, date: locale.day(date), mark: describeMark(locale, standing) };
+    const effect = standing.amount ? ` ${t('timesheet.entry.deleteEffect', { amount: money(standing.amount) })}` : '';
+    const question = {
+      title: t('timesheet.entry.deleteTitle'),
+      message: t('timesheet.entry.deleteMessage', facts) + effect,
+    };
+    void action.remove(call(timesheetRoutes.remove, { id: standing.id }), question, onClose);
+  }
+
+  return (
+    <FormSheet
+      {...{ title, form, onClose }}
+      onDelete={standing !== null && remove}
+      actions={
+        standing && (
+          <IconButton
+            icon="time-outline"
+            label={t('common.history')}
+            onPress={() => open('History', { row_id: standing.id })}
+          />
+        )
+      }
+    >
+      {theirs && (
+        <Notice
+          kind="warning"
+          message={`${t('common.changedTo', { value: describeEntry(locale, theirs) })}. ${t('common.saveAgain')}`}
+        />
+      )}
+      <MarkFields mark={mark} onChange={(next) => form.setValue('mark', next, { shouldDirty: true })} />
+      {projects.length > 1 && (
+        <PickField form={form} name="project_id" label={t('common.project')} options={projects} />
+      )}
+      {wage !== null && (
+        <Figures
+          figures={[
+            { label: t('timesheet.wage'), value: money(wage) },
+            { label: t('common.amount'), value: amount ? money(amount) : '–' },
+          ]}
+        />
+      )}
+      {!!standing?.created_by_name && (
+        <Text variant="caption" color="muted">
+          {t('timesheet.entry.enteredBy', { name: standing.created_by_name })}
+        </Text>
+      )}
+    </FormSheet>
+  );
+}

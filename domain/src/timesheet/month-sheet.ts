@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { out } from '../api/fields';
+import { dayTypes, type Mark, type OvertimeRate } from './rules';
+
+const monthRow = z.object({
+  id: out.id,
+  name: out.text,
+  active: z.boolean(),
+  marks: z.array(out.text).meta({
+    description: "One for each day: empty when unmarked, else the day type's first letter and any overtime",
+    examples: [['f', '', 'h', 'd', 'a', 'f+1.5x2']],
+  }),
+  days: out.count,
+  overtime_hours: out.count,
+  earned: out.hiddenMoney,
+  // A balance belongs to no project, so these are also null on a project's sheet.
+  brought_forward: out.hiddenMoney,
+  adjustments: out.hiddenMoney,
+  paid: out.hiddenMoney,
+  remaining: out.hiddenMoney,
+  paid_since: out.hiddenMoney,
+  to_pay: out.hiddenMoney,
+});
+export type MonthRow = z.output<typeof monthRow>;
+
+export const monthSheet = z.object({ month: out.text, project_id: out.id.nullable(), items: z.array(monthRow) });
+export type MonthSheet = z.output<typeof monthSheet>;
+
+/** Reads one of a row's `marks`. */
+export function readMark(code: string): Mark | undefined {
+  const day_type = dayTypes.find((type) => type[0] === code[0]);
+  const [, hours = 0, rate = 1] = code.split(/[+x]/);
+  return day_type && { day_type, overtime_hours: Number(hours), overtime_rate: Number(rate) as OvertimeRate };
+}
