@@ -15,6 +15,9 @@ const home = z.object({
   cash_chart: z.array(z.object({ month: out.text, income: out.money, expense: out.money })).nullable(),
   timesheet_chart: z.array(z.object({ date: out.day, days: out.count })).nullable(),
   latest_entries: z.array(entry).nullable(),
+  crew_today: z.object({ entered: out.count, people: out.count }).nullable(),
+  has_staff: z.boolean(),
+  has_accounts: z.boolean(),
 });
 export type Home = z.output<typeof home>;
 

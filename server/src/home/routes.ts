@@ -6,14 +6,14 @@ import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { endpoint, type Endpoint } from '../http/endpoint';
 
-type Cards = Omit<Home, 'cash_chart' | 'timesheet_chart' | 'latest_entries'>;
+type Cards = Omit<Home, 'cash_chart' | 'timesheet_chart' | 'latest_entries' | 'crew_today'>;
 type Rows<Part extends keyof Home> = NonNullable<Home[Part]>;
 
 /** What is owed and what is paid ahead are added up apart, so that one party's advance hides no other's claim. */
 const cards = (db: Queries): Promise<Cards> =>
   db.one(sql`
     select *
-    from (select) always
+    from (select exists (select from staff) as has_staff, exists (select from cash_accounts) as has_accounts) setup
     left join (select coalesce(sum(balance) filter (where balance > 0), 0.00) as staff_owed,
                       coalesce(-sum(balance) filter (where balance < 0), 0.00) as staff_paid_ahead
                from staff_totals) staff on (select can_view('staff'))
@@ -44,6 +44,12 @@ async function timesheetChart(db: Queries, today: Day): Promise<Rows<'timesheet_
   return daysOf({ from, to: today }).map((date) => rows.find((row) => row.date === date) ?? { date, days: 0 });
 }
 
+const crewToday = (db: Queries, today: Day): Promise<Rows<'crew_today'>> =>
+  db.one(sql`
+    select count(*) filter (where id in (select staff_id from timesheet_entries where date = ${today}))::int as entered,
+           count(*)::int as people
+    from staff where active and start_date <= ${today}`);
+
 const latestEntries = (db: Queries): Promise<Rows<'latest_entries'>> =>
   db.all(sql`select * from entry_rows order by written_seq desc limit 10`);
 
@@ -54,6 +60,7 @@ export const homeEndpoints: Endpoint[] = [
       ...(await cards(db)),
       cash_chart: sees('cash') ? await cashChart(db, caller.today) : null,
       timesheet_chart: sees('timesheet') ? await timesheetChart(db, caller.today) : null,
+      crew_today: sees('timesheet') ? await crewToday(db, caller.today) : null,
       latest_entries: sees('timesheet') ? await latestEntries(db) : null,
     };
   }),
