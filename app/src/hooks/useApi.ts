@@ -38,7 +38,7 @@ interface Options {
 type MaybeCall<Answer> = Call<Answer> | false | null | undefined | '';
 
 const keyOf = (shape: string, request: MaybeCall<unknown>): QueryKey =>
-  request ? [request.route.path, shape, request.id ?? null, request.query ?? {}] : [shape];
+  request ? [request.route.path, shape, request.id ?? null, request.query ?? request.body ?? {}] : [shape];
 
 type Result<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching' | 'isPlaceholderData' | 'isPaused'> & {
   refetch(): unknown;

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import type { Call } from '@/services/api';
 import { useSave, type SaveOutcomes, type Saver } from './useSave';
@@ -30,6 +30,11 @@ export function useSaveForm<Values extends FieldValues, Answer>(
   const [shownFields] = useState(() => new Set<string>());
   const isSaved = useRef(false);
   const { isDirty } = form.formState;
+
+  // A form that is reset for the next record has input to lose again.
+  useEffect(() => {
+    if (!isDirty) isSaved.current = false;
+  }, [isDirty]);
 
   async function submit(): Promise<void> {
     form.clearErrors();

@@ -1,1 +1,1 @@
-export {};
+export { HomeScreen as Home } from './HomeScreen';

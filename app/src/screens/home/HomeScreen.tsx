@@ -1,0 +1,62 @@
+import { view } from '@timesheet/domain/access/permissions';
+import { homeRoutes } from '@timesheet/domain/home/contract';
+import { staffRoutes } from '@timesheet/domain/staff/contract';
+import { projectRoutes } from '@timesheet/domain/taken/contract';
+import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
+import type { ReactElement } from 'react';
+import { IconButton } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { Loaded } from '@/components/Loaded';
+import { useAll, useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan, useToday } from '@/hooks/useMe';
+import { useNavigate } from '@/navigation/useNavigate';
+import { call } from '@/services/api';
+import { CashChart, DaysChart } from './Charts';
+import { LatestEntries } from './LatestEntries';
+import { SetupPrompts } from './SetupPrompts';
+import { SummaryCards } from './SummaryCards';
+import { TodayButton } from './TodayButton';
+
+/** Draws nothing. Once Home is on screen, it caches what the crew form needs to open offline. */
+function CrewCache(): null {
+  useAll(call(staffRoutes.list));
+  useAll(call(projectRoutes.list));
+  return null;
+}
+
+export function HomeScreen(): ReactElement {
+  const { t } = useLocale();
+  const { open, canOpen } = useNavigate();
+  const query = useApi(call(homeRoutes.get));
+  const canMark = useCan(timesheetRoutes.save.access);
+  const seesAnything = useCan(view('timesheet', 'staff', 'cash', 'given', 'taken'));
+  const isOfToday = query.data?.timesheet_chart?.at(-1)?.date === useToday();
+
+  return (
+    <Screen
+      title={t('tabs.home')}
+      actions={<IconButton icon="settings-outline" label={t('more.Settings')} onPress={() => open('Settings')} />}
+    >
+      <ScreenScroll>
+        {canOpen('Crew') && query.data?.has_staff !== false && (
+          <TodayButton progress={isOfToday ? query.data?.crew_today : undefined} />
+        )}
+        <Loaded query={query}>
+          {(home) => (
+            <>
+              <SetupPrompts home={home} />
+              <SummaryCards home={home} />
+              {home.cash_chart && <CashChart months={home.cash_chart} />}
+              {home.timesheet_chart && <DaysChart days={home.timesheet_chart} />}
+              {home.latest_entries && <LatestEntries entries={home.latest_entries} />}
+              {!seesAnything && <EmptyState icon="lock-closed-outline" message={t('home.noAccess')} />}
+              {canMark && <CrewCache />}
+            </>
+          )}
+        </Loaded>
+      </ScreenScroll>
+    </Screen>
+  );
+}
