@@ -1,1 +1,2 @@
-export {};
+export { MembersScreen as Members } from './MembersScreen';
+export { SettingsScreen as Settings } from './SettingsScreen';

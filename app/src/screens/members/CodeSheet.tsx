@@ -1,0 +1,65 @@
+import { memberRoutes } from '@timesheet/domain/members/contract';
+import { setStringAsync } from 'expo-clipboard';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { SaveBar } from '@/components/form/SaveBar';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/overlays/Sheet';
+import { Text } from '@/components/Text';
+import { radius, space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { useMe } from '@/hooks/useMe';
+import { useSave } from '@/hooks/useSave';
+import { themedStyles } from '@/hooks/useTheme';
+import { call } from '@/services/api';
+import { shareText } from '@/services/share-text';
+import { describeCode, memberName, type MemberWithCode } from './describe-member';
+
+/** Shows a code the one time that it can be read. */
+export function CodeSheet({ issued, onClose }: { issued: MemberWithCode; onClose(): void }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const styles = useStyles();
+  const company = useMe().company.name;
+  const saver = useSave();
+  const [member, setMember] = useState(issued);
+  const [isCopied, setIsCopied] = useState<boolean>();
+  const code = member.invite_code;
+  const purpose = member.status === 'invited' ? 'invitation' : 'password';
+  const title = t(`members.code.${purpose}.title`);
+
+  if (!code) {
+    const submit = (): void => void saver.save(call(memberRoutes.newCode, { id: member.id }), { onSaved: setMember });
+    return (
+      <Sheet title={title} onClose={onClose} footer={<SaveBar form={{ saver, submit }} label={t('members.newCode')} />}>
+        <Notice kind="warning" message={t('members.code.lost')} />
+      </Sheet>
+    );
+  }
+
+  const copy = async (): Promise<void> => setIsCopied(await setStringAsync(code));
+  const share = (): void => shareText?.(t(`members.code.${purpose}.message`, { company, code }));
+  const buttons = (
+    <>
+      {shareText && <Button icon="share-outline" label={t('members.code.share')} onPress={share} />}
+      <Button look={shareText ? 'tinted' : 'solid'} icon="copy-outline" label={t('members.code.copy')} onPress={copy} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={buttons}>
+      <Text>{t(`members.code.${purpose}.steps`, { name: memberName(locale, member) })}</Text>
+      <Text selectable variant="title" color="blue" align="center" style={styles.code} testID="code">
+        {code}
+      </Text>
+      <Text variant="caption" color="muted">
+        {describeCode(locale, member)}. {t('members.code.shownOnce')}
+      </Text>
+      {isCopied === true && <Notice kind="success" message={t('members.code.copied')} />}
+      {isCopied === false && <Notice kind="warning" message={t('members.code.notCopied')} />}
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  code: { paddingVertical: space.l, borderRadius: radius.m, overflow: 'hidden', backgroundColor: theme.blue.tint },
+}));

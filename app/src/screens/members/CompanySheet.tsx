@@ -1,0 +1,55 @@
+import { companyRoutes, type Company } from '@timesheet/domain/members/contract';
+import { getCalendars } from 'expo-localization';
+import type { ReactElement } from 'react';
+import { FormSheet } from '@/components/form/FormSheet';
+import { PickField } from '@/components/form/PickField';
+import { TextField } from '@/components/form/TextField';
+import type { Option } from '@/components/overlays/PickerSheet';
+import { Text } from '@/components/Text';
+import { useLocale } from '@/hooks/useLocale';
+import { useMe } from '@/hooks/useMe';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { timeZones } from './time-zones';
+
+type Values = Record<'name' | 'address' | 'phone' | 'tax_no' | 'time_zone', string>;
+
+/** The company's zone and the device's come first. */
+const timeZoneOptions = (current: string): Option[] =>
+  [...new Set([current, getCalendars()[0].timeZone ?? current, ...timeZones])].map((zone) => ({
+    value: zone,
+    label: zone.replaceAll('_', ' '),
+  }));
+
+export function CompanySheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useLocale();
+  const { company } = useMe();
+  const form = useRecordForm<Company, Values, typeof companyRoutes.update>({
+    routes: { create: companyRoutes.update, update: companyRoutes.update },
+    row: company,
+    valuesOf: ({ name, address, phone, tax_no, time_zone } = company) => ({
+      name,
+      address: address ?? '',
+      phone: phone ?? '',
+      tax_no: tax_no ?? '',
+      time_zone,
+    }),
+    bodyOf: (values) => values,
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet form={form} title={t('settings.company.details')} onClose={onClose}>
+      <Text color="muted">{t('settings.company.onDocuments')}</Text>
+      <TextField form={form} name="name" kind="name" label={t('auth.companyName')} />
+      <TextField form={form} name="address" label={t('settings.company.address')} />
+      <TextField form={form} name="phone" kind="phone" label={t('common.phone')} />
+      <TextField form={form} name="tax_no" label={t('settings.company.taxNo')} />
+      <PickField
+        form={form}
+        name="time_zone"
+        label={t('settings.company.timeZone')}
+        hint={t('settings.company.timeZoneHint')}
+        options={timeZoneOptions(company.time_zone)}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,81 @@
+import { companyRoutes } from '@timesheet/domain/members/contract';
+import Constants from 'expo-constants';
+import { useState, type ReactElement } from 'react';
+import { Card, RowsCard, SectionTitle } from '@/components/Card';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { IconTile } from '@/components/Icon';
+import { LanguageSwitch } from '@/components/LanguageSwitch';
+import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { ListRow } from '@/components/ListRow';
+import { Segmented } from '@/components/Segmented';
+import { Text } from '@/components/Text';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan, useMe } from '@/hooks/useMe';
+import { signOut } from '@/services/api';
+import { confirm } from '@/services/overlays';
+import { usePreferences } from '@/services/preferences';
+import { BooksSheet } from './BooksSheet';
+import { CompanySettings } from './CompanySettings';
+import { CompanySheet } from './CompanySheet';
+import { PasswordSheet } from './PasswordSheet';
+
+const themes = ['automatic', 'light', 'dark'] as const;
+const sheets = { company: CompanySheet, books: BooksSheet, password: PasswordSheet };
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useLocale();
+  const { email } = useMe();
+  const isOwner = useCan(companyRoutes.update.access);
+  const theme = usePreferences((preferences) => preferences.theme);
+  const [opened, setOpened] = useState<keyof typeof sheets>();
+  const OpenedSheet = opened && sheets[opened];
+
+  async function askToSignOut(): Promise<void> {
+    const question = {
+      title: t('settings.signOutTitle'),
+      message: t('settings.signOutMessage'),
+      confirmLabel: t('settings.signOut'),
+    };
+    if (await confirm(question)) await signOut();
+  }
+
+  return (
+    <Screen title={t('more.Settings')}>
+      <ScreenScroll>
+        {isOwner && <CompanySettings onOpen={setOpened} />}
+        <SectionTitle title={t('settings.device')} />
+        <Card>
+          <FieldFrame label={t('common.language')}>
+            <LanguageSwitch />
+          </FieldFrame>
+          <FieldFrame label={t('settings.theme')}>
+            <Segmented
+              label={t('settings.theme')}
+              segments={themes.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+              value={theme}
+              onChange={(chosen) => usePreferences.setState({ theme: chosen })}
+            />
+          </FieldFrame>
+        </Card>
+        <SectionTitle title={t('settings.account')} />
+        <RowsCard>
+          <ListRow
+            title={t('settings.changePassword')}
+            leading={<IconTile name="key" />}
+            onPress={() => setOpened('password')}
+          />
+          <ListRow
+            title={t('settings.signOut')}
+            subtitle={email}
+            leading={<IconTile name="log-out" tone="red" />}
+            onPress={askToSignOut}
+          />
+        </RowsCard>
+        <Text variant="caption" color="muted" align="center">
+          {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+        </Text>
+      </ScreenScroll>
+      {OpenedSheet && <OpenedSheet onClose={() => setOpened(undefined)} />}
+    </Screen>
+  );
+}

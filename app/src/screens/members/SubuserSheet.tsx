@@ -1,0 +1,78 @@
+import { levels, modules, type Permissions } from '@timesheet/domain/access/permissions';
+import { presets, type Preset } from '@timesheet/domain/access/presets';
+import { memberRoutes, type Member } from '@timesheet/domain/members/contract';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Chip } from '@/components/Chip';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { FormSheet } from '@/components/form/FormSheet';
+import { TextField } from '@/components/form/TextField';
+import { Row } from '@/components/layout/Stack';
+import { useLocale } from '@/hooks/useLocale';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { CodeSheet } from './CodeSheet';
+import { memberName, presetNames, presetOf, type MemberWithCode } from './describe-member';
+import { MemberActions } from './MemberActions';
+import { MemberFacts } from './MemberFacts';
+
+type Values = Permissions & { name: string };
+
+/** Invites a sub-user, or changes what one may do. */
+export function SubuserSheet({ member, onClose }: { member?: Member; onClose(): void }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const [issued, setIssued] = useState<MemberWithCode>();
+  const form = useRecordForm<Member, Values, typeof memberRoutes.invite>({
+    routes: { create: memberRoutes.invite, update: memberRoutes.update },
+    row: member,
+    valuesOf: (row) => ({
+      name: row?.name ?? '',
+      ...(row?.permissions ?? presets.foreman),
+    }),
+    bodyOf: ({ name, ...permissions }) => ({ role: 'subuser', name, permissions }),
+    onSaved: member ? onClose : setIssued,
+  });
+  const chosenPreset = presetOf(useWatch({ control: form.control }) as Values);
+  const choices = levels.map((level) => ({ value: level, label: t(`members.levels.${level}`) }));
+
+  function startFrom(preset: Preset): void {
+    for (const module of modules) form.setValue(module, presets[preset][module], { shouldDirty: true });
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={member ? memberName(locale, member) : t('members.invite')}
+      saveLabel={member ? undefined : t('members.createCode')}
+      onClose={onClose}
+    >
+      {member && <MemberFacts member={member} />}
+      {member && <MemberActions member={member} onStatusChanged={onClose} />}
+      <TextField form={form} name="name" kind="name" label={t('common.name')} hint={t('members.nameHint')} />
+      <FieldFrame label={t('members.startFrom')}>
+        <Row wrap>
+          {presetNames.map((preset) => (
+            <Chip
+              key={preset}
+              label={t(`members.presets.${preset}`)}
+              selected={preset === chosenPreset}
+              onPress={() => startFrom(preset)}
+            />
+          ))}
+        </Row>
+      </FieldFrame>
+      {modules.map((module) => (
+        <ChoiceField
+          key={module}
+          form={form}
+          name={module}
+          label={t(`members.modules.${module}.name`)}
+          hint={t(`members.modules.${module}.shows`)}
+          choices={choices}
+        />
+      ))}
+      {issued && <CodeSheet issued={issued} onClose={onClose} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { modules, type Permissions } from '@timesheet/domain/access/permissions';
+import { presets, type Preset } from '@timesheet/domain/access/presets';
+import type { Member } from '@timesheet/domain/members/contract';
+import type { Locale } from '@/utils/locale';
+
+/** `invite_code` is there only in the answer that made it, and is `null` when that answer is repeated. */
+export type MemberWithCode = Member & { invite_code?: string | null };
+
+export const presetNames = Object.keys(presets) as Preset[];
+
+export const presetOf = (permissions: Permissions): Preset | undefined =>
+  presetNames.find((preset) => modules.every((module) => presets[preset][module] === permissions[module]));
+
+export const memberName = ({ t }: Locale, member: Member): string =>
+  member.staff_name ?? member.name ?? member.email ?? t('members.unnamed');
+
+export function describeAccess({ t }: Locale, { role, permissions }: Member): string {
+  if (role !== 'subuser') return t(`members.roles.${role}`);
+  const preset = presetOf(permissions);
+  if (preset) return t(`members.presets.${preset}`);
+  const open = modules.filter((module) => permissions[module] !== 'none');
+  return open.map((module) => t(`members.modules.${module}.name`)).join(', ') || t('members.noModules');
+}
+
+/** How long the member's unused code lasts, if there is one. */
+export function describeCode({ t, instant }: Locale, { code_expires_at }: Member): string | undefined {
+  if (!code_expires_at) return undefined;
+  return Date.parse(code_expires_at) > Date.now()
+    ? t('members.code.validUntil', { time: instant(code_expires_at) })
+    : t('members.code.expired');
+}
