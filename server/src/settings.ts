@@ -1,15 +1,30 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import * as z from 'zod';
 
-const environment = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z
-    .string()
-    .default('data')
-    .transform((folder) => resolve(folder)),
-  DATABASE_URL: z.string().optional(),
-});
+const folder = z.string().transform((path) => resolve(path));
+
+const environment = z
+  .object({
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: folder.prefault('data'),
+    BACKUP_DIR: folder.optional(),
+    DATABASE_URL: z
+      .url({ protocol: /^postgres(ql)?$/, error: 'Expected postgres://user:password@host/database' })
+      .optional(),
+    SIGNUP: z
+      .string()
+      .trim()
+      .toLowerCase()
+      .pipe(z.enum(['open', 'closed']))
+      .default('open'),
+    TRUST_PROXY: z
+      .string()
+      .transform((list) => list.trim().split(/[\s,]+/))
+      .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "Expected the proxy's address or range")))
+      .optional(),
+  })
+  .transform((settings) => ({ ...settings, BACKUP_DIR: settings.BACKUP_DIR ?? join(settings.DATA_DIR, 'backups') }));
 
 export type Settings = z.output<typeof environment>;
 

@@ -15,10 +15,26 @@ export interface Queries {
 }
 
 export interface Database {
+  /** Set for a PostgreSQL server. */
+  url?: string;
+  /** Set for an embedded database that is on disk. */
+  folder?: string;
   /** A connection as the database's owner, whom no policy binds, outside any transaction. */
   connect<Result>(work: (db: Queries) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
+
+/** The database could not be reached, or the connection broke. A later request gets a new one. */
+export class DatabaseUnavailable extends Error {
+  constructor(cause: unknown) {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    super(`The database is not answering: ${message || code}`, { cause });
+  }
+}
+
+// PostgreSQL is stopping, or has ended the session.
+const endsConnection = (error: unknown): boolean =>
+  error instanceof pg.DatabaseError && /^(57P0|25P03)/.test(error.code ?? '');
 
 const { builtins, getTypeParser } = pg.types;
 const parseInstant: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
@@ -49,15 +65,19 @@ function queriesOn(client: pg.PoolClient): Queries {
 /** Both engines speak the wire protocol to one pool, so the rest of the server cannot tell them apart. */
 export function databaseOn(config: pg.PoolConfig, afterClose?: () => Promise<void>): Database {
   const pool = new pg.Pool({ ...config, types, idleTimeoutMillis: 0 });
+  const lost = new WeakSet<pg.PoolClient>();
   // A lost connection fails its query and leaves the pool. Without listeners it would also end the process.
-  pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
+  pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => lost.add(client)));
   return {
     async connect(work) {
-      const client = await pool.connect();
+      const client = await pool.connect().catch((error: unknown) => Promise.reject(new DatabaseUnavailable(error)));
       try {
         return await work(queriesOn(client));
+      } catch (error) {
+        if (endsConnection(error)) lost.add(client);
+        throw lost.has(client) ? new DatabaseUnavailable(error) : error;
       } finally {
-        client.release();
+        client.release(lost.has(client));
       }
     },
     async close() {
@@ -67,14 +87,20 @@ export function databaseOn(config: pg.PoolConfig, afterClose?: () => Promise<voi
   };
 }
 
-export const openServerDatabase = (url: string): Database =>
-  // Compiling a plan takes longer than any of this server's queries.
-  databaseOn({
+export const openServerDatabase = (url: string): Database => ({
+  url,
+  ...databaseOn({
     connectionString: url,
     max: 10,
     connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A process that freezes in mid-write must not hold its company's lock for ever.
+    idle_in_transaction_session_timeout: 60_000,
+    // Compiling a plan takes longer than any of this server's queries.
     options: '-c jit=off -c datestyle=ISO',
-  });
+  }),
+});
 
 /** Runs `work` in a transaction that `opening` begins. It gets the rows of the opening's last statement. */
 export function inTransaction<Result, Row = never>(
@@ -94,3 +120,8 @@ export function inTransaction<Result, Row = never>(
     }
   });
 }
+
+export const closingAfter = <Result>(
+  database: Database,
+  work: (database: Database) => Promise<Result>,
+): Promise<Result> => work(database).finally(() => database.close());

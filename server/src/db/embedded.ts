@@ -1,10 +1,9 @@
 import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
+import { existsSync } from 'node:fs';
 import { Duplex } from 'node:stream';
 import { Worker } from 'node:worker_threads';
-import { lock } from 'proper-lockfile';
 import { paths } from '../paths';
+import { databaseFolderIn, finishInstalling, installDatabase, lockDataDir, requireEngineVersion } from './data-folder';
 import { databaseOn, type Database } from './database';
 
 /** What `pg` needs of a socket, with the worker at the other end. */
@@ -30,27 +29,37 @@ class WorkerSocket extends Duplex {
   }
 }
 
-async function startEngine(folder?: string, afterClose?: () => Promise<void>): Promise<Database> {
+/** Opens the database in `folder`, or makes one there. It takes no lock. */
+export async function startEngine(folder?: string, afterClose?: () => void): Promise<Database> {
   const worker = new Worker(paths.embeddedWorker, { workerData: { folder }, execArgv: [] });
+  worker.on('message', ({ failure }: { failure?: string }) => {
+    if (failure === undefined) return;
+    // The engine cannot go on, and the next start recovers every confirmed write from its log.
+    console.error(failure);
+    process.exit(1);
+  });
   await once(worker, 'message');
-  return databaseOn({ max: 1, user: 'postgres', ssl: false, stream: () => new WorkerSocket(worker) }, async () => {
+  const connection = { max: 1, user: 'postgres', ssl: false, stream: () => new WorkerSocket(worker) };
+  const database = databaseOn(connection, async () => {
     worker.postMessage('close');
     await once(worker, 'exit');
-    await afterClose?.();
+    afterClose?.();
   });
+  return { ...database, folder };
 }
 
 export const openMemoryDatabase = (): Promise<Database> => startEngine();
 
 export async function openEmbeddedDatabase(dataDir: string): Promise<Database> {
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  // Two engines on one folder lose rows. The retries outlast the lock that a killed server leaves behind.
-  const unlock = await lock(dataDir, {
-    lockfilePath: join(dataDir, 'lock'),
-    stale: 5000,
-    retries: { retries: 14, factor: 1, minTimeout: 500 },
-  }).catch((cause: unknown) => {
-    throw new Error(`Another server is using ${dataDir}. Stop it, or set DATA_DIR to another folder.`, { cause });
-  });
-  return startEngine(join(dataDir, 'database'), unlock);
+  const unlock = lockDataDir(dataDir);
+  const folder = databaseFolderIn(dataDir);
+  try {
+    await finishInstalling(dataDir);
+    if (!existsSync(folder)) await installDatabase(dataDir, async (draft) => (await startEngine(draft)).close());
+    await requireEngineVersion(folder);
+    return await startEngine(folder, unlock);
+  } catch (error) {
+    unlock();
+    throw error;
+  }
 }

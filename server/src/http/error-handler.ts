@@ -1,4 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailable } from '../db/database';
 import { refusalFrom } from '../db/refusals';
 import { Refusal } from './refusal';
 
@@ -8,10 +9,18 @@ function refusalFromFramework({ statusCode = 500 }: FastifyError): Refusal | und
   return statusCode < 500 ? new Refusal('unreadable_request') : undefined;
 }
 
+/** Names what failed and where. A message can quote a wage, so its numbers and quoted values are masked. */
+export function forLog({ code, message, stack = '' }: Error & { code?: string }): object {
+  const masked = message
+    .replace(/"[^"]*"/g, (quoted) => (/^"[a-z_.]+"$/.test(quoted) ? quoted : '"…"'))
+    .replace(/\d+/g, '#');
+  return { code, cause: masked, stack: stack.match(/^ {4}at .*/gm)?.join('\n') };
+}
+
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const refusal = refusalFrom(error, request.method === 'DELETE') ?? refusalFromFramework(error);
-  // Only these parts: a database error's other fields can hold a wage.
-  if (!refusal) request.log.error({ code: error.code, stack: error.stack }, 'request failed');
-  const { status, body } = refusal ?? new Refusal('server_error');
+  if (!refusal) request.log.error({ route: request.routeOptions.url, ...forLog(error) }, 'request failed');
+  const { status, body } =
+    refusal ?? new Refusal(error instanceof DatabaseUnavailable ? 'database_unavailable' : 'server_error');
   return reply.code(status).send(body);
 }

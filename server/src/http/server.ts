@@ -2,21 +2,37 @@ import cors from '@fastify/cors';
 import { limits } from '@timesheet/domain/api/fields';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
+import { keepPlansFresh } from '../db/upkeep';
 import { endpoints } from '../endpoints';
+import { guardSignIn } from '../members/sign-in-guard';
 import { paths } from '../paths';
+import { compressLargeAnswers } from './compression';
 import { sendError } from './error-handler';
 import { publishOpenApi } from './openapi';
+import { addSecurityHeaders } from './security-headers';
 import { serveEndpoint } from './serve-endpoint';
 import { serveWebApp } from './web-app';
 
 export interface ServerOptions {
   database: Database;
+  signUpIsOpen?: boolean;
+  /** Addresses and ranges whose X-Forwarded-For is believed. */
+  proxies?: string[];
 }
 
 /** The API and the web app, not yet listening. */
-export function buildServer({ database }: ServerOptions): FastifyInstance {
-  const server = fastify({ bodyLimit: limits.bodyBytes, logger: { level: 'error' }, frameworkErrors: sendError });
+export function buildServer({ database, signUpIsOpen = true, proxies }: ServerOptions): FastifyInstance {
+  const server = fastify({
+    bodyLimit: limits.bodyBytes,
+    logger: { level: 'error' },
+    frameworkErrors: sendError,
+    trustProxy: proxies,
+    requestTimeout: 120_000,
+    return503OnClosing: false,
+  });
   server.setErrorHandler(sendError);
+  addSecurityHeaders(server);
+  keepPlansFresh(server, database);
 
   // Many clients name JSON as the content type of a request that has no body.
   const parseJson = server.getDefaultJsonParser('error', 'error');
@@ -28,7 +44,9 @@ export function buildServer({ database }: ServerOptions): FastifyInstance {
     async (api) => {
       // Sessions are bearer tokens, never cookies, so another origin gains nothing by calling.
       await api.register(cors, { methods: ['GET', 'POST', 'PATCH', 'DELETE'], maxAge: 86_400 });
+      await compressLargeAnswers(api);
       await publishOpenApi(api);
+      guardSignIn(api, signUpIsOpen);
       for (const endpoint of endpoints) serveEndpoint(api, endpoint, database);
     },
     { prefix: '/api' },

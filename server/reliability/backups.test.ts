@@ -1,0 +1,166 @@
+import { cpSync, existsSync, readdirSync, readFileSync, statSync, symlinkSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { expect, test } from 'vitest';
+import { apiClient, signUp } from '../testing/api-client';
+import { balancesOf, keepSampleBooks, sampleBalances } from '../testing/sample-books';
+import { newFolder, runCommand, startServer } from '../testing/server-process';
+import { everything, query, untilBackedUp, usePostgres } from './inspect';
+
+const postgres = usePostgres();
+const embedded = async () => ({ DATA_DIR: join(newFolder(), 'data') });
+const engines = [
+  ['the embedded engine', embedded],
+  ['PostgreSQL', postgres.newPlace],
+];
+const backupsIn = ({ DATA_DIR }) => readdirSync(join(DATA_DIR, 'backups')).sort();
+
+async function filled(place) {
+  const server = await startServer(place);
+  const owner = await keepSampleBooks(server.origin);
+  await untilBackedUp(owner);
+  await server.stop();
+  return owner;
+}
+
+async function succeed(place, ...words) {
+  const { status, output } = await runCommand(place, ...words);
+  expect(status, output).toBe(0);
+  return output.trim();
+}
+
+async function expectToWork(place, { token }) {
+  const server = await startServer(place);
+  const api = apiClient(server.origin, token);
+  expect(await balancesOf(api)).toEqual(sampleBalances);
+  await api.post('/staff', { name: 'Zeki', daily_wage: '900', start_date: '2026-01-01' });
+  expect((await api.get('/staff')).items.at(-1).name).toBe('Zeki');
+  expect(await balancesOf(await signUp(server.origin))).toEqual({});
+  await server.stop();
+}
+
+test('an embedded backup restores every row, keeps what it replaces, and is private', async () => {
+  const place = await embedded();
+  const owner = await filled(place);
+  const [file, before] = [await succeed(place, 'backup'), await everything(place)];
+  await query(place, `update notes set body = 'later'`);
+
+  const cutShort = join(newFolder(), 'cut.tar.gz');
+  writeFileSync(cutShort, readFileSync(file).subarray(0, -4));
+  expect(await runCommand(place, 'restore', cutShort)).toMatchObject({
+    status: 1,
+    output: expect.stringContaining('unpacked'),
+  });
+  expect(await query(place, 'select body from notes')).toEqual([{ body: 'later' }]);
+
+  const [, replaced] = /kept in (.+)\.$/.exec(await succeed(place, 'restore', file));
+  const paths = ['', ...readdirSync(place.DATA_DIR, { recursive: true })];
+  expect(paths.filter((path) => statSync(join(place.DATA_DIR, path)).mode & 0o077)).toEqual([]);
+  expect(await everything(place)).toEqual(before);
+  await expectToWork(place, owner);
+
+  const DATA_DIR = newFolder();
+  cpSync(replaced, join(DATA_DIR, 'database'), { recursive: true });
+  expect(await query({ DATA_DIR }, 'select body from notes')).toEqual([{ body: 'later' }]);
+});
+
+test('a move to PostgreSQL, and a backup from there, keep every row, policy, grant and default privilege', async () => {
+  const [source, moved, restored] = [await embedded(), await postgres.newPlace(), await postgres.newPlace()];
+  const owner = await filled(source);
+  const before = await everything(source);
+  expect(before.protections).toContainEqual(expect.stringMatching(/^default public f .*timesheet_runtime EXECUTE/));
+
+  await succeed({ ...moved, ...source }, 'move-to-postgres');
+  expect(await everything(moved)).toEqual(before);
+
+  const file = await succeed(moved, 'backup');
+  expect(statSync(file).mode & 0o077).toBe(0);
+  await succeed(restored, 'restore', file);
+  expect(await everything(restored)).toEqual(before);
+  await expectToWork(restored, owner);
+
+  const inUse = await everything(restored);
+  expect(await runCommand(restored, 'restore', file)).toMatchObject({
+    status: 1,
+    output: expect.stringContaining('not empty'),
+  });
+  expect(await everything(restored)).toEqual(inUse);
+
+  const [cutShort, empty] = [join(newFolder(), 'cut.dump'), await postgres.newPlace()];
+  writeFileSync(cutShort, readFileSync(file).subarray(0, -200));
+  expect((await runCommand(empty, 'restore', cutShort)).status).toBe(1);
+  expect((await everything(empty)).rows).toEqual({});
+});
+
+test.each(engines)(
+  'on %s, a missed backup is made at the next start, and one before a migration',
+  async (_, newPlace) => {
+    const place = await newPlace();
+    const { token } = await filled(place);
+    await (await startServer(place)).stop();
+    expect(backupsIn(place)).toHaveLength(1);
+
+    await query(place, `update private.backups set last_good_at = now() - interval '25 hours'`);
+    const server = await startServer(place);
+    const lastGood = async () =>
+      Date.parse((await apiClient(server.origin, token).get('/backups/status')).last_good_at);
+    await expect.poll(lastGood, { timeout: 60_000 }).toBeGreaterThan(Date.now() - 3_600_000);
+    await server.stop();
+    expect(backupsIn(place)).toHaveLength(2);
+
+    const nextRelease = newFolder();
+    for (const path of ['dist/server', 'server/migrations', 'package.json'])
+      cpSync(path, join(nextRelease, path), { recursive: true });
+    symlinkSync(resolve('node_modules'), join(nextRelease, 'node_modules'));
+    writeFileSync(join(nextRelease, 'server/migrations/999_next.sql'), 'delete from notes');
+    await (await startServer(place, { command: [process.execPath, join(nextRelease, 'dist/server/cli.js')] })).stop();
+    expect(await runCommand(place)).toMatchObject({ status: 1, output: expect.stringContaining('newer release') });
+
+    const restored = await newPlace();
+    await succeed(restored, 'restore', join(place.DATA_DIR, 'backups', backupsIn(place)[2]));
+    expect(await query(restored, 'select from notes')).toHaveLength(1);
+  },
+);
+
+test('without pg_dump the server runs, and the owner sees that the backup failed', async () => {
+  const place = await postgres.newPlace();
+  const server = await startServer({ ...place, PATH: newFolder() });
+  const owner = await signUp(server.origin);
+
+  await expect.poll(() => owner.get('/backups/status')).toEqual({ last_good_at: null, failed_at: expect.any(String) });
+  expect((await server.stop()).output).toContain('pg_dump was not found');
+  expect(backupsIn(place)).toEqual([]);
+  await untilBackedUp(apiClient((await startServer(place)).origin, owner.token));
+});
+
+test('a backup that is killed halfway never counts, and the next start clears it away', async () => {
+  const place = await embedded();
+  const server = await startServer(place);
+  await expect.poll(() => backupsIn(place), { interval: 2, timeout: 30_000 }).not.toEqual([]);
+  await server.stop('SIGKILL');
+  expect(backupsIn(place)).toEqual([expect.stringMatching(/^\.unfinished/)]);
+
+  await untilBackedUp(await signUp((await startServer(place)).origin));
+  expect(backupsIn(place)).toEqual([expect.stringMatching(/^\d.*\.tar\.gz$/)]);
+});
+
+test('the command line checks totals and resets a password, and refuses a folder without data', async () => {
+  const place = await postgres.newPlace();
+  const { origin } = await startServer(place);
+  const owner = await keepSampleBooks(origin);
+  await succeed(place, 'check');
+  await query(place, 'update account_totals set money_in = money_in + 0.01');
+  expect(await runCommand(place, 'check')).toMatchObject({
+    status: 1,
+    output: expect.stringContaining('account_totals'),
+  });
+
+  const [, password] = /password: (\S+)/.exec(await succeed(place, 'reset-password', owner.email.toUpperCase()));
+  expect((await owner.send('GET', '/me')).status).toBe(401);
+  await owner.post('/auth/login', { email: owner.email, password });
+  expect((await runCommand(place, 'reset-password', 'nobody@example.com')).status).toBe(1);
+
+  const mistyped = await embedded();
+  expect(await runCommand(mistyped, 'backup')).toMatchObject({ status: 1, output: expect.stringContaining('no data') });
+  expect((await runCommand(mistyped, 'bakcup')).status).toBe(1);
+  expect(existsSync(mistyped.DATA_DIR)).toBe(false);
+});

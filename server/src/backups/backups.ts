@@ -1,0 +1,82 @@
+import { createHash } from 'node:crypto';
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import sql from 'sql-template-tag';
+import type { Database } from '../db/database';
+import { renameDurably, seal, timeInName } from '../db/files';
+import { appliedMigrations, compareHistory, migrate } from '../db/migrate';
+import { writeArchive } from './archive';
+import { writeDump } from './dump';
+import { backupsToDelete } from './thinning';
+
+/** Names the source, so that databases that share a folder never thin out each other's backups. */
+function endingFor({ url, folder = '' }: Database): string {
+  const source = url ? new URL(url).host + new URL(url).pathname : folder;
+  return `_${createHash('sha256').update(source).digest('hex').slice(0, 8)}.${url ? 'dump' : 'tar.gz'}`;
+}
+
+/** A backup gets its name only once it is whole and on disk. */
+async function writeBackup(database: Database, backupDir: string, signal?: AbortSignal): Promise<string> {
+  const ending = endingFor(database);
+  const [workFolder, file] = [join(backupDir, `.unfinished${ending}.d`), join(backupDir, timeInName() + ending)];
+  const draft = join(workFolder, 'backup');
+  await rm(workFolder, { recursive: true, force: true });
+  await mkdir(workFolder, { recursive: true, mode: 0o700 });
+  try {
+    if (database.url) await writeDump(database.url, draft, signal);
+    else if (database.folder) await writeArchive(database, database.folder, draft, signal);
+    await seal(draft, false);
+    await renameDurably(draft, file);
+  } finally {
+    await rm(workFolder, { recursive: true, force: true });
+  }
+  const backups = (await readdir(backupDir)).filter((name) => name.endsWith(ending));
+  for (const name of backupsToDelete(backups)) await rm(join(backupDir, name));
+  return file;
+}
+
+/** One process at a time. An embedded database has only one. */
+function takingTurns<Result>(database: Database, work: () => Promise<Result>): Promise<Result> {
+  if (!database.url) return work();
+  return database.connect(async (db) => {
+    await db.script('select pg_advisory_lock(0, 1)');
+    return work().finally(() => db.script('select pg_advisory_unlock(0, 1)'));
+  });
+}
+
+/** Keeps the outcome for the owners' Settings. */
+async function recording(database: Database, backup: Promise<string>, signal?: AbortSignal): Promise<string> {
+  const record = (change: string): Promise<unknown> =>
+    database.connect((db) => db.script(`update private.backups set ${change}`));
+  const file = await backup.catch(async ({ message }: Error) => {
+    if (!signal?.aborted) await record('failed_at = clock()');
+    throw new Error(`The backup failed: ${message}`);
+  });
+  await record('last_good_at = clock(), failed_at = null');
+  return file;
+}
+
+export const backUp = (database: Database, backupDir: string): Promise<string> =>
+  takingTurns(database, () => recording(database, writeBackup(database, backupDir)));
+
+/** Asked every hour, this makes one backup a day. */
+export const backUpIfDue = (database: Database, backupDir: string, signal?: AbortSignal): Promise<void> =>
+  takingTurns(database, async () => {
+    const isFresh = await database.connect((db) =>
+      db.run(sql`
+        select from private.backups
+        where failed_at is null and last_good_at between clock() - interval '23.5 hours' and clock()`),
+    );
+    if (!isFresh) await recording(database, writeBackup(database, backupDir, signal), signal);
+  });
+
+/** A migration is all or nothing, so a failed backup is reported and does not keep the server down. */
+export const backUpAndMigrate = (database: Database, backupDir: string): Promise<void> =>
+  takingTurns(database, async () => {
+    const { done, missing } = await compareHistory(await database.connect(appliedMigrations));
+    if (missing.length === 0) return;
+    const backup = done.length > 0 ? writeBackup(database, backupDir) : undefined;
+    await Promise.allSettled([backup]);
+    await migrate(database);
+    if (backup) await recording(database, backup).catch(({ message }: Error) => console.error(message));
+  });

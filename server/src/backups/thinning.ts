@@ -1,0 +1,16 @@
+/** How many periods keep their newest backup. A period is a name's first characters: the instant, day, month or year. */
+const periods = [
+  { characters: Infinity, count: 5 },
+  { characters: 'YYYY-MM-DD'.length, count: 14 },
+  { characters: 'YYYY-MM'.length, count: 12 },
+  { characters: 'YYYY'.length, count: Infinity },
+];
+
+/** Counts only periods that have a backup, so a long pause or a wrong clock never deletes them all. */
+export function backupsToDelete(names: readonly string[]): string[] {
+  const oldestFirst = names.toSorted();
+  const kept = periods.flatMap(({ characters, count }) =>
+    [...new Map(oldestFirst.map((name) => [name.slice(0, characters), name])).values()].slice(-count),
+  );
+  return oldestFirst.filter((name) => !kept.includes(name));
+}

@@ -1,0 +1,43 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { FastifyInstance } from 'fastify';
+import { backUpAndMigrate, backUpIfDue } from '../backups/backups';
+import { closingAfter, type Database } from '../db/database';
+import { tidy } from '../db/upkeep';
+import { buildServer } from '../http/server';
+import type { Settings } from '../settings';
+import { openDatabase } from './open-database';
+
+const hour = 60 * 60 * 1000;
+
+/** Does the chores now and then every hour, until the signal. */
+async function doChores(database: Database, backupDir: string, signal: AbortSignal): Promise<void> {
+  const report = ({ message }: Error): void => void (signal.aborted || console.error(message));
+  while (!signal.aborted) {
+    await tidy(database).catch(report);
+    await backUpIfDue(database, backupDir, signal).catch(report);
+    await sleep(hour, undefined, { signal }).catch(report);
+  }
+}
+
+/** Lets the requests that have begun finish, without waiting on connections that are only being kept alive. */
+async function drain(server: FastifyInstance): Promise<void> {
+  setInterval(() => server.server.closeIdleConnections(), 50).unref();
+  setTimeout(() => server.server.closeAllConnections(), 8000).unref();
+  await server.close();
+}
+
+export async function serve(settings: Settings): Promise<void> {
+  await closingAfter(await openDatabase(settings), async (database) => {
+    await backUpAndMigrate(database, settings.BACKUP_DIR);
+    const server = buildServer({ database, signUpIsOpen: settings.SIGNUP === 'open', proxies: settings.TRUST_PROXY });
+    const address = await server.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
+      throw new Error(`Cannot listen there (${error.message}). Set PORT or HOST to something else.`);
+    });
+    const stopping = new AbortController();
+    // Not `once`: npm passes on the Ctrl-C that the terminal has already sent.
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopping.abort());
+    console.log(`Open ${address}`);
+    await doChores(database, settings.BACKUP_DIR, stopping.signal);
+    await drain(server);
+  });
+}

@@ -1,0 +1,105 @@
+import type { Database } from './database';
+
+interface Totals {
+  table: string;
+  /** With `company_id`, these name one row of totals. */
+  keys: string;
+  /** Rows to add up, each with what it adds to the totals' columns. */
+  sources: { from: string; keys?: string; adds: Record<string, string> }[];
+}
+
+const countOf = (condition: string): string => `(${condition})::int`;
+const movements = (kind: string): string => `cash_movements where kind = '${kind}'`;
+
+/** Says again, apart from the triggers, what each stored total means. */
+export const storedTotals: Totals[] = [
+  {
+    table: 'staff_totals',
+    keys: 'staff_id',
+    sources: [
+      {
+        from: 'timesheet_entries',
+        adds: {
+          earned: 'amount',
+          full_days: countOf("day_type = 'full'"),
+          half_days: countOf("day_type = 'half'"),
+          double_days: countOf("day_type = 'double'"),
+          absent_days: countOf("day_type = 'absent'"),
+          overtime_hours: 'overtime_hours',
+        },
+      },
+      { from: 'staff_adjustments', adds: { adjusted: 'effect' } },
+      { from: movements('staff_payment'), adds: { paid: '-cash_effect' } },
+    ],
+  },
+  {
+    table: 'account_totals',
+    keys: 'cash_account_id',
+    sources: [
+      { from: "cash_movements where direction = 'in'", adds: { money_in: 'amount' } },
+      { from: "cash_movements where direction = 'out'", adds: { money_out: 'amount' } },
+    ],
+  },
+  {
+    table: 'project_totals',
+    keys: 'project_id',
+    sources: [
+      { from: 'work_items', adds: { total: 'total' } },
+      { from: movements('collection'), adds: { collected: 'cash_effect' } },
+    ],
+  },
+  {
+    table: 'contractor_totals',
+    keys: 'contractor_id',
+    sources: [
+      { from: 'assignments', adds: { agreed: 'agreed_amount' } },
+      { from: movements('contractor_payment'), adds: { paid: '-cash_effect' } },
+    ],
+  },
+  {
+    table: 'given_totals',
+    keys: 'contractor_id, project_id',
+    sources: [
+      {
+        from: 'assignments',
+        keys: 'contractor_id, taken_project_id',
+        adds: {
+          agreed: 'agreed_amount',
+          jobs: '1',
+          jobs_in_progress: countOf("status = 'in_progress'"),
+          jobs_done: countOf("status = 'done'"),
+        },
+      },
+      { from: movements('contractor_payment'), adds: { paid: '-cash_effect', payments: '1' } },
+    ],
+  },
+];
+
+export const columnsOf = ({ sources }: Totals): string[] => [
+  ...new Set(sources.flatMap(({ adds }) => Object.keys(adds))),
+];
+
+/** Takes every row away from its stored total. Whatever does not come to zero is a fault. */
+function faultsIn(totals: Totals): string {
+  const { table, keys, sources } = totals;
+  const columns = columnsOf(totals);
+  const takenAway = sources.map((source) => {
+    const amounts = columns.map((column) => `-(${source.adds[column] ?? 0})`);
+    return `union all select company_id, ${source.keys ?? keys}, ${amounts.join()} from ${source.from}`;
+  });
+  return `
+    select concat_ws(' ', '${table}', ${keys}, 'of company', company_id) as fault
+    from (select company_id, ${keys}, ${columns.join()} from ${table} ${takenAway.join(' ')}) amounts
+    group by company_id, ${keys} having ${columns.map((column) => `sum(${column}) <> 0`).join(' or ')}`;
+}
+
+const halfTransfers = `
+  select concat_ws(' ', 'transfer', transfer_pair_id, 'of company', company_id) from ${movements('transfer')}
+  group by company_id, transfer_pair_id having count(*) <> 2 or sum(cash_effect) <> 0`;
+
+/** Names each stored total that differs from its rows, and each transfer whose legs do not match. */
+export async function recount(database: Database): Promise<string[]> {
+  const query = [...storedTotals.map(faultsIn), halfTransfers].join(' union all ');
+  const faults = await database.connect((db) => db.script<{ fault: string }>(query));
+  return faults.map(({ fault }) => fault);
+}

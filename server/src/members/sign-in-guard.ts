@@ -1,0 +1,31 @@
+import { authRoutes, email } from '@timesheet/domain/members/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { Refusal } from '../http/refusal';
+import { hashSecret } from './secrets';
+import { Throttle, type Attempt } from './throttle';
+
+const { signUp, signIn, acceptInvite, changePassword } = authRoutes;
+// Each of these tells whether a password or a code is right.
+const guardedPaths: string[] = [signUp, signIn, acceptInvite, changePassword].map(({ path }) => path);
+
+function attemptOf(kind: string, { ip, body, headers }: FastifyRequest): Attempt {
+  if (kind === changePassword.path) {
+    // Counted by session alone: a borrowed phone gets no more guesses by changing network.
+    const session = hashSecret(headers.authorization?.split(' ').at(-1) ?? '');
+    return { kind, address: session, account: session };
+  }
+  return { kind, address: ip, account: email.safeParse((body as { email?: unknown } | null)?.email).data ?? '' };
+}
+
+/** Throttles guessing on the routes that are added after this, and closes sign-up if asked. */
+export function guardSignIn(api: FastifyInstance, signUpIsOpen: boolean): void {
+  const throttle = new Throttle(guardedPaths);
+  api.addHook('onRoute', (route) => {
+    const { routePath, handler } = route;
+    if (!guardedPaths.includes(routePath)) return;
+    route.handler = async (request, reply) => {
+      if (routePath === signUp.path && !signUpIsOpen) throw new Refusal('signup_closed');
+      return throttle.run(attemptOf(routePath, request), async () => handler.call(api, request, reply));
+    };
+  });
+}
