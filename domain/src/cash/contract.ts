@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { edit, view } from '../access/permissions';
 import { balance, bulkRows, day, fails, id, longText, name, out, positiveMoney, signedMoney } from '../api/fields';
-import { changesTo, crudRoutes, idFilters, period, route } from '../api/route';
+import { changesTo, crudRoutes, idFilters, pageOf, paging, period, route } from '../api/route';
 import { accountTypes, directions, movementKinds } from './rules';
 
 const account = z.object({
@@ -111,5 +111,27 @@ export const movementRoutes = {
       ),
     response: savedMovements,
     creates: true,
+  }),
+};
+
+const payDayRow = z.object({
+  id: out.id.meta({ description: "The person's id" }),
+  name: out.text,
+  active: z.boolean(),
+  balance: out.money,
+  to_pay: out.money.meta({
+    description: "Earned and adjusted up to the day, less every payment so far, between zero and today's balance",
+  }),
+});
+export type PayDayRow = z.output<typeof payDayRow>;
+
+export const payDayRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/pay-day',
+    summary: 'List what to pay each active person, and each inactive one who is still owed',
+    access: view('staff'),
+    query: z.object({ ...paging, up_to: day.optional().meta({ description: 'Today, if left out' }) }),
+    response: pageOf(payDayRow),
   }),
 };

@@ -18,3 +18,7 @@ export const partyModules: Record<PaymentKind, Module> = {
   contractor_payment: 'given',
   collection: 'taken',
 };
+
+/** The way that a kind's money normally goes. Money that comes back is the same kind in the other direction. */
+export const usualDirection = (kind: MovementKind): Direction =>
+  kind === 'collection' || kind === 'other_income' ? 'in' : 'out';

@@ -3,6 +3,7 @@ import { namingRows } from '../db/refusals';
 import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { addMovements, addTransfer, changeMovement, movements, removeMovement } from './movements';
+import { payDayEndpoint } from './pay-day';
 
 const accounts = new Table<CashAccount>('cash_accounts', 'cash_account_rows');
 
@@ -13,6 +14,7 @@ export const cashEndpoints: Endpoint[] = [
   endpoint(movementRoutes.update, ({ db, id, body }) => changeMovement(db, id, body)),
   endpoint(movementRoutes.remove, ({ db, id }) => removeMovement(db, id)),
   endpoint(movementRoutes.transfer, ({ db, body }) => addTransfer(db, body)),
+  payDayEndpoint,
   endpoint(movementRoutes.createMany, ({ db, body }) =>
     namingRows(
       'movements',

@@ -1,1 +1,1 @@
-export {};
+export { AccountsScreen as Accounts } from './AccountsScreen';

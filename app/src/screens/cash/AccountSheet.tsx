@@ -1,0 +1,86 @@
+import { accountRoutes, movementRoutes, type CashAccount } from '@timesheet/domain/cash/contract';
+import { accountTypes } from '@timesheet/domain/cash/rules';
+import { absolute, add, signOf, subtract, zero } from '@timesheet/domain/money/decimal';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { FormSheet } from '@/components/form/FormSheet';
+import { NumberField } from '@/components/form/NumberField';
+import { decimalIn } from '@/components/form/NumberInput';
+import { TextField } from '@/components/form/TextField';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useAction } from '@/hooks/useAction';
+import { useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { call } from '@/services/api';
+import { HistoryButton } from './HistoryButton';
+
+interface Props {
+  account?: CashAccount;
+  onClose(saved?: CashAccount): void;
+  onDeleted?(): void;
+}
+
+export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): ReactElement {
+  const { t, money } = useLocale();
+  const action = useAction();
+  const form = useRecordForm({
+    routes: accountRoutes,
+    row: account,
+    valuesOf: (row: CashAccount | undefined) => ({
+      name: row?.name ?? '',
+      type: row?.type ?? 'cash',
+      opening_balance: row?.opening_balance ?? '',
+    }),
+    bodyOf: (values) => ({ ...values, opening_balance: values.opening_balance || zero }),
+    onSaved: onClose,
+  });
+  const latest = useApi(account && call(movementRoutes.list, { query: { cash_account_id: account.id, limit: 1 } }));
+  const hasMovements = Boolean(latest.data?.items.length);
+
+  const [name, opening] = useWatch({ control: form.control, name: ['name', 'opening_balance'] });
+  const raisedBy = subtract(decimalIn(opening) ?? zero, account?.opening_balance ?? zero);
+  const balance = add(account?.balance ?? zero, raisedBy);
+
+  const remove = (gone: CashAccount): Promise<void> =>
+    action.remove(
+      call(accountRoutes.remove, { id: gone.id }),
+      {
+        title: t('cash.deleteAccount', { name: gone.name }),
+        message: t('cash.deleteAccountMessage', { amount: money(gone.balance) }),
+      },
+      () => onDeleted(),
+    );
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(account ? 'cash.editAccount' : 'cash.newAccount')}
+      actions={account && <HistoryButton rowId={account.id} />}
+      onClose={() => onClose()}
+      onDelete={account && latest.data && !hasMovements && (() => remove(account))}
+    >
+      <TextField form={form} name="name" kind="name" label={t('common.name')} autoFocus={!account} />
+      <ChoiceField
+        form={form}
+        name="type"
+        label={t('cash.type')}
+        choices={accountTypes.map((value) => ({ value, label: t(`cash.types.${value}`) }))}
+      />
+      <NumberField form={form} name="opening_balance" signed label={t('cash.opening')} hint={t('cash.openingHint')} />
+      {signOf(raisedBy) < 0 && signOf(balance) < 0 && (
+        <Notice
+          kind="warning"
+          message={t('cash.willBeBelowZero', { name: name || t('cash.account'), amount: money(absolute(balance)) })}
+        />
+      )}
+      {hasMovements && (
+        <Text variant="caption" color="muted">
+          {t('cash.cannotDelete')}
+        </Text>
+      )}
+    </FormSheet>
+  );
+}

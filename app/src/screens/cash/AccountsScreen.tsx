@@ -1,0 +1,68 @@
+import { accountRoutes, type CashAccount } from '@timesheet/domain/cash/contract';
+import { signOf, sum } from '@timesheet/domain/money/decimal';
+import { useState, type ReactElement } from 'react';
+import { BalanceCard } from '@/components/BalanceCard';
+import { Button, IconButton } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconTile } from '@/components/Icon';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { ListRow } from '@/components/ListRow';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import { useNavigate } from '@/navigation/useNavigate';
+import { AccountSheet } from './AccountSheet';
+import { useAccounts } from './useAccounts';
+
+const tiles = { cash: { name: 'wallet', tone: 'green' }, bank: { name: 'business', tone: 'indigo' } } as const;
+
+export function AccountsScreen(): ReactElement {
+  const { t, money } = useLocale();
+  const { open, canOpen } = useNavigate();
+  const { accounts, ...query } = useAccounts();
+  const [isAdding, setIsAdding] = useState(false);
+  const add = useCan(accountRoutes.create.access) && { label: t('cash.addAccount'), onPress: () => setIsAdding(true) };
+
+  function renderRow({ id, name, type, balance }: CashAccount): ReactElement {
+    const isBelowZero = signOf(balance) < 0;
+    return (
+      <ListRow
+        leading={<IconTile {...tiles[type]} />}
+        title={name}
+        subtitle={t(`cash.types.${type}`)}
+        value={money(balance)}
+        valueColor={isBelowZero ? 'orange' : undefined}
+        valueNote={isBelowZero ? t('cash.belowZero') : undefined}
+        onPress={() => open('Account', { id })}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t('tabs.cash')} actions={add && <IconButton icon="add" {...add} />}>
+      <ScreenList
+        query={query}
+        rows={accounts}
+        renderRow={renderRow}
+        header={
+          accounts.length > 0 && (
+            <BalanceCard
+              label={t('cash.total')}
+              balance={sum(accounts.map(({ balance }) => balance))}
+              action={canOpen('PayDay') && <Button label={t('payDay.title')} onPress={() => open('PayDay')} />}
+            />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="wallet-outline"
+            tone="green"
+            message={t(add ? 'cash.addFirst' : 'cash.none')}
+            action={add}
+          />
+        }
+      />
+      {isAdding && <AccountSheet onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Movement } from '@timesheet/domain/cash/contract';
+import { usualDirection } from '@timesheet/domain/cash/rules';
+import type { ReactElement } from 'react';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { Text } from '@/components/Text';
+import { useLocale } from '@/hooks/useLocale';
+import type { TextKey } from '@/locales';
+import { savedValues } from './movement-values';
+import { useAccounts } from './useAccounts';
+
+/** A movement for someone who may not change it. */
+export function MovementFacts({ movement }: { movement: Movement }): ReactElement {
+  const { t, money, day } = useLocale();
+  const { accounts } = useAccounts();
+  const { kind, direction, amount, date, description, ...ids } = savedValues(movement);
+  const nameOf = (id: string): string | undefined => accounts.find((account) => account.id === id)?.name;
+  const usual = usualDirection(kind);
+  const fact = (label: TextKey, value: string | undefined): ReactElement | null =>
+    value ? (
+      <FieldFrame label={t(label)}>
+        <Text variant="input">{value}</Text>
+      </FieldFrame>
+    ) : null;
+
+  return (
+    <>
+      <Text variant="figure">{money(amount)}</Text>
+      {kind === 'transfer' ? (
+        <>
+          {fact('cash.fromAccount', nameOf(ids.from_account_id))}
+          {fact('cash.toAccount', nameOf(ids.to_account_id))}
+        </>
+      ) : (
+        <>
+          {fact('cash.account', nameOf(ids.cash_account_id))}
+          {fact('cash.direction', t(`cash.${direction === usual ? 'usual' : 'back'}.${usual}`))}
+        </>
+      )}
+      {fact('common.date', day(date))}
+      {fact('common.description', description)}
+    </>
+  );
+}

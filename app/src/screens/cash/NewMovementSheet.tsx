@@ -1,0 +1,45 @@
+import { movementRoutes } from '@timesheet/domain/cash/contract';
+import type { MovementKind, PaymentKind } from '@timesheet/domain/cash/rules';
+import type { ReactElement } from 'react';
+import { useLocale } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useMe';
+import { useSaveForm } from '@/hooks/useSaveForm';
+import { call, type Call } from '@/services/api';
+import { showToast } from '@/services/overlays';
+import { bodyOf, flowOf, newValues, type MovementValues } from './movement-values';
+import { MovementFields } from './MovementFields';
+import { NewMovementFormSheet } from './NewMovementFormSheet';
+import { useMovementValues } from './useMovementValues';
+
+export type OwnKind = Exclude<MovementKind, PaymentKind>;
+
+function requestFor(values: MovementValues): Call {
+  if (values.kind !== 'transfer') return call(movementRoutes.create, { body: bodyOf(values) });
+  const { from_account_id, to_account_id, amount, date, description } = values;
+  return call(movementRoutes.transfer, { body: { from_account_id, to_account_id, amount, date, description } });
+}
+
+interface Props {
+  kind: OwnKind;
+  accountId: string;
+  onClose(): void;
+}
+
+/** A new income, expense or transfer. */
+export function NewMovementSheet({ kind, accountId, onClose }: Props): ReactElement {
+  const { t } = useLocale();
+  const form = useSaveForm({
+    defaults: newValues(kind, useToday(), accountId),
+    request: requestFor,
+    onSaved() {
+      showToast({ message: t('common.saved') });
+      onClose();
+    },
+  });
+  const change = { after: flowOf(useMovementValues(form)) };
+  return (
+    <NewMovementFormSheet form={form} title={t(`movementKinds.${kind}`)} onClose={onClose}>
+      <MovementFields form={form} change={change} autoFocus />
+    </NewMovementFormSheet>
+  );
+}

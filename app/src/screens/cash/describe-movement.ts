@@ -1,0 +1,33 @@
+import type { CashAccount, Movement } from '@timesheet/domain/cash/contract';
+import { accountEffects, partyBalanceAfter } from '@timesheet/domain/cash/effects';
+import { isPaymentKind } from '@timesheet/domain/cash/rules';
+import type { Money } from '@timesheet/domain/money/decimal';
+import { wordBalance } from '@/utils/balance';
+import { joinFacts } from '@/utils/join-facts';
+import type { Locale } from '@/utils/locale';
+
+export const movementTitle = ({ t }: Locale, { kind, party_name }: Movement): string =>
+  joinFacts(t(`movementKinds.${kind}`), party_name);
+
+/** What a delete takes away, and then a line for each balance that it changes. */
+export function describeDeletion(
+  locale: Locale,
+  movement: Movement,
+  accounts: readonly CashAccount[],
+  partyBalance: Money | undefined,
+): string {
+  const { t, money, day } = locale;
+  const { kind, party_name } = movement;
+  const change = { before: movement };
+  const lines = accountEffects(accounts, change).map(({ account: { name, balance }, after, overdraws }) =>
+    t(overdraws ? 'cash.goesBelowZero' : 'cash.goes', { name, before: money(balance), after: money(after) }),
+  );
+  if (isPaymentKind(kind) && party_name && partyBalance) {
+    const before = wordBalance(locale, partyBalance, kind).text;
+    const after = wordBalance(locale, partyBalanceAfter(partyBalance, change), kind).text;
+    lines.unshift(t('cash.goes', { name: party_name, before, after }));
+  }
+  return [joinFacts(movementTitle(locale, movement), money(movement.amount), day(movement.date)), '', ...lines].join(
+    '\n',
+  );
+}

@@ -1,0 +1,29 @@
+import { accountRoutes, type CashAccount } from '@timesheet/domain/cash/contract';
+import { useEffect, useState } from 'react';
+import { useAll, type Loadable } from '@/hooks/useApi';
+import { nameOf, useSearch } from '@/hooks/useSearch';
+import { call } from '@/services/api';
+import { userStorage } from '@/services/session';
+
+const lastUsedKey = 'last-account';
+
+/** Every cash account, in the user's alphabet. */
+export function useAccounts(): Loadable<CashAccount[]> & { accounts: CashAccount[] } {
+  const query = useAll(call(accountRoutes.list));
+  return { ...query, accounts: useSearch(query.data, nameOf).found };
+}
+
+export const rememberAccount = (id: string): void => void userStorage.setItem(lastUsedKey, id);
+
+/** The account to start a payment with: the last one used on this device, or the only one. It is offered once. */
+export function useOfferedAccount(): string | undefined {
+  const { accounts } = useAccounts();
+  const [offered, setOffered] = useState<string>();
+  useEffect(() => {
+    void userStorage.getItem(lastUsedKey).then((lastUsed) => {
+      const account = accounts.find(({ id }) => id === lastUsed || accounts.length === 1);
+      setOffered((earlier) => earlier ?? account?.id);
+    });
+  }, [accounts]);
+  return offered;
+}

@@ -1,0 +1,80 @@
+import { check } from '@timesheet/domain/api/field-errors';
+import { movementRoutes } from '@timesheet/domain/cash/contract';
+import type { PaymentKind } from '@timesheet/domain/cash/rules';
+import type { Money } from '@timesheet/domain/money/decimal';
+import { useEffect, useRef } from 'react';
+import { useLocale } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useMe';
+import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
+import { call } from '@/services/api';
+import { showToast } from '@/services/overlays';
+import { bodyOf, newValues, workValue, type MovementValues } from './movement-values';
+import { rememberAccount, useOfferedAccount } from './useAccounts';
+import { isInDoubt } from './useHeld';
+
+/** Something that a contractor can be paid for: an assignment, or all their work on a project. */
+export interface Work {
+  key: string;
+  label: string;
+  balance: Money;
+  project_id?: string | null;
+  assignment_id?: string | null;
+}
+
+export interface PaymentProps {
+  kind: PaymentKind;
+  party: { id: string; name: string; balance: Money };
+  works?: readonly Work[];
+  initialWorkKey?: string;
+  /** A last question. False keeps the form open. */
+  beforeSave?(): Promise<boolean>;
+  onClose(): void;
+}
+
+/** Fills a field that is still empty, without counting as the user's input. */
+function useOffer(form: SaveForm<MovementValues>, name: 'cash_account_id' | 'work', value: string | undefined): void {
+  const { getValues, resetField } = form;
+  const offer = isInDoubt(form.saver) ? undefined : value;
+  useEffect(() => {
+    if (offer && !getValues(name)) resetField(name, { defaultValue: offer });
+  }, [getValues, resetField, name, offer]);
+}
+
+export function usePaymentForm(props: PaymentProps): SaveForm<MovementValues> {
+  const { kind, party, works = [], initialWorkKey, beforeSave, onClose } = props;
+  const { t, money } = useLocale();
+  const isAsking = useRef(false);
+
+  async function isWanted(): Promise<boolean> {
+    if (!beforeSave) return true;
+    // The button is still live while the question is open, and a second tap must not queue a second payment.
+    if (isAsking.current) return false;
+    isAsking.current = true;
+    return beforeSave().finally(() => (isAsking.current = false));
+  }
+
+  const form: SaveForm<MovementValues> = useSaveForm({
+    defaults: newValues(kind, useToday()),
+    async request(values) {
+      const request = call(movementRoutes.create, { body: { ...bodyOf(values), ref_id: party.id } });
+      if (isInDoubt(form.saver)) return request;
+      if (works.length > 0 && values.work === null) return void form.setError('work', { type: 'required' });
+      const isInvalid = check(movementRoutes.create.body, request.body).fields !== undefined;
+      return isInvalid || (await isWanted()) ? request : undefined;
+    },
+    onSaved({ cash_account_id, direction, amount }) {
+      rememberAccount(cash_account_id);
+      showToast({ message: t(`payment.saved.${direction}`, { name: party.name, amount: money(amount) }) });
+      onClose();
+    },
+    onRefused({ code, params }) {
+      // The form now shows the fresh balance, so saving again is a decision made on it.
+      if (code === 'balance_moved') form.setValue('expected_balance', params.balance);
+    },
+  });
+
+  const meant = works.find(({ key }) => key === initialWorkKey) ?? (works.length === 1 ? works[0] : undefined);
+  useOffer(form, 'work', meant && workValue(meant));
+  useOffer(form, 'cash_account_id', useOfferedAccount());
+  return form;
+}
