@@ -35,7 +35,7 @@ export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): 
       opening_balance: row?.opening_balance ?? '',
     }),
     bodyOf: (values) => ({ ...values, opening_balance: values.opening_balance || zero }),
-    onSaved: onClose,
+    onSaved: (saved) => onClose(saved),
   });
   const latest = useApi(account && call(movementRoutes.list, { query: { cash_account_id: account.id, limit: 1 } }));
   const hasMovements = Boolean(latest.data?.items.length);
