@@ -44,6 +44,7 @@ create table given_totals (
   unique nulls not distinct (company_id, contractor_id, project_id)
 );
 create index on given_totals (company_id, seq);
+create index on given_totals (company_id, project_id, seq);
 call private.protect('contractor_totals', $$(select can_view('given'))$$);
 call private.protect('given_totals', $$(select can_view('given'))$$);
 grant select on contractor_totals, given_totals to timesheet_runtime;
@@ -92,6 +93,7 @@ create table assignments (
 );
 create index on assignments (company_id, seq);
 create index on assignments (company_id, contractor_id, seq);
+create index on assignments (company_id, contractor_id, taken_project_id, seq);
 create index on assignments (company_id, taken_project_id, seq);
 create index on assignments (company_id, work_item_id) where work_item_id is not null;
 call private.protect('assignments', $$(select can_view('given'))$$, $$(select can_edit('given'))$$);
@@ -131,7 +133,7 @@ begin
   elsif new.taken_project_id is null or new.taken_project_id = old.taken_project_id then
     new.taken_project_id := item_project;
   else
-    perform refuse('item_of_other_project', 'work_item_id');
+    perform refuse('item_of_other_project', 'work_item_id', jsonb_build_object('work_item_id', new.work_item_id));
   end if;
   return new;
 end $$;
@@ -147,9 +149,13 @@ begin
   if (new.date, new.contractor_id, new.taken_project_id) is distinct from (old.date, old.contractor_id, old.taken_project_id) then
     perform private.require_not_future(company, new.date), private.require_open(company, least(new.date, old.date));
   end if;
+  -- No revision stands before its assignment: those that a later date overtakes become part of the first amount.
+  if new.date > old.date then
+    delete from assignment_revisions where company_id = company and assignment_id = new.id and date <= new.date;
+  end if;
   if new.agreed_amount <> old.agreed_amount then
     perform private.require_open(company, today, 'agreed_amount');
-    if new.date < today or exists (select from assignment_revisions where company_id = company and assignment_id = new.id) then
+    if new.date < today then
       insert into assignment_revisions (company_id, assignment_id, date, amount)
       values (company, new.id, today, new.agreed_amount - old.agreed_amount);
     end if;

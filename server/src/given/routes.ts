@@ -2,15 +2,19 @@ import {
   assignmentRoutes,
   contractorRoutes,
   givenProjectRoutes,
-  type Assignment,
   type Contractor,
-  type GivenProject,
 } from '@timesheet/domain/given/contract';
 import { Table } from '../db/table';
-import { crudEndpoints, type Endpoint } from '../http/endpoint';
+import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
+import { assignJobs, assignments, listAssignments } from './assignments';
+import { listGivenProjects } from './given-projects';
+
+const { list, createMany, ...plainRoutes } = assignmentRoutes;
 
 export const givenEndpoints: Endpoint[] = [
   ...crudEndpoints(new Table<Contractor>('contractors', 'contractor_rows'), contractorRoutes),
-  ...crudEndpoints(new Table<Assignment>('assignments', 'assignment_rows'), assignmentRoutes),
-  ...crudEndpoints(new Table<GivenProject>('given_totals', 'given_project_rows'), givenProjectRoutes),
+  ...crudEndpoints(assignments, plainRoutes),
+  endpoint(list, ({ db, query }) => listAssignments(db, query)),
+  endpoint(createMany, async ({ db, body }) => ({ items: await assignJobs(db, body) })),
+  endpoint(givenProjectRoutes.list, ({ db, query }) => listGivenProjects(db, query)),
 ];

@@ -1,0 +1,41 @@
+import type { Page, Received } from '@timesheet/domain/api/route';
+import type { Assignment, assignmentRoutes } from '@timesheet/domain/given/contract';
+import sql from 'sql-template-tag';
+import type { Queries } from '../db/database';
+import { newestFirst, pageOf } from '../db/paging';
+import { namingRows, refusalFrom } from '../db/refusals';
+import { Table } from '../db/table';
+import { matchingWork } from './filters';
+
+type Query = Received<typeof assignmentRoutes.list>['query'];
+type NewJobs = Received<typeof assignmentRoutes.createMany>['body'];
+
+export const assignments = new Table<Assignment>('assignments', 'assignment_rows');
+
+// A job that no payment names is still settled once its project is paid as a whole.
+const ofUnpaidProject = sql`exists (
+  select from given_totals t
+  where t.contractor_id = a.contractor_id and t.project_id is not distinct from a.taken_project_id and t.balance > 0)`;
+
+export function listAssignments(db: Queries, { limit, cursor, ...filters }: Query): Promise<Page<Assignment>> {
+  const rows = sql`
+    select * from assignment_rows a where ${matchingWork(filters)} and ${filters.unpaid ? ofUnpaidProject : sql`true`}`;
+  return pageOf(db, rows, newestFirst, { limit, cursor });
+}
+
+export async function assignJobs(db: Queries, { jobs, ...place }: NewJobs): Promise<Assignment[]> {
+  const insert = db.all<{ id: string }>(sql`
+    insert into assignments (contractor_id, taken_project_id, date, work_item_id, description, agreed_amount, status)
+    select ${place.contractor_id}, ${place.taken_project_id ?? null}, coalesce(${place.date ?? null}, today()),
+           work_item_id, description, agreed_amount, coalesce(status, 'assigned')
+    from json_populate_recordset(null::assignments, ${JSON.stringify(jobs)})
+    returning id`);
+  // Only a work item is one job's own fault; the contractor, project and date are the whole save's.
+  const added = await insert.catch((error: unknown) =>
+    refusalFrom(error)?.code === 'item_of_other_project' ? namingRows('jobs', jobs, insert) : insert,
+  );
+  return assignments.getMany(
+    db,
+    added.map(({ id }) => id),
+  );
+}
