@@ -22,17 +22,20 @@ export function buildWeb() {
     join('app', path),
   );
   const inputs = ['package-lock.json', 'domain/src', ...appFiles];
-  return whenStale({ stamp: join(output, '.built'), inputs, settings: [process.env.BUGSNAG_API_KEY] }, async () => {
-    console.log('Building the web app. The first time takes a minute or two…');
-    execSync(`npx expo export --platform web --output-dir ../${output}`, {
-      cwd: 'app',
-      stdio: 'inherit',
-      // The built app calls the origin that serves it.
-      env: { ...process.env, ...expoEnvironment, API_URL: '' },
-    });
-    const files = await readdir(output, { recursive: true });
-    await Promise.all(
-      files.filter((file) => /\.(js|css|html|ttf)$/.test(file)).map((file) => compressAhead(join(output, file))),
-    );
-  });
+  return whenStale(
+    { stamp: join(output, '.built'), inputs, settings: [process.env.BUGSNAG_API_KEY, process.env.BUGSNAG_NOTIFY_URL] },
+    async () => {
+      console.log('Building the web app. The first time takes a minute or two…');
+      execSync(`npx expo export --platform web --output-dir ../${output}`, {
+        cwd: 'app',
+        stdio: 'inherit',
+        // The built app calls the origin that serves it.
+        env: { ...process.env, ...expoEnvironment, API_URL: '' },
+      });
+      const files = await readdir(output, { recursive: true });
+      await Promise.all(
+        files.filter((file) => /\.(js|css|html|ttf)$/.test(file)).map((file) => compressAhead(join(output, file))),
+      );
+    },
+  );
 }

@@ -1,23 +1,27 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { confirm } from '@/services/overlays';
 import { useLocale } from './useLocale';
+import type { Saver } from './useSave';
 
 /** Asks before going back throws input away. Gives the same question for other ways of closing. */
-export function useDiscardGuard(hasUnsavedInput: () => boolean): () => Promise<boolean> {
+export function useDiscardGuard(hasUnsavedInput: () => boolean, saver?: Saver): () => Promise<boolean> {
   const { t } = useLocale();
   const navigation = useNavigation();
 
+  const mayBeSaved = saver?.error?.isIndefinite === true;
+  const needsQuestion = (): boolean => mayBeSaved || hasUnsavedInput();
+
   const mayDiscard = async (): Promise<boolean> =>
-    !hasUnsavedInput() ||
+    !needsQuestion() ||
     confirm({
       title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
+      message: t(mayBeSaved ? 'common.mayBeSaved' : 'common.discardMessage'),
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.keepEditing'),
       destructive: true,
     });
 
-  usePreventRemove(hasUnsavedInput(), async ({ data }) => {
+  usePreventRemove(needsQuestion(), async ({ data }) => {
     if (await mayDiscard()) navigation.dispatch(data.action);
   });
   return mayDiscard;

@@ -60,8 +60,8 @@ export function useSave(): Saver {
     }
     if (!refusal) return;
     if (refusal.code === 'key_reused' || refusal.code === 'already_saved') attempt.current.key = undefined;
-    // A refusal often means that what is on screen is out of date.
-    if (refusal.code !== 'invalid_input' && !refusal.isIndefinite) void queryClient.invalidateQueries();
+    // A refusal often means that what is on screen is out of date, and a lost reply that it may be.
+    if (refusal.code !== 'invalid_input') void queryClient.invalidateQueries();
     setError(refusal);
     outcomes.onRefused?.(refusal);
   }

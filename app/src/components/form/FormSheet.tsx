@@ -24,7 +24,7 @@ export function FormSheet<Values extends FieldValues>({
   ...sheet
 }: Props<Values>): ReactElement {
   const { t } = useLocale();
-  const mayDiscard = useDiscardGuard(form.hasUnsavedInput);
+  const mayDiscard = useDiscardGuard(form.hasUnsavedInput, form.saver);
   async function close(): Promise<void> {
     if (await mayDiscard()) onClose();
   }
