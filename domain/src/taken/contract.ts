@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { edit, view } from '../access/permissions';
-import { day, id, longText, money, name, optionalText, out, quantity, shortText } from '../api/fields';
-import { changesTo, crudRoutes, idFilters } from '../api/route';
+import { day, fails, id, longText, money, name, optionalText, out, quantity, shortText } from '../api/fields';
+import { changesTo, crudRoutes, idFilters, pageOf, paging, route } from '../api/route';
 
 const client = z.object({
   id: out.id,
@@ -79,3 +79,44 @@ export const workItemRoutes = crudRoutes({
   create: z.strictObject({ project_id: id, ...workItemFields }),
   update: changesTo(workItemFields),
 });
+
+const offerLetter = z.object({
+  id: out.id,
+  project_id: out.id,
+  number: out.text.meta({ examples: ['2027-001'] }),
+  date: out.day,
+  valid_until: out.day,
+  terms: out.text,
+  project_name: out.text,
+  client: client.pick({ name: true, phone: true, tax_no: true }),
+  lines: z.array(
+    z.object({ description: out.text, unit: out.text, quantity: out.text, unit_price: out.money, total: out.money }),
+  ),
+  total: out.money,
+});
+export type OfferLetter = z.output<typeof offerLetter>;
+
+const newOfferLetter = z
+  .strictObject({ project_id: id, date: day, valid_until: day, terms: longText.default('') })
+  .refine((letter) => letter.valid_until >= letter.date, fails('ends_before_start', 'valid_until'));
+export type NewOfferLetter = z.output<typeof newOfferLetter>;
+
+export const offerLetterRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/offer-letters',
+    summary: 'List offer letters, the last issued first',
+    access: view('taken'),
+    query: z.object({ ...paging, ...idFilters('project_id') }),
+    response: pageOf(offerLetter),
+  }),
+  create: route({
+    method: 'POST',
+    path: '/offer-letters',
+    summary: "Issue an offer letter with the year's next number and the project's items as they stand",
+    access: edit('taken'),
+    body: newOfferLetter,
+    response: offerLetter,
+    creates: true,
+  }),
+};
