@@ -32,6 +32,8 @@ call private.protect('taken_projects', $$(select can_view('taken', 'given', 'tim
 grant select, insert (client_id, name, status, start_date), update (client_id, name, status, start_date, version), delete
   on taken_projects to timesheet_runtime;
 call private.keep_versions('taken_projects');
+-- Shown to no one. It lets the history of days and payments name a project that has been deleted.
+call private.after_changes('taken_projects', 'record_history');
 
 create table project_totals (
   company_id uuid not null,
@@ -125,7 +127,8 @@ create table offer_letters (
   foreign key (company_id, project_id) references taken_projects,
   constraint "valid_until:ends_before_start" check (valid_until >= date)
 );
-create index on offer_letters (company_id, project_id);
+create index on offer_letters (company_id, project_id, seq);
+create index on offer_letters (company_id, date);
 call private.protect('offer_letters', $$(select can_view('taken'))$$, $$(select can_edit('taken'))$$);
 grant select, insert (project_id, number, date, valid_until, terms, project_name, client, lines, total)
   on offer_letters to timesheet_runtime;

@@ -10,35 +10,46 @@ return case change.entity
   when 'assignment_revisions' then 'given' = any (editable)
   else history_readers(change.entity, null) && editable end;
 
+-- The error code that stands in the way of this member undoing a change, or null.
+create function undo_obstacle(change bigint) returns text
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+declare
+  company constant uuid := my_company();
+  editable constant text[] := my_modules('edit');
+  viewable constant text[] := my_modules('view');
+  changes constant history[] := array(select h from history h where company_id = company and change_id = change);
+begin
+  if cardinality(changes) = 0 then return 'not_found'; end if;
+  if exists (select from unnest(changes) c where not private.may_undo(c, editable, viewable)) then
+    return 'not_permitted';
+  end if;
+  -- A person is updated beside entries only when a save moved their start date.
+  if exists (select from unnest(changes) c
+             where action <> 'delete' and entity not in ('timesheet_entries', 'cash_movements')
+               and not (entity = 'staff' and exists (select from unnest(changes) where entity = 'timesheet_entries'))) then
+    return 'cannot_undo';
+  end if;
+  return (select case when bool_or(later.undoes = change) then 'already_undone' else 'changed_since' end
+          from unnest(changes) c,
+               lateral (select undoes from history
+                        where company_id = company and row_id = c.row_id and change_id > change order by change_id limit 1) later
+          having count(*) > 0);
+end $$;
+
 -- Takes back everything that one request did: a timesheet save, cash movements, or any deletion.
 -- Rows return with their ids, snapshots and places in order, and pass the same triggers as any other write.
 create function undo_change(change bigint) returns int
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   company constant uuid := my_company();
-  editable constant text[] := my_modules('edit');
-  viewable constant text[] := my_modules('view');
   parents_first constant text[] := '{staff,wages,cash_accounts,contractors,assignments,assignment_revisions,
                                      staff_adjustments,timesheet_entries,cash_movements}';
+  obstacle constant text := undo_obstacle(change);
   changes constant history[] := array(select h from history h where company_id = company and change_id = change);
   step record;
   columns text;
 begin
-  if cardinality(changes) = 0 then perform refuse('not_found'); end if;
-  if exists (select from unnest(changes) c where not private.may_undo(c, editable, viewable)) then
-    perform refuse('not_permitted');
-  end if;
-  -- A person is updated beside entries only when a save moved their start date.
-  if exists (select from unnest(changes) c
-             where action <> 'delete' and entity not in ('timesheet_entries', 'cash_movements')
-               and not (entity = 'staff' and exists (select from unnest(changes) where entity = 'timesheet_entries'))) then
-    perform refuse('cannot_undo');
-  end if;
-  perform refuse(case when bool_or(later.undoes = change) then 'already_undone' else 'changed_since' end)
-  from unnest(changes) c,
-       lateral (select undoes from history
-                where company_id = company and row_id = c.row_id and change_id > change order by change_id limit 1) later
-  having count(*) > 0;
+  if obstacle is not null then perform refuse(obstacle); end if;
 
   perform set_config('app.undoes', change::text, true);
   for step in

@@ -1,15 +1,96 @@
 import * as z from 'zod';
-import { edit } from '../access/permissions';
+import { edit, view } from '../access/permissions';
 import { out } from '../api/fields';
-import { route } from '../api/route';
+import { idFilters, pageOf, paging, route } from '../api/route';
+
+/** The kinds of row that history shows, each before those that hang on it. */
+export const historyEntities = [
+  'timesheet_entries',
+  'staff',
+  'wages',
+  'staff_adjustments',
+  'cash_accounts',
+  'contractors',
+  'assignments',
+  'cash_movements',
+  'companies',
+] as const;
+export type HistoryEntity = (typeof historyEntities)[number];
+
+const entity = z.enum(historyEntities);
+const action = z.enum(['create', 'update', 'delete']);
+const changeId = z.string().regex(/^\d{1,18}$/);
+
+const side = z
+  .record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]))
+  .meta({ description: "The row's fields. Money is a decimal string, or null when the member may not see it" });
+export type HistorySide = z.output<typeof side>;
+
+const whoAndWhen = {
+  at: out.instant,
+  changed_by: out.id.nullable(),
+  changed_by_name: out.text.nullable(),
+  undoes: out.text.nullable().meta({ description: 'The change that this one took back' }),
+};
+
+const historyRow = z.object({
+  id: out.text,
+  change_id: out.text.meta({ description: 'Shared by every row that one request changed' }),
+  ...whoAndWhen,
+  entity,
+  row_id: out.id,
+  action,
+  before: side.nullable(),
+  after: side.nullable(),
+  names: z.record(z.string(), out.text).meta({ description: 'The names of the ids in `before` and `after`' }),
+});
+export type HistoryRow = z.output<typeof historyRow>;
+
+const changePart = z.object({
+  entity,
+  action,
+  count: out.count,
+  rows: z.array(historyRow).meta({ description: 'The first two' }),
+});
+export type ChangePart = z.output<typeof changePart>;
+
+const change = z.object({
+  id: out.text,
+  ...whoAndWhen,
+  parts: z.array(changePart),
+  put_back: z
+    .enum(['possible', 'done'])
+    .nullable()
+    .meta({ description: 'For a deletion that this member may undo: whether that has been done' }),
+});
+export type Change = z.output<typeof change>;
+
+const readers = view('timesheet', 'staff', 'cash', 'given', 'taken');
+const filters = { ...paging, ...idFilters('row_id'), entity: entity.optional() };
 
 export const historyRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/history',
+    summary: 'List every changed row, newest first',
+    access: readers,
+    query: z.object({ ...filters, change_id: changeId.optional() }),
+    response: pageOf(historyRow),
+  }),
+  changes: route({
+    method: 'GET',
+    path: '/history/changes',
+    summary: "List one item for each request that changed something, newest first. A person's include their wages",
+    access: readers,
+    query: z.object(filters),
+    response: pageOf(change),
+  }),
   undo: route({
     method: 'POST',
     path: '/history/undo',
     summary: 'Take back a timesheet save or cash movements, or put back what was deleted',
     access: edit('timesheet', 'staff', 'cash', 'given'),
-    body: z.strictObject({ change_id: z.string().regex(/^\d{1,18}$/) }),
+    body: z.strictObject({ change_id: changeId }),
     response: z.object({ undone: out.count }),
   }),
 };

@@ -1,7 +1,22 @@
 import { historyRoutes } from '@timesheet/domain/history/contract';
 import sql from 'sql-template-tag';
+import type { Queries } from '../db/database';
 import { endpoint, type Endpoint } from '../http/endpoint';
+import { listChanges } from './changes';
+import { listRows } from './rows';
+
+/** A person's wages are rows of their own, but users change them on the person's form. */
+async function withWages(db: Queries, rowId: string): Promise<string[]> {
+  const wages = await db.all<{ id: string }>(sql`select id from wages where staff_id = ${rowId}`);
+  return [rowId, ...wages.map(({ id }) => id)];
+}
 
 export const historyEndpoints: Endpoint[] = [
+  endpoint(historyRoutes.list, ({ db, query: { entity, change_id, row_id, ...page } }) =>
+    listRows(db, { entity, change_id, rowIds: row_id ? [row_id] : undefined }, page),
+  ),
+  endpoint(historyRoutes.changes, async ({ db, query: { entity, row_id, ...page } }) =>
+    listChanges(db, { entity, rowIds: row_id ? await withWages(db, row_id) : undefined }, page),
+  ),
   endpoint(historyRoutes.undo, ({ db, body }) => db.one(sql`select undo_change(${body.change_id}) as undone`)),
 ];

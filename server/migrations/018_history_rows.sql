@@ -1,0 +1,65 @@
+-- History is indexed by topic, so that a member never waits for the rows that they may not see to be passed over.
+create function history_topic(entity text, content json) returns text language sql immutable
+return case entity when 'cash_movements' then content ->> 'kind' else entity end;
+
+create index history_of_topic on history (company_id, history_topic(entity, coalesce(after, before)), change_id, seq);
+
+-- The keys of the newest rows before a place in history, among the topics that the member may see.
+create function latest_history(topics text[], before_change bigint, before_seq bigint, most int)
+returns table (change_id bigint, seq bigint)
+language plpgsql stable security definer rows 10 set search_path = public, pg_temp as $$
+declare
+  company constant uuid := my_company();
+  viewable constant text[] := my_modules('view');
+  movement_kinds constant text[] := '{staff_payment,collection,contractor_payment,other_income,other_expense,transfer}';
+begin
+  return query
+    select newest.change_id, newest.seq
+    from unnest(topics) topic,
+         lateral (select h.change_id, h.seq from history h
+                  where h.company_id = company and history_topic(h.entity, coalesce(h.after, h.before)) = topic
+                    and (h.change_id, h.seq) < (before_change, before_seq)
+                  order by h.change_id desc, h.seq desc limit most) newest
+    where history_readers(case when topic = any (movement_kinds) then 'cash_movements' else topic end,
+                          json_build_object('kind', topic)) && viewable
+    order by newest.change_id desc, newest.seq desc limit most;
+end $$;
+
+-- One side of a change as the API shows it. Only the columns named here come out, and money keeps its stored digits.
+-- Each side is checked by itself, because an edit can turn an expense into someone's payment.
+create function shown_side(entity text, content json, viewable text[]) returns jsonb language plpgsql immutable as $$
+begin
+  if not history_readers(entity, content) && viewable then return null; end if;
+  return (
+    select jsonb_object_agg(key, case
+      when entity = 'timesheet_entries' and key in ('wage_snapshot', 'amount') and not 'staff' = any (viewable) then null
+      when key = 'cash_account_id' and not 'cash' = any (viewable) then null
+      when key in ('wage_snapshot', 'amount', 'opening_balance', 'agreed_amount') then to_jsonb(value #>> '{}')
+      else value::jsonb end)
+    from json_each(content)
+    where key = any ('{id,name,date,kind,type,status,description,active,start_date,from_date,day_type,overtime_hours,
+                       overtime_rate,direction,trade,phone,address,tax_no,time_zone,closed_through,wage_snapshot,amount,
+                       opening_balance,agreed_amount,staff_id,contractor_id,ref_id,cash_account_id,transfer_pair_id,
+                       project_id,taken_project_id,work_item_id,assignment_id}'));
+end $$;
+
+-- A name is the last one that history holds for the id, so it outlives its row.
+create view history_rows with (security_barrier) as
+select h.seq::text as id, h.change_id, h.seq, h.at, h.user_id as changed_by,
+       (select jsonb_object_agg(user_id, name) from author_names) ->> h.user_id::text as changed_by_name,
+       h.entity, h.row_id, h.action, h.undoes, shown.before, shown.after,
+       (select coalesce(jsonb_object_agg(field.value, coalesce(named.content ->> 'name', named.content ->> 'description')), '{}')
+        from (select * from jsonb_each_text(shown.before) union select * from jsonb_each_text(shown.after)) field,
+             lateral (select coalesce(n.after, n.before) as content from history n
+                      where n.company_id = h.company_id and n.row_id = case when field.key like '%\_id' then field.value::uuid end
+                      order by n.change_id desc, n.seq desc limit 1) named
+        where field.key in ('staff_id', 'contractor_id', 'ref_id', 'cash_account_id')
+           or field.key in ('project_id', 'taken_project_id') and (select can_view('taken', 'given', 'timesheet'))
+           or field.key = 'assignment_id' and (select can_view('given'))) as names
+from history h,
+     -- `offset 0` has each side worked out once, rather than wherever it is used.
+     lateral (select shown_side(h.entity, h.before, (select my_modules('view'))) as before,
+                     shown_side(h.entity, h.after, (select my_modules('view'))) as after offset 0) shown
+where h.company_id = (select my_company())
+  and history_readers(h.entity, coalesce(h.after, h.before)) && (select my_modules('view'));
+grant select on history_rows to timesheet_runtime;

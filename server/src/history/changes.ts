@@ -1,0 +1,65 @@
+import type { Page } from '@timesheet/domain/api/route';
+import { historyEntities, type Change, type ChangePart, type HistoryRow } from '@timesheet/domain/history/contract';
+import sql from 'sql-template-tag';
+import type { Queries } from '../db/database';
+import { newestFirst, readCursor, type PageRequest } from '../db/paging';
+import { matching } from '../db/table';
+import { endOfHistory, keysBefore, rowsAt, type HistoryFilter } from './rows';
+
+interface CountedPart extends Omit<ChangePart, 'rows'> {
+  change_id: string;
+  first_seqs: string[];
+  put_back: Change['put_back'];
+}
+
+/** Steps from each change to the one before, so that a large save costs one step. */
+async function changesBefore(db: Queries, filter: HistoryFilter, before: string, most: number): Promise<string[]> {
+  const found = await db.all<{ id: string }>(sql`
+    with recursive walked (id) as (
+      select ${before}::bigint
+      union all
+      select earlier.change_id from walked, lateral (${keysBefore(filter, [sql`walked.id`, '0'], 1)}) earlier
+    )
+    select id from walked offset 1 limit ${most}`);
+  return found.map(({ id }) => id);
+}
+
+function partsOf(db: Queries, changeIds: string[], { entity, rowIds }: HistoryFilter): Promise<CountedPart[]> {
+  return db.all(sql`
+    select change as change_id, part.*,
+           case when part.action = 'delete' then
+             case coalesce(undo_obstacle(change), 'none') when 'none' then 'possible' when 'already_undone' then 'done' end
+           end as put_back
+    from unnest(${changeIds}::bigint[]) change,
+         lateral (select entity, action, count(*)::int, (array_agg(seq order by seq))[1:2]::text[] as first_seqs
+                  from history
+                  where change_id = change and ${matching({ entity })} and ${rowIds ? sql`row_id = any (${rowIds})` : sql`true`}
+                  group by entity, action) part
+    order by array_position(${historyEntities}::text[], part.entity), part.action`);
+}
+
+async function firstRowsOf(db: Queries, parts: CountedPart[]): Promise<Map<string, HistoryRow>> {
+  const changeIds = parts.flatMap((part) => part.first_seqs.map(() => part.change_id));
+  const seqs = parts.flatMap((part) => part.first_seqs);
+  const rows = await db.all<HistoryRow>(
+    rowsAt(sql`select * from unnest(${changeIds}::bigint[], ${seqs}::bigint[]) keys (change_id, seq)`),
+  );
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export async function listChanges(db: Queries, filter: HistoryFilter, page: PageRequest): Promise<Page<Change>> {
+  const [before = endOfHistory] = page.cursor ? readCursor(page.cursor, newestFirst) : [];
+  const found = await changesBefore(db, filter, before, page.limit + 1);
+  const ids = found.slice(0, page.limit);
+  const counted = await partsOf(db, ids, filter);
+  const rows = await firstRowsOf(db, counted);
+
+  const items = ids.flatMap((id): Change[] => {
+    const parts = counted
+      .filter((part) => part.change_id === id)
+      .map((part) => ({ ...part, rows: part.first_seqs.flatMap((seq) => rows.get(seq) ?? []) }));
+    const first = parts[0]?.rows[0];
+    return first ? [{ ...first, id, parts, put_back: parts.find((part) => part.put_back)?.put_back ?? null }] : [];
+  });
+  return { items, next_cursor: found.length > page.limit ? (ids.at(-1) ?? null) : null };
+}
