@@ -1,10 +1,20 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { PGlite } from '@electric-sql/pglite';
 import { build } from 'esbuild';
+import { whenStale } from './when-stale.js';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
-export function buildServer() {
-  return build({
+// initdb takes seconds and 900 MB, so it runs here once instead of at each first start.
+async function buildEmptyDatabase() {
+  const engine = await PGlite.create();
+  const archive = await engine.dumpDataDir('gzip');
+  await engine.close();
+  writeFileSync('dist/server/empty-database.tar.gz', new Uint8Array(await archive.arrayBuffer()));
+}
+
+export async function buildServer() {
+  await build({
     entryPoints: ['server/src/cli.ts', 'server/src/db/embedded-worker.ts'],
     entryNames: '[name]',
     outdir: 'dist/server',
@@ -19,4 +29,5 @@ export function buildServer() {
     },
     logLevel: 'warning',
   });
+  await whenStale({ stamp: 'dist/server/.built', inputs: [], settings: [dependencies] }, buildEmptyDatabase);
 }

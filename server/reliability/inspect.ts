@@ -26,7 +26,7 @@ export const untilBackedUp = (owner) =>
     .poll(() => owner.get('/backups/status'), { timeout: 60_000 })
     .toEqual({ last_good_at: expect.any(String), failed_at: null });
 
-const ours = `in ('public'::regnamespace, 'private'::regnamespace)`;
+const ours = `in (select oid from pg_namespace where nspname in ('public', 'private'))`;
 const privileges = (list) =>
   `array(select grantee::regrole || ' ' || privilege_type from aclexplode(${list}) where grantee <> grantor order by 1)`;
 

@@ -6,5 +6,6 @@ const fromRoot = (path: string): string => fileURLToPath(new URL(`../../${path}`
 export const paths = {
   migrations: fromRoot('server/migrations'),
   webApp: fromRoot('dist/web'),
+  emptyDatabase: fromRoot('dist/server/empty-database.tar.gz'),
   embeddedWorker: fromRoot('dist/server/embedded-worker.js'),
 };

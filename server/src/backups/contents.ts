@@ -83,7 +83,7 @@ export async function loadContents(target: Database, { history, parts }: Content
     const keys = await db.all<{ dropping: string; adding: string }>(sql`
       select format('alter table %s drop constraint %I;', conrelid::regclass, conname) as dropping,
              format('alter table %s add constraint %I %s;', conrelid::regclass, conname, pg_get_constraintdef(oid)) as adding
-      from pg_constraint where contype = 'f' order by oid`);
+      from pg_constraint where contype = 'f' and conrelid = any (${tables}::regclass[]) order by oid`);
     await db.script(keys.map((key) => key.dropping).join('') + forEachTable('disable trigger user'));
     await db.script(`truncate ${tables.join()}`);
     for await (const part of parts) {

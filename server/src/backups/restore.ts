@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { installDatabase, lockDataDir, requireEngineVersion } from '../db/data-folder';
 import { closingAfter, openServerDatabase } from '../db/database';
-import { startEngine } from '../db/embedded';
+import { createDatabaseIn, startEngine } from '../db/embedded';
 import { appliedMigrations, compareHistory } from '../db/migrate';
 import type { Settings } from '../settings';
 import { unpackArchive } from './archive';
@@ -16,6 +16,7 @@ async function fillFromArchive(file: string, folder: string): Promise<void> {
 
 async function fillFromDump(file: string, folder: string): Promise<void> {
   const contents = await contentsOfDump(file);
+  await createDatabaseIn(folder);
   await closingAfter(await startEngine(folder), (copy) => loadContents(copy, contents));
 }
 

@@ -53,7 +53,7 @@ export async function installDatabase(
     await seal(draft, true);
     await renameDurably(draft, ready);
   } finally {
-    await rm(draft, { recursive: true, force: true });
+    await rm(draft, { recursive: true, force: true, maxRetries: 5 });
   }
   const replaced = existsSync(live) ? `${live}.replaced-${timeInName()}` : undefined;
   if (replaced) await renameDurably(live, replaced);

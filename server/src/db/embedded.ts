@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { Duplex } from 'node:stream';
 import { Worker } from 'node:worker_threads';
+import { extract } from 'tar';
 import { paths } from '../paths';
 import { databaseFolderIn, finishInstalling, installDatabase, lockDataDir, requireEngineVersion } from './data-folder';
 import { databaseOn, type Database } from './database';
@@ -29,7 +30,7 @@ class WorkerSocket extends Duplex {
   }
 }
 
-/** Opens the database in `folder`, or makes one there. It takes no lock. */
+/** Opens the database in `folder`, or a new one in memory. It takes no lock. */
 export async function startEngine(folder?: string, afterClose?: () => void): Promise<Database> {
   const worker = new Worker(paths.embeddedWorker, { workerData: { folder }, execArgv: [] });
   worker.on('message', ({ failure }: { failure?: string }) => {
@@ -48,6 +49,9 @@ export async function startEngine(folder?: string, afterClose?: () => void): Pro
   return { ...database, folder };
 }
 
+export const createDatabaseIn = (folder: string): Promise<void> =>
+  extract({ file: paths.emptyDatabase, cwd: folder, preserveOwner: false });
+
 export const openMemoryDatabase = (): Promise<Database> => startEngine();
 
 export async function openEmbeddedDatabase(dataDir: string): Promise<Database> {
@@ -55,7 +59,7 @@ export async function openEmbeddedDatabase(dataDir: string): Promise<Database> {
   const folder = databaseFolderIn(dataDir);
   try {
     await finishInstalling(dataDir);
-    if (!existsSync(folder)) await installDatabase(dataDir, async (draft) => (await startEngine(draft)).close());
+    if (!existsSync(folder)) await installDatabase(dataDir, createDatabaseIn);
     await requireEngineVersion(folder);
     return await startEngine(folder, unlock);
   } catch (error) {

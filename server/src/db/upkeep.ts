@@ -26,7 +26,7 @@ async function checkpointPast(database: Database, walBytes: number): Promise<voi
 }
 
 /** New statistics also throw away the cached plans that were made for a smaller table. */
-export async function catchUpWithGrowth(database: Database): Promise<void> {
+async function catchUpWithGrowth(database: Database): Promise<void> {
   await forTables(
     database,
     'analyze (skip_locked)',
@@ -43,6 +43,7 @@ export async function tidy(database: Database): Promise<void> {
       delete from private.answers where created_at < clock() - interval '14 days';
       select pg_stat_force_next_flush()`),
   );
+  await catchUpWithGrowth(database);
   if (database.url) return;
   await forTables(
     database,

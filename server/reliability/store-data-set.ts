@@ -1,0 +1,23 @@
+// Writes stored/<version>.dump: the sample books in this release's format. Once released, a file is never rewritten.
+import { readFileSync } from 'node:fs';
+import { writeDump } from '../src/backups/dump';
+import { startPostgres } from '../testing/postgres';
+import { keepSampleBooks } from '../testing/sample-books';
+import { startStandIn } from '../testing/stand-in';
+
+const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
+const file = `server/reliability/stored/${version}.dump`;
+const postgres = await startPostgres();
+try {
+  process.env.TEST_DATABASE_URL = postgres.url;
+  const standIn = await startStandIn();
+  try {
+    await keepSampleBooks(standIn.origin, { email: 'owner@example.com' });
+    await writeDump(standIn.database.url, file);
+  } finally {
+    await standIn.stop();
+  }
+} finally {
+  await postgres.stop();
+}
+console.log(`Wrote ${file}`);
