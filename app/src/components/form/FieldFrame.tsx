@@ -11,11 +11,13 @@ interface Props {
   hint?: string;
   error?: string;
   warning?: string;
+  /** Answers to the error, under it. */
+  answers?: ReactNode;
   children: ReactNode;
 }
 
 /** A control with its label above it, and its error or hint below. */
-export function FieldFrame({ label, hint, error, warning, children }: Props): ReactElement {
+export function FieldFrame({ label, hint, error, warning, answers, children }: Props): ReactElement {
   return (
     <Column gap="xs">
       {!!label && (
@@ -29,6 +31,7 @@ export function FieldFrame({ label, hint, error, warning, children }: Props): Re
           {error ?? hint}
         </Text>
       )}
+      {answers}
       {!!warning && (
         <Text variant="caption" color="orange">
           {warning}

@@ -56,8 +56,17 @@ export function NumberInput(props: NumberInputProps): ReactElement {
     onChange(nextValue);
   }
 
+  const readings = problem?.problem === 'ambiguous_number' && (
+    <Row wrap>
+      {problem.readings.map((meant) => (
+        <Chip key={meant} label={show(meant)} onPress={() => onChange(meant)} />
+      ))}
+    </Row>
+  );
+
   return (
     <FieldFrame
+      answers={readings}
       label={compact ? undefined : label}
       hint={hint}
       warning={warning}
@@ -78,13 +87,6 @@ export function NumberInput(props: NumberInputProps): ReactElement {
         // Inside the box, so that nothing below it moves when the field is left.
         right={understood && <TextInput.Affix text={understood} textStyle={typeScale.caption} />}
       />
-      {problem?.problem === 'ambiguous_number' && (
-        <Row wrap>
-          {problem.readings.map((meant) => (
-            <Chip key={meant} label={show(meant)} onPress={() => onChange(meant)} />
-          ))}
-        </Row>
-      )}
     </FieldFrame>
   );
 }

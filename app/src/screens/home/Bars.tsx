@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { space } from '@/constants/theme';
 
@@ -24,24 +25,26 @@ export function Bars({ groups, width, height }: BarsProps): ReactElement {
     })),
   );
   return (
-    <BarChart
-      data={bars}
-      width={width}
-      height={height}
-      maxValue={Math.max(1, ...bars.map(({ value }) => value))}
-      barWidth={barWidth}
-      barBorderRadius={Math.min(space.xs, barWidth / 2)}
-      initialSpacing={outerGap / 2}
-      endSpacing={0}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      yAxisExtraHeight={0}
-      xAxisThickness={0}
-      xAxisLabelsHeight={0}
-      hideRules
-      hideYAxisText
-      disableScroll
-      disablePress
-    />
+    <View style={{ marginLeft: outerGap / 2 }}>
+      <BarChart
+        data={bars}
+        width={width}
+        height={height}
+        maxValue={Math.max(1, ...bars.map(({ value }) => value))}
+        barWidth={barWidth}
+        barBorderRadius={Math.min(space.xs, barWidth / 2)}
+        initialSpacing={0}
+        endSpacing={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        yAxisExtraHeight={0}
+        xAxisThickness={0}
+        xAxisLabelsHeight={0}
+        hideRules
+        hideYAxisText
+        disableScroll
+        disablePress
+      />
+    </View>
   );
 }

@@ -52,6 +52,7 @@ export function SummaryCards({ home }: { home: Home }): ReactElement {
       notes: note('home.paidAhead', home.contractors_paid_ahead),
     },
   ] as const;
+  const hasLongAmount = cards.some(({ amount }) => amount && money(amount).length > 11);
 
   return (
     <Row wrap style={styles.cards}>
@@ -67,7 +68,7 @@ export function SummaryCards({ home }: { home: Home }): ReactElement {
                   </Text>
                 </Row>
                 <Text
-                  variant={money(amount).length > 11 ? 'heading' : 'title'}
+                  variant={hasLongAmount ? 'heading' : 'title'}
                   color={signOf(amount) < 0 ? 'orange' : 'text'}
                   style={styles.amount}
                 >
