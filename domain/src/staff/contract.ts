@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { edit, viewOrOwn } from '../access/permissions';
-import { day, id, longText, money, name, out, signedMoney } from '../api/fields';
-import { changesTo, crudRoutes, idFilters, period } from '../api/route';
+import { day, fails, id, longText, money, name, out, signedMoney } from '../api/fields';
+import { changesTo, crudRoutes, idFilters, period, route } from '../api/route';
 
 const person = z.object({
   id: out.id,
@@ -26,6 +26,51 @@ export const staffRoutes = crudRoutes({
   create: z.strictObject({ ...personFields, opening_balance: signedMoney.optional() }),
   update: changesTo({ ...personFields, wage_from: day }),
 });
+
+const wage = z.object({
+  id: out.id,
+  staff_id: out.id,
+  amount: out.money,
+  from_date: out.day,
+  to_date: out.day.nullable().meta({ description: 'The day before the next change, or null for the last wage' }),
+  has_entries: z.boolean().meta({ description: 'Whether a timesheet entry lies in its period' }),
+  version: out.count,
+});
+export type Wage = z.output<typeof wage>;
+
+// A wage is added by changing a person's `daily_wage`, so there is no `create`.
+const { create: _create, ...savedWageRoutes } = crudRoutes({
+  path: '/wages',
+  noun: 'a wage over its whole period',
+  readers: viewOrOwn('staff'),
+  writers: edit('staff'),
+  row: wage,
+  filters: idFilters('staff_id'),
+  create: z.never(),
+  update: changesTo({ amount: money }),
+});
+
+const repricing = z.object({
+  changed: out.count,
+  old_total: out.money,
+  new_total: out.money,
+  change_id: out.text.optional().meta({ description: 'Undoes this repricing, if it changed anything' }),
+});
+export type Repricing = z.output<typeof repricing>;
+
+export const wageRoutes = {
+  ...savedWageRoutes,
+  reprice: route({
+    method: 'POST',
+    path: '/staff/:id/reprice',
+    summary: "Copy the wages that now apply into a person's saved entries, or preview the totals",
+    access: edit('staff'),
+    body: z
+      .strictObject({ from: day, to: day, preview: z.boolean().default(false) })
+      .refine(({ from, to }) => from <= to, fails('ends_before_start', 'to')),
+    response: repricing,
+  }),
+};
 
 export const adjustmentKinds = ['opening', 'bonus', 'deduction'] as const;
 

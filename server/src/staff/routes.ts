@@ -1,26 +1,26 @@
 import { signOf } from '@timesheet/domain/money/decimal';
-import { adjustmentRoutes, staffRoutes, type Adjustment, type Person } from '@timesheet/domain/staff/contract';
+import { adjustmentRoutes, staffRoutes, wageRoutes, type Adjustment, type Person, type Wage } from '@timesheet/domain/staff/contract';
 import sql from 'sql-template-tag';
 import { latestDateFirst } from '../db/paging';
 import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { Refusal } from '../http/refusal';
-import { changeWage } from './wages';
+import { changeWage, reprice } from './wages';
 
 const staff = new Table<Person>('staff', 'staff_rows');
+const wages = new Table<Wage>('wages', 'wage_rows', { by: ['date', 'seq'] });
 const adjustments = new Table<Adjustment>('staff_adjustments', 'staff_adjustments', latestDateFirst);
 
 const { create, update, ...plainRoutes } = staffRoutes;
 
 export const staffEndpoints: Endpoint[] = [
   ...crudEndpoints(staff, plainRoutes),
+  ...crudEndpoints(wages, wageRoutes),
   ...crudEndpoints(adjustments, adjustmentRoutes),
 
   endpoint(create, async ({ db, body: { daily_wage, opening_balance, ...person } }) => {
     const id = await staff.insert(db, person);
-    await db.run(
-      sql`insert into wages (staff_id, from_date, amount) values (${id}, ${person.start_date}, ${daily_wage})`,
-    );
+    await wages.insert(db, { staff_id: id, from_date: person.start_date, amount: daily_wage });
     if (opening_balance && signOf(opening_balance) !== 0) {
       // It stands at the start date, or at the nearest day that may be written.
       await db.run(sql`
@@ -38,4 +38,6 @@ export const staffEndpoints: Endpoint[] = [
     await changeWage(db, person, daily_wage, wage_from);
     return staff.get(db, id);
   }),
+
+  endpoint(wageRoutes.reprice, ({ db, id, body }) => reprice(db, id, body)),
 ];
