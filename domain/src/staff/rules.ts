@@ -6,9 +6,14 @@ import type { Adjustment, Wage } from './contract';
 export const wageOn = (wages: readonly Wage[], day: Day): Wage | undefined =>
   wages.find(({ to_date }) => to_date === null || day <= to_date);
 
-/** The days up to today that a wage covers. There are none while it lies in the future. */
-export function pastPeriodOf({ from_date, to_date }: Pick<Wage, 'from_date' | 'to_date'>, today: Day): Period | undefined {
-  return from_date <= today ? { from: from_date, to: to_date && to_date < today ? to_date : today } : undefined;
+/** The date that a form offers for a new wage. */
+export const defaultWageDate = (wages: readonly Wage[], startDate: Day, today: Day): Day =>
+  wages.some((wage) => wage.has_entries) ? today : startDate;
+
+/** The days up to today that a wage set from this date covers. There are none while the date lies ahead. */
+export function periodOfChange(wages: readonly Wage[], from: Day, today: Day): Period | undefined {
+  const last = wageOn(wages, from)?.to_date ?? today;
+  return from <= today ? { from, to: last < today ? last : today } : undefined;
 }
 
 /** The wage that takes over the days of one that is removed: the one before it, or after it when it is the first. */

@@ -146,7 +146,9 @@ describe('correcting and removing a wage', () => {
     const { owner, person, path, setWage, wages } = await hire();
     const versions = [person.version, (await setWage('1200', '2025-09-10')).version];
     const { id } = (await wages())[1];
-    versions.push(await owner.patch(`/wages/${id}`, { amount: '1250' }).then(async () => (await owner.get(path)).version));
+    versions.push(
+      await owner.patch(`/wages/${id}`, { amount: '1250' }).then(async () => (await owner.get(path)).version),
+    );
     await owner.delete(`/wages/${id}`);
     versions.push((await owner.get(path)).version);
     expect(versions).toEqual([1, 2, 3, 4]);
@@ -175,7 +177,7 @@ describe('reprice', () => {
     expect((await owner.get(path)).balance).toBe('3000.00');
     expect((await reprice(september)).body).toEqual({ changed: 0, old_total: '3000.00', new_total: '3000.00' });
 
-    await owner.post('/undo', { change_id: body.change_id });
+    await owner.post('/history/undo', { change_id: body.change_id });
     expect((await owner.get(path)).balance).toBe('30000.00');
   });
 

@@ -1,1 +1,1 @@
-export {};
+export { StaffListScreen as StaffList } from './StaffListScreen';

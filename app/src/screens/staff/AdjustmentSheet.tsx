@@ -1,0 +1,129 @@
+import { add, subtract, zero } from '@timesheet/domain/money/decimal';
+import { adjustmentRoutes, type Adjustment, type Person } from '@timesheet/domain/staff/contract';
+import { effectOf } from '@timesheet/domain/staff/rules';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { IconButton } from '@/components/Button';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DateField } from '@/components/form/DateField';
+import { FormSheet } from '@/components/form/FormSheet';
+import { NumberField } from '@/components/form/NumberField';
+import { decimalIn } from '@/components/form/NumberInput';
+import { TextField } from '@/components/form/TextField';
+import { LoadState } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/overlays/Sheet';
+import { Text } from '@/components/Text';
+import { useAction } from '@/hooks/useAction';
+import { useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan, useToday } from '@/hooks/useMe';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useNavigate } from '@/navigation/useNavigate';
+import { call } from '@/services/api';
+import { wordBalance } from '@/utils/balance';
+import { joinFacts } from '@/utils/join-facts';
+
+interface Props {
+  person: Person;
+  onClose(): void;
+}
+
+const kinds = ['bonus', 'deduction', 'opening'] as const;
+
+/** Edits or deletes a saved adjustment, and is read-only without the right to. */
+export function AdjustmentSheet({ id, ...props }: Props & { id: string }): ReactElement {
+  const { t, day, money } = useLocale();
+  const query = useApi(call(adjustmentRoutes.get, { id }));
+  const adjustment = query.data;
+  const canEdit = useCan(adjustmentRoutes.update.access);
+  if (adjustment && canEdit) return <AdjustmentForm {...props} adjustment={adjustment} />;
+  return (
+    <Sheet title={adjustment ? t(`adjustmentKinds.${adjustment.kind}`) : props.person.name} onClose={props.onClose}>
+      <LoadState query={query} />
+      {adjustment && (
+        <>
+          <Text variant="figure">{money(adjustment.amount)}</Text>
+          <Text color="muted">{joinFacts(day(adjustment.date), adjustment.description)}</Text>
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+export function AdjustmentForm({ person, adjustment, onClose }: Props & { adjustment?: Adjustment }): ReactElement {
+  const locale = useLocale();
+  const { t, day, money } = locale;
+  const { open } = useNavigate();
+  const { remove } = useAction();
+  const today = useToday();
+
+  const form = useRecordForm({
+    routes: adjustmentRoutes,
+    row: adjustment,
+    valuesOf: (row) => ({
+      kind: row?.kind ?? 'bonus',
+      amount: row?.amount ?? '',
+      date: row?.date ?? today,
+      description: row?.description ?? '',
+    }),
+    bodyOf: (values) => ({ ...values, staff_id: person.id }),
+    onSaved: onClose,
+  });
+  const [kind, typedAmount] = useWatch({ control: form.control, name: ['kind', 'amount'] });
+  const amount = decimalIn(typedAmount);
+  const without = subtract(person.balance ?? zero, adjustment ? effectOf(adjustment) : zero);
+  const after = amount && wordBalance(locale, add(without, effectOf({ kind, amount }))).text;
+
+  const removeSaved = (saved: Adjustment): Promise<void> =>
+    remove(
+      call(adjustmentRoutes.remove, { id: saved.id }),
+      {
+        title: t('adjustments.deleteTitle', { amount: money(saved.amount) }),
+        message: t('adjustments.deleteMessage', {
+          kind: t(`adjustmentKinds.${saved.kind}`),
+          date: day(saved.date),
+          name: person.name,
+          balance: wordBalance(locale, without).text,
+        }),
+      },
+      onClose,
+    );
+
+  return (
+    <FormSheet
+      form={form}
+      title={adjustment ? t(`adjustmentKinds.${adjustment.kind}`) : t('adjustments.add')}
+      actions={
+        adjustment && (
+          <IconButton
+            icon="time-outline"
+            label={t('common.history')}
+            onPress={() => open('History', { row_id: adjustment.id })}
+          />
+        )
+      }
+      onDelete={adjustment && (() => removeSaved(adjustment))}
+      onClose={onClose}
+    >
+      <ChoiceField
+        form={form}
+        name="kind"
+        label={t('adjustments.kind')}
+        hint={t('adjustments.noCash')}
+        choices={kinds.map((value) => ({ value, label: t(`adjustmentKinds.${value}`) }))}
+      />
+      <NumberField
+        form={form}
+        name="amount"
+        label={t('common.amount')}
+        signed={kind === 'opening'}
+        hint={kind === 'opening' ? t('adjustments.openingHint') : undefined}
+        autoFocus={!adjustment}
+      />
+      <DateField form={form} name="date" label={t('common.date')} />
+      <TextField form={form} name="description" label={t('common.description')} />
+      {!!after && <Notice message={t('adjustments.balanceAfter', { balance: after })} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,128 @@
+import type { Day, Period } from '@timesheet/domain/calendar/dates';
+import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
+import { defaultWageDate, periodOfChange, wageOn } from '@timesheet/domain/staff/rules';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { IconButton } from '@/components/Button';
+import { CheckField } from '@/components/form/CheckField';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DateField, DateInput } from '@/components/form/DateField';
+import { FormSheet } from '@/components/form/FormSheet';
+import { NumberField } from '@/components/form/NumberField';
+import { useAction } from '@/hooks/useAction';
+import { useLocale } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useMe';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useNavigate } from '@/navigation/useNavigate';
+import { call } from '@/services/api';
+import { showToast } from '@/services/overlays';
+import { NameField } from './NameField';
+import { CorrectionNotice, NewWageNotice } from './WageNotices';
+import { periodToReprice, useWages } from './wages';
+
+interface Props {
+  person: Person;
+  /** With the period whose saved days now differ from the wages. */
+  onSaved(saved: Person, toReprice?: Period): void;
+  onDeleted?(): void;
+  onClose(): void;
+}
+
+interface Values extends Pick<Person, 'name' | 'start_date' | 'active'> {
+  daily_wage: string;
+  /** The wage as it was when the form was filled. */
+  saved_wage: string;
+  change: 'new' | 'correction';
+  wage_from: Day | null;
+}
+
+function valuesOf({ name, start_date, active, daily_wage }: Person): Values {
+  const wage = daily_wage ?? '';
+  return { name, start_date, active, daily_wage: wage, saved_wage: wage, change: 'new', wage_from: null };
+}
+
+export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props): ReactElement {
+  const { t } = useLocale();
+  const { open } = useNavigate();
+  const { remove } = useAction();
+  const today = useToday();
+  const wages = useWages(person.id).data;
+  const current = wages && wageOn(wages, today);
+
+  /** A correction is a change on the date of the wage that it replaces. */
+  function wageDateOf({ daily_wage, saved_wage, change, wage_from, start_date }: Values): Day | undefined {
+    if (daily_wage === saved_wage) return undefined;
+    if (change === 'correction' && current) return current === wages?.[0] ? start_date : current.from_date;
+    return wage_from ?? (wages ? defaultWageDate(wages, start_date, today) : today);
+  }
+
+  const form = useRecordForm<Person, Values, typeof staffRoutes.create>({
+    routes: staffRoutes,
+    row: person,
+    valuesOf: (row = person) => valuesOf(row),
+    bodyOf(values) {
+      const { name, daily_wage, start_date, active } = values;
+      return { name, daily_wage, start_date, active, wage_from: wageDateOf(values) };
+    },
+    async onSaved(saved) {
+      const from = wageDateOf(form.getValues());
+      onSaved(saved, await periodToReprice(person.id, from ? periodOfChange(wages ?? [], from, today) : undefined));
+    },
+  });
+  const values = useWatch({ control: form.control }) as Values;
+  const wageDate = wageDateOf(values);
+
+  const removePerson = (): Promise<void> =>
+    remove(
+      call(staffRoutes.remove, { id: person.id }),
+      { title: t('staff.deleteTitle', { name: person.name }), message: t('staff.deleteMessage') },
+      () => {
+        showToast({ message: t('staff.deleted', { name: person.name }) });
+        onDeleted?.();
+      },
+    );
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('staff.edit')}
+      actions={
+        <IconButton
+          icon="time-outline"
+          label={t('common.history')}
+          onPress={() => open('History', { row_id: person.id })}
+        />
+      }
+      onDelete={onDeleted && removePerson}
+      onClose={onClose}
+    >
+      <NameField form={form} staffId={person.id} />
+      <NumberField form={form} name="daily_wage" label={t('staff.dailyWage')} />
+      {wageDate && current && (
+        <ChoiceField
+          form={form}
+          name="change"
+          label={t('wages.reason')}
+          choices={[
+            { value: 'new', label: t('wages.add') },
+            { value: 'correction', label: t('wages.correction') },
+          ]}
+        />
+      )}
+      {wageDate && values.change === 'correction' && current && <CorrectionNotice wage={current} />}
+      {wageDate && values.change === 'new' && (
+        <>
+          <DateInput
+            future
+            label={t('wages.appliesFrom')}
+            value={wageDate}
+            onChange={(date) => form.setValue('wage_from', date)}
+          />
+          <NewWageNotice wages={wages ?? []} from={wageDate} />
+        </>
+      )}
+      <DateField form={form} name="start_date" label={t('staff.startDate')} future />
+      <CheckField form={form} name="active" label={t('staff.active')} hint={t('staff.activeHint')} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,104 @@
+import { addDays, type Period } from '@timesheet/domain/calendar/dates';
+import { add, subtract, zero } from '@timesheet/domain/money/decimal';
+import { wageRoutes, type Person, type Repricing } from '@timesheet/domain/staff/contract';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { DateInput } from '@/components/form/DateField';
+import { SaveBar } from '@/components/form/SaveBar';
+import { Column, Row } from '@/components/layout/Stack';
+import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/overlays/Sheet';
+import { Text } from '@/components/Text';
+import { useAction } from '@/hooks/useAction';
+import { useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useMe } from '@/hooks/useMe';
+import { useSave } from '@/hooks/useSave';
+import { call } from '@/services/api';
+import { showToast } from '@/services/overlays';
+import { wordBalance } from '@/utils/balance';
+import { previewReprice } from './wages';
+
+interface Props {
+  person: Person;
+  period: Period;
+  /** It follows a wage change, which stays saved whatever is chosen here. */
+  isOffer: boolean;
+  onClose(): void;
+}
+
+/** Shows what the present wages would make of a period's saved days, and applies them. */
+export function RepriceSheet({ person, isOffer, onClose, ...props }: Props): ReactElement {
+  const { t, day, money, problem } = useLocale();
+  const { undoAction } = useAction();
+  const saver = useSave();
+  const closedThrough = useMe().company.closed_through;
+  const [period, setPeriod] = useState(props.period);
+
+  const reachesClosedBooks = closedThrough !== null && period.from <= closedThrough;
+  const open = { from: reachesClosedBooks ? addDays(closedThrough, 1) : period.from, to: period.to };
+  const hasOpenDays = open.from <= open.to;
+  const preview = useApi(hasOpenDays && previewReprice(person.id, open));
+
+  const submit = (): void =>
+    void saver.save(call(wageRoutes.reprice, { id: person.id, body: open }), {
+      onSaved({ changed, old_total, new_total, change_id }) {
+        showToast({
+          message: t('reprice.done', { count: changed, before: money(old_total), after: money(new_total) }),
+          action: change_id ? undoAction(change_id) : undefined,
+        });
+        onClose();
+      },
+    });
+
+  const canReprice = Boolean(preview.data?.changed) && !preview.isLoading && !preview.error;
+  const footer = (
+    <>
+      {isOffer && <Button look="tinted" label={t('reprice.keep')} onPress={onClose} />}
+      <SaveBar form={{ saver, submit }} label={t('reprice.confirm')} disabled={!canReprice} />
+    </>
+  );
+  return (
+    <Sheet title={t('reprice.title')} footer={footer} onClose={onClose}>
+      <Text color="muted">{t(isOffer ? 'reprice.wageSaved' : 'reprice.explanation')}</Text>
+      <DateInput label={t('common.from')} value={period.from} onChange={(from) => setPeriod({ ...period, from })} />
+      <DateInput
+        label={t('common.to')}
+        value={period.to}
+        onChange={(to) => setPeriod({ ...period, to })}
+        error={period.to < period.from ? problem({ code: 'ends_before_start' }) : undefined}
+      />
+      {reachesClosedBooks && <Notice kind="warning" message={t('reprice.closed', { date: day(closedThrough) })} />}
+      {hasOpenDays && <Loaded query={preview}>{(totals) => <Preview person={person} totals={totals} />}</Loaded>}
+    </Sheet>
+  );
+}
+
+function Preview({ person, totals }: { person: Person; totals: Repricing }): ReactElement {
+  const locale = useLocale();
+  const { t, money, quantity } = locale;
+  if (totals.changed === 0) return <Notice kind="success" message={t('reprice.nothing')} />;
+
+  const balance = add(person.balance ?? zero, subtract(totals.new_total, totals.old_total));
+  const facts = [
+    [t('reprice.changed'), quantity(totals.changed)],
+    [t('reprice.oldTotal'), money(totals.old_total)],
+    [t('reprice.newTotal'), money(totals.new_total)],
+    [t('reprice.balanceAfter'), wordBalance(locale, balance).text],
+  ];
+  return (
+    <Column role="status">
+      {facts.map(([label, value]) => (
+        <Row key={label}>
+          <Column grow>
+            <Text color="muted">{label}</Text>
+          </Column>
+          <Text variant="strong" tabular>
+            {value}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,109 @@
+import { signOf } from '@timesheet/domain/money/decimal';
+import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
+import { useState, type ReactElement } from 'react';
+import { Button, IconButton } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { ListRow } from '@/components/ListRow';
+import { SearchField } from '@/components/SearchField';
+import { Segmented } from '@/components/Segmented';
+import { useAll } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import { nameOf, useSearch } from '@/hooks/useSearch';
+import { useNavigate } from '@/navigation/useNavigate';
+import { call } from '@/services/api';
+import { wordBalance } from '@/utils/balance';
+import { joinFacts } from '@/utils/join-facts';
+import { PersonSheet } from './PersonSheet';
+
+export function StaffListScreen(): ReactElement {
+  const { t } = useLocale();
+  const { open, canOpen } = useNavigate();
+  const query = useAll(call(staffRoutes.list));
+  const people = query.data ?? [];
+  const { search, setSearch, found } = useSearch(query.data, nameOf);
+  const [group, setGroup] = useState<'active' | 'inactive'>('active');
+  const [isAdding, setIsAdding] = useState(false);
+  const add = useCan(staffRoutes.create.access) && { label: t('staff.add'), onPress: () => setIsAdding(true) };
+
+  // A search looks through everyone, since who has left is often what the searcher does not know.
+  const inactiveCount = people.filter(({ active }) => !active).length;
+  const hasGroups = inactiveCount > 0 && !search;
+  const rows = hasGroups ? found.filter(({ active }) => active === (group === 'active')) : found;
+
+  const header = people.length > 0 && (
+    <>
+      <SearchField value={search} onChange={setSearch} />
+      {hasGroups && (
+        <Segmented
+          label={t('common.status')}
+          value={group}
+          onChange={setGroup}
+          segments={[
+            { value: 'active', label: t('staff.activeCount', { count: people.length - inactiveCount }) },
+            { value: 'inactive', label: t('staff.inactiveCount', { count: inactiveCount }) },
+          ]}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      title={t('tabs.staff')}
+      actions={add && <IconButton icon="add" {...add} />}
+      footer={
+        people.length > 0 &&
+        canOpen('PayDay') && <Button icon="cash-outline" label={t('staff.payDay')} onPress={() => open('PayDay')} />
+      }
+    >
+      <ScreenList
+        query={query}
+        rows={rows}
+        header={header}
+        renderRow={(person) => <PersonRow person={person} onPress={() => open('Person', { id: person.id })} />}
+        empty={
+          search ? (
+            <EmptyState icon="search" message={t('common.nothingFound')} />
+          ) : (
+            <EmptyState
+              icon="people"
+              message={t(people.length > 0 ? 'staff.nobodyActive' : 'staff.empty')}
+              action={add && { ...add, label: t(people.length > 0 ? 'common.add' : 'staff.addFirst') }}
+            />
+          )
+        }
+      />
+      {isAdding && (
+        <PersonSheet
+          onClose={(saved) => {
+            setIsAdding(false);
+            if (!saved) return;
+            setSearch('');
+            setGroup(saved.active ? 'active' : 'inactive');
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function PersonRow({ person, onPress }: { person: Person; onPress(): void }): ReactElement {
+  const locale = useLocale();
+  const { name, active, daily_wage, balance } = person;
+  const worded = balance === null ? undefined : wordBalance(locale, balance);
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinFacts(
+        !active && locale.t('staff.inactive'),
+        daily_wage && locale.t('staff.perDay', { wage: locale.money(daily_wage) }),
+      )}
+      value={worded?.amount}
+      valueNote={worded?.word}
+      valueColor={worded?.isAhead ? 'orange' : balance && signOf(balance) === 0 ? 'muted' : 'text'}
+      onPress={onPress}
+    />
+  );
+}
