@@ -6,17 +6,36 @@ export type NumberKind = 'money' | 'quantity';
 
 export type TypedNumber =
   | { value: string }
-  | { problem: 'required' | 'invalid_number' | 'too_many_decimals' }
+  | { problem: 'required' | 'invalid_number' | 'too_many_decimals' | 'amount_too_large' }
   | { problem: 'ambiguous_number'; readings: string[] };
 
 const places: Record<NumberKind, number> = { money: 2, quantity: 3 };
-const ignored = /[\s'’₺$€£]|TRY|TL\.?|USD|EUR|GBP/gi;
+const longestNumber = 40;
+// Spaces, the invisible marks that come along with a paste, and the apostrophe in 1'250.
+const ignored = /[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069]|['’](?=\d{3})/g;
+const currency = /[₺$€£]|TRY|TL\.?|l[iıİ]ra|USD|EUR|GBP/gi;
 const grouped = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 const withoutMarks = (digits: string): string => digits.replace(/[.,]/g, '');
 
+/** Leaves a sign, digits and separators. A currency between digits stays, so that 100 TL 50 is not read as 10050. */
+function withoutDressing(text: string): string {
+  return (
+    text
+      .replace(ignored, '')
+      .replace(currency, (sign, at: number, all: string) =>
+        /\d/.test(all.slice(0, at)) && /\d/.test(all.slice(at)) ? sign : '',
+      )
+      // A spreadsheet's negative, (500), and a receipt's round sum, 1.250,- or 1.250.-
+      .replace(/^\((.+)\)$/, '-$1')
+      .replace(/(\d)[.,][-–]$/, '$1')
+  );
+}
+
 /** Reads a number as people type it, and never guesses between two readings. */
 export function readTypedNumber(text: string, kind: NumberKind, language: Language): TypedNumber {
-  const cleaned = text.replace(ignored, '');
+  if (text.trim().length > longestNumber)
+    return { problem: /[^\d\s.,-]/.test(text) ? 'invalid_number' : 'amount_too_large' };
+  const cleaned = withoutDressing(text);
   if (cleaned === '') return { problem: 'required' };
   const [, sign, digits] = /^([-−–+]?)([\d.,]*\d[.,]?)$/.exec(cleaned) ?? [];
   if (digits === undefined) return { problem: 'invalid_number' };

@@ -3,7 +3,6 @@ import { adjustmentRoutes, type Adjustment, type Person } from '@timesheet/domai
 import { effectOf } from '@timesheet/domain/staff/rules';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { IconButton } from '@/components/Button';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
@@ -19,7 +18,7 @@ import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useNavigate } from '@/navigation/useNavigate';
+import { HistoryButton } from '@/screens/cash/HistoryButton';
 import { call } from '@/services/api';
 import { wordBalance } from '@/utils/balance';
 import { joinFacts } from '@/utils/join-facts';
@@ -54,7 +53,6 @@ export function AdjustmentSheet({ id, ...props }: Props & { id: string }): React
 export function AdjustmentForm({ person, adjustment, onClose }: Props & { adjustment?: Adjustment }): ReactElement {
   const locale = useLocale();
   const { t, day, money } = locale;
-  const { open } = useNavigate();
   const { remove } = useAction();
   const today = useToday();
 
@@ -94,15 +92,7 @@ export function AdjustmentForm({ person, adjustment, onClose }: Props & { adjust
     <FormSheet
       form={form}
       title={adjustment ? t(`adjustmentKinds.${adjustment.kind}`) : t('adjustments.add')}
-      actions={
-        adjustment && (
-          <IconButton
-            icon="time-outline"
-            label={t('common.history')}
-            onPress={() => open('History', { row_id: adjustment.id })}
-          />
-        )
-      }
+      actions={adjustment && <HistoryButton rowId={adjustment.id} />}
       onDelete={adjustment && (() => removeSaved(adjustment))}
       onClose={onClose}
     >

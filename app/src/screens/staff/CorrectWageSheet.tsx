@@ -2,14 +2,13 @@ import type { Period } from '@timesheet/domain/calendar/dates';
 import { wageRoutes, type Wage } from '@timesheet/domain/staff/contract';
 import { periodOfChange, replacementOf } from '@timesheet/domain/staff/rules';
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/Button';
 import { FormSheet } from '@/components/form/FormSheet';
 import { NumberField } from '@/components/form/NumberField';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useNavigate } from '@/navigation/useNavigate';
+import { HistoryButton } from '@/screens/cash/HistoryButton';
 import { call } from '@/services/api';
 import { CorrectionNotice } from './WageNotices';
 import { describePeriod } from './wages';
@@ -25,7 +24,6 @@ interface Props {
 export function CorrectWageSheet({ wage, wages, onSaved, onClose }: Props): ReactElement {
   const locale = useLocale();
   const { t, money } = locale;
-  const { open } = useNavigate();
   const { remove } = useAction();
   const period = periodOfChange(wages, wage.from_date, useToday());
   const replacement = replacementOf(wages, wage);
@@ -52,13 +50,7 @@ export function CorrectWageSheet({ wage, wages, onSaved, onClose }: Props): Reac
     <FormSheet
       form={form}
       title={t('wages.correct')}
-      actions={
-        <IconButton
-          icon="time-outline"
-          label={t('common.history')}
-          onPress={() => open('History', { row_id: wage.id })}
-        />
-      }
+      actions={<HistoryButton rowId={wage.id} />}
       onDelete={replacement && (() => removeFor(replacement))}
       onClose={onClose}
     >

@@ -3,7 +3,6 @@ import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
 import { defaultWageDate, periodOfChange, wageOn } from '@timesheet/domain/staff/rules';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { IconButton } from '@/components/Button';
 import { CheckField } from '@/components/form/CheckField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField, DateInput } from '@/components/form/DateField';
@@ -13,7 +12,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useNavigate } from '@/navigation/useNavigate';
+import { HistoryButton } from '@/screens/cash/HistoryButton';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { NameField } from './NameField';
@@ -43,7 +42,6 @@ function valuesOf({ name, start_date, active, daily_wage }: Person): Values {
 
 export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props): ReactElement {
   const { t } = useLocale();
-  const { open } = useNavigate();
   const { remove } = useAction();
   const today = useToday();
   const wages = useWages(person.id).data;
@@ -86,13 +84,7 @@ export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props):
     <FormSheet
       form={form}
       title={t('staff.edit')}
-      actions={
-        <IconButton
-          icon="time-outline"
-          label={t('common.history')}
-          onPress={() => open('History', { row_id: person.id })}
-        />
-      }
+      actions={<HistoryButton rowId={person.id} />}
       onDelete={onDeleted && removePerson}
       onClose={onClose}
     >

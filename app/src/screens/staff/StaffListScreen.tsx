@@ -37,7 +37,7 @@ export function StaffListScreen(): ReactElement {
     <>
       <SearchField value={search} onChange={setSearch} />
       {hasGroups && (
-        <Segmented
+        <Segmented<typeof group>
           label={t('common.status')}
           value={group}
           onChange={setGroup}
