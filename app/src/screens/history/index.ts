@@ -1,1 +1,1 @@
-export {};
+export { HistoryScreen as History } from './HistoryScreen';

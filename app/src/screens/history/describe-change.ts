@@ -1,0 +1,62 @@
+import type { MovementKind } from '@timesheet/domain/cash/rules';
+import type { Change, ChangePart, HistoryRow, HistorySide } from '@timesheet/domain/history/contract';
+import { joinFacts } from '@/utils/join-facts';
+import type { Locale } from '@/utils/locale';
+import { fieldNamed, layouts, type FieldName } from './fields';
+
+export interface DescribedRow {
+  /** "Ahmet · 6 Jan 2027". */
+  subject: string;
+  /** What an added or deleted row held. */
+  details: string;
+  differences: { label: string; before: string; after: string }[];
+}
+
+export function describeRow(locale: Locale, row: HistoryRow): DescribedRow {
+  const { subject, details, others = [] } = layouts[row.entity];
+  const labelOf = (field: FieldName): string => locale.t(fieldNamed(field).label);
+
+  function valueOf(field: FieldName, side: HistorySide | null): string {
+    const value = side?.[field] ?? null;
+    return side && value !== null ? fieldNamed(field).write(String(value), { locale, row, side }) : '';
+  }
+
+  function factOf(field: FieldName): string {
+    const value = valueOf(field, row.after ?? row.before);
+    return value && fieldNamed(field).needsLabel ? `${labelOf(field)}: ${value}` : value;
+  }
+
+  const compared = row.before && row.after ? [...others, ...subject, ...details] : [];
+  // Two people or accounts may share a name, so a changed id counts even when it reads the same.
+  const differences = compared.flatMap((field) => {
+    const [before, after] = [valueOf(field, row.before), valueOf(field, row.after)];
+    const differs = before !== after || (before !== '' && row.before?.[field] !== row.after?.[field]);
+    return differs ? [{ label: labelOf(field), before: before || '–', after: after || '–' }] : [];
+  });
+
+  return {
+    subject: joinFacts(...subject.map(factOf)),
+    details: differences.length > 0 ? '' : joinFacts(...details.map(factOf)),
+    differences,
+  };
+}
+
+function closingOf({ before, after }: HistoryRow): 'closed' | 'reopened' | undefined {
+  const [old, now] = [before?.closed_through ?? '', after?.closed_through ?? ''];
+  if (old === now) return undefined;
+  return now > old ? 'closed' : 'reopened';
+}
+
+/** "Staff payment deleted", or "25 timesheet entries added". */
+export function describePart({ t }: Locale, { entity, action, count, rows: [first] }: ChangePart): string {
+  const closing = first && closingOf(first);
+  if (closing) return t(`history.books.${closing}`);
+
+  const kind = entity === 'cash_movements' && ((first?.after ?? first?.before)?.kind as MovementKind);
+  const isOneMovement = kind && count === (kind === 'transfer' ? 2 : 1);
+  const what = isOneMovement ? t(`movementKinds.${kind}`) : t(`history.entities.${entity}`, { count });
+  return t(`history.${first?.undoes ? 'undone' : 'done'}.${action}`, { what });
+}
+
+export const describeChange = (locale: Locale, { parts }: Change): string =>
+  joinFacts(...parts.map((part) => describePart(locale, part)));
