@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { apiClient, signUp } from '../testing/api-client';
 import { balancesOf, keepSampleBooks, sampleBalances } from '../testing/sample-books';
 import { newFolder, runCommand, startServer } from '../testing/server-process';
-import { everything, query, untilBackedUp, usePostgres } from './inspect';
+import { everything, query, untilBackedUp, usePostgres } from '../testing/inspect';
 
 const postgres = usePostgres();
 const embedded = async () => ({ DATA_DIR: join(newFolder(), 'data') });

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { signUp } from '../testing/api-client';
 import { builtCommand, newFolder, runCommand, startServer } from '../testing/server-process';
-import { untilBackedUp } from './inspect';
-import { busyCompany } from './workload';
+import { untilBackedUp } from '../testing/inspect';
+import { busyCompany } from '../testing/workload';
 
 const refusal = (text) => ({ status: 1, output: expect.stringContaining(text) });
 

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { apiClient, signUp } from '../testing/api-client';
 import { launch, newFolder, runCommand, startServer } from '../testing/server-process';
-import { busyCompany } from './workload';
+import { busyCompany } from '../testing/workload';
 
 const rounds = Number(process.env.KILL_ROUNDS ?? 3);
 

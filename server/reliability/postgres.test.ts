@@ -4,8 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { apiClient } from '../testing/api-client';
 import { runCommand, startServer } from '../testing/server-process';
-import { query, untilBackedUp, usePostgres } from './inspect';
-import { busyCompany } from './workload';
+import { query, untilBackedUp, usePostgres } from '../testing/inspect';
+import { busyCompany } from '../testing/workload';
 
 const postgres = usePostgres();
 

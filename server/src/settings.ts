@@ -12,6 +12,7 @@ const environment = z
     DATABASE_URL: z
       .url({ protocol: /^postgres(ql)?$/, error: 'Expected postgres://user:password@host/database' })
       .optional(),
+    BUGSNAG_NOTIFY_URL: z.url({ protocol: /^https?$/ }).optional(),
     SIGNUP: z
       .string()
       .trim()

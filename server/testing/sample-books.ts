@@ -18,6 +18,7 @@ export async function keepSampleBooks(origin, signUpFields = {}) {
   await owner.pay(kasa, ahmet, '1200', { date });
   await owner.post('/transfers', { from_account_id: kasa.id, to_account_id: bank.id, amount: '3000', date });
   await owner.addWorkItem(project, { quantity: '12.5', unit_price: '400' });
+  await owner.post('/offer-letters', { project_id: project.id, date, valid_until: '2026-04-10', terms: '' });
   await owner.pay(bank, project, '2000', { kind: 'collection', date });
   const job = await owner.assign(contractor, '1800', { taken_project_id: project.id, date });
   await owner.pay(bank, contractor, '700', { kind: 'contractor_payment', assignment_id: job.id, date });

@@ -29,7 +29,12 @@ async function drain(server: FastifyInstance): Promise<void> {
 export async function serve(settings: Settings): Promise<void> {
   await closingAfter(await openDatabase(settings), async (database) => {
     await backUpAndMigrate(database, settings.BACKUP_DIR);
-    const server = buildServer({ database, signUpIsOpen: settings.SIGNUP === 'open', proxies: settings.TRUST_PROXY });
+    const server = buildServer({
+      database,
+      signUpIsOpen: settings.SIGNUP === 'open',
+      proxies: settings.TRUST_PROXY,
+      crashReportUrl: settings.BUGSNAG_NOTIFY_URL,
+    });
     const address = await server.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
       throw new Error(`Cannot listen there (${error.message}). Set PORT or HOST to something else.`);
     });

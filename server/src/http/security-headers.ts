@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
-export function addSecurityHeaders(server: FastifyInstance): void {
+export function addSecurityHeaders(server: FastifyInstance, crashReportUrl = 'https://notify.bugsnag.com'): void {
   server.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -11,7 +11,7 @@ export function addSecurityHeaders(server: FastifyInstance): void {
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
         fontSrc: ["'self'", 'data:'],
-        connectSrc: ["'self'", 'blob:', 'https://notify.bugsnag.com'],
+        connectSrc: ["'self'", 'blob:', new URL(crashReportUrl).origin],
         objectSrc: ["'none'"],
         baseUri: ["'self'"],
         formAction: ["'self'"],

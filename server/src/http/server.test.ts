@@ -2,12 +2,13 @@ import { expect, test } from 'vitest';
 import { useServer } from '../../testing/use-server';
 import { forLog } from './error-handler';
 
-const server = useServer({ proxies: ['127.0.0.1'] });
+const server = useServer({ proxies: ['127.0.0.1'], crashReportUrl: 'https://crashes.example.com/notify' });
 
 test.each(['/', '/api/health', '/api/nothing'])('%s has security headers that allow plain HTTP', async (path) => {
   const { headers } = await fetch(server.origin + path);
   expect(headers.get('x-content-type-options')).toBe('nosniff');
   expect(headers.get('content-security-policy')).toContain("default-src 'self'");
+  expect(headers.get('content-security-policy')).toContain("connect-src 'self' blob: https://crashes.example.com;");
   expect(headers.get('content-security-policy')).not.toContain('upgrade-insecure-requests');
 });
 

@@ -18,10 +18,17 @@ export interface ServerOptions {
   signUpIsOpen?: boolean;
   /** Addresses and ranges whose X-Forwarded-For is believed. */
   proxies?: string[];
+  /** The one other place that the web app may send to. */
+  crashReportUrl?: string;
 }
 
 /** The API and the web app, not yet listening. */
-export function buildServer({ database, signUpIsOpen = true, proxies }: ServerOptions): FastifyInstance {
+export function buildServer({
+  database,
+  signUpIsOpen = true,
+  proxies,
+  crashReportUrl,
+}: ServerOptions): FastifyInstance {
   const server = fastify({
     bodyLimit: limits.bodyBytes,
     logger: { level: 'error' },
@@ -31,7 +38,7 @@ export function buildServer({ database, signUpIsOpen = true, proxies }: ServerOp
     return503OnClosing: false,
   });
   server.setErrorHandler(sendError);
-  addSecurityHeaders(server);
+  addSecurityHeaders(server, crashReportUrl);
   keepPlansFresh(server, database);
 
   // Many clients name JSON as the content type of a request that has no body.

@@ -1,9 +1,9 @@
 import { afterAll, beforeAll, expect } from 'vitest';
 import { openDatabase } from '../src/cli/open-database';
 import { closingAfter } from '../src/db/database';
-import { startPostgres } from '../testing/postgres';
-import { newFolder } from '../testing/server-process';
-import { createServerDatabase } from '../testing/stand-in';
+import { startPostgres } from './postgres';
+import { newFolder } from './server-process';
+import { createServerDatabase } from './stand-in';
 
 export function usePostgres() {
   let postgres;

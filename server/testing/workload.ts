@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { addDays } from '@timesheet/domain/calendar/dates';
-import { apiClient, signUp } from '../testing/api-client';
+import { apiClient, signUp } from './api-client';
 
 const crewSize = 10;
 

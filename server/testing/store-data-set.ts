@@ -1,9 +1,9 @@
-// Writes stored/<version>.dump: the sample books in this release's format. Once released, a file is never rewritten.
+// Writes server/reliability/stored/<version>.dump: the sample books in this release's format. Once released, a file is never rewritten.
 import { readFileSync } from 'node:fs';
 import { writeDump } from '../src/backups/dump';
-import { startPostgres } from '../testing/postgres';
-import { keepSampleBooks } from '../testing/sample-books';
-import { startStandIn } from '../testing/stand-in';
+import { startPostgres } from './postgres';
+import { keepSampleBooks } from './sample-books';
+import { startStandIn } from './stand-in';
 
 const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
 const file = `server/reliability/stored/${version}.dump`;
