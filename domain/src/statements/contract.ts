@@ -1,45 +1,117 @@
 import * as z from 'zod';
 import { view, viewOrOwn, type Access } from '../access/permissions';
-import { out } from '../api/fields';
-import { pageOf, paging, period, route } from '../api/route';
+import { fails, id, out, shortText } from '../api/fields';
+import { pageOf, paging, period } from '../api/route';
+import { directions } from '../cash/rules';
+import { dayTypes, overtimeRates } from '../timesheet/rules';
+import { isLineKind, lineKinds, lineSources } from './rules';
 
 const line = z.object({
   id: out.id,
   date: out.day,
-  kind: out.text,
+  kind: z.enum(lineKinds),
   description: out.text,
-  amount: out.money,
-  balance: out.money,
+  amount: out.money.meta({ description: 'What the line adds to the balance' }),
+  balance: out.money.meta({ description: 'The whole balance after this line, whatever the filters hide' }),
+  source: z.enum(lineSources),
+  source_id: out.id.meta({ description: 'The row behind the line; for a revision, its assignment' }),
+  project_id: out.id.nullable(),
+  project_name: out.text.nullable(),
+  entry: z
+    .object({
+      day_type: z.enum(dayTypes),
+      overtime_hours: out.count,
+      overtime_rate: z.literal(overtimeRates),
+      wage_snapshot: out.money,
+    })
+    .nullable(),
+  movement: z
+    .object({
+      direction: z.enum(directions),
+      party_name: out.text.nullable().meta({ description: 'In a cash book: the other party or the other account' }),
+      job: out.text.nullable().meta({ description: "In a contractor's statement: the assignment that was paid for" }),
+    })
+    .nullable(),
+  work_item: z.object({ quantity: out.text, unit: out.text, unit_price: out.money }).nullable(),
 });
 export type StatementLine = z.output<typeof line>;
 
-const query = z.object({ ...paging, ...period });
-const statement = pageOf(line).extend({ opening_balance: out.money, closing_balance: out.money });
-export type Statement = z.output<typeof statement>;
+const filters = {
+  ...paging,
+  ...period,
+  order: z.enum(['oldest', 'newest']).default('oldest'),
+  kind: shortText
+    .refine((kinds) => kinds.split(',').every(isLineKind), fails('invalid_value'))
+    .optional()
+    .meta({ description: 'One kind of line, or several with commas between them' }),
+  search: shortText.optional().meta({ description: "Words in the description or the other party's name" }),
+};
+const query = z.object(filters);
+const contractorQuery = z.object({
+  ...filters,
+  project_id: z
+    .union([z.literal('none'), id])
+    .optional()
+    .meta({ description: 'The statement of one given project; `none` for work with no project' }),
+});
+export type StatementQuery = z.output<typeof contractorQuery>;
 
-export interface StatementRoute {
+const staffTotals = z.object({
+  earned: out.money,
+  adjusted: out.money,
+  paid: out.money,
+  full_days: out.count,
+  half_days: out.count,
+  double_days: out.count,
+  absent_days: out.count,
+  worked_days: out.count,
+  overtime_hours: out.count,
+});
+const accountTotals = z.object({ money_in: out.money, money_out: out.money });
+const contractorTotals = z.object({ agreed: out.money, paid: out.money });
+const clientTotals = z.object({ total: out.money, collected: out.money });
+
+export type StaffTotals = z.output<typeof staffTotals>;
+export type AccountTotals = z.output<typeof accountTotals>;
+export type ContractorTotals = z.output<typeof contractorTotals>;
+export type ClientTotals = z.output<typeof clientTotals>;
+export type StatementTotals = StaffTotals | AccountTotals | ContractorTotals | ClientTotals;
+
+const page = pageOf(line).extend({ opening_balance: out.money, closing_balance: out.money });
+
+/** The balances and `totals` are the whole period's, on every page and under every filter. */
+export type Statement<Totals = StatementTotals> = z.output<typeof page> & { totals: Totals };
+
+export interface StatementRoute<Totals = StatementTotals, Query = typeof query> {
   method: 'GET';
   path: `${string}/:id/statement`;
   summary: string;
   access: Access;
-  query: typeof query;
-  response: typeof statement;
+  query: Query;
+  response: z.ZodType<Statement<Totals>>;
 }
 
-const statementOf = (path: string, noun: string, access: Access): StatementRoute =>
-  route({
-    method: 'GET',
-    path: `${path}/:id/statement`,
-    summary: `Read the statement of ${noun}`,
-    access,
-    query,
-    response: statement,
-  });
+const statementOf = <Totals>(
+  path: string,
+  noun: string,
+  access: Access,
+  totals: z.ZodType<Totals>,
+): StatementRoute<Totals> => ({
+  method: 'GET',
+  path: `${path}/:id/statement`,
+  summary: `Read the statement of ${noun}`,
+  access,
+  query,
+  response: page.extend({ totals }) as z.ZodType<Statement<Totals>>,
+});
 
 export const statementRoutes = {
-  staff: statementOf('/staff', 'a staff member', viewOrOwn('staff')),
-  account: statementOf('/cash-accounts', 'a cash account', view('cash')),
-  contractor: statementOf('/contractors', 'a contractor', view('given')),
-  client: statementOf('/clients', 'a client', view('taken')),
-  project: statementOf('/taken-projects', 'a taken project', view('taken')),
+  staff: statementOf('/staff', 'a staff member', viewOrOwn('staff'), staffTotals),
+  account: statementOf('/cash-accounts', 'a cash account', view('cash'), accountTotals),
+  contractor: {
+    ...statementOf('/contractors', 'a contractor', view('given'), contractorTotals),
+    query: contractorQuery,
+  },
+  client: statementOf('/clients', 'a client', view('taken'), clientTotals),
+  project: statementOf('/taken-projects', 'a taken project', view('taken'), clientTotals),
 };

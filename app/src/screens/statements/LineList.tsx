@@ -1,0 +1,46 @@
+import { movementRoutes } from '@timesheet/domain/cash/contract';
+import type { Statement, StatementLine } from '@timesheet/domain/statements/contract';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScreenList } from '@/components/layout/ScreenList';
+import type { PagedList } from '@/hooks/useApi';
+import { useCan } from '@/hooks/useMe';
+import { MovementSheet } from '../cash/MovementSheet';
+import { LineRow } from './LineRow';
+import type { Subject } from './subject';
+
+export interface LineListProps {
+  /** Scrolls away above the lines: the balance card and the tabs. */
+  header?: ReactNode;
+  /** The sheet for a line that is not a movement. A line for which it gives nothing cannot be pressed. */
+  renderLineSheet?(line: StatementLine, close: () => void): ReactNode;
+}
+
+interface Props extends LineListProps {
+  subject: Subject;
+  lines: PagedList<Statement>;
+  empty: ReactNode;
+}
+
+/** A statement's lines, newest first, each of which opens the row behind it. */
+export function LineList({ subject, lines, header, empty, renderLineSheet }: Props): ReactElement {
+  const [opened, setOpened] = useState<StatementLine>();
+  const canSeeMovements = useCan(movementRoutes.get.access);
+  const close = (): void => setOpened(undefined);
+  const sheetOf = (line: StatementLine): ReactNode =>
+    line.source === 'movement'
+      ? canSeeMovements && <MovementSheet id={line.source_id} onClose={close} />
+      : renderLineSheet?.(line, close);
+
+  return (
+    <>
+      <ScreenList
+        query={lines}
+        rows={lines.data}
+        header={header}
+        empty={empty}
+        renderRow={(line) => <LineRow subject={subject} line={line} onOpen={sheetOf(line) ? setOpened : undefined} />}
+      />
+      {opened && sheetOf(opened)}
+    </>
+  );
+}

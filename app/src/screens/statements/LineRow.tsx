@@ -1,0 +1,54 @@
+import { signOf } from '@timesheet/domain/money/decimal';
+import type { StatementLine } from '@timesheet/domain/statements/contract';
+import type { LineKind } from '@timesheet/domain/statements/rules';
+import { memo, type ReactElement } from 'react';
+import { DayMark } from '@/components/DayMark';
+import { IconTile, type IconName } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import type { Tone } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useMe';
+import { wordBalance } from '@/utils/balance';
+import { joinFacts } from '@/utils/join-facts';
+import { paymentKindOf, type Subject } from './subject';
+import { wordLine } from './word-line';
+
+const icons: Partial<Record<LineKind, { name: IconName; tone: Tone }>> = {
+  opening: { name: 'flag-outline', tone: 'grey' },
+  bonus: { name: 'gift-outline', tone: 'indigo' },
+  deduction: { name: 'remove-circle-outline', tone: 'orange' },
+  transfer: { name: 'swap-horizontal', tone: 'blue' },
+  assignment: { name: 'hammer-outline', tone: 'orange' },
+  revision: { name: 'create-outline', tone: 'orange' },
+  work_item: { name: 'construct-outline', tone: 'indigo' },
+};
+const cashIcons = { in: { name: 'arrow-down', tone: 'green' }, out: { name: 'arrow-up', tone: 'red' } } as const;
+
+interface Props {
+  subject: Subject;
+  line: StatementLine;
+  onOpen?(line: StatementLine): void;
+}
+
+export const LineRow = memo(function LineRow({ subject, line, onOpen }: Props): ReactElement {
+  const locale = useLocale();
+  const isThisYear = line.date.slice(0, 4) === useToday().slice(0, 4);
+  const { title, detail } = wordLine(locale, subject, line);
+  const kind = paymentKindOf[subject.type];
+  const isAdded = signOf(line.amount) > 0;
+  const icon = icons[line.kind] ?? cashIcons[line.movement?.direction ?? 'out'];
+  const isAhead = kind && signOf(line.balance) < 0;
+  return (
+    <ListRow
+      leading={line.entry ? <DayMark dayType={line.entry.day_type} /> : <IconTile {...icon} />}
+      title={title}
+      subtitle={joinFacts(locale.day(line.date, isThisYear ? 'short' : 'full'), detail)}
+      value={(isAdded ? '+' : '') + locale.money(line.amount)}
+      valueColor={!kind && isAdded ? 'green' : 'text'}
+      valueNote={
+        isAhead ? wordBalance(locale, line.balance, kind).text.replace(/ (?=\S+$)/, '\n') : locale.money(line.balance)
+      }
+      onPress={onOpen && (() => onOpen(line))}
+    />
+  );
+});

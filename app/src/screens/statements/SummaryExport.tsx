@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import type { Document, Format } from '@/documents/document';
+import { ExportButton } from '@/documents/ExportButton';
+import { useLocale } from '@/hooks/useLocale';
+import { useMe } from '@/hooks/useMe';
+import { sendForAllPages } from '@/services/api';
+import { wordPeriod } from './periods';
+import { statementDocument } from './statement-document';
+import { statementCall } from './subject';
+import type { Summary } from './useSummary';
+
+/** Exports the whole period that the Summary shows, however much of it is loaded. */
+export function SummaryExport({ summary }: { summary: Summary }): ReactElement {
+  const locale = useLocale();
+  const { company } = useMe();
+  const { subject, period, kind, search } = summary;
+
+  async function build(format: Format): Promise<Document> {
+    const statement = await sendForAllPages(
+      statementCall(subject, { ...period, kind, search: search.trim() || undefined }),
+    );
+    return statementDocument(locale, summary, statement, format, company.name);
+  }
+  return <ExportButton build={build} caption={wordPeriod(locale, period)} />;
+}

@@ -1,0 +1,59 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { usePages } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { LineList, type LineListProps } from './LineList';
+import { statementCall } from './subject';
+import { SummaryFilters } from './SummaryFilters';
+import { SummaryTotals } from './SummaryTotals';
+import type { Summary } from './useSummary';
+
+/** The text once typing has paused, so that not every letter is a request. */
+function useSettled(text: string): string {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), 250);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
+/** The one statement screen: period, totals, and lines with their running balance. For an account, the cash book. */
+export function SummaryList({ summary, header, renderLineSheet }: LineListProps & { summary: Summary }): ReactElement {
+  const { t } = useLocale();
+  const { subject, period, kind, choose } = summary;
+  const search = useSettled(summary.search.trim()) || undefined;
+  const lines = usePages(statementCall(subject, { order: 'newest', ...period, kind, search }), { keepPrevious: true });
+  const isNarrowed = Boolean(period ?? kind ?? search);
+
+  return (
+    <LineList
+      {...{ subject, lines, renderLineSheet }}
+      header={
+        <>
+          {header}
+          <SummaryFilters summary={summary} />
+          {lines.firstPage && !kind && !search && <SummaryTotals summary={summary} statement={lines.firstPage} />}
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={isNarrowed ? 'search' : 'receipt-outline'}
+          message={t(
+            kind || search
+              ? 'common.nothingFound'
+              : period
+                ? 'statement.nothingInPeriod'
+                : `statement.empty.${subject.type}`,
+          )}
+          action={
+            isNarrowed && {
+              label: t('statement.showAll'),
+              onPress: () => choose({ when: 'allTime', kind: undefined, search: '' }),
+            }
+          }
+        />
+      }
+    />
+  );
+}

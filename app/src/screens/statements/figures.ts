@@ -1,0 +1,52 @@
+import { absolute, signOf, type Money } from '@timesheet/domain/money/decimal';
+import type { StaffTotals, Statement } from '@timesheet/domain/statements/contract';
+import { dayTypes } from '@timesheet/domain/timesheet/rules';
+import { wordBalance } from '@/utils/balance';
+import type { Locale } from '@/utils/locale';
+import { paymentKindOf, type Subject } from './subject';
+
+export interface Figure<Value> {
+  label: string;
+  value: Value;
+}
+
+const moneyTotals = ['earned', 'adjusted', 'agreed', 'total', 'money_in', 'paid', 'collected', 'money_out'] as const;
+
+/** From the balance brought forward, through the period's totals, to the closing balance. */
+export function moneyFigures(
+  locale: Locale,
+  subject: Subject,
+  statement: Statement,
+  isAllTime: boolean,
+): Figure<Money>[] {
+  const { t } = locale;
+  const kind = paymentKindOf[subject.type];
+  const balance = (label: string, amount: Money): Figure<Money> =>
+    kind && signOf(amount) !== 0
+      ? { label: `${label} (${wordBalance(locale, amount, kind).word})`, value: absolute(amount) }
+      : { label, value: amount };
+
+  const totals: Partial<Record<(typeof moneyTotals)[number], Money>> = statement.totals;
+  const hasOpening = !isAllTime || signOf(statement.opening_balance) !== 0;
+  return [
+    ...(hasOpening ? [balance(openingLabel(locale, isAllTime), statement.opening_balance)] : []),
+    ...moneyTotals.flatMap((name) => {
+      const value = totals[name];
+      const isShown = value !== undefined && (name !== 'adjusted' || signOf(value) !== 0);
+      return isShown ? [{ label: t(`statement.totals.${name}`), value }] : [];
+    }),
+    balance(t(isAllTime ? 'statement.balance' : 'statement.closing'), statement.closing_balance),
+  ];
+}
+
+export const openingLabel = ({ t }: Locale, isAllTime: boolean): string =>
+  t(isAllTime ? 'adjustmentKinds.opening' : 'statement.broughtForward');
+
+/** A person's worked days and overtime, then the days of each type that occurs. */
+export const dayFigures = ({ t }: Locale, totals: StaffTotals): Figure<number>[] => [
+  { label: t('statement.totals.worked_days'), value: totals.worked_days },
+  { label: t('statement.totals.overtime_hours'), value: totals.overtime_hours },
+  ...dayTypes
+    .map((type) => ({ label: t(`marks.${type}`), value: totals[`${type}_days`] }))
+    .filter(({ value }) => value > 0),
+];

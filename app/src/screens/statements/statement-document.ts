@@ -1,0 +1,108 @@
+import { greater, negate, signOf, sum, zero, type Money } from '@timesheet/domain/money/decimal';
+import type { StaffTotals, Statement, StatementLine } from '@timesheet/domain/statements/contract';
+import { dayValues } from '@timesheet/domain/timesheet/rules';
+import type { Document, Fact, Format, Table } from '@/documents/document';
+import { joinFacts } from '@/utils/join-facts';
+import type { Locale } from '@/utils/locale';
+import { dayFigures, moneyFigures, openingLabel } from './figures';
+import { wordPeriod } from './periods';
+import { paymentKindOf } from './subject';
+import type { Summary } from './useSummary';
+import { wordLine } from './word-line';
+
+function entriesTable({ t }: Locale, lines: StatementLine[], totals: StaffTotals): Table {
+  return {
+    name: t('tabs.timesheet'),
+    bare: true,
+    columns: [
+      { title: t('common.date'), type: 'day' },
+      { title: t('statement.columns.dayType') },
+      { title: t('statement.columns.days'), type: 'number' },
+      { title: t('statement.totals.overtime_hours'), type: 'number' },
+      { title: t('statement.columns.rate'), type: 'number' },
+      { title: t('common.project') },
+      { title: t('statement.columns.wage'), type: 'money' },
+      { title: t('common.amount'), type: 'money' },
+    ],
+    rows: lines.flatMap(({ entry, date, project_name, amount }) => {
+      if (!entry) return [];
+      const { day_type, overtime_hours: hours, overtime_rate: rate, wage_snapshot: wage } = entry;
+      return [
+        [date, t(`marks.${day_type}`), dayValues[day_type], hours, hours > 0 ? rate : null, project_name, wage, amount],
+      ];
+    }),
+    totals: [
+      { text: t('common.total') },
+      null,
+      totals.worked_days,
+      totals.overtime_hours,
+      null,
+      null,
+      null,
+      totals.earned,
+    ],
+  };
+}
+
+function linesTable(locale: Locale, { subject, period }: Summary, statement: Statement): Table {
+  const { t } = locale;
+  const { items, opening_balance, closing_balance } = statement;
+  const side = paymentKindOf[subject.type] ?? 'account';
+  const added = ({ amount }: StatementLine): Money => greater(amount, zero);
+  const taken = ({ amount }: StatementLine): Money => greater(negate(amount), zero);
+
+  const rows = items.map((line) => {
+    const { title, detail } = wordLine(locale, subject, line);
+    const wage =
+      line.entry &&
+      line.entry.day_type !== 'absent' &&
+      t('statement.atWage', { wage: locale.money(line.entry.wage_snapshot) });
+    const amounts = signOf(line.amount) < 0 ? [null, taken(line)] : [added(line), null];
+    return [line.date, joinFacts(title, wage, detail), ...amounts, line.balance];
+  });
+  const opening = [period?.from ?? null, openingLabel(locale, !period), null, null, opening_balance];
+  return {
+    name: t('statement.sheet'),
+    columns: [
+      { title: t('common.date'), type: 'day' },
+      { title: t('common.description') },
+      { title: t(`statement.added.${side}`), type: 'money' },
+      { title: t(`statement.taken.${side}`), type: 'money' },
+      { title: t('statement.balance'), type: 'money' },
+    ],
+    rows: period || signOf(opening_balance) !== 0 ? [opening, ...rows] : rows,
+    totals: [{ text: t('common.total') }, null, sum(items.map(added)), sum(items.map(taken)), closing_balance],
+  };
+}
+
+/** `statement` holds every line of the period, oldest first. */
+export function statementDocument(
+  locale: Locale,
+  summary: Summary,
+  statement: Statement,
+  format: Format,
+  company: string,
+): Document {
+  const { t } = locale;
+  const { subject, period, kind, search } = summary;
+  const staffTotals = 'earned' in statement.totals ? statement.totals : undefined;
+  const filter = joinFacts(kind && t(`movementKinds.${kind}`), search.trim() && `“${search.trim()}”`);
+  const days = staffTotals ? dayFigures(locale, staffTotals) : [];
+  const lines = linesTable(locale, summary, statement);
+
+  return {
+    title: t(`statement.titles.${subject.type}`),
+    subject: subject.name,
+    facts: [
+      { label: t('statement.period'), value: wordPeriod(locale, period) },
+      ...(filter ? [{ label: t('statement.onlyLines'), value: filter }] : []),
+    ],
+    tables: staffTotals && format === 'xlsx' ? [entriesTable(locale, statement.items, staffTotals), lines] : [lines],
+    figures: [
+      ...days,
+      ...moneyFigures(locale, subject, statement, !period).map((figure): Fact => ({ ...figure, type: 'money' })),
+    ],
+    signatures:
+      format === 'pdf' && ['staff', 'contractor', 'client'].includes(subject.type) ? [company, subject.name] : [],
+  };
+}

@@ -1,0 +1,56 @@
+import { isPaymentKind } from '@timesheet/domain/cash/rules';
+import type { StatementLine } from '@timesheet/domain/statements/contract';
+import { describeMark } from '@/utils/describe-mark';
+import { joinFacts } from '@/utils/join-facts';
+import type { Locale } from '@/utils/locale';
+import type { Subject } from './subject';
+
+export interface WordedLine {
+  title: string;
+  /** What else is known, without the date. */
+  detail: string;
+}
+
+function kindOf(locale: Locale, subject: Subject, { kind, entry, movement }: StatementLine): string {
+  const { t } = locale;
+  switch (kind) {
+    case 'entry':
+      return entry ? describeMark(locale, entry) : '';
+    case 'opening':
+    case 'bonus':
+    case 'deduction':
+      return t(`adjustmentKinds.${kind}`);
+    case 'assignment':
+    case 'revision':
+    case 'work_item':
+      return t(`statement.kinds.${kind}`);
+    default: {
+      if (!isPaymentKind(kind)) return t(`movementKinds.${kind}`);
+      const isReturned = movement?.direction === (kind === 'collection' ? 'out' : 'in');
+      if (isReturned) return t(kind === 'collection' ? 'statement.kinds.refund' : 'statement.kinds.returned');
+      return t(
+        subject.type === 'account' || kind === 'collection' ? `movementKinds.${kind}` : 'statement.kinds.payment',
+      );
+    }
+  }
+}
+
+/** A line in the user's language, the same on screen and on paper. */
+export function wordLine(locale: Locale, subject: Subject, line: StatementLine): WordedLine {
+  const { description, movement, work_item: item } = line;
+  const kind = kindOf(locale, subject, line);
+  const project = subject.type !== 'project' && subject.type !== 'given' && line.project_name;
+
+  if (item) {
+    const measure = `${locale.quantity(item.quantity)} ${item.unit}`.trim();
+    return { title: description, detail: joinFacts(`${measure} × ${locale.money(item.unit_price)}`, project) };
+  }
+  if (line.source === 'assignment') return { title: description, detail: joinFacts(kind, project) };
+  if (line.kind === 'transfer' && movement?.party_name) {
+    const title = locale.t(`statement.transfer.${movement.direction}`, { account: movement.party_name });
+    return { title, detail: description };
+  }
+  if (movement?.party_name) return { title: movement.party_name, detail: joinFacts(kind, description) };
+  if (subject.type === 'account' && description) return { title: description, detail: kind };
+  return { title: kind, detail: joinFacts(description, movement?.job, project) };
+}

@@ -1,0 +1,79 @@
+import type { Module } from '@timesheet/domain/access/permissions';
+import type { AccountTotals, ClientTotals, ContractorTotals, StaffTotals } from '@timesheet/domain/statements/contract';
+import sql, { type Sql } from 'sql-template-tag';
+
+/** What one line adds to a total, as SQL over `statement_lines`. A count is answered as a number, money as text. */
+export type Total = { money: Sql } | { count: Sql };
+
+/** All that tells one statement from another. */
+export interface Book<Totals> {
+  module: Module;
+  /** Picks its rows of `statement_lines`. */
+  lines: Sql;
+  totals: Record<keyof Totals, Total>;
+  /** From the kept totals: `opening`, `balance` and each total over all time. No row if the member has no such subject. */
+  kept: Sql;
+}
+
+const amountIf = (condition: Sql): Total => ({ money: sql`case when ${condition} then amount end` });
+const paidOff: Total = { money: sql`case when source = 'movement' then -amount end` };
+
+export const staffBook = (id: string): Book<StaffTotals> => ({
+  module: 'staff',
+  lines: sql`subject_id = ${id}`,
+  totals: {
+    earned: amountIf(sql`source = 'entry'`),
+    adjusted: amountIf(sql`source = 'adjustment'`),
+    paid: paidOff,
+    full_days: { count: sql`(day_type = 'full')::int` },
+    half_days: { count: sql`(day_type = 'half')::int` },
+    double_days: { count: sql`(day_type = 'double')::int` },
+    absent_days: { count: sql`(day_type = 'absent')::int` },
+    worked_days: { count: sql`day_value(day_type)` },
+    overtime_hours: { count: sql`overtime_hours` },
+  },
+  kept: sql`
+    select *, 0 as opening,
+           full_days * day_value('full') + half_days * day_value('half') + double_days * day_value('double') as worked_days
+    from staff_totals where staff_id = ${id}`,
+});
+
+export const accountBook = (id: string): Book<AccountTotals> => ({
+  module: 'cash',
+  lines: sql`subject_id = ${id}`,
+  totals: { money_in: { money: sql`greatest(amount, 0)` }, money_out: { money: sql`greatest(-amount, 0)` } },
+  kept: sql`
+    select a.opening_balance as opening, a.balance, t.money_in, t.money_out
+    from cash_account_rows a, account_totals t where a.id = ${id} and t.cash_account_id = ${id}`,
+});
+
+/** `project` narrows it to one given project, or with `none` to the work that has no project. */
+export function contractorBook(id: string, project?: string): Book<ContractorTotals> {
+  const inProject =
+    project === undefined ? sql`true` : project === 'none' ? sql`project_id is null` : sql`project_id = ${project}`;
+  return {
+    module: 'given',
+    lines: sql`subject_id = ${id} and ${inProject}`,
+    totals: { agreed: amountIf(sql`source = 'assignment'`), paid: paidOff },
+    kept: sql`
+      select 0 as opening, t.* from contractors c, (
+        select coalesce(sum(agreed), 0) as agreed, coalesce(sum(paid), 0) as paid, coalesce(sum(balance), 0) as balance
+        from given_totals where contractor_id = ${id} and ${inProject}) t
+      where c.id = ${id}`,
+  };
+}
+
+/** A client's or a project's. `projects` picks its projects, and `subjects` is the table that it is in. */
+const takenBook = (id: string, subjects: Sql, projects: Sql): Book<ClientTotals> => ({
+  module: 'taken',
+  lines: sql`subject_id = ${id}`,
+  totals: { total: amountIf(sql`source = 'work_item'`), collected: paidOff },
+  kept: sql`
+    select 0 as opening, t.*, t.balance + t.collected as total from ${subjects} s, (
+      select coalesce(sum(balance), 0) as balance, coalesce(sum(collected), 0) as collected
+      from taken_project_rows where ${projects}) t
+    where s.id = ${id}`,
+});
+
+export const clientBook = (id: string): Book<ClientTotals> => takenBook(id, sql`clients`, sql`client_id = ${id}`);
+export const projectBook = (id: string): Book<ClientTotals> => takenBook(id, sql`taken_projects`, sql`id = ${id}`);

@@ -1,0 +1,115 @@
+import type { Page } from '@timesheet/domain/api/route';
+import { add, subtract, type Money } from '@timesheet/domain/money/decimal';
+import type { Statement, StatementLine, StatementQuery } from '@timesheet/domain/statements/contract';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
+import type { Queries } from '../db/database';
+import { readCursor } from '../db/paging';
+import { matching } from '../db/table';
+import { Refusal } from '../http/refusal';
+import type { Book, Total } from './books';
+
+type Figures<Totals> = Omit<Statement<Totals>, keyof Page<never>>;
+type Line = Omit<StatementLine, 'balance'> & { seq: string };
+
+const orders = {
+  oldest: { view: raw('statement_lines_oldest_first'), by: raw('date, seq'), after: raw('>'), upTo: raw('<=') },
+  newest: {
+    view: raw('statement_lines_newest_first'),
+    by: raw('date desc, seq desc'),
+    after: raw('<'),
+    upTo: raw('>='),
+  },
+};
+
+// The module stands in the text, so that the plan leaves out every other module's tables.
+const linesOf = ({ module, lines }: Book<unknown>): Sql => sql`module = '${raw(module)}' and ${lines}`;
+
+/** Works back from the kept totals, so that nothing before the period is read. */
+async function periodFigures<Totals>(
+  db: Queries,
+  book: Book<Totals>,
+  { from, to }: StatementQuery,
+): Promise<Figures<Totals>> {
+  const totals = Object.entries<Total>(book.totals).map(([name, total]) =>
+    'money' in total
+      ? { name: raw(name), part: total.money, type: raw('numeric(30, 2)::text') }
+      : { name: raw(name), part: total.count, type: raw('float8') },
+  );
+  const sums = (dates: Sql): Sql => sql`
+    select coalesce(sum(amount), 0) as change, ${join(totals.map(({ name, part }) => sql`coalesce(sum(${part}), 0) as ${name}`))}
+    from statement_lines where ${linesOf(book)} and ${dates}`;
+
+  const figures = await db.first<Figures<Totals>>(sql`
+    with kept as (${book.kept}),
+         since as (${from ? sums(sql`date >= ${from}`) : sql`select *, balance - opening as change from kept`}),
+         later as (${sums(to ? sql`date > ${to}` : sql`false`)})
+    select (kept.balance - since.change)::numeric(30, 2) as opening_balance,
+           (kept.balance - later.change)::numeric(30, 2) as closing_balance,
+           json_build_object(${join(totals.map(({ name, type }) => sql`'${name}', (since.${name} - later.${name})::${type}`))}) as totals
+    from kept, since, later`);
+  if (!figures) throw new Refusal('not_found');
+  return figures;
+}
+
+function hasWords(search: string): Sql {
+  const patterns = search.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return sql`fold_text(concat_ws(' ', description, facts ->> 'party_name', facts ->> 'job'))
+             like all (array(select fold_text(unnest(${patterns}::text[]))))`;
+}
+
+/** The page's lines and one more, if there is one. */
+function findLines(db: Queries, book: Book<unknown>, query: StatementQuery): Promise<Line[]> {
+  const { from, to, cursor, kind, search, limit } = query;
+  const { view, by, after } = orders[query.order];
+  const conditions = [
+    linesOf(book),
+    matching({ from, to }),
+    cursor && sql`(date, seq) ${after} (${join(readCursor(cursor, { by: ['date', 'seq'] }))})`,
+    kind && sql`kind = any (${kind.split(',')})`,
+    search && hasWords(search),
+  ].filter((condition) => typeof condition === 'object');
+  return db.all(sql`
+    select id, date, seq, kind, description, amount, source, source_id, project_id,
+           (select name from taken_projects p where p.id = line.project_id) as project_name,
+           case source when 'entry' then facts end as entry,
+           case source when 'movement' then facts end as movement,
+           case source when 'work_item' then facts end as work_item
+    from (select * from ${view} where ${join(conditions, ' and ')} limit ${limit + 1}) line
+    order by ${by}`);
+}
+
+/** For each line, the sum of every line from the period's edge through it, also those that a filter hides. */
+async function runningSums(db: Queries, book: Book<unknown>, query: StatementQuery, lines: Line[]): Promise<Money[]> {
+  const last = lines.at(-1);
+  if (!last) return [];
+  const { by, upTo } = orders[query.order];
+  const rows = await db.all<{ sum: Money }>(sql`
+    select sum from (
+      select id, date, seq, sum(amount) over (order by ${by} rows unbounded preceding) from statement_lines
+      where ${linesOf(book)} and ${matching({ from: query.from, to: query.to })}
+        and (date, seq) ${upTo} (${last.date}, ${last.seq})) running
+    where id in (select unnest(${lines.map(({ id }) => id)}::uuid[]))
+    order by ${by}`);
+  return rows.map(({ sum }) => sum);
+}
+
+export async function readStatement<Totals>(
+  db: Queries,
+  book: Book<Totals>,
+  query: StatementQuery,
+): Promise<Statement<Totals>> {
+  if (query.from && query.to && query.to < query.from) throw Refusal.at('to', 'ends_before_start');
+  const figures = await periodFigures(db, book, query);
+  const found = await findLines(db, book, query);
+  const lines = found.slice(0, query.limit);
+  const sums = await runningSums(db, book, query, lines);
+
+  const balanceAfter = ({ amount }: Line, sum: Money): Money =>
+    query.order === 'oldest' ? add(figures.opening_balance, sum) : add(subtract(figures.closing_balance, sum), amount);
+  const last = found.length > lines.length && lines.at(-1);
+  return {
+    ...figures,
+    items: lines.map((line, index) => ({ ...line, balance: balanceAfter(line, sums[index] as Money) })),
+    next_cursor: last ? `${last.date}_${last.seq}` : null,
+  };
+}
