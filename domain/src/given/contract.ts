@@ -49,6 +49,7 @@ const assignment = z.object({
   agreed_amount: out.money,
   paid: out.money.meta({ description: 'Only the payments that name this assignment' }),
   balance: out.money,
+  left_to_pay: out.money.meta({ description: 'The balance, but never below zero or above what its project has left' }),
   date: out.day,
   status,
   version: out.count,

@@ -12,14 +12,8 @@ type NewJobs = Received<typeof assignmentRoutes.createMany>['body'];
 
 export const assignments = new Table<Assignment>('assignments', 'assignment_rows');
 
-// A job that no payment names is still settled once its project is paid as a whole.
-const ofUnpaidProject = sql`exists (
-  select from given_totals t
-  where t.contractor_id = a.contractor_id and t.project_id is not distinct from a.taken_project_id and t.balance > 0)`;
-
-export function listAssignments(db: Queries, { limit, cursor, ...filters }: Query): Promise<Page<Assignment>> {
-  const rows = sql`
-    select * from assignment_rows a where ${matchingWork(filters)} and ${filters.unpaid ? ofUnpaidProject : sql`true`}`;
+export function listAssignments(db: Queries, { limit, cursor, unpaid, ...filters }: Query): Promise<Page<Assignment>> {
+  const rows = sql`select * from assignment_rows where ${matchingWork(filters)} and ${unpaid ? sql`left_to_pay > 0` : sql`true`}`;
   return pageOf(db, rows, newestFirst, { limit, cursor });
 }
 

@@ -77,7 +77,7 @@ test('rows are filtered by project, contractor, status and what is unpaid', asyn
 
 test('a job is not unpaid once its project is paid as a whole', async () => {
   const { items } = await owner.get('/assignments?unpaid=true');
-  expect(items.map((job) => [job.description, job.balance])).toEqual([
+  expect(items.map((job) => [job.description, job.left_to_pay])).toEqual([
     ['Ceiling', '5000.00'],
     ['Wall', '18000.00'],
   ]);

@@ -1,0 +1,58 @@
+import { sum, zero } from '@timesheet/domain/money/decimal';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card, SectionTitle } from '@/components/Card';
+import { NumberField } from '@/components/form/NumberField';
+import { decimalIn } from '@/components/form/NumberInput';
+import { SaveBar } from '@/components/form/SaveBar';
+import { TextField } from '@/components/form/TextField';
+import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { space } from '@/constants/theme';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useLocale } from '@/hooks/useLocale';
+import type { ScreenProps } from '@/navigation/routes';
+import { PlaceFields } from './PlaceFields';
+import { useAssignForm, type AssignForm } from './useAssignForm';
+import { WorkItemChoices } from './WorkItemChoices';
+
+export function AssignScreen({ route }: ScreenProps<'Assign'>): ReactElement {
+  const { t } = useLocale();
+  const assign = useAssignForm(route.params);
+  const { form, projectId, ticked, typed } = assign;
+  useDiscardGuard(form.hasUnsavedInput);
+
+  return (
+    <Screen title={t('given.assign')} footer={<AssignBar form={form} />}>
+      <ScreenScroll>
+        <Card style={styles.fields}>
+          <PlaceFields form={form} />
+        </Card>
+        {!!projectId && <WorkItemChoices key={projectId} assign={assign} projectId={projectId} />}
+        {typed.length > 0 && <SectionTitle title={t(projectId ? 'given.otherJobs' : 'given.jobs')} />}
+        {typed.map(({ key, index }, place) => (
+          <Card key={key} style={styles.fields} role="group" aria-label={t('given.jobNumber', { number: place + 1 })}>
+            <TextField form={form} name={`jobs.${index}.description`} label={t('given.job')} />
+            <NumberField form={form} name={`jobs.${index}.agreed_amount`} label={t('given.agreedAmount')} />
+            {ticked.size + typed.length > 1 && (
+              <Button look="plain" tone="red" icon="close" label={t('given.removeJob')} onPress={() => assign.remove(index)} />
+            )}
+          </Card>
+        ))}
+        <Button look="tinted" icon="add" label={t('given.typeJob')} onPress={assign.addTyped} />
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+/** Watches the amounts by itself, so that typing one does not redraw the list. */
+function AssignBar({ form }: Pick<AssignForm, 'form'>): ReactElement {
+  const { t, money } = useLocale();
+  const jobs = useWatch({ control: form.control, name: 'jobs' });
+  const total = sum(jobs.map((job) => decimalIn(job.agreed_amount) ?? zero));
+  const count = jobs.filter((job) => job.description).length;
+  return <SaveBar form={form} summary={{ title: money(total), caption: t('given.jobCount', { count }) }} />;
+}
+
+const styles = StyleSheet.create({ fields: { gap: space.m - space.xs } });

@@ -1,0 +1,93 @@
+import { assignmentRoutes, type Assignment } from '@timesheet/domain/given/contract';
+import { signOf, subtract } from '@timesheet/domain/money/decimal';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { FormSheet } from '@/components/form/FormSheet';
+import { decimalIn } from '@/components/form/NumberInput';
+import { NumberField } from '@/components/form/NumberField';
+import { TextField } from '@/components/form/TextField';
+import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useAction } from '@/hooks/useAction';
+import { useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { call } from '@/services/api';
+import { HistoryButton } from '../cash/HistoryButton';
+import { useFirstFresh } from '../cash/useHeld';
+import { JobFacts } from './JobFacts';
+import { OverPriceNotice } from './OverPriceNotice';
+import { PlaceFields } from './PlaceFields';
+import { statusChoices } from './statuses';
+
+/** Edits or deletes an assignment. It is read-only without the right to change it. */
+export function AssignmentSheet({ id, onClose }: { id: string; onClose(): void }): ReactElement {
+  const { t } = useLocale();
+  const canEdit = useCan(assignmentRoutes.update.access);
+  const loaded = useApi(call(assignmentRoutes.get, { id }));
+  const [job] = useFirstFresh(loaded);
+  if (job && canEdit) return <AssignmentForm job={job} onClose={onClose} />;
+  return (
+    <Sheet title={t('given.job')} actions={<HistoryButton rowId={id} />} onClose={onClose}>
+      <Loaded query={{ ...loaded, data: job }}>{(shown) => <JobFacts job={shown} whole withProject withStatus />}</Loaded>
+    </Sheet>
+  );
+}
+
+function AssignmentForm({ job, onClose }: { job: Assignment; onClose(): void }): ReactElement {
+  const locale = useLocale();
+  const { t, money } = locale;
+  const { remove } = useAction();
+  const form = useRecordForm({
+    routes: assignmentRoutes,
+    row: job,
+    valuesOf({ description, agreed_amount, status, contractor_id, taken_project_id, date }: Assignment = job) {
+      return { description, agreed_amount, status, contractor_id, taken_project_id, date };
+    },
+    bodyOf: (values) => values,
+    onSaved: onClose,
+  });
+  const [typed, projectId] = useWatch({ control: form.control, name: ['agreed_amount', 'taken_project_id'] });
+  const isRevised = (decimalIn(typed) ?? job.agreed_amount) !== job.agreed_amount;
+  const isMoved = projectId !== job.taken_project_id;
+  const clientPrice = isMoved ? null : job.client_price;
+  const hasPayments = signOf(job.paid) !== 0;
+
+  const confirmDelete = (): Promise<void> =>
+    remove(
+      call(assignmentRoutes.remove, { id: job.id }),
+      {
+        title: t('given.deleteTitle', { name: job.description.slice(0, 80) }),
+        message: t('given.deleteJob', { name: job.contractor_name, amount: money(job.agreed_amount) }),
+      },
+      onClose,
+    );
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('given.editJob')}
+      actions={<HistoryButton rowId={job.id} />}
+      onClose={onClose}
+      onDelete={!hasPayments && (() => void confirmDelete())}
+    >
+      <TextField form={form} name="description" label={t('given.job')} />
+      <NumberField
+        form={form}
+        name="agreed_amount"
+        label={t('given.agreedAmount')}
+        hint={clientPrice ? t('given.clientPrice', { amount: money(clientPrice) }) : undefined}
+      />
+      {job.item_agreed && (
+        <OverPriceNotice typed={typed} alreadyAgreed={subtract(job.item_agreed, job.agreed_amount)} clientPrice={clientPrice} />
+      )}
+      {isRevised && <Notice message={t('given.revision', { amount: money(job.agreed_amount) })} />}
+      <ChoiceField form={form} name="status" label={t('common.status')} choices={statusChoices(locale)} />
+      <PlaceFields form={form} projectHint={isMoved && hasPayments ? t('given.paymentsMoveAlong') : undefined} />
+      {hasPayments && <Notice message={t('given.hasPayments', { amount: money(job.paid) })} />}
+    </FormSheet>
+  );
+}

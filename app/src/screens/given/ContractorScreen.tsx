@@ -1,0 +1,42 @@
+import { contractorRoutes } from '@timesheet/domain/given/contract';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '@/components/Button';
+import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { LoadState } from '@/components/Loaded';
+import { useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import type { ScreenProps } from '@/navigation/routes';
+import { call } from '@/services/api';
+import { ContactFacts } from './ContactFacts';
+import { ContractorSheet } from './ContractorSheet';
+import { WorkAccount } from './WorkAccount';
+
+export function ContractorScreen({ route, navigation }: ScreenProps<'Contractor'>): ReactElement {
+  const { t } = useLocale();
+  const query = useApi(call(contractorRoutes.get, { id: route.params.id }));
+  const canEdit = useCan(contractorRoutes.update.access);
+  const [isEditing, setIsEditing] = useState(false);
+  const contractor = query.data;
+
+  if (!contractor) {
+    return (
+      <Screen title={t('given.contractor')}>
+        <ScreenScroll>
+          <LoadState query={query} />
+        </ScreenScroll>
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <WorkAccount
+        contractor={contractor}
+        actions={canEdit && <IconButton icon="pencil" label={t('common.edit')} onPress={() => setIsEditing(true)} />}
+        facts={<ContactFacts contractor={contractor} />}
+        details={<LoadState query={query} />}
+      />
+      {isEditing && <ContractorSheet contractor={contractor} onClose={() => setIsEditing(false)} onDeleted={navigation.goBack} />}
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import { assignmentRoutes, givenProjectRoutes, noProject, type AssignmentStatus } from '@timesheet/domain/given/contract';
+import { signOf } from '@timesheet/domain/money/decimal';
+import { useState, type ReactElement } from 'react';
+import { Button, IconButton } from '@/components/Button';
+import { Figures } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { Row } from '@/components/layout/Stack';
+import { PickerChip } from '@/components/PickerChip';
+import { usePages } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import { useProjectOptions } from '@/hooks/useProjects';
+import { useNavigate } from '@/navigation/useNavigate';
+import { call } from '@/services/api';
+import { GivenProjectRow } from './GivenProjectRow';
+import { statusChoices } from './statuses';
+import { useContractorOptions } from './useContractors';
+
+interface Filters {
+  taken_project_id?: string;
+  contractor_id?: string;
+  status?: AssignmentStatus;
+  unpaid?: 'true';
+}
+
+export function GivenProjectsScreen(): ReactElement {
+  const locale = useLocale();
+  const { t, money } = locale;
+  const { open } = useNavigate();
+  const canAssign = useCan(assignmentRoutes.createMany.access);
+  const [filters, setFilters] = useState<Filters>({});
+  const projects = usePages(call(givenProjectRoutes.list, { query: filters }), { keepPrevious: true });
+  const projectOptions = useProjectOptions();
+  const contractorOptions = useContractorOptions();
+
+  const totals = projects.firstPage?.totals;
+  const isFiltered = Object.values(filters).some(Boolean);
+  const hasRows = Boolean(projects.data?.length);
+  const filterBy = (changes: Filters): void => setFilters({ ...filters, ...changes });
+  const assign = (): void =>
+    open('Assign', { contractor_id: filters.contractor_id, project_id: filters.taken_project_id });
+
+  const header = (hasRows || isFiltered) && (
+    <>
+      <Row wrap>
+        <PickerChip
+          title={t('common.project')}
+          options={[
+            { value: null, label: t('common.allProjects') },
+            { value: noProject, label: t('common.noProject') },
+            ...projectOptions,
+          ]}
+          value={filters.taken_project_id ?? null}
+          onPick={(id) => filterBy({ taken_project_id: id ?? undefined })}
+        />
+        <PickerChip
+          title={t('given.contractor')}
+          options={[{ value: null, label: t('given.allContractors') }, ...contractorOptions]}
+          value={filters.contractor_id ?? null}
+          onPick={(id) => filterBy({ contractor_id: id ?? undefined })}
+        />
+        <PickerChip<AssignmentStatus | null>
+          title={t('common.status')}
+          options={[{ value: null, label: t('given.anyStatus') }, ...statusChoices(locale)]}
+          value={filters.status ?? null}
+          onPick={(status) => filterBy({ status: status ?? undefined })}
+        />
+        <Chip
+          label={t('given.unpaid')}
+          selected={Boolean(filters.unpaid)}
+          onPress={() => filterBy({ unpaid: filters.unpaid ? undefined : 'true' })}
+        />
+      </Row>
+      {hasRows && totals && (
+        <Figures
+          figures={[
+            { label: t('given.agreed'), value: money(totals.agreed) },
+            { label: t('given.paid'), value: money(totals.paid) },
+            { label: t('given.owed'), value: money(totals.owed) },
+            ...(signOf(totals.paid_ahead) > 0 ? [{ label: t('balance.payee.ahead'), value: money(totals.paid_ahead) }] : []),
+          ]}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('more.GivenProjects')}
+      actions={<IconButton icon="people-outline" label={t('more.Contractors')} onPress={() => open('Contractors')} />}
+      footer={canAssign && <Button icon="add" label={t('given.assign')} onPress={assign} />}
+    >
+      <ScreenList
+        query={projects}
+        rows={projects.data}
+        header={header}
+        renderRow={(project) => <GivenProjectRow project={project} />}
+        empty={
+          <EmptyState
+            icon="hammer-outline"
+            tone="orange"
+            message={t(isFiltered ? 'given.noneMatch' : 'given.noProjects')}
+            action={isFiltered && { label: t('given.clearFilters'), onPress: () => setFilters({}) }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { assignmentRoutes, type Assignment, type AssignmentStatus } from '@timesheet/domain/given/contract';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Segmented } from '@/components/Segmented';
+import { Touchable } from '@/components/Touchable';
+import { space } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import { call } from '@/services/api';
+import { JobFacts } from './JobFacts';
+import { statusChoices, statusTones } from './statuses';
+
+interface Props {
+  job: Assignment;
+  withProject: boolean;
+  onOpen(): void;
+}
+
+/** A job in a list. Its status changes in one tap. */
+export function JobRow({ job: listed, withProject, onOpen }: Props): ReactElement {
+  const locale = useLocale();
+  const canEdit = useCan(assignmentRoutes.update.access);
+  const { run, canRun } = useAction();
+  // Until the list has reloaded, the last answer holds the version that the next tap must send.
+  const [saved, setSaved] = useState(listed);
+  const job = saved.version > listed.version ? saved : listed;
+
+  function change(status: AssignmentStatus): void {
+    if (status === job.status) return;
+    void run(call(assignmentRoutes.update, { id: job.id, body: { status, version: job.version } }), { onDone: setSaved });
+  }
+
+  return (
+    <>
+      <Touchable onPress={onOpen} style={styles.facts}>
+        <JobFacts job={job} withProject={withProject} withStatus={!canEdit} />
+      </Touchable>
+      {canEdit && (
+        <Segmented
+          label={locale.t('given.statusOf', { name: job.description.slice(0, 80) })}
+          segments={statusChoices(locale).map((choice) => ({
+            ...choice,
+            tone: choice.value === 'assigned' ? undefined : statusTones[choice.value],
+          }))}
+          value={job.status}
+          onChange={change}
+          disabled={!canRun}
+          style={styles.status}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { paddingHorizontal: space.m, paddingVertical: space.m - space.xs, outlineOffset: -2 },
+  status: { marginHorizontal: space.m, marginBottom: space.m - space.xs, maxWidth: 360 },
+});

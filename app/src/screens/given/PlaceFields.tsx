@@ -1,0 +1,53 @@
+import type { Day } from '@timesheet/domain/calendar/dates';
+import { projectRoutes } from '@timesheet/domain/taken/contract';
+import type { ReactElement } from 'react';
+import type { Path } from 'react-hook-form';
+import { DateField } from '@/components/form/DateField';
+import { PickField } from '@/components/form/PickField';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import { useProjectOptions } from '@/hooks/useProjects';
+import type { SaveForm } from '@/hooks/useSaveForm';
+import { ProjectSheet } from '../taken/ProjectSheet';
+import { ContractorSheet } from './ContractorSheet';
+import { useContractorOptions } from './useContractors';
+
+export interface Place {
+  contractor_id: string;
+  taken_project_id: string | null;
+  date: Day;
+}
+
+interface Props<Values extends Place> {
+  form: SaveForm<Values>;
+  projectHint?: string;
+}
+
+/** Who gets the work, on which project and when. A contractor or a project can be made on the spot. */
+export function PlaceFields<Values extends Place>({ form, projectHint }: Props<Values>): ReactElement {
+  const { t } = useLocale();
+  const field = (name: keyof Place): { form: SaveForm<Values>; name: Path<Values> } => ({ form, name: name as Path<Values> });
+  return (
+    <>
+      <PickField
+        {...field('contractor_id')}
+        label={t('given.contractor')}
+        options={useContractorOptions()}
+        add={{ label: t('given.newContractor'), sheet: (done) => <ContractorSheet onClose={(saved) => done(saved?.id)} /> }}
+      />
+      <PickField
+        {...field('taken_project_id')}
+        label={t('common.project')}
+        hint={projectHint}
+        options={useProjectOptions(t('common.noProject'))}
+        add={
+          useCan(projectRoutes.create.access) && {
+            label: t('given.newProject'),
+            sheet: (done) => <ProjectSheet onClose={(saved) => done(saved?.id)} />,
+          }
+        }
+      />
+      <DateField {...field('date')} label={t('common.date')} />
+    </>
+  );
+}

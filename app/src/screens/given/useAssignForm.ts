@@ -1,0 +1,91 @@
+import { assignmentRoutes, noProject } from '@timesheet/domain/given/contract';
+import { workItemRoutes, type WorkItem } from '@timesheet/domain/taken/contract';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useAll, type Loadable } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useMe';
+import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
+import type { ScreenParams } from '@/navigation/routes';
+import { useNavigate } from '@/navigation/useNavigate';
+import { call } from '@/services/api';
+import { showToast } from '@/services/overlays';
+import type { Place } from './PlaceFields';
+
+interface Job {
+  description: string;
+  agreed_amount: string;
+  work_item_id: string | null;
+}
+
+export interface AssignValues extends Place {
+  jobs: Job[];
+}
+
+/** Where a job's fields are in the form. The key stays with the job when others are removed. */
+export interface JobSlot {
+  key: string;
+  index: number;
+}
+
+export interface AssignForm {
+  form: SaveForm<AssignValues>;
+  projectId: string | null;
+  items: Loadable<WorkItem[]>;
+  /** By the id of the ticked work item. */
+  ticked: Map<string | null, JobSlot>;
+  typed: JobSlot[];
+  tick(item: WorkItem, isTicked: boolean): void;
+  addTyped(): void;
+  remove(index: number): void;
+}
+
+const blankJob: Job = { description: '', agreed_amount: '', work_item_id: null };
+
+/** A ticked item that the chosen project does not have counts as a typed job, so a change of project loses nothing. */
+export function useAssignForm(params: ScreenParams['Assign']): AssignForm {
+  const { t } = useLocale();
+  const { back } = useNavigate();
+  const form: SaveForm<AssignValues> = useSaveForm({
+    defaults: {
+      contractor_id: params?.contractor_id ?? '',
+      taken_project_id: params?.project_id === noProject ? null : (params?.project_id ?? null),
+      date: useToday(),
+      jobs: [blankJob],
+    },
+    request({ jobs, ...place }: AssignValues) {
+      const placed = jobs.map((job) => (isOfProject(job) ? job : { ...job, work_item_id: null }));
+      return call(assignmentRoutes.createMany, { body: { ...place, jobs: placed } });
+    },
+    onSaved({ items: saved }) {
+      back();
+      showToast({ message: t('given.assigned', { count: saved.length, name: saved[0]?.contractor_name ?? '' }) });
+    },
+  });
+  const { control } = form;
+  const { fields, append, remove } = useFieldArray({ control, name: 'jobs' });
+  const projectId = useWatch({ control, name: 'taken_project_id' });
+  const items = useAll(projectId && call(workItemRoutes.list, { query: { project_id: projectId } }));
+  const itemIds = new Set<string | null>(items.data?.map(({ id }) => id));
+  const isOfProject = (job: Job): boolean => itemIds.has(job.work_item_id);
+
+  const slots = fields.map((job, index) => ({ job, key: job.id, index }));
+  const ticked = new Map(slots.filter(({ job }) => isOfProject(job)).map((slot) => [slot.job.work_item_id, slot]));
+
+  function tick({ id, description }: WorkItem, isTicked: boolean): void {
+    const slot = ticked.get(id);
+    if (slot && !isTicked) return remove(slot.index);
+    remove(form.getValues('jobs').flatMap((job, index) => (job.description || job.agreed_amount ? [] : [index])));
+    append({ description, agreed_amount: '', work_item_id: id }, { shouldFocus: false });
+  }
+
+  return {
+    form,
+    projectId,
+    items,
+    ticked,
+    typed: slots.filter(({ job }) => !isOfProject(job)),
+    tick,
+    addTyped: () => append(blankJob),
+    remove,
+  };
+}
