@@ -5,6 +5,7 @@ import { isPaymentKind } from '@timesheet/domain/cash/rules';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { latestDateFirst } from '../db/paging';
+import { namingRows } from '../db/refusals';
 import { Table, type Columns } from '../db/table';
 import { Refusal } from '../http/refusal';
 import { checkExpectedBalances } from './expected-balances';
@@ -53,13 +54,23 @@ async function insertMovements(db: Queries, rows: Columns[]): Promise<SavedMovem
   return { items: await movements.getMany(db, ids), change_id };
 }
 
-export async function addMovements(db: Queries, added: NewMovement[], pathTo = bareField): Promise<SavedMovements> {
+async function checkedRows(db: Queries, added: NewMovement[], pathTo: PathTo): Promise<Columns[]> {
   const rows = added.map((movement, index) => ({
     ...movement,
     ...partyColumns(movement, (field) => pathTo(index, field)),
   }));
   await checkExpectedBalances(db, added, pathTo);
-  return insertMovements(db, rows);
+  return rows;
+}
+
+export async function addMovement(db: Queries, added: NewMovement): Promise<Movement> {
+  const { items } = await insertMovements(db, await checkedRows(db, [added], bareField));
+  return items[0] as Movement;
+}
+
+export async function addMovements(db: Queries, added: NewMovement[]): Promise<SavedMovements> {
+  const rows = await checkedRows(db, added, (index, field) => `movements.${index}.${field}`);
+  return namingRows('movements', added, insertMovements(db, rows));
 }
 
 export function addTransfer(

@@ -1,0 +1,90 @@
+import { accountRoutes } from '@timesheet/domain/cash/contract';
+import { signOf } from '@timesheet/domain/money/decimal';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { BalanceCard } from '@/components/BalanceCard';
+import { Button, IconButton } from '@/components/Button';
+import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { Row } from '@/components/layout/Stack';
+import { LoadState } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import type { ScreenProps } from '@/navigation/routes';
+import { call } from '@/services/api';
+import { SummaryExport } from '../statements/SummaryExport';
+import { SummaryList } from '../statements/SummaryList';
+import { useSummary } from '../statements/useSummary';
+import { AccountSheet } from './AccountSheet';
+import { NewMovementSheet, type OwnKind } from './NewMovementSheet';
+
+const newMovements = [
+  { kind: 'other_income', tone: 'green' },
+  { kind: 'other_expense', tone: 'red' },
+  { kind: 'transfer', tone: 'blue' },
+] as const;
+
+export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): ReactElement {
+  const { id } = route.params;
+  const { t } = useLocale();
+  const query = useApi(call(accountRoutes.get, { id }));
+  const account = query.data;
+  const summary = useSummary({ type: 'account', id, name: account?.name ?? '' });
+  const canEdit = useCan(accountRoutes.update.access);
+  const [sheet, setSheet] = useState<OwnKind | 'account'>();
+  const close = (): void => setSheet(undefined);
+
+  if (!account) {
+    return (
+      <Screen title={t('cash.account')}>
+        <ScreenScroll>
+          <LoadState query={query} />
+        </ScreenScroll>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={account.name}
+      actions={
+        <>
+          {canEdit && <IconButton icon="pencil" label={t('cash.editAccount')} onPress={() => setSheet('account')} />}
+          <SummaryExport summary={summary} />
+        </>
+      }
+      footer={
+        canEdit && (
+          <Row>
+            {newMovements.map(({ kind, tone }) => (
+              <Button
+                key={kind}
+                look="tinted"
+                tone={tone}
+                label={t(`movementKinds.${kind}`)}
+                onPress={() => setSheet(kind)}
+                style={styles.button}
+              />
+            ))}
+          </Row>
+        )
+      }
+    >
+      <SummaryList
+        summary={summary}
+        header={
+          <BalanceCard label={t('cash.balance')} balance={account.balance}>
+            {signOf(account.balance) < 0 && <Notice kind="warning" message={t('cash.isBelowZero')} />}
+          </BalanceCard>
+        }
+      />
+      {sheet === 'account' ? (
+        <AccountSheet account={account} onClose={close} onDeleted={navigation.goBack} />
+      ) : (
+        sheet && <NewMovementSheet kind={sheet} accountId={id} onClose={close} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { fillPayLines } from './pay-day';
+
+const row = (balance, to_pay = balance) => ({ id: 'a', name: 'Ahmet', active: true, balance, to_pay });
+const again = (before, input, after) => fillPayLines([after], [{ ...fillPayLines([before])[0], ...input }])[0];
+const typed = { amount: '500.00', isAmountTyped: true };
+
+test('only those with something to pay are ticked', () => {
+  expect(fillPayLines([row('1500.00', '1000.00'), row('-200.00', '0.00')])).toMatchObject([
+    { isTicked: true, amount: '1000.00' },
+    { isTicked: false, amount: '' },
+  ]);
+});
+
+test('an amount that the form filled in follows the fresh figure', () => {
+  expect(again(row('1500.00'), {}, row('900.00'))).toMatchObject({ isTicked: true, amount: '900.00', hasMoved: true });
+  expect(again(row('1500.00'), {}, row('0.00'))).toMatchObject({ isTicked: false, hasMoved: true });
+  expect(again(row('1500.00', '0.00'), {}, row('1500.00'))).toMatchObject({ isTicked: true, hasMoved: false });
+});
+
+test('a typed amount is kept, and loses its tick when the person was paid meanwhile', () => {
+  expect(again(row('1500.00'), typed, row('2500.00'))).toMatchObject({ isTicked: true, amount: '500.00' });
+  expect(again(row('1500.00'), typed, row('1000.00'))).toMatchObject({
+    isTicked: false,
+    amount: '500.00',
+    balance: '1000.00',
+  });
+});
+
+test('nobody is added to the payment by a change that the user did not make', () => {
+  expect(again(row('1500.00'), { isTicked: false, isTickChosen: true }, row('1500.00')).isTicked).toBe(false);
+  expect(again(row('0.00'), {}, row('1000.00')).isTicked).toBe(false);
+  expect(fillPayLines([row('1000.00')], [])[0].isTicked).toBe(false);
+});
