@@ -19,6 +19,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { HistoryButton } from '@/screens/cash/HistoryButton';
+import { isInDoubt, useFirstFresh, useHeld } from '@/screens/cash/useHeld';
 import { call } from '@/services/api';
 import { wordBalance } from '@/utils/balance';
 import { joinFacts } from '@/utils/join-facts';
@@ -34,12 +35,12 @@ const kinds = ['bonus', 'deduction', 'opening'] as const;
 export function AdjustmentSheet({ id, ...props }: Props & { id: string }): ReactElement {
   const { t, day, money } = useLocale();
   const query = useApi(call(adjustmentRoutes.get, { id }));
-  const adjustment = query.data;
+  const [adjustment] = useFirstFresh(query);
   const canEdit = useCan(adjustmentRoutes.update.access);
   if (adjustment && canEdit) return <AdjustmentForm {...props} adjustment={adjustment} />;
   return (
     <Sheet title={adjustment ? t(`adjustmentKinds.${adjustment.kind}`) : props.person.name} onClose={props.onClose}>
-      <LoadState query={query} />
+      {!adjustment && <LoadState query={{ ...query, data: undefined }} />}
       {adjustment && (
         <>
           <Text variant="figure">{money(adjustment.amount)}</Text>
@@ -70,7 +71,8 @@ export function AdjustmentForm({ person, adjustment, onClose }: Props & { adjust
   });
   const [kind, typedAmount] = useWatch({ control: form.control, name: ['kind', 'amount'] });
   const amount = decimalIn(typedAmount);
-  const without = subtract(person.balance ?? zero, adjustment ? effectOf(adjustment) : zero);
+  const balance = useHeld(person.balance ?? zero, isInDoubt(form.saver));
+  const without = subtract(balance, adjustment ? effectOf(adjustment) : zero);
   const after = amount && wordBalance(locale, add(without, effectOf({ kind, amount }))).text;
 
   const removeSaved = (saved: Adjustment): Promise<void> =>

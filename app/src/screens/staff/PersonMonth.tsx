@@ -1,0 +1,54 @@
+import { periodOfMonth, type Day, type Month } from '@timesheet/domain/calendar/dates';
+import { signOf } from '@timesheet/domain/money/decimal';
+import { statementRoutes, type StaffTotals } from '@timesheet/domain/statements/contract';
+import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
+import { useState, type ReactElement } from 'react';
+import { Figures } from '@/components/Card';
+import { Loaded, LoadState } from '@/components/Loaded';
+import { useAll, useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import { EntrySheet } from '@/screens/timesheet/EntrySheet';
+import { call } from '@/services/api';
+import { MonthCalendar } from './MonthCalendar';
+
+interface Props {
+  staffId: string;
+  month: Month;
+  onMonthChange(month: Month): void;
+}
+
+/** One person's month: its calendar, whose days open, and its totals. */
+export function PersonMonth({ staffId, month, onMonthChange }: Props): ReactElement {
+  const period = periodOfMonth(month);
+  const entries = useAll(call(timesheetRoutes.list, { query: { staff_id: staffId, ...period } }));
+  const statement = useApi(call(statementRoutes.staff, { id: staffId, query: { ...period, limit: 1 } }));
+  const canAdd = useCan(timesheetRoutes.save.access);
+  const [opened, setOpened] = useState<Day>();
+  return (
+    <>
+      <MonthCalendar {...{ month, onMonthChange, canAdd }} entries={entries.data} onOpen={setOpened} />
+      {entries.data && !entries.error ? (
+        <Loaded query={statement}>{({ totals }) => <MonthFigures totals={totals} />}</Loaded>
+      ) : (
+        <LoadState query={entries} />
+      )}
+      {opened && <EntrySheet staffId={staffId} date={opened} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+}
+
+function MonthFigures({ totals }: { totals: StaffTotals }): ReactElement {
+  const { t, money, quantity } = useLocale();
+  const figures = [
+    { label: t('staff.days'), value: quantity(totals.worked_days) },
+    { label: t('staff.earned'), value: money(totals.earned) },
+    { label: t('staff.paid'), value: money(totals.paid) },
+    totals.overtime_hours > 0 && {
+      label: t('marks.overtime'),
+      value: t('staff.hours', { hours: totals.overtime_hours }),
+    },
+    signOf(totals.adjusted) !== 0 && { label: t('staff.adjusted'), value: money(totals.adjusted) },
+  ];
+  return <Figures figures={figures.filter((figure) => figure !== false)} />;
+}

@@ -1,0 +1,75 @@
+import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
+import { useState, type ReactElement } from 'react';
+import { Button, IconButton } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { Row } from '@/components/layout/Stack';
+import { LoadState } from '@/components/Loaded';
+import { useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import type { ScreenProps } from '@/navigation/routes';
+import { useNavigate } from '@/navigation/useNavigate';
+import { PaymentSheet } from '@/screens/cash/PaymentSheet';
+import { useCanPay } from '@/screens/cash/useCanPay';
+import { LinkLoginSheet } from '@/screens/members/LinkLoginSheet';
+import { SummaryExport } from '@/screens/statements/SummaryExport';
+import { useSummary } from '@/screens/statements/useSummary';
+import { call } from '@/services/api';
+import { PersonCard } from './PersonCard';
+import { PersonSheet } from './PersonSheet';
+import { PersonTabs } from './PersonTabs';
+import { WagesSheet } from './WagesSheet';
+
+export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
+  const { t } = useLocale();
+  const query = useApi(call(staffRoutes.get, { id: route.params.id }));
+  const state = <LoadState query={query} />;
+  if (query.data) return <PersonPage person={query.data} state={state} />;
+  return (
+    <Screen title={t('tabs.staff')}>
+      <ScreenScroll>{state}</ScreenScroll>
+    </Screen>
+  );
+}
+
+function PersonPage({ person, state }: { person: Person; state: ReactElement }): ReactElement {
+  const { t } = useLocale();
+  const { back } = useNavigate();
+  const { id, name, balance } = person;
+  const summary = useSummary({ type: 'staff', id, name });
+  const canEdit = useCan(staffRoutes.update.access);
+  const canPay = useCanPay('staff_payment');
+  const isOwner = useCan('owner');
+  const [sheet, setSheet] = useState<'edit' | 'pay' | 'wages' | 'login'>();
+  const close = (): void => setSheet(undefined);
+
+  const card = (
+    <>
+      {state}
+      <PersonCard person={person} action={canPay && <Button label={t('staff.pay')} onPress={() => setSheet('pay')} />}>
+        <Row wrap>
+          <Chip icon="pricetag-outline" label={t('wages.title')} onPress={() => setSheet('wages')} />
+          {isOwner && <Chip icon="key-outline" label={t('members.linkLogin')} onPress={() => setSheet('login')} />}
+        </Row>
+      </PersonCard>
+    </>
+  );
+  const actions = (
+    <>
+      {canEdit && <IconButton icon="create-outline" label={t('common.edit')} onPress={() => setSheet('edit')} />}
+      <SummaryExport summary={summary} />
+    </>
+  );
+  return (
+    <Screen title={name} actions={actions}>
+      <PersonTabs person={person} summary={summary} card={card} />
+      {sheet === 'edit' && <PersonSheet person={person} onClose={close} onDeleted={back} />}
+      {sheet === 'pay' && balance && (
+        <PaymentSheet kind="staff_payment" party={{ id, name, balance }} onClose={close} />
+      )}
+      {sheet === 'wages' && <WagesSheet person={person} onClose={close} />}
+      {sheet === 'login' && <LinkLoginSheet person={person} onClose={close} />}
+    </Screen>
+  );
+}

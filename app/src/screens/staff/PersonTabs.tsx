@@ -1,0 +1,84 @@
+import { view } from '@timesheet/domain/access/permissions';
+import { monthOf } from '@timesheet/domain/calendar/dates';
+import { adjustmentRoutes, type Person } from '@timesheet/domain/staff/contract';
+import type { StatementLine } from '@timesheet/domain/statements/contract';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { ScreenScroll } from '@/components/layout/Screen';
+import { useDetailTabs } from '@/hooks/useDetailTabs';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan, useToday } from '@/hooks/useMe';
+import { useNavigate } from '@/navigation/useNavigate';
+import { NotesList } from '@/screens/notes/NotesList';
+import { PartyPayments } from '@/screens/statements/PartyPayments';
+import { SummaryList } from '@/screens/statements/SummaryList';
+import type { Summary } from '@/screens/statements/useSummary';
+import { EntrySheet } from '@/screens/timesheet/EntrySheet';
+import { AdjustmentForm, AdjustmentSheet } from './AdjustmentSheet';
+import { PersonMonth } from './PersonMonth';
+
+interface Props {
+  person: Person;
+  summary: Summary;
+  /** Stands above the tabs, and scrolls with them. */
+  card: ReactNode;
+}
+
+export function PersonTabs({ person, summary, card }: Props): ReactElement {
+  const { t } = useLocale();
+  const { open, canOpen } = useNavigate();
+  const [month, setMonth] = useState(monthOf(useToday()));
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  const canAdjust = useCan(adjustmentRoutes.create.access);
+  const [tab, tabs] = useDetailTabs([
+    useCan(view('timesheet')) && { value: 'timesheet', label: t('tabs.timesheet') },
+    { value: 'payments', label: t('common.payments') },
+    { value: 'summary', label: t('common.summary') },
+    useCan(view('notes')) && { value: 'notes', label: t('common.notes') },
+  ]);
+
+  const header = (
+    <>
+      {card}
+      {tabs}
+      {tab === 'payments' && canAdjust && (
+        <Button look="tinted" icon="add" label={t('adjustments.add')} onPress={() => setIsAdjusting(true)} />
+      )}
+    </>
+  );
+  const renderLineSheet = (line: StatementLine, close: () => void): ReactElement =>
+    line.source === 'entry' ? (
+      <EntrySheet staffId={person.id} date={line.date} onClose={close} />
+    ) : (
+      <AdjustmentSheet id={line.source_id} person={person} onClose={close} />
+    );
+
+  switch (tab) {
+    case 'timesheet':
+      return (
+        <ScreenScroll>
+          {header}
+          <PersonMonth staffId={person.id} month={month} onMonthChange={setMonth} />
+          {canOpen('Backdated') && (
+            <Button
+              look="tinted"
+              icon="time-outline"
+              label={t('staff.pastDays')}
+              onPress={() => open('Backdated', { staff_id: person.id })}
+            />
+          )}
+        </ScreenScroll>
+      );
+    case 'summary':
+      return <SummaryList summary={summary} header={header} renderLineSheet={renderLineSheet} />;
+    case 'notes':
+      return <NotesList link={{ type: 'staff', id: person.id }} header={header} />;
+    default:
+      return (
+        <>
+          <PartyPayments subject={summary.subject} header={header} renderLineSheet={renderLineSheet} />
+          {isAdjusting && <AdjustmentForm person={person} onClose={() => setIsAdjusting(false)} />}
+        </>
+      );
+  }
+}
