@@ -95,7 +95,7 @@ export const timesheetRoutes = {
   lastCrew: route({
     method: 'GET',
     path: '/timesheet/last-crew',
-    summary: 'Find who worked on the last day marked before a date, on one project or with none',
+    summary: 'Find who was marked on the last day before a date, on one project or on any',
     access: view('timesheet'),
     query: z.object({ before: day, ...idFilters('project_id') }),
     response: z.object({ date: out.day.nullable(), staff_ids: z.array(out.id) }),
@@ -116,7 +116,11 @@ export const timesheetRoutes = {
     path: '/timesheet/month',
     summary: 'Read the month sheet: people by days, with their totals',
     access: view('timesheet'),
-    query: z.object({ month, ...idFilters('project_id') }),
+    query: z.object({
+      month,
+      ...idFilters('project_id'),
+      balances: z.stringbool().default(true).meta({ description: 'Without them only the month itself is read' }),
+    }),
     response: monthSheet,
   }),
   save: route({

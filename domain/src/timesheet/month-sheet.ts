@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { out } from '../api/fields';
+import { sum, zero, type Money } from '../money/decimal';
 import { dayTypes, type Mark, type OvertimeRate } from './rules';
 
 const monthRow = z.object({
@@ -31,4 +32,27 @@ export function readMark(code: string): Mark | undefined {
   const day_type = dayTypes.find((type) => type[0] === code[0]);
   const [, hours = 0, rate = 1] = code.split(/[+x]/);
   return day_type && { day_type, overtime_hours: Number(hours), overtime_rate: Number(rate) as OvertimeRate };
+}
+
+export const moneyColumns = [
+  'brought_forward',
+  'earned',
+  'adjustments',
+  'paid',
+  'remaining',
+  'paid_since',
+  'to_pay',
+] as const;
+export type MoneyColumn = (typeof moneyColumns)[number];
+export type MonthFigures = Pick<MonthRow, 'days' | 'overtime_hours' | MoneyColumn>;
+
+/** A money column that the sheet does not hold has no total. */
+export function monthTotals(rows: readonly MonthRow[]): MonthFigures {
+  const totalOf = (column: MoneyColumn): Money | null =>
+    rows[0]?.[column] ? sum(rows.map((row) => row[column] ?? zero)) : null;
+  return {
+    days: rows.reduce((days, row) => days + row.days, 0),
+    overtime_hours: rows.reduce((tenths, row) => tenths + Math.round(row.overtime_hours * 10), 0) / 10,
+    ...(Object.fromEntries(moneyColumns.map((column) => [column, totalOf(column)])) as Pick<MonthRow, MoneyColumn>),
+  };
 }

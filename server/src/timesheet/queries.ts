@@ -53,9 +53,9 @@ export async function lastCrew(
   db: Queries,
   { before, project_id }: { before: Day; project_id?: string },
 ): Promise<{ date: Day | null; staff_ids: string[] }> {
-  const worked = sql`day_type <> 'absent' and ${project_id ? sql`project_id = ${project_id}` : sql`project_id is null`}`;
+  const onProject = matching({ project_id });
   const found = await db.all<{ date: Day; staff_id: string }>(sql`
     select date, staff_id from timesheet_entries
-    where ${worked} and date = (select date from timesheet_entries where ${worked} and date < ${before} order by date desc limit 1)`);
+    where ${onProject} and date = (select date from timesheet_entries where ${onProject} and date < ${before} order by date desc limit 1)`);
   return { date: found[0]?.date ?? null, staff_ids: found.map(({ staff_id }) => staff_id) };
 }

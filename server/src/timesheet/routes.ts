@@ -2,11 +2,13 @@ import { timesheetRoutes, type NewEntry } from '@timesheet/domain/timesheet/cont
 import sql from 'sql-template-tag';
 import { namingRows } from '../db/refusals';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
+import { readMonthSheet } from './month-sheet';
 import { crewOn, daysOfPerson, entries, lastCrew } from './queries';
 
 export const timesheetEndpoints: Endpoint[] = [
   ...crudEndpoints(entries, timesheetRoutes),
   endpoint(timesheetRoutes.crew, ({ db, query }) => crewOn(db, query)),
+  endpoint(timesheetRoutes.month, ({ db, query }) => readMonthSheet(db, query)),
   endpoint(timesheetRoutes.lastCrew, ({ db, query }) => lastCrew(db, query)),
   endpoint(timesheetRoutes.days, async ({ db, query }) => ({ items: await daysOfPerson(db, query) })),
 

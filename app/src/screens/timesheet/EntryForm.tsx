@@ -3,7 +3,6 @@ import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/con
 import { fullDay, markOf, previewAmount } from '@timesheet/domain/timesheet/rules';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { IconButton } from '@/components/Button';
 import { Figures } from '@/components/Card';
 import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
@@ -13,11 +12,11 @@ import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useProjectOptions } from '@/hooks/useProjects';
 import { useSaveForm } from '@/hooks/useSaveForm';
-import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
-import { confirm } from '@/services/overlays';
 import { describeMark } from '@/utils/describe-mark';
+import { HistoryButton } from '../cash/HistoryButton';
 import { MarkFields } from './MarkFields';
+import { requestToSave } from './saving';
 import { describeEntry } from './wording';
 
 interface Props {
@@ -31,7 +30,6 @@ interface Props {
 export function EntryForm({ title, day, date, projectId, onClose }: Props): ReactElement {
   const locale = useLocale();
   const { t, money } = locale;
-  const { open } = useNavigate();
   const action = useAction();
   const projects = useProjectOptions(t('common.noProject'));
   const [standing, setStanding] = useState(day.entry);
@@ -42,17 +40,15 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
       mark: markOf(day.entry ?? fullDay),
       project_id: day.entry ? day.entry.project_id : (projectId ?? null),
     },
-    async request({ mark, project_id }) {
-      const move_start_date = date < day.start_date;
-      const question = {
-        title: t('timesheet.beforeStart.title'),
-        message: t('timesheet.beforeStart.oneDay', { name: day.name, date: locale.day(day.start_date) }),
-        confirmLabel: t('timesheet.beforeStart.include'),
-      };
-      if (move_start_date && !(await confirm(question))) return undefined;
-      const entry = { staff_id: day.staff_id, date, ...mark, project_id, replaces_version: standing?.version };
-      return call(timesheetRoutes.save, { body: { entries: [entry], move_start_date } });
-    },
+    request: ({ mark, project_id }) =>
+      requestToSave(
+        locale,
+        [{ staff_id: day.staff_id, date, ...mark, project_id, replaces_version: standing?.version }],
+        {
+          includes: () => date < day.start_date,
+          message: t('timesheet.beforeStart.oneDay', { name: day.name, date: locale.day(day.start_date) }),
+        },
+      ),
     onSaved: ({ skipped_entries: [inTheWay] }) => (inTheWay ? setStanding(inTheWay) : onClose()),
   });
   const mark = useWatch({ control: form.control, name: 'mark' });
@@ -74,15 +70,7 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
     <FormSheet
       {...{ title, form, onClose }}
       onDelete={standing !== null && remove}
-      actions={
-        standing && (
-          <IconButton
-            icon="time-outline"
-            label={t('common.history')}
-            onPress={() => open('History', { row_id: standing.id })}
-          />
-        )
-      }
+      actions={standing && <HistoryButton rowId={standing.id} />}
     >
       {theirs && (
         <Notice

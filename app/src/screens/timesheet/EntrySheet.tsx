@@ -1,6 +1,6 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
-import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/contract';
-import { useState, type ReactElement } from 'react';
+import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
+import type { ReactElement } from 'react';
 import { DayMark } from '@/components/DayMark';
 import { ListRow } from '@/components/ListRow';
 import { LoadState } from '@/components/Loaded';
@@ -8,10 +8,12 @@ import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
-import { useCan, useMe } from '@/hooks/useMe';
+import { useCan } from '@/hooks/useMe';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
+import { useFirstFresh } from '../cash/useHeld';
 import { EntryForm } from './EntryForm';
+import { useClosedBooks } from './useClosedBooks';
 import { describeEntry } from './wording';
 
 interface Props {
@@ -25,18 +27,13 @@ interface Props {
 /** Adds, edits or deletes one person's day. It only shows the day when the member or the closed books allow no change. */
 export function EntrySheet({ staffId, date, projectId, onClose }: Props): ReactElement {
   const locale = useLocale();
-  const { closed_through } = useMe().company;
+  const closedBooks = useClosedBooks(date);
   const canEdit = useCan(timesheetRoutes.save.access);
   const query = useApi(call(timesheetRoutes.days, { query: { staff_id: staffId, from: date, to: date } }));
-
-  // The form starts from the server's answer rather than from a cached one, and later answers leave it alone.
-  const [day, setDay] = useState<PersonDay>();
-  const loaded = query.isLoading ? undefined : query.data?.items[0];
-  if (!day && loaded) setDay(loaded);
+  const day = useFirstFresh(query)[0]?.items[0];
 
   const title = joinFacts(day?.name, locale.day(date, 'withWeekday'));
-  const isClosed = closed_through !== null && date <= closed_through;
-  if (day && canEdit && !isClosed) return <EntryForm {...{ title, day, date, projectId, onClose }} />;
+  if (day && canEdit && !closedBooks) return <EntryForm {...{ title, day, date, projectId, onClose }} />;
   return (
     <Sheet title={title} onClose={onClose}>
       {!day && <LoadState query={{ ...query, data: undefined }} />}
@@ -47,7 +44,7 @@ export function EntrySheet({ staffId, date, projectId, onClose }: Props): ReactE
           value={day.entry?.amount ? locale.money(day.entry.amount) : undefined}
         />
       )}
-      {canEdit && isClosed && <Notice message={locale.problem({ code: 'books_closed', params: { closed_through } })} />}
+      {canEdit && !!closedBooks && <Notice message={closedBooks} />}
     </Sheet>
   );
 }

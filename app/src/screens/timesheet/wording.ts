@@ -1,7 +1,11 @@
-import type { Entry } from '@timesheet/domain/timesheet/contract';
+import type { Entry, SaveResult } from '@timesheet/domain/timesheet/contract';
+import type { SaveTotals } from '@timesheet/domain/timesheet/crew-draft';
 import { describeMark } from '@/utils/describe-mark';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
+
+const mostListed = 12;
+const mostDescribed = 3;
 
 /** "Full day · 2 h × 2 · Block A · by Murat". */
 export const describeEntry = (locale: Locale, entry: Entry): string =>
@@ -10,3 +14,30 @@ export const describeEntry = (locale: Locale, entry: Entry): string =>
     entry.project_name,
     entry.created_by_name && locale.t('timesheet.by', { name: entry.created_by_name }),
   );
+
+export function listSome({ t }: Locale, names: readonly string[]): string {
+  const listed = names.slice(0, mostListed).join(', ');
+  return names.length > mostListed ? t('timesheet.andMore', { listed, count: names.length - mostListed }) : listed;
+}
+
+/** "22 written, 1 skipped. Already entered: Ahmet (Half day · Block B)." */
+export function describeResult(locale: Locale, result: SaveResult, nameOf: (skipped: Entry) => string): string {
+  const { written, skipped, skipped_entries } = result;
+  const counts = locale.t('timesheet.result', { written, skipped });
+  if (skipped === 0) return counts;
+  const names = skipped_entries.map((entry) =>
+    skipped > mostDescribed ? nameOf(entry) : `${nameOf(entry)} (${describeEntry(locale, entry)})`,
+  );
+  return `${counts} ${locale.t('timesheet.alreadyEntered', { what: listSome(locale, names) })}.`;
+}
+
+/** For the bar beside Save. `rows` is how many are written, in words, and leads when there is no amount. */
+export function summarise({ t, money }: Locale, totals: SaveTotals, rows: string): { title: string; caption: string } {
+  const rest = joinFacts(
+    t('marks.days', { count: totals.days }),
+    totals.skipped > 0 && t('timesheet.skipping', { count: totals.skipped }),
+  );
+  return totals.amount
+    ? { title: money(totals.amount), caption: joinFacts(rows, rest) }
+    : { title: rows, caption: rest };
+}

@@ -1,0 +1,135 @@
+import type { ErrorCode } from '@timesheet/domain/api/errors';
+import { addDays, type Period } from '@timesheet/domain/calendar/dates';
+import { staffRoutes } from '@timesheet/domain/staff/contract';
+import { usualRanges } from '@timesheet/domain/timesheet/past-days';
+import type { ReactElement } from 'react';
+import { Card, SectionTitle } from '@/components/Card';
+import { CheckField } from '@/components/form/CheckField';
+import { DateField } from '@/components/form/DateField';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { PickField } from '@/components/form/PickField';
+import { Column, Row } from '@/components/layout/Stack';
+import { Segmented } from '@/components/Segmented';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { radius, size, space } from '@/constants/theme';
+import { useAll } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useMe';
+import { useProjectOptions } from '@/hooks/useProjects';
+import type { SaveForm } from '@/hooks/useSaveForm';
+import { nameOf, useSearch } from '@/hooks/useSearch';
+import { themedStyles } from '@/hooks/useTheme';
+import { call } from '@/services/api';
+import { MarkFields } from '../MarkFields';
+import { allWeekdays, toggled, type BackdatedValues } from './values';
+
+interface Props {
+  form: SaveForm<BackdatedValues>;
+  values: BackdatedValues;
+  /** What is wrong with the range. */
+  problem: ErrorCode | undefined;
+  /** How many of the dates already have an entry. */
+  standing: number;
+}
+
+const dirty = { shouldDirty: true };
+const rangeNames = ['thisWeek', 'thisMonth', 'lastMonth'] as const;
+
+export function BackdatedFields({ form, values, problem, standing }: Props): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const styles = useStyles();
+  const ranges = usualRanges(useToday());
+  const projects = useProjectOptions(t('common.noProject'));
+  const people = useSearch(useAll(call(staffRoutes.list)).data, nameOf)
+    .found.map(({ id, name, active }) => ({
+      value: id,
+      label: name,
+      detail: active ? undefined : t('timesheet.inactive'),
+    }))
+    .sort((a, b) => Number(Boolean(a.detail)) - Number(Boolean(b.detail)));
+
+  function setRange({ from, to }: Period): void {
+    form.setValue('from', from, dirty);
+    form.setValue('to', to, dirty);
+  }
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <PickField form={form} name="staff_id" label={t('timesheet.backdated.person')} options={people} />
+        <Segmented
+          label={t('timesheet.backdated.range')}
+          segments={rangeNames.map((value) => ({ value, label: t(`common.${value}`) }))}
+          value={rangeNames.find((name) => ranges[name].from === values.from && ranges[name].to === values.to)}
+          onChange={(name) => setRange(ranges[name])}
+        />
+        <FieldFrame error={problem && locale.problem({ code: problem })}>
+          <Row wrap>
+            {(['from', 'to'] as const).map((name) => (
+              <Column key={name} style={styles.date}>
+                <DateField form={form} name={name} label={t(`common.${name}`)} />
+              </Column>
+            ))}
+          </Row>
+        </FieldFrame>
+        <FieldFrame label={t('timesheet.backdated.weekdays')}>
+          <Row gap="none" style={styles.weekdays}>
+            {allWeekdays.map((weekday) => {
+              const isTicked = values.weekdays.includes(weekday);
+              return (
+                <Touchable
+                  key={weekday}
+                  role="checkbox"
+                  aria-checked={isTicked}
+                  onPress={() => form.setValue('weekdays', toggled(values.weekdays, weekday), dirty)}
+                  style={[styles.weekday, isTicked && styles.ticked]}
+                >
+                  <Text variant="label" color={isTicked ? 'onSolid' : 'muted'} numberOfLines={1}>
+                    {locale.day(addDays(ranges.thisWeek.from, weekday - 1), 'weekday')}
+                  </Text>
+                </Touchable>
+              );
+            })}
+          </Row>
+        </FieldFrame>
+        <MarkFields mark={values.mark} onChange={(mark) => form.setValue('mark', mark, dirty)} />
+        {projects.length > 1 && (
+          <PickField form={form} name="project_id" label={t('common.project')} options={projects} />
+        )}
+      </Card>
+      <SectionTitle title={t('timesheet.backdated.preview')} />
+      {standing > 0 && (
+        <Card style={styles.warning}>
+          <CheckField
+            form={form}
+            name="overwrite"
+            label={t('timesheet.overwrite')}
+            hint={t(values.overwrite ? 'timesheet.backdated.standingReplaced' : 'timesheet.backdated.standingSkipped', {
+              count: standing,
+            })}
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  card: { gap: space.m - space.xs },
+  date: { flexGrow: 1, flexBasis: 220 },
+  weekdays: { marginHorizontal: -space.s + 2 },
+  weekday: {
+    flex: 1,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.m,
+    borderWidth: 2,
+    borderColor: theme.card,
+    backgroundColor: theme.track,
+  },
+  ticked: { backgroundColor: theme.blue.solid },
+  warning: { paddingVertical: space.s, backgroundColor: theme.orange.tint },
+}));

@@ -1,0 +1,130 @@
+import { weekdayOf, type Day } from '@timesheet/domain/calendar/dates';
+import { timesheetRoutes, type NewEntry, type PersonDay } from '@timesheet/domain/timesheet/contract';
+import { totalsOf, type Tick } from '@timesheet/domain/timesheet/crew-draft';
+import { rangeProblem, usualRanges } from '@timesheet/domain/timesheet/past-days';
+import { fullDay } from '@timesheet/domain/timesheet/rules';
+import { useRef, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { EmptyState } from '@/components/EmptyState';
+import { SaveBar } from '@/components/form/SaveBar';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { useAction } from '@/hooks/useAction';
+import { useApi } from '@/hooks/useApi';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useLocale } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useMe';
+import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
+import type { ScreenProps } from '@/navigation/routes';
+import { call } from '@/services/api';
+import { showToast } from '@/services/overlays';
+import { refusedRows, requestToSave } from '../saving';
+import { useRowScrolling } from '../useRowScrolling';
+import { describeResult, summarise } from '../wording';
+import { BackdatedFields } from './BackdatedFields';
+import { PreviewRow } from './PreviewRow';
+import { allWeekdays, toggled, type BackdatedValues } from './values';
+
+export function BackdatedScreen({ route, navigation }: ScreenProps<'Backdated'>): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const today = useToday();
+  const { undoAction } = useAction();
+  const sent = useRef<NewEntry[]>([]);
+  const [problems, setProblems] = useState<Map<Day, string>>();
+
+  const form: SaveForm<BackdatedValues> = useSaveForm({
+    defaults: {
+      staff_id: route.params?.staff_id ?? null,
+      ...usualRanges(today).thisWeek,
+      weekdays: allWeekdays,
+      mark: fullDay,
+      project_id: null,
+      overwrite: false,
+      unticked: [],
+    } as BackdatedValues,
+    async request({ project_id }) {
+      const [person] = rows;
+      if (!person) return undefined;
+      const entries = rows.flatMap((row) => {
+        const tick = tickOf(row);
+        return tick ? [{ staff_id: row.staff_id, date: row.date, project_id, ...tick }] : [];
+      });
+      const includes = ({ date }: NewEntry): boolean => date < person.start_date;
+      const facts = { name: person.name, date: locale.day(person.start_date), count: entries.filter(includes).length };
+      const request = await requestToSave(locale, entries, {
+        includes,
+        message: t('timesheet.beforeStart.days', facts),
+      });
+      sent.current = request?.entries ?? [];
+      return request;
+    },
+    onSaved(result) {
+      navigation.goBack();
+      showToast({
+        message: describeResult(locale, result, ({ date }) => locale.day(date, 'short')),
+        action: result.written > 0 ? undoAction(result.change_id) : undefined,
+      });
+    },
+    onRefused(error) {
+      // The overtime is one field for all the dates, and explains itself.
+      const refused = error.code === 'invalid_input' ? [] : refusedRows(locale, error, sent.current);
+      setProblems(new Map(refused.map(({ entry, message }) => [entry.date, message])));
+      if (refused[0]) scrollTo(refused[0].entry.date);
+    },
+  });
+  useDiscardGuard(form.hasUnsavedInput, form.saver);
+
+  const values = useWatch({ control: form.control }) as BackdatedValues;
+  const { staff_id, from, to, weekdays, mark, overwrite, unticked } = values;
+  const problem = rangeProblem(values, today);
+  const wanted = staff_id !== null && !problem && call(timesheetRoutes.days, { query: { staff_id, from, to } });
+  const query = useApi(wanted);
+  const rows = (query.data?.items ?? [])
+    .filter(({ date }) => weekdays.includes(weekdayOf(date)))
+    .map((row) => ({ ...row, id: row.date }));
+  const { scrollTo, listProps } = useRowScrolling(rows);
+
+  function tickOf(row: PersonDay & { date: Day }): Tick | undefined {
+    return unticked.includes(row.date)
+      ? undefined
+      : { ...mark, replaces_version: overwrite ? row.entry?.version : undefined };
+  }
+  const totals = totalsOf(rows, tickOf);
+  const summary = summarise(locale, totals, t('timesheet.backdated.entries', { count: totals.written }));
+
+  const toggle = (date: Day): void => form.setValue('unticked', toggled(unticked, date), { shouldDirty: true });
+
+  return (
+    <Screen
+      title={t('timesheet.backdated.title')}
+      footer={<SaveBar form={form} summary={summary} disabled={totals.written + totals.skipped === 0} />}
+    >
+      <ScreenList
+        {...listProps}
+        // Until there is something to preview, nothing is loading.
+        query={wanted ? query : { ...query, data: [] }}
+        rows={rows}
+        header={<BackdatedFields {...{ form, values, problem }} standing={rows.filter(({ entry }) => entry).length} />}
+        empty={
+          <EmptyState
+            icon="calendar-outline"
+            message={
+              problem
+                ? locale.problem({ code: problem })
+                : t(staff_id ? 'timesheet.backdated.noDates' : 'timesheet.backdated.choosePerson')
+            }
+          />
+        }
+        renderRow={(row) => (
+          <PreviewRow
+            row={row}
+            tick={tickOf(row)}
+            problem={form.saver.error && problems?.get(row.date)}
+            onToggle={toggle}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

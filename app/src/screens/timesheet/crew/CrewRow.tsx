@@ -1,0 +1,75 @@
+import type { Day } from '@timesheet/domain/calendar/dates';
+import type { PersonDay } from '@timesheet/domain/timesheet/contract';
+import type { Tick } from '@timesheet/domain/timesheet/crew-draft';
+import { isOvertimeAllowed, markOf } from '@timesheet/domain/timesheet/rules';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { themedStyles } from '@/hooks/useTheme';
+import { setTicks, ticksOn, type DraftStore } from './drafts';
+import { MarkingRow } from './MarkingRow';
+import { OverwriteNote } from './OverwriteNote';
+import { StandingRow } from './StandingRow';
+
+interface Props {
+  store: DraftStore;
+  date: Day;
+  person: PersonDay;
+  canEdit: boolean;
+  isFirstNotStarted: boolean;
+  /** Why the last save was refused at this row. */
+  problem: string | undefined;
+  onOpen(staffId: string): void;
+}
+
+export const CrewRow = memo(function CrewRow(props: Props): ReactElement {
+  const { store, date, person, canEdit, isFirstNotStarted, onOpen } = props;
+  const { id, entry } = person;
+  const { t, day, problem } = useLocale();
+  const styles = useStyles();
+  const tick = useStore(store, (drafts) => ticksOn(drafts, date)[id]);
+  const setTick = (next: Tick | undefined): void => setTicks(store, date, (ticks) => ({ ...ticks, [id]: next }));
+  const error = tick && (isOvertimeAllowed(tick.overtime_hours) ? props.problem : problem({ code: 'overtime_range' }));
+
+  return (
+    <View role="group" aria-label={person.name}>
+      {isFirstNotStarted && (
+        <Text variant="label" color="muted" style={styles.section}>
+          {t('timesheet.crew.notStarted')}
+        </Text>
+      )}
+      {canEdit && (tick || !entry) ? (
+        <>
+          <MarkingRow key={date} person={person} tick={tick} onChange={setTick} />
+          {tick && entry && <OverwriteNote person={person} entry={entry} tick={tick} onChange={setTick} />}
+        </>
+      ) : (
+        <StandingRow
+          person={person}
+          onOpen={() => onOpen(id)}
+          onOverwrite={
+            canEdit && entry ? () => setTick({ ...markOf(entry), replaces_version: entry.version }) : undefined
+          }
+        />
+      )}
+      {date < person.start_date && (
+        <Text variant="caption" color="orange" style={styles.note}>
+          {t('timesheet.crew.startsOn', { date: day(person.start_date) })}
+        </Text>
+      )}
+      {!!error && (
+        <Text variant="caption" color="red" role="alert" style={styles.note}>
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((theme) => ({
+  section: { paddingHorizontal: space.m - space.xs, paddingVertical: space.s, backgroundColor: theme.track },
+  note: { paddingHorizontal: space.m - space.xs, paddingBottom: space.s },
+}));

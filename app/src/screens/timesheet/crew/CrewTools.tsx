@@ -1,0 +1,66 @@
+import type { Day } from '@timesheet/domain/calendar/dates';
+import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/contract';
+import { tickOnly } from '@timesheet/domain/timesheet/crew-draft';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Row } from '@/components/layout/Stack';
+import { PickerChip } from '@/components/PickerChip';
+import { SearchField } from '@/components/SearchField';
+import { useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useProjectOptions } from '@/hooks/useProjects';
+import { call } from '@/services/api';
+import { haptics } from '@/services/haptics';
+import { setProject, setTicks, type DraftStore } from './drafts';
+
+interface Props {
+  store: DraftStore;
+  date: Day;
+  crew: readonly PersonDay[];
+  projectId: string | null;
+  canEdit: boolean;
+  search: string;
+  setSearch(search: string): void;
+}
+
+/** The project, "Same as last time" and the search. */
+export function CrewTools({ store, date, crew, projectId, canEdit, search, setSearch }: Props): ReactElement {
+  const { t } = useLocale();
+  const projects = useProjectOptions(t('common.noProject'));
+  const [isSearching, setIsSearching] = useState(false);
+  const last = useApi(
+    canEdit && call(timesheetRoutes.lastCrew, { query: { before: date, project_id: projectId ?? undefined } }),
+  ).data;
+
+  function repeatLastCrew(): void {
+    haptics.selected();
+    setTicks(store, date, (ticks) => tickOnly(ticks, crew, date, new Set(last?.staff_ids)));
+  }
+
+  if (!canEdit) return <SearchField value={search} onChange={setSearch} />;
+  return (
+    <>
+      <Row wrap>
+        {projects.length > 1 && (
+          <PickerChip
+            title={t('common.project')}
+            options={projects}
+            value={projectId}
+            onPick={(id) => setProject(store, date, id)}
+          />
+        )}
+        <Chip label={t('timesheet.crew.sameAsLastTime')} disabled={!last?.date} onPress={repeatLastCrew} />
+        <IconButton
+          icon={isSearching ? 'close' : 'search'}
+          label={t(isSearching ? 'timesheet.crew.closeSearch' : 'common.search')}
+          onPress={() => {
+            setSearch('');
+            setIsSearching(!isSearching);
+          }}
+        />
+      </Row>
+      {(isSearching || search !== '') && <SearchField autoFocus value={search} onChange={setSearch} />}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import type { PersonDay } from '@timesheet/domain/timesheet/contract';
+import type { Tick } from '@timesheet/domain/timesheet/crew-draft';
+import { fullDay, previewAmount, withDayType, type Mark } from '@timesheet/domain/timesheet/rules';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/Text';
+import { TickBox } from '@/components/TickBox';
+import { Touchable } from '@/components/Touchable';
+import { size, space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { haptics } from '@/services/haptics';
+import { DayTypeControl } from '../DayTypeControl';
+import { OvertimeControl } from '../OvertimeControl';
+
+interface Props {
+  person: PersonDay;
+  tick: Tick | undefined;
+  onChange(tick: Tick | undefined): void;
+}
+
+/** One person's controls. Touching any of them ticks the row. */
+export function MarkingRow({ person, tick, onChange }: Props): ReactElement {
+  const { t, money } = useLocale();
+  const mark = tick ?? fullDay;
+  const amount = previewAmount(person.daily_wage, mark);
+  const change = (next: Mark): void => onChange({ ...tick, ...next });
+
+  // The hours pass through nothing while they are typed, and their field has to stay.
+  const [touchedTick, setTouchedTick] = useState<Mark>();
+  const showsOvertime = mark.overtime_hours !== 0 || (touchedTick !== undefined && touchedTick === tick);
+  function changeOvertime(next: Mark): void {
+    const changed = { ...tick, ...next };
+    setTouchedTick(changed);
+    onChange(changed);
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.person}>
+          <Touchable
+            role="checkbox"
+            aria-checked={tick !== undefined}
+            aria-label={person.name}
+            onPress={() => {
+              haptics.selected();
+              onChange(tick ? undefined : fullDay);
+            }}
+            style={styles.checkbox}
+          >
+            <TickBox checked={tick !== undefined} />
+          </Touchable>
+          <Text variant="strong" numberOfLines={2} style={styles.passive}>
+            {person.name}
+          </Text>
+          <View style={styles.caption}>
+            <Text variant="small" color={tick ? 'text' : 'muted'} style={styles.passive}>
+              {amount && money(amount)}
+            </Text>
+            {!showsOvertime && mark.day_type !== 'absent' && (
+              <Touchable
+                aria-label={t('timesheet.crew.addOvertime')}
+                onPress={() => change({ ...mark, overtime_hours: 1 })}
+                style={styles.addOvertime}
+              >
+                <Text variant="small" color="blue">
+                  {t('timesheet.crew.addOvertimeShort')}
+                </Text>
+              </Touchable>
+            )}
+          </View>
+        </View>
+        <DayTypeControl
+          label={t('timesheet.dayType')}
+          value={tick?.day_type}
+          onChange={(dayType) => change(withDayType(mark, dayType))}
+        />
+      </View>
+      {showsOvertime && (
+        <View style={styles.overtime}>
+          <OvertimeControl mark={mark} onChange={changeOvertime} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const edge = space.m - space.xs;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.s },
+  person: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 64,
+    justifyContent: 'center',
+    paddingVertical: edge,
+    paddingLeft: size.touch,
+  },
+  // It lies under the name and the amount, which let touches through, so that the overtime button is not inside it.
+  checkbox: { position: 'absolute', inset: 0, justifyContent: 'center', paddingLeft: edge, outlineOffset: -2 },
+  passive: { pointerEvents: 'none' },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', pointerEvents: 'box-none' },
+  addOvertime: {
+    minWidth: size.touch,
+    minHeight: size.touch,
+    marginVertical: -14,
+    marginLeft: 'auto',
+    paddingRight: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  overtime: {
+    alignSelf: 'flex-end',
+    width: '100%',
+    maxWidth: 380,
+    paddingLeft: edge,
+    paddingRight: space.s,
+    paddingBottom: space.s + 2,
+  },
+});

@@ -1,0 +1,92 @@
+import type { Day } from '@timesheet/domain/calendar/dates';
+import type { MonthRow } from '@timesheet/domain/timesheet/month-sheet';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { themedStyles } from '@/hooks/useTheme';
+import { joinFacts } from '@/utils/join-facts';
+import { rowHeight, type DayColumn } from './grid-layout';
+
+const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+
+export const DayHeadings = memo(function DayHeadings({
+  columns,
+  today,
+  width,
+}: {
+  columns: DayColumn[];
+  today: Day;
+  width: number;
+}): ReactElement[] {
+  const { day } = useLocale();
+  const styles = useStyles();
+  return columns.map(({ date, isSunday }, index) => (
+    <Text
+      key={date}
+      variant="small"
+      align="center"
+      color={date === today ? 'blue' : isSunday ? 'red' : 'muted'}
+      maxFontSizeMultiplier={1.2}
+      style={[styles.heading, date === today && styles.today, { width }]}
+    >
+      {`${day(date, 'weekday').slice(0, width < 36 ? 2 : 3)}\n${index + 1}`}
+    </Text>
+  ));
+});
+
+export const NameCell = memo(function NameCell({
+  row,
+  withTotals,
+}: {
+  row: MonthRow;
+  withTotals: boolean;
+}): ReactElement {
+  const { t, money, quantity } = useLocale();
+  const totals = row.earned ? joinFacts(quantity(row.days), money(row.earned)) : t('marks.days', { count: row.days });
+  const caption = withTotals ? totals : !row.active && t('timesheet.inactive');
+  return (
+    <View style={useStyles().name}>
+      <Text variant="label" color={row.active ? 'text' : 'muted'} {...oneLine} numberOfLines={caption ? 1 : 2}>
+        {row.name}
+      </Text>
+      {caption && (
+        <Text variant="small" color="muted" {...oneLine}>
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+export const TotalsCell = memo(function TotalsCell({ row }: { row: MonthRow }): ReactElement {
+  const { t, money } = useLocale();
+  const days = t('marks.days', { count: row.days });
+  const hours = row.overtime_hours > 0 && t('timesheet.month.hours', { hours: row.overtime_hours });
+  return (
+    <View style={useStyles().totals}>
+      <Text variant="label" align="right" tabular {...oneLine}>
+        {row.earned ? money(row.earned) : days}
+      </Text>
+      <Text variant="small" color="muted" align="right" {...oneLine}>
+        {joinFacts(row.earned && days, hours)}
+      </Text>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((theme) => {
+  const edge = {
+    height: rowHeight,
+    justifyContent: 'center',
+    borderBottomWidth: 1,
+    borderBottomColor: theme.line,
+  } as const;
+  return {
+    heading: { paddingVertical: space.xs },
+    today: { backgroundColor: theme.blue.tint },
+    name: { ...edge, paddingLeft: space.m - space.xs, paddingRight: space.xs },
+    totals: { ...edge, paddingRight: space.m - space.xs },
+  };
+});

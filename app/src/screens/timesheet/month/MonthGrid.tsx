@@ -1,0 +1,113 @@
+import type { Day, Month } from '@timesheet/domain/calendar/dates';
+import type { MonthRow } from '@timesheet/domain/timesheet/month-sheet';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { Text } from '@/components/Text';
+import { radius, space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useMe';
+import { themedStyles, useIsWide } from '@/hooks/useTheme';
+import { DayCells } from './DayCells';
+import { columnsOf, rowHeight, widthsOf } from './grid-layout';
+import { DayHeadings, NameCell, TotalsCell } from './GridEdges';
+
+interface Props {
+  month: Month;
+  rows: readonly MonthRow[];
+  onOpen(staffId: string, date: Day): void;
+}
+
+/** People by days. Only the days scroll sideways, and only the rows in view are drawn. */
+export function MonthGrid(props: Props): ReactElement {
+  const [frame, setFrame] = useState<LayoutRectangle>();
+  return (
+    <View testID="month-grid" style={useStyles().card} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+      {frame && <MeasuredGrid {...props} frame={frame} />}
+    </View>
+  );
+}
+
+function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: LayoutRectangle }): ReactElement {
+  const locale = useLocale();
+  const styles = useStyles();
+  const today = useToday();
+  const isWide = useIsWide();
+  const headings = useRef<ScrollView>(null);
+  const cells = useRef<ScrollView>(null);
+  const columns = useMemo(() => columnsOf(month, today, locale), [month, today, locale]);
+  const widths = widthsOf(frame.width, columns.length, isWide);
+
+  // Rows beyond the edges are drawn only once scrolling begins, so that the first picture comes sooner.
+  const [topRow, setTopRow] = useState<number>();
+  const spare = topRow === undefined ? 0 : 8;
+  const first = Math.max((topRow ?? 0) - spare, 0);
+  const drawn = rows.slice(first, (topRow ?? 0) + Math.ceil(frame.height / rowHeight) + spare);
+
+  function showToday(): void {
+    const x =
+      (columns.findIndex(({ date }) => date === today) + 1) * widths.cell - (frame.width - widths.name - widths.totals);
+    cells.current?.scrollTo({ x: Math.max(x, 0), animated: false });
+  }
+
+  return (
+    <>
+      <View style={styles.headings}>
+        <Text variant="label" color="muted" style={[styles.corner, { width: widths.name }]}>
+          {locale.t('common.name')}
+        </Text>
+        <ScrollView horizontal ref={headings} scrollEnabled={false} showsHorizontalScrollIndicator={false}>
+          <DayHeadings columns={columns} today={today} width={widths.cell} />
+        </ScrollView>
+        {isWide && (
+          <Text variant="label" color="muted" align="right" style={[styles.corner, { width: widths.totals }]}>
+            {locale.t('common.total')}
+          </Text>
+        )}
+      </View>
+      <ScrollView
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setTopRow(Math.floor(nativeEvent.contentOffset.y / rowHeight))}
+      >
+        <View
+          style={[styles.body, { width: frame.width, height: rows.length * rowHeight, paddingTop: first * rowHeight }]}
+        >
+          <View style={{ width: widths.name }}>
+            {drawn.map((row) => (
+              <NameCell key={row.id} row={row} withTotals={!isWide} />
+            ))}
+          </View>
+          <ScrollView
+            horizontal
+            ref={cells}
+            bounces={false}
+            scrollEventThrottle={16}
+            onLayout={topRow === undefined ? showToday : undefined}
+            onScroll={({ nativeEvent }) =>
+              headings.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })
+            }
+          >
+            <View>
+              {drawn.map((row) => (
+                <DayCells key={row.id} row={row} columns={columns} width={widths.cell} onOpen={onOpen} />
+              ))}
+            </View>
+          </ScrollView>
+          {isWide && (
+            <View style={{ width: widths.totals }}>
+              {drawn.map((row) => (
+                <TotalsCell key={row.id} row={row} />
+              ))}
+            </View>
+          )}
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  card: { flex: 1, backgroundColor: theme.card, borderRadius: radius.l, overflow: 'hidden' },
+  headings: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderBottomColor: theme.line },
+  corner: { paddingHorizontal: space.m - space.xs },
+  body: { flexDirection: 'row' },
+}));

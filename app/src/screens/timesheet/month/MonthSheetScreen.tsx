@@ -1,0 +1,93 @@
+import { id as idField, month as monthField } from '@timesheet/domain/api/fields';
+import { addMonths, monthOf, type Day } from '@timesheet/domain/calendar/dates';
+import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { Column, Row } from '@/components/layout/Stack';
+import { LoadState } from '@/components/Loaded';
+import { PeriodStepper } from '@/components/PeriodStepper';
+import { PickerChip } from '@/components/PickerChip';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
+import { useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useMe';
+import { useProjectOptions } from '@/hooks/useProjects';
+import { nameOf, useSearch } from '@/hooks/useSearch';
+import { useIsWide } from '@/hooks/useTheme';
+import type { ScreenProps } from '@/navigation/routes';
+import { useNavigate } from '@/navigation/useNavigate';
+import { call } from '@/services/api';
+import { EntrySheet } from '../EntrySheet';
+import { MonthGrid } from './MonthGrid';
+import { MonthTotals } from './MonthTotals';
+
+export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'>): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const { open } = useNavigate();
+  const isWide = useIsWide();
+  const thisMonth = monthOf(useToday());
+  const month = monthField.safeParse(route.params?.month).data ?? thisMonth;
+  const project_id = idField.safeParse(route.params?.project_id).data;
+  const projects = useProjectOptions(t('common.allProjects'));
+
+  const query = useApi(call(timesheetRoutes.month, { query: { month, project_id, balances: 'false' } }));
+  const rows = useSearch(query.data?.items, nameOf).found;
+  const [cell, setCell] = useState<{ staffId: string; date: Day }>();
+  const openCell = useCallback((staffId: string, date: Day) => setCell({ staffId, date }), []);
+
+  return (
+    <Screen fullWidth title={t('timesheet.month.title')}>
+      <Column grow style={isWide ? styles.wide : styles.narrow}>
+        <Row wrap>
+          <Card style={[styles.stepper, !isWide && styles.grow]}>
+            <PeriodStepper
+              previousLabel={t('common.previousMonth')}
+              nextLabel={t('common.nextMonth')}
+              isLast={month >= thisMonth}
+              onStep={(by) => navigation.setParams({ month: addMonths(month, by) })}
+            >
+              <Text variant="strong" align="center">
+                {locale.month(month)}
+              </Text>
+            </PeriodStepper>
+          </Card>
+          {projects.length > 1 && (
+            <PickerChip
+              title={t('common.project')}
+              options={projects}
+              value={project_id ?? null}
+              onPick={(id) => navigation.setParams({ project_id: id ?? undefined })}
+            />
+          )}
+        </Row>
+        <LoadState query={query} />
+        {rows.length > 0 && (
+          <>
+            <MonthGrid key={month + project_id} month={month} rows={rows} onOpen={openCell} />
+            <MonthTotals rows={rows} isForProject={project_id !== undefined} />
+          </>
+        )}
+        {query.data?.items.length === 0 && (
+          <EmptyState
+            icon="apps-outline"
+            message={t(project_id ? 'timesheet.month.emptyProject' : 'timesheet.month.empty')}
+            action={{ label: t('timesheet.month.enter'), onPress: () => open('Crew') }}
+          />
+        )}
+      </Column>
+      {cell && <EntrySheet {...cell} projectId={project_id} onClose={() => setCell(undefined)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  wide: { padding: space.m },
+  narrow: { padding: space.s },
+  stepper: { minWidth: 200, padding: 0 },
+  grow: { flexGrow: 1 },
+});

@@ -1,0 +1,33 @@
+import { daysOf, periodOfMonth, weekdayOf, type Day, type Month } from '@timesheet/domain/calendar/dates';
+import { size } from '@/constants/theme';
+import type { Locale } from '@/utils/locale';
+
+export interface DayColumn {
+  date: Day;
+  /** "6 Jan" */
+  label: string;
+  isSunday: boolean;
+  isFuture: boolean;
+}
+
+export const rowHeight = size.touch + 2;
+const smallestCell = 24;
+
+export const columnsOf = (month: Month, today: Day, { day }: Locale): DayColumn[] =>
+  daysOf(periodOfMonth(month)).map((date) => ({
+    date,
+    label: day(date, 'short'),
+    isSunday: weekdayOf(date) === 7,
+    isFuture: date > today,
+  }));
+
+/** A wide window shows the whole month with the totals on the right. On a phone they stand under the name. */
+export function widthsOf(
+  gridWidth: number,
+  days: number,
+  isWide: boolean,
+): { name: number; cell: number; totals: number } {
+  if (!isWide) return { name: 148, cell: size.touch, totals: 0 };
+  const [name, totals] = [148, 104];
+  return { name, totals, cell: Math.max((gridWidth - name - totals) / days, smallestCell) };
+}

@@ -1,0 +1,90 @@
+import { lengthInDays, periodOfMonth, type Month, type Period } from '@timesheet/domain/calendar/dates';
+import type { MonthRow, MonthSheet } from '@timesheet/domain/timesheet/month-sheet';
+import sql from 'sql-template-tag';
+import type { Queries } from '../db/database';
+import { matching } from '../db/table';
+
+type Work = Pick<MonthRow, 'id' | 'name' | 'active' | 'days' | 'overtime_hours' | 'earned'> & {
+  /** `day:mark` pairs between spaces, which is far quicker to send and read than an array. */
+  marked: string | null;
+  is_expected: boolean;
+};
+type Balances = Omit<MonthRow, keyof Work | 'marks'> & { id: string; has_money: boolean };
+
+const noBalances = {
+  brought_forward: null,
+  adjustments: null,
+  paid: null,
+  remaining: null,
+  paid_since: null,
+  to_pay: null,
+};
+
+function workIn(db: Queries, period: Period, project_id?: string): Promise<Work[]> {
+  const inSheet = matching({ ...period, project_id });
+  return db.all(sql`
+    with marks as materialized (
+      select staff_id, sum(day_value(day_type)) as days, sum(overtime_hours) as hours,
+             string_agg((date - ${period.from}::date) || ':' || left(day_type, 1) ||
+                        case when overtime_hours > 0 then '+' || overtime_hours::float8 || 'x' || overtime_rate else '' end,
+                        ' ') as marked
+      from timesheet_entries where ${inSheet} group by staff_id
+    ), pay as materialized (
+      select staff_id, sum(amount) as earned from priced_entries where ${inSheet} group by staff_id
+    )
+    select s.id, s.name, s.active, marks.marked, s.active and s.start_date <= ${period.to} as is_expected,
+           coalesce(marks.days, 0)::float8 as days, coalesce(marks.hours, 0)::float8 as overtime_hours,
+           case when (select can_view('staff')) then coalesce(pay.earned, 0.00) end as earned
+    from staff s left join marks on marks.staff_id = s.id left join pay on pay.staff_id = s.id
+    order by s.seq`);
+}
+
+/** Works back from today's kept balances, so nothing before the month is read. Empty for whoever may not see money. */
+function balancesAround(db: Queries, { from, to }: Period): Promise<Balances[]> {
+  return db.all(sql`
+    with parts (staff_id, balance, to_pay, date, earned, adjusted, paid) as (
+      select staff_id, balance, to_pay, null::date, 0.00, 0.00, 0.00 from owed_up_to(${to})
+      union all select staff_id, 0, 0, date, amount, 0, 0 from priced_entries where date >= ${from}
+      union all select staff_id, 0, 0, date, 0, effect, 0 from staff_adjustments where date >= ${from}
+      union all select ref_id, 0, 0, date, 0, 0, -cash_effect from payments where kind = 'staff_payment' and date >= ${from}
+    ), sums as (
+      select staff_id as id, sum(to_pay) as to_pay,
+             sum(balance - earned - adjusted + paid) as brought_forward,
+             coalesce(sum(adjusted) filter (where date <= ${to}), 0.00) as adjustments,
+             coalesce(sum(paid) filter (where date <= ${to}), 0.00) as paid,
+             coalesce(sum(paid) filter (where date > ${to}), 0.00) as paid_since,
+             sum(balance) - coalesce(sum(earned + adjusted - paid) filter (where date > ${to}), 0) as remaining
+      from parts group by staff_id
+    )
+    select *, (brought_forward, adjustments, paid) <> (0, 0, 0) as has_money from sums`);
+}
+
+function marksOf(marked: string | null, length: number): string[] {
+  const marks = new Array<string>(length).fill('');
+  for (const pair of marked?.split(' ') ?? []) {
+    const [index, mark = ''] = pair.split(':');
+    marks[Number(index)] = mark;
+  }
+  return marks;
+}
+
+export async function readMonthSheet(
+  db: Queries,
+  query: { month: Month; project_id?: string; balances: boolean },
+): Promise<MonthSheet> {
+  const { month, project_id } = query;
+  const period = periodOfMonth(month);
+  const length = lengthInDays(period);
+  const people = await workIn(db, period, project_id);
+  const balances = new Map(
+    (query.balances && !project_id ? await balancesAround(db, period) : []).map((row) => [row.id, row]),
+  );
+
+  // Someone who has left stays for as long as the month holds a day or any money of theirs.
+  const items = people
+    .filter(
+      ({ id, marked, is_expected }) => marked !== null || (!project_id && is_expected) || balances.get(id)?.has_money,
+    )
+    .map((person) => ({ ...noBalances, ...balances.get(person.id), ...person, marks: marksOf(person.marked, length) }));
+  return { month, project_id: project_id ?? null, items };
+}
