@@ -51,9 +51,8 @@ select 'given', contractor_id, true,
        taken_project_id, company_id, id, id, 'assignment', date, seq, 'assignment', description, null, null, null
 from assignments a
 union all
--- An assignment can be moved to a later day than its revisions, which then move with it.
 select 'given', a.contractor_id, true, r.amount, a.taken_project_id, a.company_id, r.id, a.id, 'assignment',
-       greatest(r.date, a.date), r.seq, 'revision', a.description, null, null, null
+       r.date, r.seq, 'revision', a.description, null, null, null
 from assignment_revisions r
 join assignments a on a.company_id = r.company_id and a.id = r.assignment_id
 union all

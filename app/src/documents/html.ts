@@ -1,6 +1,6 @@
 import type { Fact, Printable } from './document';
 import { heightOf, lineHeight, paginate, type Block } from './html-pages';
-import { fitTable, ink, paperOf, typeSizes, type FittedTable } from './layout';
+import { fitTable, fittedLines, type FittedColumn, ink, paperOf, typeSizes, type FittedTable } from './layout';
 import { companyDetails, footerOf, wordCell } from './wording';
 
 const { body } = typeSizes;
@@ -16,7 +16,8 @@ const styleOf = ({ width, height, margin }: ReturnType<typeof paperOf>): string 
 @page { size: ${width}pt ${height}pt; margin: ${margin}pt }
 * { box-sizing: border-box }
 body { margin: 0; font: ${pt(body)}/${lineHeight} Roboto, Helvetica, Arial, sans-serif; color: ${ink.text};
-  white-space: pre-wrap; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none }
+  font-variant-ligatures: none; white-space: pre-wrap; overflow-wrap: anywhere;
+  -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none }
 section { position: relative; min-height: ${pt(height - 2 * margin)}; padding-bottom: ${pt(footerHeight)} }
 section + section { page-break-before: always }
 header, footer, .pair, .signatures { display: flex; justify-content: space-between }
@@ -42,15 +43,19 @@ th, .totals, .shaded { background: ${ink.shade} }
 .signatures { padding-top: ${pt(52)} }
 .signature { flex: 0 1 ${pt(170)}; margin-right: ${pt(24)}; padding-top: ${pt(4)}; border-top: ${pt(0.6)} solid }`;
 
-function tableBlocks(
-  { heading, columns, rows, totals, fontSize, padding, isGrid }: FittedTable,
-  room: number,
-): Block[] {
+function tableBlocks(fitted: FittedTable, room: number): Block[] {
+  const { heading, columns, rows, totals, fontSize, padding, isGrid } = fitted;
+  const contentOf = (column: FittedColumn, text = ''): string =>
+    isGrid && (column.type ?? 'text') !== 'text'
+      ? fittedLines(fitted, column, text)
+          .map((line) => `<div style="font-size: ${pt(line.fontSize)}">${escape(line.text)}</div>`)
+          .join('')
+      : escape(text);
   const rowOf = (texts: string[], tag: 'th' | 'td', className = ''): Block => ({
     html: `<tr class="${className}">${columns
       .map(
-        ({ align, shaded }, index) =>
-          `<${tag} class="${align}${shaded ? ' shaded' : ''}">${escape(texts[index] ?? '')}</${tag}>`,
+        (column, index) =>
+          `<${tag} class="${column.align}${column.shaded ? ' shaded' : ''}">${contentOf(column, texts[index])}</${tag}>`,
       )
       .join('')}</tr>`,
     height:

@@ -50,16 +50,38 @@ export const widthOf = (text: string): number =>
 const widest = (texts: string[]): number => texts.reduce((most, text) => Math.max(most, widthOf(text)), 0);
 const total = (numbers: number[]): number => numbers.reduce((sum, number) => sum + number, 0);
 
-const textEms = { least: 10, most: 40 };
-const signatureEms = 7;
+const textEms = { least: 9, most: 40 };
+const signatureEms = 6.5;
+/** In a grid, totals and second lines are set as small as this share rather than widen their columns. */
+const smallestShare = 0.75;
 
 /** The least that a column needs and the most that it can use, in ems. Only text wraps. */
-function measure({ title, type = 'text' }: Column, cells: string[]): { least: number; most: number } {
-  const content = type === 'signature' ? signatureEms : widest(cells.flatMap((cell) => cell.split('\n')));
-  const heading = widest(title.split(/\s/));
-  const least = Math.max(heading, type === 'text' ? Math.min(content, textEms.least) : content, 1.2);
+function measure(
+  { title, type = 'text' }: Column,
+  cells: string[],
+  sum: string,
+  share: number,
+): { least: number; most: number } {
+  const lines = [...cells, sum].flatMap((cell) => cell.split('\n'));
+  const firstLines = cells.map((cell) => cell.split('\n')[0] ?? '');
+  const content = type === 'signature' ? signatureEms : Math.max(widest(firstLines), share * widest(lines));
+  const least = Math.max(
+    share * widest(title.split(/\s/)),
+    type === 'text' ? Math.min(content, textEms.least) : content,
+    1.2,
+  );
   return { least, most: Math.max(least, Math.min(content, textEms.most)) };
 }
+
+/** A cell's lines in a grid, each at the size at which it fits its column. */
+export const fittedLines = (
+  { fontSize, padding }: FittedTable,
+  { width }: FittedColumn,
+  text: string,
+): { text: string; fontSize: number }[] =>
+  text
+    .split('\n')
+    .map((line) => ({ text: line, fontSize: Math.min(fontSize, (width - 2 * padding.x) / widest(line.split(' '))) }));
 
 export function fitTable(document: Printable, table: Table): FittedTable {
   const { locale, tables } = document;
@@ -76,11 +98,13 @@ export function fitTable(document: Printable, table: Table): FittedTable {
 
   const paper = paperOf(document);
   const room = paper.width - 2 * paper.margin;
-  const paddingEms = isGrid ? 0.25 : 0.5;
+  const paddingEms = isGrid ? 0.2 : 0.5;
   const needs = table.columns.map((column, index) => {
     const { least, most } = measure(
       column,
-      [...rows, totals ?? []].map((row) => row[index] ?? ''),
+      rows.map((row) => row[index] ?? ''),
+      totals?.[index] ?? '',
+      isGrid ? smallestShare : 1,
     );
     return { column, least: least + 2 * paddingEms, wish: most - least };
   });
@@ -98,6 +122,6 @@ export function fitTable(document: Printable, table: Table): FittedTable {
   }));
 
   const isSigned = columns.some(({ type }) => type === 'signature');
-  const padding = { x: paddingEms * fontSize, y: isSigned ? 5 : 3 };
+  const padding = { x: paddingEms * fontSize, y: isSigned ? 4.5 : 2.5 };
   return { heading: tables.length > 1 ? table.name : undefined, columns, rows, totals, fontSize, padding, isGrid };
 }

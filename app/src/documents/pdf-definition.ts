@@ -1,23 +1,34 @@
-import type { Content, TableCell, TDocumentDefinitions } from 'pdfmake/interfaces';
+import type { Content, ContentText, Style, TableCell, TDocumentDefinitions } from 'pdfmake/interfaces';
 import type { Fact, Printable } from './document';
-import { fitTable, ink, paperOf, typeSizes, type FittedTable } from './layout';
+import { fitTable, fittedLines, ink, paperOf, typeSizes, type FittedTable } from './layout';
 import { companyDetails, footerOf, shorten, wordCell } from './wording';
 
 const hairline = 0.4;
 /** A row with more text than this may be taller than a page, and so has to be allowed to break. */
 const longestUnbrokenText = 1000;
 
-// pdfmake breaks a word that is wider than its column only when told to, and then breaks every word.
-const breakable = (text: string): string => text.replace(/\S{18}(?=\S)/gu, '$&\u200b');
+// Roboto's "fi" has no dot, and so spells another Turkish letter. Only where needed: features bypass a layout cache.
+const noLigatures = { liga: false } as unknown as Style['fontFeatures'];
 
-function tableOf({ heading, columns, rows, totals, fontSize, padding, isGrid }: FittedTable): Content {
+const textOf = (text: string): ContentText => ({
+  // pdfmake lets a word that is wider than its column run off the page.
+  text: text.replace(/\S{18}(?=\S)/gu, '$&\u200b').replace(/\t/g, ' '),
+  ...(text.includes('fi') && { fontFeatures: noLigatures }),
+});
+
+function tableOf(table: FittedTable): Content {
+  const { heading, columns, rows, totals, fontSize, padding, isGrid } = table;
   const rowOf = (texts: string[], isStrong = false): TableCell[] =>
-    columns.map(({ align, shaded, type = 'text' }, index) => ({
-      text: type === 'text' ? breakable(texts[index] ?? '') : (texts[index] ?? ''),
-      alignment: align,
-      bold: isStrong,
-      fillColor: isStrong || shaded ? ink.shade : undefined,
-    }));
+    columns.map((column, index) => {
+      const text = texts[index] ?? '';
+      const isText = (column.type ?? 'text') === 'text';
+      return {
+        ...(isGrid && !isText ? { stack: fittedLines(table, column, text) } : textOf(text)),
+        alignment: column.align,
+        bold: isStrong,
+        fillColor: isStrong || column.shaded ? ink.shade : undefined,
+      };
+    });
   const rule = isGrid ? hairline : 0;
   return [
     heading ? { text: heading, bold: true, marginTop: 12 } : [],
@@ -58,20 +69,20 @@ export function pdfDefinitionOf(document: Printable): TDocumentDefinitions {
   const { locale, facts = [], figures = [], paragraphs = [], signatures = [] } = document;
   const { width, height, margin } = paperOf(document);
   const room = width - 2 * margin;
-  const valueOf = ({ value, type }: Fact): string => breakable(wordCell(locale, value, type));
+  const valueOf = ({ value, type }: Fact): ContentText => textOf(wordCell(locale, value, type));
 
   const letterhead: Content = {
     columnGap: 16,
     columns: [
       [
-        { text: breakable(document.company.name), bold: true, fontSize: typeSizes.company },
-        ...companyDetails(document).map((text) => ({ text: breakable(text), color: ink.muted })),
+        { ...textOf(document.company.name), bold: true, fontSize: typeSizes.company },
+        ...companyDetails(document).map((text) => ({ ...textOf(text), color: ink.muted })),
       ],
       {
         alignment: 'right',
         stack: [
-          { text: document.title, bold: true, fontSize: typeSizes.title, color: ink.accent },
-          { text: breakable(document.subject), bold: true, fontSize: typeSizes.subject },
+          { ...textOf(document.title), bold: true, fontSize: typeSizes.title, color: ink.accent },
+          { ...textOf(document.subject), bold: true, fontSize: typeSizes.subject },
         ],
       },
     ],
@@ -80,13 +91,13 @@ export function pdfDefinitionOf(document: Printable): TDocumentDefinitions {
     bold: index === figures.length - 1,
     marginTop: index === 0 ? 10 : 3,
     marginLeft: room - 260,
-    columns: [figure.label, { text: valueOf(figure), alignment: 'right', width: 'auto' }],
+    columns: [figure.label, { ...valueOf(figure), alignment: 'right', width: 'auto' }],
   }));
   const signatureLines = signatures.map((text): Content => [
     {
       canvas: [{ type: 'line', x1: 0, y1: 0, x2: Math.min(170, room / signatures.length - 24), y2: 0, lineWidth: 0.6 }],
     },
-    { text: breakable(text), marginTop: 4, color: ink.muted },
+    { ...textOf(text), marginTop: 4, color: ink.muted },
   ]);
 
   return {
@@ -100,7 +111,10 @@ export function pdfDefinitionOf(document: Printable): TDocumentDefinitions {
       margin: [margin, 8, margin, 0],
       fontSize: typeSizes.footer,
       color: ink.muted,
-      columns: [shorten(footerOf(document), 110), { text: locale.t('documents.page', { page, pages }), width: 'auto' }],
+      columns: [
+        textOf(shorten(footerOf(document), 110)),
+        { text: locale.t('documents.page', { page, pages }), width: 'auto' },
+      ],
     }),
     content: [
       letterhead,
@@ -113,7 +127,7 @@ export function pdfDefinitionOf(document: Printable): TDocumentDefinitions {
       figures.length > 0 ? { unbreakable: true, stack: figureRows } : [],
       paragraphs.map(({ title = '', text }) => [
         { text: title, bold: true, margin: [0, 14, 0, 3] },
-        { text: breakable(text), lineHeight: 1.15 },
+        { ...textOf(text), lineHeight: 1.15 },
       ]),
       signatures.length > 0
         ? { unbreakable: true, stack: [{ marginTop: 52, columnGap: 24, columns: signatureLines }] }

@@ -1,3 +1,4 @@
+import { addsUp } from '@timesheet/domain/statements/rules';
 import type { ReactElement } from 'react';
 import type { Document, Format } from '@/documents/document';
 import { ExportButton } from '@/documents/ExportButton';
@@ -19,6 +20,8 @@ export function SummaryExport({ summary }: { summary: Summary }): ReactElement {
     const statement = await sendForAllPages(
       statementCall(subject, { ...period, kind, search: search.trim() || undefined }),
     );
+    // Pages are read one after another, and a save between two of them would put wrong figures on paper.
+    if (!kind && !search.trim() && !addsUp(statement)) throw new Error('The statement changed while it was read');
     return statementDocument(locale, summary, statement, format, company.name);
   }
   return <ExportButton build={build} caption={wordPeriod(locale, period)} />;

@@ -88,6 +88,8 @@ export function statementDocument(
   const staffTotals = 'earned' in statement.totals ? statement.totals : undefined;
   const filter = joinFacts(kind && t(`movementKinds.${kind}`), search.trim() && `“${search.trim()}”`);
   const days = staffTotals ? dayFigures(locale, staffTotals) : [];
+  const inOneLine = joinFacts(...days.map(({ label, value }) => `${label}: ${locale.quantity(value)}`));
+  const dayFacts = staffTotals && format === 'pdf' ? [{ label: t('tabs.timesheet'), value: inOneLine }] : days;
   const lines = linesTable(locale, summary, statement);
 
   return {
@@ -95,13 +97,11 @@ export function statementDocument(
     subject: subject.name,
     facts: [
       { label: t('statement.period'), value: wordPeriod(locale, period) },
+      ...dayFacts,
       ...(filter ? [{ label: t('statement.onlyLines'), value: filter }] : []),
     ],
     tables: staffTotals && format === 'xlsx' ? [entriesTable(locale, statement.items, staffTotals), lines] : [lines],
-    figures: [
-      ...days,
-      ...moneyFigures(locale, subject, statement, !period).map((figure): Fact => ({ ...figure, type: 'money' })),
-    ],
+    figures: moneyFigures(locale, subject, statement, !period).map((figure): Fact => ({ ...figure, type: 'money' })),
     signatures:
       format === 'pdf' && ['staff', 'contractor', 'client'].includes(subject.type) ? [company, subject.name] : [],
   };
