@@ -3,6 +3,7 @@ import { workItemRoutes, type WorkItem } from '@timesheet/domain/taken/contract'
 import { lineTotal } from '@timesheet/domain/taken/rules';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { FormSheet } from '@/components/form/FormSheet';
 import { NumberField } from '@/components/form/NumberField';
 import { decimalIn } from '@/components/form/NumberInput';
@@ -17,6 +18,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { call } from '@/services/api';
+import { useFirstFresh } from '../cash/useHeld';
 import { WorkItemRow } from './WorkItemRow';
 
 interface Props {
@@ -59,7 +61,7 @@ function WorkItemForm({ projectId, item, onClose }: Props & { item?: WorkItem })
       onDelete={item && (() => deleteItem(item))}
     >
       <TextField form={form} name="description" label={t('common.description')} autoFocus={!item} />
-      <Row style={{ alignItems: 'flex-start' }}>
+      <Row style={styles.pair}>
         <Column grow>
           <NumberField form={form} name="quantity" kind="quantity" label={t('taken.quantity')} />
         </Column>
@@ -83,13 +85,16 @@ export function WorkItemSheet({ id, ...props }: Props & { id?: string }): ReactE
   const { t } = useLocale();
   const canEdit = useCan(workItemRoutes.update.access);
   const items = useAll(id && call(workItemRoutes.list, { query: { project_id: props.projectId } }));
-  const item = items.data?.find((row) => row.id === id);
+  const [loaded] = useFirstFresh(items);
+  const item = loaded?.find((row) => row.id === id);
 
   if (canEdit && (item || !id)) return <WorkItemForm {...props} item={item} />;
   return (
     <Sheet title={t('taken.item')} onClose={props.onClose}>
-      <LoadState query={items} />
-      {item ? <WorkItemRow item={item} /> : items.data && <Text color="muted">{t('errors.not_found')}</Text>}
+      <LoadState query={{ ...items, data: loaded }} />
+      {item ? <WorkItemRow item={item} /> : loaded && <Text color="muted">{t('errors.not_found')}</Text>}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' } });

@@ -1,0 +1,73 @@
+import { clientRoutes } from '@timesheet/domain/taken/contract';
+import { useState, type ReactElement } from 'react';
+import { BalanceCard } from '@/components/BalanceCard';
+import { Button, IconButton } from '@/components/Button';
+import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { LoadState } from '@/components/Loaded';
+import { useApi } from '@/hooks/useApi';
+import { useDetailTabs } from '@/hooks/useDetailTabs';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import type { ScreenProps } from '@/navigation/routes';
+import { call } from '@/services/api';
+import { joinFacts } from '@/utils/join-facts';
+import { SummaryExport } from '../statements/SummaryExport';
+import { useSummary } from '../statements/useSummary';
+import { ClientSheet } from './ClientSheet';
+import { ProjectList } from './ProjectList';
+import { TakenSummary } from './TakenSummary';
+import { useAddProject } from './useAddProject';
+
+export function ClientScreen({ route, navigation }: ScreenProps<'Client'>): ReactElement {
+  const { id } = route.params;
+  const { t } = useLocale();
+  const query = useApi(call(clientRoutes.get, { id }));
+  const client = query.data;
+  const canEdit = useCan(clientRoutes.update.access);
+  const summary = useSummary({ type: 'client', id, name: client?.name ?? '' });
+  const [add, addSheet] = useAddProject(id);
+  const [isEditing, setIsEditing] = useState(false);
+  const [tab, tabs] = useDetailTabs([
+    { value: 'projects', label: t('taken.projects') },
+    { value: 'summary', label: t('common.summary') },
+  ]);
+
+  if (!client) {
+    return (
+      <Screen title={t('taken.client')}>
+        <ScreenScroll>
+          <LoadState query={query} />
+        </ScreenScroll>
+      </Screen>
+    );
+  }
+
+  const header = (
+    <>
+      <BalanceCard
+        kind="collection"
+        balance={client.balance}
+        caption={joinFacts(client.phone, client.tax_no && `${t('taken.taxNumber')} ${client.tax_no}`)}
+        action={add && <Button look="tinted" icon="add" {...add} />}
+      />
+      {tabs}
+    </>
+  );
+
+  return (
+    <Screen
+      title={client.name}
+      actions={
+        <>
+          {canEdit && <IconButton icon="pencil" label={t('taken.editClient')} onPress={() => setIsEditing(true)} />}
+          {tab === 'summary' && <SummaryExport summary={summary} />}
+        </>
+      }
+    >
+      {tab === 'projects' && <ProjectList clientId={id} header={header} />}
+      {tab === 'summary' && <TakenSummary summary={summary} header={header} />}
+      {addSheet}
+      {isEditing && <ClientSheet client={client} onClose={() => setIsEditing(false)} onDeleted={navigation.goBack} />}
+    </Screen>
+  );
+}

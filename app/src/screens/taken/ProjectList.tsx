@@ -1,0 +1,56 @@
+import { zero } from '@timesheet/domain/money/decimal';
+import { projectRoutes, type Project } from '@timesheet/domain/taken/contract';
+import { sortByStatus } from '@timesheet/domain/taken/rules';
+import type { ReactElement, ReactNode } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { ListRow } from '@/components/ListRow';
+import { SearchField } from '@/components/SearchField';
+import { useAll } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useSearch } from '@/hooks/useSearch';
+import { useNavigate } from '@/navigation/useNavigate';
+import { call } from '@/services/api';
+import { joinFacts } from '@/utils/join-facts';
+
+interface Props {
+  /** Lists only this client's. */
+  clientId?: string;
+  header?: ReactNode;
+  /** The empty list's next step. */
+  add?: { label: string; onPress(): void } | false;
+}
+
+const textOf = ({ name, client_name }: Project): string => `${name} ${client_name}`;
+
+export function ProjectList({ clientId, header, add }: Props): ReactElement {
+  const { t, money } = useLocale();
+  const { open } = useNavigate();
+  const projects = useAll(call(projectRoutes.list, { query: { client_id: clientId } }));
+  const { search, setSearch, found } = useSearch(projects.data, textOf);
+
+  return (
+    <ScreenList
+      query={projects}
+      rows={sortByStatus(found)}
+      header={header ?? (!!projects.data?.length && <SearchField value={search} onChange={setSearch} />)}
+      renderRow={({ id, name, client_name, status, total, collected }) => (
+        <ListRow
+          title={name}
+          subtitle={joinFacts(status !== 'active' && t(`taken.statuses.${status}`), !clientId && client_name)}
+          value={money(total ?? zero)}
+          valueNote={t('taken.collectedAmount', { amount: money(collected ?? zero) })}
+          onPress={() => open('Project', { id })}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="business-outline"
+          tone="indigo"
+          message={t(search ? 'common.nothingFound' : 'taken.noProjects')}
+          action={!search && add}
+        />
+      }
+    />
+  );
+}

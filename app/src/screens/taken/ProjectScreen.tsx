@@ -1,0 +1,74 @@
+import { view } from '@timesheet/domain/access/permissions';
+import { projectRoutes } from '@timesheet/domain/taken/contract';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '@/components/Button';
+import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { LoadState } from '@/components/Loaded';
+import { useApi } from '@/hooks/useApi';
+import { useDetailTabs } from '@/hooks/useDetailTabs';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import type { ScreenProps } from '@/navigation/routes';
+import { call } from '@/services/api';
+import { NotesList } from '../notes/NotesList';
+import { PartyPayments } from '../statements/PartyPayments';
+import { SummaryExport } from '../statements/SummaryExport';
+import { useSummary } from '../statements/useSummary';
+import { CollectionSheet } from './CollectionSheet';
+import { ProjectCard } from './ProjectCard';
+import { ProjectSheet } from './ProjectSheet';
+import { TakenSummary } from './TakenSummary';
+import { WorkItemList } from './WorkItemList';
+
+export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): ReactElement {
+  const { id } = route.params;
+  const { t } = useLocale();
+  const query = useApi(call(projectRoutes.get, { id }));
+  const project = query.data;
+  const canEdit = useCan(projectRoutes.update.access);
+  const summary = useSummary({ type: 'project', id, name: project?.name ?? '' });
+  const [sheet, setSheet] = useState<'edit' | 'collect'>();
+  const [tab, tabs] = useDetailTabs([
+    { value: 'items', label: t('taken.items') },
+    { value: 'collections', label: t('taken.collections') },
+    { value: 'summary', label: t('common.summary') },
+    useCan(view('notes')) && { value: 'notes', label: t('common.notes') },
+  ]);
+
+  if (!project) {
+    return (
+      <Screen title={t('common.project')}>
+        <ScreenScroll>
+          <LoadState query={query} />
+        </ScreenScroll>
+      </Screen>
+    );
+  }
+
+  const close = (): void => setSheet(undefined);
+  const header = (
+    <>
+      <ProjectCard project={project} onCollect={() => setSheet('collect')} />
+      {tabs}
+    </>
+  );
+
+  return (
+    <Screen
+      title={project.name}
+      actions={
+        <>
+          {canEdit && <IconButton icon="pencil" label={t('taken.editProject')} onPress={() => setSheet('edit')} />}
+          {tab === 'summary' && <SummaryExport summary={summary} />}
+        </>
+      }
+    >
+      {tab === 'items' && <WorkItemList project={project} header={header} />}
+      {tab === 'collections' && <PartyPayments subject={summary.subject} header={header} />}
+      {tab === 'summary' && <TakenSummary summary={summary} header={header} />}
+      {tab === 'notes' && <NotesList link={{ type: 'project', id }} header={header} />}
+      {sheet === 'edit' && <ProjectSheet project={project} onClose={close} onDeleted={navigation.goBack} />}
+      {sheet === 'collect' && <CollectionSheet project={project} onClose={close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement, ReactNode } from 'react';
+import { SummaryList } from '../statements/SummaryList';
+import type { Summary } from '../statements/useSummary';
+import { WorkItemSheet } from './WorkItemSheet';
+
+/** The Summary of a project or a client, whose lines open their work items. */
+export function TakenSummary({ summary, header }: { summary: Summary; header: ReactNode }): ReactElement {
+  return (
+    <SummaryList
+      summary={summary}
+      header={header}
+      renderLineSheet={({ source_id, project_id }, close) =>
+        project_id && <WorkItemSheet projectId={project_id} id={source_id} onClose={close} />
+      }
+    />
+  );
+}

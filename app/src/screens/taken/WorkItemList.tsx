@@ -1,0 +1,57 @@
+import { workItemRoutes, type Project } from '@timesheet/domain/taken/contract';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { Row } from '@/components/layout/Stack';
+import { useAll } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
+import { call } from '@/services/api';
+import { OfferLettersSheet } from './OfferLettersSheet';
+import { WorkItemRow } from './WorkItemRow';
+import { WorkItemSheet } from './WorkItemSheet';
+
+export function WorkItemList({ project, header }: { project: Project; header: ReactNode }): ReactElement {
+  const { t } = useLocale();
+  const canEdit = useCan(workItemRoutes.create.access);
+  const items = useAll(call(workItemRoutes.list, { query: { project_id: project.id } }));
+  const [opened, setOpened] = useState<{ id?: string }>();
+  const [showsLetters, setShowsLetters] = useState(false);
+
+  return (
+    <>
+      <ScreenList
+        query={items}
+        rows={items.data}
+        header={
+          <>
+            {header}
+            <Row wrap>
+              {canEdit && (
+                <Button look="tinted" icon="add" label={t('taken.addItem')} onPress={() => setOpened({})} style={styles.button} />
+              )}
+              <Button
+                look="tinted"
+                tone="orange"
+                icon="document-text-outline"
+                label={t('offers.letter')}
+                onPress={() => setShowsLetters(true)}
+                style={styles.button}
+              />
+            </Row>
+          </>
+        }
+        renderRow={(item) => <WorkItemRow item={item} onPress={() => setOpened({ id: item.id })} />}
+        empty={<EmptyState icon="list-outline" tone="indigo" message={t('taken.noItems')} />}
+      />
+      {opened && <WorkItemSheet projectId={project.id} id={opened.id} onClose={() => setOpened(undefined)} />}
+      {showsLetters && (
+        <OfferLettersSheet project={project} hasItems={!!items.data?.length} onClose={() => setShowsLetters(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
