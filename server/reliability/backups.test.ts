@@ -1,9 +1,9 @@
-import { cpSync, existsSync, readdirSync, readFileSync, statSync, symlinkSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { cpSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { apiClient, signUp } from '../testing/api-client';
 import { balancesOf, keepSampleBooks, sampleBalances } from '../testing/sample-books';
-import { newFolder, runCommand, startServer } from '../testing/server-process';
+import { newFolder, nextRelease, runCommand, startServer } from '../testing/server-process';
 import { everything, query, untilBackedUp, usePostgres } from '../testing/inspect';
 
 const postgres = usePostgres();
@@ -108,12 +108,7 @@ test.each(engines)(
     await server.stop();
     expect(backupsIn(place)).toHaveLength(2);
 
-    const nextRelease = newFolder();
-    for (const path of ['dist/server', 'server/migrations', 'package.json'])
-      cpSync(path, join(nextRelease, path), { recursive: true });
-    symlinkSync(resolve('node_modules'), join(nextRelease, 'node_modules'));
-    writeFileSync(join(nextRelease, 'server/migrations/999_next.sql'), 'delete from notes');
-    await (await startServer(place, { command: [process.execPath, join(nextRelease, 'dist/server/cli.js')] })).stop();
+    await (await startServer(place, nextRelease('delete from notes'))).stop();
     expect(await runCommand(place)).toMatchObject({ status: 1, output: expect.stringContaining('newer release') });
 
     const restored = await newPlace();

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { onTestFinished } from 'vitest';
@@ -43,3 +43,13 @@ export async function startServer(settings, options?) {
 
 /** Runs one of the command line's commands to its end, and gives `{status, output}`. */
 export const runCommand = (settings, ...words) => launch(settings, { command: [...builtCommand, ...words] }).ended;
+
+/** Options that launch a copy of this release with one more migration. */
+export function nextRelease(migration) {
+  const root = newFolder();
+  for (const path of ['dist/server', 'server/migrations', 'package.json'])
+    cpSync(path, join(root, path), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(root, 'node_modules'));
+  writeFileSync(join(root, 'server/migrations/999_next.sql'), migration);
+  return { command: [process.execPath, join(root, 'dist/server/cli.js')] };
+}
