@@ -91,8 +91,8 @@ test("an edit warns below zero and meets someone else's, and a delete names both
   await expect(app.field('Amount')).toHaveValue('1,100.00');
   await expect(cash.preview('now')).toHaveText('Paid ahead ₺100.00');
   await app.press('Delete');
-  await expect(app.text('Ahmet: Paid ahead ₺100.00 → Owed ₺1,000.00')).toBeVisible();
-  await expect(app.text('Kasa: −₺100.00 → ₺1,000.00')).toBeVisible();
+  await expect(app.text('Ahmet Paid ahead ₺100.00 → Owed ₺1,000.00')).toBeVisible();
+  await expect(app.text('Kasa −₺100.00 → ₺1,000.00')).toBeVisible();
   await app.press('Delete');
   await expect(cash.balance).toHaveText('₺1,000.00');
   expect(await movementsOf(owner)).toEqual([]);

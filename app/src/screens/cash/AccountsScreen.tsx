@@ -39,18 +39,21 @@ export function AccountsScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('tabs.cash')} actions={add && <IconButton icon="add" {...add} />}>
+    <Screen
+      title={t('tabs.cash')}
+      actions={add && <IconButton icon="add" {...add} />}
+      footer={
+        accounts.length > 0 &&
+        canOpen('PayDay') && <Button icon="people" label={t('payDay.title')} onPress={() => open('PayDay')} />
+      }
+    >
       <ScreenList
         query={query}
         rows={accounts}
         renderRow={renderRow}
         header={
           accounts.length > 0 && (
-            <BalanceCard
-              label={t('cash.total')}
-              balance={sum(accounts.map(({ balance }) => balance))}
-              action={canOpen('PayDay') && <Button label={t('payDay.title')} onPress={() => open('PayDay')} />}
-            />
+            <BalanceCard label={t('cash.total')} balance={sum(accounts.map(({ balance }) => balance))} />
           )
         }
         empty={

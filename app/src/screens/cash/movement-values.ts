@@ -34,7 +34,7 @@ export const noParticularWork = workValue({});
 
 function workIds(work: string): WorkIds {
   const [project, assignment] = work.split('/');
-  return { project_id: project || null, assignment_id: assignment || null };
+  return assignment ? { assignment_id: assignment } : { project_id: project || null, assignment_id: null };
 }
 
 export const newValues = (kind: MovementKind, date: Day, accountId = ''): MovementValues => ({
