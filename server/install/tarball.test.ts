@@ -4,7 +4,9 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { chromium } from '@playwright/test';
 import { expect, onTestFinished, test } from 'vitest';
+import { App } from '../../e2e/pages/app';
 import { launchOptions } from '../../e2e/support/chromium';
+import { exportAs } from '../../e2e/support/downloads';
 import { apiClient } from '../testing/api-client';
 import { balancesOf, keepSampleBooks, sampleBalances } from '../testing/sample-books';
 import { newFolder, startServer } from '../testing/server-process';
@@ -18,16 +20,18 @@ async function pack(folder) {
 }
 
 /** Under a name that is not localhost, so the browser treats it as it would a plain HTTP server in the office. */
-async function problemsOpening(origin) {
+async function problemsInBrowser(origin, owner) {
   const args = ['--host-resolver-rules=MAP office.test 127.0.0.1'];
   const browser = await chromium.launch({ ...launchOptions, args });
   onTestFinished(() => browser.close());
-  const page = await browser.newPage({ locale: 'en-GB' });
+  const page = await browser.newPage({ locale: 'en-GB', baseURL: `http://office.test:${new URL(origin).port}` });
   const problems = [];
   page.on('pageerror', ({ message }) => problems.push(message));
   page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
-  await page.goto(`http://office.test:${new URL(origin).port}/`);
-  await page.getByRole('button', { name: 'Sign in' }).first().waitFor();
+  const app = new App(page);
+  await app.open(owner, `/cash/${(await owner.get('/cash-accounts')).items[0].id}`);
+  expect((await exportAs(app, 'PDF')).name).toMatch(/\.pdf$/);
+  expect((await exportAs(app, 'Excel')).name).toMatch(/\.xlsx$/);
   return problems;
 }
 
@@ -45,10 +49,10 @@ test("the installed package's command serves the app, keeps the books and has th
     startServer({ DATA_DIR: '' }, { cwd, command: [join(cwd, 'node_modules/.bin/timesheet-project-accounting')] });
 
   const server = await start();
-  const { token } = await keepSampleBooks(server.origin);
-  expect(await problemsOpening(server.origin)).toEqual([]);
+  const owner = await keepSampleBooks(server.origin);
+  expect(await problemsInBrowser(server.origin, owner)).toEqual([]);
   expect((await server.stop()).status).toBe(0);
 
   expect(existsSync(join(cwd, 'data/database'))).toBe(true);
-  expect(await balancesOf(apiClient((await start()).origin, token))).toEqual(sampleBalances);
+  expect(await balancesOf(apiClient((await start()).origin, owner.token))).toEqual(sampleBalances);
 });
