@@ -9,7 +9,7 @@ import { SaveError } from './SaveError';
 
 interface Props {
   /** A whole `SaveForm` fits here. */
-  form: { saver: Saver; submit(): void; shownFields?: ReadonlySet<string> };
+  form: { saver: Saver; submit(): void; shownFields?: ReadonlySet<string>; formState?: { errors: object } };
   label?: string;
   disabled?: boolean;
   /** What will be saved, beside the button: a total with its count under it. */
@@ -17,11 +17,21 @@ interface Props {
 }
 
 /** The footer of every form: the last failure, and Save, which is disabled offline. */
-export function SaveBar({ form: { saver, submit, shownFields }, label, disabled, summary }: Props): ReactElement {
+export function SaveBar({
+  form: { saver, submit, shownFields, formState },
+  label,
+  disabled,
+  summary,
+}: Props): ReactElement {
   const { t } = useLocale();
   return (
     <>
-      <SaveError saver={saver} shownFields={shownFields} onRetry={submit} />
+      <SaveError
+        saver={saver}
+        shownFields={shownFields}
+        hasFieldError={Object.keys(formState?.errors ?? {}).length > 0}
+        onRetry={submit}
+      />
       <Row>
         {summary && (
           <Column grow gap="none" aria-live="polite">

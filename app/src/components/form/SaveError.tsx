@@ -8,18 +8,22 @@ interface Props {
   saver: Saver;
   /** Errors at these paths stand beside their fields, and are not repeated here. */
   shownFields?: ReadonlySet<string>;
+  /** Whether a field still shows an error, which may be out of view. */
+  hasFieldError?: boolean;
   onRetry(): void;
 }
 
 /** Why the last save failed, with Retry when its outcome is unknown. */
-export function SaveError({ saver, shownFields, onRetry }: Props): ReactElement | null {
+export function SaveError({ saver, shownFields, hasFieldError, onRetry }: Props): ReactElement | null {
   const { t, problem } = useLocale();
   const { error } = saver;
   if (!error) return null;
 
   const fields = Object.entries(error.fields);
   const unshown = fields.find(([path]) => !shownFields?.has(path));
-  if (fields.length > 0 && !unshown) return null;
+  if (fields.length > 0 && !unshown) {
+    return hasFieldError ? <Notice kind="warning" message={t('errors.invalid_input')} /> : null;
+  }
   const message = problem({
     code: error.code === 'invalid_input' && unshown ? unshown[1] : error.code,
     params: error.params,
