@@ -18,9 +18,10 @@ export function Amounts({ amounts }: { amounts: Amount[] }): ReactElement {
   return (
     <Row wrap>
       {amounts.map(({ label, amount, warns }, index) => {
-        const align = index === amounts.length - 1 ? 'right' : undefined;
+        const isLast = index === amounts.length - 1;
+        const align = isLast ? 'right' : undefined;
         return (
-          <View key={label} style={styles.amount}>
+          <View key={label} style={isLast ? styles.last : styles.amount}>
             <Text variant="small" color="muted" align={align}>
               {label}
             </Text>
@@ -34,4 +35,4 @@ export function Amounts({ amounts }: { amounts: Amount[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ amount: { flexGrow: 1, minWidth: '30%' } });
+const styles = StyleSheet.create({ amount: { minWidth: '32%' }, last: { flexGrow: 1 } });

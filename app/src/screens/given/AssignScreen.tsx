@@ -1,14 +1,14 @@
 import { sum, zero } from '@timesheet/domain/money/decimal';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card, SectionTitle } from '@/components/Card';
 import { NumberField } from '@/components/form/NumberField';
 import { decimalIn } from '@/components/form/NumberInput';
 import { SaveBar } from '@/components/form/SaveBar';
 import { TextField } from '@/components/form/TextField';
-import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { Blocks, Screen, useScreenScrolling } from '@/components/layout/Screen';
 import { space } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
@@ -25,7 +25,7 @@ export function AssignScreen({ route }: ScreenProps<'Assign'>): ReactElement {
 
   return (
     <Screen title={t('given.assign')} footer={<AssignBar form={form} />}>
-      <ScreenScroll>
+      <FormScroll form={form}>
         <Card style={styles.fields}>
           <PlaceFields form={form} />
         </Card>
@@ -36,13 +36,33 @@ export function AssignScreen({ route }: ScreenProps<'Assign'>): ReactElement {
             <TextField form={form} name={`jobs.${index}.description`} label={t('given.job')} />
             <NumberField form={form} name={`jobs.${index}.agreed_amount`} label={t('given.agreedAmount')} />
             {ticked.size + typed.length > 1 && (
-              <Button look="plain" tone="red" icon="close" label={t('given.removeJob')} onPress={() => assign.remove(index)} />
+              <Button
+                look="plain"
+                tone="red"
+                icon="close"
+                label={t('given.removeJob')}
+                onPress={() => assign.remove(index)}
+              />
             )}
           </Card>
         ))}
         <Button look="tinted" icon="add" label={t('given.typeJob')} onPress={assign.addTyped} />
-      </ScreenScroll>
+      </FormScroll>
     </Screen>
+  );
+}
+
+/** A wrong amount takes the focus, but the pickers cannot, and a long list would hide their errors. */
+function FormScroll({ form, children }: Pick<AssignForm, 'form'> & { children: ReactNode }): ReactElement {
+  const view = useRef<ScrollView>(null);
+  const { error } = form.saver;
+  useEffect(() => {
+    if (Object.keys(error?.fields ?? {}).some((path) => !path.startsWith('jobs'))) view.current?.scrollTo({ y: 0 });
+  }, [error]);
+  return (
+    <ScrollView ref={view} {...useScreenScrolling()}>
+      <Blocks>{children}</Blocks>
+    </ScrollView>
   );
 }
 

@@ -1,8 +1,11 @@
-import { assignmentRoutes, givenProjectRoutes, noProject, type AssignmentStatus } from '@timesheet/domain/given/contract';
-import { signOf } from '@timesheet/domain/money/decimal';
+import {
+  assignmentRoutes,
+  givenProjectRoutes,
+  noProject,
+  type AssignmentStatus,
+} from '@timesheet/domain/given/contract';
 import { useState, type ReactElement } from 'react';
 import { Button, IconButton } from '@/components/Button';
-import { Figures } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
@@ -17,6 +20,7 @@ import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
 import { GivenProjectRow } from './GivenProjectRow';
 import { statusChoices } from './statuses';
+import { Totals } from './Totals';
 import { useContractorOptions } from './useContractors';
 
 interface Filters {
@@ -28,7 +32,7 @@ interface Filters {
 
 export function GivenProjectsScreen(): ReactElement {
   const locale = useLocale();
-  const { t, money } = locale;
+  const { t } = locale;
   const { open } = useNavigate();
   const canAssign = useCan(assignmentRoutes.createMany.access);
   const [filters, setFilters] = useState<Filters>({});
@@ -74,16 +78,7 @@ export function GivenProjectsScreen(): ReactElement {
           onPress={() => filterBy({ unpaid: filters.unpaid ? undefined : 'true' })}
         />
       </Row>
-      {hasRows && totals && (
-        <Figures
-          figures={[
-            { label: t('given.agreed'), value: money(totals.agreed) },
-            { label: t('given.paid'), value: money(totals.paid) },
-            { label: t('given.owed'), value: money(totals.owed) },
-            ...(signOf(totals.paid_ahead) > 0 ? [{ label: t('balance.payee.ahead'), value: money(totals.paid_ahead) }] : []),
-          ]}
-        />
-      )}
+      {hasRows && totals && <Totals totals={totals} />}
     </>
   );
 

@@ -7,18 +7,18 @@ import { radius } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles } from '@/hooks/useTheme';
 
-/** A bar of the jobs that are done and in progress, with the count in words. */
+/** How far several jobs are. One in progress fills half its share of the bar; a single job's status says enough. */
 export function JobProgress({ project }: { project: GivenProject }): ReactElement | null {
   const { t } = useLocale();
   const styles = useStyles();
   const { jobs, jobs_done, jobs_in_progress } = project;
-  if (jobs === 0) return null;
+  if (jobs < 2) return null;
   return (
     <Row>
       <View style={styles.track}>
         <View style={[styles.done, { flexGrow: jobs_done }]} />
-        <View style={[styles.inProgress, { flexGrow: jobs_in_progress }]} />
-        <View style={{ flexGrow: jobs - jobs_done - jobs_in_progress }} />
+        <View style={[styles.inProgress, { flexGrow: jobs_in_progress / 2 }]} />
+        <View style={{ flexGrow: jobs - jobs_done - jobs_in_progress / 2 }} />
       </View>
       <Text variant="small" color="muted">
         {t('given.progress', { done: jobs_done, jobs })}
@@ -28,7 +28,14 @@ export function JobProgress({ project }: { project: GivenProject }): ReactElemen
 }
 
 const useStyles = themedStyles((theme) => ({
-  track: { flex: 1, flexDirection: 'row', height: 6, borderRadius: radius.pill, overflow: 'hidden', backgroundColor: theme.track },
+  track: {
+    flex: 1,
+    flexDirection: 'row',
+    height: 6,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    backgroundColor: theme.track,
+  },
   done: { backgroundColor: theme.green.fill },
   inProgress: { backgroundColor: theme.blue.fill },
 }));

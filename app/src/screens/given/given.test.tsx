@@ -40,5 +40,5 @@ test('a given project opens from the list, and its job is done in one tap', asyn
   await press(/No project · Usta Sıva/);
   await press('Done', 'radio');
   await waitFor(async () => expect((await owner.get(`/assignments/${job.id}`)).status).toBe('done'));
-  expect(await screen.findByText('1 of 1 done')).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Done', checked: true })).toBeOnTheScreen();
 });

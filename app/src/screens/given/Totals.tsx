@@ -1,0 +1,16 @@
+import type { GivenTotals } from '@timesheet/domain/given/contract';
+import { signOf } from '@timesheet/domain/money/decimal';
+import type { ReactElement } from 'react';
+import { BalanceCard } from '@/components/BalanceCard';
+import { useLocale } from '@/hooks/useLocale';
+import { joinFacts } from '@/utils/join-facts';
+
+/** What the listed work adds up to. Advances stand apart, so that they hide nothing that is owed. */
+export function Totals({ totals: { agreed, paid, owed, paid_ahead } }: { totals: GivenTotals }): ReactElement {
+  const { t, money } = useLocale();
+  const caption = joinFacts(
+    t('given.agreedAndPaid', { agreed: money(agreed), paid: money(paid) }),
+    signOf(paid_ahead) > 0 && `${t('balance.payee.ahead')} ${money(paid_ahead)}`,
+  );
+  return <BalanceCard label={t('given.owed')} balance={owed} caption={caption} />;
+}
