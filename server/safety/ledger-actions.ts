@@ -1,0 +1,277 @@
+// What members do, each as a request with the outcome that the model expects of it.
+import { money } from './ledger-model';
+
+const paths = {
+  entry: '/timesheet',
+  adjustment: '/staff-adjustments',
+  movement: '/cash-movements',
+  job: '/assignments',
+  item: '/work-items',
+  project: '/taken-projects',
+  account: '/cash-accounts',
+};
+
+export function actionsOn({ ledger, random, write, owner }) {
+  const { pick, chance, upTo, amount, pastDay } = random;
+  const any = (type, matching?) => pick(ledger.all(type, matching));
+  const closed = (...dates) => ledger.isClosed(...dates) && 'books_closed';
+  const undoable = [];
+
+  async function create(type, fields, refusal, hidden = {}) {
+    const row = await write('POST', paths[type], fields, refusal);
+    if (row) ledger.apply([[undefined, { ...fields, ...hidden, type, id: row.id }]]);
+  }
+
+  async function update(row, changes, refusal, after = [[row, { ...row, ...changes }]]) {
+    if (Object.entries(changes).every(([field, value]) => row[field] === value)) return;
+    if (await write('PATCH', `${paths[row.type]}/${row.id}`, changes, refusal)) ledger.apply(after);
+  }
+
+  const legsOf = (row) => (row.pair ? ledger.all('movement', { pair: row.pair }) : [row]);
+
+  function newMark() {
+    const day_type = pick(['full', 'full', 'half', 'double', 'absent']);
+    return {
+      day_type,
+      overtime_hours: day_type === 'absent' || chance(50) ? 0 : upTo(160) / 10,
+      overtime_rate: pick([1, 2, 3]),
+    };
+  }
+
+  function newMovement(
+    kind = pick([
+      'staff_payment',
+      'contractor_payment',
+      'contractor_payment',
+      'collection',
+      'other_income',
+      'other_expense',
+    ]),
+  ) {
+    const party = any({ staff_payment: 'person', contractor_payment: 'contractor', collection: 'project' }[kind]);
+    const isIncoming = (kind === 'collection' || kind === 'other_income') !== chance(15);
+    const job = kind === 'contractor_payment' && chance(60) ? any('job', { contractor_id: party.id }) : undefined;
+    const project = kind === 'contractor_payment' && chance(50) ? any('project') : undefined;
+    return {
+      kind,
+      ref_id: party?.id ?? null,
+      assignment_id: job?.id ?? null,
+      project_id: job ? job.taken_project_id : (project?.id ?? null),
+      cash_account_id: any('account').id,
+      direction: isIncoming ? 'in' : 'out',
+      amount: amount(),
+      date: pastDay(),
+    };
+  }
+
+  async function saveMovements(path, body, rows, refusal) {
+    const saved = await write('POST', path, body, refusal);
+    if (!saved) return;
+    const change = ledger.apply(
+      rows.map((row, index) => [undefined, { ...row, type: 'movement', id: saved.items[index].id }]),
+    );
+    undoable.push({ change, change_id: saved.change_id });
+  }
+
+  function whyNotUndone(change) {
+    const rows = change.flat().filter(Boolean);
+    const restored = change.filter(([, after]) => !after).map(([before]) => before);
+    const isGone = ({ assignment_id }) => assignment_id && !ledger.rows.has(assignment_id);
+    const isTaken = ({ type, staff_id, date }) => type === 'entry' && ledger.all(type, { staff_id, date }).length > 0;
+    const hasMoved = ({ assignment_id, project_id }) =>
+      assignment_id && project_id && ledger.rows.get(assignment_id).taken_project_id !== project_id;
+    return (
+      rows.some(({ id }) => ledger.lastChange.get(id) !== change) ||
+      ledger.isClosed(...rows.map(({ date }) => date)) ||
+      restored.some((row) => isGone(row) || isTaken(row) || hasMoved(row))
+    );
+  }
+
+  return {
+    async markDays() {
+      const [date, overwrite] = [pastDay(), chance(40)];
+      const entries = ledger
+        .all('person')
+        .filter((_, index) => index === 0 || chance(50))
+        .map(({ id }) => ({ staff_id: id, date, ...newMark() }));
+      const standing = (entry) => any('entry', { staff_id: entry.staff_id, date });
+      const written = entries.filter((entry) => overwrite || !standing(entry));
+      const saved = await write('POST', '/timesheet/bulk', { entries, overwrite }, written.length > 0 && closed(date), {
+        written: written.length,
+        skipped: entries.length - written.length,
+      });
+      if (!saved || written.length === 0) return;
+      const { items } = await owner.get(`/timesheet?from=${date}&to=${date}`);
+      const pairs = written.map((entry) => {
+        const { id } = items.find(({ staff_id }) => staff_id === entry.staff_id);
+        return [
+          standing(entry),
+          {
+            type: 'entry',
+            id,
+            wage: ledger.wageOn(ledger.rows.get(entry.staff_id), date),
+            ...standing(entry),
+            ...entry,
+          },
+        ];
+      });
+      undoable.push({ change: ledger.apply(pairs), change_id: saved.change_id });
+    },
+
+    async editEntry() {
+      const entry = any('entry');
+      if (entry) await update(entry, newMark(), closed(entry.date));
+    },
+
+    async changeWage() {
+      const [person, wage_from, wage] = [any('person'), pastDay(), BigInt(1 + upTo(300_000))];
+      await write('PATCH', `/staff/${person.id}`, { daily_wage: money(wage), wage_from });
+      person.wages[wage_from] = wage;
+    },
+
+    async reprice() {
+      const [person, [from, to]] = [any('person'), [pastDay(), pastDay()].sort()];
+      const pairs = ledger
+        .all('entry', { staff_id: person.id })
+        .filter(({ date, wage }) => date >= from && date <= to && wage !== ledger.wageOn(person, date))
+        .map((entry) => [entry, { ...entry, wage: ledger.wageOn(person, entry.date) }]);
+      const refusal = closed(...pairs.map(([{ date }]) => date));
+      if (await write('POST', `/staff/${person.id}/reprice`, { from, to }, refusal, { changed: pairs.length }))
+        ledger.apply(pairs);
+    },
+
+    async adjust() {
+      const fields = {
+        staff_id: any('person').id,
+        date: pastDay(),
+        kind: pick(['opening', 'bonus', 'deduction']),
+        amount: amount(),
+      };
+      const row = chance(30) && any('adjustment');
+      await (row
+        ? update(row, fields, closed(row.date, fields.date))
+        : create('adjustment', fields, closed(fields.date)));
+    },
+
+    async pay() {
+      const fields = newMovement();
+      await create('movement', fields, closed(fields.date));
+    },
+
+    async payMany() {
+      const movements = Array.from({ length: 1 + upTo(3) }, () => newMovement('staff_payment'));
+      const isStale = chance(15);
+      const seen = (movement) => ({
+        ...movement,
+        expected_balance: money(ledger.balanceOf(ledger.rows.get(movement.ref_id)) + BigInt(isStale)),
+      });
+      const refusal = isStale ? 'balance_moved' : closed(...movements.map(({ date }) => date));
+      await saveMovements('/cash-movements/bulk', { movements: movements.map(seen) }, movements, refusal);
+    },
+
+    async transfer() {
+      const [from, to, shared] = [any('account').id, any('account').id, { amount: amount(), date: pastDay() }];
+      const leg = { ...shared, kind: 'transfer', pair: {} };
+      const legs = [
+        { ...leg, cash_account_id: from, direction: 'out' },
+        { ...leg, cash_account_id: to, direction: 'in' },
+      ];
+      await saveMovements(
+        '/transfers',
+        { ...shared, from_account_id: from, to_account_id: to },
+        legs,
+        from === to ? 'same_account' : closed(shared.date),
+      );
+    },
+
+    async editMovement() {
+      const row = any('movement');
+      if (!row) return;
+      const changes = row.pair || chance(50) ? { amount: amount(), date: pastDay() } : newMovement();
+      await update(
+        row,
+        changes,
+        closed(row.date, changes.date),
+        legsOf(row).map((leg) => [leg, { ...leg, ...changes }]),
+      );
+    },
+
+    async assign() {
+      const fields = {
+        contractor_id: any('contractor').id,
+        taken_project_id: chance(70) ? any('project').id : null,
+        description: 'Work',
+        agreed_amount: amount(),
+        date: pastDay(),
+      };
+      await create('job', fields, closed(fields.date), { revisions: [] });
+    },
+
+    async revise() {
+      const [job, agreed_amount] = [any('job'), amount()];
+      if (!job) return;
+      const difference = BigInt(agreed_amount.replace('.', '')) - BigInt(job.agreed_amount.replace('.', ''));
+      const revisions =
+        job.date < ledger.today
+          ? [...job.revisions, { date: ledger.today, amount: difference, order: ++ledger.saves }]
+          : [];
+      await update(job, { agreed_amount }, closed(ledger.today), [[job, { ...job, agreed_amount, revisions }]]);
+    },
+
+    async moveJob() {
+      const [job, taken_project_id] = [any('job'), chance(80) ? any('project').id : null];
+      if (!job) return;
+      const payments = ledger.all('movement', { assignment_id: job.id });
+      const moved = [
+        [job, { ...job, taken_project_id }],
+        ...payments.map((payment) => [payment, { ...payment, project_id: taken_project_id }]),
+      ];
+      await update(job, { taken_project_id }, closed(job.date, ...payments.map(({ date }) => date)), moved);
+    },
+
+    async priceWork() {
+      const prices = { quantity: `${upTo(50)}.${String(upTo(999)).padStart(3, '0')}`, unit_price: amount() };
+      const item = chance(50) && any('item');
+      await (item
+        ? update(item, prices, false)
+        : create('item', { project_id: any('project').id, description: 'Wall', unit: 'm²', ...prices }, false, {
+            added: ledger.today,
+          }));
+    },
+
+    changeStatus: () =>
+      update(any('project'), { status: pick(['offer', 'active', 'active', 'done', 'cancelled']) }, false),
+
+    async changeOpeningBalance() {
+      const account = any('account');
+      await update(
+        account,
+        { opening_balance: amount() },
+        closed(...ledger.all('movement', { cash_account_id: account.id }).map(({ date }) => date)),
+      );
+    },
+
+    async remove() {
+      const row = any(pick(['entry', 'adjustment', 'movement', 'movement', 'job']));
+      if (!row) return;
+      const isPaid = ledger.all('movement', { assignment_id: row.id }).length > 0;
+      if (!(await write('DELETE', `${paths[row.type]}/${row.id}`, undefined, isPaid || closed(row.date)))) return;
+      const [{ change_id }] = (await owner.get(`/history?row_id=${row.id}&limit=1`)).items;
+      undoable.push({ change: ledger.apply(legsOf(row).map((leg) => [leg, undefined])), change_id });
+    },
+
+    async undo() {
+      const { change, change_id } = pick(undoable.slice(-12)) ?? {};
+      if (!change || !(await write('POST', '/history/undo', { change_id }, whyNotUndone(change)))) return;
+      const followsItsJob = (row) =>
+        row?.assignment_id ? { ...row, project_id: ledger.rows.get(row.assignment_id).taken_project_id } : row;
+      ledger.apply(change.map(([before, after]) => [after, followsItsJob(before)]));
+    },
+
+    async closeBooks() {
+      const closed_through = chance(70) ? null : pastDay();
+      await write('PATCH', '/company', { closed_through });
+      ledger.closedThrough = closed_through ?? '';
+    },
+  };
+}

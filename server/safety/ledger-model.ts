@@ -1,0 +1,143 @@
+// The books as plain rows in memory, recounted from nothing each time. It shares no code with the product.
+
+export const cents = (money) => BigInt(money.replace('.', ''));
+export const money = (amount) =>
+  `${amount < 0n ? '-' : ''}${String(amount < 0n ? -amount : amount)
+    .padStart(3, '0')
+    .replace(/..$/, '.$&')}`;
+export const total = (amounts) => amounts.reduce((sum, amount) => sum + amount, 0n);
+const roundHalfUp = (numerator, denominator) =>
+  numerator / denominator + (2n * (numerator % denominator) >= denominator ? 1n : 0n);
+
+export const halfDays = { full: 2, half: 1, double: 4, absent: 0 };
+const earned = ({ wage, day_type, overtime_hours, overtime_rate }) =>
+  roundHalfUp(
+    wage * BigInt(halfDays[day_type]) * 80n + wage * BigInt(Math.round(overtime_hours * 10) * overtime_rate) * 2n,
+    160n,
+  );
+const signed = ({ direction, amount }) => (direction === 'in' ? cents(amount) : -cents(amount));
+export const itemTotal = ({ quantity, unit_price }) => roundHalfUp(cents(quantity) * cents(unit_price), 1000n);
+
+export class Ledger {
+  rows = new Map();
+  /** For each row, the last change that touched it. */
+  lastChange = new Map();
+  closedThrough = '';
+  saves = 0;
+
+  constructor(public today) {}
+
+  all(type, matching = {}) {
+    return [...this.rows.values()].filter(
+      (row) => row.type === type && Object.entries(matching).every(([field, value]) => row[field] === value),
+    );
+  }
+
+  isClosed(...dates) {
+    return dates.some((date) => date <= this.closedThrough);
+  }
+
+  /** Applies `[before, after]` pairs as one change, and returns it for a later undo. */
+  apply(pairs) {
+    const change = pairs.map(([before, after]) => [before, after && { order: ++this.saves, ...after }]);
+    for (const [before, after] of change) {
+      const { id } = before ?? after;
+      if (after) this.rows.set(id, after);
+      else this.rows.delete(id);
+      this.lastChange.set(id, change);
+    }
+    return change;
+  }
+
+  wageOn({ wages }, date) {
+    const dates = Object.keys(wages).sort();
+    return wages[dates.findLast((from) => from <= date) ?? dates[0]];
+  }
+
+  /** A party's lines, as `{date, order, amount}`, in a statement's order. */
+  linesOf(party) {
+    const at = (row, amount, date = row.date) => ({ date, order: row.order, amount });
+    const paid = () =>
+      this.all('movement', { ref_id: party.id }).map((row) =>
+        at(row, party.type === 'project' ? -signed(row) : signed(row)),
+      );
+    const lines = {
+      account: () => this.all('movement', { cash_account_id: party.id }).map((row) => at(row, signed(row))),
+      person: () => [
+        ...this.all('entry', { staff_id: party.id }).map((row) => at(row, earned(row))),
+        ...this.all('adjustment', { staff_id: party.id }).map((row) =>
+          at(row, cents(row.amount) * (row.kind === 'deduction' ? -1n : 1n)),
+        ),
+        ...paid(),
+      ],
+      contractor: () => [
+        ...this.all('job', { contractor_id: party.id }).flatMap((job) => [
+          at(job, cents(job.agreed_amount) - total(job.revisions.map(({ amount }) => amount))),
+          ...job.revisions.map((revision) =>
+            at(revision, revision.amount, revision.date < job.date ? job.date : revision.date),
+          ),
+        ]),
+        ...paid(),
+      ],
+      project: () => [
+        ...(['active', 'done'].includes(party.status) ? this.all('item', { project_id: party.id }) : []).map((item) =>
+          at(item, itemTotal(item), party.start_date ?? item.added),
+        ),
+        ...paid(),
+      ],
+      client: () => this.all('project', { client_id: party.id }).flatMap((project) => this.linesOf(project)),
+    }[party.type]();
+    return lines.sort((a, b) => a.date.localeCompare(b.date) || a.order - b.order);
+  }
+
+  balanceOf(party, before = '9999') {
+    return (
+      cents(party.opening_balance ?? '0.00') +
+      total(
+        this.linesOf(party)
+          .filter(({ date }) => date < before)
+          .map(({ amount }) => amount),
+      )
+    );
+  }
+
+  statementOf(party, from, to) {
+    let balance = this.balanceOf(party, from ?? '0000');
+    const opening_balance = money(balance);
+    const lines = this.linesOf(party)
+      .filter(({ date, amount }) => amount !== 0n && date >= (from ?? '0000') && date <= (to ?? '9999'))
+      .map(({ date, amount }) => `${date} ${money(amount)} ${money((balance += amount))}`);
+    return { opening_balance, lines, closing_balance: money(balance) };
+  }
+
+  givenProjects() {
+    const rows = new Map();
+    const add = (contractor, project, agreed, paid) => {
+      const [agreedSoFar, paidSoFar] = rows.get(`${contractor} ${project}`) ?? [0n, 0n];
+      rows.set(`${contractor} ${project}`, [agreedSoFar + agreed, paidSoFar + paid]);
+    };
+    for (const job of this.all('job')) add(job.contractor_id, job.taken_project_id, cents(job.agreed_amount), 0n);
+    for (const payment of this.all('movement', { kind: 'contractor_payment' }))
+      add(payment.ref_id, payment.project_id, 0n, -signed(payment));
+    return [...rows]
+      .map(([key, [agreed, paid]]) => `${key} ${money(agreed)} ${money(paid)} ${money(agreed - paid)}`)
+      .sort();
+  }
+
+  homeCards() {
+    const balances = (type) => this.all(type).map((party) => this.balanceOf(party));
+    const owed = (type) => money(total(balances(type).filter((balance) => balance > 0n)));
+    const ahead = (type) => money(-total(balances(type).filter((balance) => balance < 0n)));
+    const offered = this.all('project', { status: 'offer' }).flatMap(({ id }) => this.all('item', { project_id: id }));
+    return {
+      staff_owed: owed('person'),
+      staff_paid_ahead: ahead('person'),
+      receivables: owed('project'),
+      received_ahead: ahead('project'),
+      open_offers: money(total(offered.map(itemTotal))),
+      payables: owed('contractor'),
+      contractors_paid_ahead: ahead('contractor'),
+      total_cash: money(total(balances('account'))),
+    };
+  }
+}

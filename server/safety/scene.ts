@@ -1,0 +1,129 @@
+// One company with a row of every kind, the members who look at it, and what each of them may see.
+import { modules } from '@timesheet/domain/access/permissions';
+
+export const sees =
+  (...anyOf) =>
+  (who) =>
+    anyOf.some((module) => ['view', 'edit'].includes(who.levels?.[module]));
+export const edits =
+  (...anyOf) =>
+  (who) =>
+    anyOf.some((module) => who.levels?.[module] === 'edit');
+export const both =
+  (...rules) =>
+  (who) =>
+    rules.every((rule) => rule(who));
+export const orViewer = (rule) => (who) => who.isViewer === true || rule(who);
+export const anyMember = (who) => who.levels !== undefined;
+export const ownerOnly = (who) => who.isOwner === true;
+export const nobody = () => false;
+export const seesHistory = sees('timesheet', 'staff', 'cash', 'given', 'taken');
+
+export async function setScene(server) {
+  const owner = await server.signUp();
+  const { today, post } = owner;
+  const client = await owner.addClient({ name: 'Hiddenclient' });
+  const project = await owner.addProject({ name: 'Hiddensite', client_id: client.id });
+  const item = await owner.addWorkItem(project, { unit_price: '9991.41' });
+  const account = await owner.addAccount({ name: 'Hiddenbank', opening_balance: '8881.29' });
+  const person = await owner.addStaff({ name: 'Hiddenworker', daily_wage: '7771.13' });
+  const viewed = await owner.addStaff({ daily_wage: '6661.17' });
+  const contractor = await owner.addContractor({ name: 'Hiddenfirm', phone: 'Hiddenphone' });
+  const job = await owner.assign(contractor, '100', { work_item_id: item.id, date: '2024-01-01' });
+  await owner.patch(`/assignments/${job.id}`, { agreed_amount: '5551.31' });
+
+  const adjust = ({ id }, amount) => post('/staff-adjustments', { staff_id: id, date: today, kind: 'bonus', amount });
+  for (const marked of [person, viewed]) await owner.mark(marked, today, { project_id: project.id });
+  await adjust(person, '4441.19');
+  await owner.pay(account, viewed, '10');
+  await owner.pay(account, contractor, '2221.37', { kind: 'contractor_payment', assignment_id: job.id });
+  await owner.pay(account, project, '1111.43', { kind: 'collection' });
+  await owner.pay(account, undefined, '1231.47', { kind: 'other_expense' });
+  await post('/offer-letters', { project_id: project.id, date: today, valid_until: today, terms: 'Hiddenterms' });
+  for (const [linked_type, { id }] of Object.entries({ staff: person, project, contractor })) {
+    await post('/notes', { body: `Hidden${linked_type}note`, linked_type, linked_id: id });
+  }
+  const rows = {
+    client,
+    project,
+    item,
+    account,
+    person,
+    viewed,
+    contractor,
+    job,
+    note: await post('/notes', { body: 'Hiddennote' }),
+    adjustment: await adjust(viewed, '20'),
+    movement: await owner.pay(account, person, '3331.23'),
+    wage: (await owner.get(`/wages?staff_id=${viewed.id}`)).items[0],
+    entry: (await owner.get(`/timesheet?staff_id=${viewed.id}`)).items[0],
+  };
+
+  const secrets = {
+    Hiddenworker: sees('staff', 'timesheet', 'cash'),
+    7771.13: sees('staff'),
+    4441.19: sees('staff'),
+    8881.09: sees('staff'),
+    6661.17: orViewer(sees('staff')),
+    3331.23: sees('staff', 'cash'),
+    Hiddenbank: sees('cash'),
+    [account.id]: sees('cash'),
+    8881.29: sees('cash'),
+    1231.47: sees('cash'),
+    Hiddenfirm: sees('given', 'cash'),
+    Hiddenphone: sees('given'),
+    5551.31: sees('given'),
+    2221.37: sees('given', 'cash'),
+    Hiddensite: sees('taken', 'given', 'timesheet', 'cash'),
+    Hiddenclient: sees('taken'),
+    Hiddenterms: sees('taken'),
+    9991.41: sees('taken'),
+    1111.43: sees('taken', 'cash'),
+    Hiddennote: sees('notes'),
+    Hiddenstaffnote: both(sees('notes'), sees('staff')),
+    Hiddenprojectnote: both(sees('notes'), sees('taken')),
+    Hiddencontractornote: both(sees('notes'), sees('given')),
+    [owner.email]: sees(...modules),
+  };
+  return {
+    ...rows,
+    owner,
+    today,
+    secrets: Object.keys(secrets),
+    /** The secrets in `content` that are not for this member. */
+    leaksTo: (who, content) =>
+      Object.keys(secrets).filter((secret) => !secrets[secret](who) && JSON.stringify(content ?? '').includes(secret)),
+  };
+}
+
+/** Everyone in the matrix. `levels` is set for the company's active members. */
+export async function castOf(server, { owner, viewed }) {
+  const everything = Object.fromEntries(modules.map((module) => [module, 'edit']));
+  const revoked = await owner.addSubuser(everything);
+  await owner.patch(`/members/${revoked.member.id}`, { status: 'revoked' });
+  const grants = [
+    {},
+    ...modules.flatMap((module) => [{ [module]: 'view' }, { [module]: 'edit' }]),
+    ...['staff', 'cash', 'given', 'taken'].map((module) => ({ ...everything, [module]: 'none' })),
+  ];
+  const cast = [
+    { name: 'no session', api: server.client() },
+    { name: 'a revoked member', api: revoked },
+    { name: 'another company', api: await server.signUp(), isStranger: true },
+    { name: 'a staff viewer', api: await owner.addViewer(viewed), levels: {}, isViewer: true },
+    { name: 'the owner', api: owner, levels: everything, isOwner: true },
+  ];
+  for (const levels of grants) cast.push({ name: JSON.stringify(levels), api: await owner.addSubuser(levels), levels });
+  return cast;
+}
+
+/** Changes whenever any stored row does. */
+export async function fingerprintOf(server) {
+  const tables = await server.asOwner(
+    `select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname in ('public', 'private')`,
+  );
+  const query = tables
+    .map(({ name }) => `select '${name}' as name, count(*), sum(xmin::text::bigint) from ${name}`)
+    .join(' union all ');
+  return () => server.asOwner(query);
+}
