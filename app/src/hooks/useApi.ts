@@ -47,7 +47,8 @@ type Result<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching' |
 function loadable<Data>(result: Result<Data>): Loadable<Data> {
   const error = result.error && ApiError.from(result.error);
   // What is gone or no longer permitted must not linger, nor may another request's answer stand in for good.
-  const isGone = error?.isGone || (result.isPlaceholderData && result.isPaused);
+  const isGone =
+    error?.code === 'not_found' || error?.code === 'not_permitted' || (result.isPlaceholderData && result.isPaused);
   return {
     data: isGone ? undefined : result.data,
     error,
