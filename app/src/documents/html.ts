@@ -51,6 +51,8 @@ function tableBlocks(fitted: FittedTable, room: number): Block[] {
           .map((line) => `<div style="font-size: ${pt(line.fontSize)}">${escape(line.text)}</div>`)
           .join('')
       : escape(text);
+  const wrapWidthOf = ({ align, width }: FittedColumn, tag: string): number =>
+    tag === 'th' || align === 'left' ? width - 2 * padding.x : Infinity;
   const rowOf = (texts: string[], tag: 'th' | 'td', className = ''): Block => ({
     html: `<tr class="${className}">${columns
       .map(
@@ -59,7 +61,7 @@ function tableBlocks(fitted: FittedTable, room: number): Block[] {
       )
       .join('')}</tr>`,
     height:
-      Math.max(...columns.map(({ width }, index) => heightOf(texts[index] ?? '', fontSize, width - 2 * padding.x))) +
+      Math.max(...columns.map((column, index) => heightOf(texts[index] ?? '', fontSize, wrapWidthOf(column, tag)))) +
       2 * padding.y +
       1,
   });

@@ -1,5 +1,5 @@
 import type { Cell, Column, Printable, Table, ValueType } from './document';
-import { wordBareMoney, wordCell } from './wording';
+import { isGridTable, wordBareMoney, wordCell } from './wording';
 
 /** All lengths are in points. */
 export interface Paper {
@@ -85,7 +85,7 @@ export const fittedLines = (
 
 export function fitTable(document: Printable, table: Table): FittedTable {
   const { locale, tables } = document;
-  const isGrid = table.columns.some(({ type }) => type === 'narrow');
+  const isGrid = isGridTable(table);
   const word = (row: Cell[]): string[] =>
     table.columns.map(({ type }, index) => {
       const cell = row[index];

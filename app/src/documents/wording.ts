@@ -1,7 +1,7 @@
 import { formatDecimal } from '@timesheet/domain/money/format';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
-import type { Cell, Format, Printable, ValueType } from './document';
+import type { Cell, Format, Printable, Table, ValueType } from './document';
 
 /** A cell as a person reads it. */
 export function wordCell(locale: Locale, cell: Cell | undefined, type: ValueType = 'text'): string {
@@ -20,8 +20,14 @@ export const wordBareMoney = ({ language }: Locale, amount: string): string =>
 export const companyDetails = ({ company: { address, phone, tax_no }, locale }: Printable): string[] =>
   [address ?? '', joinFacts(phone, tax_no && locale.t('documents.taxNo', { number: tax_no }))].filter(Boolean);
 
-export const footerOf = ({ company, title, subject, today, locale }: Printable): string =>
-  joinFacts(company.name, title, subject, locale.day(today, 'numeric'));
+export const isGridTable = ({ columns }: Table): boolean => columns.some(({ type }) => type === 'narrow');
+
+/** Names the currency when a table's amounts have no sign. */
+export function footerOf({ company, title, subject, tables, today, locale }: Printable): string {
+  const hasBareMoney = tables.some((table) => isGridTable(table) && table.columns.some(({ type }) => type === 'money'));
+  const currency = hasBareMoney && locale.t('documents.amountsIn', { currency: locale.currency });
+  return joinFacts(locale.day(today, 'numeric'), currency, title, subject, company.name);
+}
 
 /** At most `length` UTF-16 units, without half of a character at the end. */
 export const shorten = (text: string, length: number): string => text.slice(0, length).replace(/[\ud800-\udbff]$/, '');
