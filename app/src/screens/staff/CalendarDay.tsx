@@ -32,18 +32,18 @@ export function CalendarDay(props: { date?: { dateString: Day; day: number } }):
   const date = props.date.dateString;
   const entry = entries?.get(date);
   const tone = entry && dayTones[entry.day_type];
-  const isKnown = entries !== undefined && date <= today;
+  const hasCome = date <= today;
   const label = [
     date === today && locale.t('common.today'),
     locale.day(date, 'withWeekday'),
-    entry ? describeMark(locale, entry) : isKnown && locale.t('staff.notEntered'),
+    entry ? describeMark(locale, entry) : entries && hasCome && locale.t('staff.notEntered'),
   ]
     .filter(Boolean)
     .join(', ');
 
   const tile = (
     <View style={[styles.tile, tone && { backgroundColor: theme[tone].tint }, date === today && styles.today]}>
-      <Text variant="small" color={tone ?? (isKnown ? 'text' : 'muted')} maxFontSizeMultiplier={1.2}>
+      <Text variant="small" color={tone ?? (hasCome ? 'text' : 'muted')} maxFontSizeMultiplier={1.2}>
         {props.date.day}
       </Text>
       {entry && (
@@ -60,7 +60,7 @@ export function CalendarDay(props: { date?: { dateString: Day; day: number } }):
       )}
     </View>
   );
-  return entry || (isKnown && canAdd) ? (
+  return entry || (hasCome && canAdd) ? (
     <Touchable aria-label={label} onPress={() => onOpen(date)} style={styles.cell}>
       {tile}
     </Touchable>

@@ -1,0 +1,36 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openApp, signUp } from '../../../testing/open-app';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const expectBalance = (amount) => waitFor(() => expect(screen.getByTestId('balance')).toHaveTextContent(amount));
+
+test('a person is added, marked on the calendar, and repriced after a correction', async () => {
+  await openApp(await signUp(), '/staff');
+  await press('Add staff member');
+  await type('Name', 'Ahmet');
+  await type('Daily wage', '10,000');
+  await press('Save');
+
+  await press(/^Ahmet/);
+  await press(/^Today, .*Not entered/);
+  await press('Save');
+  await expectBalance('₺10,000.00');
+
+  await press('Wages');
+  await press(/^₺10,000.00 a day/);
+  await type('Daily wage', '1000');
+  await press('Save');
+  await press('Reprice');
+  await expectBalance('₺1,000.00');
+});
+
+test('a staff viewer lands on their own month', async () => {
+  const owner = await signUp();
+  const person = await owner.addStaff();
+  await owner.mark(person, owner.today, { day_type: 'half' });
+  await openApp(await owner.addViewer(person));
+
+  expect(await screen.findByRole('button', { name: /^Today, .*Half day/ })).toBeOnTheScreen();
+  await expectBalance('₺500.00');
+});
