@@ -1,0 +1,18 @@
+import type { App } from './app';
+
+export class History {
+  constructor(readonly app: App) {}
+
+  /** Newest first. */
+  get changes() {
+    return this.app.top.getByRole('article');
+  }
+
+  async putBack(text) {
+    await this.changes.filter({ hasText: text }).getByRole('button', { name: 'Put back' }).click();
+    await this.app.page
+      .getByRole('dialog', { name: 'Put this back?' })
+      .getByRole('button', { name: 'Put back' })
+      .click();
+  }
+}
