@@ -12,6 +12,9 @@ module.exports = {
   plugins: ['expo-font', 'expo-localization', 'expo-secure-store', '@react-native-community/datetimepicker'],
   extra: {
     apiUrl: process.env.API_URL || undefined,
-    bugsnag: { apiKey: process.env.BUGSNAG_API_KEY || undefined },
+    bugsnag: {
+      apiKey: process.env.BUGSNAG_API_KEY || undefined,
+      notifyUrl: process.env.BUGSNAG_NOTIFY_URL || undefined,
+    },
   },
 };

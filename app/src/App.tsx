@@ -13,6 +13,7 @@ import { paperTheme } from '@/constants/library-themes';
 import { useTheme } from '@/hooks/useTheme';
 import { Navigator } from '@/navigation/Navigator';
 import { watchConnection } from '@/services/connection';
+import { startCrashReports } from '@/services/crash-reports';
 import { markPageLanguage } from '@/services/page-language';
 import { usePreferences } from '@/services/preferences';
 import { restoreSession } from '@/services/session';
@@ -21,6 +22,7 @@ import { SessionScope } from './SessionScope';
 /** Whatever fails here, the app still opens: with the system's font, or at Sign in. */
 function launch(): Promise<unknown> {
   watchConnection();
+  startCrashReports();
   return Promise.allSettled([
     loadFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font }),
     usePreferences.persist.rehydrate(),

@@ -1,12 +1,14 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { hiddenModules } from '@timesheet/domain/access/permissions';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { useLocale } from '@/hooks/useLocale';
 import { MeContext } from '@/hooks/useMe';
 import { refreshMe } from '@/services/api';
-import { closeOverlays } from '@/services/overlays';
-import { createQueryClient, persistenceFor, scopeOf } from '@/services/query-cache';
-import { useSession } from '@/services/session';
+import { closeOverlays, showToast } from '@/services/overlays';
+import { createQueryClient, isCurrentScope, persistenceFor, scopeOf } from '@/services/query-cache';
+import { followOtherWindows, useSession } from '@/services/session';
 
 const refreshInterval = 60_000;
 
@@ -15,7 +17,7 @@ function keepSessionFresh(): () => void {
   const refresh = (): void => void (focusManager.isFocused() && onlineManager.isOnline() && refreshMe());
   const timer = setInterval(refresh, refreshInterval);
   const appState = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
-  const subscriptions = [focusManager.subscribe(refresh), onlineManager.subscribe(refresh)];
+  const subscriptions = [focusManager.subscribe(refresh), onlineManager.subscribe(refresh), followOtherWindows()];
   refresh();
   return () => {
     clearInterval(timer);
@@ -24,16 +26,38 @@ function keepSessionFresh(): () => void {
   };
 }
 
+/** Says why tabs and buttons have come or gone. */
+function usePermissionsNotice(): void {
+  const { t } = useLocale();
+  const me = useSession((session) => session.me);
+  const seen = useRef(me);
+  useEffect(() => {
+    const before = seen.current;
+    seen.current = me;
+    if (!me || before?.user_id !== me.user_id || before.permissions === me.permissions) return;
+    const hidden = hiddenModules(before.permissions, me.permissions);
+    const modules = hidden.map((module) => t(`members.modules.${module}.name`)).join(', ');
+    showToast({ message: modules ? t('members.takenAway', { modules }) : t('members.permissionsChanged') });
+  }, [me, t]);
+}
+
 function Cache({ scope, children }: { scope: string; children: ReactNode }): ReactElement {
   const [client] = useState(createQueryClient);
   const [persistence] = useState(() => persistenceFor(scope));
-  useEffect(
-    () => () => {
-      client.clear();
+
+  useEffect(() => {
+    // A new permission can reveal amounts that were loaded as hidden.
+    const unsubscribe = useSession.subscribe(({ me }, before) => {
+      if (isCurrentScope(scope) && me?.permissions !== before.me?.permissions) void client.invalidateQueries();
+    });
+    return () => {
+      unsubscribe();
       closeOverlays();
-    },
-    [client],
-  );
+      // Android also unmounts the app when it is left with Back, and clearing then would empty the stored cache.
+      if (!isCurrentScope(scope)) client.clear();
+    };
+  }, [client, scope]);
+
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistence}>
       {children}
@@ -41,11 +65,12 @@ function Cache({ scope, children }: { scope: string; children: ReactNode }): Rea
   );
 }
 
-/** Starts afresh, with an empty cache, whenever the user or what they may see changes. */
+/** Starts afresh, with an empty cache, for another user or when a module is taken away. Other changes keep open forms. */
 export function SessionScope({ children }: { children: ReactNode }): ReactElement {
   const me = useSession((session) => session.me);
-  const scope = me ? scopeOf(me) : 'signed out';
+  const scope = useSession(scopeOf);
   useEffect(keepSessionFresh, []);
+  usePermissionsNotice();
   return (
     <MeContext value={me}>
       <Cache key={scope} scope={scope}>

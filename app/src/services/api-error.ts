@@ -27,6 +27,11 @@ export class ApiError extends Error {
     return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'no_answer');
   }
 
+  /** What was asked for is deleted or no longer permitted, so an earlier answer must not be shown. */
+  get isGone(): boolean {
+    return this.code === 'not_found' || this.code === 'not_permitted';
+  }
+
   /** The request may or may not have taken effect, and sending it again is the way to find out. */
   get isIndefinite(): boolean {
     return ['timeout', 'no_answer', 'server_error', 'database_unavailable'].includes(this.code);

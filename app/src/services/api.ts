@@ -44,6 +44,8 @@ export async function send<Answer>(
       data: route.method === 'POST' ? (body ?? {}) : body,
       headers: { Authorization: token ? `Bearer ${token}` : undefined, 'Idempotency-Key': idempotencyKey },
     });
+    // A Wi-Fi network's sign-in page answers every address with 200.
+    if (route.response && typeof data !== 'object') throw new ApiError('no_answer');
     return data;
   } catch (cause) {
     const error = ApiError.from(cause);

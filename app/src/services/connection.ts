@@ -7,15 +7,19 @@ const probeTimeout = 5000;
 const probeInterval = 3000;
 
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
+let probesStarted = 0;
 
 /** Online means that our server answers, which on an office network needs no internet. */
 export async function probeConnection(): Promise<void> {
+  const probe = ++probesStarted;
+  clearTimeout(nextProbe);
   const isOnline = await axios.get(`${apiUrl}/health`, { timeout: probeTimeout }).then(
-    () => true,
+    ({ data }) => data?.status === 'ok',
     () => false,
   );
+  // A slow answer must not overrule a later probe's.
+  if (probe !== probesStarted) return;
   onlineManager.setOnline(isOnline);
-  clearTimeout(nextProbe);
   if (!isOnline) nextProbe = setTimeout(probeConnection, probeInterval);
 }
 

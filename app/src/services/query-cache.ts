@@ -1,16 +1,18 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import type { Me } from '@timesheet/domain/members/contract';
 import Constants from 'expo-constants';
-import { userStorage, useSession } from './session';
+import { ApiError } from './api-error';
+import { userStorage, useSession, type Session } from './session';
 
 const mostStoredCharacters = 1_000_000;
 const storedFor = 14 * 24 * 60 * 60 * 1000;
 
-/** Changes with the user and with what they may see. A cache from another scope is thrown away. */
-export const scopeOf = ({ user_id, company, role, permissions }: Me): string =>
-  JSON.stringify([Constants.expoConfig?.version, user_id, company.id, role, permissions]);
+/** Changes with the user, and when they may see less than before. A cache from another scope is thrown away. */
+export const scopeOf = ({ me, narrowings }: Session): string =>
+  JSON.stringify(me && [Constants.expoConfig?.version, me.user_id, me.company.id, me.role, narrowings]);
+
+export const isCurrentScope = (scope: string): boolean => scopeOf(useSession.getState()) === scope;
 
 export const createQueryClient = (): QueryClient =>
   new QueryClient({ defaultOptions: { queries: { retry: false, staleTime: 5000, gcTime: storedFor } } });
@@ -43,8 +45,7 @@ function serializeRecent({ clientState, ...cache }: PersistedClient): string {
 
 export function persistenceFor(scope: string): Omit<PersistQueryClientOptions, 'queryClient'> {
   async function setItem(key: string, value: string): Promise<void> {
-    const { me } = useSession.getState();
-    if (me && scopeOf(me) === scope) await userStorage.setItem(key, value);
+    if (isCurrentScope(scope)) await userStorage.setItem(key, value);
   }
   return {
     buster: scope,
@@ -55,6 +56,9 @@ export function persistenceFor(scope: string): Omit<PersistQueryClientOptions, '
       serialize: serializeRecent,
     }),
     // By default a query is dropped once a refetch fails, which is just when it is needed.
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state }) =>
+        state.data !== undefined && !(state.error instanceof ApiError && state.error.isGone),
+    },
   };
 }

@@ -1,20 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { hiddenModules } from '@timesheet/domain/access/permissions';
 import { dayIn, dayNumber } from '@timesheet/domain/calendar/dates';
 import type { Me } from '@timesheet/domain/members/contract';
 import { create } from 'zustand';
 import { tokenStore } from './token-store';
 
-interface Session {
+export interface Session {
   token: string | null;
   me: Me | null;
   /** By how many days the server's today was ahead of this device's, for a device whose clock is wrong. */
   clockError: number;
+  /** How often a module has been taken away in this session. What was loaded before the last time is dropped. */
+  narrowings: number;
   /** Whether the server, rather than the user, ended the last session. */
   wasEnded: boolean;
 }
 
-const signedOut: Session = { token: null, me: null, clockError: 0, wasEnded: false };
+const signedOut: Session = { token: null, me: null, clockError: 0, narrowings: 0, wasEnded: false };
 const userPrefix = 'user/';
 
 export const useSession = create<Session>(() => signedOut);
@@ -33,22 +36,40 @@ async function wipeUserStorage(): Promise<void> {
   await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(userPrefix)));
 }
 
-export async function restoreSession(): Promise<void> {
+async function readSession(): Promise<Session> {
   const [token, stored] = await Promise.all([tokenStore.read(), userStorage.getItem('session')]);
-  useSession.setState(
-    token && stored ? { ...signedOut, ...(JSON.parse(stored) as Partial<Session>), token } : signedOut,
-  );
+  return token && stored ? { ...signedOut, ...(JSON.parse(stored) as Partial<Session>), token } : signedOut;
 }
 
+export async function restoreSession(): Promise<void> {
+  const session = await readSession();
+  // Half a session is what an interrupted sign-out leaves, or an iPhone's keychain after a reinstall.
+  if (session.token) useSession.setState(session);
+  else await forgetSession();
+}
+
+/** A browser's tabs share their storage, so signing in or out in one does so in all. Gives a way to stop. */
+export const followOtherWindows = (): (() => void) =>
+  tokenStore.watch(async () => {
+    const session = await readSession();
+    if (session.token !== useSession.getState().token) useSession.setState(session);
+  });
+
 export async function rememberMe(fresh: Me): Promise<void> {
-  const me = replaceEqualDeep(useSession.getState().me, fresh);
-  const clockError = dayNumber(me.today) - dayNumber(dayIn(me.company.time_zone, new Date()));
-  useSession.setState({ me, clockError });
-  await userStorage.setItem('session', JSON.stringify({ me, clockError }));
+  const known = useSession.getState();
+  const isNarrower = known.me !== null && hiddenModules(known.me.permissions, fresh.permissions).length > 0;
+  const remembered = {
+    me: replaceEqualDeep(known.me, fresh),
+    clockError: dayNumber(fresh.today) - dayNumber(dayIn(fresh.company.time_zone, new Date())),
+    narrowings: known.narrowings + Number(isNarrower),
+  };
+  useSession.setState(remembered);
+  await userStorage.setItem('session', JSON.stringify(remembered));
 }
 
 export async function beginSession(token: string, me: Me): Promise<void> {
-  await Promise.all([tokenStore.write(token), wipeUserStorage()]);
+  await wipeUserStorage();
+  await tokenStore.write(token);
   useSession.setState({ ...signedOut, token });
   await rememberMe(me);
 }

@@ -33,3 +33,7 @@ export function allows(rights: Rights, access: Access): boolean {
   if (role === 'staff_viewer') return access.staffViewer === true;
   return access.anyOf.some((module) => permissions[module] === 'edit' || permissions[module] === access.level);
 }
+
+/** The modules that could be seen before a change of permissions, and cannot after it. */
+export const hiddenModules = (before: Permissions, after: Permissions): Module[] =>
+  modules.filter((module) => before[module] !== 'none' && after[module] === 'none');

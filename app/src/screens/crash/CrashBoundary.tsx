@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen, ScreenScroll } from '@/components/layout/Screen';
 import { useLocale } from '@/hooks/useLocale';
+import { reportCrash } from '@/services/crash-reports';
 
 function CrashScreen({ onRecover }: { onRecover(): void }): ReactElement {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const canGoBack = navigation.canGoBack();
   function recover(): void {
+    // If a cached answer caused the crash, it would do so again before it could be refreshed.
+    if (onlineManager.isOnline()) queryClient.removeQueries({ type: 'inactive' });
     if (canGoBack) navigation.goBack();
     onRecover();
   }
@@ -32,6 +37,10 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrash
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
     return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    reportCrash(error);
   }
 
   override render(): ReactNode {

@@ -1,5 +1,4 @@
 import { memberRoutes } from '@timesheet/domain/members/contract';
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { SaveBar } from '@/components/form/SaveBar';
@@ -12,7 +11,7 @@ import { useMe } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useSave';
 import { themedStyles } from '@/hooks/useTheme';
 import { call } from '@/services/api';
-import { shareText } from '@/services/share-text';
+import { copyText, shareText } from '@/services/share-text';
 import { describeCode, memberName, type MemberWithCode } from './describe-member';
 
 /** Shows a code the one time that it can be read. */
@@ -37,7 +36,7 @@ export function CodeSheet({ issued, onClose }: { issued: MemberWithCode; onClose
     );
   }
 
-  const copy = async (): Promise<void> => setIsCopied(await setStringAsync(code));
+  const copy = async (): Promise<void> => setIsCopied(await copyText(code));
   const share = (): void => shareText?.(t(`members.code.${purpose}.message`, { company, code }));
   const buttons = (
     <>
