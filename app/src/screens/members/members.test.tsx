@@ -11,7 +11,7 @@ import { useSession } from '@/services/session';
 import { startBugsnagMock } from '@timesheet/server/testing/bugsnag-mock';
 import { openApp, signUp } from '../../../testing/open-app';
 
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+const press = async (name) => void fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 test('a wrong password is named, the right one signs in, and signing out leaves nothing', async () => {
@@ -71,7 +71,7 @@ test('the last loaded data is readable after a restart offline, and the app reco
     .mockImplementation((_, done) => done(new Error('No network')));
   render(<App />);
   await screen.findByText("No connection — changes can't be saved");
-  expect(screen.getByRole('button', { name: /^Kasa.*4,321\.00/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Kasa' })).toHaveTextContent(/4,321\.00/);
   expect(screen.queryByText('Ziraat')).toBeNull();
 
   network.mockRestore();
