@@ -1,0 +1,151 @@
+import { addDays } from '@timesheet/domain/calendar/dates';
+import { addCrew, Crew, savedEntries } from './pages/timesheet';
+import { expect, test } from './support/fixtures';
+
+const sixty = Array.from({ length: 60 }, (_, index) => `Usta ${index + 10}`);
+
+test('an ordinary day takes three taps from Home, and one more takes it back', async ({ app, owner, page }) => {
+  await addCrew(owner, ...sixty);
+  await app.open(owner);
+  await page.evaluate(() => addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true));
+  const crew = new Crew(app);
+  await crew.open();
+  await crew.tick('Everyone');
+  await app.press('Save');
+
+  await expect(app.text('60 written, 0 skipped.')).toBeVisible();
+  await expect(app.title).toHaveText('Home');
+  expect(await page.evaluate(() => window.taps)).toBe(3);
+  expect(await savedEntries(owner)).toHaveLength(60);
+  await app.press('Undo');
+  await expect.poll(() => savedEntries(owner)).toEqual([]);
+});
+
+test('a foreman repeats a project’s last crew, sets it all at once, and sees no money', async ({ app, owner }) => {
+  const [[ali, , isik], project] = [await addCrew(owner, 'Ali', 'Barış', 'IŞIK'), await owner.addProject()];
+  for (const person of [ali, isik]) await owner.mark(person, addDays(owner.today, -3), { project_id: project.id });
+  await app.open(await owner.addSubuser({ timesheet: 'edit' }), '/timesheet');
+  const crew = new Crew(app);
+  await app.pick('Project', 'Block A');
+  await app.press('Same as last time');
+  await app.press('Set all…');
+  await app.fill({ 'Overtime hours': '1,5' });
+  await app.press('Apply');
+  await crew.search('isik');
+  await expect(crew.row('Ali')).toBeHidden();
+  await crew.mark('IŞIK', 'Absent');
+  await expect(app.top).not.toContainText('₺');
+  await app.press('Save');
+
+  await expect(app.text('2 written, 0 skipped. 1 not entered.')).toBeVisible();
+  expect((await owner.get(`/timesheet?from=${owner.today}&project_id=${project.id}`)).items).toMatchObject([
+    { staff_name: 'IŞIK', amount: '0.00' },
+    { staff_name: 'Ali', amount: '1187.50' },
+  ]);
+});
+
+test('only an explicit overwrite replaces a day, and not one that has changed since', async ({ app, owner }) => {
+  const [ali, baris, cem] = await addCrew(owner, 'Ali', 'Barış', 'Cem', 'Deniz');
+  const project = await owner.addProject();
+  for (const person of [ali, baris, cem]) await owner.mark(person, owner.today, { day_type: 'half', project_id: project.id });
+  await app.open(owner, '/timesheet');
+  const crew = new Crew(app);
+  await expect(crew.row('Ali')).toContainText(`Already entered: Half day · Block A · by ${owner.email}`);
+  await crew.tick('Everyone');
+  await crew.pressIn('Barış', 'Overwrite');
+  await crew.pressIn('Barış', 'Make it a full day');
+  await crew.pressIn('Cem', 'Overwrite');
+  await owner.mark(cem, owner.today, { day_type: 'double', replaces_version: 1 });
+  await app.press('Save');
+
+  await expect(app.text('2 written, 1 skipped. Already entered: Cem (Double day')).toBeVisible();
+  expect(await savedEntries(owner, 'staff_name', 'day_type')).toEqual([['Ali', 'half'], ['Barış', 'full'], ['Cem', 'double'], ['Deniz', 'full']]);
+});
+
+test('a draft outlives a reload, is offered by its date, and is saved once despite a lost reply', async ({ app, owner, page }) => {
+  await addCrew(owner, 'Ali', 'Barış');
+  await app.open(owner, '/timesheet');
+  const crew = new Crew(app);
+  await app.press('Previous day');
+  await crew.addOvertime('Ali', '3', 2);
+  await page.goto('/');
+  await crew.open();
+  await expect(crew.tickBox('Ali')).not.toBeChecked();
+  await app.press('Open');
+  await expect(crew.hours('Ali')).toHaveValue('3');
+
+  await owner.fault({ mode: 'lost-reply', method: 'POST' });
+  await app.press('Save');
+  await app.press('Retry');
+  await expect(app.text('1 written, 0 skipped.')).toBeVisible();
+  expect(await savedEntries(owner, 'date')).toEqual([[addDays(owner.today, -1), '1750.00']]);
+  await page.goto('/timesheet');
+  await expect(crew.row('Ali')).toBeVisible();
+  await expect(app.text('was not saved')).toBeHidden();
+});
+
+test('a bad row far down refuses the save and is scrolled to, and all input stays', async ({ app, owner }) => {
+  await addCrew(owner, ...sixty);
+  await app.open(owner, '/timesheet');
+  const crew = new Crew(app);
+  await crew.tick('Everyone');
+  await crew.search('Usta 66');
+  await crew.addOvertime('Usta 66', '17');
+  await app.press('Close the search');
+  await app.press('Save');
+
+  await expect(crew.row('Usta 66').getByText('Overtime runs from 0 to 16 hours')).toBeInViewport();
+  expect(await savedEntries(owner)).toEqual([]);
+  await crew.hours('Usta 66').fill('7');
+  await app.press('Save');
+  await expect(app.text('60 written')).toBeVisible();
+});
+
+test('Everyone passes by whoever had not started, and ticking them asks to move their start', async ({ app, owner }) => {
+  await addCrew(owner, 'Barış');
+  const late = await owner.addStaff({ name: 'Ali', start_date: '2024-03-04' });
+  await app.open(owner, '/timesheet?date=2024-03-01');
+  const crew = new Crew(app);
+  await crew.tick('Everyone');
+  await expect(crew.row('Ali')).toContainText('Not started yet');
+  await expect(crew.tickBox('Ali')).not.toBeChecked();
+  await crew.tick('Ali');
+  await app.press('Save');
+  await app.press('Move the start date');
+
+  await expect(app.text('2 written')).toBeVisible();
+  expect((await owner.get(`/staff/${late.id}`)).start_date).toBe('2024-03-01');
+});
+
+test('a member who may only view sees what stands and no controls', async ({ app, owner }) => {
+  await owner.mark((await addCrew(owner, 'Ali', 'Barış'))[0]);
+  await app.open(await owner.addSubuser({ timesheet: 'view' }), '/timesheet');
+  const crew = new Crew(app);
+  await expect(crew.row('Ali')).toContainText('Full day');
+  await expect(crew.row('Barış')).toContainText('Not entered');
+  await expect(app.top.locator('[role=checkbox], [role=radio]')).toHaveCount(0);
+  await expect(app.button(/Save|Overwrite|Past days/)).toHaveCount(0);
+});
+
+for (const [timezoneId, time] of [
+  ['Europe/Istanbul', '00:30:00+03:00'],
+  ['America/Los_Angeles', '23:30:00-08:00'],
+  ['Pacific/Kiritimati', '00:30:00+14:00'],
+]) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+    test('near midnight the picker, the form and the books agree on the day', async ({ app, owner, page }) => {
+      await addCrew(owner, 'Ali');
+      await owner.patch('/company', { time_zone: timezoneId });
+      const { today } = await owner.get('/me');
+      await page.clock.install({ time: new Date(`${today}T${time}`) });
+      await app.open(owner, '/timesheet');
+      await expect(app.field('Date')).toHaveValue(today);
+      await app.fill({ Date: '2024-10-01' });
+      await expect(app.text(/Tue,? 1 Oct · 2024/)).toBeVisible();
+      await new Crew(app).tick('Everyone');
+      await app.press('Save');
+      await expect.poll(() => savedEntries(owner, 'date')).toEqual([['2024-10-01', '1000.00']]);
+    });
+  });
+}

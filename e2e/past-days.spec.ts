@@ -1,0 +1,29 @@
+import { addDays } from '@timesheet/domain/calendar/dates';
+import { PastDays, savedEntries } from './pages/timesheet';
+import { expect, test } from './support/fixtures';
+
+test('past days are previewed at their own wages, narrowed, and saved without those before the start', async ({ app, owner }) => {
+  const person = await owner.addStaff({ start_date: '2024-03-02' });
+  await owner.patch(`/staff/${person.id}`, { daily_wage: '1200', wage_from: '2024-03-05' });
+  await owner.mark(person, '2024-03-02', { day_type: 'half' });
+  await app.open(owner, '/timesheet/past-days');
+  const pastDays = new PastDays(app);
+
+  await pastDays.choose('Ahmet', '2023-01-01', '2024-03-05');
+  await expect(app.top.getByRole('alert')).toHaveText('The dates may span at most 366 days.');
+  await app.fill({ To: addDays(owner.today, 1) });
+  await expect(app.top.getByRole('alert')).toHaveText('This date is after today.');
+  await expect(app.button('Save')).toBeDisabled();
+
+  await app.fill({ From: '2024-03-01', To: '2024-03-05' });
+  await expect(pastDays.date('1 Mar')).toContainText('Before the start date');
+  await expect(pastDays.date('5 Mar')).toContainText('₺1,200.00 a day');
+  await app.control('checkbox', 'Sun').click();
+  await pastDays.date('4 Mar').click();
+  await app.control('checkbox', /^Overwrite/).click();
+  await app.press('Save');
+  await app.press('Leave them out');
+
+  await expect(app.text('2 written, 0 skipped.')).toBeVisible();
+  expect(await savedEntries(owner, 'date')).toEqual([['2024-03-02', '1000.00'], ['2024-03-05', '1200.00']]);
+});
