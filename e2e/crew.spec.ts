@@ -47,7 +47,8 @@ test('a foreman repeats a project’s last crew, sets it all at once, and sees n
 test('only an explicit overwrite replaces a day, and not one that has changed since', async ({ app, owner }) => {
   const [ali, baris, cem] = await addCrew(owner, 'Ali', 'Barış', 'Cem', 'Deniz');
   const project = await owner.addProject();
-  for (const person of [ali, baris, cem]) await owner.mark(person, owner.today, { day_type: 'half', project_id: project.id });
+  for (const person of [ali, baris, cem])
+    await owner.mark(person, owner.today, { day_type: 'half', project_id: project.id });
   await app.open(owner, '/timesheet');
   const crew = new Crew(app);
   await expect(crew.row('Ali')).toContainText(`Already entered: Half day · Block A · by ${owner.email}`);
@@ -59,10 +60,19 @@ test('only an explicit overwrite replaces a day, and not one that has changed si
   await app.press('Save');
 
   await expect(app.text('2 written, 1 skipped. Already entered: Cem (Double day')).toBeVisible();
-  expect(await savedEntries(owner, 'staff_name', 'day_type')).toEqual([['Ali', 'half'], ['Barış', 'full'], ['Cem', 'double'], ['Deniz', 'full']]);
+  expect(await savedEntries(owner, 'staff_name', 'day_type')).toEqual([
+    ['Ali', 'half'],
+    ['Barış', 'full'],
+    ['Cem', 'double'],
+    ['Deniz', 'full'],
+  ]);
 });
 
-test('a draft outlives a reload, is offered by its date, and is saved once despite a lost reply', async ({ app, owner, page }) => {
+test('a draft outlives a reload, is offered by its date, and is saved once despite a lost reply', async ({
+  app,
+  owner,
+  page,
+}) => {
   await addCrew(owner, 'Ali', 'Barış');
   await app.open(owner, '/timesheet');
   const crew = new Crew(app);
@@ -101,7 +111,10 @@ test('a bad row far down refuses the save and is scrolled to, and all input stay
   await expect(app.text('60 written')).toBeVisible();
 });
 
-test('Everyone passes by whoever had not started, and ticking them asks to move their start', async ({ app, owner }) => {
+test('Everyone passes by whoever had not started, and ticking them asks to move their start', async ({
+  app,
+  owner,
+}) => {
   await addCrew(owner, 'Barış');
   const late = await owner.addStaff({ name: 'Ali', start_date: '2024-03-04' });
   await app.open(owner, '/timesheet?date=2024-03-01');

@@ -2,7 +2,10 @@ import { addDays } from '@timesheet/domain/calendar/dates';
 import { PastDays, savedEntries } from './pages/timesheet';
 import { expect, test } from './support/fixtures';
 
-test('past days are previewed at their own wages, narrowed, and saved without those before the start', async ({ app, owner }) => {
+test('past days are previewed at their own wages, narrowed, and saved without those before the start', async ({
+  app,
+  owner,
+}) => {
   const person = await owner.addStaff({ start_date: '2024-03-02' });
   await owner.patch(`/staff/${person.id}`, { daily_wage: '1200', wage_from: '2024-03-05' });
   await owner.mark(person, '2024-03-02', { day_type: 'half' });
@@ -25,5 +28,8 @@ test('past days are previewed at their own wages, narrowed, and saved without th
   await app.press('Leave them out');
 
   await expect(app.text('2 written, 0 skipped.')).toBeVisible();
-  expect(await savedEntries(owner, 'date')).toEqual([['2024-03-02', '1000.00'], ['2024-03-05', '1200.00']]);
+  expect(await savedEntries(owner, 'date')).toEqual([
+    ['2024-03-02', '1000.00'],
+    ['2024-03-05', '1200.00'],
+  ]);
 });

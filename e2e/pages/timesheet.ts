@@ -40,7 +40,9 @@ export class Crew {
   async addOvertime(name, hours, rate = 1) {
     await this.pressIn(name, 'Add overtime');
     await this.hours(name).fill(hours);
-    await this.row(name).getByRole('radio', { name: `×${rate}` }).click();
+    await this.row(name)
+      .getByRole('radio', { name: `×${rate}` })
+      .click();
   }
 
   async search(text) {

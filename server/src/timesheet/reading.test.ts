@@ -11,7 +11,8 @@ test('the crew is the active people, each with the wage that a save would pay an
   const [marked, unmarked] = [await owner.addStaff(), await owner.addStaff({ name: 'Barış' })];
   await owner.addStaff({ name: 'Gone', active: false });
   await owner.mark(marked, '2024-03-15', { day_type: 'absent' });
-  for (const { id } of [marked, unmarked]) await owner.patch(`/staff/${id}`, { daily_wage: '1200', wage_from: '2024-03-15' });
+  for (const { id } of [marked, unmarked])
+    await owner.patch(`/staff/${id}`, { daily_wage: '1200', wage_from: '2024-03-15' });
 
   expect(await owner.get('/timesheet/crew?date=2024-03-15')).toMatchObject({
     items: [
@@ -21,7 +22,9 @@ test('the crew is the active people, each with the wage that a save would pay an
     next_cursor: null,
   });
   const { next_cursor } = await owner.get('/timesheet/crew?date=2024-03-14&limit=1');
-  expect((await owner.get(`/timesheet/crew?date=2024-03-14&cursor=${next_cursor}`)).items).toMatchObject([{ name: 'Barış', daily_wage: '1000.00' }]);
+  expect((await owner.get(`/timesheet/crew?date=2024-03-14&cursor=${next_cursor}`)).items).toMatchObject([
+    { name: 'Barış', daily_wage: '1000.00' },
+  ]);
 });
 
 test("a person's days carry the wage of each date, for at most 366 days", async () => {
@@ -85,10 +88,28 @@ test("the month sheet's money runs from what was brought forward to what pay day
 
   const withoutCash = await owner.addSubuser({ timesheet: 'view', staff: 'view' });
   expect((await withoutCash.get('/timesheet/month?month=2024-03')).items).toMatchObject([
-    { brought_forward: '2000.00', earned: '5000.00', adjustments: '300.00', paid: '2400.00', remaining: '4900.00', paid_since: '900.00', to_pay: '4000.00' },
-    { brought_forward: '0.00', earned: '0.00', adjustments: '0.00', paid: '0.00', remaining: '0.00', paid_since: '0.00', to_pay: '0.00' },
+    {
+      brought_forward: '2000.00',
+      earned: '5000.00',
+      adjustments: '300.00',
+      paid: '2400.00',
+      remaining: '4900.00',
+      paid_since: '900.00',
+      to_pay: '4000.00',
+    },
+    {
+      brought_forward: '0.00',
+      earned: '0.00',
+      adjustments: '0.00',
+      paid: '0.00',
+      remaining: '0.00',
+      paid_since: '0.00',
+      to_pay: '0.00',
+    },
   ]);
-  expect((await owner.get(`/timesheet/month?month=2024-03&project_id=${project.id}`)).items).toMatchObject([{ days: 4, earned: '4000.00', remaining: null }]);
+  expect((await owner.get(`/timesheet/month?month=2024-03&project_id=${project.id}`)).items).toMatchObject([
+    { days: 4, earned: '4000.00', remaining: null },
+  ]);
 });
 
 test('someone who has left stays owed, can get a forgotten day, and is on the sheet while it holds anything of theirs', async () => {
@@ -111,13 +132,23 @@ test('a member with only the timesheet gets names, marks and projects, and no mo
   const owner = await server.signUp();
   const foreman = await owner.addSubuser({ timesheet: 'edit' });
   const [person, project] = [await owner.addStaff({ daily_wage: '777.77' }), await owner.addProject()];
-  const save = () => foreman.post('/timesheet/bulk', { entries: [{ staff_id: person.id, date: '2024-03-01', day_type: 'full', project_id: project.id }] });
+  const save = () =>
+    foreman.post('/timesheet/bulk', {
+      entries: [{ staff_id: person.id, date: '2024-03-01', day_type: 'full', project_id: project.id }],
+    });
   await save();
   const skipped = await save();
   const [entry] = skipped.skipped_entries;
   expect(entry).toMatchObject({ staff_name: 'Ahmet', project_name: 'Block A', wage_snapshot: null, amount: null });
 
-  const paths = ['', `/${entry.id}`, '/crew?date=2024-03-01', '/crew?date=2024-03-02', '/month?month=2024-03', `/days?staff_id=${person.id}&from=2024-03-01&to=2024-03-02`];
+  const paths = [
+    '',
+    `/${entry.id}`,
+    '/crew?date=2024-03-01',
+    '/crew?date=2024-03-02',
+    '/month?month=2024-03',
+    `/days?staff_id=${person.id}&from=2024-03-01&to=2024-03-02`,
+  ];
   const answers = await Promise.all(paths.map((path) => foreman.get(`/timesheet${path}`)));
   answers.push(skipped, await foreman.patch(`/timesheet/${entry.id}`, { day_type: 'double' }));
   for (const answer of answers) {

@@ -29,14 +29,27 @@ test('the preview of an amount is what the database stores', async () => {
   const owner = await server.signUp();
   const marks = fc
     .record({ type: fc.constantFrom(...dayTypes), tenths: fc.nat(160), rate: fc.constantFrom(...overtimeRates) })
-    .map(({ type, tenths, rate }) => withDayType({ day_type: 'full', overtime_hours: tenths / 10, overtime_rate: rate }, type));
-  const wages = fc.oneof(fc.nat(500_000), fc.integer({ min: 0, max: 999_999_999_999 })).map((cents) => (cents / 100).toFixed(2));
+    .map(({ type, tenths, rate }) =>
+      withDayType({ day_type: 'full', overtime_hours: tenths / 10, overtime_rate: rate }, type),
+    );
+  const wages = fc
+    .oneof(fc.nat(500_000), fc.integer({ min: 0, max: 999_999_999_999 }))
+    .map((cents) => (cents / 100).toFixed(2));
 
-  const property = fc.asyncProperty(wages, fc.array(marks, { minLength: 100, maxLength: 100 }), async (daily_wage, days) => {
-    const person = await owner.addStaff({ daily_wage });
-    await bulk(owner, days.map((mark, index) => row(person, addDays('2024-01-01', index), mark)));
-    expect((await entriesOf(owner, person)).map(({ amount }) => amount)).toEqual(days.map((mark) => entryAmount(daily_wage, mark)));
-  });
+  const property = fc.asyncProperty(
+    wages,
+    fc.array(marks, { minLength: 100, maxLength: 100 }),
+    async (daily_wage, days) => {
+      const person = await owner.addStaff({ daily_wage });
+      await bulk(
+        owner,
+        days.map((mark, index) => row(person, addDays('2024-01-01', index), mark)),
+      );
+      expect((await entriesOf(owner, person)).map(({ amount }) => amount)).toEqual(
+        days.map((mark) => entryAmount(daily_wage, mark)),
+      );
+    },
+  );
   await fc.assert(property, { seed: 1250, numRuns: 25, endOnFailure: true });
 });
 
@@ -62,7 +75,11 @@ test('an edit and an overwrite keep the wage, and an overwrite replaces all else
   const [first] = await entriesOf(owner, person);
 
   await owner.patch(`/timesheet/${first.id}`, { day_type: 'half', overtime_hours: 0 });
-  const saved = await bulk(owner, march(2, 3).map((date) => row(person, date, { day_type: 'half' })), { overwrite: true });
+  const saved = await bulk(
+    owner,
+    march(2, 3).map((date) => row(person, date, { day_type: 'half' })),
+    { overwrite: true },
+  );
   expect(saved.body).toMatchObject({ written: 2, skipped: 0 });
   expect(await entriesOf(owner, person)).toMatchObject([
     { amount: '500.00', project_id: project.id },
@@ -107,7 +124,10 @@ test('days before the start date are refused unless the save moves it, and undo 
   const person = await owner.addStaff({ start_date: '2024-03-04' });
   const days = march(1, 2, 3, 4, 5).map((date) => row(person, date));
 
-  expect((await bulk(foreman, days)).body).toMatchObject({ code: 'before_start_date', params: { start_date: '2024-03-04' } });
+  expect((await bulk(foreman, days)).body).toMatchObject({
+    code: 'before_start_date',
+    params: { start_date: '2024-03-04' },
+  });
   const { body: saved } = await bulk(foreman, days, { move_start_date: true });
   expect(saved.written).toBe(5);
   expect(await owner.get(`/staff/${person.id}`)).toMatchObject({ start_date: '2024-03-01', balance: '5000.00' });
@@ -122,7 +142,10 @@ test('two savers of one crew, in opposite order, write each day once', async () 
   for (const date of march(1, 2, 3, 4, 5, 6)) {
     const rows = crew.map((person) => row(person, date));
     const replies = await Promise.all([bulk(owner, rows), bulk(foreman, [...rows].reverse())]);
-    expect(replies.map(({ body }) => [body.written, body.skipped_entries.length]).sort()).toEqual([[0, 12], [12, 0]]);
+    expect(replies.map(({ body }) => [body.written, body.skipped_entries.length]).sort()).toEqual([
+      [0, 12],
+      [12, 0],
+    ]);
   }
   expect(await balanceOf(owner, crew[0])).toBe('6000.00');
 });
@@ -135,13 +158,19 @@ test('closed books refuse adding, overwriting, editing, deleting and undoing a d
   await owner.patch('/company', { closed_through: '2024-03-30' });
 
   for (const refused of [
-    await bulk(owner, march(31, 30).map((date) => row(person, date))),
+    await bulk(
+      owner,
+      march(31, 30).map((date) => row(person, date)),
+    ),
     await bulk(owner, [row(person, '2024-03-29', { day_type: 'half' })], { overwrite: true }),
     await owner.send('PATCH', `/timesheet/${id}`, { day_type: 'half' }),
     await owner.send('DELETE', `/timesheet/${id}`),
     await undo(owner, saved),
   ]) {
-    expect(refused).toMatchObject({ status: 409, body: { code: 'books_closed', params: { closed_through: '2024-03-30' } } });
+    expect(refused).toMatchObject({
+      status: 409,
+      body: { code: 'books_closed', params: { closed_through: '2024-03-30' } },
+    });
   }
   await owner.patch('/company', { closed_through: null });
   await owner.delete(`/timesheet/${id}`);
@@ -153,7 +182,11 @@ test('undo takes back a save and returns what it overwrote, once', async () => {
   const person = await owner.addStaff();
   await owner.mark(person, march(1), { day_type: 'half', overtime_hours: 1 });
   const [{ version: _version, ...before }] = await entriesOf(owner, person);
-  const { body: saved } = await bulk(owner, march(1, 2).map((date) => row(person, date)), { overwrite: true });
+  const { body: saved } = await bulk(
+    owner,
+    march(1, 2).map((date) => row(person, date)),
+    { overwrite: true },
+  );
 
   expect((await undo(await owner.addSubuser({ timesheet: 'view' }), saved)).status).toBe(403);
   await undo(owner, saved);

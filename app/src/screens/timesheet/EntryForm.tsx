@@ -3,9 +3,9 @@ import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/con
 import { fullDay, markOf, previewAmount } from '@timesheet/domain/timesheet/rules';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Figures } from '@/components/Card';
 import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
+import { Column, Row } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
@@ -82,19 +82,17 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
       {projects.length > 1 && (
         <PickField form={form} name="project_id" label={t('common.project')} options={projects} />
       )}
-      {wage !== null && (
-        <Figures
-          figures={[
-            { label: t('timesheet.wage'), value: money(wage) },
-            { label: t('common.amount'), value: amount ? money(amount) : '–' },
-          ]}
-        />
-      )}
-      {!!standing?.created_by_name && (
-        <Text variant="caption" color="muted">
-          {t('timesheet.entry.enteredBy', { name: standing.created_by_name })}
-        </Text>
-      )}
+      <Row>
+        <Column grow gap="none">
+          {wage !== null && <Text color="muted">{t('timesheet.aDay', { wage: money(wage) })}</Text>}
+          {!!standing?.created_by_name && (
+            <Text variant="caption" color="muted">
+              {t('timesheet.entry.enteredBy', { name: standing.created_by_name })}
+            </Text>
+          )}
+        </Column>
+        <Text variant="title">{amount && money(amount)}</Text>
+      </Row>
     </FormSheet>
   );
 }

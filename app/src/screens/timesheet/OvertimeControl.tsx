@@ -86,7 +86,7 @@ const useStyles = themedStyles((theme) => ({
   hours: {
     ...typeScale.strong,
     flexGrow: 1,
-    width: size.touch,
+    width: 32,
     minHeight: size.touch,
     padding: 0,
     textAlign: 'center',

@@ -1,7 +1,7 @@
 import { monthOf, type Day } from '@timesheet/domain/calendar/dates';
 import { staffRoutes } from '@timesheet/domain/staff/contract';
 import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/contract';
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ComponentPropsWithRef, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/Button';
@@ -133,6 +133,6 @@ export function CrewForm({ store, date, onDate }: Props): ReactElement {
 }
 
 /** Its window is small, because Everyone draws each mounted row again. */
-function CrewList(props: React.ComponentPropsWithRef<typeof FlatList<PersonDay>>): ReactElement {
+function CrewList(props: ComponentPropsWithRef<typeof FlatList<PersonDay>>): ReactElement {
   return <FlatList initialNumToRender={8} windowSize={3} {...useScreenScrolling()} {...props} />;
 }

@@ -78,6 +78,9 @@ export function MarkingRow({ person, tick, onChange }: Props): ReactElement {
       </View>
       {showsOvertime && (
         <View style={styles.overtime}>
+          <Text variant="small" color="muted">
+            {t('marks.overtime')}
+          </Text>
           <OvertimeControl mark={mark} onChange={changeOvertime} />
         </View>
       )}
@@ -96,6 +99,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: edge,
     paddingLeft: size.touch,
+    paddingRight: 2,
   },
   // It lies under the name and the amount, which let touches through, so that the overtime button is not inside it.
   checkbox: { position: 'absolute', inset: 0, justifyContent: 'center', paddingLeft: edge, outlineOffset: -2 },
@@ -111,6 +115,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   overtime: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
     alignSelf: 'flex-end',
     width: '100%',
     maxWidth: 380,

@@ -69,7 +69,7 @@ export const DayCells = memo(function DayCells({ row, columns, width, onOpen }: 
 });
 
 const useStyles = themedStyles((theme) => {
-  const gap = { across: 1, down: 1 };
+  const gap = { across: 1, down: 3 };
   const inside = rowHeight - 1 - gap.down * 2;
   const cell: TextStyle = {
     flex: 1,

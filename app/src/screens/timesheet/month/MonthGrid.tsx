@@ -108,6 +108,6 @@ function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: LayoutRec
 const useStyles = themedStyles((theme) => ({
   card: { flex: 1, backgroundColor: theme.card, borderRadius: radius.l, overflow: 'hidden' },
   headings: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderBottomColor: theme.line },
-  corner: { paddingHorizontal: space.m - space.xs },
+  corner: { flexShrink: 0, paddingHorizontal: space.m - space.xs },
   body: { flexDirection: 'row' },
 }));

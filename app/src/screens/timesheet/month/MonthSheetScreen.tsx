@@ -12,6 +12,8 @@ import { PeriodStepper } from '@/components/PeriodStepper';
 import { PickerChip } from '@/components/PickerChip';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
+import type { Document, Format } from '@/documents/document';
+import { ExportButton } from '@/documents/ExportButton';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
@@ -20,8 +22,9 @@ import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useIsWide } from '@/hooks/useTheme';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
-import { call } from '@/services/api';
+import { call, send } from '@/services/api';
 import { EntrySheet } from '../EntrySheet';
+import { monthDocument } from './month-document';
 import { MonthGrid } from './MonthGrid';
 import { MonthTotals } from './MonthTotals';
 
@@ -40,8 +43,17 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
   const [cell, setCell] = useState<{ staffId: string; date: Day }>();
   const openCell = useCallback((staffId: string, date: Day) => setCell({ staffId, date }), []);
 
+  async function buildDocument(format: Format): Promise<Document> {
+    const sheet = await send(call(timesheetRoutes.month, { query: { month, project_id } }));
+    return monthDocument(locale, sheet, format, projects.find(({ value }) => value === project_id)?.label);
+  }
+
   return (
-    <Screen fullWidth title={t('timesheet.month.title')}>
+    <Screen
+      fullWidth
+      title={t('timesheet.month.title')}
+      actions={rows.length > 0 && <ExportButton build={buildDocument} caption={locale.month(month)} />}
+    >
       <Column grow style={isWide ? styles.wide : styles.narrow}>
         <Row wrap>
           <Card style={[styles.stepper, !isWide && styles.grow]}>

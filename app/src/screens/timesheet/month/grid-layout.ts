@@ -27,7 +27,7 @@ export function widthsOf(
   days: number,
   isWide: boolean,
 ): { name: number; cell: number; totals: number } {
-  if (!isWide) return { name: 148, cell: size.touch, totals: 0 };
-  const [name, totals] = [148, 104];
+  if (!isWide) return { name: 136, cell: size.touch, totals: 0 };
+  const [name, totals] = [144, 116];
   return { name, totals, cell: Math.max((gridWidth - name - totals) / days, smallestCell) };
 }
