@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { GestureRoot } from '@/components/layout/GestureRoot';
 import { QuestionHost } from '@/components/overlays/QuestionHost';
 import { paperTheme } from '@/constants/library-themes';
+import { sweepExportFiles } from '@/documents/deliver';
 import { useTheme } from '@/hooks/useTheme';
 import { Navigator } from '@/navigation/Navigator';
 import { watchConnection } from '@/services/connection';
@@ -27,6 +28,7 @@ function launch(): Promise<unknown> {
     loadFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font }),
     usePreferences.persist.rehydrate(),
     restoreSession(),
+    Promise.resolve().then(sweepExportFiles),
   ]);
 }
 
