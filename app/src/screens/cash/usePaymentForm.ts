@@ -1,6 +1,6 @@
 import { check } from '@timesheet/domain/api/field-errors';
 import { movementRoutes } from '@timesheet/domain/cash/contract';
-import type { PaymentKind } from '@timesheet/domain/cash/rules';
+import { usualDirection, type PaymentKind } from '@timesheet/domain/cash/rules';
 import type { Money } from '@timesheet/domain/money/decimal';
 import { useEffect, useRef } from 'react';
 import { useLocale } from '@/hooks/useLocale';
@@ -26,7 +26,7 @@ export interface PaymentProps {
   party: { id: string; name: string; balance: Money };
   works?: readonly Work[];
   initialWorkKey?: string;
-  /** A last question. False keeps the form open. */
+  /** A last question, except for money that comes back. False keeps the form open. */
   beforeSave?(): Promise<boolean>;
   onClose(): void;
 }
@@ -45,8 +45,8 @@ export function usePaymentForm(props: PaymentProps): SaveForm<MovementValues> {
   const { t, money } = useLocale();
   const isAsking = useRef(false);
 
-  async function isWanted(): Promise<boolean> {
-    if (!beforeSave) return true;
+  async function isWanted({ direction }: MovementValues): Promise<boolean> {
+    if (!beforeSave || direction !== usualDirection(kind)) return true;
     // The button is still live while the question is open, and a second tap must not queue a second payment.
     if (isAsking.current) return false;
     isAsking.current = true;
@@ -60,7 +60,7 @@ export function usePaymentForm(props: PaymentProps): SaveForm<MovementValues> {
       if (isInDoubt(form.saver)) return request;
       if (works.length > 0 && values.work === null) return void form.setError('work', { type: 'required' });
       const isInvalid = check(movementRoutes.create.body, request.body).fields !== undefined;
-      return isInvalid || (await isWanted()) ? request : undefined;
+      return isInvalid || (await isWanted(values)) ? request : undefined;
     },
     onSaved({ cash_account_id, direction, amount }) {
       rememberAccount(cash_account_id);

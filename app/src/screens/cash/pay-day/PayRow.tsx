@@ -26,11 +26,15 @@ export const PayRow = memo(function PayRow({ line, problem, change }: Props): Re
       <CheckRow
         grow
         label={line.name}
-        caption={joinFacts(wordBalance(locale, line.balance).text, !line.active && t('payDay.inactive'))}
+        caption={joinFacts(
+          wordBalance(locale, line.balance).text,
+          !line.active && t('payDay.inactive'),
+          line.hasMoved && t('payDay.changed'),
+        )}
         checked={line.isTicked}
         onChange={(isTicked) => change(isThis, { isTicked, isTickChosen: true })}
       />
-      {(line.isTicked || line.hasMoved) && (
+      {(line.isTicked || (line.hasMoved && line.isAmountTyped)) && (
         <View style={styles.amount}>
           <NumberInput
             compact
@@ -38,7 +42,6 @@ export const PayRow = memo(function PayRow({ line, problem, change }: Props): Re
             value={line.amount}
             onChange={(amount) => change(isThis, { amount, isAmountTyped: true, isTicked: true })}
             error={problem && locale.problem({ code: problem })}
-            warning={line.hasMoved ? t('payDay.changed') : undefined}
           />
         </View>
       )}
@@ -47,6 +50,6 @@ export const PayRow = memo(function PayRow({ line, problem, change }: Props): Re
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: 64, paddingHorizontal: space.m, paddingVertical: space.s },
+  row: { alignItems: 'flex-start', minHeight: 64, paddingHorizontal: space.m, paddingVertical: space.s },
   amount: { width: '42%', maxWidth: 180 },
 });
