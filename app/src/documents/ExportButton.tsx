@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { IconButton } from '@/components/Button';
 import { IconTile } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
+import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { joinFacts } from '@/utils/join-facts';
 import type { Format } from './document';
@@ -39,18 +41,22 @@ export function ExportButton({ build, caption }: Props): ReactElement | null {
       <IconButton tone="orange" icon="share-outline" label={t('documents.export')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet list title={joinFacts(t('documents.export'), caption)} onClose={() => setIsOpen(false)}>
-          {choices.map(({ format, icon, tone }) => (
-            <ListRow
-              key={format}
-              title={t(`documents.${format}`)}
-              subtitle={t(`documents.${format}Use`)}
-              leading={<IconTile name={icon} tone={tone} />}
-              trailing={busyWith === format ? <ActivityIndicator aria-label={t('common.loading')} /> : undefined}
-              onPress={() => void choose(format)}
-            />
-          ))}
+          <View style={styles.choices}>
+            {choices.map(({ format, icon, tone }) => (
+              <ListRow
+                key={format}
+                title={t(`documents.${format}`)}
+                subtitle={t(`documents.${format}Use`)}
+                leading={<IconTile name={icon} tone={tone} />}
+                trailing={busyWith === format ? <ActivityIndicator aria-label={t('common.loading')} /> : undefined}
+                onPress={() => void choose(format)}
+              />
+            ))}
+          </View>
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ choices: { paddingBottom: space.m } });

@@ -1,5 +1,6 @@
 import { movementKinds } from '@timesheet/domain/cash/rules';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { DateInput } from '@/components/form/DateField';
 import { Column, Row } from '@/components/layout/Stack';
 import { PickerChip } from '@/components/PickerChip';
@@ -39,15 +40,15 @@ export function SummaryFilters({ summary }: { summary: Summary }): ReactElement 
         )}
       </Row>
       {typeof when === 'object' && (
-        <Row>
-          <Column grow>
+        <Row wrap>
+          <Column style={styles.date}>
             <DateInput
               label={t('common.from')}
               value={when.from}
               onChange={(from) => choose({ when: { from, to: from > when.to ? from : when.to } })}
             />
           </Column>
-          <Column grow>
+          <Column style={styles.date}>
             <DateInput
               label={t('common.to')}
               value={when.to}
@@ -60,3 +61,5 @@ export function SummaryFilters({ summary }: { summary: Summary }): ReactElement 
     </>
   );
 }
+
+const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 220 } });

@@ -53,7 +53,10 @@ test("a person's Summary goes to the share sheet as a PDF and a workbook, and le
   await owner.mark(person, daysOf({ from: '2025-01-01', to: '2025-03-01' }));
   const shared = [];
   jest.mocked(shareAsync).mockImplementation(async (uri) => void shared.push({ uri, content: mockCache.get(uri) }));
-  const timers = jest.spyOn(global, 'setTimeout');
+  const later = [];
+  const { setTimeout } = global;
+  // Not a spy, which the testing library would take for fake timers.
+  global.setTimeout = (run, delay, ...rest) => (delay === 300_000 ? later.push(run) : setTimeout(run, delay, ...rest));
   await openApp(owner, `/staff/${person.id}?tab=summary`);
   await screen.findByText('Balance (Owed)');
 
@@ -71,7 +74,8 @@ test("a person's Summary goes to the share sheet as a PDF and a workbook, and le
 
   // Android's receiver gets five minutes to read them.
   expect(mockCache.size).toBe(Platform.OS === 'android' ? 2 : 0);
-  timers.mock.calls.filter(([, delay]) => delay === 300_000).forEach(([run]) => run());
+  global.setTimeout = setTimeout;
+  later.forEach((run) => run());
   expect(mockCache.size).toBe(0);
 });
 
