@@ -87,7 +87,7 @@ test('a contractor and a project are made on the spot, and a change of project l
   await given.saveSheet();
   await app.press(/^Project:/);
   await app.press('New project');
-  await app.fill({ Name: 'Villa' });
+  await app.fill({ 'Project name': 'Villa' });
   await app.pick('Client', 'Deniz');
   await given.saveSheet();
   await expect(given.job('Job 1').getByLabel('Job', { exact: true })).toHaveValue('Wall');

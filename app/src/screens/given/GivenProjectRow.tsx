@@ -28,7 +28,7 @@ export function GivenProjectRow({ project }: { project: GivenProject }): ReactEl
     >
       <Row style={styles.top}>
         <Column grow gap="none">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {joinFacts(project.project_name ?? t('common.noProject'), project.contractor_name)}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={2}>

@@ -10,7 +10,7 @@ export function Totals({ totals: { agreed, paid, owed, paid_ahead } }: { totals:
   const { t, money } = useLocale();
   const caption = joinFacts(
     t('given.agreedAndPaid', { agreed: money(agreed), paid: money(paid) }),
-    signOf(paid_ahead) > 0 && `${t('balance.payee.ahead')} ${money(paid_ahead)}`,
+    signOf(paid_ahead) > 0 && `${t('balance.payee.ahead')}\u00a0${money(paid_ahead)}`,
   );
   return <BalanceCard label={t('given.owed')} balance={owed} caption={caption} />;
 }

@@ -1,8 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { openApp, signUp } from '../../../testing/open-app';
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 test('a contractor is called, given a work item and paid for it', async () => {
   const owner = await signUp();
