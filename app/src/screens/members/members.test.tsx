@@ -11,7 +11,10 @@ import { useSession } from '@/services/session';
 import { startBugsnagMock } from '@timesheet/server/testing/bugsnag-mock';
 import { openApp, signUp } from '../../../testing/open-app';
 
-const press = async (name) => void fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+async function press(name) {
+  const buttons = await screen.findAllByRole('button', { name });
+  await act(async () => void fireEvent.press(buttons.at(-1)));
+}
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 test('a wrong password is named, the right one signs in, and signing out leaves nothing', async () => {
