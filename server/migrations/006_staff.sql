@@ -41,7 +41,7 @@ call private.keep_versions('wages');
 call private.after_changes('wages', 'record_history');
 
 -- A wage holds until the next change, and the first one also covers earlier dates.
--- Returns a table so that the planner inlines it.
+-- Returns a table so that the planner inlines it, which it does unless an argument is a subquery.
 create function wage_on(company uuid, person uuid, day date) returns table (amount numeric) language sql stable
 begin atomic
   select coalesce(
@@ -122,7 +122,8 @@ create view staff_rows with (security_invoker) as
 select s.id, s.name, s.start_date, s.active, wage.amount as daily_wage, t.balance, s.seq, s.version
 from staff s
 left join staff_totals t on t.company_id = s.company_id and t.staff_id = s.id
-cross join wage_on(s.company_id, s.id, (select today())) wage;
+cross join (select (select today()) as day) today
+cross join wage_on(s.company_id, s.id, today.day) wage;
 
 create view member_rows with (security_invoker) as
 select m.id, m.user_id, l.email, m.name, m.role, m.staff_id, s.name as staff_name,
