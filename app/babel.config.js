@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Bundles only the Paper components that are imported.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Bundles only the Paper components that are imported.
+    production: { plugins: ['react-native-paper/babel'] },
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };
