@@ -182,7 +182,7 @@ describe('who sees and changes what', () => {
     const foreman = await owner.addSubuser({ timesheet: 'edit' });
 
     expect((await foreman.get('/staff')).items).toMatchObject([{ name: 'Ahmet', daily_wage: null, balance: null }]);
-    for (const path of ['/wages', `/wages/${wage.id}`, '/staff-adjustments']) {
+    for (const path of ['/wages', `/wages/${wage.id}`, '/staff-adjustments', `/staff/${person.id}/statement`]) {
       expect((await foreman.send('GET', path)).status).toBe(403);
     }
     expect(await writeStatuses(foreman)).toEqual(new Set([403]));

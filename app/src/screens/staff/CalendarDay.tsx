@@ -36,7 +36,7 @@ export function CalendarDay(props: { date?: { dateString: Day; day: number } }):
   const label = [
     date === today && locale.t('common.today'),
     locale.day(date, 'withWeekday'),
-    entry ? describeMark(locale, entry) : entries && hasCome && locale.t('staff.notEntered'),
+    entry ? describeMark(locale, entry) : entries && hasCome && locale.t('timesheet.notEntered'),
   ]
     .filter(Boolean)
     .join(', ');
