@@ -83,5 +83,5 @@ const useStyles = themedStyles((theme) => ({
   },
   today: { borderColor: theme.blue.fill },
   mark: { flexDirection: 'row' },
-  overtime: { letterSpacing: -0.5 },
+  overtime: { fontSize: 11, letterSpacing: -0.75 },
 }));

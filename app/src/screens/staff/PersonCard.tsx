@@ -1,5 +1,5 @@
 import { zero } from '@timesheet/domain/money/decimal';
-import type { Person } from '@timesheet/domain/staff/contract';
+import type { Person, Wage } from '@timesheet/domain/staff/contract';
 import { wageOn } from '@timesheet/domain/staff/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { BalanceCard } from '@/components/BalanceCard';
@@ -21,19 +21,19 @@ export function PersonCard({ person, action, children }: Props): ReactElement {
   const wages = useWages(person.id).data ?? [];
   const current = wageOn(wages, today);
   const coming = wages.find(({ from_date }) => from_date > today);
-  const dated = (key: 'perDaySince' | 'perDayFrom', { amount, from_date }: (typeof wages)[number]): string =>
+  const dated = (key: 'perDaySince' | 'perDayFrom', { amount, from_date }: Wage): string =>
     t(`staff.${key}`, {
       wage: money(amount),
       date: day(from_date, from_date.startsWith(today.slice(0, 4)) ? 'short' : 'full'),
     });
 
-  const caption = joinFacts(
+  const present = joinFacts(
     !person.active && t('staff.inactive'),
     current
       ? current !== coming && dated('perDaySince', current)
       : t('staff.perDay', { wage: money(person.daily_wage ?? zero) }),
-    coming && dated('perDayFrom', coming),
   );
+  const caption = [present, coming && dated('perDayFrom', coming)].filter(Boolean).join('\n');
   return (
     <BalanceCard kind="staff_payment" balance={person.balance ?? zero} caption={caption} action={action}>
       {children}
