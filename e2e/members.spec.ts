@@ -165,7 +165,6 @@ test('closed books refuse a day until the owner reopens them', async ({ app, own
 
 // The clock and the backups belong to the whole server, so this test has one to itself.
 const onOwnServer = test.extend<{ server: Awaited<ReturnType<typeof startStandIn>> }>({
-  // eslint-disable-next-line no-empty-pattern
   server: async ({}, provide) => {
     const server = await startStandIn();
     await provide(server);

@@ -87,7 +87,7 @@ test('a fatal error is reported once, with ids only, even when Bugsnag refuses i
   bugsnag.status = 500;
   Constants.expoConfig.extra.bugsnag = bugsnag.settings;
   Object.assign(SecureStore, { getItem: () => null, setItem: () => undefined });
-  const queued = jest.spyOn(require('@bugsnag/delivery-expo/queue').prototype, 'enqueue');
+  const queued = jest.spyOn(jest.requireActual('@bugsnag/delivery-expo/queue').prototype, 'enqueue');
   const closeApp = jest.fn();
   ErrorUtils.setGlobalHandler(closeApp);
   const owner = await signUp();
