@@ -6,8 +6,9 @@ test(
   { tag: '@desktop' },
   async ({ app, owner, context }) => {
     await addCrew(owner, 'Ali', 'Barış');
+    const staffLoaded = app.page.waitForEvent('requestfinished', (request) => request.url().includes('/api/staff?'));
     await app.open(owner);
-    await app.page.waitForLoadState('networkidle');
+    await staffLoaded;
     await context.setOffline(true);
 
     const crew = new Crew(app);

@@ -44,9 +44,9 @@ function balancesAround(db: Queries, { from, to }: Period): Promise<Balances[]> 
   return db.all(sql`
     with parts (staff_id, balance, to_pay, date, earned, adjusted, paid) as (
       select staff_id, balance, to_pay, null::date, 0.00, 0.00, 0.00 from owed_up_to(${to})
-      union all select staff_id, 0, 0, date, amount, 0, 0 from priced_entries where date >= ${from}
-      union all select staff_id, 0, 0, date, 0, effect, 0 from staff_adjustments where date >= ${from}
-      union all select ref_id, 0, 0, date, 0, 0, -cash_effect from payments where kind = 'staff_payment' and date >= ${from}
+      union all select staff_id, 0, 0, date, amount, 0.00, 0.00 from priced_entries where date >= ${from}
+      union all select staff_id, 0, 0, date, 0.00, effect, 0.00 from staff_adjustments where date >= ${from}
+      union all select ref_id, 0, 0, date, 0.00, 0.00, -cash_effect from payments where kind = 'staff_payment' and date >= ${from}
     ), sums as (
       select staff_id as id, sum(to_pay) as to_pay,
              sum(balance - earned - adjusted + paid) as brought_forward,

@@ -65,7 +65,13 @@ test('the month sheet weighs days by type and leaves unmarked ones blank', async
   await owner.mark(person, from('2024-02-28', 3), { day_type: 'absent' });
 
   const [row] = (await owner.get('/timesheet/month?month=2024-02')).items;
-  expect(row).toMatchObject({ days: 23, overtime_hours: 1.5, earned: '23375.00' });
+  expect(row).toMatchObject({
+    days: 23,
+    overtime_hours: 1.5,
+    earned: '23375.00',
+    adjustments: '0.00',
+    paid_since: '0.00',
+  });
   expect(row.marks.slice(19)).toEqual(['f', 'h', 'h', 'd+1.5x2', '', '', '', '', 'a', 'a']);
   expect(readMark(row.marks[22])).toEqual({ day_type: 'double', overtime_hours: 1.5, overtime_rate: 2 });
   expect(readMark(row.marks[23])).toBeUndefined();

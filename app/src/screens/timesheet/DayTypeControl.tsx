@@ -1,24 +1,62 @@
 import { daySymbols, dayTypes, type DayType } from '@timesheet/domain/timesheet/rules';
-import type { ReactElement } from 'react';
-import { Segmented } from '@/components/Segmented';
-import { dayTones } from '@/constants/theme';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { dayTones, radius, size } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { haptics } from '@/services/haptics';
 
 interface Props {
-  label: string;
   value: DayType | undefined;
+  /** While it stays the same function, a change draws only the two choices that it concerns. */
   onChange(dayType: DayType): void;
   /** In words, where there is room for them. */
   spelledOut?: boolean;
 }
 
-export function DayTypeControl({ spelledOut, ...props }: Props): ReactElement {
-  const { t } = useLocale();
-  const segments = dayTypes.map((value) => ({
-    value,
-    tone: dayTones[value],
-    label: spelledOut ? t(`timesheet.dayTypes.${value}`) : daySymbols[value],
-    accessibleName: t(`marks.${value}`),
-  }));
-  return <Segmented {...props} segments={segments} />;
+export function DayTypeControl({ value, ...props }: Props): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={useLocale().t('timesheet.dayType')} style={useStyles().track}>
+      {dayTypes.map((dayType) => (
+        <Choice key={dayType} {...props} dayType={dayType} isChosen={dayType === value} />
+      ))}
+    </View>
+  );
 }
+
+type ChoiceProps = Omit<Props, 'value'> & { dayType: DayType; isChosen: boolean };
+
+const Choice = memo(function Choice({ dayType, isChosen, spelledOut, onChange }: ChoiceProps): ReactElement {
+  const { t } = useLocale();
+  const backgroundColor = useTheme()[dayTones[dayType]].solid;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={t(`marks.${dayType}`)}
+      onPress={() => {
+        haptics.selected();
+        onChange(dayType);
+      }}
+      style={[useStyles().choice, isChosen && { backgroundColor }]}
+    >
+      <Text variant="strong" color={isChosen ? 'onSolid' : 'muted'}>
+        {spelledOut ? t(`timesheet.dayTypes.${dayType}`) : daySymbols[dayType]}
+      </Text>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((theme) => ({
+  track: { flexDirection: 'row', backgroundColor: theme.track, borderRadius: radius.m },
+  choice: {
+    flexGrow: 1,
+    minWidth: size.touch,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.m,
+  },
+}));

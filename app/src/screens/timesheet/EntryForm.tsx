@@ -68,7 +68,13 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
 
   return (
     <FormSheet
-      {...{ title, form, onClose }}
+      {...{ title, onClose }}
+      form={{
+        ...form,
+        // A save that was skipped leaves the input unsaved, and one that changes nothing would only change the author.
+        hasUnsavedInput: () => Boolean(theirs) || form.hasUnsavedInput(),
+        submit: standing && !theirs && !form.formState.isDirty ? onClose : form.submit,
+      }}
       onDelete={standing !== null && remove}
       actions={standing && <HistoryButton rowId={standing.id} />}
     >

@@ -12,12 +12,7 @@ export function MarkFields({ mark, onChange }: { mark: Mark; onChange(mark: Mark
   return (
     <>
       <FieldFrame label={t('timesheet.dayType')}>
-        <DayTypeControl
-          spelledOut
-          label={t('timesheet.dayType')}
-          value={mark.day_type}
-          onChange={(dayType) => onChange(withDayType(mark, dayType))}
-        />
+        <DayTypeControl spelledOut value={mark.day_type} onChange={(dayType) => onChange(withDayType(mark, dayType))} />
       </FieldFrame>
       {mark.day_type !== 'absent' && (
         <FieldFrame label={t('marks.overtime')} error={error}>

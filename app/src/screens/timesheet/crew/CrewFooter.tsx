@@ -1,7 +1,7 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import type { PersonDay } from '@timesheet/domain/timesheet/contract';
-import { totalsOf } from '@timesheet/domain/timesheet/crew-draft';
-import type { ReactElement } from 'react';
+import { totalsOf, type Ticks } from '@timesheet/domain/timesheet/crew-draft';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { SaveBar } from '@/components/form/SaveBar';
 import { useLocale } from '@/hooks/useLocale';
@@ -16,12 +16,21 @@ interface Props {
   form: CrewSave;
 }
 
+/** The totals follow a tap by a frame, so that the row under the thumb answers first. */
 export function CrewFooter({ store, date, crew, form }: Props): ReactElement {
+  const ticks = useDeferredValue(useStore(store, (drafts) => ticksOn(drafts, date)));
+  return <Totals {...{ crew, form, ticks }} />;
+}
+
+const Totals = memo(function Totals({
+  crew,
+  form,
+  ticks,
+}: Pick<Props, 'crew' | 'form'> & { ticks: Ticks }): ReactElement {
   const locale = useLocale();
-  const ticks = useStore(store, (drafts) => ticksOn(drafts, date));
   const totals = totalsOf(crew, ({ id }) => ticks[id]);
   const people = locale.t('marks.people', { count: totals.written });
   return (
     <SaveBar form={form} disabled={totals.written + totals.skipped === 0} summary={summarise(locale, totals, people)} />
   );
-}
+});

@@ -1,5 +1,6 @@
 import { monthOf, type Day } from '@timesheet/domain/calendar/dates';
 import { staffRoutes } from '@timesheet/domain/staff/contract';
+import { projectRoutes } from '@timesheet/domain/taken/contract';
 import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/contract';
 import { useEffect, useEffectEvent, useMemo, useState, type ComponentPropsWithRef, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
@@ -10,11 +11,12 @@ import { EmptyState } from '@/components/EmptyState';
 import { Blocks, Screen, useScreenScrolling } from '@/components/layout/Screen';
 import { LoadState } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
+import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
-import { useProjects } from '@/hooks/useProjects';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useNavigate } from '@/navigation/useNavigate';
+import { call } from '@/services/api';
 import { EntrySheet } from '../EntrySheet';
 import { useClosedBooks } from '../useClosedBooks';
 import { useRowScrolling } from '../useRowScrolling';
@@ -27,6 +29,8 @@ import { EveryoneRow } from './EveryoneRow';
 import { OtherDrafts } from './OtherDrafts';
 import { useCrew } from './useCrew';
 import { useCrewSave } from './useCrewSave';
+
+const rowsInView = 7;
 
 interface Props {
   store: DraftStore;
@@ -56,7 +60,8 @@ export function CrewForm({ store, date, onDate }: Props): ReactElement {
 
   // A project that was deleted since it was chosen is let go.
   const chosenId = useStore(store, (drafts) => projectOn(drafts, date));
-  const projectId = useProjects().some(({ id }) => id === chosenId) ? chosenId : null;
+  const projects = useAll(call(projectRoutes.list)).data;
+  const projectId = projects?.every(({ id }) => id !== chosenId) ? null : chosenId;
 
   const form = useCrewSave({
     ...{ store, date, crew, projectId },
@@ -119,7 +124,9 @@ export function CrewForm({ store, date, onDate }: Props): ReactElement {
         renderItem={({ item: person, index }) => (
           <CardSlice isFirst={false} isLast={index === rows.length - 1}>
             <CrewRow
+              key={date}
               {...{ store, date, person, canEdit }}
+              isFarDown={index >= rowsInView}
               isFirstNotStarted={person === firstNotStarted}
               problem={form.problems?.get(person.id)}
               onOpen={setEditedId}
@@ -134,5 +141,5 @@ export function CrewForm({ store, date, onDate }: Props): ReactElement {
 
 /** Its window is small, because Everyone draws each mounted row again. */
 function CrewList(props: ComponentPropsWithRef<typeof FlatList<PersonDay>>): ReactElement {
-  return <FlatList initialNumToRender={8} windowSize={3} {...useScreenScrolling()} {...props} />;
+  return <FlatList initialNumToRender={rowsInView} windowSize={3} {...useScreenScrolling()} {...props} />;
 }

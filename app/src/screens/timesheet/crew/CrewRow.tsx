@@ -1,8 +1,8 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import type { PersonDay } from '@timesheet/domain/timesheet/contract';
 import type { Tick } from '@timesheet/domain/timesheet/crew-draft';
-import { isOvertimeAllowed, markOf } from '@timesheet/domain/timesheet/rules';
-import { memo, type ReactElement } from 'react';
+import { fullDay, isOvertimeAllowed, markOf } from '@timesheet/domain/timesheet/rules';
+import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '@/components/Text';
@@ -10,7 +10,7 @@ import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles } from '@/hooks/useTheme';
 import { setTicks, ticksOn, type DraftStore } from './drafts';
-import { MarkingRow } from './MarkingRow';
+import { MarkingRow, type ChangeTick } from './MarkingRow';
 import { OverwriteNote } from './OverwriteNote';
 import { StandingRow } from './StandingRow';
 
@@ -20,18 +20,26 @@ interface Props {
   person: PersonDay;
   canEdit: boolean;
   isFirstNotStarted: boolean;
+  isFarDown: boolean;
   /** Why the last save was refused at this row. */
   problem: string | undefined;
   onOpen(staffId: string): void;
 }
 
 export const CrewRow = memo(function CrewRow(props: Props): ReactElement {
-  const { store, date, person, canEdit, isFirstNotStarted, onOpen } = props;
+  const { store, date, person, canEdit, isFirstNotStarted, isFarDown, onOpen } = props;
   const { id, entry } = person;
   const { t, day, problem } = useLocale();
   const styles = useStyles();
-  const tick = useStore(store, (drafts) => ticksOn(drafts, date)[id]);
-  const setTick = (next: Tick | undefined): void => setTicks(store, date, (ticks) => ({ ...ticks, [id]: next }));
+  const latest = useStore(store, (drafts) => ticksOn(drafts, date)[id]);
+  const deferred = useDeferredValue(latest);
+  // Everyone ticks all rows at once, and those that are out of sight of it can wait for the next frame.
+  const tick = isFarDown && (latest ?? fullDay) === fullDay ? deferred : latest;
+  const changeTick = useCallback<ChangeTick>(
+    (change) => setTicks(store, date, (ticks) => ({ ...ticks, [id]: change(ticks[id]) })),
+    [store, date, id],
+  );
+  const setTick = (next: Tick): void => changeTick(() => next);
   const error = tick && (isOvertimeAllowed(tick.overtime_hours) ? props.problem : problem({ code: 'overtime_range' }));
 
   return (
@@ -43,7 +51,7 @@ export const CrewRow = memo(function CrewRow(props: Props): ReactElement {
       )}
       {canEdit && (tick || !entry) ? (
         <>
-          <MarkingRow key={date} person={person} tick={tick} onChange={setTick} />
+          <MarkingRow person={person} tick={tick} onChange={changeTick} />
           {tick && entry && <OverwriteNote person={person} entry={entry} tick={tick} onChange={setTick} />}
         </>
       ) : (

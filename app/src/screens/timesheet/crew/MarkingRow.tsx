@@ -1,7 +1,7 @@
 import type { PersonDay } from '@timesheet/domain/timesheet/contract';
 import type { Tick } from '@timesheet/domain/timesheet/crew-draft';
-import { fullDay, previewAmount, withDayType, type Mark } from '@timesheet/domain/timesheet/rules';
-import { useState, type ReactElement } from 'react';
+import { fullDay, previewAmount, withDayType, type DayType, type Mark } from '@timesheet/domain/timesheet/rules';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { TickBox } from '@/components/TickBox';
@@ -12,26 +12,30 @@ import { haptics } from '@/services/haptics';
 import { DayTypeControl } from '../DayTypeControl';
 import { OvertimeControl } from '../OvertimeControl';
 
+export type ChangeTick = (change: (tick: Tick | undefined) => Tick | undefined) => void;
+
 interface Props {
   person: PersonDay;
   tick: Tick | undefined;
-  onChange(tick: Tick | undefined): void;
+  onChange: ChangeTick;
 }
 
 /** One person's controls. Touching any of them ticks the row. */
-export function MarkingRow({ person, tick, onChange }: Props): ReactElement {
+export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: Props): ReactElement {
   const { t, money } = useLocale();
   const mark = tick ?? fullDay;
   const amount = previewAmount(person.daily_wage, mark);
-  const change = (next: Mark): void => onChange({ ...tick, ...next });
+  const setDayType = useCallback(
+    (dayType: DayType) => onChange((now = fullDay) => ({ ...now, ...withDayType(now, dayType) })),
+    [onChange],
+  );
 
   // The hours pass through nothing while they are typed, and their field has to stay.
   const [touchedTick, setTouchedTick] = useState<Mark>();
-  const showsOvertime = mark.overtime_hours !== 0 || (touchedTick !== undefined && touchedTick === tick);
-  function changeOvertime(next: Mark): void {
-    const changed = { ...tick, ...next };
-    setTouchedTick(changed);
-    onChange(changed);
+  const showsOvertime = mark.overtime_hours !== 0 || touchedTick === mark;
+  function setOvertime(next: Mark): void {
+    setTouchedTick(next);
+    onChange(() => next);
   }
 
   return (
@@ -44,7 +48,7 @@ export function MarkingRow({ person, tick, onChange }: Props): ReactElement {
             aria-label={person.name}
             onPress={() => {
               haptics.selected();
-              onChange(tick ? undefined : fullDay);
+              onChange((now) => (now ? undefined : fullDay));
             }}
             style={styles.checkbox}
           >
@@ -57,49 +61,49 @@ export function MarkingRow({ person, tick, onChange }: Props): ReactElement {
             <Text variant="small" color={tick ? 'text' : 'muted'} style={styles.passive}>
               {amount && money(amount)}
             </Text>
-            {!showsOvertime && mark.day_type !== 'absent' && (
-              <Touchable
-                aria-label={t('timesheet.crew.addOvertime')}
-                onPress={() => change({ ...mark, overtime_hours: 1 })}
-                style={styles.addOvertime}
-              >
-                <Text variant="small" color="blue">
-                  {t('timesheet.crew.addOvertimeShort')}
-                </Text>
-              </Touchable>
-            )}
+            {!showsOvertime && mark.day_type !== 'absent' && <AddOvertime onChange={onChange} />}
           </View>
         </View>
-        <DayTypeControl
-          label={t('timesheet.dayType')}
-          value={tick?.day_type}
-          onChange={(dayType) => change(withDayType(mark, dayType))}
-        />
+        <DayTypeControl value={tick?.day_type} onChange={setDayType} />
       </View>
       {showsOvertime && (
         <View style={styles.overtime}>
           <Text variant="small" color="muted">
             {t('marks.overtime')}
           </Text>
-          <OvertimeControl mark={mark} onChange={changeOvertime} />
+          <OvertimeControl mark={mark} onChange={setOvertime} />
         </View>
       )}
     </>
   );
-}
+});
+
+const AddOvertime = memo(function AddOvertime({ onChange }: Pick<Props, 'onChange'>): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Touchable
+      aria-label={t('timesheet.crew.addOvertime')}
+      onPress={() => onChange((now = fullDay) => ({ ...now, overtime_hours: 1 }))}
+      style={styles.addOvertime}
+    >
+      <Text variant="small" color="blue">
+        {t('timesheet.crew.addOvertimeShort')}
+      </Text>
+    </Touchable>
+  );
+});
 
 const edge = space.m - space.xs;
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.s },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.s - 2 },
   person: {
     flex: 1,
     minWidth: 0,
     minHeight: 64,
     justifyContent: 'center',
     paddingVertical: edge,
-    paddingLeft: size.touch,
-    paddingRight: 2,
+    paddingLeft: edge + size.tick + space.s,
   },
   // It lies under the name and the amount, which let touches through, so that the overtime button is not inside it.
   checkbox: { position: 'absolute', inset: 0, justifyContent: 'center', paddingLeft: edge, outlineOffset: -2 },
@@ -123,7 +127,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 380,
     paddingLeft: edge,
-    paddingRight: space.s,
+    paddingRight: space.s - 2,
     paddingBottom: space.s + 2,
   },
 });

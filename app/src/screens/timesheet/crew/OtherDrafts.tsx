@@ -2,6 +2,7 @@ import type { Day } from '@timesheet/domain/calendar/dates';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
+import { Row } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
 import { confirm } from '@/services/overlays';
@@ -30,8 +31,10 @@ export function OtherDrafts({ store, date, onDate }: Props): ReactElement | null
   };
   return (
     <Notice kind="warning" message={message}>
-      <Button look="plain" tone="orange" label={t('common.discard')} onPress={discard} />
-      <Button look="plain" tone="orange" label={t('timesheet.crew.openDraft')} onPress={() => onDate(other)} />
+      <Row gap="none">
+        <Button look="plain" tone="orange" label={t('common.discard')} onPress={discard} />
+        <Button look="plain" tone="orange" label={t('timesheet.crew.openDraft')} onPress={() => onDate(other)} />
+      </Row>
     </Notice>
   );
 }

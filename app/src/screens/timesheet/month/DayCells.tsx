@@ -73,7 +73,6 @@ const useStyles = themedStyles((theme) => {
   const inside = rowHeight - 1 - gap.down * 2;
   const cell: TextStyle = {
     flex: 1,
-    overflow: 'hidden',
     textAlign: 'center',
     fontFamily: fonts.semibold,
     fontSize: typeScale.label.fontSize,

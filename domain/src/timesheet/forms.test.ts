@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+import { joinHalves, tickEveryone, tickOnly, totalsOf } from './crew-draft';
+import { rangeProblem, usualRanges } from './past-days';
+import { fullDay } from './rules';
+
+const date = '2024-03-01';
+const half = { ...fullDay, day_type: 'half' };
+const person = (id, fields = {}) => ({ id, start_date: date, daily_wage: '333.33', entry: null, ...fields });
+
+test('Everyone keeps exceptions, and passes by the entered and those who had not started', () => {
+  const crew = [person('a'), person('b'), person('c', { entry: {} }), person('d', { start_date: '2024-03-02' })];
+  expect(tickEveryone({ b: half }, crew, date)).toEqual({ a: fullDay, b: half });
+});
+
+test('repeating a crew unticks the others, but not an exception', () => {
+  const crew = [person('a'), person('b'), person('c')];
+  expect(tickOnly({ a: fullDay, b: half }, crew, date, new Set(['c', 'gone']))).toEqual({ b: half, c: fullDay });
+});
+
+test('two half days make a full one that keeps the standing overtime', () => {
+  const overtime = { overtime_hours: 2, overtime_rate: 3 };
+  expect(joinHalves(half, { ...half, ...overtime, version: 4 })).toEqual({
+    day_type: 'full',
+    ...overtime,
+    replaces_version: 4,
+  });
+});
+
+test('totals add rounded amounts, leave out what will be skipped, and are never partial', () => {
+  const crew = [person('a'), person('b'), person('c', { entry: { version: 1 } })];
+  expect(totalsOf(crew, () => half)).toEqual({ written: 2, skipped: 1, days: 1, amount: '333.34' });
+  expect(totalsOf(crew, ({ id }) => ({ ...half, overtime_hours: id === 'a' ? 17 : 0 })).amount).toBeNull();
+});
+
+test('a week starts on Monday, also when today is Sunday', () => {
+  expect(usualRanges('2024-03-03')).toEqual({
+    thisWeek: { from: '2024-02-26', to: '2024-03-03' },
+    thisMonth: { from: '2024-03-01', to: '2024-03-03' },
+    lastMonth: { from: '2024-02-01', to: '2024-02-29' },
+  });
+});
+
+test.each([
+  ['2023-03-02', date, undefined],
+  ['2023-03-01', date, 'range_too_long'],
+  [date, '2024-03-02', 'future_date'],
+  [date, '2024-02-29', 'ends_before_start'],
+])('past days from %s to %s: %s', (from, to, problem) => {
+  expect(rangeProblem({ from, to }, date)).toBe(problem);
+});
