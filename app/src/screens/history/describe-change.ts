@@ -2,7 +2,7 @@ import type { MovementKind } from '@timesheet/domain/cash/rules';
 import type { Change, ChangePart, HistoryRow, HistorySide } from '@timesheet/domain/history/contract';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
-import { fieldNamed, layouts, type FieldName } from './fields';
+import { fieldNamed, layoutOf, type FieldName } from './fields';
 
 export interface DescribedRow {
   /** "Ahmet · 6 Jan 2027". */
@@ -13,7 +13,7 @@ export interface DescribedRow {
 }
 
 export function describeRow(locale: Locale, row: HistoryRow): DescribedRow {
-  const { subject, details, others = [] } = layouts[row.entity];
+  const { subject, details, others = [] } = layoutOf(row);
   const labelOf = (field: FieldName): string => locale.t(fieldNamed(field).label);
 
   function valueOf(field: FieldName, side: HistorySide | null): string {

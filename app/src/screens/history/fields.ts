@@ -82,7 +82,7 @@ interface Layout {
   others?: FieldName[];
 }
 
-export const layouts: Record<HistoryEntity, Layout> = {
+const layouts: Record<HistoryEntity, Layout> = {
   timesheet_entries: {
     subject: ['staff_id', 'date'],
     details: ['day_type', 'overtime_hours', 'project_id', 'amount'],
@@ -109,3 +109,12 @@ export const layouts: Record<HistoryEntity, Layout> = {
     others: ['name', 'closed_through', 'time_zone', 'address', 'phone', 'tax_no'],
   },
 };
+
+const movementWithoutParty: Layout = {
+  subject: ['cash_account_id', 'date'],
+  details: ['direction', 'amount', 'project_id', 'description'],
+  others: ['kind', 'ref_id', 'assignment_id'],
+};
+
+export const layoutOf = ({ entity, before, after }: HistoryRow): Layout =>
+  entity === 'cash_movements' && !(after ?? before)?.ref_id ? movementWithoutParty : layouts[entity];

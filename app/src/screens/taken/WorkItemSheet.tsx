@@ -4,6 +4,7 @@ import { lineTotal } from '@timesheet/domain/taken/rules';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { Figures } from '@/components/Card';
 import { FormSheet } from '@/components/form/FormSheet';
 import { NumberField } from '@/components/form/NumberField';
 import { decimalIn } from '@/components/form/NumberInput';
@@ -19,7 +20,6 @@ import { useCan } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { call } from '@/services/api';
 import { useFirstFresh } from '../cash/useHeld';
-import { WorkItemRow } from './WorkItemRow';
 
 interface Props {
   projectId: string;
@@ -80,6 +80,22 @@ function WorkItemForm({ projectId, item, onClose }: Props & { item?: WorkItem })
   );
 }
 
+function WorkItemFacts({ item }: { item: WorkItem }): ReactElement {
+  const { t, money, quantity } = useLocale();
+  return (
+    <>
+      <Text variant="strong">{item.description}</Text>
+      <Figures
+        figures={[
+          { label: t('taken.quantity'), value: `${quantity(item.quantity)} ${item.unit}` },
+          { label: t('taken.unitPrice'), value: money(item.unit_price ?? zero) },
+          { label: t('taken.lineTotal'), value: money(item.total ?? zero) },
+        ]}
+      />
+    </>
+  );
+}
+
 /** Adds an item, or with `id` edits it. Without the right to edit, it only shows the item. */
 export function WorkItemSheet({ id, ...props }: Props & { id?: string }): ReactElement {
   const { t } = useLocale();
@@ -92,7 +108,7 @@ export function WorkItemSheet({ id, ...props }: Props & { id?: string }): ReactE
   return (
     <Sheet title={t('taken.item')} onClose={props.onClose}>
       <LoadState query={{ ...items, data: loaded }} />
-      {item ? <WorkItemRow item={item} /> : loaded && <Text color="muted">{t('errors.not_found')}</Text>}
+      {item ? <WorkItemFacts item={item} /> : loaded && <Text color="muted">{t('errors.not_found')}</Text>}
     </Sheet>
   );
 }

@@ -1,0 +1,52 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openApp, signUp } from '../../../testing/open-app';
+
+async function press(name) {
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+}
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test("a client's project takes a work item and an offer letter", async () => {
+  const owner = await signUp();
+  await owner.addProject();
+  await openApp(owner, '/clients');
+  await press(/Deniz Konut/);
+  await press(/Block A/);
+
+  await press('Add work item');
+  await type('Description', 'Wall');
+  await type('Quantity', '10');
+  await type('Unit price', '250');
+  await press('Save');
+  await screen.findByText('10 × ₺250.00');
+
+  await press('Offer letter');
+  await press('New offer letter');
+  await press('Issue letter');
+  expect(await screen.findByText(`${owner.today.slice(0, 4)}-001 · ₺2,500.00`)).toBeOnTheScreen();
+});
+
+test('the project list shows what was collected', async () => {
+  const owner = await signUp();
+  await owner.pay(await owner.addAccount(), await owner.addProject(), '400', { kind: 'collection' });
+  await openApp(owner, '/projects');
+  expect(await screen.findByText('Collected ₺400.00')).toBeOnTheScreen();
+});
+
+test('a note is added', async () => {
+  await openApp(await signUp(), '/notes');
+  await press('Add note');
+  await type('Note', 'Order cement');
+  await press('Save');
+  expect(await screen.findByText('Order cement')).toBeOnTheScreen();
+});
+
+test('history puts a deleted account back', async () => {
+  const owner = await signUp();
+  await owner.delete(`/cash-accounts/${(await owner.addAccount()).id}`);
+  await openApp(owner, '/history');
+  await press('Put back');
+  await screen.findByText('Put this back?');
+  await press('Put back');
+  expect(await screen.findByText('Cash account put back')).toBeOnTheScreen();
+});
