@@ -125,3 +125,16 @@ test('a transfer is edited from the receiving side, and only shown to a reader',
   await expect(app.text('From account')).toBeVisible();
   await expect(app.top.getByRole('textbox').or(app.button('Delete'))).toHaveCount(0);
 });
+
+test("a contractor's payment that is moved off its assignment leaves the project too", async ({ app, owner }) => {
+  const cash = new Cash(app);
+  const [kasa, usta, project] = [await owner.addAccount(), await owner.addContractor(), await owner.addProject()];
+  const job = await owner.assign(usta, '3000', { taken_project_id: project.id });
+  const paid = await owner.pay(kasa, usta, '1000', { kind: 'contractor_payment', assignment_id: job.id });
+  await app.open(owner, `/cash/${kasa.id}`);
+
+  await cash.openMovement(usta.name);
+  await app.pick('For', 'No particular work');
+  await cash.saveAndClose();
+  expect(await owner.get(`/cash-movements/${paid.id}`)).toMatchObject({ assignment_id: null, project_id: null });
+});

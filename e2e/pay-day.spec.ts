@@ -67,3 +67,23 @@ test('after a lost reply, Retry pays once and still offers Undo', async ({ app, 
   await expect(app.button('Undo')).toBeVisible();
   expect(await movementsOf(owner)).toEqual(['out 2000.00 Ahmet', 'out 4000.00 Barış']);
 });
+
+test('changed after a lost reply, it says that the first was saved and leaves nobody ticked', async ({
+  app,
+  owner,
+}) => {
+  const cash = new Cash(app);
+  await crew(owner);
+  await app.open(owner, '/pay-day');
+  await cash.amountFor('Ahmet').fill('500');
+  await owner.fault({ mode: 'lost-reply', method: 'POST' });
+  await app.press('Pay');
+  await expect(app.button('Retry')).toBeVisible();
+
+  await cash.amountFor('Ahmet').fill('600');
+  await app.press('Pay');
+  await expect(app.text('Your earlier attempt was saved.')).toBeVisible();
+  await expect(cash.person('Ahmet')).toHaveAccessibleName(/Owed ₺1,500.00/);
+  await expect(app.button('Pay')).toBeDisabled();
+  expect(await movementsOf(owner)).toEqual(['out 500.00 Ahmet', 'out 4000.00 Barış']);
+});
