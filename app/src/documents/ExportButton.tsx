@@ -8,6 +8,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { joinFacts } from '@/utils/join-facts';
+import { prepareExport } from './deliver';
 import type { Format } from './document';
 import { useExport, type BuildDocument } from './useExport';
 
@@ -29,6 +30,11 @@ export function ExportButton({ build, caption }: Props): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
   if (!canExport) return null;
 
+  function open(): void {
+    setIsOpen(true);
+    prepareExport();
+  }
+
   // The sheet stays until the file is handed over: iOS cannot show the share sheet from one that is closing.
   async function choose(format: Format): Promise<void> {
     if (busyWith) return;
@@ -38,7 +44,7 @@ export function ExportButton({ build, caption }: Props): ReactElement | null {
 
   return (
     <>
-      <IconButton tone="orange" icon="share-outline" label={t('documents.export')} onPress={() => setIsOpen(true)} />
+      <IconButton tone="orange" icon="share-outline" label={t('documents.export')} onPress={open} />
       {isOpen && (
         <Sheet list title={joinFacts(t('documents.export'), caption)} onClose={() => setIsOpen(false)}>
           <View style={styles.choices}>

@@ -26,6 +26,9 @@ export function sweepExportFiles(): void {
   [exportsFolder(), new Directory(Paths.cache, 'Print')].forEach(remove);
 }
 
+/** Lets the web load its PDF renderer while the user chooses a format. A phone has all that it needs. */
+export const prepareExport = (): void => undefined;
+
 async function writeFile(file: File, printable: Printable, format: Format): Promise<void> {
   if (format === 'xlsx') {
     const { workbookOf } = await import('./workbook');

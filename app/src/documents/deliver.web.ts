@@ -19,5 +19,8 @@ export const deliver: typeof phone.deliver = async (printable, format) => {
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 };
 
+/** A failure here is reported when the file is asked for, which loads it again. */
+export const prepareExport: typeof phone.prepareExport = () => void import('./render-pdf').catch(() => undefined);
+
 /** A browser keeps no files. */
 export const sweepExportFiles: typeof phone.sweepExportFiles = () => undefined;

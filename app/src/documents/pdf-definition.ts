@@ -18,6 +18,7 @@ const textOf = (text: string): ContentText => ({
 
 function tableOf(table: FittedTable): Content {
   const { heading, columns, rows, totals, fontSize, padding, isGrid } = table;
+  const titles = columns.map(({ title }) => title);
   const rowOf = (texts: string[], isStrong = false): TableCell[] =>
     columns.map((column, index) => {
       const text = texts[index] ?? '';
@@ -25,6 +26,8 @@ function tableOf(table: FittedTable): Content {
       return {
         ...(isGrid && !isText ? { stack: fittedLines(table, column, text) } : textOf(text)),
         alignment: column.align,
+        // A figure is never broken over two lines.
+        noWrap: column.align !== 'left' && texts !== titles,
         bold: isStrong,
         fillColor: isStrong || column.shaded ? ink.shade : undefined,
       };
@@ -41,14 +44,7 @@ function tableOf(table: FittedTable): Content {
           (row) => row.join('').length < longestUnbrokenText && row.join('').split('\n').length < 40,
         ),
         widths: columns.map(({ width }) => width - 2 * padding.x - rule),
-        body: [
-          rowOf(
-            columns.map(({ title }) => title),
-            true,
-          ),
-          ...rows.map((row) => rowOf(row)),
-          ...(totals ? [rowOf(totals, true)] : []),
-        ],
+        body: [rowOf(titles, true), ...rows.map((row) => rowOf(row)), ...(totals ? [rowOf(totals, true)] : [])],
       },
       layout: {
         hLineWidth: () => hairline,

@@ -36,11 +36,21 @@ describe("a person's statement", () => {
       ['-2000.00', '3437.50'],
     ]);
     expect(october.totals).toEqual({
-      earned: '2687.50', adjusted: '250.00', paid: '2000.00',
-      full_days: 0, half_days: 1, double_days: 1, absent_days: 1, worked_days: 2.5, overtime_hours: 1.5,
+      earned: '2687.50',
+      adjusted: '250.00',
+      paid: '2000.00',
+      full_days: 0,
+      half_days: 1,
+      double_days: 1,
+      absent_days: 1,
+      worked_days: 2.5,
+      overtime_hours: 1.5,
     });
     expect(october.items[0]).toMatchObject({
-      kind: 'entry', source: 'entry', project_name: 'Block A', movement: null,
+      kind: 'entry',
+      source: 'entry',
+      project_name: 'Block A',
+      movement: null,
       entry: { day_type: 'half', overtime_hours: 1.5, overtime_rate: 1, wage_snapshot: '1000.00' },
     });
   });
@@ -52,7 +62,9 @@ describe("a person's statement", () => {
     expect((await owner.get(`/staff/${person.id}`)).balance).toBe('4437.50');
     expect(await owner.get(`${path}?from=1900-01-01&to=2999-01-01`)).toEqual(whole);
     expect(await owner.get(`${path}?to=2025-09-30`)).toMatchObject({
-      opening_balance: '0.00', closing_balance: '2500.00', totals: { earned: '3500.00', worked_days: 3, overtime_hours: 2 },
+      opening_balance: '0.00',
+      closing_balance: '2500.00',
+      totals: { earned: '3500.00', worked_days: 3, overtime_hours: 2 },
     });
   });
 
@@ -81,7 +93,12 @@ describe("a person's statement", () => {
   it('keeps the order of one day when its first line is edited', async () => {
     const owner = await server.signUp();
     const [person, kasa] = [await owner.addStaff(), await owner.addAccount()];
-    const bonus = await owner.post('/staff-adjustments', { staff_id: person.id, kind: 'bonus', amount: '2000', date: owner.today });
+    const bonus = await owner.post('/staff-adjustments', {
+      staff_id: person.id,
+      kind: 'bonus',
+      amount: '2000',
+      date: owner.today,
+    });
     await owner.pay(kasa, person, '600');
     await owner.pay(kasa, person, '400');
     await owner.patch(`/staff-adjustments/${bonus.id}`, { description: 'Bayram' });
@@ -95,7 +112,10 @@ describe("a person's statement", () => {
     await owner.pay(kasa, person, '3000');
     await owner.pay(kasa, person, '1000', { direction: 'in' });
     const statement = await owner.get(`/staff/${person.id}/statement?from=${owner.today}`);
-    expect(amountsAndBalances(statement)).toEqual([['-3000.00', '-3000.00'], ['1000.00', '-2000.00']]);
+    expect(amountsAndBalances(statement)).toEqual([
+      ['-3000.00', '-3000.00'],
+      ['1000.00', '-2000.00'],
+    ]);
     expect(statement.totals.paid).toBe('2000.00');
   });
 
@@ -103,8 +123,13 @@ describe("a person's statement", () => {
     const owner = await server.signUp();
     const [person, kasa] = [await owner.addStaff({ opening_balance: '12000' }), await owner.addAccount()];
     await owner.pay(kasa, person, '12000');
-    expect(amountsAndBalances(await owner.get(`/staff/${person.id}/statement`))).toEqual([['12000.00', '12000.00'], ['-12000.00', '0.00']]);
-    expect(amountsAndBalances(await owner.get(`/cash-accounts/${kasa.id}/statement`))).toEqual([['-12000.00', '-12000.00']]);
+    expect(amountsAndBalances(await owner.get(`/staff/${person.id}/statement`))).toEqual([
+      ['12000.00', '12000.00'],
+      ['-12000.00', '0.00'],
+    ]);
+    expect(amountsAndBalances(await owner.get(`/cash-accounts/${kasa.id}/statement`))).toEqual([
+      ['-12000.00', '-12000.00'],
+    ]);
   });
 
   it.each([
@@ -118,6 +143,32 @@ describe("a person's statement", () => {
     const answer = await owner.send('GET', `/staff/${(await owner.addStaff()).id}/statement?${query}`);
     expect(answer).toMatchObject({ status: 400, body: { fields } });
   });
+});
+
+it.each(['oldest', 'newest'])('reads only a page of a long history, %s first', async (order) => {
+  const owner = await server.signUp();
+  const [person, kasa] = [await owner.addStaff({ start_date: '2000-01-01' }), await owner.addAccount()];
+  const [company, days] = [owner.me.company.id, 'generate_series(1, 1500) ago'];
+  await server.asOwner(`
+    insert into timesheet_entries (company_id, staff_id, date, day_type, wage_snapshot)
+    select '${company}', '${person.id}', current_date - ago, 'full', 1000 from ${days};
+    insert into cash_movements (company_id, cash_account_id, staff_id, date, kind, direction, amount)
+    select '${company}', '${kasa.id}', '${person.id}', current_date - ago, 'staff_payment', 'out', 900 from ${days};
+    analyze timesheet_entries, cash_movements`);
+  for (const [module, { id }] of [
+    ['staff', person],
+    ['cash', kasa],
+  ]) {
+    const plan = await server.asRuntime(
+      owner.token,
+      `
+      explain (analyze, format json)
+      select * from statement_lines_${order}_first where module = '${module}' and subject_id = '${id}' limit 51`,
+    );
+    const rowsRead = [...JSON.stringify(plan).matchAll(/"Actual Rows":(\d+)/g)].map(([, rows]) => Number(rows));
+    expect(rowsRead).toContain(51);
+    expect(Math.max(...rowsRead)).toBeLessThan(150);
+  }
 });
 
 describe('who reads it', () => {
@@ -135,7 +186,11 @@ describe('who reads it', () => {
     const { owner, path } = await twoMonths();
     const foreman = await owner.addSubuser({ timesheet: 'edit' });
     const colleague = await owner.addViewer(await owner.addStaff({ name: 'Barış' }));
-    for (const [member, status] of [[foreman, 403], [colleague, 404], [await server.signUp(), 404]]) {
+    for (const [member, status] of [
+      [foreman, 403],
+      [colleague, 404],
+      [await server.signUp(), 404],
+    ]) {
       expect((await member.send('GET', path)).status).toBe(status);
       for (const view of ['statement_lines', 'statement_lines_oldest_first', 'statement_lines_newest_first']) {
         expect(await server.asRuntime(member.token, `select * from ${view}`)).toEqual([]);

@@ -103,6 +103,8 @@ export function statementDocument(
     tables: staffTotals && format === 'xlsx' ? [entriesTable(locale, statement.items, staffTotals), lines] : [lines],
     figures: moneyFigures(locale, subject, statement, !period).map((figure): Fact => ({ ...figure, type: 'money' })),
     signatures:
-      format === 'pdf' && ['staff', 'contractor', 'client'].includes(subject.type) ? [company, subject.name] : [],
+      format === 'pdf' && ['staff', 'contractor', 'given', 'client'].includes(subject.type)
+        ? [company, subject.name]
+        : [],
   };
 }
