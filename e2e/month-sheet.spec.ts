@@ -39,6 +39,8 @@ test(
     await app.button('Usta 12, 2 Mar: Not entered').hover();
     await page.mouse.wheel(3000, 0);
     await expect(app.button('Usta 12, 31 Mar: Not entered')).toBeInViewport();
+    // Until the pointer moves, the browser keeps sending the wheel to what it last scrolled.
+    await app.button('Usta 14, 31 Mar: Not entered').hover();
     await page.mouse.wheel(0, 3000);
     for (const part of [
       app.button('Usta 59, 31 Mar: Full day'),

@@ -20,7 +20,9 @@ export const timesheetEndpoints: Endpoint[] = [
                           ${column('overtime_rate', 1)}, ${column('project_id')}, ${column('replaces_version')},
                           ${body.overwrite}, ${body.move_start_date}) as skipped,
              current_change() as change_id`);
-    const { skipped, change_id } = await namingRows('entries', body.entries, save);
+    // A row with no project must not be taken for one whose project was refused.
+    const rows = body.entries.map((entry) => ({ project_id: null, ...entry }));
+    const { skipped, change_id } = await namingRows('entries', rows, save);
     return {
       written: body.entries.length - skipped.length,
       skipped: skipped.length,

@@ -109,7 +109,7 @@ test.each([
   [{ overtime_hours: -1 }, 'entries.24.overtime_hours', 'overtime_range'],
   [{ date: '2024-03-01' }, 'entries.24.date', 'duplicate_day'],
   [{ date: '2023-01-01' }, 'entries', 'range_too_long'],
-  [{ project_id: crypto.randomUUID() }, 'entries.24.project_id', 'not_found'],
+  [{ project_id: '00000000-0000-4000-8000-000000000000' }, 'entries.24.project_id', 'not_found'],
 ])('one row with %j refuses the whole save and is named', async (bad, path, code) => {
   const owner = await server.signUp();
   const person = await owner.addStaff();

@@ -1,6 +1,6 @@
 import type { Day, Month } from '@timesheet/domain/calendar/dates';
 import type { MonthRow } from '@timesheet/domain/timesheet/month-sheet';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { Text } from '@/components/Text';
 import { radius, space } from '@/constants/theme';
@@ -18,14 +18,14 @@ interface Props {
 }
 
 /** People by days. Only the days scroll sideways, and only the rows in view are drawn. */
-export function MonthGrid(props: Props): ReactElement {
+export const MonthGrid = memo(function MonthGrid(props: Props): ReactElement {
   const [frame, setFrame] = useState<LayoutRectangle>();
   return (
     <View testID="month-grid" style={useStyles().card} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
       {frame && <MeasuredGrid {...props} frame={frame} />}
     </View>
   );
-}
+});
 
 function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: LayoutRectangle }): ReactElement {
   const locale = useLocale();

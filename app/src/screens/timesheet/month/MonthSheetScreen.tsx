@@ -41,7 +41,7 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
   const query = useApi(call(timesheetRoutes.month, { query: { month, project_id, balances: 'false' } }));
   const rows = useSearch(query.data?.items, nameOf).found;
   const [cell, setCell] = useState<{ staffId: string; date: Day }>();
-  const openCell = useCallback((staffId: string, date: Day) => setCell({ staffId, date }), []);
+  const openCell = useCallback((staffId: string, date: Day) => setCell({ staffId, date }), [setCell]);
 
   async function buildDocument(format: Format): Promise<Document> {
     const sheet = await send(call(timesheetRoutes.month, { query: { month, project_id } }));

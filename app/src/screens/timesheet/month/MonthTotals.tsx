@@ -1,9 +1,9 @@
 import { monthTotals, type MonthRow } from '@timesheet/domain/timesheet/month-sheet';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Figures } from '@/components/Card';
 import { useLocale } from '@/hooks/useLocale';
 
-export function MonthTotals({
+export const MonthTotals = memo(function MonthTotals({
   rows,
   isForProject,
 }: {
@@ -22,4 +22,4 @@ export function MonthTotals({
       ]}
     />
   );
-}
+});
