@@ -1,0 +1,22 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { openApp, signUp } from '../../../testing/open-app';
+
+test('Home shows the cards, both charts and the latest entries, and More leads on', async () => {
+  const owner = await signUp();
+  const [person, account] = [await owner.addStaff(), await owner.addAccount()];
+  await owner.mark(person, owner.today, { day_type: 'double' });
+  await owner.pay(account, person, '500');
+  await openApp(owner);
+
+  expect(await screen.findByRole('button', { name: /Owed to staff.*₺1,500.00/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Ahmet.*₺2,000.00/ })).toBeOnTheScreen();
+
+  for (const name of [/Out ₺500.00/, /Last 30 days · 2 days/]) {
+    fireEvent(screen.getByRole('img', { name }), 'layout', { nativeEvent: { layout: { width: 300 } } });
+  }
+  expect(screen.UNSAFE_getAllByType(BarChart).map(({ props }) => props.data.at(-1).value)).toEqual([500, 2]);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'More' }));
+  expect(await screen.findByRole('button', { name: 'Given projects' })).toBeOnTheScreen();
+});
