@@ -1,6 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { places } from '../app/src/navigation/routes';
+import { require } from 'tsx/cjs/api';
 import { expect, test } from './support/fixtures';
+
+// The app is not an ES module package, so its list of screens is read through tsx.
+const { places } = require('../app/src/navigation/routes.ts', import.meta.url);
 
 /** A row of every kind, with the states that have colours of their own. */
 async function fill(owner) {

@@ -5,7 +5,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync as loadFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, useTheme as usePaperDefaults } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { GestureRoot } from '@/components/layout/GestureRoot';
 import { QuestionHost } from '@/components/overlays/QuestionHost';
@@ -34,7 +34,8 @@ function launch(): Promise<unknown> {
 
 export function App(): ReactElement | null {
   const theme = useTheme();
-  const paper = useMemo(() => paperTheme(theme), [theme]);
+  const paperDefaults = usePaperDefaults();
+  const paper = useMemo(() => paperTheme(theme, paperDefaults), [theme, paperDefaults]);
   const language = usePreferences((preferences) => preferences.language);
   const [isReady, setIsReady] = useState(false);
 

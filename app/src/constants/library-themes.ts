@@ -1,11 +1,13 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 import { fonts, type Theme } from './theme';
 
-export function paperTheme(theme: Theme): MD3Theme {
-  const base = theme.scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+/** `base` is what Paper's `useTheme` gives outside its provider. Importing its themes would bundle the whole library. */
+export function paperTheme(theme: Theme, base: MD3Theme): MD3Theme {
   return {
     ...base,
+    dark: theme.scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
       ...base.colors,
