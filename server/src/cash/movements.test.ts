@@ -2,38 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@timesheet/domain/calendar/dates';
 import { accountEffects, partyBalanceAfter } from '@timesheet/domain/cash/effects';
 import { describe, expect, test } from 'vitest';
+import { cashBooks, pathOf, refused } from '../../testing/cash-books';
 import { useServer } from '../../testing/use-server';
 
 const server = useServer();
 
-async function books() {
-  const owner = await server.signUp();
-  const kasa = await owner.addAccount({ opening_balance: '20000' });
-  const bank = await owner.addAccount({ name: 'Bank', type: 'bank' });
-  const ahmet = await owner.addStaff();
-  const payment = {
-    cash_account_id: kasa.id,
-    kind: 'staff_payment',
-    direction: 'out',
-    ref_id: ahmet.id,
-    amount: '500',
-    date: owner.today,
-  };
-  const transfer = { from_account_id: kasa.id, to_account_id: bank.id, amount: '10000', date: owner.today };
-  return {
-    ...{ owner, kasa, bank, ahmet, payment, transfer },
-    balanceOf: async (path, row) => (await owner.get(`${path}/${row.id}`)).balance,
-    cash: async () => (await owner.get('/cash-accounts')).items.map(({ balance }) => balance),
-    movements: async () => (await owner.get('/cash-movements')).items,
-  };
-}
-
-const pathOf = (movement) => `/cash-movements/${movement.id}`;
-const refused = (status, code, more = {}) => ({ status, body: { code, ...more } });
-
 describe('payments', () => {
   test('a payment is one movement, and editing or deleting it moves both balances', async () => {
-    const { owner, ahmet, bank, payment, balanceOf, cash, movements } = await books();
+    const { owner, ahmet, bank, payment, balanceOf, cash, movements } = await cashBooks(server);
     await owner.mark(ahmet);
     const paid = await owner.post('/cash-movements', payment);
     expect(await movements()).toEqual([paid]);
@@ -47,7 +23,7 @@ describe('payments', () => {
   });
 
   test('money that comes back is the same kind in the other direction', async () => {
-    const { owner, kasa, ahmet, balanceOf } = await books();
+    const { owner, kasa, ahmet, balanceOf } = await cashBooks(server);
     await owner.pay(kasa, ahmet, '3000');
     await owner.pay(kasa, ahmet, '1000', { direction: 'in' });
     expect(await balanceOf('/staff', ahmet)).toBe('-2000.00');
@@ -55,7 +31,7 @@ describe('payments', () => {
   });
 
   test("the forms' preview of an edit is what the books then say, for every party and direction", async () => {
-    const { owner, kasa, bank, ahmet, balanceOf } = await books();
+    const { owner, kasa, bank, ahmet, balanceOf } = await cashBooks(server);
     const parties = [
       ['staff_payment', '/staff', ahmet],
       ['contractor_payment', '/contractors', await owner.addContractor()],
@@ -75,7 +51,7 @@ describe('payments', () => {
   });
 
   test('a payment whose reply was lost is made once, although its balance has moved by the retry', async () => {
-    const { owner, payment, movements } = await books();
+    const { owner, payment, movements } = await cashBooks(server);
     const send = (body) => owner.send('POST', '/cash-movements', body, { 'idempotency-key': 'k' });
     const filledIn = { ...payment, expected_balance: '0' };
     await owner.fault({ mode: 'lost-reply' });
@@ -87,7 +63,7 @@ describe('payments', () => {
   });
 
   test('an amount filled in from a balance that has moved is refused with the fresh one, for every party', async () => {
-    const { owner, ahmet, payment, movements } = await books();
+    const { owner, ahmet, payment, movements } = await cashBooks(server);
     const [usta, project] = [await owner.addContractor(), await owner.addProject()];
     await Promise.all([
       owner.mark(ahmet),
@@ -108,7 +84,7 @@ describe('payments', () => {
   });
 
   test('the second of two people who edit one payment gets the new value, and overwrites nothing', async () => {
-    const { owner, payment, movements } = await books();
+    const { owner, payment, movements } = await cashBooks(server);
     const paid = await owner.post('/cash-movements', payment);
     const first = await owner.patch(pathOf(paid), { amount: '600', version: paid.version });
     const second = await owner.send('PATCH', pathOf(paid), { amount: '700', version: paid.version });
@@ -117,7 +93,7 @@ describe('payments', () => {
   });
 
   test('bad input names its field and cause, and writes nothing', async () => {
-    const { owner, payment, movements } = await books();
+    const { owner, payment, movements } = await cashBooks(server);
     const job = await owner.assign(await owner.addContractor(), '100');
     const other = await owner.addContractor({ name: 'Other' });
     const stranger = await (await server.signUp()).addStaff();
@@ -153,7 +129,7 @@ describe('payments', () => {
 
 describe('transfers', () => {
   test('both legs are written, edited and deleted together', async () => {
-    const { owner, kasa, bank, transfer, cash, movements } = await books();
+    const { owner, kasa, bank, transfer, cash, movements } = await cashBooks(server);
     const [out, into] = (await owner.post('/transfers', transfer)).items;
     expect(into).toMatchObject({ direction: 'in', transfer_pair_id: out.transfer_pair_id, other_account_id: kasa.id });
     expect(await cash()).toEqual(['10000.00', '10000.00']);
@@ -173,14 +149,14 @@ describe('transfers', () => {
   });
 
   test('a transfer is neither income nor expense', async () => {
-    const { owner, kasa, transfer } = await books();
+    const { owner, kasa, transfer } = await cashBooks(server);
     await owner.post('/transfers', transfer);
     await owner.pay(kasa, undefined, '500', { kind: 'other_expense' });
     expect((await owner.get('/home')).cash_chart.at(-1)).toMatchObject({ income: '0.00', expense: '500.00' });
   });
 
   test('a transfer needs two accounts and a day that has come, and stays a transfer', async () => {
-    const { owner, kasa, bank, transfer, cash } = await books();
+    const { owner, kasa, bank, transfer, cash } = await cashBooks(server);
     const add = async (fields) => (await owner.send('POST', '/transfers', { ...transfer, ...fields })).body.fields;
     expect(await add({ to_account_id: kasa.id })).toEqual({ to_account_id: 'same_account' });
     expect(await add({ date: addDays(owner.today, 1) })).toEqual({ date: 'future_date' });
@@ -195,7 +171,7 @@ describe('transfers', () => {
 });
 
 test('closed books take no movement in, out or changed, nor a new opening balance, until they are reopened', async () => {
-  const { owner, kasa, bank, payment, transfer, cash } = await books();
+  const { owner, kasa, bank, payment, transfer, cash } = await cashBooks(server);
   const date = '2026-09-29';
   const closed = await owner.post('/cash-movements', { ...payment, date });
   const open = await owner.post('/cash-movements', { ...payment, date: '2026-10-01' });
@@ -224,7 +200,7 @@ test('closed books take no movement in, out or changed, nor a new opening balanc
 });
 
 test('nothing that a movement points to can be deleted', async () => {
-  const { owner, kasa, bank, ahmet } = await books();
+  const { owner, kasa, bank, ahmet } = await cashBooks(server);
   const [usta, plumber, project] = [await owner.addContractor(), await owner.addContractor(), await owner.addProject()];
   const job = await owner.assign(plumber, '100');
   await owner.pay(kasa, ahmet, '1');
@@ -237,65 +213,4 @@ test('nothing that a movement points to can be deleted', async () => {
     expect(await owner.send('DELETE', `/${list}/${id}`), list).toMatchObject(refused(409, 'has_movements'));
   }
   expect((await owner.send('DELETE', `/cash-accounts/${bank.id}`)).status).toBe(204);
-});
-
-describe('permissions', () => {
-  test('without cash every cash route is refused, and a balance still counts the payments', async () => {
-    const { owner, kasa, ahmet, payment, transfer } = await books();
-    const paid = await owner.post('/cash-movements', payment);
-    const member = await owner.addSubuser({ staff: 'edit' });
-
-    for (const request of [
-      ...['/cash-accounts', `/cash-accounts/${kasa.id}`, '/cash-movements', pathOf(paid)].map((path) => ['GET', path]),
-      ['POST', '/cash-movements', payment],
-      ['POST', '/cash-movements/bulk', { movements: [payment] }],
-      ['POST', '/transfers', transfer],
-      ['DELETE', pathOf(paid)],
-    ]) {
-      expect((await member.send(...request)).status, request[1]).toBe(403);
-    }
-    expect((await member.get(`/staff/${ahmet.id}`)).balance).toBe('-500.00');
-    const statement = await member.get(`/staff/${ahmet.id}/statement`);
-    expect(statement).toMatchObject({ closing_balance: '-500.00', items: [{ amount: '-500.00' }] });
-    expect(JSON.stringify(statement)).not.toMatch(new RegExp(`Kasa|${kasa.id}`));
-  });
-
-  test("cash alone shows the other party's name, and neither their balance nor a way to change it", async () => {
-    const { owner, kasa, ahmet, payment, movements } = await books();
-    const paid = await owner.post('/cash-movements', payment);
-    const expense = await owner.pay(kasa, undefined, '5', { kind: 'other_expense' });
-    const cashier = await owner.addSubuser({ cash: 'edit' });
-
-    expect(await cashier.get(pathOf(paid))).toMatchObject({ party_name: 'Ahmet' });
-    for (const request of [
-      ['GET', `/staff/${ahmet.id}`],
-      ['GET', '/pay-day'],
-      ['POST', '/cash-movements', { ...payment, expected_balance: '1' }],
-      ['PATCH', pathOf(paid), { amount: '1' }],
-      ['PATCH', pathOf(paid), { kind: 'other_expense', ref_id: null }],
-      ['PATCH', pathOf(expense), { kind: 'staff_payment', ref_id: ahmet.id }],
-      ['DELETE', pathOf(paid)],
-    ]) {
-      expect(await cashier.send(...request), JSON.stringify(request)).toMatchObject(refused(403, 'not_permitted'));
-    }
-    await cashier.delete(pathOf(expense));
-    expect(await movements()).toEqual([paid]);
-  });
-
-  test("a payment needs cash edit and view on the party's own module", async () => {
-    const { owner, payment } = await books();
-    const payments = [
-      payment,
-      { ...payment, kind: 'contractor_payment', ref_id: (await owner.addContractor()).id },
-      { ...payment, kind: 'collection', ref_id: (await owner.addProject()).id },
-    ];
-    const statusesWith = async (permissions) => {
-      const member = await owner.addSubuser(permissions);
-      return Promise.all(payments.map(async (body) => (await member.send('POST', '/cash-movements', body)).status));
-    };
-    expect(await statusesWith({ cash: 'edit', staff: 'view' })).toEqual([201, 403, 403]);
-    expect(await statusesWith({ cash: 'edit', given: 'view' })).toEqual([403, 201, 403]);
-    expect(await statusesWith({ cash: 'edit', taken: 'view' })).toEqual([403, 403, 201]);
-    expect(await statusesWith({ cash: 'view', staff: 'edit', given: 'edit', taken: 'edit' })).toEqual([403, 403, 403]);
-  });
 });
