@@ -1,3 +1,4 @@
+import './src/services/no-eval';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 

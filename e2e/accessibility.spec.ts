@@ -27,7 +27,7 @@ async function fill(owner) {
 
 /** For each screen: its URL's parameters, and the controls to press on it, one after another. */
 const toursOf = ({ person, account, contractor, project }) => ({
-  Home: { press: [/^Ahmet/, 'Delete'] },
+  Home: { press: [/Ahmet/, 'Delete'] },
   Crew: { press: ['Everyone', 'Add overtime', 'Set all…'] },
   Backdated: { query: `?staff_id=${person.id}` },
   StaffList: { press: ['Add staff member', 'Save'] },

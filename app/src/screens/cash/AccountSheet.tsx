@@ -15,7 +15,7 @@ import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { call } from '@/services/api';
-import { HistoryButton } from './HistoryButton';
+import { HistoryButton } from '@/components/HistoryButton';
 
 interface Props {
   account?: CashAccount;

@@ -5,7 +5,7 @@ import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
 import type { Saver } from '@/hooks/useSave';
 import { useAccounts } from './useAccounts';
-import { isInDoubt, useHeld } from './useHeld';
+import { isInDoubt, useHeld } from '@/hooks/useHeld';
 
 /** Warns of each account that saving would take below zero, which is allowed. */
 export function BelowZero({ change, saver }: { change: FlowChange; saver: Saver }): ReactElement {

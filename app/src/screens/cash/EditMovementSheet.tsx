@@ -8,12 +8,12 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { describeDeletion, movementTitle } from './describe-movement';
-import { HistoryButton } from './HistoryButton';
+import { HistoryButton } from '@/components/HistoryButton';
 import { bodyOf, flowOf, savedValues } from './movement-values';
 import { MovementFields } from './MovementFields';
 import { PartyBalance } from './PartyBalance';
 import { useAccounts } from './useAccounts';
-import { isInDoubt, useHeld } from './useHeld';
+import { isInDoubt, useHeld } from '@/hooks/useHeld';
 import { usePartyBalance, useWorkOptions } from './useMovementParty';
 import { useMovementValues } from './useMovementValues';
 

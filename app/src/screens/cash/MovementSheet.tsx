@@ -9,10 +9,10 @@ import { useMe } from '@/hooks/useMe';
 import { call } from '@/services/api';
 import { movementTitle } from './describe-movement';
 import { EditMovementSheet } from './EditMovementSheet';
-import { HistoryButton } from './HistoryButton';
+import { HistoryButton } from '@/components/HistoryButton';
 import { MovementFacts } from './MovementFacts';
 import { useCanPay } from './useCanPay';
-import { useFirstFresh, useHeld } from './useHeld';
+import { useFirstFresh, useHeld } from '@/hooks/useHeld';
 
 /** Edits or deletes any movement. It only shows one that is in closed books, or that the member may not change. */
 export function MovementSheet({ id, onClose }: { id: string; onClose(): void }): ReactElement {

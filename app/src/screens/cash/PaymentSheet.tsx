@@ -12,7 +12,7 @@ import { flowOf, noParticularWork, workValue } from './movement-values';
 import { MovementFields } from './MovementFields';
 import { NewMovementFormSheet } from './NewMovementFormSheet';
 import { PartyBalance } from './PartyBalance';
-import { isInDoubt, useHeld } from './useHeld';
+import { isInDoubt, useHeld } from '@/hooks/useHeld';
 import { useMovementValues } from './useMovementValues';
 import { usePaymentForm, type PaymentProps, type Work } from './usePaymentForm';
 

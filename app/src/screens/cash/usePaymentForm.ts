@@ -10,7 +10,7 @@ import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { bodyOf, newValues, workValue, type MovementValues } from './movement-values';
 import { rememberAccount, useOfferedAccount } from './useAccounts';
-import { isInDoubt } from './useHeld';
+import { isInDoubt } from '@/hooks/useHeld';
 
 /** Something that a contractor can be paid for: an assignment, or all their work on a project. */
 export interface Work {

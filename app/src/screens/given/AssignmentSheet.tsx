@@ -16,8 +16,8 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { call } from '@/services/api';
-import { HistoryButton } from '../cash/HistoryButton';
-import { useFirstFresh } from '../cash/useHeld';
+import { HistoryButton } from '@/components/HistoryButton';
+import { useFirstFresh } from '@/hooks/useHeld';
 import { JobFacts } from './JobFacts';
 import { OverPriceNotice } from './OverPriceNotice';
 import { PlaceFields } from './PlaceFields';
@@ -32,7 +32,9 @@ export function AssignmentSheet({ id, onClose }: { id: string; onClose(): void }
   if (job && canEdit) return <AssignmentForm job={job} onClose={onClose} />;
   return (
     <Sheet title={t('given.job')} actions={<HistoryButton rowId={id} />} onClose={onClose}>
-      <Loaded query={{ ...loaded, data: job }}>{(shown) => <JobFacts job={shown} whole withProject withStatus />}</Loaded>
+      <Loaded query={{ ...loaded, data: job }}>
+        {(shown) => <JobFacts job={shown} whole withProject withStatus />}
+      </Loaded>
     </Sheet>
   );
 }
@@ -82,7 +84,11 @@ function AssignmentForm({ job, onClose }: { job: Assignment; onClose(): void }):
         hint={clientPrice ? t('given.clientPrice', { amount: money(clientPrice) }) : undefined}
       />
       {job.item_agreed && (
-        <OverPriceNotice typed={typed} alreadyAgreed={subtract(job.item_agreed, job.agreed_amount)} clientPrice={clientPrice} />
+        <OverPriceNotice
+          typed={typed}
+          alreadyAgreed={subtract(job.item_agreed, job.agreed_amount)}
+          clientPrice={clientPrice}
+        />
       )}
       {isRevised && <Notice message={t('given.revision', { amount: money(job.agreed_amount) })} />}
       <ChoiceField form={form} name="status" label={t('common.status')} choices={statusChoices(locale)} />

@@ -6,7 +6,7 @@ import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { call } from '@/services/api';
 import { PaymentSheet } from '../cash/PaymentSheet';
-import { useFirstFresh } from '../cash/useHeld';
+import { useFirstFresh } from '@/hooks/useHeld';
 import { acrossProjects, jobsOf, wholeProject } from './payable-works';
 
 interface Props {
@@ -22,7 +22,9 @@ export function ContractorPaymentSheet({ contractor, projectId, onClose }: Props
   const query = { contractor_id: contractor.id, taken_project_id: projectId, unpaid: 'true' } as const;
   const jobs = useAll(call(assignmentRoutes.list, { query }));
   // A project's own page can pay it ahead, so there its row is wanted even when it is settled.
-  const projects = useAll(call(givenProjectRoutes.list, { query: projectId ? { ...query, unpaid: undefined } : query }));
+  const projects = useAll(
+    call(givenProjectRoutes.list, { query: projectId ? { ...query, unpaid: undefined } : query }),
+  );
 
   const { works, meant } = useMemo(() => {
     const [project] = projects.data ?? [];
@@ -42,5 +44,13 @@ export function ContractorPaymentSheet({ contractor, projectId, onClose }: Props
       </Sheet>
     );
   }
-  return <PaymentSheet kind="contractor_payment" party={contractor} works={works} initialWorkKey={meant?.key} onClose={onClose} />;
+  return (
+    <PaymentSheet
+      kind="contractor_payment"
+      party={contractor}
+      works={works}
+      initialWorkKey={meant?.key}
+      onClose={onClose}
+    />
+  );
 }

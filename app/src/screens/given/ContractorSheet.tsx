@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { call } from '@/services/api';
-import { HistoryButton } from '../cash/HistoryButton';
+import { HistoryButton } from '@/components/HistoryButton';
 import { useContractors } from './useContractors';
 
 interface Props {

@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { HistoryButton } from '@/screens/cash/HistoryButton';
+import { HistoryButton } from '@/components/HistoryButton';
 import { call } from '@/services/api';
 import { CorrectionNotice } from './WageNotices';
 import { describePeriod } from './wages';

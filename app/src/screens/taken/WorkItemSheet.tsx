@@ -19,7 +19,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { call } from '@/services/api';
-import { useFirstFresh } from '../cash/useHeld';
+import { useFirstFresh } from '@/hooks/useHeld';
 
 interface Props {
   projectId: string;

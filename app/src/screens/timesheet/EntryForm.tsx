@@ -14,7 +14,7 @@ import { useProjectOptions } from '@/hooks/useProjects';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { call } from '@/services/api';
 import { describeMark } from '@/utils/describe-mark';
-import { HistoryButton } from '../cash/HistoryButton';
+import { HistoryButton } from '@/components/HistoryButton';
 import { MarkFields } from './MarkFields';
 import { requestToSave } from './saving';
 import { describeEntry } from './wording';

@@ -11,7 +11,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
-import { useFirstFresh } from '../cash/useHeld';
+import { useFirstFresh } from '@/hooks/useHeld';
 import { EntryForm } from './EntryForm';
 import { useClosedBooks } from './useClosedBooks';
 import { describeEntry } from './wording';

@@ -4,7 +4,7 @@ import { SaveBar } from '@/components/form/SaveBar';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
 import { BelowZero } from '../BelowZero';
-import { isInDoubt } from '../useHeld';
+import { isInDoubt } from '@/hooks/useHeld';
 import type { PayDay } from './usePayDay';
 
 /** The warnings stand here rather than under the list, where a long crew would push them out of sight. */

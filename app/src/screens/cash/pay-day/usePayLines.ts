@@ -5,7 +5,7 @@ import { useCallback, useState } from 'react';
 import { useAll, type Loadable } from '@/hooks/useApi';
 import { useToday } from '@/hooks/useMe';
 import { call } from '@/services/api';
-import { useFirstFresh } from '../useHeld';
+import { useFirstFresh } from '@/hooks/useHeld';
 
 export interface PayLines {
   /** Its data is there once the lines are filled in for `upTo`. */
