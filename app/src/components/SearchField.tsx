@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { radius, size, space, typeScale } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
@@ -16,8 +16,9 @@ interface Props {
 export function SearchField({ value, onChange, autoFocus }: Props): ReactElement {
   const { t } = useLocale();
   const styles = useStyles();
+  const [hasFocus, setHasFocus] = useState(false);
   return (
-    <Row style={styles.field}>
+    <Row style={[styles.field, hasFocus && styles.focused]}>
       <Icon name="search" size={18} />
       <TextInput
         role="searchbox"
@@ -26,6 +27,8 @@ export function SearchField({ value, onChange, autoFocus }: Props): ReactElement
         placeholderTextColor={useTheme().muted}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setHasFocus(true)}
+        onBlur={() => setHasFocus(false)}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
@@ -47,6 +50,7 @@ export function SearchField({ value, onChange, autoFocus }: Props): ReactElement
 
 const useStyles = themedStyles((theme) => ({
   field: { backgroundColor: theme.track, borderRadius: radius.m, paddingLeft: space.m - space.xs },
+  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2, outlineColor: theme.blue.text },
   input: {
     ...typeScale.input,
     flex: 1,

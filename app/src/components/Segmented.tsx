@@ -31,6 +31,7 @@ export function Segmented<Value extends string | number>(props: Props<Value>): R
   const { label, segments, value, onChange, tabs, disabled, style } = props;
   const theme = useTheme();
   const styles = useStyles();
+  const tabStop = segments.find((segment) => segment.value === value) ?? segments[0];
   return (
     <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
       {segments.map(({ tone, ...segment }) => {
@@ -41,6 +42,7 @@ export function Segmented<Value extends string | number>(props: Props<Value>): R
             {...(tabs ? { role: 'tab', 'aria-selected': isChosen } : { role: 'radio', 'aria-checked': isChosen })}
             aria-label={segment.accessibleName}
             disabled={disabled}
+            isTabStop={segment.value === tabStop?.value}
             onPress={() => {
               haptics.selected();
               onChange(segment.value);

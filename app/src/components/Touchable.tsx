@@ -1,27 +1,22 @@
-import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { keyProps } from './keyboard';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   style?: StyleProp<ViewStyle>;
   onPress?(): void;
+  /** Of a group of choices only one is: the arrow keys reach the others. */
+  isTabStop?: boolean;
   children?: ReactNode;
 }
 
 /** The light base of every control: it has a role, shows that it was pressed, and works by keyboard. */
-export function Touchable({ role = 'button', style, onPress, ...props }: TouchableProps): ReactElement {
-  // On the web only buttons answer to the space bar by themselves.
-  const keyboard = role !== 'button' && {
-    onKeyDown(event: KeyboardEvent): void {
-      if (event.key !== ' ' || props.disabled) return;
-      event.preventDefault();
-      onPress?.();
-    },
-  };
+export function Touchable({ role = 'button', style, onPress, isTabStop = true, ...props }: Props): ReactElement {
   return (
     <Pressable
       role={role}
       {...props}
-      {...keyboard}
+      {...keyProps({ role, onPress, isTabStop, disabled: props.disabled })}
       onPress={() => onPress?.()}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />

@@ -30,7 +30,7 @@ function ScreenStack({ first }: { first: ScreenName }): ReactElement {
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
     >
       {reachableScreens(useContext(MeContext)).map((name) => (
-        <Stack.Screen key={name} name={name} component={(screens[name] ?? screens.More) as ComponentType} />
+        <Stack.Screen key={name} name={name} component={screens[name] as ComponentType} />
       ))}
     </Stack.Navigator>
   );

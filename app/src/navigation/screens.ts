@@ -13,7 +13,7 @@ import * as timesheet from '@/screens/timesheet';
 import type { ScreenName, ScreenProps } from './routes';
 
 /** Each feature exports its screens under their names in `ScreenParams`. */
-export const screens: { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> } = {
+export const screens: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> } = {
   ...auth,
   ...home,
   ...timesheet,

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 export interface Question {
@@ -27,12 +28,18 @@ interface Overlays {
 
 export const useOverlays = create<Overlays>(() => ({ sheets: [] }));
 
+/** iOS ignores a dialog that opens or closes while another is on its way out, so there `next` waits a moment. */
+export function afterDismissal(next: () => void): void {
+  if (Platform.OS === 'ios') setTimeout(next, 80);
+  else next();
+}
+
 export function ask(question: Question): Promise<Reply> {
   useOverlays.getState().question?.reply('cancel');
   return new Promise((resolve) => {
     const reply = (answer: Reply): void => {
       useOverlays.setState({ question: undefined });
-      resolve(answer);
+      afterDismissal(() => resolve(answer));
     };
     useOverlays.setState({ question: { ...question, reply } });
   });

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { radius, space, typeScale } from '@/constants/theme';
+import { focusMark } from '../keyboard';
 
 export type InputProps = ComponentProps<typeof TextInput>;
 
@@ -14,6 +15,9 @@ export function Input({ style, ...props }: InputProps): ReactElement {
       outlineStyle={styles.outline}
       contentStyle={props.multiline && styles.lines}
       style={[styles.input, !props.multiline && styles.oneLine, style]}
+      // A form that is refused keeps its focus, and its keyboard.
+      blurOnSubmit={props.onSubmitEditing && false}
+      {...(props.autoFocus && focusMark('autofocus'))}
       {...props}
     />
   );

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProp
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import { useScreenFocus } from '../keyboard';
 import { ToastHost } from '../overlays/ToastHost';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
@@ -30,13 +31,18 @@ export function Screen({ title, actions, footer, fullWidth, children }: Props): 
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const bottom = useContext(TabBarHeight) + insets.bottom;
+  const focus = useScreenFocus();
   const hasFooter = Boolean(footer);
   const underBars = useMemo(() => ({ top: size.header, bottom: hasFooter ? 0 : bottom }), [hasFooter, bottom]);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
-      <View role="main" style={[styles.fill, { paddingBottom: bottom, paddingRight: insets.right }]}>
+      <View
+        role="main"
+        {...focus}
+        style={[styles.fill, styles.noRing, { paddingBottom: bottom, paddingRight: insets.right }]}
+      >
         <Header title={title} actions={actions} fullWidth={fullWidth} />
         <OfflineBanner />
         <View style={styles.fill}>
@@ -84,6 +90,7 @@ export function Blocks({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  noRing: { outlineStyle: 'solid', outlineWidth: 0 },
   readable: { width: '100%', maxWidth: size.content, alignSelf: 'center', paddingHorizontal: space.m },
   footerContent: { paddingVertical: space.s },
   blocks: { gap: space.m - space.xs },

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { space } from '@/constants/theme';
 import type { Loadable } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
 import { CardSlice } from '../Card';
+import { EmptyState } from '../EmptyState';
 import { LoadState } from '../Loaded';
 import { Blocks, useScreenScrolling } from './Screen';
 
@@ -16,12 +18,16 @@ interface Props<Row> extends Pick<FlatListProps<Row>, 'extraData' | 'initialNumT
   footer?: ReactNode;
   /** Shown when the list has loaded and has no rows. */
   empty: ReactNode;
+  /** What was typed into its search field. With it, no rows means that nothing matches. */
+  search?: string;
   ref?: Ref<FlatList<Row>>;
 }
 
 /** A screen's long list, drawn as one card and only as far as it is seen. */
 export function ScreenList<Row extends { id: string }>(props: Props<Row>): ReactElement {
-  const { query, rows = [], renderRow, header, footer, empty, ...listProps } = props;
+  const { query, rows = [], renderRow, header, footer, empty, search, ...listProps } = props;
+  const { t } = useLocale();
+  const noRows = search ? <EmptyState icon="search" message={t('common.nothingFound')} /> : <>{empty}</>;
   return (
     <FlatList
       initialNumToRender={12}
@@ -44,7 +50,7 @@ export function ScreenList<Row extends { id: string }>(props: Props<Row>): React
           </Blocks>
         </View>
       }
-      ListEmptyComponent={query.data === undefined ? null : <>{empty}</>}
+      ListEmptyComponent={query.data === undefined ? null : noRows}
       ListFooterComponent={footer ? <Blocks>{footer}</Blocks> : null}
       ListFooterComponentStyle={styles.footer}
     />

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { matchesSearch } from '@timesheet/domain/text/search';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
+import { afterDismissal } from '@/services/overlays';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
@@ -47,6 +48,11 @@ export function PickerSheet<Value extends string | null>({
     onClose();
   }
 
+  function finishAdding(added?: Value): void {
+    setIsAdding(false);
+    if (added !== undefined) afterDismissal(() => pick(added));
+  }
+
   return (
     <Sheet
       list
@@ -76,7 +82,7 @@ export function PickerSheet<Value extends string | null>({
           />
         )}
       />
-      {add && isAdding && add.sheet((added) => (added === undefined ? setIsAdding(false) : pick(added)))}
+      {add && isAdding && add.sheet(finishAdding)}
     </Sheet>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Modal } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
@@ -8,6 +7,7 @@ import { useOverlays } from '@/services/overlays';
 import { Button } from '../Button';
 import { Column } from '../layout/Stack';
 import { Text } from '../Text';
+import { Overlay } from './Overlay';
 
 /** Shows the open question if this is the topmost sheet, or the app's root while there is none. */
 export function QuestionHost({ sheetId }: { sheetId?: string }): ReactElement | null {
@@ -18,13 +18,7 @@ export function QuestionHost({ sheetId }: { sheetId?: string }): ReactElement | 
 
   const cancel = (): void => question.reply('cancel');
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={question.title}
-      onRequestClose={cancel}
-    >
+    <Overlay label={question.title} onClose={cancel}>
       <Dialog visible dismissable={false} style={styles.dialog}>
         <Column gap="m" style={styles.content}>
           <Text variant="title" role="heading" aria-level={2}>
@@ -45,7 +39,7 @@ export function QuestionHost({ sheetId }: { sheetId?: string }): ReactElement | 
           </Column>
         </Column>
       </Dialog>
-    </Modal>
+    </Overlay>
   );
 }
 

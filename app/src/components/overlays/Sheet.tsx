@@ -1,15 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
 import { useOverlays } from '@/services/overlays';
 import { IconButton } from '../Button';
+import { focusMark } from '../keyboard';
 import { OfflineBanner } from '../layout/OfflineBanner';
 import { Column, Row } from '../layout/Stack';
 import { Text } from '../Text';
+import { Overlay } from './Overlay';
 import { QuestionHost } from './QuestionHost';
 import { ToastHost } from './ToastHost';
 
@@ -41,7 +43,7 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
 
   if (!isFocused) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { paddingTop: insets.top + space.l }, isWide && styles.centred]}
@@ -56,7 +58,7 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
             <IconButton tone="grey" icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           <OfflineBanner />
-          <View style={styles.body}>
+          <View {...focusMark('fields')} style={styles.body}>
             {list ? (
               children
             ) : (
@@ -70,7 +72,7 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
         </View>
       </KeyboardAvoidingView>
       <QuestionHost sheetId={id} />
-    </Modal>
+    </Overlay>
   );
 }
 

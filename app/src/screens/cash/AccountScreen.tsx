@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BalanceCard } from '@/components/BalanceCard';
 import { Button, IconButton } from '@/components/Button';
-import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { PendingScreen } from '@/components/layout/PendingScreen';
+import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
-import { LoadState } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
@@ -35,15 +35,7 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): Re
   const [sheet, setSheet] = useState<OwnKind | 'account'>();
   const close = (): void => setSheet(undefined);
 
-  if (!account) {
-    return (
-      <Screen title={t('cash.account')}>
-        <ScreenScroll>
-          <LoadState query={query} />
-        </ScreenScroll>
-      </Screen>
-    );
-  }
+  if (!account) return <PendingScreen title={t('cash.account')} query={query} />;
   return (
     <Screen
       title={account.name}

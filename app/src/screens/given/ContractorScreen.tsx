@@ -1,7 +1,7 @@
 import { contractorRoutes } from '@timesheet/domain/given/contract';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/Button';
-import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { PendingScreen } from '@/components/layout/PendingScreen';
 import { LoadState } from '@/components/Loaded';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
@@ -19,15 +19,7 @@ export function ContractorScreen({ route, navigation }: ScreenProps<'Contractor'
   const [isEditing, setIsEditing] = useState(false);
   const contractor = query.data;
 
-  if (!contractor) {
-    return (
-      <Screen title={t('given.contractor')}>
-        <ScreenScroll>
-          <LoadState query={query} />
-        </ScreenScroll>
-      </Screen>
-    );
-  }
+  if (!contractor) return <PendingScreen title={t('given.contractor')} query={query} />;
   return (
     <>
       <WorkAccount
@@ -36,7 +28,9 @@ export function ContractorScreen({ route, navigation }: ScreenProps<'Contractor'
         facts={<ContactFacts contractor={contractor} />}
         details={<LoadState query={query} />}
       />
-      {isEditing && <ContractorSheet contractor={contractor} onClose={() => setIsEditing(false)} onDeleted={navigation.goBack} />}
+      {isEditing && (
+        <ContractorSheet contractor={contractor} onClose={() => setIsEditing(false)} onDeleted={navigation.goBack} />
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useSave } from '@/hooks/useSave';
 import { call } from '@/services/api';
+import { afterDismissal } from '@/services/overlays';
 import { CodeSheet } from './CodeSheet';
 import type { MemberWithCode } from './describe-member';
 import { MemberActions } from './MemberActions';
@@ -30,6 +31,11 @@ export function LinkLoginSheet({ person, onClose }: Props): ReactElement {
   const submit = (): void => void saver.save(invite, { onSaved: setIssued });
   const footer = logins.data && !login && <SaveBar form={{ saver, submit }} label={t('members.createCode')} />;
 
+  function closeBoth(): void {
+    setIssued(undefined);
+    afterDismissal(onClose);
+  }
+
   return (
     <Sheet title={t('members.linkLogin')} onClose={onClose} footer={footer}>
       <Text>{t('members.viewerSees', { name: person.name })}</Text>
@@ -43,7 +49,7 @@ export function LinkLoginSheet({ person, onClose }: Props): ReactElement {
           )
         }
       </Loaded>
-      {issued && <CodeSheet issued={issued} onClose={onClose} />}
+      {issued && <CodeSheet issued={issued} onClose={closeBoth} />}
     </Sheet>
   );
 }

@@ -11,6 +11,7 @@ import { TextField } from '@/components/form/TextField';
 import { Row } from '@/components/layout/Stack';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
+import { afterDismissal } from '@/services/overlays';
 import { CodeSheet } from './CodeSheet';
 import { memberName, presetNames, presetOf, type MemberWithCode } from './describe-member';
 import { MemberActions } from './MemberActions';
@@ -38,6 +39,11 @@ export function SubuserSheet({ member, onClose }: { member?: Member; onClose(): 
 
   function startFrom(preset: Preset): void {
     for (const module of modules) form.setValue(module, presets[preset][module], { shouldDirty: true });
+  }
+
+  function closeBoth(): void {
+    setIssued(undefined);
+    afterDismissal(onClose);
   }
 
   return (
@@ -72,7 +78,7 @@ export function SubuserSheet({ member, onClose }: { member?: Member; onClose(): 
           choices={choices}
         />
       ))}
-      {issued && <CodeSheet issued={issued} onClose={onClose} />}
+      {issued && <CodeSheet issued={issued} onClose={closeBoth} />}
     </FormSheet>
   );
 }

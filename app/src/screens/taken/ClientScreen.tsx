@@ -2,8 +2,8 @@ import { clientRoutes } from '@timesheet/domain/taken/contract';
 import { useState, type ReactElement } from 'react';
 import { BalanceCard } from '@/components/BalanceCard';
 import { Button, IconButton } from '@/components/Button';
-import { Screen, ScreenScroll } from '@/components/layout/Screen';
-import { LoadState } from '@/components/Loaded';
+import { PendingScreen } from '@/components/layout/PendingScreen';
+import { Screen } from '@/components/layout/Screen';
 import { useApi } from '@/hooks/useApi';
 import { useDetailTabs } from '@/hooks/useDetailTabs';
 import { useLocale } from '@/hooks/useLocale';
@@ -32,15 +32,7 @@ export function ClientScreen({ route, navigation }: ScreenProps<'Client'>): Reac
     { value: 'summary', label: t('common.summary') },
   ]);
 
-  if (!client) {
-    return (
-      <Screen title={t('taken.client')}>
-        <ScreenScroll>
-          <LoadState query={query} />
-        </ScreenScroll>
-      </Screen>
-    );
-  }
+  if (!client) return <PendingScreen title={t('taken.client')} query={query} />;
 
   const header = (
     <>
@@ -60,7 +52,7 @@ export function ClientScreen({ route, navigation }: ScreenProps<'Client'>): Reac
       actions={
         <>
           {canEdit && <IconButton icon="pencil" label={t('taken.editClient')} onPress={() => setIsEditing(true)} />}
-          {tab === 'summary' && <SummaryExport summary={summary} />}
+          <SummaryExport summary={summary} />
         </>
       }
     >

@@ -43,14 +43,8 @@ export function ProjectList({ clientId, header, add }: Props): ReactElement {
           onPress={() => open('Project', { id })}
         />
       )}
-      empty={
-        <EmptyState
-          icon="business-outline"
-          tone="indigo"
-          message={t(search ? 'common.nothingFound' : 'taken.noProjects')}
-          action={!search && add}
-        />
-      }
+      search={search}
+      empty={<EmptyState icon="business-outline" tone="indigo" message={t('taken.noProjects')} action={add} />}
     />
   );
 }

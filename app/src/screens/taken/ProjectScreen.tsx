@@ -2,8 +2,8 @@ import { view } from '@timesheet/domain/access/permissions';
 import { projectRoutes } from '@timesheet/domain/taken/contract';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/Button';
-import { Screen, ScreenScroll } from '@/components/layout/Screen';
-import { LoadState } from '@/components/Loaded';
+import { PendingScreen } from '@/components/layout/PendingScreen';
+import { Screen } from '@/components/layout/Screen';
 import { useApi } from '@/hooks/useApi';
 import { useDetailTabs } from '@/hooks/useDetailTabs';
 import { useLocale } from '@/hooks/useLocale';
@@ -35,15 +35,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): Re
     useCan(view('notes')) && { value: 'notes', label: t('common.notes') },
   ]);
 
-  if (!project) {
-    return (
-      <Screen title={t('common.project')}>
-        <ScreenScroll>
-          <LoadState query={query} />
-        </ScreenScroll>
-      </Screen>
-    );
-  }
+  if (!project) return <PendingScreen title={t('common.project')} query={query} />;
 
   const close = (): void => setSheet(undefined);
   const header = (
@@ -59,7 +51,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): Re
       actions={
         <>
           {canEdit && <IconButton icon="pencil" label={t('taken.editProject')} onPress={() => setSheet('edit')} />}
-          {tab === 'summary' && <SummaryExport summary={summary} />}
+          <SummaryExport summary={summary} />
         </>
       }
     >

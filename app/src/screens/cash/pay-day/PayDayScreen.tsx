@@ -61,16 +61,13 @@ export function PayDayScreen(): ReactElement {
             )}
           </>
         }
+        search={search}
         empty={
-          search ? (
-            <EmptyState icon="search" message={t('common.nothingFound')} />
-          ) : (
-            <EmptyState
-              icon="people-outline"
-              message={t('payDay.nobody')}
-              action={{ label: t('payDay.toStaff'), onPress: () => open('StaffList') }}
-            />
-          )
+          <EmptyState
+            icon="people-outline"
+            message={t('payDay.nobody')}
+            action={{ label: t('payDay.toStaff'), onPress: () => open('StaffList') }}
+          />
         }
       />
       {isPicking && (

@@ -1,0 +1,20 @@
+import type { Role, View } from 'react-native';
+import type { Ref } from 'react';
+
+export interface Control {
+  role: Role;
+  onPress?(): void;
+  disabled?: boolean | null;
+  isTabStop: boolean;
+}
+
+// Phones move focus by themselves. The web's versions of these are in keyboard.web.ts.
+
+/** Props that make a control answer to the keys that its role promises. */
+export const keyProps: (control: Control) => object = () => ({});
+
+/** Props that tell a dialog where its fields are, and which of them starts with focus. */
+export const focusMark: (mark: 'fields' | 'autofocus') => object = () => ({});
+
+/** Props for a screen's root, so that focus follows the user to the screen and back. */
+export const useScreenFocus: () => { ref?: Ref<View> } = () => ({});

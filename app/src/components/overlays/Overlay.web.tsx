@@ -1,0 +1,48 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Modal } from 'react-native';
+import type { OverlayProps } from './Overlay';
+
+/** For each open dialog: the control that opened it, then the one that opened that control's dialog, and so on. */
+const openersOf = new WeakMap<Element, HTMLElement[]>();
+
+function currentOpeners(): HTMLElement[] {
+  const opener = document.activeElement as HTMLElement;
+  const around = opener.closest('[aria-modal], [role=main]');
+  return around ? [opener, ...(openersOf.get(around) ?? [around as HTMLElement])] : [opener];
+}
+
+function giveFocusBack(openers: HTMLElement[]): void {
+  const topmost = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
+  openers.find((opener) => topmost.contains(opener))?.focus({ preventScroll: true });
+}
+
+/** Touch users get the on-screen keyboard only where a field asks for it. */
+function focusFirstField(dialog: HTMLElement, byKeyboard: boolean): void {
+  const first = byKeyboard
+    ? dialog.querySelector<HTMLElement>('[data-fields] :is(input, textarea, [tabindex="0"])')
+    : null;
+  (dialog.querySelector<HTMLElement>('[data-autofocus]') ?? first)?.focus();
+}
+
+/** The web's Modal traps focus, but starts on Close, and loses the opener when a field takes focus by itself. */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+  const [openers] = useState(currentOpeners);
+  const [byKeyboard] = useState(() => document.querySelector(':focus-visible') !== null);
+  const [dialog, setDialog] = useState<HTMLElement | null>(null);
+
+  useEffect(() => {
+    if (!dialog) return undefined;
+    openersOf.set(dialog, openers);
+    const enter = (): void => focusFirstField(dialog, byKeyboard);
+    // Until its own trap has taken focus, the trap of a dialog below would take it back.
+    if (dialog.contains(document.activeElement)) enter();
+    else dialog.addEventListener('focusin', enter, { once: true });
+    return () => queueMicrotask(() => giveFocusBack(openers));
+  }, [dialog, openers, byKeyboard]);
+
+  return (
+    <Modal transparent {...{ ref: setDialog as never }} aria-label={label} onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}
