@@ -150,7 +150,7 @@ begin
     update timesheet_entries e
     set day_type = w.day_type, overtime_hours = w.overtime_hours, overtime_rate = w.overtime_rate,
         project_id = w.project_id, created_by = author, written_seq = default
-    from wanted w where e.company_id = company and e.id = w.standing_id and w.replaces
+    from wanted w where w.standing_id is not null and w.replaces and e.company_id = company and e.id = w.standing_id
   ), added as (
     insert into timesheet_entries (company_id, staff_id, date, day_type, overtime_hours, overtime_rate, project_id,
                                    wage_snapshot, created_by)

@@ -23,6 +23,8 @@ export async function startStandIn({ port = 0, ...options } = {}) {
   await migrate(database);
   const server = buildServer({ database, ...options });
   addFaultSwitch(server);
+  // A test that is busy for a minute would else send its next request down a connection that has just been closed.
+  server.server.keepAliveTimeout = 0;
   const origin = await server.listen({ host: '127.0.0.1', port });
 
   return {
