@@ -56,19 +56,15 @@ select 'given', a.contractor_id, true, r.amount, a.taken_project_id, a.company_i
 from assignment_revisions r
 join assignments a on a.company_id = r.company_id and a.id = r.assignment_id
 union all
--- A project's lines stand on its own statement and on its client's.
-select 'taken', p.subject_id, true, line.amount, p.id, p.company_id, line.id, line.id, line.source, line.date, line.seq,
-       line.kind, line.description, null, null, line.facts
-from (select id as subject_id, * from taken_projects union all select client_id, * from taken_projects) p,
-     lateral (
-       select id, 'work_item' as source, coalesce(p.start_date, added_on) as date, seq, 'work_item' as kind, description,
-              total as amount,
-              json_build_object('quantity', quantity::text, 'unit', unit, 'unit_price', unit_price::text) as facts
-       from work_items where company_id = p.company_id and project_id = p.id and is_receivable(p.status)
-       union all
-       select id, source, date, seq, kind, description, -cash_effect, for_party
-       from private.movement_lines where company_id = p.company_id and ref_id = p.id
-     ) line;
+select 'taken', ref_id, kind = 'collection', -cash_effect, project_id, company_id, id, source_id, source, date, seq,
+       kind, description, null, null, for_party
+from private.movement_lines
+union all
+select 'taken', w.project_id, is_receivable(p.status), w.total, w.project_id, w.company_id, w.id, w.id, 'work_item',
+       coalesce(p.start_date, w.added_on), w.seq, 'work_item', w.description, null, null,
+       json_build_object('quantity', w.quantity::text, 'unit', w.unit, 'unit_price', w.unit_price::text)
+from work_items w
+join taken_projects p on p.company_id = w.company_id and p.id = w.project_id;
 
 create view private.my_lines as
 select module, subject_id, project_id, id, source_id, source, date, seq, kind, description, amount, day_type,

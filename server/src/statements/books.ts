@@ -8,8 +8,10 @@ export type Total = { money: Sql } | { count: Sql };
 /** All that tells one statement from another. */
 export interface Book<Totals> {
   module: Module;
-  /** Picks its rows of `statement_lines`. */
-  lines: Sql;
+  /** Selects the ids whose lines it holds: its own, or for a client its projects'. */
+  subjects: Sql;
+  /** Narrows those lines. */
+  only?: Sql;
   totals: Record<keyof Totals, Total>;
   /** From the kept totals: `opening`, `balance` and each total over all time. No row if the member has no such subject. */
   kept: Sql;
@@ -20,7 +22,7 @@ const paidOff: Total = { money: sql`case when source = 'movement' then -amount e
 
 export const staffBook = (id: string): Book<StaffTotals> => ({
   module: 'staff',
-  lines: sql`subject_id = ${id}`,
+  subjects: sql`select ${id}::uuid`,
   totals: {
     earned: amountIf(sql`source = 'entry'`),
     adjusted: amountIf(sql`source = 'adjustment'`),
@@ -40,7 +42,7 @@ export const staffBook = (id: string): Book<StaffTotals> => ({
 
 export const accountBook = (id: string): Book<AccountTotals> => ({
   module: 'cash',
-  lines: sql`subject_id = ${id}`,
+  subjects: sql`select ${id}::uuid`,
   totals: { money_in: { money: sql`greatest(amount, 0)` }, money_out: { money: sql`greatest(-amount, 0)` } },
   kept: sql`
     select a.opening_balance as opening, a.balance, t.money_in, t.money_out
@@ -53,7 +55,8 @@ export function contractorBook(id: string, project?: string): Book<ContractorTot
     project === undefined ? sql`true` : project === 'none' ? sql`project_id is null` : sql`project_id = ${project}`;
   return {
     module: 'given',
-    lines: sql`subject_id = ${id} and ${inProject}`,
+    subjects: sql`select ${id}::uuid`,
+    only: inProject,
     totals: { agreed: amountIf(sql`source = 'assignment'`), paid: paidOff },
     kept: sql`
       select 0 as opening, t.* from contractors c, (
@@ -63,13 +66,13 @@ export function contractorBook(id: string, project?: string): Book<ContractorTot
   };
 }
 
-/** A client's or a project's. `projects` picks its projects, and `subjects` is the table that it is in. */
-const takenBook = (id: string, subjects: Sql, projects: Sql): Book<ClientTotals> => ({
+/** A client's or a project's. `projects` picks its projects, and `table` is the one that it is in. */
+const takenBook = (id: string, table: Sql, projects: Sql): Book<ClientTotals> => ({
   module: 'taken',
-  lines: sql`subject_id = ${id}`,
+  subjects: sql`select id from taken_projects where ${projects}`,
   totals: { total: amountIf(sql`source = 'work_item'`), collected: paidOff },
   kept: sql`
-    select 0 as opening, t.*, t.balance + t.collected as total from ${subjects} s, (
+    select 0 as opening, t.*, t.balance + t.collected as total from ${table} s, (
       select coalesce(sum(balance), 0) as balance, coalesce(sum(collected), 0) as collected
       from taken_project_rows where ${projects}) t
     where s.id = ${id}`,

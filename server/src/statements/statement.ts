@@ -21,8 +21,19 @@ const orders = {
   },
 };
 
-// The module stands in the text, so that the plan leaves out every other module's tables.
-const linesOf = ({ module, lines }: Book<unknown>): Sql => sql`module = '${raw(module)}' and ${lines}`;
+/**
+ * A book's lines that meet a condition, or the first `most` of each subject's. The module stands in the text, so that
+ * the plan leaves out every other module's tables, and the limit keeps the subject a condition inside the view.
+ */
+const linesOf = (
+  book: Book<unknown>,
+  condition: Sql,
+  view = raw('statement_lines'),
+  most: number | null = null,
+): Sql => sql`
+  select line.* from (${book.subjects}) subject (id),
+    lateral (select * from ${view} where module = '${raw(book.module)}' and subject_id = subject.id
+             and ${book.only ?? sql`true`} and ${condition} limit ${most}) line`;
 
 /** Works back from the kept totals, so that nothing before the period is read. */
 async function periodFigures<Totals>(
@@ -37,7 +48,7 @@ async function periodFigures<Totals>(
   );
   const sums = (dates: Sql): Sql => sql`
     select coalesce(sum(amount), 0) as change, ${join(totals.map(({ name, part }) => sql`coalesce(sum(${part}), 0) as ${name}`))}
-    from statement_lines where ${linesOf(book)} and ${dates}`;
+    from (${linesOf(book, dates)}) line`;
 
   const figures = await db.first<Figures<Totals>>(sql`
     with kept as (${book.kept}),
@@ -62,7 +73,6 @@ function findLines(db: Queries, book: Book<unknown>, query: StatementQuery): Pro
   const { from, to, cursor, kind, search, limit } = query;
   const { view, by, after } = orders[query.order];
   const conditions = [
-    linesOf(book),
     matching({ from, to }),
     cursor && sql`(date, seq) ${after} (${join(readCursor(cursor, { by: ['date', 'seq'] }))})`,
     kind && sql`kind = any (${kind.split(',')})`,
@@ -74,7 +84,7 @@ function findLines(db: Queries, book: Book<unknown>, query: StatementQuery): Pro
            case source when 'entry' then facts end as entry,
            case source when 'movement' then facts end as movement,
            case source when 'work_item' then facts end as work_item
-    from (select * from ${view} where ${join(conditions, ' and ')} limit ${limit + 1}) line
+    from (${linesOf(book, join(conditions, ' and '), view, limit + 1)} order by ${by} limit ${limit + 1}) line
     order by ${by}`);
 }
 
@@ -83,11 +93,11 @@ async function runningSums(db: Queries, book: Book<unknown>, query: StatementQue
   const last = lines.at(-1);
   if (!last) return [];
   const { by, upTo } = orders[query.order];
+  const throughLast = sql`${matching({ from: query.from, to: query.to })} and (date, seq) ${upTo} (${last.date}, ${last.seq})`;
   const rows = await db.all<{ sum: Money }>(sql`
     select sum from (
-      select id, date, seq, sum(amount) over (order by ${by} rows unbounded preceding) from statement_lines
-      where ${linesOf(book)} and ${matching({ from: query.from, to: query.to })}
-        and (date, seq) ${upTo} (${last.date}, ${last.seq})) running
+      select id, date, seq, sum(amount) over (order by ${by} rows unbounded preceding)
+      from (${linesOf(book, throughLast)}) line) running
     where id in (select unnest(${lines.map(({ id }) => id)}::uuid[]))
     order by ${by}`);
   return rows.map(({ sum }) => sum);
