@@ -108,7 +108,7 @@ export function pdfDefinitionOf(document: Printable): TDocumentDefinitions {
       fontSize: typeSizes.footer,
       color: ink.muted,
       columns: [
-        textOf(shorten(footerOf(document), 110)),
+        textOf(shorten(footerOf(document), document.landscape ? 190 : 120)),
         { text: locale.t('documents.page', { page, pages }), width: 'auto' },
       ],
     }),

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
+import { useLocale } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { useTheme } from '@/hooks/useTheme';
 import type { BarsProps } from './Bars';
@@ -22,6 +23,8 @@ export function ChartCard({ title, legend, description, groups, height, children
   const [chart, setChart] = useState<{ Bars: ComponentType<BarsProps> }>();
   const isOnline = useOnline();
   const { line } = useTheme();
+  const { t } = useLocale();
+  const isEmpty = groups.flat().every(({ value }) => value === 0);
 
   useEffect(() => {
     // Without a connection the browser cannot fetch it, and tries again when there is one.
@@ -43,7 +46,12 @@ export function ChartCard({ title, legend, description, groups, height, children
         onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
         style={[styles.plot, { height: height + 1, borderBottomColor: line }]}
       >
-        {chart && width > 0 && <chart.Bars groups={groups} width={width} height={height} />}
+        {isEmpty && (
+          <Text variant="caption" color="muted" align="center" style={styles.empty}>
+            {t('statement.nothingInPeriod')}
+          </Text>
+        )}
+        {!isEmpty && chart && width > 0 && <chart.Bars groups={groups} width={width} height={height} />}
       </View>
       {children}
     </Card>
@@ -52,5 +60,6 @@ export function ChartCard({ title, legend, description, groups, height, children
 
 const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between' },
+  empty: { marginVertical: 'auto' },
   plot: { overflow: 'hidden', pointerEvents: 'none', borderBottomWidth: 1 },
 });

@@ -54,6 +54,7 @@ export function CashChart({ months }: { months: NonNullable<Home['cash_chart']> 
             key={month}
             role="radio"
             aria-checked={index === chosen}
+            isTabStop={index === chosen}
             onPress={() => setChosen(index)}
             style={styles.month}
           >

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { AccountSheet } from '@/screens/cash/AccountSheet';
-import { PersonSheet } from '@/screens/staff/PersonSheet';
+import { AddPersonSheet } from '@/screens/staff/AddPersonSheet';
 
 export function SetupPrompts({ home }: { home: Home }): ReactElement {
   const { t } = useLocale();
@@ -38,7 +38,7 @@ export function SetupPrompts({ home }: { home: Home }): ReactElement {
           )}
         </RowsCard>
       )}
-      {adding === 'person' && <PersonSheet onClose={close} />}
+      {adding === 'person' && <AddPersonSheet onClose={close} />}
       {adding === 'account' && <AccountSheet onClose={close} />}
     </>
   );

@@ -33,7 +33,7 @@ export function SummaryCards({ home }: { home: Home }): ReactElement {
       icon: 'wallet',
       tone: 'green',
       amount: home.total_cash,
-      notes: home.total_cash?.startsWith('-') ? [t('home.belowZero')] : [],
+      notes: home.total_cash && signOf(home.total_cash) < 0 ? [t('home.belowZero')] : [],
     },
     {
       screen: 'Projects',

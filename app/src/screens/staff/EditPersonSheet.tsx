@@ -22,8 +22,8 @@ import { periodToReprice, useWages } from './wages';
 interface Props {
   person: Person;
   /** With the period whose saved days now differ from the wages. */
-  onSaved(saved: Person, toReprice?: Period): void;
-  onDeleted?(): void;
+  onSaved(toReprice: Period | undefined): void;
+  onDeleted(): void;
   onClose(): void;
 }
 
@@ -62,9 +62,9 @@ export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props):
       const { name, daily_wage, start_date, active } = values;
       return { name, daily_wage, start_date, active, wage_from: wageDateOf(values) };
     },
-    async onSaved(saved) {
+    async onSaved() {
       const from = wageDateOf(form.getValues());
-      onSaved(saved, await periodToReprice(person.id, from ? periodOfChange(wages ?? [], from, today) : undefined));
+      onSaved(await periodToReprice(person.id, from ? periodOfChange(wages ?? [], from, today) : undefined));
     },
   });
   const values = useWatch({ control: form.control }) as Values;
@@ -76,7 +76,7 @@ export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props):
       { title: t('staff.deleteTitle', { name: person.name }), message: t('staff.deleteMessage') },
       () => {
         showToast({ message: t('staff.deleted', { name: person.name }) });
-        onDeleted?.();
+        onDeleted();
       },
     );
 
@@ -85,7 +85,7 @@ export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props):
       form={form}
       title={t('staff.edit')}
       actions={<HistoryButton rowId={person.id} />}
-      onDelete={onDeleted && removePerson}
+      onDelete={removePerson}
       onClose={onClose}
     >
       <NameField form={form} staffId={person.id} />

@@ -25,7 +25,7 @@ export function NameField<Values extends { name: string }>({ form, staffId }: Pr
   );
   return (
     <>
-      <TextField form={form} name={name} kind="name" label={t('common.name')} autoFocus={!staffId} />
+      <TextField form={form} name={name} kind="name" label={t('staff.name')} autoFocus={!staffId} />
       {namesake && (
         <Notice
           kind="warning"

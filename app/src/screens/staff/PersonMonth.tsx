@@ -41,14 +41,14 @@ export function PersonMonth({ staffId, month, onMonthChange }: Props): ReactElem
 function MonthFigures({ totals }: { totals: StaffTotals }): ReactElement {
   const { t, money, quantity } = useLocale();
   const figures = [
-    { label: t('staff.days'), value: quantity(totals.worked_days) },
-    { label: t('staff.earned'), value: money(totals.earned) },
-    { label: t('staff.paid'), value: money(totals.paid) },
+    { label: t('timesheet.month.days'), value: quantity(totals.worked_days) },
+    { label: t('statement.totals.earned'), value: money(totals.earned) },
+    { label: t('statement.totals.paid'), value: money(totals.paid) },
     totals.overtime_hours > 0 && {
       label: t('marks.overtime'),
-      value: t('staff.hours', { hours: totals.overtime_hours }),
+      value: t('timesheet.month.hours', { hours: totals.overtime_hours }),
     },
-    signOf(totals.adjusted) !== 0 && { label: t('staff.adjusted'), value: money(totals.adjusted) },
+    signOf(totals.adjusted) !== 0 && { label: t('statement.totals.adjusted'), value: money(totals.adjusted) },
   ];
   return <Figures figures={figures.filter((figure) => figure !== false)} />;
 }

@@ -1,8 +1,10 @@
+import type { Period } from '@timesheet/domain/calendar/dates';
 import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
 import { useState, type ReactElement } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { PendingScreen } from '@/components/layout/PendingScreen';
+import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
 import { LoadState } from '@/components/Loaded';
 import { useApi } from '@/hooks/useApi';
@@ -16,21 +18,17 @@ import { LinkLoginSheet } from '@/screens/members/LinkLoginSheet';
 import { SummaryExport } from '@/screens/statements/SummaryExport';
 import { useSummary } from '@/screens/statements/useSummary';
 import { call } from '@/services/api';
+import { EditPersonSheet } from './EditPersonSheet';
 import { PersonCard } from './PersonCard';
-import { PersonSheet } from './PersonSheet';
 import { PersonTabs } from './PersonTabs';
+import { RepriceSheet } from './RepriceSheet';
 import { WagesSheet } from './WagesSheet';
 
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
   const { t } = useLocale();
   const query = useApi(call(staffRoutes.get, { id: route.params.id }));
-  const state = <LoadState query={query} />;
-  if (query.data) return <PersonPage person={query.data} state={state} />;
-  return (
-    <Screen title={t('tabs.staff')}>
-      <ScreenScroll>{state}</ScreenScroll>
-    </Screen>
-  );
+  if (!query.data) return <PendingScreen title={t('tabs.staff')} query={query} />;
+  return <PersonPage person={query.data} state={<LoadState query={query} />} />;
 }
 
 function PersonPage({ person, state }: { person: Person; state: ReactElement }): ReactElement {
@@ -41,7 +39,7 @@ function PersonPage({ person, state }: { person: Person; state: ReactElement }):
   const canEdit = useCan(staffRoutes.update.access);
   const canPay = useCanPay('staff_payment');
   const isOwner = useCan('owner');
-  const [sheet, setSheet] = useState<'edit' | 'pay' | 'wages' | 'login'>();
+  const [sheet, setSheet] = useState<'edit' | 'pay' | 'wages' | 'login' | { reprice: Period }>();
   const close = (): void => setSheet(undefined);
 
   const card = (
@@ -57,14 +55,22 @@ function PersonPage({ person, state }: { person: Person; state: ReactElement }):
   );
   const actions = (
     <>
-      {canEdit && <IconButton icon="create-outline" label={t('common.edit')} onPress={() => setSheet('edit')} />}
+      {canEdit && <IconButton icon="pencil" label={t('common.edit')} onPress={() => setSheet('edit')} />}
       <SummaryExport summary={summary} />
     </>
   );
   return (
     <Screen title={name} actions={actions}>
       <PersonTabs person={person} summary={summary} card={card} />
-      {sheet === 'edit' && <PersonSheet person={person} onClose={close} onDeleted={back} />}
+      {sheet === 'edit' && (
+        <EditPersonSheet
+          person={person}
+          onSaved={(reprice) => setSheet(reprice && { reprice })}
+          onDeleted={back}
+          onClose={close}
+        />
+      )}
+      {typeof sheet === 'object' && <RepriceSheet person={person} period={sheet.reprice} isOffer onClose={close} />}
       {sheet === 'pay' && balance && (
         <PaymentSheet kind="staff_payment" party={{ id, name, balance }} onClose={close} />
       )}

@@ -1,11 +1,11 @@
-import { signOf } from '@timesheet/domain/money/decimal';
+import { zero } from '@timesheet/domain/money/decimal';
 import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
 import { useState, type ReactElement } from 'react';
+import { BalanceRow } from '@/components/BalanceRow';
 import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
-import { ListRow } from '@/components/ListRow';
 import { SearchField } from '@/components/SearchField';
 import { Segmented } from '@/components/Segmented';
 import { useAll } from '@/hooks/useApi';
@@ -14,9 +14,8 @@ import { useCan } from '@/hooks/useMe';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
-import { wordBalance } from '@/utils/balance';
 import { joinFacts } from '@/utils/join-facts';
-import { PersonSheet } from './PersonSheet';
+import { AddPersonSheet } from './AddPersonSheet';
 
 export function StaffListScreen(): ReactElement {
   const { t } = useLocale();
@@ -55,7 +54,7 @@ export function StaffListScreen(): ReactElement {
       actions={add && <IconButton icon="add" {...add} />}
       footer={
         people.length > 0 &&
-        canOpen('PayDay') && <Button icon="cash-outline" label={t('staff.payDay')} onPress={() => open('PayDay')} />
+        canOpen('PayDay') && <Button icon="cash-outline" label={t('payDay.title')} onPress={() => open('PayDay')} />
       }
     >
       <ScreenList
@@ -63,20 +62,17 @@ export function StaffListScreen(): ReactElement {
         rows={rows}
         header={header}
         renderRow={(person) => <PersonRow person={person} onPress={() => open('Person', { id: person.id })} />}
+        search={search}
         empty={
-          search ? (
-            <EmptyState icon="search" message={t('common.nothingFound')} />
-          ) : (
-            <EmptyState
-              icon="people"
-              message={t(people.length > 0 ? 'staff.nobodyActive' : 'staff.empty')}
-              action={add && { ...add, label: t(people.length > 0 ? 'common.add' : 'staff.addFirst') }}
-            />
-          )
+          <EmptyState
+            icon="people"
+            message={t(people.length > 0 ? 'staff.nobodyActive' : 'staff.empty')}
+            action={add && { ...add, label: t(people.length > 0 ? 'common.add' : 'staff.addFirst') }}
+          />
         }
       />
       {isAdding && (
-        <PersonSheet
+        <AddPersonSheet
           onClose={(saved) => {
             setIsAdding(false);
             if (!saved) return;
@@ -90,20 +86,13 @@ export function StaffListScreen(): ReactElement {
 }
 
 function PersonRow({ person, onPress }: { person: Person; onPress(): void }): ReactElement {
-  const locale = useLocale();
+  const { t, money } = useLocale();
   const { name, active, daily_wage, balance } = person;
-  const worded = balance === null ? undefined : wordBalance(locale, balance);
+  const subtitle = joinFacts(
+    !active && t('staff.inactive'),
+    daily_wage && t('staff.perDay', { wage: money(daily_wage) }),
+  );
   return (
-    <ListRow
-      title={name}
-      subtitle={joinFacts(
-        !active && locale.t('staff.inactive'),
-        daily_wage && locale.t('staff.perDay', { wage: locale.money(daily_wage) }),
-      )}
-      value={worded?.amount}
-      valueNote={worded?.word}
-      valueColor={worded?.isAhead ? 'orange' : balance && signOf(balance) === 0 ? 'muted' : 'text'}
-      onPress={onPress}
-    />
+    <BalanceRow title={name} subtitle={subtitle} balance={balance ?? zero} kind="staff_payment" onPress={onPress} />
   );
 }

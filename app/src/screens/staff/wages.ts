@@ -1,16 +1,17 @@
 import type { Period } from '@timesheet/domain/calendar/dates';
 import { wageRoutes, type Repricing, type Wage } from '@timesheet/domain/staff/contract';
 import { useAll, type Loadable } from '@/hooks/useApi';
+import { wordPeriod } from '@/screens/statements/periods';
 import { call, send, type Call } from '@/services/api';
 import type { Locale } from '@/utils/locale';
 
 /** A person's wages in date order. */
 export const useWages = (staff_id: string): Loadable<Wage[]> => useAll(call(wageRoutes.list, { query: { staff_id } }));
 
-export const describePeriod = ({ t, day }: Locale, { from_date, to_date }: Wage): string =>
+export const describePeriod = (locale: Locale, { from_date, to_date }: Wage): string =>
   to_date
-    ? t('wages.period', { from: day(from_date), to: day(to_date) })
-    : t('wages.openPeriod', { from: day(from_date) });
+    ? wordPeriod(locale, { from: from_date, to: to_date })
+    : locale.t('wages.openPeriod', { from: locale.day(from_date) });
 
 export const previewReprice = (id: string, period: Period): Call<Repricing> =>
   call(wageRoutes.reprice, { id, body: { ...period, preview: true } });

@@ -37,7 +37,7 @@ export const LineRow = memo(function LineRow({ subject, line, onOpen }: Props): 
   const kind = paymentKindOf[subject.type];
   const isAdded = signOf(line.amount) > 0;
   const icon = icons[line.kind] ?? cashIcons[line.movement?.direction ?? 'out'];
-  const isAhead = kind && signOf(line.balance) < 0;
+  const balance = kind && wordBalance(locale, line.balance, kind);
   return (
     <ListRow
       leading={line.entry ? <DayMark dayType={line.entry.day_type} /> : <IconTile {...icon} />}
@@ -45,9 +45,7 @@ export const LineRow = memo(function LineRow({ subject, line, onOpen }: Props): 
       subtitle={joinFacts(locale.day(line.date, isThisYear ? 'short' : 'full'), detail)}
       value={(isAdded ? '+' : '') + locale.money(line.amount)}
       valueColor={!kind && isAdded ? 'green' : 'text'}
-      valueNote={
-        isAhead ? wordBalance(locale, line.balance, kind).text.replace(/ (?=\S+$)/, '\n') : locale.money(line.balance)
-      }
+      valueNote={balance?.isAhead ? `${balance.word}\n${balance.amount}` : locale.money(line.balance)}
       onPress={onOpen && (() => onOpen(line))}
     />
   );

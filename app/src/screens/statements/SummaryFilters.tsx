@@ -1,4 +1,5 @@
 import { movementKinds } from '@timesheet/domain/cash/rules';
+import { usualRanges } from '@timesheet/domain/timesheet/past-days';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { DateInput } from '@/components/form/DateField';
@@ -23,9 +24,7 @@ export function SummaryFilters({ summary }: { summary: Summary }): ReactElement 
           title={t('statement.period')}
           options={[...presets, 'chosen' as const].map((value) => ({ value, label: t(`statement.periods.${value}`) }))}
           value={typeof when === 'string' ? when : 'chosen'}
-          onPick={(picked) =>
-            choose({ when: picked === 'chosen' ? (period ?? { from: `${today.slice(0, 7)}-01`, to: today }) : picked })
-          }
+          onPick={(picked) => choose({ when: picked === 'chosen' ? (period ?? usualRanges(today).thisMonth) : picked })}
         />
         {isCashBook && (
           <PickerChip

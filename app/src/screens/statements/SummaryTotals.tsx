@@ -1,8 +1,8 @@
 import type { Statement } from '@timesheet/domain/statements/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Figures } from '@/components/Card';
-import { Row } from '@/components/layout/Stack';
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { dayFigures, moneyFigures } from './figures';
@@ -29,15 +29,23 @@ export function SummaryTotals({ summary, statement }: { summary: Summary; statem
         })}
       </Card>
       {'earned' in statement.totals && (
-        <Figures
-          figures={dayFigures(locale, statement.totals).map(({ label, value }) => ({
-            label,
-            value: locale.quantity(value),
-          }))}
-        />
+        <Card style={styles.days}>
+          {dayFigures(locale, statement.totals).map(({ label, value }) => (
+            <Column key={label} gap="none" style={styles.day}>
+              <Text variant="caption" color="muted">
+                {label}
+              </Text>
+              <Text variant="strong">{locale.quantity(value)}</Text>
+            </Column>
+          ))}
+        </Card>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  days: { flexDirection: 'row', flexWrap: 'wrap' },
+  day: { minWidth: '30%' },
+});

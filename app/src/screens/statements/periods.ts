@@ -1,4 +1,5 @@
-import { addMonths, monthOf, periodOfMonth, type Day, type Period } from '@timesheet/domain/calendar/dates';
+import type { Day, Period } from '@timesheet/domain/calendar/dates';
+import { usualRanges } from '@timesheet/domain/timesheet/past-days';
 import type { Locale } from '@/utils/locale';
 
 export const presets = ['allTime', 'thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
@@ -6,12 +7,10 @@ export type Preset = (typeof presets)[number];
 
 /** Nothing for all time. */
 export function periodOfPreset(preset: Preset, today: Day): Period | undefined {
-  const thisMonth = monthOf(today);
   const year = Number(today.slice(0, 4));
   return {
     allTime: undefined,
-    thisMonth: { from: `${thisMonth}-01`, to: today },
-    lastMonth: periodOfMonth(addMonths(thisMonth, -1)),
+    ...usualRanges(today),
     thisYear: { from: `${year}-01-01`, to: today },
     lastYear: { from: `${year - 1}-01-01`, to: `${year - 1}-12-31` },
   }[preset];

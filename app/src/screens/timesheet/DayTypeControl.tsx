@@ -20,21 +20,28 @@ export function DayTypeControl({ value, ...props }: Props): ReactElement {
   return (
     <View role="radiogroup" aria-label={useLocale().t('timesheet.dayType')} style={useStyles().track}>
       {dayTypes.map((dayType) => (
-        <Choice key={dayType} {...props} dayType={dayType} isChosen={dayType === value} />
+        <Choice
+          key={dayType}
+          {...props}
+          dayType={dayType}
+          isChosen={dayType === value}
+          isTabStop={dayType === (value ?? 'full')}
+        />
       ))}
     </View>
   );
 }
 
-type ChoiceProps = Omit<Props, 'value'> & { dayType: DayType; isChosen: boolean };
+type ChoiceProps = Omit<Props, 'value'> & { dayType: DayType; isChosen: boolean; isTabStop: boolean };
 
-const Choice = memo(function Choice({ dayType, isChosen, spelledOut, onChange }: ChoiceProps): ReactElement {
+const Choice = memo(function Choice({ dayType, isChosen, isTabStop, spelledOut, onChange }: ChoiceProps): ReactElement {
   const { t } = useLocale();
   const backgroundColor = useTheme()[dayTones[dayType]].solid;
   return (
     <Touchable
       role="radio"
       aria-checked={isChosen}
+      isTabStop={isTabStop}
       aria-label={t(`marks.${dayType}`)}
       onPress={() => {
         haptics.selected();

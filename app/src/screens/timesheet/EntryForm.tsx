@@ -90,7 +90,7 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
       )}
       <Row>
         <Column grow gap="none">
-          {wage !== null && <Text color="muted">{t('timesheet.aDay', { wage: money(wage) })}</Text>}
+          {wage !== null && <Text color="muted">{t('staff.perDay', { wage: money(wage) })}</Text>}
           {!!standing?.created_by_name && (
             <Text variant="caption" color="muted">
               {t('timesheet.entry.enteredBy', { name: standing.created_by_name })}

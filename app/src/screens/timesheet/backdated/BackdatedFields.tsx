@@ -46,7 +46,7 @@ export function BackdatedFields({ form, values, problem, standing }: Props): Rea
     .found.map(({ id, name, active }) => ({
       value: id,
       label: name,
-      detail: active ? undefined : t('timesheet.inactive'),
+      detail: active ? undefined : t('staff.inactive'),
     }))
     .sort((a, b) => Number(Boolean(a.detail)) - Number(Boolean(b.detail)));
 
@@ -60,7 +60,7 @@ export function BackdatedFields({ form, values, problem, standing }: Props): Rea
       <Card style={styles.card}>
         <PickField form={form} name="staff_id" label={t('timesheet.backdated.person')} options={people} />
         <Segmented
-          label={t('timesheet.backdated.range')}
+          label={t('statement.period')}
           segments={rangeNames.map((value) => ({ value, label: t(`common.${value}`) }))}
           value={rangeNames.find((name) => ranges[name].from === values.from && ranges[name].to === values.to)}
           onChange={(name) => setRange(ranges[name])}

@@ -35,7 +35,7 @@ export function PreviewRow({ row, tick, problem, onToggle }: Props): ReactElemen
         <Text variant="strong">{locale.day(row.date, 'withWeekday')}</Text>
         {!!row.daily_wage && (
           <Text variant="caption" color="muted">
-            {t('timesheet.aDay', { wage: money(row.daily_wage) })}
+            {t('staff.perDay', { wage: money(row.daily_wage) })}
           </Text>
         )}
         {!!(problem ?? flag) && (

@@ -94,7 +94,7 @@ export function CrewForm({ store, date, onDate }: Props): ReactElement {
     <EmptyState
       icon="people-outline"
       message={t(canAddStaff ? 'timesheet.crew.empty' : 'timesheet.crew.emptyAskOwner')}
-      action={canAddStaff && { label: t('timesheet.crew.addStaff'), onPress: () => open('StaffList') }}
+      action={canAddStaff && { label: t('staff.add'), onPress: () => open('StaffList') }}
     />
   );
 

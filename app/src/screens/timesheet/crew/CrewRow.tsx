@@ -12,6 +12,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { setTicks, ticksOn, type DraftStore } from './drafts';
 import { MarkingRow, type ChangeTick } from './MarkingRow';
 import { OverwriteNote } from './OverwriteNote';
+import { rowEdge } from './row-edge';
 import { StandingRow } from './StandingRow';
 
 interface Props {
@@ -78,6 +79,6 @@ export const CrewRow = memo(function CrewRow(props: Props): ReactElement {
 });
 
 const useStyles = themedStyles((theme) => ({
-  section: { paddingHorizontal: space.m - space.xs, paddingVertical: space.s, backgroundColor: theme.track },
-  note: { paddingHorizontal: space.m - space.xs, paddingBottom: space.s },
+  section: { paddingHorizontal: rowEdge, paddingVertical: space.s, backgroundColor: theme.track },
+  note: { paddingHorizontal: rowEdge, paddingBottom: space.s },
 }));

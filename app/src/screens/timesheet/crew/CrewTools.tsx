@@ -2,6 +2,7 @@ import type { Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/contract';
 import { tickOnly } from '@timesheet/domain/timesheet/crew-draft';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/layout/Stack';
@@ -41,14 +42,16 @@ export function CrewTools({ store, date, crew, projectId, canEdit, search, setSe
   if (!canEdit) return <SearchField value={search} onChange={setSearch} />;
   return (
     <>
-      <Row wrap>
+      <Row>
         {projects.length > 1 && (
-          <PickerChip
-            title={t('common.project')}
-            options={projects}
-            value={projectId}
-            onPick={(id) => setProject(store, date, id)}
-          />
+          <View style={styles.project}>
+            <PickerChip
+              title={t('common.project')}
+              options={projects}
+              value={projectId}
+              onPick={(id) => setProject(store, date, id)}
+            />
+          </View>
         )}
         <Chip label={t('timesheet.crew.sameAsLastTime')} disabled={!last?.date} onPress={repeatLastCrew} />
         <IconButton
@@ -64,3 +67,5 @@ export function CrewTools({ store, date, crew, projectId, canEdit, search, setSe
     </>
   );
 }
+
+const styles = StyleSheet.create({ project: { flexShrink: 1 } });

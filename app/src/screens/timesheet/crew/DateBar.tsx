@@ -14,7 +14,9 @@ import { joinFacts } from '@/utils/join-facts';
 export function DateBar({ date, onDate }: { date: Day; onDate(date: Day): void }): ReactElement {
   const { t, day, problem } = useLocale();
   const today = useToday();
-  const year = date.slice(0, 4);
+  const title = today.startsWith(date.slice(0, 4))
+    ? joinFacts(date === today && t('common.today'), day(date, 'withWeekday'))
+    : joinFacts(day(date), day(date, 'weekday'));
   const pick = (picked: Day): void =>
     picked > today ? showToast({ message: problem({ code: 'future_date' }) }) : onDate(picked);
   return (
@@ -27,7 +29,7 @@ export function DateBar({ date, onDate }: { date: Day; onDate(date: Day): void }
       >
         <DatePicker label={t('common.date')} value={date} max={today} onChange={pick} style={styles.picker}>
           <Text variant="heading" align="center" color={date === today ? 'text' : 'orange'}>
-            {joinFacts(date === today && t('common.today'), day(date, 'withWeekday'), !today.startsWith(year) && year)}
+            {title}
           </Text>
         </DatePicker>
       </PeriodStepper>

@@ -11,12 +11,12 @@ import { CheckRow } from '@/components/CheckRow';
 import { Row } from '@/components/layout/Stack';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { confirm } from '@/services/overlays';
 import { MarkFields } from '../MarkFields';
 import { setTicks, ticksOn, type DraftStore } from './drafts';
+import { rowEdge } from './row-edge';
+import { RowAction } from './RowAction';
 
 interface Props {
   store: DraftStore;
@@ -69,11 +69,7 @@ export function EveryoneRow({ store, date, people, isSearching, canEdit }: Props
             <Text variant="caption" color="muted">
               {left > 0 && status}
             </Text>
-            <Touchable onPress={() => setMarkForAll(fullDay)} style={styles.setAll}>
-              <Text variant="label" color="blue">
-                {t('timesheet.crew.setAll')}
-              </Text>
-            </Touchable>
+            <RowAction label={t('timesheet.crew.setAll')} onPress={() => setMarkForAll(fullDay)} />
           </>
         ) : (
           <Text variant="strong" color={left > 0 ? 'muted' : 'green'}>
@@ -100,7 +96,4 @@ export function EveryoneRow({ store, date, people, isSearching, canEdit }: Props
   );
 }
 
-const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingHorizontal: space.m - space.xs },
-  setAll: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.xs },
-});
+const styles = StyleSheet.create({ row: { minHeight: 52, paddingLeft: rowEdge } });

@@ -11,6 +11,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { haptics } from '@/services/haptics';
 import { DayTypeControl } from '../DayTypeControl';
 import { OvertimeControl } from '../OvertimeControl';
+import { rowEdge } from './row-edge';
 
 export type ChangeTick = (change: (tick: Tick | undefined) => Tick | undefined) => void;
 
@@ -58,9 +59,11 @@ export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: P
             {person.name}
           </Text>
           <View style={styles.caption}>
-            <Text variant="small" color={tick ? 'text' : 'muted'} style={styles.passive}>
-              {amount && money(amount)}
-            </Text>
+            {!!amount && (
+              <Text variant="small" color={tick ? 'text' : 'muted'} style={styles.passive}>
+                {money(amount)}
+              </Text>
+            )}
             {!showsOvertime && mark.day_type !== 'absent' && <AddOvertime onChange={onChange} />}
           </View>
         </View>
@@ -93,8 +96,6 @@ const AddOvertime = memo(function AddOvertime({ onChange }: Pick<Props, 'onChang
   );
 });
 
-const edge = space.m - space.xs;
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.s - 2 },
   person: {
@@ -102,20 +103,18 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 64,
     justifyContent: 'center',
-    paddingVertical: edge,
-    paddingLeft: edge + size.tick + space.s,
+    paddingVertical: rowEdge,
+    paddingLeft: rowEdge + size.tick + space.s,
   },
   // It lies under the name and the amount, which let touches through, so that the overtime button is not inside it.
-  checkbox: { position: 'absolute', inset: 0, justifyContent: 'center', paddingLeft: edge, outlineOffset: -2 },
+  checkbox: { position: 'absolute', inset: 0, justifyContent: 'center', paddingLeft: rowEdge, outlineOffset: -2 },
   passive: { pointerEvents: 'none' },
-  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', pointerEvents: 'box-none' },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, pointerEvents: 'box-none' },
   addOvertime: {
     minWidth: size.touch,
     minHeight: size.touch,
     marginVertical: -14,
-    marginLeft: 'auto',
-    paddingRight: space.xs,
-    alignItems: 'center',
+    marginRight: -space.xs,
     justifyContent: 'center',
   },
   overtime: {
@@ -126,7 +125,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     width: '100%',
     maxWidth: 380,
-    paddingLeft: edge,
+    paddingLeft: rowEdge,
     paddingRight: space.s - 2,
     paddingBottom: space.s + 2,
   },

@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { describeEntry } from '../wording';
+import { rowEdge } from './row-edge';
 
 interface Props {
   person: PersonDay;
@@ -41,6 +42,6 @@ export function OverwriteNote({ person, entry, tick, onChange }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  note: { justifyContent: 'flex-end', paddingLeft: space.m - space.xs, paddingRight: space.s, paddingBottom: space.s },
+  note: { justifyContent: 'flex-end', paddingLeft: rowEdge, paddingRight: space.s, paddingBottom: space.s },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

@@ -1,7 +1,6 @@
 import type { PersonDay } from '@timesheet/domain/timesheet/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip } from '@/components/Chip';
 import { DayMark } from '@/components/DayMark';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
@@ -10,6 +9,7 @@ import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { joinFacts } from '@/utils/join-facts';
 import { describeEntry } from '../wording';
+import { RowAction } from './RowAction';
 
 interface Props {
   person: PersonDay;
@@ -37,17 +37,16 @@ export function StandingRow({ person: { name, entry }, onOpen, onOverwrite }: Pr
   );
   if (!onOverwrite) return <Row style={styles.standing}>{content}</Row>;
   return (
-    <Row gap="none" style={styles.row}>
+    <Row gap="none">
       <Touchable onPress={onOpen} style={[styles.standing, styles.grow]}>
         {content}
       </Touchable>
-      <Chip tone="grey" label={t('timesheet.overwrite')} onPress={onOverwrite} />
+      <RowAction label={t('timesheet.overwrite')} onPress={onOverwrite} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: space.s },
   standing: {
     flexDirection: 'row',
     alignItems: 'center',

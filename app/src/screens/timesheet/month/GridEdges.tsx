@@ -45,7 +45,7 @@ export const NameCell = memo(function NameCell({
 }): ReactElement {
   const { t, money, quantity } = useLocale();
   const totals = row.earned ? joinFacts(quantity(row.days), money(row.earned)) : t('marks.days', { count: row.days });
-  const caption = withTotals ? totals : !row.active && t('timesheet.inactive');
+  const caption = withTotals ? totals : !row.active && t('staff.inactive');
   return (
     <View style={useStyles().name}>
       <Text variant="label" color={row.active ? 'text' : 'muted'} {...oneLine} numberOfLines={caption ? 1 : 2}>

@@ -7,6 +7,7 @@ import { radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
+import { joinFacts } from '@/utils/join-facts';
 import { DayCells } from './DayCells';
 import { columnsOf, rowHeight, widthsOf } from './grid-layout';
 import { DayHeadings, NameCell, TotalsCell } from './GridEdges';
@@ -52,9 +53,16 @@ function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: LayoutRec
   return (
     <>
       <View style={styles.headings}>
-        <Text variant="label" color="muted" style={[styles.corner, { width: widths.name }]}>
-          {locale.t('common.name')}
-        </Text>
+        <View style={[styles.corner, { width: widths.name }]}>
+          <Text variant="label" color="muted">
+            {locale.t('staff.name')}
+          </Text>
+          {!isWide && !!rows[0]?.earned && (
+            <Text variant="small" color="muted">
+              {joinFacts(locale.t('timesheet.month.days'), locale.t('timesheet.month.earned'))}
+            </Text>
+          )}
+        </View>
         <ScrollView horizontal ref={headings} scrollEnabled={false} showsHorizontalScrollIndicator={false}>
           <DayHeadings columns={columns} today={today} width={widths.cell} />
         </ScrollView>

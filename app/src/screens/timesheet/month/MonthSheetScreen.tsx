@@ -2,7 +2,7 @@ import { id as idField, month as monthField } from '@timesheet/domain/api/fields
 import { addMonths, monthOf, type Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
@@ -55,7 +55,7 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
       actions={rows.length > 0 && <ExportButton build={buildDocument} caption={locale.month(month)} />}
     >
       <Column grow style={isWide ? styles.wide : styles.narrow}>
-        <Row wrap>
+        <Row>
           <Card style={[styles.stepper, !isWide && styles.grow]}>
             <PeriodStepper
               previousLabel={t('common.previousMonth')}
@@ -69,12 +69,14 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
             </PeriodStepper>
           </Card>
           {projects.length > 1 && (
-            <PickerChip
-              title={t('common.project')}
-              options={projects}
-              value={project_id ?? null}
-              onPick={(id) => navigation.setParams({ project_id: id ?? undefined })}
-            />
+            <View style={styles.project}>
+              <PickerChip
+                title={t('common.project')}
+                options={projects}
+                value={project_id ?? null}
+                onPick={(id) => navigation.setParams({ project_id: id ?? undefined })}
+              />
+            </View>
           )}
         </Row>
         <LoadState query={query} />
@@ -101,5 +103,6 @@ const styles = StyleSheet.create({
   wide: { padding: space.m },
   narrow: { padding: space.s },
   stepper: { minWidth: 200, padding: 0 },
+  project: { flexShrink: 1 },
   grow: { flexGrow: 1 },
 });

@@ -9,6 +9,7 @@ import {
 import { daySymbols, dayValues, type Mark } from '@timesheet/domain/timesheet/rules';
 import { sortByName } from '@timesheet/domain/text/search';
 import type { Cell, Column, Document, Format, Table } from '@/documents/document';
+import { wordPeriod } from '@/screens/statements/periods';
 import type { Locale } from '@/utils/locale';
 
 function printedMark({ quantity }: Locale, { day_type, overtime_hours, overtime_rate }: Mark): string {
@@ -37,7 +38,7 @@ export function monthDocument(locale: Locale, sheet: MonthSheet, format: Format,
     figuresOf: (figures: MonthFigures) => Cell[],
   ): Table => ({
     name,
-    columns: [{ title: t('common.name') }, ...days, ...columns],
+    columns: [{ title: t('staff.name') }, ...days, ...columns],
     rows: rows.map((row) => [
       row.name,
       ...row.marks.map(readMark).map((mark) => (mark ? dayCell(mark) : null)),
@@ -62,7 +63,7 @@ export function monthDocument(locale: Locale, sheet: MonthSheet, format: Format,
     title: t('timesheet.month.title'),
     subject: [locale.month(sheet.month), projectName].filter(Boolean).join(', '),
     landscape: true,
-    facts: [{ label: t('timesheet.backdated.range'), value: `${locale.day(period.from)} – ${locale.day(period.to)}` }],
+    facts: [{ label: t('statement.period'), value: wordPeriod(locale, period) }],
     tables:
       format === 'pdf'
         ? [main]

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { size } from '@/constants/theme';
+import { rowEdge } from './row-edge';
+
+/** A few blue words at the end of a row: far cheaper to draw than a button. */
+export function RowAction({ label, onPress }: { label: string; onPress(): void }): ReactElement {
+  return (
+    <Touchable onPress={onPress} style={styles.action}>
+      <Text variant="label" color="blue">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { minHeight: size.touch, justifyContent: 'center', paddingRight: rowEdge, outlineOffset: -2 },
+});
