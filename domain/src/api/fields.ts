@@ -24,6 +24,11 @@ export const longText = textUpTo(limits.text, 'text_too_long');
 export const name = shortText.min(1);
 /** Left empty, it is stored as `null`. */
 export const optionalText = shortText.nullable().overwrite((text) => text || null);
+/** Optional. `null` is taken for no text, as it is for every other field that may be empty. */
+export const description = longText
+  .nullable()
+  .transform((text) => text ?? '')
+  .optional();
 
 export const id = z.guid().toLowerCase();
 export const version = z

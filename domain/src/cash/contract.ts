@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { edit, view } from '../access/permissions';
-import { balance, bulkRows, day, fails, id, longText, name, out, positiveMoney, signedMoney } from '../api/fields';
+import { balance, bulkRows, day, fails, description, id, name, out, positiveMoney, signedMoney } from '../api/fields';
 import { changesTo, crudRoutes, idFilters, pageOf, paging, period, route } from '../api/route';
 import { accountTypes, directions, movementKinds } from './rules';
 
@@ -54,7 +54,7 @@ const movementFields = {
   ref_id: id.nullish().meta({ description: 'The person, the contractor or, for a collection, the taken project' }),
   project_id: id.nullish(),
   assignment_id: id.nullish(),
-  description: longText.optional(),
+  description,
   expected_balance: balance.optional().meta({ description: "The party's whole balance as the form saw it" }),
 };
 const newMovement = z.strictObject(movementFields);
@@ -73,7 +73,7 @@ export const movementRoutes = {
     writers: edit('cash'),
     row: movement,
     filters: {
-      ...idFilters('cash_account_id', 'ref_id', 'project_id', 'assignment_id', 'transfer_pair_id'),
+      ...idFilters('cash_account_id', 'ref_id', 'project_id', 'assignment_id', 'transfer_pair_id', 'other_account_id'),
       kind: z.enum(movementKinds).optional(),
       ...period,
     },
@@ -103,7 +103,7 @@ export const movementRoutes = {
         to_account_id: id,
         amount: positiveMoney,
         date: day,
-        description: longText.optional(),
+        description,
       })
       .refine(
         (transfer) => transfer.from_account_id !== transfer.to_account_id,

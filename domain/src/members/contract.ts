@@ -1,6 +1,6 @@
 import { validate as isEmail } from 'email-validator';
 import * as z from 'zod';
-import { levels, modules, roles } from '../access/permissions';
+import { levels, modules, roles, type Level, type Module } from '../access/permissions';
 import { day, fails, id, name, optionalText, out, shortText } from '../api/fields';
 import { changesTo, idFilters, pageOf, paging, route } from '../api/route';
 import { isTimeZone } from '../calendar/dates';
@@ -21,7 +21,15 @@ const currency = z
   .trim()
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, fails('invalid_currency'));
-const someLevels = z.partialRecord(z.enum(modules), z.enum(levels));
+// An object puts its keys in one order, where a record keeps the sender's and would make a repeat look different.
+const someLevels = z
+  .strictObject(
+    Object.fromEntries(modules.map((module) => [module, z.enum(levels)])) as Record<
+      Module,
+      z.ZodEnum<{ [L in Level]: L }>
+    >,
+  )
+  .partial();
 const allLevels = z.record(z.enum(modules), z.enum(levels));
 const token = z.object({ token: out.text });
 

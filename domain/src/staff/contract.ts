@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { edit, viewOrOwn } from '../access/permissions';
-import { day, fails, id, longText, money, name, out, signedMoney } from '../api/fields';
+import { day, description, fails, id, money, name, out, signedMoney } from '../api/fields';
 import { changesTo, crudRoutes, idFilters, period, route } from '../api/route';
 
 const person = z.object({
@@ -90,7 +90,7 @@ const adjustmentFields = {
   date: day,
   kind: z.enum(adjustmentKinds),
   amount: signedMoney,
-  description: longText.optional(),
+  description,
 };
 
 export const adjustmentRoutes = crudRoutes({

@@ -110,6 +110,8 @@ describe('payments', () => {
       [{ ref_id: null }, 400, { ref_id: 'required' }],
       [{ ref_id: stranger.id }, 404, { ref_id: 'not_found' }],
       [{ kind: 'contractor_payment' }, 404, { ref_id: 'not_found' }],
+      [{ kind: 'collection' }, 404, { ref_id: 'not_found' }],
+      [{ project_id: randomUUID() }, 404, { project_id: 'not_found' }],
       [{ kind: 'other_expense' }, 400, { ref_id: 'not_for_this_kind' }],
       [{ kind: 'transfer' }, 400, { kind: 'transfer_has_two_legs' }],
       [{ assignment_id: job.id }, 400, { assignment_id: 'not_for_this_kind' }],

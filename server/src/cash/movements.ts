@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Received } from '@timesheet/domain/api/route';
 import type { Movement, movementRoutes, NewMovement } from '@timesheet/domain/cash/contract';
-import { isPaymentKind } from '@timesheet/domain/cash/rules';
+import { isPaymentKind, type PaymentKind } from '@timesheet/domain/cash/rules';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
+import { namingUnknownIds, type Link } from '../db/links';
 import { latestDateFirst } from '../db/paging';
 import { namingRows } from '../db/refusals';
 import { Table, type Columns } from '../db/table';
@@ -12,6 +13,7 @@ import { checkExpectedBalances } from './expected-balances';
 
 type Changes = Received<typeof movementRoutes.update>['body'];
 type Transfer = Received<typeof movementRoutes.transfer>['body'];
+type Party = Pick<NewMovement, 'kind' | 'ref_id' | 'project_id' | 'assignment_id'>;
 type PathTo = (index: number, field: string) => string;
 
 export interface SavedMovements {
@@ -23,21 +25,35 @@ export const movements = new Table<Movement>('cash_movements', 'movement_rows', 
 
 const bareField: PathTo = (_, field) => field;
 
+const partyColumnOf = {
+  staff_payment: 'staff_id',
+  contractor_payment: 'contractor_id',
+  collection: 'project_id',
+} as const satisfies Record<PaymentKind, string>;
+
+function linksOf(movement: Party & { cash_account_id: string }, pathTo: (field: string) => string): Link[] {
+  const { kind, ref_id } = movement;
+  const party = isPaymentKind(kind) ? partyColumnOf[kind] : undefined;
+  const links = (['cash_account_id', 'project_id', 'assignment_id'] as const)
+    .filter((column) => column !== party)
+    .map((column): Link => ({ column, id: movement[column], path: pathTo(column) }));
+  return party ? [...links, { column: party, id: ref_id, path: pathTo('ref_id') }] : links;
+}
+
 /** Spreads `ref_id` over the typed columns that carry the foreign keys. */
-function partyColumns(
-  { kind, ref_id, project_id, assignment_id }: Pick<NewMovement, 'kind' | 'ref_id' | 'project_id' | 'assignment_id'>,
-  pathTo: (field: string) => string,
-): Columns {
+function partyColumns({ kind, ref_id, project_id, assignment_id }: Party, pathTo: (field: string) => string): Columns {
   if (kind === 'transfer') throw Refusal.at(pathTo('kind'), 'transfer_has_two_legs');
   if (isPaymentKind(kind) !== Boolean(ref_id))
     throw Refusal.at(pathTo('ref_id'), ref_id ? 'not_for_this_kind' : 'required');
   if (kind === 'collection' && project_id && project_id !== ref_id)
     throw Refusal.at(pathTo('project_id'), 'not_for_this_kind');
+  if (assignment_id && kind !== 'contractor_payment') throw Refusal.at(pathTo('assignment_id'), 'not_for_this_kind');
   return {
-    staff_id: kind === 'staff_payment' ? ref_id : null,
-    contractor_id: kind === 'contractor_payment' ? ref_id : null,
-    project_id: (kind === 'collection' ? ref_id : project_id) ?? null,
+    staff_id: null,
+    contractor_id: null,
+    project_id: project_id ?? null,
     assignment_id: assignment_id ?? null,
+    ...(isPaymentKind(kind) && { [partyColumnOf[kind]]: ref_id }),
   };
 }
 
@@ -54,34 +70,44 @@ async function insertMovements(db: Queries, rows: Columns[]): Promise<SavedMovem
   return { items: await movements.getMany(db, ids), change_id };
 }
 
-async function checkedRows(db: Queries, added: NewMovement[], pathTo: PathTo): Promise<Columns[]> {
+async function checkAndInsert(
+  db: Queries,
+  added: NewMovement[],
+  pathTo: PathTo,
+  insert: (rows: Columns[]) => Promise<SavedMovements>,
+): Promise<SavedMovements> {
   const rows = added.map((movement, index) => ({
     ...movement,
     ...partyColumns(movement, (field) => pathTo(index, field)),
   }));
   await checkExpectedBalances(db, added, pathTo);
-  return rows;
+  const links = added.flatMap((movement, index) => linksOf(movement, (field) => pathTo(index, field)));
+  return namingUnknownIds(db, links, () => insert(rows));
 }
 
 export async function addMovement(db: Queries, added: NewMovement): Promise<Movement> {
-  const { items } = await insertMovements(db, await checkedRows(db, [added], bareField));
+  const { items } = await checkAndInsert(db, [added], bareField, (rows) => insertMovements(db, rows));
   return items[0] as Movement;
 }
 
-export async function addMovements(db: Queries, added: NewMovement[]): Promise<SavedMovements> {
-  const rows = await checkedRows(db, added, (index, field) => `movements.${index}.${field}`);
-  return namingRows('movements', added, insertMovements(db, rows));
+export function addMovements(db: Queries, added: NewMovement[]): Promise<SavedMovements> {
+  const pathTo: PathTo = (index, field) => `movements.${index}.${field}`;
+  return checkAndInsert(db, added, pathTo, (rows) => namingRows('movements', added, insertMovements(db, rows)));
 }
+
+const accountLinks = (ids: Record<string, string | undefined>): Link[] =>
+  Object.entries(ids).map(([path, id]) => ({ column: 'cash_account_id', id, path }));
 
 export function addTransfer(
   db: Queries,
   { from_account_id, to_account_id, ...transfer }: Transfer,
 ): Promise<SavedMovements> {
   const leg = { ...transfer, kind: 'transfer', transfer_pair_id: randomUUID() };
-  return insertMovements(db, [
+  const legs = [
     { ...leg, cash_account_id: from_account_id, direction: 'out' },
     { ...leg, cash_account_id: to_account_id, direction: 'in' },
-  ]);
+  ];
+  return namingUnknownIds(db, accountLinks({ from_account_id, to_account_id }), () => insertMovements(db, legs));
 }
 
 async function changeTransfer(db: Queries, leg: Movement, changes: Changes): Promise<Movement> {
@@ -89,12 +115,14 @@ async function changeTransfer(db: Queries, leg: Movement, changes: Changes): Pro
   if (next.kind !== 'transfer') throw Refusal.at('kind', 'transfer_has_two_legs');
   const misplaced = (['ref_id', 'project_id', 'assignment_id'] as const).find((field) => changes[field]);
   if (misplaced) throw Refusal.at(misplaced, 'not_for_this_kind');
-  await db.run(sql`
+  const { cash_account_id, other_account_id } = changes;
+  const update = sql`
     update cash_movements
     set amount = ${next.amount}, date = ${next.date}, description = ${next.description},
         cash_account_id = case id when ${leg.id} then ${next.cash_account_id}::uuid else ${next.other_account_id} end,
         direction = case when (id = ${leg.id}) = ${next.direction === 'in'} then 'in' else 'out' end
-    where transfer_pair_id = ${leg.transfer_pair_id}`);
+    where transfer_pair_id = ${leg.transfer_pair_id}`;
+  await namingUnknownIds(db, accountLinks({ cash_account_id, other_account_id }), () => db.run(update));
   return movements.get(db, leg.id);
 }
 
@@ -107,9 +135,11 @@ export async function changeMovement(db: Queries, id: string, changes: Changes):
   // A collection's project is its party, and follows `ref_id` rather than staying behind.
   const kept =
     current.kind === 'collection' || changes.kind === 'collection' ? { ...current, project_id: null } : current;
-  const party = partyColumns({ ...kept, ...columns, ref_id }, (field) => field);
+  const next = { ...kept, ...columns, ref_id };
+  const party = partyColumns(next, (field) => field);
   await checkExpectedBalances(db, [{ ref_id, expected_balance }], bareField);
-  return movements.update(db, id, { ...columns, ...party });
+  const links = linksOf(next, (field) => field);
+  return namingUnknownIds(db, links, () => movements.update(db, id, { ...columns, ...party }));
 }
 
 export async function removeMovement(db: Queries, id: string): Promise<void> {

@@ -90,6 +90,20 @@ test('sent from two phones at once, it pays once and tells the other the fresh b
   expect((await owner.get(`/cash-accounts/${kasa.id}`)).balance).toBe('-9000.00');
 });
 
+test('owner and accountant both open it at 15,000, and the later one pays nothing', async () => {
+  const owner = await server.signUp();
+  const accountant = await owner.addSubuser({ cash: 'edit', staff: 'view' });
+  const [kasa, person] = [await owner.addAccount(), await owner.addStaff({ opening_balance: '15000' })];
+  const [{ to_pay, balance }] = (await accountant.get('/pay-day')).items;
+  expect(to_pay).toBe('15000.00');
+
+  const { cash_account_id, direction, amount, date, kind, ref_id } = await owner.pay(kasa, person, to_pay);
+  const movements = [{ cash_account_id, direction, amount, date, kind, ref_id, expected_balance: balance }];
+  const late = await accountant.send('POST', '/cash-movements/bulk', { movements });
+  expect([late.status, late.body.params]).toEqual([409, { 'movements.0.balance': '0.00' }]);
+  expect((await owner.get('/cash-movements')).items).toHaveLength(1);
+});
+
 test('one bad row is named, and nobody is paid', async () => {
   const { owner, form, offers } = await crew();
   const [good, other] = (await form()).movements;

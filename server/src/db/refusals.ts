@@ -15,12 +15,16 @@ const reasonsInUse: Partial<Record<string, ErrorCode>> = {
 
 /** The API shows these typed columns as one field. */
 const fieldsOfColumns: Partial<Record<string, string>> = {
-  'cash_movements.staff_id': 'ref_id',
-  'cash_movements.contractor_id': 'ref_id',
   'notes.staff_id': 'linked_id',
   'notes.project_id': 'linked_id',
   'notes.contractor_id': 'linked_id',
 };
+
+/** The column whose foreign key refused a write, if that is what the error is. */
+export const brokenLinkOf = (error: unknown): string | undefined =>
+  error instanceof pg.DatabaseError && error.code === '23503'
+    ? /company_id_(.+)_fkey$/.exec(error.constraint ?? '')?.[1]
+    : undefined;
 
 /** The refusal that a database error stands for, if any. Its `detail` can hold a wage, and is never read. */
 export function refusalFrom(error: unknown, deleting = false): Refusal | undefined {
@@ -41,7 +45,7 @@ export function refusalFrom(error: unknown, deleting = false): Refusal | undefin
     case '23503': {
       const reason = reasonsInUse[table];
       if (deleting && reason) return new Refusal(reason);
-      const column = /company_id_(.+)_fkey$/.exec(constraint)?.[1] ?? 'id';
+      const column = brokenLinkOf(error) ?? 'id';
       return Refusal.at(fieldsOfColumns[`${table}.${column}`] ?? column, 'not_found');
     }
     case '22003':
@@ -64,7 +68,7 @@ export async function namingRows<Result>(
   } catch (error) {
     const refusal = refusalFrom(error);
     const [field] = Object.keys(refusal?.details.fields ?? {});
-    if (!refusal || field === undefined) throw error;
+    if (!refusal || field === undefined || brokenLinkOf(error)) throw error;
     const params = Object.entries(refusal.details.params ?? {});
     const isNamed = (row: object): boolean =>
       params.length > 0 && params.every(([name, value]) => !(name in row) || Reflect.get(row, name) === value);

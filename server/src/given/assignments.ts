@@ -2,6 +2,7 @@ import type { Page, Received } from '@timesheet/domain/api/route';
 import type { Assignment, assignmentRoutes } from '@timesheet/domain/given/contract';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
+import { namingUnknownIds, type Link } from '../db/links';
 import { newestFirst, pageOf } from '../db/paging';
 import { namingRows, refusalFrom } from '../db/refusals';
 import { Table } from '../db/table';
@@ -17,7 +18,7 @@ export function listAssignments(db: Queries, { limit, cursor, unpaid, ...filters
   return pageOf(db, rows, newestFirst, { limit, cursor });
 }
 
-export async function assignJobs(db: Queries, { jobs, ...place }: NewJobs): Promise<Assignment[]> {
+function insertJobs(db: Queries, { jobs, ...place }: NewJobs): Promise<{ id: string }[]> {
   const insert = db.all<{ id: string }>(sql`
     insert into assignments (contractor_id, taken_project_id, date, work_item_id, description, agreed_amount, status)
     select ${place.contractor_id}, ${place.taken_project_id ?? null}, coalesce(${place.date ?? null}, today()),
@@ -25,9 +26,18 @@ export async function assignJobs(db: Queries, { jobs, ...place }: NewJobs): Prom
     from json_populate_recordset(null::assignments, ${JSON.stringify(jobs)})
     returning id`);
   // Only a work item is one job's own fault; the contractor, project and date are the whole save's.
-  const added = await insert.catch((error: unknown) =>
+  return insert.catch((error: unknown) =>
     refusalFrom(error)?.code === 'item_of_other_project' ? namingRows('jobs', jobs, insert) : insert,
   );
+}
+
+export async function assignJobs(db: Queries, work: NewJobs): Promise<Assignment[]> {
+  const links = work.jobs.map(({ work_item_id: id }, index): Link => ({
+    column: 'work_item_id',
+    id,
+    path: `jobs.${index}.work_item_id`,
+  }));
+  const added = await namingUnknownIds(db, links, () => insertJobs(db, work));
   return assignments.getMany(
     db,
     added.map(({ id }) => id),

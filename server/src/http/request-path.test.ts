@@ -16,6 +16,23 @@ test('a write that is sent again, even at the same moment, takes effect once and
   expect((await owner.get('/cash-accounts')).items).toHaveLength(1);
 });
 
+test('a repeat is the same request in whatever order its keys come', async () => {
+  const owner = await server.signUp();
+  const send = (body) => owner.send('POST', '/invites', body, { 'idempotency-key': 'k' });
+
+  const first = await send({ role: 'subuser', permissions: { cash: 'view', staff: 'edit' } });
+  const second = await send({ permissions: { staff: 'edit', cash: 'view' }, role: 'subuser' });
+  expect(second).toEqual({ status: 201, body: { ...first.body, invite_code: null } });
+});
+
+test('a description of null is no description, and one that is left out stays', async () => {
+  const owner = await server.signUp();
+  const expense = await owner.pay(await owner.addAccount(), null, '5', { kind: 'other_expense', description: 'Sand' });
+  const path = `/cash-movements/${expense.id}`;
+  expect((await owner.patch(path, { amount: '6' })).description).toBe('Sand');
+  expect((await owner.patch(path, { description: null })).description).toBe('');
+});
+
 test('a lost reply was committed, and its retry writes nothing more', async () => {
   const owner = await server.signUp();
   const send = () => owner.send('POST', '/cash-accounts', kasa, { 'idempotency-key': 'k' });

@@ -93,6 +93,24 @@ describe('a wage from a date', () => {
     expect(await periods()).toEqual([['1200.00', '2025-09-01', null]]);
   });
 
+  test('dated on an earlier change, it replaces that one, also after the start date has moved past it', async () => {
+    const { owner, path, setWage, periods } = await hire();
+    await setWage('1200', '2025-09-05');
+    await setWage('1300', '2025-09-08');
+    await owner.patch(path, { start_date: '2025-09-10' });
+
+    expect((await setWage('1250', '2025-09-05')).daily_wage).toBe('1300.00');
+    expect((await periods()).map(([amount]) => amount)).toEqual(['1000.00', '1250.00', '1300.00']);
+  });
+
+  test('of someone who starts later, it prices the days that are then entered before that start', async () => {
+    const { owner, person, setWage, amounts } = await hire({ start_date: '2025-10-01' });
+    expect((await setWage('1200')).daily_wage).toBe('1200.00');
+    const entries = [{ staff_id: person.id, date: '2025-09-24', day_type: 'full' }];
+    await owner.post('/timesheet/bulk', { entries, move_start_date: true });
+    expect(await amounts()).toEqual(['1200.00']);
+  });
+
   test('a date without a wage is refused, and the same wage again adds nothing', async () => {
     const { owner, person, path, setWage, periods } = await hire();
     const refused = await owner.send('PATCH', path, { wage_from: '2025-09-15' });
