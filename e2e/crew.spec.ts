@@ -155,7 +155,7 @@ for (const [timezoneId, time] of [
       await app.open(owner, '/timesheet');
       await expect(app.field('Date')).toHaveValue(today);
       await app.fill({ Date: '2024-10-01' });
-      await expect(app.text(/Tue,? 1 Oct · 2024/)).toBeVisible();
+      await expect(app.text('1 Oct 2024 · Tue')).toBeVisible();
       await new Crew(app).tick('Everyone');
       await app.press('Save');
       await expect.poll(() => savedEntries(owner, 'date')).toEqual([['2024-10-01', '1000.00']]);

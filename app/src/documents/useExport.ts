@@ -9,7 +9,7 @@ import type { Document, Format } from './document';
 
 export type BuildDocument = (format: Format) => Promise<Document> | Document;
 
-export interface Exporter {
+interface Exporter {
   /** Builds the file and hands it over: a download on the web, the share sheet on a phone. A failure shows as a toast. */
   run(format: Format, build: BuildDocument): Promise<void>;
   /** The format that is being made. */

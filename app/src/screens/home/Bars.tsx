@@ -10,6 +10,9 @@ export interface BarsProps {
   height: number;
 }
 
+// On the web, the library's pressable background would be a Tab stop without a name.
+const inert = { inert: true };
+
 /** The chart library's one use, in a file of its own so that the web loads it after the first page. */
 export function Bars({ groups, width, height }: BarsProps): ReactElement {
   const share = width / groups.length;
@@ -25,7 +28,7 @@ export function Bars({ groups, width, height }: BarsProps): ReactElement {
     })),
   );
   return (
-    <View style={{ marginLeft: outerGap / 2 }}>
+    <View {...inert} style={{ marginLeft: outerGap / 2 }}>
       <BarChart
         data={bars}
         width={width}

@@ -5,7 +5,7 @@ import { wordBalance } from '@/utils/balance';
 import type { Locale } from '@/utils/locale';
 import { paymentKindOf, type Subject } from './subject';
 
-export interface Figure<Value> {
+interface Figure<Value> {
   label: string;
   value: Value;
 }

@@ -7,7 +7,7 @@ import type { Subject } from './subject';
 
 export type { Subject };
 
-export interface Choices {
+interface Choices {
   /** A preset moves on with today; chosen dates stay. */
   when: Preset | Period;
   kind?: MovementKind;

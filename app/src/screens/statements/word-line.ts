@@ -5,7 +5,7 @@ import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 import type { Subject } from './subject';
 
-export interface WordedLine {
+interface WordedLine {
   title: string;
   /** What else is known, without the date. */
   detail: string;

@@ -1,11 +1,10 @@
-import type { NewEntry, SaveResult } from '@timesheet/domain/timesheet/contract';
-import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
+import { timesheetRoutes, type NewEntry, type SaveResult } from '@timesheet/domain/timesheet/contract';
 import { call, type Call } from '@/services/api';
 import type { ApiError } from '@/services/api-error';
 import { ask } from '@/services/overlays';
 import type { Locale } from '@/utils/locale';
 
-export interface EntriesCall extends Call<SaveResult> {
+interface EntriesCall extends Call<SaveResult> {
   entries: NewEntry[];
 }
 

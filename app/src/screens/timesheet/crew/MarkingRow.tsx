@@ -97,19 +97,25 @@ const AddOvertime = memo(function AddOvertime({ onChange }: Pick<Props, 'onChang
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.s - 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.xs },
   person: {
     flex: 1,
     minWidth: 0,
     minHeight: 64,
     justifyContent: 'center',
     paddingVertical: rowEdge,
-    paddingLeft: rowEdge + size.tick + space.s,
+    paddingLeft: rowEdge + size.tick + space.s - 2,
   },
   // It lies under the name and the amount, which let touches through, so that the overtime button is not inside it.
   checkbox: { position: 'absolute', inset: 0, justifyContent: 'center', paddingLeft: rowEdge, outlineOffset: -2 },
   passive: { pointerEvents: 'none' },
-  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, pointerEvents: 'box-none' },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs,
+    pointerEvents: 'box-none',
+  },
   addOvertime: {
     minWidth: size.touch,
     minHeight: size.touch,
@@ -126,7 +132,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 380,
     paddingLeft: rowEdge,
-    paddingRight: space.s - 2,
+    paddingRight: space.xs,
     paddingBottom: space.s + 2,
   },
 });
