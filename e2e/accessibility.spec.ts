@@ -19,7 +19,10 @@ async function fill(owner) {
   await owner.addStaff({ name: 'Unmarked' });
   await owner.mark(person, today, { overtime_hours: 2, project_id: project.id });
   await owner.pay(account, person, '5000');
-  const job = await owner.assign(contractor, '3000', { work_item_id: (await owner.addWorkItem(project)).id });
+  const job = await owner.assign(contractor, '3000', {
+    description: 'Plaster',
+    work_item_id: (await owner.addWorkItem(project)).id,
+  });
   await owner.pay(account, contractor, '1000', { kind: 'contractor_payment', assignment_id: job.id });
   await owner.post('/notes', { body: 'A note' });
   return { person, account, contractor, project };
@@ -31,21 +34,31 @@ const toursOf = ({ person, account, contractor, project }) => ({
   Crew: { press: ['Everyone', 'Add overtime', 'Set all…'] },
   Backdated: { query: `?staff_id=${person.id}` },
   StaffList: { press: ['Add staff member', 'Save'] },
-  Person: { id: person.id, press: ['Payments', 'Summary', 'Notes', 'Pay'] },
-  Account: { id: account.id, press: ['Export'] },
-  GivenProject: { contractor_id: contractor.id, project_id: project.id, press: ['Pay'] },
+  Person: { id: person.id, press: ['Payments', 'Summary', 'Notes', 'Pay', /^Account:/] },
+  Accounts: { press: ['Add account'] },
+  Account: { id: account.id, press: ['Transfer', 'Close', /Ahmet/, 'Close', 'Export'] },
+  GivenProject: { contractor_id: contractor.id, project_id: project.id, press: [/^Plaster/, 'Close', 'Pay'] },
   Assign: { query: `?contractor_id=${contractor.id}&project_id=${project.id}` },
-  Contractor: { id: contractor.id },
-  Project: { id: project.id },
+  Contractor: { id: contractor.id, press: ['Edit contractor'] },
+  Project: {
+    id: project.id,
+    press: ['Edit project', 'Close', 'Add work item', 'Close', 'Offer letter', 'New offer letter'],
+  },
   Client: { id: project.client_id },
-  Members: { press: ['Invite a user'] },
+  Notes: { press: [/A note/] },
+  Members: { press: ['Invite a user', 'Create invitation code'] },
+  Settings: { press: [/^Company details/, 'Close', /^Close the books/] },
 });
 
 async function seriousFindings(page) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   // A control that is fading in has less contrast than it ends with.
   await page.waitForTimeout(300);
-  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
+  // The app has no frames, so axe needs no second page to gather their results in.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
@@ -76,7 +89,7 @@ for (const [colorScheme, width] of [
       expect.soft(await seriousFindings(page), name).toEqual([]);
       for (const control of press) {
         await app.button(control).or(app.control('tab', control)).or(app.control('checkbox', control)).first().click();
-        expect.soft(await seriousFindings(page), `${name}, after ${control}`).toEqual([]);
+        if (control !== 'Close') expect.soft(await seriousFindings(page), `${name}, after ${control}`).toEqual([]);
       }
     }
   });

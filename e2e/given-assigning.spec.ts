@@ -5,7 +5,7 @@ test('a contractor is added, found, edited and deleted', async ({ app, owner }) 
   const given = new Given(app);
   await owner.addContractor();
   await app.open(owner, '/contractors');
-  await app.press('Add a contractor');
+  await app.press('Add contractor');
   await app.fill({ Name: 'usta siva' });
   await expect(app.text('There is already a contractor called Usta Sıva')).toBeVisible();
   await app.fill({ Name: 'IŞIK Elektrik', Trade: 'Wiring', Phone: '+90 (532) 111 22 33 / 0212 444 55 66' });
@@ -16,11 +16,11 @@ test('a contractor is added, found, edited and deleted', async ({ app, owner }) 
   await given.row('IŞIK').click();
   await expect(app.button(/^Call \+90/)).toBeVisible();
 
-  await app.press('Edit');
+  await app.press('Edit contractor');
   await app.fill({ Trade: 'Electrics' });
   await given.saveSheet();
   await expect(app.text('Electrics')).toBeVisible();
-  await app.press('Edit');
+  await app.press('Edit contractor');
   await given.confirmDelete();
   await expect(app.title).toHaveText('Contractors');
   expect((await owner.get('/contractors')).items).toMatchObject([{ name: 'Usta Sıva' }]);
@@ -82,11 +82,11 @@ test('a contractor and a project are made on the spot, and a change of project l
   await expect(app.text('This is needed.')).toBeInViewport({ ratio: 1 });
 
   await app.press(/^Contractor:/);
-  await app.press('New contractor');
+  await app.press('Add contractor');
   await app.fill({ Name: 'Volt' });
   await given.saveSheet();
   await app.press(/^Project:/);
-  await app.press('New project');
+  await app.press('Add project');
   await app.fill({ 'Project name': 'Villa' });
   await app.pick('Client', 'Deniz');
   await given.saveSheet();

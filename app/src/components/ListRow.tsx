@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Column } from './layout/Stack';
 import { Text, type TextColor } from './Text';
@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: space.m,
     paddingVertical: space.s + 2,
+    borderRadius: radius.l,
     outlineOffset: -2,
   },
 });

@@ -1,7 +1,7 @@
-import type { Role, View } from 'react-native';
 import type { Ref } from 'react';
+import type { Role, View } from 'react-native';
 
-export interface Control {
+interface Control {
   role: Role;
   onPress?(): void;
   disabled?: boolean | null;
@@ -15,6 +15,9 @@ export const keyProps: (control: Control) => object = () => ({});
 
 /** Props that tell a dialog where its fields are, and which of them starts with focus. */
 export const focusMark: (mark: 'fields' | 'autofocus') => object = () => ({});
+
+/** Props for an input whose text is replaced by what is typed next. */
+export const selectOnFocus: object = { selectTextOnFocus: true };
 
 /** Props for a screen's root, so that focus follows the user to the screen and back. */
 export const useScreenFocus: () => { ref?: Ref<View> } = () => ({});

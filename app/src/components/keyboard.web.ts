@@ -26,6 +26,9 @@ export const keyProps: typeof phone.keyProps = ({ role, onPress, disabled, isTab
 
 export const focusMark: typeof phone.focusMark = (mark) => ({ dataSet: { [mark]: '' } });
 
+// `selectTextOnFocus` selects after a timer, which on a busy page swallows the first digit of 100.
+export const selectOnFocus = { onFocus: ({ target }: FocusEvent<HTMLInputElement>): void => target.select() };
+
 export const useScreenFocus: typeof phone.useScreenFocus = () => {
   const screen = useRef<HTMLElement>(null);
   const lastFocused = useRef<HTMLElement>(null);

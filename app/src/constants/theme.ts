@@ -90,9 +90,7 @@ export const size = {
 export const fonts = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
 
 export const typeScale = {
-  display: { fontSize: 34, lineHeight: 41, fontFamily: fonts.bold },
   figure: { fontSize: 28, lineHeight: 34, fontFamily: fonts.bold },
-  headline: { fontSize: 22, lineHeight: 28, fontFamily: fonts.bold },
   title: { fontSize: 20, lineHeight: 25, fontFamily: fonts.bold },
   heading: { fontSize: 17, lineHeight: 22, fontFamily: fonts.semibold },
   input: { fontSize: 17, lineHeight: 22, fontFamily: fonts.regular },

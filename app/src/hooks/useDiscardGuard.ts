@@ -1,9 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { confirm } from '@/services/overlays';
+import { guardPageExit } from '@/services/page-exit';
 import { useLocale } from './useLocale';
 import type { Saver } from './useSave';
 
-/** Asks before going back throws input away. Gives the same question for other ways of closing. */
+/** Asks before going back or reloading throws input away. Gives the same question for other ways of closing. */
 export function useDiscardGuard(hasUnsavedInput: () => boolean, saver?: Saver): () => Promise<boolean> {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -21,7 +23,9 @@ export function useDiscardGuard(hasUnsavedInput: () => boolean, saver?: Saver): 
       destructive: true,
     });
 
-  usePreventRemove(needsQuestion(), async ({ data }) => {
+  const isGuarded = needsQuestion();
+  useEffect(() => (isGuarded ? guardPageExit() : undefined), [isGuarded]);
+  usePreventRemove(isGuarded, async ({ data }) => {
     if (await mayDiscard()) navigation.dispatch(data.action);
   });
   return mayDiscard;

@@ -15,7 +15,7 @@ export interface SaveForm<Values extends FieldValues> extends UseFormReturn<Valu
   theirs?: Partial<Values>;
 }
 
-export interface SaveFormOptions<Values extends FieldValues, Answer> extends SaveOutcomes<Answer> {
+interface SaveFormOptions<Values extends FieldValues, Answer> extends SaveOutcomes<Answer> {
   defaults: Values;
   /** Name the form's fields as the body's, and each error lands beside its field. Nothing is sent for `undefined`. */
   request(values: Values): Call<Answer> | undefined | Promise<Call<Answer> | undefined>;

@@ -7,7 +7,7 @@ type Destination<Name extends ScreenName> = undefined extends ScreenParams[Name]
   ? [name: Name, params?: ScreenParams[Name]]
   : [name: Name, params: ScreenParams[Name]];
 
-export interface Navigate {
+interface Navigate {
   /** A tab's first screen opens in its own tab, and any other over the current screen. */
   open<Name extends ScreenName>(...destination: Destination<Name>): void;
   canOpen(name: ScreenName): boolean;

@@ -12,7 +12,7 @@ export interface Question {
   alternativeLabel?: string;
 }
 
-export type Reply = 'confirm' | 'alternative' | 'cancel';
+type Reply = 'confirm' | 'alternative' | 'cancel';
 
 export interface Toast {
   message: string;

@@ -2,7 +2,7 @@ import type { PaymentKind } from '@timesheet/domain/cash/rules';
 import { absolute, signOf, type Money } from '@timesheet/domain/money/decimal';
 import type { Locale } from './locale';
 
-export interface WordedBalance {
+interface WordedBalance {
   /** "Owed", "Paid ahead" or "Settled". */
   word: string;
   /** Without a sign. */

@@ -6,6 +6,7 @@ import { TextInput } from 'react-native-paper';
 import { typeScale } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { Chip } from '../Chip';
+import { selectOnFocus } from '../keyboard';
 import { Row } from '../layout/Stack';
 import { FieldFrame } from './FieldFrame';
 import { Input, type InputProps } from './Input';
@@ -78,7 +79,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
         // The decimal pad on an iPhone has no minus key.
         keyboardType={signed && Platform.OS !== 'android' ? 'numbers-and-punctuation' : 'numeric'}
         inputMode={signed ? undefined : 'decimal'}
-        selectTextOnFocus
+        {...selectOnFocus}
         value={text}
         onChangeText={type}
         onBlur={() => setTyped(undefined)}

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { radius } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { PickerSheet, type PickerProps } from '../overlays/PickerSheet';
 import { Touchable } from '../Touchable';
@@ -18,7 +20,7 @@ export function PickField<Values extends FieldValues>({ options, add, ...props }
   const text = labelOf(value) || t('common.choose');
   return (
     <FieldFrame {...frame}>
-      <Touchable aria-label={`${props.label}: ${text}`} onPress={() => setIsOpen(true)}>
+      <Touchable aria-label={`${props.label}: ${text}`} onPress={() => setIsOpen(true)} style={styles.box}>
         <ValueBox icon="chevron-down" text={text} isEmpty={!labelOf(value)} hasError={frame.error !== undefined} />
       </Touchable>
       {isOpen && (
@@ -32,3 +34,5 @@ export function PickField<Values extends FieldValues>({ options, add, ...props }
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ box: { borderRadius: radius.m, outlineOffset: 1 } });

@@ -14,10 +14,10 @@ import { Column, Row } from './Stack';
 interface Props {
   title: string;
   actions?: ReactNode;
-  fullWidth?: boolean;
+  maxWidth?: number;
 }
 
-export function Header({ title, actions, fullWidth }: Props): ReactElement {
+export function Header({ title, actions, maxWidth }: Props): ReactElement {
   const { t } = useLocale();
   const theme = useTheme();
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ export function Header({ title, actions, fullWidth }: Props): ReactElement {
   const hasBack = useNavigationState((state) => state.routes[0]?.key !== key);
   return (
     <Bar style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
-      <Row style={[styles.row, !fullWidth && styles.readable]}>
+      <Row style={[styles.row, { maxWidth }]}>
         {hasBack && (
           <IconButton look="square" icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
         )}
@@ -49,7 +49,6 @@ export function Header({ title, actions, fullWidth }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: { zIndex: 2 },
   row: { height: size.header, paddingHorizontal: space.m, width: '100%', alignSelf: 'center' },
-  readable: { maxWidth: size.content },
   afterBack: { marginLeft: space.xs },
   line: { width: 36, height: 3, borderRadius: radius.pill },
 });

@@ -22,11 +22,20 @@ interface Props {
   /** Stays at the bottom, above the keyboard: the main action. */
   footer?: ReactNode;
   fullWidth?: boolean;
+  /** For a page that is narrower than the rest: keeps the title over it. */
+  headerWidth?: number;
   /** One `ScreenScroll` or `ScreenList`, and any open sheets. */
   children: ReactNode;
 }
 
-export function Screen({ title, actions, footer, fullWidth, children }: Props): ReactElement {
+export function Screen({
+  title,
+  actions,
+  footer,
+  fullWidth,
+  headerWidth = size.content,
+  children,
+}: Props): ReactElement {
   const themed = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -43,7 +52,7 @@ export function Screen({ title, actions, footer, fullWidth, children }: Props): 
         {...focus}
         style={[styles.fill, styles.noRing, { paddingBottom: bottom, paddingRight: insets.right }]}
       >
-        <Header title={title} actions={actions} fullWidth={fullWidth} />
+        <Header title={title} actions={actions} maxWidth={fullWidth ? undefined : headerWidth} />
         <OfflineBanner />
         <View style={styles.fill}>
           <UnderBars value={underBars}>{children}</UnderBars>

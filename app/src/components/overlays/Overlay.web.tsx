@@ -5,6 +5,8 @@ import type { OverlayProps } from './Overlay';
 /** For each open dialog: the control that opened it, then the one that opened that control's dialog, and so on. */
 const openersOf = new WeakMap<Element, HTMLElement[]>();
 
+const openDialogs = (): Element[] => [...document.querySelectorAll('[aria-modal]')];
+
 function currentOpeners(): HTMLElement[] {
   const opener = document.activeElement as HTMLElement;
   const around = opener.closest('[aria-modal], [role=main]');
@@ -12,7 +14,7 @@ function currentOpeners(): HTMLElement[] {
 }
 
 function giveFocusBack(openers: HTMLElement[]): void {
-  const topmost = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
+  const topmost = openDialogs().at(-1) ?? document.body;
   openers.find((opener) => topmost.contains(opener))?.focus({ preventScroll: true });
 }
 
@@ -33,11 +35,17 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
   useEffect(() => {
     if (!dialog) return undefined;
     openersOf.set(dialog, openers);
+    const dialogs = openDialogs();
+    const covered = dialogs[dialogs.indexOf(dialog) - 1];
+    covered?.toggleAttribute('inert', true);
     const enter = (): void => focusFirstField(dialog, byKeyboard);
     // Until its own trap has taken focus, the trap of a dialog below would take it back.
     if (dialog.contains(document.activeElement)) enter();
     else dialog.addEventListener('focusin', enter, { once: true });
-    return () => queueMicrotask(() => giveFocusBack(openers));
+    return () => {
+      covered?.removeAttribute('inert');
+      queueMicrotask(() => giveFocusBack(openers));
+    };
   }, [dialog, openers, byKeyboard]);
 
   return (

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
-import { useOverlays } from '@/services/overlays';
+import { showToast, useOverlays } from '@/services/overlays';
 import { IconButton } from '../Button';
 import { focusMark } from '../keyboard';
 import { OfflineBanner } from '../layout/OfflineBanner';
@@ -41,6 +41,11 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
     return () => useOverlays.setState(({ sheets }) => ({ sheets: sheets.filter((open) => open !== id) }));
   }, [id, isFocused]);
 
+  // An earlier save's message would cover this form's fields.
+  useEffect(() => {
+    if (!useOverlays.getState().toast?.action) showToast(undefined);
+  }, []);
+
   if (!isFocused) return null;
   return (
     <Overlay label={title} onClose={onClose}>
@@ -68,7 +73,11 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
             )}
             <ToastHost sheetId={id} />
           </View>
-          {!!footer && <Column style={styles.footer}>{footer}</Column>}
+          {!!footer && (
+            <Column {...focusMark('fields')} style={styles.footer}>
+              {footer}
+            </Column>
+          )}
         </View>
       </KeyboardAvoidingView>
       <QuestionHost sheetId={id} />

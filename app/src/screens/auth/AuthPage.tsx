@@ -11,6 +11,8 @@ import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import type { SaveForm } from '@/hooks/useSaveForm';
 
+const pageWidth = 440;
+
 interface Props<Values extends FieldValues> {
   title: string;
   introduction: string;
@@ -30,7 +32,7 @@ export function AuthPage<Values extends FieldValues>({
   children,
 }: Props<Values>): ReactElement {
   return (
-    <Screen title={title}>
+    <Screen title={title} headerWidth={pageWidth + 2 * space.m}>
       <ScreenScroll>
         <Column gap="m" style={styles.page}>
           <Row gap="m">
@@ -52,7 +54,7 @@ export function AuthPage<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  page: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingTop: space.s },
+  page: { width: '100%', maxWidth: pageWidth, alignSelf: 'center', paddingTop: space.s },
   introduction: { flex: 1 },
   fields: { gap: space.m },
 });

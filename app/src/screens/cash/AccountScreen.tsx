@@ -41,7 +41,9 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): Re
       title={account.name}
       actions={
         <>
-          {canEdit && <IconButton icon="pencil" label={t('cash.editAccount')} onPress={() => setSheet('account')} />}
+          {canEdit && (
+            <IconButton icon="create-outline" label={t('cash.editAccount')} onPress={() => setSheet('account')} />
+          )}
           <SummaryExport summary={summary} />
         </>
       }

@@ -48,7 +48,7 @@ export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): 
     action.remove(
       call(accountRoutes.remove, { id: gone.id }),
       {
-        title: t('cash.deleteAccount', { name: gone.name }),
+        title: t('common.deleteTitle', { name: gone.name }),
         message: t('cash.deleteAccountMessage', { amount: money(gone.balance) }),
       },
       () => onDeleted(),
@@ -57,7 +57,7 @@ export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): 
   return (
     <FormSheet
       form={form}
-      title={t(account ? 'cash.editAccount' : 'cash.newAccount')}
+      title={t(account ? 'cash.editAccount' : 'cash.addAccount')}
       actions={account && <HistoryButton rowId={account.id} />}
       onClose={() => onClose()}
       onDelete={account && latest.data && !hasMovements && (() => remove(account))}

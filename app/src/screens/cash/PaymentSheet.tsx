@@ -69,7 +69,7 @@ export function PaymentSheet(props: PaymentProps): ReactElement {
         form={form}
         change={change}
         workOptions={workOptions(locale, work && !unpaidWork ? [...unpaid, work] : unpaid)}
-        autoFocus={unpaid.length < 2}
+        autoFocus={unpaid.length < 2 || props.initialWorkKey !== undefined}
       >
         {signOf(due) > 0 && (
           <Row>

@@ -21,7 +21,7 @@ export function AssignScreen({ route }: ScreenProps<'Assign'>): ReactElement {
   const { t } = useLocale();
   const assign = useAssignForm(route.params);
   const { form, projectId, ticked, typed } = assign;
-  useDiscardGuard(form.hasUnsavedInput);
+  useDiscardGuard(form.hasUnsavedInput, form.saver);
 
   return (
     <Screen title={t('given.assign')} footer={<AssignBar form={form} />}>

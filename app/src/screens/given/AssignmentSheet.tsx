@@ -62,7 +62,7 @@ function AssignmentForm({ job, onClose }: { job: Assignment; onClose(): void }):
     remove(
       call(assignmentRoutes.remove, { id: job.id }),
       {
-        title: t('given.deleteTitle', { name: job.description.slice(0, 80) }),
+        title: t('common.deleteTitle', { name: job.description.slice(0, 80) }),
         message: t('given.deleteJob', { name: job.contractor_name, amount: money(job.agreed_amount) }),
       },
       onClose,

@@ -24,7 +24,11 @@ export function ContractorScreen({ route, navigation }: ScreenProps<'Contractor'
     <>
       <WorkAccount
         contractor={contractor}
-        actions={canEdit && <IconButton icon="pencil" label={t('common.edit')} onPress={() => setIsEditing(true)} />}
+        actions={
+          canEdit && (
+            <IconButton icon="create-outline" label={t('given.editContractor')} onPress={() => setIsEditing(true)} />
+          )
+        }
         facts={<ContactFacts contractor={contractor} />}
         details={<LoadState query={query} />}
       />

@@ -35,14 +35,14 @@ export function ContractorSheet({ contractor, onClose, onDeleted }: Props): Reac
   const confirmDelete = ({ id, name }: Contractor): Promise<void> =>
     remove(
       call(contractorRoutes.remove, { id }),
-      { title: t('given.deleteTitle', { name }), message: t('given.deleteContractor') },
+      { title: t('common.deleteTitle', { name }), message: t('given.deleteContractor') },
       onDeleted,
     );
 
   return (
     <FormSheet
       form={form}
-      title={t(contractor ? 'given.editContractor' : 'given.newContractor')}
+      title={t(contractor ? 'given.editContractor' : 'given.addContractor')}
       actions={contractor && <HistoryButton rowId={contractor.id} />}
       onClose={() => onClose()}
       onDelete={contractor && (() => void confirmDelete(contractor))}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Segmented } from '@/components/Segmented';
 import { Touchable } from '@/components/Touchable';
-import { space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
@@ -28,7 +28,9 @@ export function JobRow({ job: listed, withProject, onOpen }: Props): ReactElemen
 
   function change(status: AssignmentStatus): void {
     if (status === job.status) return;
-    void run(call(assignmentRoutes.update, { id: job.id, body: { status, version: job.version } }), { onDone: setSaved });
+    void run(call(assignmentRoutes.update, { id: job.id, body: { status, version: job.version } }), {
+      onDone: setSaved,
+    });
   }
 
   return (
@@ -54,6 +56,6 @@ export function JobRow({ job: listed, withProject, onOpen }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  facts: { paddingHorizontal: space.m, paddingVertical: space.m - space.xs, outlineOffset: -2 },
+  facts: { paddingHorizontal: space.m, paddingVertical: space.m - space.xs, borderRadius: radius.l, outlineOffset: -2 },
   status: { marginHorizontal: space.m, marginBottom: space.m - space.xs, maxWidth: 360 },
 });

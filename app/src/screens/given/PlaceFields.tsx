@@ -26,14 +26,20 @@ interface Props<Values extends Place> {
 /** Who gets the work, on which project and when. A contractor or a project can be made on the spot. */
 export function PlaceFields<Values extends Place>({ form, projectHint }: Props<Values>): ReactElement {
   const { t } = useLocale();
-  const field = (name: keyof Place): { form: SaveForm<Values>; name: Path<Values> } => ({ form, name: name as Path<Values> });
+  const field = (name: keyof Place): { form: SaveForm<Values>; name: Path<Values> } => ({
+    form,
+    name: name as Path<Values>,
+  });
   return (
     <>
       <PickField
         {...field('contractor_id')}
         label={t('given.contractor')}
         options={useContractorOptions()}
-        add={{ label: t('given.newContractor'), sheet: (done) => <ContractorSheet onClose={(saved) => done(saved?.id)} /> }}
+        add={{
+          label: t('given.addContractor'),
+          sheet: (done) => <ContractorSheet onClose={(saved) => done(saved?.id)} />,
+        }}
       />
       <PickField
         {...field('taken_project_id')}
@@ -42,7 +48,7 @@ export function PlaceFields<Values extends Place>({ form, projectHint }: Props<V
         options={useProjectOptions(t('common.noProject'))}
         add={
           useCan(projectRoutes.create.access) && {
-            label: t('given.newProject'),
+            label: t('taken.addProject'),
             sheet: (done) => <ProjectSheet onClose={(saved) => done(saved?.id)} />,
           }
         }

@@ -17,12 +17,12 @@ interface Job {
   work_item_id: string | null;
 }
 
-export interface AssignValues extends Place {
+interface AssignValues extends Place {
   jobs: Job[];
 }
 
 /** Where a job's fields are in the form. The key stays with the job when others are removed. */
-export interface JobSlot {
+interface JobSlot {
   key: string;
   index: number;
 }

@@ -13,7 +13,7 @@ import { describePart } from './describe-change';
 
 const tiles = {
   create: { name: 'add', tone: 'green' },
-  update: { name: 'pencil', tone: 'blue' },
+  update: { name: 'create', tone: 'blue' },
   delete: { name: 'trash', tone: 'red' },
   undo: { name: 'arrow-undo', tone: 'orange' },
 } as const;

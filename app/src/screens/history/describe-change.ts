@@ -4,7 +4,7 @@ import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 import { fieldNamed, layoutOf, type FieldName } from './fields';
 
-export interface DescribedRow {
+interface DescribedRow {
   /** "Ahmet · 6 Jan 2027". */
   subject: string;
   /** What an added or deleted row held. */

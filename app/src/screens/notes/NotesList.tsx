@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { usePages } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
@@ -64,5 +64,11 @@ export function NotesList({ link, header }: { link?: NoteLink; header?: ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { gap: space.xs, paddingHorizontal: space.m, paddingVertical: space.m - space.xs, outlineOffset: -2 },
+  row: {
+    gap: space.xs,
+    paddingHorizontal: space.m,
+    paddingVertical: space.m - space.xs,
+    borderRadius: radius.l,
+    outlineOffset: -2,
+  },
 });

@@ -51,7 +51,9 @@ export function ClientScreen({ route, navigation }: ScreenProps<'Client'>): Reac
       title={client.name}
       actions={
         <>
-          {canEdit && <IconButton icon="pencil" label={t('taken.editClient')} onPress={() => setIsEditing(true)} />}
+          {canEdit && (
+            <IconButton icon="create-outline" label={t('taken.editClient')} onPress={() => setIsEditing(true)} />
+          )}
           <SummaryExport summary={summary} />
         </>
       }

@@ -26,7 +26,7 @@ export function ClientSheet({ client, onClose, onDeleted }: Props): ReactElement
   });
 
   const deleteClient = ({ id, name }: Client): Promise<void> =>
-    remove(call(clientRoutes.remove, { id }), { title: t('taken.deleteTitle', { name }) }, onDeleted);
+    remove(call(clientRoutes.remove, { id }), { title: t('common.deleteTitle', { name }) }, onDeleted);
 
   return (
     <FormSheet

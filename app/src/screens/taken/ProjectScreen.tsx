@@ -50,7 +50,9 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): Re
       title={project.name}
       actions={
         <>
-          {canEdit && <IconButton icon="pencil" label={t('taken.editProject')} onPress={() => setSheet('edit')} />}
+          {canEdit && (
+            <IconButton icon="create-outline" label={t('taken.editProject')} onPress={() => setSheet('edit')} />
+          )}
           <SummaryExport summary={summary} />
         </>
       }

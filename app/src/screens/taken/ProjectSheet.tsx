@@ -43,7 +43,7 @@ export function ProjectSheet({ project, clientId, onClose, onDeleted }: Props): 
   const deleteProject = ({ id, name, total }: Project): Promise<void> =>
     remove(
       call(projectRoutes.remove, { id }),
-      { title: t('taken.deleteTitle', { name }), message: t('taken.deleteProject', { total: money(total ?? zero) }) },
+      { title: t('common.deleteTitle', { name }), message: t('taken.deleteProject', { total: money(total ?? zero) }) },
       onDeleted,
     );
 

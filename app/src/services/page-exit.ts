@@ -1,0 +1,2 @@
+/** Has the browser ask before a reload or a closed tab, until the returned function is called. Phones have neither. */
+export const guardPageExit: () => (() => void) | undefined = () => undefined;
