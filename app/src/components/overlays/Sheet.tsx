@@ -41,7 +41,7 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
     return () => useOverlays.setState(({ sheets }) => ({ sheets: sheets.filter((open) => open !== id) }));
   }, [id, isFocused]);
 
-  // An earlier save's message would cover this form's fields.
+  // Shown again after this sheet, an earlier save's message would seem to be about it.
   useEffect(() => {
     if (!useOverlays.getState().toast?.action) showToast(undefined);
   }, []);

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Snackbar } from 'react-native-paper';
 import { radius, size, typeScale } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
@@ -14,7 +14,9 @@ export function ToastHost({ sheetId }: { sheetId?: string }): ReactElement | nul
   const theme = useTheme();
   const styles = useStyles();
   const toast = useOverlays((overlays) => (overlays.sheets.at(-1) === sheetId ? overlays.toast : undefined));
-  if (!useIsFocused() || !toast) return null;
+  // An Undo from before a sheet opened is not about that sheet, and waits until it has closed.
+  const [earlier] = useState(() => sheetId && useOverlays.getState().toast);
+  if (!useIsFocused() || !toast || toast === earlier) return null;
 
   const dismiss = (): void => {
     if (useOverlays.getState().toast === toast) showToast(undefined);

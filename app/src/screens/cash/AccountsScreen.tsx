@@ -44,7 +44,7 @@ export function AccountsScreen(): ReactElement {
       actions={add && <IconButton icon="add" {...add} />}
       footer={
         accounts.length > 0 &&
-        canOpen('PayDay') && <Button icon="people" label={t('payDay.title')} onPress={() => open('PayDay')} />
+        canOpen('PayDay') && <Button icon="cash-outline" label={t('payDay.title')} onPress={() => open('PayDay')} />
       }
     >
       <ScreenList

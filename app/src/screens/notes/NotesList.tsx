@@ -35,8 +35,14 @@ function NoteRow({ note, showsLink, onPress }: RowProps): ReactElement {
   );
 }
 
+interface Props {
+  link?: NoteLink;
+  header?: ReactNode;
+  emptyAction?: { label: string; onPress(): void } | false;
+}
+
 /** A screen's whole body: the notes of one person, project or contractor, or without `link` all of them. */
-export function NotesList({ link, header }: { link?: NoteLink; header?: ReactNode }): ReactElement {
+export function NotesList({ link, header, emptyAction }: Props): ReactElement {
   const { t } = useLocale();
   const canEdit = useCan(noteRoutes.create.access);
   const notes = usePages(call(noteRoutes.list, { query: { linked_type: link?.type, linked_id: link?.id } }));
@@ -48,15 +54,17 @@ export function NotesList({ link, header }: { link?: NoteLink; header?: ReactNod
         query={notes}
         rows={notes.data}
         header={
-          <>
-            {header}
-            {canEdit && <Button look="tinted" icon="add" label={t('notes.add')} onPress={() => setEditing({})} />}
-          </>
+          link && (
+            <>
+              {header}
+              {canEdit && <Button look="tinted" icon="add" label={t('notes.add')} onPress={() => setEditing({})} />}
+            </>
+          )
         }
         renderRow={(note) => (
           <NoteRow note={note} showsLink={!link} onPress={canEdit ? () => setEditing({ note }) : undefined} />
         )}
-        empty={<EmptyState icon="document-text-outline" tone="green" message={t('notes.empty')} />}
+        empty={<EmptyState icon="document-text-outline" tone="green" message={t('notes.empty')} action={emptyAction} />}
       />
       {editing && <NoteSheet note={editing.note} link={link} onClose={() => setEditing(undefined)} />}
     </>

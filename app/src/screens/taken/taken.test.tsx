@@ -34,7 +34,9 @@ test('the project list shows what was collected', async () => {
 });
 
 test('a note is added', async () => {
-  await openApp(await signUp(), '/notes');
+  const owner = await signUp();
+  await owner.post('/notes', { body: 'Call the bank' });
+  await openApp(owner, '/notes');
   await press('Add note');
   await type('Note', 'Order cement');
   await press('Save');

@@ -28,7 +28,7 @@ export const PayRow = memo(function PayRow({ line, problem, change }: Props): Re
         label={line.name}
         caption={joinFacts(
           wordBalance(locale, line.balance).text,
-          !line.active && t('payDay.inactive'),
+          !line.active && t('staff.inactive'),
           line.hasMoved && t('payDay.changed'),
         )}
         checked={line.isTicked}

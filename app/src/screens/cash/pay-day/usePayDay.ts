@@ -3,12 +3,14 @@ import type { Day } from '@timesheet/domain/calendar/dates';
 import { movementRoutes } from '@timesheet/domain/cash/contract';
 import type { PayLine } from '@timesheet/domain/cash/pay-day';
 import { greater, sum, zero, type Money } from '@timesheet/domain/money/decimal';
+import { sortByName } from '@timesheet/domain/text/search';
 import { useState } from 'react';
 import { decimalIn } from '@/components/form/NumberInput';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useSave, type Saver } from '@/hooks/useSave';
+import { nameOf } from '@/hooks/useSearch';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { rememberAccount, useOfferedAccount } from '../useAccounts';
@@ -29,7 +31,7 @@ export interface PayDay extends PayLines {
 }
 
 export function usePayDay(): PayDay {
-  const { t, money, day } = useLocale();
+  const { t, money, day, language } = useLocale();
   const payLines = usePayLines();
   const saver = useSave();
   const { undoAction } = useAction();
@@ -45,13 +47,15 @@ export function usePayDay(): PayDay {
   function pay(cash_account_id: string): void {
     const description = t('payDay.description', { date: day(payLines.upTo) });
     const payment = { kind: 'staff_payment', direction: 'out', cash_account_id, date, description } as const;
-    const movements = ticked.map(({ id, amount, balance }) => ({
+    // The cash book lists them in the order in which they are written.
+    const lines = sortByName(ticked, nameOf, language);
+    const movements = lines.map(({ id, amount, balance }) => ({
       ...payment,
       ref_id: id,
       amount,
       expected_balance: balance,
     }));
-    setSent(ticked);
+    setSent(lines);
     void saver.save(call(movementRoutes.createMany, { body: { movements } }), {
       onSaved({ change_id }) {
         rememberAccount(cash_account_id);
