@@ -1,4 +1,4 @@
-import { clientRoutes, type Client } from '@timesheet/domain/taken/contract';
+import { clientRoutes } from '@timesheet/domain/taken/contract';
 import { useState, type ReactElement } from 'react';
 import { BalanceRow } from '@/components/BalanceRow';
 import { IconButton } from '@/components/Button';
