@@ -10,9 +10,17 @@ export function DatePicker({ label, value, onChange, max, style, children }: Dat
   const theme = useTheme();
   const [typed, setTyped] = useState<string>();
   const [hasKeyboard, setHasKeyboard] = useState(false);
+  const [hasFocus, setHasFocus] = useState(false);
+  // A sheet can put focus here before any key is pressed, and the unseen input's own ring would not show.
+  const ring = {
+    borderRadius: radius.m,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineColor: theme.blue.text,
+  } as const;
 
   return (
-    <View style={style}>
+    <View style={[style, hasFocus && ring]}>
       {children}
       <input
         type="date"
@@ -29,7 +37,9 @@ export function DatePicker({ label, value, onChange, max, style, children }: Dat
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onKeyUp={() => setHasKeyboard(true)}
         onKeyDown={() => setHasKeyboard(true)}
+        onFocus={() => setHasFocus(true)}
         onBlur={() => {
+          setHasFocus(false);
           setTyped(undefined);
           setHasKeyboard(false);
         }}
@@ -43,6 +53,7 @@ export function DatePicker({ label, value, onChange, max, style, children }: Dat
           cursor: 'pointer',
           paddingInline: space.m,
           border: 0,
+          outline: 0,
           borderRadius: radius.m,
           fontFamily: typeScale.input.fontFamily,
           fontSize: typeScale.input.fontSize,
