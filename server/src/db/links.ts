@@ -13,7 +13,7 @@ const tablesOfColumns = {
   work_item_id: 'work_items',
 } as const;
 
-export type LinkColumn = keyof typeof tablesOfColumns;
+type LinkColumn = keyof typeof tablesOfColumns;
 
 /** An id that a request wants stored in a column with a foreign key. `path` is its place in the request. */
 export interface Link {
