@@ -92,8 +92,9 @@ begin
   if job.contractor_id <> new.contractor_id then
     perform refuse('other_contractors_work', 'assignment_id', jsonb_build_object('assignment_id', job.id));
   end if;
+  -- A payment that is put back follows its assignment, as it would have had it stayed.
   if new.project_id is distinct from job.taken_project_id and new.project_id is distinct from old.project_id
-     and new.project_id is not null then
+     and new.project_id is not null and coalesce(current_setting('app.undoes', true), '') = '' then
     perform refuse('work_of_other_project', 'project_id', jsonb_build_object('assignment_id', job.id));
   end if;
   new.project_id := job.taken_project_id;

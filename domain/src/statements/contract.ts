@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { view, viewOrOwn, type Access } from '../access/permissions';
 import { fails, id, out, shortText } from '../api/fields';
-import { pageOf, paging, period } from '../api/route';
+import { idFilters, pageOf, paging, period } from '../api/route';
 import { directions } from '../cash/rules';
 import { dayTypes, overtimeRates } from '../timesheet/rules';
 import { isLineKind, lineKinds, lineSources } from './rules';
@@ -39,6 +39,7 @@ export type StatementLine = z.output<typeof line>;
 const filters = {
   ...paging,
   ...period,
+  ...idFilters('source_id', 'project_id'),
   order: z.enum(['oldest', 'newest']).default('oldest'),
   kind: shortText
     .refine((kinds) => kinds.split(',').every(isLineKind), fails('invalid_value'))

@@ -89,7 +89,7 @@ export const timesheetRoutes = {
     path: '/timesheet/crew',
     summary: 'List the active people, each with their wage and entry on a date',
     access: view('timesheet'),
-    query: z.object({ ...paging, limit: pageSize.default(limits.page), date: day }),
+    query: z.object({ ...paging, limit: pageSize.default(limits.page), date: day, ...idFilters('staff_id') }),
     response: pageOf(personDay),
   }),
   lastCrew: route({

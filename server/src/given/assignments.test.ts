@@ -208,3 +208,19 @@ test('a deleted job is put back once, with its id and revisions', async () => {
   expect([await balance(), await revisions()]).toEqual(['1250.00', [{ date: owner.today, amount: '250.00' }]]);
   await expectRefused('POST', '/history/undo', change, 409, { code: 'already_undone' });
 });
+
+test('a payment that is put back follows its job to the project that it has moved to', async () => {
+  const owner = await server.signUp();
+  const [contractor, first, second] = [await owner.addContractor(), await owner.addProject(), await owner.addProject()];
+  const job = await owner.assign(contractor, '3000', { taken_project_id: first.id });
+  const forJob = { kind: 'contractor_payment', assignment_id: job.id };
+  const payment = await owner.pay(await owner.addAccount(), contractor, '1000', forJob);
+  await owner.delete(`/cash-movements/${payment.id}`);
+  const [{ change_id }] = (await owner.get('/history?limit=1')).items;
+  await owner.patch(`/assignments/${job.id}`, { taken_project_id: second.id });
+
+  await owner.post('/history/undo', { change_id });
+  expect((await owner.get('/given-projects')).items).toMatchObject([
+    { taken_project_id: second.id, balance: '2000.00' },
+  ]);
+});

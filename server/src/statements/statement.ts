@@ -70,10 +70,10 @@ function hasWords(search: string): Sql {
 
 /** The page's lines and one more, if there is one. */
 function findLines(db: Queries, book: Book<unknown>, query: StatementQuery): Promise<Line[]> {
-  const { from, to, cursor, kind, search, limit } = query;
+  const { from, to, cursor, kind, search, limit, source_id, project_id } = query;
   const { view, by, after } = orders[query.order];
   const conditions = [
-    matching({ from, to }),
+    matching({ from, to, source_id, project_id: project_id === 'none' ? undefined : project_id }),
     cursor && sql`(date, seq) ${after} (${join(readCursor(cursor, { by: ['date', 'seq'] }))})`,
     kind && sql`kind = any (${kind.split(',')})`,
     search && hasWords(search),

@@ -29,10 +29,13 @@ async function withEntries(
   });
 }
 
-export async function crewOn(db: Queries, { date, ...paging }: PageRequest & { date: Day }): Promise<Page<PersonDay>> {
+export async function crewOn(
+  db: Queries,
+  { date, staff_id, ...paging }: PageRequest & { date: Day; staff_id?: string },
+): Promise<Page<PersonDay>> {
   const page = await pageOf<BareDay>(
     db,
-    sql`${peopleOn(sql`select ${date}::date`)} where s.active`,
+    sql`${peopleOn(sql`select ${date}::date`)} where s.active and ${matching({ id: staff_id })}`,
     oldestFirst,
     paging,
   );

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { cashBooks } from '../../testing/cash-books';
+import { useServer } from '../../testing/use-server';
+import { endpoints } from '../endpoints';
+
+const server = useServer();
+
+test('every list takes each id field of its rows as a filter', () => {
+  const fieldsOf = (schema) => Object.keys(schema?.shape ?? {});
+  const idFieldsOf = (page) => fieldsOf(page.shape.items.element).filter((field) => field.endsWith('_id'));
+  const lists = endpoints
+    .map(({ route }) => route)
+    .filter(({ response }) => fieldsOf(response).includes('next_cursor'));
+  const missing = lists.flatMap(({ path, query, response }) =>
+    [...idFieldsOf(response), 'limit', 'cursor']
+      .filter((field) => !fieldsOf(query).includes(field))
+      .map((field) => `${path} ${field}`),
+  );
+  expect(lists.length).toBeGreaterThan(20);
+  expect(missing).toEqual([]);
+});
+
+test('the crew is filtered by person, and movements by the other account', async () => {
+  const { owner, ahmet, kasa, bank, transfer } = await cashBooks(server);
+  await owner.addStaff({ name: 'Veli' });
+  await owner.post('/transfers', transfer);
+
+  expect((await owner.get(`/timesheet/crew?date=${owner.today}&staff_id=${ahmet.id}`)).items).toMatchObject([
+    { name: 'Ahmet' },
+  ]);
+  expect((await owner.get(`/cash-movements?other_account_id=${bank.id}`)).items).toMatchObject([
+    { cash_account_id: kasa.id },
+  ]);
+});
+
+test("a statement's id filters pick lines and keep the true balance", async () => {
+  const { owner, ahmet, kasa } = await cashBooks(server);
+  const project = await owner.addProject();
+  await owner.mark(ahmet, '2025-09-01');
+  await owner.mark(ahmet, '2025-09-02', { project_id: project.id });
+  const payment = await owner.pay(kasa, ahmet, '500');
+  const balances = async (filter) =>
+    (await owner.get(`/staff/${ahmet.id}/statement?${filter}`)).items.map(({ balance }) => balance);
+
+  expect(await balances(`project_id=${project.id}`)).toEqual(['2000.00']);
+  expect(await balances(`source_id=${payment.id}`)).toEqual(['1500.00']);
+  expect(await balances(`source_id=${randomUUID()}`)).toEqual([]);
+});
