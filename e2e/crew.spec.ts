@@ -130,6 +130,15 @@ test('Everyone passes by whoever had not started, and ticking them asks to move 
   expect((await owner.get(`/staff/${late.id}`)).start_date).toBe('2024-03-01');
 });
 
+test('with nobody left to mark, one ticked row does not pass for Everyone', async ({ app, owner }) => {
+  await owner.addStaff({ name: 'Ali', start_date: '2024-03-04' });
+  await app.open(owner, '/timesheet?date=2024-03-01');
+  const crew = new Crew(app);
+  await crew.tick('Ali');
+  await expect(app.button('Set all…')).toBeVisible();
+  await expect(crew.tickBox('Everyone')).toHaveCount(0);
+});
+
 test('a member who may only view sees what stands and no controls', async ({ app, owner }) => {
   await owner.mark((await addCrew(owner, 'Ali', 'Barış'))[0]);
   await app.open(await owner.addSubuser({ timesheet: 'view' }), '/timesheet');

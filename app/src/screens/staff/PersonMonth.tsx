@@ -40,15 +40,17 @@ export function PersonMonth({ staffId, month, onMonthChange }: Props): ReactElem
 
 function MonthFigures({ totals }: { totals: StaffTotals }): ReactElement {
   const { t, money, quantity } = useLocale();
-  const figures = [
-    { label: t('timesheet.month.days'), value: quantity(totals.worked_days) },
-    { label: t('statement.totals.earned'), value: money(totals.earned) },
-    { label: t('statement.totals.paid'), value: money(totals.paid) },
-    totals.overtime_hours > 0 && {
-      label: t('marks.overtime'),
-      value: t('timesheet.month.hours', { hours: totals.overtime_hours }),
-    },
-    signOf(totals.adjusted) !== 0 && { label: t('statement.totals.adjusted'), value: money(totals.adjusted) },
-  ];
-  return <Figures figures={figures.filter((figure) => figure !== false)} />;
+  const days = { label: t('timesheet.month.days'), value: quantity(totals.worked_days) };
+  const overtime = { label: t('marks.overtime'), value: t('timesheet.month.hours', { hours: totals.overtime_hours }) };
+  const amounts = (['earned', 'paid', 'adjusted'] as const)
+    .filter((name) => name !== 'adjusted' || signOf(totals.adjusted) !== 0)
+    .map((name) => ({ label: t(`statement.totals.${name}`), value: money(totals[name]) }));
+
+  if (totals.overtime_hours === 0) return <Figures figures={[days, ...amounts]} />;
+  return (
+    <>
+      <Figures figures={[days, overtime]} />
+      <Figures figures={amounts} />
+    </>
+  );
 }

@@ -56,7 +56,7 @@ export function EveryoneRow({ store, date, people, isSearching, canEdit }: Props
   return (
     <CardSlice isFirst isLast={false}>
       <Row style={styles.row}>
-        {canEdit && targets.length > 0 ? (
+        {canEdit && awaiting.length > 0 ? (
           <>
             <CheckRow
               grow
@@ -69,12 +69,14 @@ export function EveryoneRow({ store, date, people, isSearching, canEdit }: Props
             <Text variant="caption" color="muted">
               {left > 0 && status}
             </Text>
-            <RowAction label={t('timesheet.crew.setAll')} onPress={() => setMarkForAll(fullDay)} />
           </>
         ) : (
-          <Text variant="strong" color={left > 0 ? 'muted' : 'green'}>
+          <Text variant="strong" color={left > 0 ? 'muted' : 'green'} style={styles.status}>
             {status}
           </Text>
+        )}
+        {canEdit && targets.length > 0 && (
+          <RowAction label={t('timesheet.crew.setAll')} onPress={() => setMarkForAll(fullDay)} />
         )}
       </Row>
       {markForAll && (
@@ -96,4 +98,4 @@ export function EveryoneRow({ store, date, people, isSearching, canEdit }: Props
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 52, paddingLeft: rowEdge } });
+const styles = StyleSheet.create({ row: { minHeight: 52, paddingLeft: rowEdge }, status: { flex: 1 } });
