@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Modal } from 'react-native';
 import { afterDismissal } from '@/services/overlays';
 
 export interface OverlayProps {
@@ -9,11 +9,22 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
+/** How many overlays are on their way out. */
+let leaving = 0;
+
 /** The layer over the whole app that holds a sheet or a question. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
-  // It may be taking another's place, as a form does when its row has loaded.
-  const [isVisible, setIsVisible] = useState(Platform.OS !== 'ios');
-  useEffect(() => afterDismissal(() => setIsVisible(true)), []);
+  const [isVisible, setIsVisible] = useState(false);
+  useLayoutEffect(() => {
+    // It may be taking another's place, as a form does when its row has loaded.
+    const show = (): void => setIsVisible(true);
+    if (leaving > 0) afterDismissal(show);
+    else show();
+    return () => {
+      leaving += 1;
+      afterDismissal(() => (leaving -= 1));
+    };
+  }, []);
   return (
     <Modal
       transparent

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useNavigate } from '@/navigation/useNavigate';
 import { joinFacts } from '@/utils/join-facts';
@@ -50,6 +50,12 @@ export function GivenProjectRow({ project }: { project: GivenProject }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { gap: space.s, paddingHorizontal: space.m, paddingVertical: space.m - space.xs, outlineOffset: -2 },
+  row: {
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingVertical: space.m - space.xs,
+    borderRadius: radius.l,
+    outlineOffset: -2,
+  },
   top: { alignItems: 'flex-start' },
 });
