@@ -9,8 +9,8 @@ test('Home shows the cards, both charts and the latest entries, and More leads o
   await owner.pay(account, person, '500');
   await openApp(owner);
 
-  expect(await screen.findByRole('button', { name: /Owed to staff.*₺1,500.00/ })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Ahmet.*₺2,000.00/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Owed to staff' })).toHaveTextContent(/₺1,500.00/);
+  expect(screen.getByRole('button', { name: /Ahmet/ })).toHaveTextContent(/₺2,000.00/);
 
   for (const name of [/Out ₺500.00/, /Last 30 days · 2 days/]) {
     fireEvent(screen.getByRole('img', { name }), 'layout', { nativeEvent: { layout: { width: 300 } } });

@@ -73,7 +73,7 @@ export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props):
   const removePerson = (): Promise<void> =>
     remove(
       call(staffRoutes.remove, { id: person.id }),
-      { title: t('staff.deleteTitle', { name: person.name }), message: t('staff.deleteMessage') },
+      { title: t('common.deleteTitle', { name: person.name }), message: t('staff.deleteMessage') },
       () => {
         showToast({ message: t('staff.deleted', { name: person.name }) });
         onDeleted();

@@ -55,7 +55,7 @@ function PersonPage({ person, state }: { person: Person; state: ReactElement }):
   );
   const actions = (
     <>
-      {canEdit && <IconButton icon="pencil" label={t('common.edit')} onPress={() => setSheet('edit')} />}
+      {canEdit && <IconButton icon="create-outline" label={t('common.edit')} onPress={() => setSheet('edit')} />}
       <SummaryExport summary={summary} />
     </>
   );

@@ -3,6 +3,7 @@ import { isOvertimeAllowed, mostOvertimeHours, overtimeRates, type Mark } from '
 import { useState, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { IconButton } from '@/components/Button';
+import { selectOnFocus } from '@/components/keyboard';
 import { Row } from '@/components/layout/Stack';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
@@ -51,7 +52,7 @@ export function OvertimeControl({ mark, onChange }: Props): ReactElement {
           aria-label={t('timesheet.overtimeHours')}
           aria-invalid={!isOvertimeAllowed(hours)}
           inputMode="decimal"
-          selectTextOnFocus
+          {...selectOnFocus}
           maxLength={5}
           value={typed?.hours === hours ? typed.text : hours === unreadable ? '?' : quantity(hours)}
           onChangeText={type}
