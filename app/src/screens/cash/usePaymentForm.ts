@@ -33,11 +33,14 @@ export interface PaymentProps {
 
 /** Fills a field that is still empty, without counting as the user's input. */
 function useOffer(form: SaveForm<MovementValues>, name: 'cash_account_id' | 'work', value: string | undefined): void {
-  const { getValues, resetField } = form;
+  const { getValues, register, resetField } = form;
   const offer = isInDoubt(form.saver) ? undefined : value;
   useEffect(() => {
-    if (offer && !getValues(name)) resetField(name, { defaultValue: offer });
-  }, [getValues, resetField, name, offer]);
+    if (!offer || getValues(name)) return;
+    // The sheet may not have drawn the field yet, and only a registered one can be reset.
+    register(name);
+    resetField(name, { defaultValue: offer });
+  }, [getValues, register, resetField, name, offer]);
 }
 
 export function usePaymentForm(props: PaymentProps): SaveForm<MovementValues> {
