@@ -6,6 +6,16 @@ import { beginSession, forgetSession } from '@/services/session';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The charts leave timers running, which would otherwise throw inside the worker's next test file.
+const timers = [];
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = (...args) => {
+  const timer = startTimer(...args);
+  timers.push(timer);
+  return timer;
+};
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));
+
 /** A new company's owner on the real server. */
 export const signUp = () => signUpAt(process.env.STAND_IN);
 
