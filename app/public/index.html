@@ -22,6 +22,12 @@
       #root {
         display: flex;
       }
+      /* The navigator hides screens with `display: none`, which throws their layout away. This hides them and keeps it. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+        pointer-events: none !important;
+      }
       /* Keeps a focused control clear of the translucent bars. */
       [tabindex],
       input {

@@ -11,7 +11,8 @@ import { GestureRoot } from '@/components/layout/GestureRoot';
 import { QuestionHost } from '@/components/overlays/QuestionHost';
 import { paperTheme } from '@/constants/library-themes';
 import { sweepExportFiles } from '@/documents/deliver';
-import { useTheme } from '@/hooks/useTheme';
+import { LanguageContext } from '@/hooks/useLocale';
+import { ThemeContext, useChosenTheme } from '@/hooks/useTheme';
 import { Navigator } from '@/navigation/Navigator';
 import { watchConnection } from '@/services/connection';
 import { startCrashReports } from '@/services/crash-reports';
@@ -33,7 +34,7 @@ function launch(): Promise<unknown> {
 }
 
 export function App(): ReactElement | null {
-  const theme = useTheme();
+  const theme = useChosenTheme();
   const paperDefaults = usePaperDefaults();
   const paper = useMemo(() => paperTheme(theme, paperDefaults), [theme, paperDefaults]);
   const language = usePreferences((preferences) => preferences.language);
@@ -48,10 +49,14 @@ export function App(): ReactElement | null {
       <SafeAreaProvider>
         <PaperProvider theme={paper}>
           <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-          <SessionScope>
-            <Navigator />
-            <QuestionHost />
-          </SessionScope>
+          <ThemeContext value={theme}>
+            <LanguageContext value={language}>
+              <SessionScope>
+                <Navigator />
+                <QuestionHost />
+              </SessionScope>
+            </LanguageContext>
+          </ThemeContext>
         </PaperProvider>
       </SafeAreaProvider>
     </GestureRoot>

@@ -13,7 +13,7 @@ import { Notice } from './Notice';
 export function LoadState({ query }: { query: Loadable<unknown> }): ReactElement | null {
   const { t, problem } = useLocale();
   const isOnline = useOnline();
-  const error = isOnline && !query.isLoading && query.error;
+  const error = isOnline && query.error && !query.isLoading && query.error;
   const retry = { label: t('common.retry'), onPress: query.reload };
 
   if (query.data !== undefined) {

@@ -1,16 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   skipToken,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Page } from '@timesheet/domain/api/route';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { pageCall, send, sendForAllPages, type Call } from '@/services/api';
 import { ApiError } from '@/services/api-error';
+import { freshFor } from '@/services/query-cache';
 
 /** Server data for a screen. The last loaded answer stays readable offline and after a failed refresh. */
 export interface Loadable<Data> {
@@ -47,34 +49,52 @@ type Result<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching' |
 function loadable<Data>(result: Result<Data>): Loadable<Data> {
   const error = result.error && ApiError.from(result.error);
   // What is gone or no longer permitted must not linger, nor may another request's answer stand in for good.
-  const isGone =
-    error?.code === 'not_found' || error?.code === 'not_permitted' || (result.isPlaceholderData && result.isPaused);
+  const isGone = error?.isGone || (result.isPlaceholderData && result.isPaused);
   return {
     data: isGone ? undefined : result.data,
     error,
-    isLoading: result.isFetching,
+    // A getter, so that only the screens that ask are drawn again at each refresh.
+    get isLoading() {
+      return result.isFetching;
+    },
     isPrevious: result.isPlaceholderData,
     reload: () => void result.refetch(),
   };
 }
 
-/** Screens under the top one stay mounted; they catch up when they are shown again. */
-function useQueryOptions({ keepPrevious }: Options): {
-  subscribed: boolean;
+interface QueryOptions {
+  queryKey: QueryKey;
+  enabled(): boolean;
   placeholderData?: typeof keepPreviousData;
-} {
-  return { subscribed: useIsFocused(), placeholderData: keepPrevious ? keepPreviousData : undefined };
+}
+
+/** Screens out of view stay mounted and load nothing. They catch up when they are shown, without being drawn again for it. */
+function useQueryOptions(queryKey: QueryKey, { keepPrevious }: Options): QueryOptions {
+  const navigation = useNavigation();
+  const client = useQueryClient();
+  const catchUp = useEffectEvent(() =>
+    client.refetchQueries(
+      { queryKey, exact: true, predicate: (query) => query.isStaleByTime(freshFor) },
+      { cancelRefetch: false },
+    ),
+  );
+  useEffect(() => navigation.addListener('focus', () => void catchUp()), [navigation]);
+  return {
+    queryKey,
+    enabled: () => navigation.isFocused(),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  };
 }
 
 export function useApi<Answer>(request: MaybeCall<Answer>, options: Options = {}): Loadable<Answer> {
   const queryFn = request ? () => send(request) : skipToken;
-  return loadable<Answer>(useQuery({ queryKey: keyOf('one', request), queryFn, ...useQueryOptions(options) }));
+  return loadable<Answer>(useQuery({ queryFn, ...useQueryOptions(keyOf('one', request), options) }));
 }
 
 /** Every row of a list that is searched and sorted on the device: people, accounts, projects. */
 export function useAll<Row>(request: MaybeCall<Page<Row>>, options: Options = {}): Loadable<Row[]> {
   const queryFn = request ? async () => (await sendForAllPages(request)).items : skipToken;
-  return loadable<Row[]>(useQuery({ queryKey: keyOf('all', request), queryFn, ...useQueryOptions(options) }));
+  return loadable<Row[]>(useQuery({ queryFn, ...useQueryOptions(keyOf('all', request), options) }));
 }
 
 /** A list that grows with the years, loaded as it is scrolled. */
@@ -83,19 +103,18 @@ export function usePages<Answer extends Page<unknown>>(
   options: Options = {},
 ): PagedList<Answer> {
   const result = useInfiniteQuery({
-    queryKey: keyOf('pages', request),
     queryFn: ({ pageParam }) => send(pageCall(request, pageParam, 50)),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next_cursor,
-    ...useQueryOptions(options),
+    ...useQueryOptions(keyOf('pages', request), options),
   });
-  const { data, ...state } = loadable(result);
-  return {
-    ...state,
-    data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
-    firstPage: data?.pages[0],
+  const paged = loadable(result);
+  const pages = paged.data?.pages;
+  return Object.assign(paged, {
+    data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
+    firstPage: pages?.[0],
     loadMore() {
-      if (result.hasNextPage && !result.isFetching && !result.isError) void result.fetchNextPage();
+      if (result.hasNextPage && !result.isError) void result.fetchNextPage({ cancelRefetch: false });
     },
-  };
+  });
 }

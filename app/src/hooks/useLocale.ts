@@ -1,10 +1,12 @@
-import { useContext } from 'react';
-import { usePreferences } from '@/services/preferences';
+import type { Language } from '@timesheet/domain/text/language';
+import { createContext, useContext } from 'react';
 import { localeFor, type Locale } from '@/utils/locale';
 import { MeContext } from './useMe';
 
+export const LanguageContext = createContext<Language>('en');
+
 export function useLocale(): Locale {
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useContext(LanguageContext);
   const company = useContext(MeContext)?.company;
   return localeFor(language, company?.currency ?? 'TRY', company?.time_zone ?? 'UTC');
 }

@@ -1,8 +1,13 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { size, themes, type Theme } from '@/constants/theme';
 import { usePreferences } from '@/services/preferences';
 
-export function useTheme(): Theme {
+/** Every text reads the theme, and a context costs far less than a subscription to the device each. */
+export const ThemeContext = createContext(themes.light);
+export const useTheme = (): Theme => useContext(ThemeContext);
+
+export function useChosenTheme(): Theme {
   const choice = usePreferences((preferences) => preferences.theme);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return themes[choice === 'automatic' ? deviceScheme : choice];

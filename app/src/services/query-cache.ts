@@ -6,6 +6,7 @@ import { ApiError } from './api-error';
 import { userStorage, useSession, type Session } from './session';
 
 const mostStoredCharacters = 1_000_000;
+export const freshFor = 5000;
 const storedFor = 14 * 24 * 60 * 60 * 1000;
 
 /** Changes with the user, and when they may see less than before. A cache from another scope is thrown away. */
@@ -15,7 +16,7 @@ export const scopeOf = ({ me, narrowings }: Session): string =>
 export const isCurrentScope = (scope: string): boolean => scopeOf(useSession.getState()) === scope;
 
 export const createQueryClient = (): QueryClient =>
-  new QueryClient({ defaultOptions: { queries: { retry: false, staleTime: 5000, gcTime: storedFor } } });
+  new QueryClient({ defaultOptions: { queries: { retry: false, staleTime: freshFor, gcTime: storedFor } } });
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   typeof data === 'object' && data !== null && 'pageParams' in data;
@@ -53,7 +54,8 @@ export function persistenceFor(scope: string): Omit<PersistQueryClientOptions, '
     persister: createAsyncStoragePersister({
       key: 'cache',
       storage: { ...userStorage, setItem },
-      serialize: serializeRecent,
+      // Data arrives just as a screen is being drawn, and storing it can wait.
+      serialize: (cache) => new Promise((resolve) => setTimeout(() => resolve(serializeRecent(cache)), 700)),
     }),
     // By default a query is dropped once a refetch fails, which is just when it is needed.
     dehydrateOptions: {

@@ -30,8 +30,8 @@ export function ScreenList<Row extends { id: string }>(props: Props<Row>): React
   const noRows = search ? <EmptyState icon="search" message={t('common.nothingFound')} /> : <>{empty}</>;
   return (
     <FlatList
-      initialNumToRender={12}
-      windowSize={7}
+      initialNumToRender={10}
+      windowSize={5}
       {...useScreenScrolling()}
       {...listProps}
       data={rows}
