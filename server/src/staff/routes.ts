@@ -1,5 +1,12 @@
 import { signOf } from '@timesheet/domain/money/decimal';
-import { adjustmentRoutes, staffRoutes, wageRoutes, type Adjustment, type Person, type Wage } from '@timesheet/domain/staff/contract';
+import {
+  adjustmentRoutes,
+  staffRoutes,
+  wageRoutes,
+  type Adjustment,
+  type Person,
+  type Wage,
+} from '@timesheet/domain/staff/contract';
 import sql from 'sql-template-tag';
 import { latestDateFirst } from '../db/paging';
 import { Table } from '../db/table';

@@ -30,7 +30,11 @@ export async function changeWage(db: Queries, person: Person, amount: Money, fro
     on conflict (company_id, staff_id, from_date) do update set amount = excluded.amount`);
 }
 
-export async function reprice(db: Queries, staffId: string, { from, to, preview }: Period & { preview: boolean }): Promise<Repricing> {
+export async function reprice(
+  db: Queries,
+  staffId: string,
+  { from, to, preview }: Period & { preview: boolean },
+): Promise<Repricing> {
   const totals = await db.one<Repricing>(sql`select * from reprice(${staffId}, ${from}, ${to}, ${preview})`);
   if (preview || totals.changed === 0) return totals;
   return { ...totals, ...(await db.one<{ change_id: string }>(sql`select current_change()::text as change_id`)) };

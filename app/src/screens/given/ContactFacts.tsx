@@ -18,9 +18,19 @@ export function ContactFacts({ contractor: { trade, phone } }: { contractor: Con
   if (!trade && !phone) return null;
   return (
     <Row wrap style={styles.row}>
-      {!!trade && <Text variant="strong" style={styles.trade}>{trade}</Text>}
+      {!!trade && (
+        <Text variant="strong" style={styles.trade}>
+          {trade}
+        </Text>
+      )}
       {!!phone && (
-        <Chip icon="call" tone="green" label={phone} accessibleName={t('given.call', { phone })} onPress={() => ring(phone)} />
+        <Chip
+          icon="call"
+          tone="green"
+          label={phone}
+          accessibleName={t('given.call', { phone })}
+          onPress={() => ring(phone)}
+        />
       )}
     </Row>
   );

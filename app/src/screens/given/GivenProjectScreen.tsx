@@ -32,7 +32,12 @@ export function GivenProjectScreen({ route }: ScreenProps<'GivenProject'>): Reac
         <ScreenScroll>
           {loadState}
           {contractor && rows.data && (
-            <EmptyState icon="hammer-outline" tone="orange" message={t('given.nothingLeft')} action={{ label: t('crash.goBack'), onPress: back }} />
+            <EmptyState
+              icon="hammer-outline"
+              tone="orange"
+              message={t('given.nothingLeft')}
+              action={{ label: t('crash.goBack'), onPress: back }}
+            />
           )}
         </ScreenScroll>
       </Screen>

@@ -52,7 +52,9 @@ export function JobFacts({ job, whole, withProject, withStatus }: Props): ReactE
         <Row gap="xs">
           <Icon name="warning" size={14} color="orange" />
           <Text variant="caption" color="orange" style={styles.warning}>
-            {t(job.item_agreed === job.agreed_amount ? 'given.overPrice' : 'given.overPriceTogether', { amount: money(excess) })}
+            {t(job.item_agreed === job.agreed_amount ? 'given.overPrice' : 'given.overPriceTogether', {
+              amount: money(excess),
+            })}
           </Text>
         </Row>
       )}

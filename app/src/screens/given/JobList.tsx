@@ -18,7 +18,9 @@ interface Props {
 /** A contractor's assignments, as a screen's whole scrolling body. */
 export function JobList({ contractorId, projectId, header }: Props): ReactElement {
   const { t } = useLocale();
-  const jobs = usePages(call(assignmentRoutes.list, { query: { contractor_id: contractorId, taken_project_id: projectId } }));
+  const jobs = usePages(
+    call(assignmentRoutes.list, { query: { contractor_id: contractorId, taken_project_id: projectId } }),
+  );
   const [opened, setOpened] = useState<string>();
   return (
     <>

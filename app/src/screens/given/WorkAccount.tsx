@@ -85,13 +85,17 @@ export function WorkAccount({ contractor, project, actions, facts, details }: Pr
           <SummaryExport summary={summary} />
         </>
       }
-      footer={tab === 'jobs' && canAssign && <Button look="tinted" icon="add" label={t('given.assign')} onPress={assign} />}
+      footer={
+        tab === 'jobs' && canAssign && <Button look="tinted" icon="add" label={t('given.assign')} onPress={assign} />
+      }
     >
       {tab === 'jobs' && <JobList contractorId={id} projectId={projectId} header={header} />}
       {tab === 'payments' && <PartyPayments subject={subject} header={header} />}
       {tab === 'summary' && <SummaryList summary={summary} header={header} renderLineSheet={renderLineSheet} />}
       {tab === 'notes' && <NotesList link={{ type: 'contractor', id }} header={header} />}
-      {isPaying && <ContractorPaymentSheet contractor={contractor} projectId={projectId} onClose={() => setIsPaying(false)} />}
+      {isPaying && (
+        <ContractorPaymentSheet contractor={contractor} projectId={projectId} onClose={() => setIsPaying(false)} />
+      )}
     </Screen>
   );
 }

@@ -19,7 +19,11 @@ export const jobsOf = (project: GivenProject, unpaidJobs: readonly Assignment[])
     }));
 
 /** Each unpaid job, under its project as a whole wherever that is not the same thing. */
-export const acrossProjects = (locale: Locale, projects: readonly GivenProject[], unpaidJobs: readonly Assignment[]): Work[] =>
+export const acrossProjects = (
+  locale: Locale,
+  projects: readonly GivenProject[],
+  unpaidJobs: readonly Assignment[],
+): Work[] =>
   projects.flatMap((project) => {
     const jobs = jobsOf(project, unpaidJobs);
     return jobs.length === 1 || project.taken_project_id === null ? jobs : [wholeProject(locale, project), ...jobs];

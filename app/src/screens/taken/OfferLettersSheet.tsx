@@ -65,12 +65,19 @@ export function OfferLettersSheet({ project, hasItems, onClose }: Props): ReactE
       footer={
         canIssue &&
         hasItems && (
-          <Button look={latest ? 'tinted' : 'solid'} icon="add" label={t('offers.new')} onPress={() => setIsIssuing(true)} />
+          <Button
+            look={latest ? 'tinted' : 'solid'}
+            icon="add"
+            label={t('offers.new')}
+            onPress={() => setIsIssuing(true)}
+          />
         )
       }
     >
       <LoadState query={letters} />
-      {letters.data?.map((letter) => <IssuedLetter key={letter.id} letter={letter} />)}
+      {letters.data?.map((letter) => (
+        <IssuedLetter key={letter.id} letter={letter} />
+      ))}
       {letters.data && !latest && (
         <EmptyState
           icon="document-text-outline"
@@ -78,7 +85,9 @@ export function OfferLettersSheet({ project, hasItems, onClose }: Props): ReactE
           message={t(canIssue && !hasItems ? 'errors.no_work_items' : 'offers.none')}
         />
       )}
-      {isIssuing && <NewOfferLetterSheet project={project} terms={latest?.terms ?? ''} onClose={() => setIsIssuing(false)} />}
+      {isIssuing && (
+        <NewOfferLetterSheet project={project} terms={latest?.terms ?? ''} onClose={() => setIsIssuing(false)} />
+      )}
     </Sheet>
   );
 }

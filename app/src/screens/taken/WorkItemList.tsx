@@ -30,7 +30,13 @@ export function WorkItemList({ project, header }: { project: Project; header: Re
             {header}
             <Row wrap>
               {canEdit && (
-                <Button look="tinted" icon="add" label={t('taken.addItem')} onPress={() => setOpened({})} style={styles.button} />
+                <Button
+                  look="tinted"
+                  icon="add"
+                  label={t('taken.addItem')}
+                  onPress={() => setOpened({})}
+                  style={styles.button}
+                />
               )}
               <Button
                 look="tinted"
