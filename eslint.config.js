@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'server/{safety,reliability,install}/**'];
 
 const neverImport = (folder, group) => ({
   files: [`${folder}/src/**`],

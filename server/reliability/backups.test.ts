@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { apiClient, signUp } from '../testing/api-client';
 import { balancesOf, keepSampleBooks, sampleBalances } from '../testing/sample-books';
-import { newFolder, nextRelease, runCommand, startServer } from '../testing/server-process';
+import { newFolder, launch, nextRelease, runCommand, startServer } from '../testing/server-process';
 import { everything, query, untilBackedUp, usePostgres } from '../testing/inspect';
 
 const postgres = usePostgres();
@@ -108,7 +108,12 @@ test.each(engines)(
     await server.stop();
     expect(backupsIn(place)).toHaveLength(2);
 
-    await (await startServer(place, nextRelease('delete from notes'))).stop();
+    const upgrade = nextRelease('delete from notes');
+    expect(await launch({ ...place, BACKUP_DIR: '/dev/null/backups' }, upgrade).ended).toMatchObject({
+      status: 1,
+      output: expect.stringContaining('left as it is'),
+    });
+    await (await startServer(place, upgrade)).stop();
     expect(await runCommand(place)).toMatchObject({ status: 1, output: expect.stringContaining('newer release') });
 
     const restored = await newPlace();

@@ -16,7 +16,7 @@ const earned = ({ wage, day_type, overtime_hours, overtime_rate }) =>
     160n,
   );
 const signed = ({ direction, amount }) => (direction === 'in' ? cents(amount) : -cents(amount));
-export const itemTotal = ({ quantity, unit_price }) => roundHalfUp(cents(quantity) * cents(unit_price), 1000n);
+const itemTotal = ({ quantity, unit_price }) => roundHalfUp(cents(quantity) * cents(unit_price), 1000n);
 
 export class Ledger {
   rows = new Map();

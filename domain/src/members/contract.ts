@@ -13,7 +13,7 @@ export const email = z
   .max(320, fails('invalid_email'))
   .overwrite(normalizeEmail)
   .refine(isEmail, fails('invalid_email'));
-export const newPassword = z.string().min(8, fails('password_length')).max(128, fails('password_length'));
+const newPassword = z.string().min(8, fails('password_length')).max(128, fails('password_length'));
 const password = z.string().min(1).max(128, fails('password_length'));
 const timeZone = z.string().trim().max(64, fails('invalid_time_zone')).refine(isTimeZone, fails('invalid_time_zone'));
 const currency = z

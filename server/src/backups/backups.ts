@@ -70,13 +70,15 @@ export const backUpIfDue = (database: Database, backupDir: string, signal?: Abor
     if (!isFresh) await recording(database, writeBackup(database, backupDir, signal), signal);
   });
 
-/** A migration is all or nothing, so a failed backup is reported and does not keep the server down. */
+/** A migration cannot be taken back, so stored data is never migrated without a backup. */
 export const backUpAndMigrate = (database: Database, backupDir: string): Promise<void> =>
   takingTurns(database, async () => {
     const { done, missing } = await compareHistory(await database.connect(appliedMigrations));
     if (missing.length === 0) return;
     const backup = done.length > 0 ? writeBackup(database, backupDir) : undefined;
-    await Promise.allSettled([backup]);
+    await backup?.catch(({ message }: Error) => {
+      throw new Error(`The backup before the upgrade failed, so the data was left as it is: ${message}`);
+    });
     await migrate(database);
-    if (backup) await recording(database, backup).catch(({ message }: Error) => console.error(message));
+    if (backup) await recording(database, backup);
   });

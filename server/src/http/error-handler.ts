@@ -22,5 +22,7 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   if (!refusal) request.log.error({ route: request.routeOptions.url, ...forLog(error) }, 'request failed');
   const { status, body } =
     refusal ?? new Refusal(error instanceof DatabaseUnavailable ? 'database_unavailable' : 'server_error');
+  // Closing on a client that is still sending would cost it this answer. The rest of its body is read and dropped.
+  if (body.code === 'body_too_large') reply.removeHeader('connection');
   return reply.code(status).send(body);
 }

@@ -27,7 +27,7 @@ interface Props<Row> extends Pick<FlatListProps<Row>, 'extraData' | 'initialNumT
 export function ScreenList<Row extends { id: string }>(props: Props<Row>): ReactElement {
   const { query, rows = [], renderRow, header, footer, empty, search, ...listProps } = props;
   const { t } = useLocale();
-  const noRows = search ? <EmptyState icon="search" message={t('common.nothingFound')} /> : <>{empty}</>;
+  const noRows = search ? <EmptyState icon="search" message={t('common.nothingFound')} /> : <View>{empty}</View>;
   return (
     <FlatList
       initialNumToRender={10}
