@@ -194,3 +194,14 @@ onOwnServer('an expired code and a failed backup are both shown', async ({ app, 
   await expect(app.text('Last good backup: 1 Mar 2026, 03:00')).toBeVisible();
   await expect(app.text('The backup at 2 Mar 2026, 03:00 failed.')).toBeVisible();
 });
+
+test("the owner's name stands beside what they enter", async ({ app, owner }) => {
+  await owner.mark(await owner.addStaff());
+  await app.open(owner, '/users');
+  await app.press(new RegExp(`^${owner.email}`));
+  await app.fill({ Name: 'Kemal Bey' });
+  await app.press('Save');
+  await app.mainTab('Home').click();
+  await app.press(/Ahmet/);
+  await expect(app.text('Entered by Kemal Bey')).toBeVisible();
+});

@@ -108,11 +108,13 @@ export function usePages<Answer extends Page<unknown>>(
     getNextPageParam: (page) => page.next_cursor,
     ...useQueryOptions(keyOf('pages', request), options),
   });
+  const pages = result.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
   const paged = loadable(result);
-  const pages = paged.data?.pages;
+  // Assigned rather than spread, which would read `isLoading`.
   return Object.assign(paged, {
-    data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
-    firstPage: pages?.[0],
+    data: paged.data && items,
+    firstPage: paged.data?.pages[0],
     loadMore() {
       if (result.hasNextPage && !result.isError) void result.fetchNextPage({ cancelRefetch: false });
     },

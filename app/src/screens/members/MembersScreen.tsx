@@ -17,6 +17,7 @@ import { joinFacts } from '@/utils/join-facts';
 import { describeAccess, describeCode, memberName } from './describe-member';
 import { MemberActions } from './MemberActions';
 import { MemberFacts } from './MemberFacts';
+import { OwnerSheet } from './OwnerSheet';
 import { SubuserSheet } from './SubuserSheet';
 
 const sections = [
@@ -41,6 +42,8 @@ function ViewerSheet({ member, onClose }: { member: Member; onClose(): void }): 
   );
 }
 
+const sheets = { owner: OwnerSheet, subuser: SubuserSheet, staff_viewer: ViewerSheet };
+
 export function MembersScreen(): ReactElement {
   const locale = useLocale();
   const { t } = locale;
@@ -51,7 +54,7 @@ export function MembersScreen(): ReactElement {
   const listed = query.data?.filter((member) => !wasWithdrawn(member)) ?? [];
   const members = sortByName(listed, (member) => memberName(locale, member), locale.language);
   const opened = members.find(({ id }) => id === openId);
-  const MemberSheet = opened?.role === 'staff_viewer' ? ViewerSheet : SubuserSheet;
+  const MemberSheet = sheets[opened?.role ?? 'subuser'];
 
   return (
     <Screen
@@ -77,7 +80,7 @@ export function MembersScreen(): ReactElement {
                       member.email !== memberName(locale, member) && member.email,
                     )}
                     leading={<IconTile name={roleIcons[member.role]} tone={tone} />}
-                    onPress={member.role === 'owner' ? undefined : () => setOpenId(member.id)}
+                    onPress={() => setOpenId(member.id)}
                   />
                 ))}
               </RowsCard>
