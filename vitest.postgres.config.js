@@ -5,7 +5,7 @@ import ordinary from './vitest.config.js';
 export default defineConfig({
   test: {
     ...ordinary.test,
-    include: ['server/src/**/*.test.ts'],
+    include: ['server/{src,safety}/**/*.test.ts'],
     globalSetup: [ordinary.test.globalSetup, 'server/testing/postgres-setup.ts'],
   },
 });

@@ -6,6 +6,7 @@ const port = Number(process.env.E2E_PORT ?? 3977);
 export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },
