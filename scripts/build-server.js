@@ -1,19 +1,19 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { PGlite } from '@electric-sql/pglite';
-import { build } from 'esbuild';
 import { whenStale } from './when-stale.js';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 // initdb takes seconds and 900 MB, so it runs here once instead of at each first start.
 async function buildEmptyDatabase() {
+  const { PGlite } = await import('@electric-sql/pglite');
   const engine = await PGlite.create();
   const archive = await engine.dumpDataDir('gzip');
   await engine.close();
   writeFileSync('dist/server/empty-database.tar.gz', new Uint8Array(await archive.arrayBuffer()));
 }
 
-export async function buildServer() {
+async function bundle() {
+  const { build } = await import('esbuild');
   await build({
     entryPoints: ['server/src/cli.ts', 'server/src/db/embedded-worker.ts'],
     entryNames: '[name]',
@@ -29,5 +29,10 @@ export async function buildServer() {
     },
     logLevel: 'warning',
   });
+}
+
+export async function buildServer() {
+  const inputs = ['package-lock.json', 'scripts/build-server.js', 'domain/src', 'server/src'];
+  await whenStale({ stamp: 'dist/server/.bundled', inputs }, bundle);
   await whenStale({ stamp: 'dist/server/.built', inputs: [], settings: [dependencies] }, buildEmptyDatabase);
 }

@@ -57,6 +57,7 @@ export async function startPostgres(settings: Record<string, string> = {}): Prom
   const admin = new pg.Client({ host: '127.0.0.1', port, user: 'postgres' });
   await admin.connect();
   await admin.query('create role timesheet_owner login createrole createdb');
+  await admin.query('alter database postgres owner to timesheet_owner');
   await admin.end();
 
   return {
