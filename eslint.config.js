@@ -6,10 +6,12 @@ import typescript from 'typescript-eslint';
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'server/{safety,reliability,install}/**'];
 
 const neverImport = (folder, group) => ({
-  files: [`${folder}/src/**`],
+  files: [`${folder}/**`],
   ignores: tests,
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message: 'See docs/architecture.md.' }] }] },
 });
+
+const theApp = ['@timesheet/app*', '**/app/src/**'];
 
 export default defineConfig(
   globalIgnores(['dist', 'data', '**/.expo', '**/test-results']),
@@ -41,7 +43,9 @@ export default defineConfig(
       ),
     ),
   },
-  neverImport('domain', ['react', 'react-*', 'node:*', '@timesheet/*', '**/app/**', '**/server/**']),
-  neverImport('server', ['@timesheet/app*', '**/app/src/**']),
-  neverImport('app', ['@timesheet/server*', '**/server/**']),
+  neverImport('domain/src', ['react', 'react-*', 'node:*', '@timesheet/*', '**/app/**', '**/server/**']),
+  neverImport('server/src', theApp),
+  neverImport('server/src/{embedded,upkeep}', [...theApp, '../http/*']),
+  neverImport('server/src/db', [...theApp, '../http/*', '../embedded/*', '../upkeep/*']),
+  neverImport('app/src', ['@timesheet/server*', '**/server/**']),
 );

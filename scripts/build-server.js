@@ -15,7 +15,7 @@ async function buildEmptyDatabase() {
 async function bundle() {
   const { build } = await import('esbuild');
   await build({
-    entryPoints: ['server/src/cli.ts', 'server/src/db/embedded-worker.ts'],
+    entryPoints: ['server/src/cli.ts', 'server/src/embedded/embedded-worker.ts'],
     entryNames: '[name]',
     outdir: 'dist/server',
     bundle: true,

@@ -1,4 +1,4 @@
-import { Refusal } from '../src/http/refusal';
+import { Refusal } from '../src/refusal';
 
 const refusals = { 401: 'not_signed_in', 403: 'not_permitted', 500: 'server_error' };
 

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { openServerDatabase } from '../src/db/database';
-import { openMemoryDatabase } from '../src/db/embedded';
-import { migrate } from '../src/db/migrate';
+import { openMemoryDatabase } from '../src/embedded/engine';
+import { migrate } from '../src/upkeep/migrate';
 import { buildServer } from '../src/http/server';
 import { addFaultSwitch } from './fault-switch';
 

@@ -2,7 +2,13 @@
 import pg from 'pg';
 import sql, { raw } from 'sql-template-tag';
 import { inTransaction, type Database, type Queries } from '../db/database';
-import { appliedMigrations, applyMigrations, beginSchemaChange, compareHistory, type Migration } from '../db/migrate';
+import {
+  appliedMigrations,
+  applyMigrations,
+  beginSchemaChange,
+  compareHistory,
+  type Migration,
+} from '../upkeep/migrate';
 
 export interface Rows {
   table: string;

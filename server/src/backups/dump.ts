@@ -4,7 +4,7 @@ import { once } from 'node:events';
 
 import { text } from 'node:stream/consumers';
 import split from 'split2';
-import type { Migration } from '../db/migrate';
+import type { Migration } from '../upkeep/migrate';
 import { rowsInBatch, type Contents, type Part, type Rows } from './contents';
 
 async function* linesFrom(

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
-import { installDatabase, lockDataDir, requireEngineVersion } from '../db/data-folder';
+import { installDatabase, lockDataDir, requireEngineVersion } from '../embedded/data-folder';
 import { closingAfter, openServerDatabase } from '../db/database';
-import { createDatabaseIn, startEngine } from '../db/embedded';
-import { appliedMigrations, compareHistory } from '../db/migrate';
+import { createDatabaseIn, startEngine } from '../embedded/engine';
+import { appliedMigrations, compareHistory } from '../upkeep/migrate';
 import type { Settings } from '../settings';
 import { unpackArchive } from './archive';
 import { loadContents } from './contents';

@@ -2,7 +2,7 @@ import type { NewMovement } from '@timesheet/domain/cash/contract';
 import type { Money } from '@timesheet/domain/money/decimal';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 
 /** Refuses payments whose amounts were filled in from a balance that has moved since. */
 export async function checkExpectedBalances(

@@ -8,7 +8,7 @@ import { namingUnknownIds, type Link } from '../db/links';
 import { latestDateFirst } from '../db/paging';
 import { namingRows } from '../db/refusals';
 import { Table, type Columns } from '../db/table';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 import { checkExpectedBalances } from './expected-balances';
 
 type Changes = Received<typeof movementRoutes.update>['body'];

@@ -5,7 +5,7 @@ import { backUp, backUpAndMigrate } from '../backups/backups';
 import { contentsOf, loadContents } from '../backups/contents';
 import { restore } from '../backups/restore';
 import { closingAfter, inTransaction, openServerDatabase } from '../db/database';
-import { recount } from '../db/recount';
+import { recount } from '../upkeep/recount';
 import { resetPassword } from '../members/accounts';
 import { hashPassword, newCode } from '../members/secrets';
 import type { Settings } from '../settings';

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
-import { databaseFolderIn } from '../db/data-folder';
+import { databaseFolderIn } from '../embedded/data-folder';
 import { closingAfter, openServerDatabase, type Database } from '../db/database';
-import { openEmbeddedDatabase } from '../db/embedded';
-import { appliedMigrations } from '../db/migrate';
+import { openEmbeddedDatabase } from '../embedded/engine';
+import { appliedMigrations } from '../upkeep/migrate';
 import type { Settings } from '../settings';
 
 type Place = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>;

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { backUpAndMigrate, backUpIfDue } from '../backups/backups';
 import { closingAfter, type Database } from '../db/database';
-import { tidy } from '../db/upkeep';
+import { tidy } from '../upkeep/tidy';
 import { buildServer } from '../http/server';
 import type { Settings } from '../settings';
 import { openDatabase } from './open-database';

@@ -1,7 +1,7 @@
 import type { Me } from '@timesheet/domain/members/contract';
 import pg from 'pg';
 import sql from 'sql-template-tag';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 import { hashSecret } from '../members/secrets';
 import { inTransaction, type Database, type Queries } from './database';
 

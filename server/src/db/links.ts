@@ -1,6 +1,6 @@
 import pg from 'pg';
 import sql, { raw } from 'sql-template-tag';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 import type { Queries } from './database';
 import { brokenLinkOf } from './refusals';
 

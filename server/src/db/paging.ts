@@ -1,7 +1,7 @@
 import { day } from '@timesheet/domain/api/fields';
 import type { Page } from '@timesheet/domain/api/route';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 import type { Queries } from './database';
 
 /** Columns that together tell rows apart. `date` holds a day, and any other a whole number. */

@@ -1,6 +1,6 @@
 import { isErrorCode, type ErrorCode } from '@timesheet/domain/api/errors';
 import pg from 'pg';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 
 /** Why a row cannot be deleted, by the table that points at it. */
 const reasonsInUse: Partial<Record<string, ErrorCode>> = {

@@ -1,7 +1,7 @@
 import type { Page } from '@timesheet/domain/api/route';
 import pg from 'pg';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 import type { Queries } from './database';
 import { oldestFirst, pageOf, type Order, type PageRequest } from './paging';
 

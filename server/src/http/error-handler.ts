@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseUnavailable } from '../db/database';
 import { refusalFrom } from '../db/refusals';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 function refusalFromFramework({ statusCode = 500 }: FastifyError): Refusal | undefined {
   if (statusCode === 413) return new Refusal('body_too_large');

@@ -1,7 +1,7 @@
 import { route } from '@timesheet/domain/api/route';
 import * as z from 'zod';
 import { endpoint, type Endpoint } from './endpoint';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 const health = route({
   method: 'GET',

@@ -9,7 +9,7 @@ import type { Database } from '../db/database';
 import type { Endpoint } from './endpoint';
 import { onceForKey } from './idempotency';
 import { describeRoute } from './openapi';
-import { Refusal } from './refusal';
+import { Refusal } from '../refusal';
 
 function checked(schema: z.ZodType | undefined, input: unknown): unknown {
   if (!schema) return undefined;

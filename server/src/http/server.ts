@@ -2,7 +2,7 @@ import cors from '@fastify/cors';
 import { limits } from '@timesheet/domain/api/fields';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
-import { keepPlansFresh } from '../db/upkeep';
+import { keepPlansFresh } from '../upkeep/tidy';
 import { endpoints } from '../endpoints';
 import { guardSignIn } from '../members/sign-in-guard';
 import { paths } from '../paths';

@@ -3,7 +3,7 @@ import type { Received } from '@timesheet/domain/api/route';
 import type { authRoutes } from '@timesheet/domain/members/contract';
 import sql from 'sql-template-tag';
 import { inTransaction, type Database, type Queries } from '../db/database';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 import { hashCode, hashPassword, hashSecret, isPassword, newToken } from './secrets';
 
 type Body<Name extends 'signUp' | 'signIn' | 'acceptInvite'> = Received<(typeof authRoutes)[Name]>['body'];

@@ -1,7 +1,7 @@
 import { authRoutes } from '@timesheet/domain/members/contract';
 import sql from 'sql-template-tag';
 import { endpoint, type Endpoint } from '../http/endpoint';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 import { acceptCode, signIn, signUp } from './accounts';
 import { hashPassword, isPassword } from './secrets';
 

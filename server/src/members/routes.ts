@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 import { hashCode, newCode } from './secrets';
 
 const companies = new Table<Company>('companies');

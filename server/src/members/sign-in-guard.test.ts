@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { newEmail, password } from '../../testing/api-client';
 import { useServer } from '../../testing/use-server';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 import { buildServer } from '../http/server';
 import { Throttle } from './throttle';
 

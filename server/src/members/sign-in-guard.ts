@@ -1,6 +1,6 @@
 import { authRoutes, email } from '@timesheet/domain/members/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 import { hashSecret } from './secrets';
 import { Throttle, type Attempt } from './throttle';
 

@@ -1,5 +1,5 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 
 export interface Attempt {
   /** What is being guessed at. Ten wrong passwords must not block the code that replaces the password. */

@@ -2,7 +2,7 @@ import { linkTypes, noteRoutes, type Note } from '@timesheet/domain/notes/contra
 import { newestFirst } from '../db/paging';
 import { Table, type Columns } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 
 const notes = new Table<Note>('notes', 'note_rows', newestFirst);
 

@@ -11,7 +11,7 @@ import sql from 'sql-template-tag';
 import { latestDateFirst } from '../db/paging';
 import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 import { changeWage, reprice } from './wages';
 
 const staff = new Table<Person>('staff', 'staff_rows');

@@ -5,7 +5,7 @@ import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { readCursor } from '../db/paging';
 import { matching } from '../db/table';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 import type { Book, Total } from './books';
 
 type Figures<Totals> = Omit<Statement<Totals>, keyof Page<never>>;

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { newestFirst } from '../db/paging';
 import { Table } from '../db/table';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 
 export const offerLetters = new Table<OfferLetter>('offer_letters', 'offer_letters', newestFirst);
 

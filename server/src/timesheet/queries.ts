@@ -5,7 +5,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { latestDateFirst, oldestFirst, pageOf, type PageRequest } from '../db/paging';
 import { matching, Table } from '../db/table';
-import { Refusal } from '../http/refusal';
+import { Refusal } from '../refusal';
 
 export const entries = new Table<Entry>('timesheet_entries', 'entry_rows', latestDateFirst);
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { addDays } from '@timesheet/domain/calendar/dates';
 import { useServer } from '../../testing/use-server';
-import { tidy } from './upkeep';
+import { tidy } from './tidy';
 
 const server = useServer();
 const count = async (table) => (await server.asOwner(`select from ${table}`)).length;

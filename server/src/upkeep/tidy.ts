@@ -1,7 +1,7 @@
 // The embedded engine has no autovacuum and no checkpointer, and a server's autovacuum can be a minute behind.
 import type { FastifyInstance } from 'fastify';
 import sql, { type Sql } from 'sql-template-tag';
-import type { Database } from './database';
+import type { Database } from '../db/database';
 
 const walBytesBetweenCheckpoints = 64 * 1024 * 1024;
 

@@ -3,7 +3,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sql from 'sql-template-tag';
 import { paths } from '../paths';
-import { inTransaction, type Database, type Queries } from './database';
+import { inTransaction, type Database, type Queries } from '../db/database';
 
 export interface Migration {
   name: string;

@@ -5,7 +5,7 @@ import { Worker } from 'node:worker_threads';
 import { extract } from 'tar';
 import { paths } from '../paths';
 import { databaseFolderIn, finishInstalling, installDatabase, lockDataDir, requireEngineVersion } from './data-folder';
-import { databaseOn, type Database } from './database';
+import { databaseOn, type Database } from '../db/database';
 
 /** What `pg` needs of a socket, with the worker at the other end. */
 class WorkerSocket extends Duplex {
