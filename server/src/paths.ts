@@ -5,6 +5,8 @@ const fromRoot = (path: string): string => fileURLToPath(new URL(`../../${path}`
 
 export const paths = {
   migrations: fromRoot('server/migrations'),
+  schema: fromRoot('server/schema'),
+  manifest: fromRoot('package.json'),
   webApp: fromRoot('dist/web'),
   emptyDatabase: fromRoot('dist/server/empty-database.tar.gz'),
   embeddedWorker: fromRoot('dist/server/embedded-worker.js'),

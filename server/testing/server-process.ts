@@ -47,7 +47,7 @@ export const runCommand = (settings, ...words) => launch(settings, { command: [.
 /** Options that launch a copy of this release with one more migration. */
 export function nextRelease(migration) {
   const root = newFolder();
-  for (const path of ['dist/server', 'server/migrations', 'package.json'])
+  for (const path of ['dist/server', 'server/migrations', 'server/schema', 'package.json'])
     cpSync(path, join(root, path), { recursive: true });
   symlinkSync(resolve('node_modules'), join(root, 'node_modules'));
   writeFileSync(join(root, 'server/migrations/999_next.sql'), migration);

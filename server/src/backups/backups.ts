@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import sql from 'sql-template-tag';
 import type { Database } from '../db/database';
 import { renameDurably, seal, timeInName } from '../files';
-import { appliedMigrations, compareHistory, migrate } from '../upkeep/migrate';
+import { appliedScripts, compareHistory, migrate } from '../upkeep/migrate';
 import { writeArchive } from './archive';
 import { writeDump } from './dump';
 import { backupsToDelete } from './thinning';
@@ -70,11 +70,11 @@ export const backUpIfDue = (database: Database, backupDir: string, signal?: Abor
     if (!isFresh) await recording(database, writeBackup(database, backupDir, signal), signal);
   });
 
-/** A migration cannot be taken back, so stored data is never migrated without a backup. */
+/** An upgrade cannot be taken back, so stored data is never upgraded without a backup. */
 export const backUpAndMigrate = (database: Database, backupDir: string): Promise<void> =>
   takingTurns(database, async () => {
-    const { done, missing } = await compareHistory(await database.connect(appliedMigrations));
-    if (missing.length === 0) return;
+    const { done, isCurrent } = await compareHistory(await database.connect(appliedScripts));
+    if (isCurrent) return;
     const backup = done.length > 0 ? writeBackup(database, backupDir) : undefined;
     await backup?.catch(({ message }: Error) => {
       throw new Error(`The backup before the upgrade failed, so the data was left as it is: ${message}`);

@@ -2,13 +2,8 @@
 import pg from 'pg';
 import sql, { raw } from 'sql-template-tag';
 import { inTransaction, type Database, type Queries } from '../db/database';
-import {
-  appliedMigrations,
-  applyMigrations,
-  beginSchemaChange,
-  compareHistory,
-  type Migration,
-} from '../upkeep/migrate';
+import { appliedScripts, applyMigrations, beginSchemaChange, compareHistory, upgrade } from '../upkeep/migrate';
+import type { Applied } from '../upkeep/sql-files';
 
 export interface Rows {
   table: string;
@@ -19,7 +14,7 @@ export interface Rows {
 export type Part = Rows | { sequence: string; value: string };
 
 export interface Contents {
-  history: Migration[];
+  history: Applied[];
   parts: AsyncIterable<Part>;
 }
 
@@ -59,7 +54,7 @@ async function* partsOf(db: Queries): AsyncGenerator<Part> {
 
 /** `db` must be in a transaction. */
 export const contentsOf = async (db: Queries): Promise<Contents> => ({
-  history: await appliedMigrations(db),
+  history: await appliedScripts(db),
   parts: partsOf(db),
 });
 
@@ -72,33 +67,33 @@ async function insertRows(db: Queries, { table, columns, rows }: Rows): Promise<
 }
 
 /**
- * Fills an empty database, all or nothing. The schema comes from the migrations that the source had, so policies,
- * grants and default privileges are those of a new installation, whichever role owns it.
+ * Fills an empty database, all or nothing. The rows go into the tables that the source had, and are then upgraded,
+ * so policies, grants and default privileges are those of a new installation, whichever role owns it.
  */
 export async function loadContents(target: Database, { history, parts }: Contents): Promise<void> {
   if (history.length === 0) throw new Error('The source holds no data of this product.');
-  const { done } = await compareHistory(history);
+  const comparison = await compareHistory(history);
   const load = async (db: Queries): Promise<void> => {
     if ((await tablesOf(db)).length > 0) {
       throw new Error('The target database is not empty, and nothing was changed. Point DATABASE_URL at a new one.');
     }
-    await applyMigrations(db, done);
+    await applyMigrations(db, comparison.done);
     const tables = await tablesOf(db);
-    const forEachTable = (action: string): string => tables.map((table) => `alter table ${table} ${action};`).join('');
     // Rows arrive in any order, with their totals and history. Adding the keys again checks every reference.
     const keys = await db.all<{ dropping: string; adding: string }>(sql`
       select format('alter table %s drop constraint %I;', conrelid::regclass, conname) as dropping,
              format('alter table %s add constraint %I %s;', conrelid::regclass, conname, pg_get_constraintdef(oid)) as adding
       from pg_constraint where contype = 'f' and conrelid = any (${tables}::regclass[]) order by oid`);
-    await db.script(keys.map((key) => key.dropping).join('') + forEachTable('disable trigger user'));
+    await db.script(keys.map((key) => key.dropping).join(''));
     await db.script(`truncate ${tables.join()}`);
     for await (const part of parts) {
       if ('sequence' in part) await db.run(sql`select setval(${part.sequence}, ${part.value})`);
       else await insertRows(db, part);
     }
-    await db.script(keys.map((key) => key.adding).join('') + forEachTable('enable trigger user'));
+    await db.script(keys.map((key) => key.adding).join(''));
     // This copy has no backup of its own yet.
     await db.script('update private.backups set last_good_at = null, failed_at = null');
+    await upgrade(db, comparison);
   };
   await inTransaction(target, load, beginSchemaChange);
 }

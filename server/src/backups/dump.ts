@@ -4,7 +4,7 @@ import { once } from 'node:events';
 
 import { text } from 'node:stream/consumers';
 import split from 'split2';
-import type { Migration } from '../upkeep/migrate';
+import type { Applied } from '../upkeep/sql-files';
 import { rowsInBatch, type Contents, type Part, type Rows } from './contents';
 
 async function* linesFrom(
@@ -62,9 +62,9 @@ async function* partsOf(file: string, ...selection: string[]): AsyncGenerator<Pa
 }
 
 export async function contentsOfDump(file: string): Promise<Contents> {
-  const history: Migration[] = [];
+  const history: Applied[] = [];
   for await (const part of partsOf(file, '--schema=private', '--table=migrations')) {
-    if ('rows' in part) history.push(...part.rows.map(([name, checksum]) => ({ name, checksum }) as Migration));
+    if ('rows' in part) history.push(...part.rows.map(([name, checksum]) => ({ name, checksum }) as Applied));
   }
   return { history: history.sort((a, b) => (a.name < b.name ? -1 : 1)), parts: partsOf(file) };
 }

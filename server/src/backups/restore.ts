@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { installDatabase, lockDataDir, requireEngineVersion } from '../embedded/data-folder';
 import { closingAfter, openServerDatabase } from '../db/database';
 import { createDatabaseIn, startEngine } from '../embedded/engine';
-import { appliedMigrations, compareHistory } from '../upkeep/migrate';
+import { migrate } from '../upkeep/migrate';
 import type { Settings } from '../settings';
 import { unpackArchive } from './archive';
 import { loadContents } from './contents';
@@ -11,7 +11,7 @@ import { contentsOfDump } from './dump';
 async function fillFromArchive(file: string, folder: string): Promise<void> {
   await unpackArchive(file, folder);
   await requireEngineVersion(folder);
-  await closingAfter(await startEngine(folder), async (copy) => compareHistory(await copy.connect(appliedMigrations)));
+  await closingAfter(await startEngine(folder), migrate);
 }
 
 async function fillFromDump(file: string, folder: string): Promise<void> {

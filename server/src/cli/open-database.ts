@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { databaseFolderIn } from '../embedded/data-folder';
 import { closingAfter, openServerDatabase, type Database } from '../db/database';
 import { openEmbeddedDatabase } from '../embedded/engine';
-import { appliedMigrations } from '../upkeep/migrate';
+import { appliedScripts } from '../upkeep/migrate';
 import type { Settings } from '../settings';
 
 type Place = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>;
@@ -20,7 +20,7 @@ export async function withExistingDatabase<Result>(
   );
   if (!place.DATABASE_URL && !existsSync(databaseFolderIn(place.DATA_DIR))) throw missing;
   return closingAfter(await openDatabase(place), async (database) => {
-    if ((await database.connect(appliedMigrations)).length === 0) throw missing;
+    if ((await database.connect(appliedScripts)).length === 0) throw missing;
     return work(database);
   });
 }

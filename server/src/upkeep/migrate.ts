@@ -1,61 +1,72 @@
-import { createHash } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import sql from 'sql-template-tag';
-import { paths } from '../paths';
 import { inTransaction, type Database, type Queries } from '../db/database';
+import { clearSchema } from './clear-schema';
+import { isMigration, readMigrations, readSchema, schemaPrefix, type Applied, type Script } from './sql-files';
 
-export interface Migration {
-  name: string;
-  checksum: string;
-}
-
-type MigrationFile = Migration & { text: string };
-
-async function readMigrations(): Promise<MigrationFile[]> {
-  const names = (await readdir(paths.migrations)).sort();
-  return Promise.all(
-    names.map(async (name) => {
-      // Git on Windows may change the line endings.
-      const text = (await readFile(join(paths.migrations, name), 'utf8')).replaceAll('\r\n', '\n');
-      return { name, text, checksum: createHash('sha256').update(text).digest('hex') };
-    }),
-  );
-}
+/** The migrations through this one define views and routines of their own, and build on them. */
+const lastWithDefinitions = '020_backups.sql';
 
 /** Empty for a new database. */
-export async function appliedMigrations(db: Queries): Promise<Migration[]> {
+export async function appliedScripts(db: Queries): Promise<Applied[]> {
   const hasTable = await db.run(sql`select from pg_tables where schemaname = 'private' and tablename = 'migrations'`);
   return hasTable ? db.script('select name, checksum from private.migrations order by name collate "C"') : [];
 }
 
-/** Splits this release's migrations by a database's history, which must be the start of them. */
-export async function compareHistory(applied: Migration[]): Promise<Record<'done' | 'missing', MigrationFile[]>> {
-  const known = await readMigrations();
-  const unknown = applied.find(({ name }) => !known.some((migration) => migration.name === name));
-  if (unknown) throw new Error(`This database is from a newer release (${unknown.name}). Upgrade the server.`);
-  const changed = applied.find(({ checksum }, index) => known[index]?.checksum !== checksum);
-  if (changed)
-    throw new Error(`This database was made with a different ${changed.name}. Run the release that made it.`);
-  return { done: known.slice(0, applied.length), missing: known.slice(applied.length) };
+interface Comparison {
+  done: Script[];
+  missing: Script[];
+  schema: Script;
+  isCurrent: boolean;
 }
 
-export async function applyMigrations(db: Queries, migrations: MigrationFile[]): Promise<void> {
+/** Splits this release's migrations by a database's history, which must be the start of them. */
+export async function compareHistory(applied: Applied[]): Promise<Comparison> {
+  const [known, schema] = await Promise.all([readMigrations(), readSchema()]);
+  const migrations = applied.filter(({ name }) => isMigration(name));
+  const appliedSchema = applied.find(({ name }) => name.startsWith(schemaPrefix));
+  const age = appliedSchema?.name.localeCompare(schema.name, 'en', { numeric: true }) ?? -1;
+
+  const newer = age > 0 ? appliedSchema : migrations.find(({ name }) => !known.some((file) => file.name === name));
+  if (newer) throw new Error(`This database is from a newer release (${newer.name}). Upgrade the server.`);
+  const changed = migrations.find(({ checksum }, index) => known[index]?.checksum !== checksum);
+  if (changed)
+    throw new Error(`This database was made with a different ${changed.name}. Run the release that made it.`);
+
+  const [done, missing] = [known.slice(0, migrations.length), known.slice(migrations.length)];
+  const isCurrent = missing.length === 0 && age === 0 && appliedSchema?.checksum === schema.checksum;
+  return { done, missing, schema, isCurrent };
+}
+
+async function apply(db: Queries, { name, checksum, text }: Script): Promise<void> {
+  await db.script(text);
+  await db.run(sql`insert into private.migrations values (${name}, ${checksum})`);
+}
+
+/** Leaves bare tables, so that no view is in a migration's way and no trigger fires on its data. */
+export async function applyMigrations(db: Queries, migrations: Script[]): Promise<void> {
   await db.script(`
     create schema if not exists private;
     create table if not exists private.migrations (name text primary key, checksum text not null)`);
-  for (const { name, checksum, text } of migrations) {
-    await db.script(text);
-    await db.run(sql`insert into private.migrations values (${name}, ${checksum})`);
-  }
+  for (const migration of migrations.filter(({ name }) => name <= lastWithDefinitions)) await apply(db, migration);
+  await clearSchema(db);
+  for (const migration of migrations.filter(({ name }) => name > lastWithDefinitions)) await apply(db, migration);
+}
+
+/** The one way to this release's format, for a start, a restore and a move alike. */
+export async function upgrade(db: Queries, { missing, schema }: Comparison): Promise<void> {
+  await applyMigrations(db, missing);
+  await db.run(sql`delete from private.migrations where starts_with(name, ${schemaPrefix})`);
+  await apply(db, schema);
 }
 
 /** Begins a transaction that no other process changes the schema beside. */
 export const beginSchemaChange = 'begin; select pg_advisory_xact_lock(0, 0)';
 
-/** Applies what is missing, all or nothing. Servers that start together take turns. */
+/** All or nothing. Servers that start together take turns. */
 export function migrate(database: Database): Promise<void> {
-  const applyMissing = async (db: Queries): Promise<void> =>
-    applyMigrations(db, (await compareHistory(await appliedMigrations(db))).missing);
-  return inTransaction(database, applyMissing, beginSchemaChange);
+  const upgradeIfBehind = async (db: Queries): Promise<void> => {
+    const comparison = await compareHistory(await appliedScripts(db));
+    if (!comparison.isCurrent) await upgrade(db, comparison);
+  };
+  return inTransaction(database, upgradeIfBehind, beginSchemaChange);
 }

@@ -1,0 +1,153 @@
+call private.protect('cash_accounts', $$(select can_view('cash'))$$, $$(select can_edit('cash'))$$);
+grant select, insert (name, type, opening_balance), update (name, type, opening_balance, version), delete
+  on cash_accounts to timesheet_runtime;
+call private.keep_versions('cash_accounts');
+call private.after_changes('cash_accounts', 'record_history');
+
+call private.protect('account_totals', $$(select can_view('cash'))$$);
+grant select on account_totals to timesheet_runtime;
+create trigger open_totals after insert on cash_accounts for each row
+  execute function private.open_totals('account_totals', 'cash_account_id');
+
+-- A payment is its movement: there is no second row to keep in step.
+call private.protect('cash_movements', $$(select can_view('cash'))$$,
+                     $$(select can_edit('cash')) and array[party_module(kind)] <@ (select my_modules('view'))$$);
+grant select,
+  insert (cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id, assignment_id,
+          transfer_pair_id, description),
+  update (cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id, assignment_id,
+          description, version),
+  delete on cash_movements to timesheet_runtime;
+call private.keep_versions('cash_movements');
+call private.after_changes('cash_movements', 'guard_dates');
+call private.after_changes('cash_movements', 'record_history');
+
+-- An assignment implies its project, and belongs to the contractor who is paid.
+create function private.place_payment() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  job assignments;
+begin
+  select * into job from assignments where company_id = new.company_id and id = new.assignment_id;
+  if not found or new.kind <> 'contractor_payment' or not can_view('given') and my_company() is not null then
+    return new; -- A constraint or policy refuses it, without telling anything about the assignment.
+  end if;
+  if job.contractor_id <> new.contractor_id then
+    perform refuse('other_contractors_work', 'assignment_id', jsonb_build_object('assignment_id', job.id));
+  end if;
+  -- A payment that is put back follows its assignment, as it would have had it stayed.
+  if new.project_id is distinct from job.taken_project_id and new.project_id is distinct from old.project_id
+     and new.project_id is not null and coalesce(current_setting('app.undoes', true), '') = '' then
+    perform refuse('work_of_other_project', 'project_id', jsonb_build_object('assignment_id', job.id));
+  end if;
+  new.project_id := job.taken_project_id;
+  return new;
+end $$;
+create trigger place_payment before insert or update on cash_movements for each row
+  when (new.assignment_id is not null) execute function private.place_payment();
+
+create function private.carry_payments() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if new.contractor_id <> old.contractor_id
+     and exists (select from cash_movements where company_id = new.company_id and assignment_id = new.id) then
+    perform refuse('paid_work_cannot_move', 'contractor_id');
+  end if;
+  update cash_movements set project_id = new.taken_project_id
+  where company_id = new.company_id and assignment_id = new.id and project_id is distinct from new.taken_project_id;
+  return null;
+end $$;
+create trigger carry_payments after update on assignments for each row execute function private.carry_payments();
+
+create function private.guard_transfer() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform case when count(*) <> 2 or sum(cash_effect) <> 0 or min(date) <> max(date) then refuse('transfer_has_two_legs')
+               when count(distinct cash_account_id) = 1 then refuse('same_account', 'cash_account_id') end
+  from cash_movements
+  where company_id = coalesce(new.company_id, old.company_id)
+    and transfer_pair_id = coalesce(new.transfer_pair_id, old.transfer_pair_id)
+  having count(*) > 0;
+  return null;
+end $$;
+-- Row triggers run when the statement ends, so both legs must be written by one statement.
+create trigger guard_new_transfer after insert on cash_movements for each row
+  when (new.kind = 'transfer') execute function private.guard_transfer();
+create trigger guard_old_transfer after update or delete on cash_movements for each row
+  when (old.kind = 'transfer') execute function private.guard_transfer();
+
+create function private.guard_opening_balance() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform private.require_open(new.company_id, min(date), 'opening_balance')
+  from cash_movements where company_id = new.company_id and cash_account_id = new.id;
+  return null;
+end $$;
+create trigger guard_opening_balance after update on cash_accounts for each row
+  when (new.opening_balance <> old.opening_balance) execute function private.guard_opening_balance();
+
+create function private.add_to_cash_totals(movements cash_movements[], sign int) returns void language plpgsql as $$
+begin
+  update account_totals t
+  set money_in = t.money_in + sign * d.money_in, money_out = t.money_out + sign * d.money_out
+  from (select company_id, cash_account_id, sum(greatest(cash_effect, 0)) as money_in, sum(greatest(-cash_effect, 0)) as money_out
+        from unnest(movements) group by company_id, cash_account_id) d
+  where t.company_id = d.company_id and t.cash_account_id = d.cash_account_id;
+
+  update staff_totals t set paid = t.paid - sign * d.cash_effect
+  from (select company_id, staff_id, sum(cash_effect) as cash_effect from unnest(movements)
+        where kind = 'staff_payment' group by company_id, staff_id) d
+  where t.company_id = d.company_id and t.staff_id = d.staff_id;
+
+  update project_totals t set collected = t.collected + sign * d.cash_effect
+  from (select company_id, project_id, sum(cash_effect) as cash_effect from unnest(movements)
+        where kind = 'collection' group by company_id, project_id) d
+  where t.company_id = d.company_id and t.project_id = d.project_id;
+
+  perform private.add_to_given_totals(company_id, contractor_id, project_id, sign, -cash_effect)
+  from unnest(movements) where kind = 'contractor_payment';
+end $$;
+
+create function private.total_movements() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if tg_op <> 'DELETE' then
+    perform private.add_to_cash_totals(array(select n::cash_movements from new_rows n), 1);
+  end if;
+  if tg_op <> 'INSERT' then
+    perform private.add_to_cash_totals(array(select o::cash_movements from old_rows o), -1);
+  end if;
+  return null;
+end $$;
+call private.after_changes('cash_movements', 'total_movements');
+
+-- A party's payments for whoever may see that party, with or without `cash`, and so without the account.
+create view payments with (security_barrier) as
+select id, kind, direction, amount, cash_effect, date, ref_id, project_id, assignment_id, description, seq
+from cash_movements
+where company_id = (select my_company()) and ref_id is not null
+  and (array[party_module(kind)] <@ (select my_modules('view')) or staff_id = (select my_staff_id()));
+
+-- `cash` shows the other party's name and nothing else about them.
+create view movement_parties with (security_barrier) as
+select m.id, case m.kind
+  when 'staff_payment' then (select name from staff where company_id = m.company_id and id = m.ref_id)
+  when 'contractor_payment' then (select name from contractors where company_id = m.company_id and id = m.ref_id)
+  when 'collection' then (select name from taken_projects where company_id = m.company_id and id = m.ref_id) end as name
+from cash_movements m
+where m.company_id = (select my_company()) and (select can_view('cash'));
+
+create view cash_account_rows with (security_invoker) as
+select a.id, a.name, a.type, a.opening_balance, a.opening_balance + t.money_in - t.money_out as balance, a.seq, a.version
+from cash_accounts a
+join account_totals t on t.company_id = a.company_id and t.cash_account_id = a.id;
+
+create view movement_rows with (security_invoker) as
+select m.id, m.cash_account_id, m.direction, m.amount, m.date, m.kind, m.ref_id,
+       case when m.ref_id is not null then (select p.name from movement_parties p where p.id = m.id) end as party_name,
+       m.project_id, m.assignment_id, m.transfer_pair_id,
+       (select other.cash_account_id from cash_movements other
+        where other.transfer_pair_id = m.transfer_pair_id and other.id <> m.id) as other_account_id,
+       m.description, m.seq, m.version
+from cash_movements m;
+grant select on payments, movement_parties, cash_account_rows, movement_rows to timesheet_runtime;

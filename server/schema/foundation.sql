@@ -1,0 +1,50 @@
+-- The one place that reads the time, so that a test database can replace it.
+create or replace function clock() returns timestamptz language sql stable return now();
+
+-- Starts with the time, so that new rows land together in an index however large it is.
+create or replace function new_id() returns uuid language sql
+return overlay(gen_random_uuid()::text placing to_hex(date_part('epoch', now())::bigint) from 1)::uuid;
+
+-- Search ignores case and accents, and takes İ I ı i as one letter.
+create function fold_text(value text) returns text language sql immutable
+return lower(translate(regexp_replace(normalize(value, nfd), '[\u0300-\u036f]', '', 'g'), 'ıI', 'ii'));
+
+-- Ends the request with one of the API's error codes. `params` reaches the member, so it never holds hidden money.
+create function refuse(code text, field text default null, params jsonb default null) returns void
+language plpgsql as $$
+begin
+  raise exception using errcode = 'TS000', message = code,
+    hint = jsonb_strip_nulls(jsonb_build_object('field', field, 'params', params));
+end $$;
+
+create function private.bump_version() returns trigger language plpgsql as $$
+begin
+  new.version := old.version + 1;
+  return new;
+end $$;
+
+create procedure private.keep_versions(target regclass) language plpgsql as $$
+begin
+  execute format('create trigger bump_version before update on %s for each row execute function private.bump_version()', target);
+end $$;
+
+-- Runs `handler` once a statement, with the changed rows as `old_rows` and `new_rows`.
+create procedure private.after_changes(target regclass, handler text) language plpgsql as $$
+begin
+  execute format($triggers$
+    create trigger %2$s_insert after insert on %1$s referencing new table as new_rows
+      for each statement execute function private.%2$s();
+    create trigger %2$s_update after update on %1$s referencing old table as old_rows new table as new_rows
+      for each statement execute function private.%2$s();
+    create trigger %2$s_delete after delete on %1$s referencing old table as old_rows
+      for each statement execute function private.%2$s();
+  $triggers$, target, handler);
+end $$;
+
+-- Gives each new row its zeroed totals. Arguments: the totals table and its key column.
+create function private.open_totals() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  execute format('insert into %I (company_id, %I) values ($1, $2)', tg_argv[0], tg_argv[1]) using new.company_id, new.id;
+  return null;
+end $$;

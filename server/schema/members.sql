@@ -1,0 +1,76 @@
+call private.protect('members', $$(select my_role()) = 'owner'$$, $$(select my_role()) = 'owner'$$);
+create policy one_owner on members as restrictive for insert with check (role <> 'owner');
+grant select, insert (name, role, staff_id, permissions), update (name, permissions, status, version)
+  on members to timesheet_runtime;
+call private.keep_versions('members');
+
+-- A token or code from before a revocation stays dead if the member is let back in.
+create function private.end_access() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  delete from private.sessions where company_id = new.company_id and member_id = new.id;
+  delete from private.codes where company_id = new.company_id and member_id = new.id;
+  return null;
+end $$;
+create trigger end_access after update on members for each row when (new.status = 'revoked')
+  execute function private.end_access();
+
+-- Views without `security_invoker` read as the database's owner, so each one filters by company and permission itself.
+create view member_logins with (security_barrier) as
+select m.id, u.email, case when not c.used then c.expires_at end as code_expires_at
+from members m
+left join private.users u on u.id = m.user_id
+left join private.codes c on c.company_id = m.company_id and c.member_id = m.id
+where m.company_id = (select my_company()) and (select my_role()) = 'owner';
+
+-- What to call the person who made a change.
+create view author_names with (security_barrier) as
+select m.user_id, coalesce(max(m.name), max(u.email)) as name
+from members m
+join private.users u on u.id = m.user_id
+where m.company_id = (select my_company()) and m.role <> 'staff_viewer' and (select my_modules('view')) <> '{}'
+group by m.user_id;
+grant select on member_logins, author_names to timesheet_runtime;
+
+create function issue_code(member uuid, hash text) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  target members;
+begin
+  if my_role() is distinct from 'owner' then perform refuse('not_permitted'); end if;
+  select * into target from members where company_id = my_company() and id = member;
+  if not found then perform refuse('not_found'); end if;
+  if target.role = 'owner' then perform refuse('owner_is_fixed'); end if;
+  if target.status = 'revoked' then perform refuse('member_revoked'); end if;
+  insert into private.codes (company_id, member_id, code_hash, expires_at)
+  values (target.company_id, target.id, hash, clock() + interval '7 days')
+  on conflict (company_id, member_id) do update
+    set code_hash = excluded.code_hash, expires_at = excluded.expires_at, used = false;
+end $$;
+
+create function my_password_hash() returns text
+language sql stable security definer set search_path = public, pg_temp
+return (select password_hash from private.users where id = my_user_id());
+
+create function change_my_password(hash text) returns void
+language sql security definer set search_path = public, pg_temp
+begin atomic
+  update private.users set password_hash = hash where id = my_user_id();
+  delete from private.codes c using private.me where c.company_id = me.company_id and c.member_id = me.id;
+  delete from private.sessions s using private.me
+  where s.company_id = me.company_id and s.member_id = me.id and s.token_hash <> me.token_hash;
+end;
+
+create function end_my_session() returns void
+language sql security definer set search_path = public, pg_temp
+begin atomic
+  delete from private.sessions where token_hash = current_setting('app.token_hash', true);
+end;
+
+create view member_rows with (security_invoker) as
+select m.id, m.user_id, l.email, m.name, m.role, m.staff_id, s.name as staff_name,
+       levels_of(m.role, m.permissions) as permissions, m.status, l.code_expires_at, m.seq, m.version
+from members m
+join member_logins l on l.id = m.id
+left join staff s on s.company_id = m.company_id and s.id = m.staff_id;
+grant select on member_rows to timesheet_runtime;

@@ -1,0 +1,39 @@
+-- The table holds no money, so that `timesheet` alone may read it.
+call private.protect('staff', $$(select can_view('staff', 'timesheet')) or id = (select my_staff_id())$$,
+                     $$(select can_edit('staff'))$$);
+grant select, insert (name, start_date, active), update (name, start_date, active, version), delete
+  on staff to timesheet_runtime;
+call private.keep_versions('staff');
+call private.after_changes('staff', 'record_history');
+
+-- Kept by triggers, so a balance costs the same after ten years, and is right when some of its rows are hidden.
+call private.protect('staff_totals', $$(select can_view('staff')) or staff_id = (select my_staff_id())$$);
+grant select on staff_totals to timesheet_runtime;
+create trigger open_totals after insert on staff for each row
+  execute function private.open_totals('staff_totals', 'staff_id');
+
+call private.protect('staff_adjustments', $$(select can_view('staff')) or staff_id = (select my_staff_id())$$,
+                     $$(select can_edit('staff'))$$);
+grant select, insert (staff_id, date, kind, amount, description),
+  update (staff_id, date, kind, amount, description, version), delete on staff_adjustments to timesheet_runtime;
+call private.keep_versions('staff_adjustments');
+call private.after_changes('staff_adjustments', 'guard_dates');
+call private.after_changes('staff_adjustments', 'record_history');
+
+create function private.total_adjustments() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update staff_totals set adjusted = adjusted - old.effect where company_id = old.company_id and staff_id = old.staff_id;
+  update staff_totals set adjusted = adjusted + new.effect where company_id = new.company_id and staff_id = new.staff_id;
+  return null;
+end $$;
+create trigger total_adjustments after insert or update or delete on staff_adjustments for each row
+  execute function private.total_adjustments();
+
+create view staff_rows with (security_invoker) as
+select s.id, s.name, s.start_date, s.active, wage.amount as daily_wage, t.balance, s.seq, s.version
+from staff s
+left join staff_totals t on t.company_id = s.company_id and t.staff_id = s.id
+cross join (select (select today()) as day) today
+cross join wage_on(s.company_id, s.id, today.day) wage;
+grant select on staff_rows to timesheet_runtime;

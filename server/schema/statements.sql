@@ -1,0 +1,80 @@
+-- What each kind of row says on a statement. Money inside JSON is text, so that it stays exact.
+create view private.movement_lines as
+select company_id, id, id as source_id, 'movement' as source, date, seq, kind, description,
+       cash_effect, cash_account_id, ref_id, project_id,
+       json_build_object('direction', direction, 'party_name', null,
+         'job', (select a.description from assignments a where a.company_id = m.company_id and a.id = m.assignment_id)
+       ) as for_party,
+       -- `cash` shows the other party's name and nothing else about them.
+       json_build_object('direction', direction, 'job', null, 'party_name', case kind
+         when 'staff_payment' then (select name from staff where company_id = m.company_id and id = m.ref_id)
+         when 'contractor_payment' then (select name from contractors where company_id = m.company_id and id = m.ref_id)
+         when 'collection' then (select name from taken_projects where company_id = m.company_id and id = m.ref_id)
+         when 'transfer' then (
+           select a.name from cash_movements other
+           join cash_accounts a on a.company_id = other.company_id and a.id = other.cash_account_id
+           where other.company_id = m.company_id and other.transfer_pair_id = m.transfer_pair_id and other.id <> m.id)
+         end) as for_account
+from cash_movements m;
+
+-- Every line of every statement. `subject_id` is whose statement it is on, and `amount` what it adds to that balance.
+-- A branch says in `stands` what would be its WHERE, since only bare tables can be merged in the order of their indexes.
+create view private.all_lines (module, subject_id, stands, amount, project_id, company_id, id, source_id, source, date,
+                               seq, kind, description, day_type, overtime_hours, facts) as
+select 'staff', staff_id, true, amount::numeric, project_id, company_id, id, id, 'entry', date, seq, 'entry', '',
+       day_type, overtime_hours::numeric,
+       json_build_object('day_type', day_type, 'overtime_hours', overtime_hours, 'overtime_rate', overtime_rate,
+                         'wage_snapshot', wage_snapshot::text)
+from timesheet_entries
+union all
+select 'staff', staff_id, true, effect, null, company_id, id, id, 'adjustment', date, seq, kind, description,
+       null, null, null
+from staff_adjustments
+union all
+select 'staff', ref_id, kind = 'staff_payment', cash_effect, project_id, company_id, id, source_id, source, date, seq,
+       kind, description, null, null, for_party
+from private.movement_lines
+union all
+select 'cash', cash_account_id, true, cash_effect, null, company_id, id, source_id, source, date, seq,
+       kind, description, null, null, for_account
+from private.movement_lines
+union all
+select 'given', ref_id, kind = 'contractor_payment', cash_effect, project_id, company_id, id, source_id, source, date, seq,
+       kind, description, null, null, for_party
+from private.movement_lines
+union all
+select 'given', contractor_id, true,
+       agreed_amount - (select coalesce(sum(r.amount), 0) from assignment_revisions r
+                        where r.company_id = a.company_id and r.assignment_id = a.id),
+       taken_project_id, company_id, id, id, 'assignment', date, seq, 'assignment', description, null, null, null
+from assignments a
+union all
+select 'given', a.contractor_id, true, r.amount, a.taken_project_id, a.company_id, r.id, a.id, 'assignment',
+       r.date, r.seq, 'revision', a.description, null, null, null
+from assignment_revisions r
+join assignments a on a.company_id = r.company_id and a.id = r.assignment_id
+union all
+select 'taken', ref_id, kind = 'collection', -cash_effect, project_id, company_id, id, source_id, source, date, seq,
+       kind, description, null, null, for_party
+from private.movement_lines
+union all
+select 'taken', w.project_id, is_receivable(p.status), w.total, w.project_id, w.company_id, w.id, w.id, 'work_item',
+       coalesce(p.start_date, w.added_on), w.seq, 'work_item', w.description, null, null,
+       json_build_object('quantity', w.quantity::text, 'unit', w.unit, 'unit_price', w.unit_price::text)
+from work_items w
+join taken_projects p on p.company_id = w.company_id and p.id = w.project_id;
+
+create view private.my_lines as
+select module, subject_id, project_id, id, source_id, source, date, seq, kind, description, amount, day_type,
+       overtime_hours, facts
+from private.all_lines
+where stands and company_id = (select my_company())
+  and case when module = any ((select my_modules('view'))::text[]) then true
+           else module = 'staff' and subject_id = (select my_staff_id()) end;
+
+-- A barrier view takes no ORDER BY from outside, so each order has its own view, from which a page reads only its rows.
+create view statement_lines with (security_barrier) as select * from private.my_lines;
+create view statement_lines_oldest_first with (security_barrier) as select * from private.my_lines order by date, seq;
+create view statement_lines_newest_first with (security_barrier) as
+select * from private.my_lines order by date desc, seq desc;
+grant select on statement_lines, statement_lines_oldest_first, statement_lines_newest_first to timesheet_runtime;

@@ -1,0 +1,63 @@
+call private.protect('clients', $$(select can_view('taken'))$$, $$(select can_edit('taken'))$$);
+grant select, insert (name, phone, tax_no), update (name, phone, tax_no, version), delete on clients to timesheet_runtime;
+call private.keep_versions('clients');
+
+-- The table holds no money, so that `timesheet` and `given` may read the names.
+call private.protect('taken_projects', $$(select can_view('taken', 'given', 'timesheet'))$$, $$(select can_edit('taken'))$$);
+grant select, insert (client_id, name, status, start_date), update (client_id, name, status, start_date, version), delete
+  on taken_projects to timesheet_runtime;
+call private.keep_versions('taken_projects');
+-- Shown to no one. It lets the history of days and payments name a project that has been deleted.
+call private.after_changes('taken_projects', 'record_history');
+
+call private.protect('project_totals', $$(select can_view('taken'))$$);
+grant select on project_totals to timesheet_runtime;
+create trigger open_totals after insert on taken_projects for each row
+  execute function private.open_totals('project_totals', 'project_id');
+
+call private.protect('work_items', $$(select can_view('taken', 'given'))$$, $$(select can_edit('taken'))$$);
+grant select (company_id, id, project_id, description, unit, quantity, added_on, seq, version, created_at),
+  insert (project_id, description, unit, quantity, unit_price),
+  update (description, unit, quantity, unit_price, version), delete on work_items to timesheet_runtime;
+call private.keep_versions('work_items');
+
+create view priced_work_items with (security_barrier) as
+select * from work_items where company_id = (select my_company()) and (select can_view('taken'));
+
+create function private.total_work_items() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update project_totals set total = total - old.total where company_id = old.company_id and project_id = old.project_id;
+  update project_totals set total = total + new.total where company_id = new.company_id and project_id = new.project_id;
+  return null;
+end $$;
+create trigger total_work_items after insert or update or delete on work_items for each row
+  execute function private.total_work_items();
+
+create view work_item_rows with (security_invoker) as
+select w.id, w.project_id, w.description, w.unit, w.quantity,
+       (select p.unit_price from priced_work_items p where p.id = w.id),
+       (select p.total from priced_work_items p where p.id = w.id),
+       w.seq, w.version
+from work_items w;
+
+-- Only active and done projects are receivable; money collected on any other was received ahead.
+create function is_receivable(status text) returns boolean language sql immutable return status in ('active', 'done');
+
+create view taken_project_rows with (security_invoker) as
+select p.id, c.id as client_id, c.name as client_name, p.name, p.status, p.start_date, t.total, t.collected,
+       case when is_receivable(p.status) then t.total else 0 end - t.collected as balance, p.seq, p.version
+from taken_projects p
+left join clients c on c.company_id = p.company_id and c.id = p.client_id
+left join project_totals t on t.company_id = p.company_id and t.project_id = p.id;
+
+create view client_rows with (security_invoker) as
+select c.id, c.name, c.phone, c.tax_no, coalesce(p.balance, 0.00) as balance, c.seq, c.version
+from clients c
+left join (select client_id, sum(balance) as balance from taken_project_rows group by client_id) p on p.client_id = c.id;
+grant select on priced_work_items, work_item_rows, taken_project_rows, client_rows to timesheet_runtime;
+
+-- Never changed or deleted: a letter keeps its number and lines once it is issued.
+call private.protect('offer_letters', $$(select can_view('taken'))$$, $$(select can_edit('taken'))$$);
+grant select, insert (project_id, number, date, valid_until, terms, project_name, client, lines, total)
+  on offer_letters to timesheet_runtime;

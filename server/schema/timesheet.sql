@@ -1,0 +1,135 @@
+create or replace function day_value(day_type text) returns numeric language sql immutable
+return case day_type when 'full' then 1 when 'half' then 0.5 when 'double' then 2 else 0 end;
+
+-- Rounded once, half up. An hour is an eighth of the wage.
+create or replace function entry_amount(wage numeric, day_type text, hours numeric, rate int) returns numeric language sql immutable
+return round(wage * (day_value(day_type) + hours * rate * 0.125), 2);
+
+call private.protect('timesheet_entries', $$(select can_view('timesheet', 'staff')) or staff_id = (select my_staff_id())$$,
+                     $$(select can_edit('timesheet'))$$);
+-- The amount reveals the wage, so neither is granted. Rows are added only by `save_entries`, which copies the wage.
+grant select (company_id, id, staff_id, date, day_type, overtime_hours, overtime_rate, project_id, created_by, seq,
+              written_seq, version, created_at),
+  update (day_type, overtime_hours, overtime_rate, project_id, version), delete
+  on timesheet_entries to timesheet_runtime;
+call private.keep_versions('timesheet_entries');
+call private.after_changes('timesheet_entries', 'guard_dates');
+call private.after_changes('timesheet_entries', 'record_history');
+
+create view priced_entries with (security_barrier) as
+select * from timesheet_entries
+where company_id = (select my_company()) and ((select can_view('staff')) or staff_id = (select my_staff_id()));
+
+create view entry_rows with (security_invoker) as
+select e.id, e.staff_id,
+       (select s.name from staff s where s.id = e.staff_id) as staff_name,
+       e.date, e.day_type, e.overtime_hours::float8, e.overtime_rate, e.project_id,
+       (select p.name from taken_projects p where p.id = e.project_id) as project_name,
+       (select p.wage_snapshot from priced_entries p where p.id = e.id),
+       (select p.amount from priced_entries p where p.id = e.id),
+       e.created_by,
+       (select jsonb_object_agg(user_id, name) from author_names) ->> e.created_by::text as created_by_name,
+       e.created_at, e.seq, e.written_seq, e.version
+from timesheet_entries e;
+grant select on priced_entries, entry_rows to timesheet_runtime;
+
+create function private.add_to_staff_totals(entries timesheet_entries[], sign int) returns void language plpgsql as $$
+begin
+  update staff_totals t
+  set earned = t.earned + sign * d.earned,
+      full_days = t.full_days + sign * d.full_days,
+      half_days = t.half_days + sign * d.half_days,
+      double_days = t.double_days + sign * d.double_days,
+      absent_days = t.absent_days + sign * d.absent_days,
+      overtime_hours = t.overtime_hours + sign * d.overtime_hours
+  from (select company_id, staff_id, sum(amount) as earned, sum(overtime_hours) as overtime_hours,
+               count(*) filter (where day_type = 'full') as full_days,
+               count(*) filter (where day_type = 'half') as half_days,
+               count(*) filter (where day_type = 'double') as double_days,
+               count(*) filter (where day_type = 'absent') as absent_days
+        from unnest(entries) group by company_id, staff_id) d
+  where t.company_id = d.company_id and t.staff_id = d.staff_id;
+end $$;
+
+create function private.total_entries() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if tg_op <> 'INSERT' then
+    perform private.add_to_staff_totals(array(select o::timesheet_entries from old_rows o), -1);
+  end if;
+  if tg_op <> 'DELETE' then
+    perform private.add_to_staff_totals(array(select n::timesheet_entries from new_rows n), 1);
+  end if;
+  return null;
+end $$;
+call private.after_changes('timesheet_entries', 'total_entries');
+
+create function private.guard_start_dates() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform refuse('before_start_date', 'date',
+                 jsonb_build_object('staff_id', n.staff_id, 'date', n.date, 'start_date', s.start_date))
+  from (select company_id, staff_id, min(date) as date from new_rows group by company_id, staff_id) n,
+       lateral (select start_date from staff where company_id = n.company_id and id = n.staff_id limit 1) s
+  where n.date < s.start_date;
+  return null;
+end $$;
+create trigger guard_start_dates after insert on timesheet_entries referencing new table as new_rows
+  for each statement execute function private.guard_start_dates();
+
+create function private.guard_later_start() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform refuse('start_after_entries', 'start_date', jsonb_build_object('date', min(date)))
+  from timesheet_entries where company_id = new.company_id and staff_id = new.id
+  having min(date) < new.start_date;
+  return new;
+end $$;
+create trigger guard_later_start before update on staff for each row when (new.start_date > old.start_date)
+  execute function private.guard_later_start();
+
+-- Writes one entry for each position in the arrays, and returns the ids of the entries that stood in the way.
+-- A standing entry is replaced with `overwrite`, or when its version is the one named in `replaced_versions`.
+create function save_entries(staff_ids uuid[], dates date[], day_types text[], hours numeric[], rates int[],
+                             project_ids uuid[], replaced_versions int[], overwrite boolean, move_start_date boolean)
+returns uuid[] language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  company constant uuid := my_company();
+  author constant uuid := my_user_id();
+  skipped uuid[];
+begin
+  if not can_edit('timesheet') then perform refuse('not_permitted'); end if;
+
+  perform refuse('not_found', 'staff_id', jsonb_build_object('staff_id', id))
+  from (select unnest(staff_ids) except select id from staff where company_id = company) unknown (id);
+  perform refuse('not_found', 'project_id', jsonb_build_object('project_id', id))
+  from (select unnest(project_ids) except select id from taken_projects where company_id = company) unknown (id)
+  where id is not null;
+
+  if move_start_date then
+    update staff s set start_date = earliest.date
+    from (select staff_id, min(date) as date from unnest(staff_ids, dates) wanted (staff_id, date) group by staff_id) earliest
+    where s.company_id = company and s.id = earliest.staff_id and earliest.date < s.start_date;
+  end if;
+
+  with wanted as (
+    select w.*, standing.id as standing_id, overwrite or standing.version is not distinct from w.version as replaces
+    from unnest(staff_ids, dates, day_types, hours, rates, project_ids, replaced_versions)
+         w (staff_id, date, day_type, overtime_hours, overtime_rate, project_id, version)
+    left join lateral (select e.id, e.version from timesheet_entries e
+                       where e.company_id = company and e.staff_id = w.staff_id and e.date = w.date limit 1) standing on true
+  ), replaced as (
+    update timesheet_entries e
+    set day_type = w.day_type, overtime_hours = w.overtime_hours, overtime_rate = w.overtime_rate,
+        project_id = w.project_id, created_by = author, written_seq = default
+    from wanted w where w.standing_id is not null and w.replaces and e.company_id = company and e.id = w.standing_id
+  ), added as (
+    insert into timesheet_entries (company_id, staff_id, date, day_type, overtime_hours, overtime_rate, project_id,
+                                   wage_snapshot, created_by)
+    select company, w.staff_id, w.date, w.day_type, w.overtime_hours, w.overtime_rate, w.project_id, wage.amount, author
+    from wanted w, wage_on(company, w.staff_id, w.date) wage
+    where w.standing_id is null
+  )
+  select array(select standing_id from wanted where standing_id is not null and not replaces) into skipped;
+  return skipped;
+end $$;

@@ -1,0 +1,79 @@
+call private.protect('wages', $$(select can_view('staff')) or staff_id = (select my_staff_id())$$,
+                     $$(select can_edit('staff'))$$);
+grant select, insert (staff_id, from_date, amount), update (from_date, amount, version), delete
+  on wages to timesheet_runtime;
+call private.keep_versions('wages');
+call private.after_changes('wages', 'record_history');
+
+-- A wage holds until the next change, and the first one also covers earlier dates.
+-- Returns a table so that the planner inlines it, which it does unless an argument is a subquery.
+create function wage_on(company uuid, person uuid, day date) returns table (amount numeric) language sql stable
+begin atomic
+  select coalesce(
+    (select w.amount from wages w where w.company_id = company and w.staff_id = person and w.from_date <= day
+     order by w.from_date desc limit 1),
+    (select w.amount from wages w where w.company_id = company and w.staff_id = person order by w.from_date limit 1));
+end;
+
+create function private.keep_one_wage() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if exists (select from staff where company_id = old.company_id and id = old.staff_id)
+     and not exists (select from wages where company_id = old.company_id and staff_id = old.staff_id) then
+    perform refuse('only_wage');
+  end if;
+  return null;
+end $$;
+create trigger keep_one_wage after delete on wages for each row execute function private.keep_one_wage();
+
+-- Each wage with the days that it covers. The first one starts with the person, whatever its own date.
+create view wage_rows with (security_invoker) as
+select w.id, w.staff_id, w.amount, period.from_date, period.to_date,
+       exists (select from timesheet_entries e
+               where e.company_id = w.company_id and e.staff_id = w.staff_id
+                 and e.date between period.from_date and coalesce(period.to_date, 'infinity')) as has_entries,
+       w.from_date as date, w.seq, w.version
+from wages w
+join staff s on s.company_id = w.company_id and s.id = w.staff_id
+cross join lateral (
+  select case when min(other.from_date) = w.from_date
+               and s.start_date < coalesce(min(other.from_date) filter (where other.from_date > w.from_date), 'infinity')
+              then s.start_date else w.from_date end as from_date,
+         min(other.from_date) filter (where other.from_date > w.from_date) - 1 as to_date
+  from wages other where other.company_id = w.company_id and other.staff_id = w.staff_id) period;
+grant select on wage_rows to timesheet_runtime;
+
+-- A person's form shows their wage, so a change of wages must make an open form stale.
+-- A person who was written by this same request has a new version already.
+create function private.bump_wage_earner() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update staff set version = version
+  where company_id = coalesce(new.company_id, old.company_id) and id = coalesce(new.staff_id, old.staff_id)
+    and xmin <> pg_current_xact_id()::xid;
+  return null;
+end $$;
+create trigger bump_wage_earner after insert or update or delete on wages for each row
+  execute function private.bump_wage_earner();
+
+-- The only way that a snapshot changes.
+create function reprice(person uuid, first_day date, last_day date, preview boolean)
+returns table (changed int, old_total numeric, new_total numeric)
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  company constant uuid := my_company();
+begin
+  if not can_edit('staff') then perform refuse('not_permitted'); end if;
+  if not exists (select from staff where company_id = company and id = person) then perform refuse('not_found'); end if;
+  return query
+    with days as (
+      select e.id, e.amount, wage.amount as wage, wage.amount <> e.wage_snapshot as differs,
+             entry_amount(wage.amount, e.day_type, e.overtime_hours, e.overtime_rate) as new_amount
+      from timesheet_entries e, wage_on(company, person, e.date) wage
+      where e.company_id = company and e.staff_id = person and e.date between first_day and last_day
+    ), repriced as (
+      update timesheet_entries e set wage_snapshot = days.wage
+      from days where e.company_id = company and e.id = days.id and days.differs and not preview
+    )
+    select count(*) filter (where differs)::int, coalesce(sum(amount), 0.00), coalesce(sum(new_amount), 0.00) from days;
+end $$;
