@@ -12,10 +12,11 @@ async function buildEmptyDatabase() {
   writeFileSync('dist/server/empty-database.tar.gz', new Uint8Array(await archive.arrayBuffer()));
 }
 
-async function bundle() {
+export async function bundleServer(root, entryPoints) {
   const { build } = await import('esbuild');
   await build({
-    entryPoints: ['server/src/cli.ts', 'server/src/embedded/embedded-worker.ts'],
+    absWorkingDir: root,
+    entryPoints,
     entryNames: '[name]',
     outdir: 'dist/server',
     bundle: true,
@@ -33,6 +34,8 @@ async function bundle() {
 
 export async function buildServer() {
   const inputs = ['package-lock.json', 'scripts/build-server.js', 'domain/src', 'server/src'];
-  await whenStale({ stamp: 'dist/server/.bundled', inputs }, bundle);
+  await whenStale({ stamp: 'dist/server/.bundled', inputs }, () =>
+    bundleServer(process.cwd(), ['server/src/cli.ts', 'server/src/embedded/embedded-worker.ts']),
+  );
   await whenStale({ stamp: 'dist/server/.built', inputs: [], settings: [dependencies] }, buildEmptyDatabase);
 }

@@ -16,10 +16,15 @@ export async function createServerDatabase(serverUrl) {
   return Object.assign(new URL(serverUrl), { pathname: name }).href;
 }
 
-/** The real server on a throw-away database: in memory, or on PostgreSQL when TEST_DATABASE_URL is set. */
-export async function startStandIn({ port = 0, ...options } = {}) {
+/** In memory, or on PostgreSQL when TEST_DATABASE_URL is set. */
+export async function openEmptyDatabase() {
   const serverUrl = process.env.TEST_DATABASE_URL;
-  const database = serverUrl ? openServerDatabase(await createServerDatabase(serverUrl)) : await openMemoryDatabase();
+  return serverUrl ? openServerDatabase(await createServerDatabase(serverUrl)) : openMemoryDatabase();
+}
+
+/** The real server on a throw-away database. */
+export async function startStandIn({ port = 0, ...options } = {}) {
+  const database = await openEmptyDatabase();
   await migrate(database);
   const server = buildServer({ database, ...options });
   addFaultSwitch(server);

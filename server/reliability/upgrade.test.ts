@@ -1,0 +1,69 @@
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { apiClient, password } from '../testing/api-client';
+import { buildFirstRelease } from '../testing/first-release';
+import { untilBackedUp, usePostgres } from '../testing/inspect';
+import { balancesOf, keepSampleBooks, sampleBalances } from '../testing/sample-books';
+import { launch, newFolder, runCommand, startServer } from '../testing/server-process';
+
+const postgres = usePostgres();
+const root = mkdtempSync(join(tmpdir(), 'timesheet-release-'));
+let command;
+beforeAll(async () => void (command = await buildFirstRelease(root)));
+afterAll(() => rmSync(root, { recursive: true }));
+
+/** The sample books, then a day that is saved and a payment that is deleted, all under the first release. */
+async function keepReleasedBooks(place) {
+  const server = await startServer(place, { command });
+  const owner = await keepSampleBooks(server.origin);
+  const [ahmet] = (await owner.get('/staff')).items;
+  const [payment] = (await owner.get('/cash-movements?kind=staff_payment')).items;
+  await owner.mark(ahmet, '2026-03-05');
+  await owner.delete(`/cash-movements/${payment.id}`);
+  const changes = (await owner.get('/history?limit=2')).items.map((change) => change.change_id);
+  await untilBackedUp(owner);
+  await server.stop();
+  const backup = (await launch(place, { command: [...command, 'backup'] }).ended).output.trim();
+  return { email: owner.email, changes, backup };
+}
+
+async function expectToOpen(place, { email, changes }) {
+  const server = await startServer(place);
+  const { token } = await apiClient(server.origin).post('/auth/login', { email, password });
+  const owner = apiClient(server.origin, token);
+  expect(await balancesOf(owner)).toEqual({ ...sampleBalances, Ahmet: '4500.00', Kasa: '7000.00' });
+  for (const change_id of changes) await owner.post('/history/undo', { change_id });
+  expect(await balancesOf(owner)).toEqual(sampleBalances);
+  await server.stop();
+  expect(await runCommand(place, 'check')).toMatchObject({ status: 0 });
+}
+
+test.each([
+  ['the embedded engine', async () => ({ DATA_DIR: join(newFolder(), 'data') })],
+  ['PostgreSQL', postgres.newPlace],
+])("on %s, the first release's data and backup open whole, and its changes can be undone", async (_, newPlace) => {
+  const place = await newPlace();
+  const books = await keepReleasedBooks(place);
+  const backups = () => readdirSync(join(place.DATA_DIR, 'backups')).filter((name) => /\.(dump|tar\.gz)$/.test(name));
+  const backupsBefore = backups().length;
+
+  await expectToOpen(place, books);
+  expect(backups()).toHaveLength(backupsBefore + 1);
+  expect(await launch(place, { command }).ended).toMatchObject({
+    status: 1,
+    output: expect.stringContaining('newer release'),
+  });
+
+  const restored = await newPlace();
+  expect(await runCommand(restored, 'restore', books.backup)).toMatchObject({ status: 0 });
+  await expectToOpen(restored, books);
+});
+
+test("the first release's data folder moves to PostgreSQL", async () => {
+  const [source, moved] = [{ DATA_DIR: join(newFolder(), 'data') }, await postgres.newPlace()];
+  const books = await keepReleasedBooks(source);
+  expect(await runCommand({ ...moved, ...source }, 'move-to-postgres')).toMatchObject({ status: 0 });
+  await expectToOpen(moved, books);
+});

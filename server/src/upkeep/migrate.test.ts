@@ -1,0 +1,79 @@
+import { appendFileSync, cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { newFolder } from '../../testing/server-process';
+import { openEmptyDatabase } from '../../testing/stand-in';
+import { inTransaction } from '../db/database';
+import { paths } from '../paths';
+import { appliedScripts, applyMigrations, compareHistory, migrate } from './migrate';
+import { readMigrations } from './sql-files';
+
+const shipped = { ...paths };
+let database;
+
+// Each test edits its own copy of the release's files.
+beforeEach(async () => {
+  const root = newFolder();
+  for (const name of ['migrations', 'schema', 'manifest'])
+    cpSync(shipped[name], (paths[name] = join(root, name)), { recursive: true });
+  database = await openEmptyDatabase();
+  onTestFinished(() => database.close());
+});
+
+const query = (text) => database.connect((db) => db.script(text));
+const isCurrent = async () => (await compareHistory(await database.connect(appliedScripts))).isCurrent;
+const addToSchema = (text) => appendFileSync(join(paths.schema, 'notes.sql'), text);
+const addMigration = (name, text) => writeFileSync(join(paths.migrations, name), text);
+const setVersion = (version) => writeFileSync(paths.manifest, JSON.stringify({ version }));
+
+test('a view is added, changed and removed by editing one file, and stray files are passed over', async () => {
+  for (const name of ['.DS_Store', '020_backups.sql~', '.#020_backups.sql']) {
+    for (const folder of [paths.migrations, paths.schema]) writeFileSync(join(folder, name), 'not SQL');
+  }
+  await migrate(database);
+  // The first release ran and recorded such a file.
+  await query(`insert into private.migrations values ('.gitkeep', '')`);
+  expect(await isCurrent()).toBe(true);
+
+  const file = join(paths.schema, 'notes.sql');
+  const text = readFileSync(file, 'utf8');
+  for (const row of [{ answer: 1 }, { other_column: 2 }]) {
+    writeFileSync(file, `${text} create view trial as select ${Object.entries(row)[0].reverse().join(' as ')};`);
+    expect(await isCurrent()).toBe(false);
+    await migrate(database);
+    expect(await query('table trial')).toEqual([row]);
+  }
+  writeFileSync(file, text);
+  await migrate(database);
+  await expect(query('table trial')).rejects.toThrow('does not exist');
+});
+
+test('a migration may change a column that views use, and a fault in the schema folder takes it back', async () => {
+  await migrate(database);
+  addMigration('999_next.sql', 'alter table clients alter column name type varchar(500)');
+  const typeOfName = () => query('select pg_typeof((null::client_rows).name)::text as type');
+  addToSchema('select missing from clients;');
+  await expect(migrate(database)).rejects.toThrow('missing');
+  expect(await typeOfName()).toEqual([{ type: 'text' }]);
+
+  cpSync(shipped.schema, paths.schema, { recursive: true });
+  await migrate(database);
+  expect(await typeOfName()).toEqual([{ type: 'character varying' }]);
+});
+
+test('an older server refuses a database whose only news is in the schema folder', async () => {
+  setVersion('0.10.0');
+  await migrate(database);
+  setVersion('0.9.0');
+  await expect(migrate(database)).rejects.toThrow('newer release');
+});
+
+test('the schema folder leaves the functions behind stored columns and indexes as the migrations made them', async () => {
+  const stored = `select pg_get_functiondef(oid) as text from pg_proc
+                  where pronamespace in ('public'::regnamespace, 'private'::regnamespace) and provolatile = 'i'`;
+  await inTransaction(database, async (db) => applyMigrations(db, await readMigrations()));
+  const before = await query(stored);
+  expect(before).toContainEqual({ text: expect.stringContaining('entry_amount') });
+  await migrate(database);
+  expect(await query(stored)).toEqual(expect.arrayContaining(before));
+});
