@@ -6,6 +6,7 @@ const project = (platform) => ({
   globalSetup: '<rootDir>/testing/start-server.js',
   globalTeardown: '<rootDir>/testing/stop-server.js',
   setupFiles: ['<rootDir>/testing/device.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/each-test.js'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     // There is no XMLHttpRequest here, so requests reach the real server through Node.
@@ -16,5 +17,7 @@ const project = (platform) => ({
 
 // Keeps Node's own fetch, which the tests' API client uses.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// `each-test.js` unmounts the app.
+process.env.RNTL_SKIP_AUTO_CLEANUP = '1';
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 90_000, forceExit: true };
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 90_000 };

@@ -1,4 +1,4 @@
-import { configure, render, screen } from '@testing-library/react-native';
+import { act, configure, renderAsync, screen } from '@testing-library/react-native';
 import { signUp as signUpAt } from '@timesheet/server/testing/api-client';
 import { Linking } from 'react-native';
 import { App } from '@/App';
@@ -6,23 +6,26 @@ import { beginSession, forgetSession } from '@/services/session';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// The charts leave timers running, which would otherwise throw inside the worker's next test file.
-const timers = [];
-const startTimer = globalThis.setTimeout;
-globalThis.setTimeout = (...args) => {
-  const timer = startTimer(...args);
-  timers.push(timer);
-  return timer;
-};
-afterAll(() => timers.forEach((timer) => clearTimeout(timer)));
+/** The open app goes on receiving answers while a test waits for the API, so a member's calls run inside `act`. */
+function acting(member) {
+  const inAct =
+    (send) =>
+    async (...args) => {
+      const answer = await act(() => send(...args));
+      return answer?.token ? acting(answer) : answer;
+    };
+  return Object.fromEntries(
+    Object.entries(member).map(([name, value]) => [name, typeof value === 'function' ? inAct(value) : value]),
+  );
+}
 
 /** A new company's owner on the real server. */
-export const signUp = () => signUpAt(process.env.STAND_IN);
+export const signUp = async () => acting(await signUpAt(process.env.STAND_IN));
 
 /** Launches the whole app at a path, signed in as `member` if there is one. */
 export async function openApp(member?, path = '') {
   await (member ? beginSession(member.token, await member.get('/me')) : forgetSession());
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`timesheet://${path.replace(/^\//, '')}`);
-  render(<App />);
+  await renderAsync(<App />);
   await screen.findAllByRole('heading');
 }

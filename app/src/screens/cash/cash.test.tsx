@@ -1,8 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openApp, signUp } from '../../../testing/open-app';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { press, type } from '../../../testing/user';
 
 test('an account is added, takes an expense, and the expense is corrected', async () => {
   const owner = await signUp();

@@ -1,11 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { openApp, signUp } from '../../../testing/open-app';
-
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
+import { press, type } from '../../../testing/user';
 
 test('a contractor is called, given a work item and paid for it', async () => {
   const owner = await signUp();
@@ -23,7 +19,7 @@ test('a contractor is called, given a work item and paid for it', async () => {
   await press(/^Project:/);
   await press(/Block A/);
   await press(/^Wall/, 'checkbox');
-  fireEvent.changeText(screen.getByLabelText('Agreed amount'), '3000');
+  await type('Agreed amount', '3000');
   await press('Save');
   await screen.findByText('Agreed ₺3,000.00 · Paid ₺0.00');
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { openApp, signUp } from '../../../testing/open-app';
+import { press } from '../../../testing/user';
 
 test('Home shows the cards, both charts and the latest entries, and More leads on', async () => {
   const owner = await signUp();
@@ -20,6 +21,6 @@ test('Home shows the cards, both charts and the latest entries, and More leads o
   expect(screen.UNSAFE_getAllByType(BarChart).map(({ props }) => props.data.at(-1).value)).toEqual([500, 2]);
   jest.useRealTimers();
 
-  fireEvent.press(screen.getByRole('tab', { name: 'More' }));
+  await press('More', 'tab');
   expect(await screen.findByRole('button', { name: 'Given projects' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { password } from '@timesheet/server/testing/api-client';
 import Constants from 'expo-constants';
 import * as SecureStore from 'expo-secure-store';
@@ -10,24 +10,19 @@ import { App } from '@/App';
 import { useSession } from '@/services/session';
 import { startBugsnagMock } from '@timesheet/server/testing/bugsnag-mock';
 import { openApp, signUp } from '../../../testing/open-app';
-
-async function press(name) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => void fireEvent.press(buttons.at(-1)));
-}
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+import { press, type } from '../../../testing/user';
 
 test('a wrong password is named, the right one signs in, and signing out leaves nothing', async () => {
   const owner = await signUp();
   await openApp();
-  type('E-mail', ` ${owner.email.toUpperCase()} `);
-  type('Password', 'not the password');
+  await type('E-mail', ` ${owner.email.toUpperCase()} `);
+  await type('Password', 'not the password');
   await press('Sign in');
   await screen.findByText('The e-mail or password is wrong.');
-  type('Password', password);
+  await type('Password', password);
   await press('Sign in');
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'More' }));
+  await press('More', 'tab');
   await press('Settings');
   await press(/^Sign out/);
   await screen.findByText('Sign out?');
@@ -52,7 +47,7 @@ test('the time zone is picked from a list that needs no help from the engine', a
   await openApp(owner, '/settings');
   await press(/^Company details/);
   await press(/^Time zone:/);
-  type('Search', 'berlin');
+  await type('Search', 'berlin');
   await press('Europe/Berlin');
   await press('Save');
   await screen.findByText('Yıldız Yapı · TRY · Europe/Berlin');
@@ -64,7 +59,7 @@ test('the last loaded data is readable after a restart offline, and the app reco
   await owner.addAccount({ opening_balance: '4321' });
   await openApp(owner, '/cash');
   await waitFor(async () => expect(await AsyncStorage.getItem('user/cache')).toContain('4321.00'));
-  screen.unmount();
+  await screen.unmountAsync();
   useSession.setState(useSession.getInitialState());
   await owner.addAccount({ name: 'Ziraat' });
 
@@ -72,7 +67,7 @@ test('the last loaded data is readable after a restart offline, and the app reco
   const network = jest
     .spyOn(globalAgent, 'createConnection')
     .mockImplementation((_, done) => done(new Error('No network')));
-  render(<App />);
+  await renderAsync(<App />);
   await screen.findByText("No connection — changes can't be saved");
   expect(screen.getByRole('button', { name: 'Kasa' })).toHaveTextContent(/4,321\.00/);
   expect(screen.queryByText('Ziraat')).toBeNull();

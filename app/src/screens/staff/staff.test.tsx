@@ -1,8 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openApp, signUp } from '../../../testing/open-app';
+import { press, type } from '../../../testing/user';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const expectBalance = (amount) => waitFor(() => expect(screen.getByTestId('balance')).toHaveTextContent(amount));
 
 test('a person is added, marked on the calendar, and repriced after a correction', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { daysOf } from '@timesheet/domain/calendar/dates';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { read, utils } from 'xlsx';
 import { sweepExportFiles } from '@/documents/deliver';
 import { openApp, signUp } from '../../../testing/open-app';
+import { fire, press } from '../../../testing/user';
 
 /** The phone's cache: each file's content by its address. */
 const mockCache = new Map();
@@ -42,8 +43,8 @@ jest.mock('expo-print', () => ({
 }));
 
 async function exportAs(format) {
-  fireEvent.press(screen.getByRole('button', { name: 'Export' }));
-  fireEvent.press(await screen.findByText(format));
+  await press('Export');
+  await fire(await screen.findByText(format), 'press');
   await waitFor(() => expect(screen.queryByText(format)).toBeNull());
 }
 

@@ -1,10 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openApp, signUp } from '../../../testing/open-app';
-
-async function press(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { press, type } from '../../../testing/user';
 
 test("a client's project takes a work item and an offer letter", async () => {
   const owner = await signUp();
