@@ -1,21 +1,10 @@
 import * as z from 'zod';
 import { edit, view } from '../access/permissions';
 import { out } from '../api/fields';
-import { idFilters, pageOf, paging, route } from '../api/route';
+import { idFilters, pageOf, paging, period, route } from '../api/route';
+import { historyEntities } from './tables';
 
-/** The kinds of row that history shows, each before those that hang on it. */
-export const historyEntities = [
-  'timesheet_entries',
-  'staff',
-  'wages',
-  'staff_adjustments',
-  'cash_accounts',
-  'contractors',
-  'assignments',
-  'cash_movements',
-  'companies',
-] as const;
-export type HistoryEntity = (typeof historyEntities)[number];
+export { historyEntities, type HistoryEntity } from './tables';
 
 const entity = z.enum(historyEntities);
 const action = z.enum(['create', 'update', 'delete']);
@@ -54,19 +43,25 @@ const changePart = z.object({
 });
 export type ChangePart = z.output<typeof changePart>;
 
+const undoState = z.enum(['possible', 'done']).nullable();
+
 const change = z.object({
   id: out.text,
   ...whoAndWhen,
   parts: z.array(changePart),
-  put_back: z
-    .enum(['possible', 'done'])
-    .nullable()
-    .meta({ description: 'For a deletion that this member may undo: whether that has been done' }),
+  undo: undoState.meta({ description: 'For a change that this member may undo: whether that has been done' }),
+  put_back: undoState.meta({ description: 'The same as `undo` for a deletion, and null for any other change' }),
 });
 export type Change = z.output<typeof change>;
 
-const readers = view('timesheet', 'staff', 'cash', 'given', 'taken');
-const filters = { ...paging, ...idFilters('row_id'), entity: entity.optional() };
+const readers = view('timesheet', 'staff', 'cash', 'given', 'taken', 'notes');
+const filters = {
+  ...paging,
+  ...period,
+  ...idFilters('row_id', 'staff_id', 'cash_account_id'),
+  entity: entity.optional(),
+  action: z.literal('delete').optional(),
+};
 
 export const historyRoutes = {
   list: route({
@@ -88,8 +83,8 @@ export const historyRoutes = {
   undo: route({
     method: 'POST',
     path: '/history/undo',
-    summary: 'Take back a timesheet save or cash movements, or put back what was deleted',
-    access: edit('timesheet', 'staff', 'cash', 'given'),
+    summary: 'Take back a save, or put back what was deleted',
+    access: edit('timesheet', 'staff', 'cash', 'given', 'taken', 'notes'),
     body: z.strictObject({ change_id: changeId }),
     response: z.object({ undone: out.count }),
   }),

@@ -12,6 +12,8 @@ const note = z.object({
   linked_type: z.enum(linkTypes).nullable(),
   linked_id: out.id.nullable(),
   linked_name: out.text.nullable(),
+  created_by: out.id.nullable().meta({ description: 'Null for a note from the first release' }),
+  created_by_name: out.text.nullable(),
   created_at: out.instant,
   version: out.count,
 });

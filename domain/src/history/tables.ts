@@ -1,0 +1,61 @@
+import type { Module } from '../access/permissions';
+
+/**
+ * What the API shows of each table, each before those that hang on it. Any of `readers` sees its rows.
+ * The description itself is the table's `private.track` call in the schema, and a test holds this twin to it.
+ */
+export const historyTables = {
+  timesheet_entries: {
+    readers: ['timesheet', 'staff'],
+    fields: [
+      'staff_id',
+      'date',
+      'day_type',
+      'overtime_hours',
+      'overtime_rate',
+      'project_id',
+      'wage_snapshot',
+      'amount',
+    ],
+  },
+  staff: { readers: ['staff'], fields: ['name', 'start_date', 'active'] },
+  wages: { readers: ['staff'], fields: ['staff_id', 'from_date', 'amount'] },
+  staff_adjustments: { readers: ['staff'], fields: ['staff_id', 'date', 'kind', 'amount', 'description'] },
+  cash_accounts: { readers: ['cash'], fields: ['name', 'type', 'opening_balance'] },
+  clients: { readers: ['taken'], fields: ['name', 'phone', 'tax_no'] },
+  taken_projects: { readers: ['taken'], fields: ['client_id', 'name', 'status', 'start_date'] },
+  work_items: { readers: ['taken'], fields: ['project_id', 'description', 'unit', 'quantity', 'unit_price', 'total'] },
+  contractors: { readers: ['given'], fields: ['name', 'trade', 'phone'] },
+  assignments: {
+    readers: ['given'],
+    fields: ['contractor_id', 'taken_project_id', 'work_item_id', 'description', 'agreed_amount', 'date', 'status'],
+  },
+  cash_movements: {
+    readers: ['cash', 'staff', 'given', 'taken'],
+    fields: [
+      'cash_account_id',
+      'direction',
+      'amount',
+      'date',
+      'kind',
+      'staff_id',
+      'contractor_id',
+      'project_id',
+      'assignment_id',
+      'ref_id',
+      'transfer_pair_id',
+      'description',
+    ],
+  },
+  notes: { readers: ['notes'], fields: ['body', 'linked_type', 'linked_id'] },
+  companies: {
+    readers: ['timesheet', 'staff', 'cash', 'given', 'taken'],
+    fields: ['name', 'time_zone', 'closed_through', 'address', 'phone', 'tax_no'],
+  },
+} as const satisfies Record<string, { readers: readonly Module[]; fields: readonly string[] }>;
+
+export type HistoryEntity = keyof typeof historyTables;
+export type HistoryField<Entity extends HistoryEntity = HistoryEntity> =
+  (typeof historyTables)[Entity]['fields'][number];
+
+export const historyEntities = Object.keys(historyTables) as HistoryEntity[];
