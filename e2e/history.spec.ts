@@ -52,3 +52,62 @@ test('the filter finds one kind, and closed books refuse to put back', async ({ 
   await history.putBack('deleted');
   await expect(app.text('The books are closed through')).toBeVisible();
 });
+
+test('a deleted project returns with its items, after the client that it needs', async ({ app, owner }) => {
+  const history = new History(app);
+  const project = await owner.addProject();
+  await owner.addWorkItem(project, { description: 'Wall', quantity: '10', unit: 'm²', unit_price: '250' });
+  await owner.delete(`/taken-projects/${project.id}`);
+  await owner.delete(`/clients/${project.client_id}`);
+  await app.open(owner, '/history');
+  await app.page.getByRole('checkbox', { name: 'Deletions' }).click();
+  await expect(history.changes).toHaveText([/Client deleted/, /Project deleted.*Wall.*10 m².*₺2,500\.00/]);
+
+  await history.putBack('Project deleted');
+  await expect(app.text('This needs “Deniz Konut”')).toBeVisible();
+  await history.putBack('Client deleted');
+  await expect(history.changes.first()).toContainText('since put back');
+  await history.putBack('Project deleted');
+  await expect(history.changes.last()).toContainText('since put back');
+  expect((await owner.get(`/taken-projects/${project.id}`)).total).toBe('2500.00');
+});
+
+test('a note shows its author, and its history who rewrote it', async ({ app, owner }) => {
+  const foreman = await owner.addSubuser({ notes: 'edit' });
+  const note = await owner.post('/notes', { body: 'Order cement' });
+  await foreman.patch(`/notes/${note.id}`, { body: 'Order sand' });
+  await app.open(foreman, '/notes');
+  await expect(app.button(/Order sand/)).toContainText(owner.email);
+
+  await app.press(/Order sand/);
+  await app.press('History');
+  await expect(new History(app).changes).toContainText([
+    new RegExp(`Note: Order cement → Order sand.*${foreman.email}`),
+    'Note added',
+  ]);
+});
+
+test('filters follow a person, an account and a period, and Undo asks about the whole save', async ({ app, owner }) => {
+  const history = new History(app);
+  const [ahmet, veli] = [await owner.addStaff(), await owner.addStaff({ name: 'Veli' })];
+  const days = daysOf({ from: addDays(owner.today, -29), to: owner.today });
+  await owner.post('/timesheet/bulk', {
+    entries: [ahmet, veli].flatMap(({ id }) => days.map((date) => ({ staff_id: id, date, day_type: 'full' }))),
+  });
+  await owner.pay(await owner.addAccount(), ahmet, '500');
+  await app.open(owner, '/history');
+
+  await app.pick('Person or account', 'Kasa');
+  await expect(history.changes).toHaveText([/Staff payment added/, /Cash account added/]);
+  await app.pick('Period', 'Last year');
+  await expect(history.changes).toHaveCount(0);
+  await app.press('Show all changes');
+  await app.pick('Person or account', 'Ahmet');
+  await expect(history.changes).toHaveText([/Staff payment added/, /30 timesheet entries added/, /Staff member added/]);
+
+  const question = await history.askToUndo('30 timesheet entries');
+  await expect(question).toContainText(/60 timesheet entries added.*more than the list shows/s);
+  await question.getByRole('button', { name: 'Undo' }).click();
+  await expect(history.changes.filter({ hasText: 'entries added' })).toContainText('since undone');
+  expect((await owner.get(`/staff/${veli.id}`)).balance).toBe('0.00');
+});

@@ -15,4 +15,10 @@ export class History {
       .getByRole('button', { name: 'Put back' })
       .click();
   }
+
+  /** Leaves the question open. */
+  async askToUndo(text) {
+    await this.changes.filter({ hasText: text }).getByRole('button', { name: 'Undo' }).click();
+    return this.app.page.getByRole('dialog', { name: 'Undo this?' });
+  }
 }

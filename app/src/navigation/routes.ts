@@ -1,6 +1,7 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { edit, view, type Access } from '@timesheet/domain/access/permissions';
+import { historyRoutes } from '@timesheet/domain/history/contract';
 import type { Day, Month } from '@timesheet/domain/calendar/dates';
 import type { IconName } from '@/components/Icon';
 
@@ -85,7 +86,7 @@ export const places: Record<ScreenName, Place> = {
   Clients: { path: 'clients', tab: 'more', access: view('taken') },
   Client: { path: 'clients/:id', tab: 'more', access: view('taken') },
   Notes: { path: 'notes', tab: 'more', access: view('notes') },
-  History: { path: 'history', tab: 'more', access: view('timesheet', 'staff', 'cash', 'given', 'taken') },
+  History: { path: 'history', tab: 'more', access: historyRoutes.changes.access },
   Members: { path: 'users', tab: 'more', access: 'owner' },
   Settings: { path: 'settings', tab: 'more', access: 'member' },
   MyAccount: { path: 'my-account', access: 'member' },

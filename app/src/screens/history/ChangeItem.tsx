@@ -9,7 +9,7 @@ import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { joinFacts } from '@/utils/join-facts';
 import { ChangedRow } from './ChangedRow';
-import { describePart } from './describe-change';
+import { describePart, rowCount, undoWording } from './describe-change';
 
 const tiles = {
   create: { name: 'add', tone: 'green' },
@@ -20,20 +20,21 @@ const tiles = {
 
 interface Props {
   change: Change;
-  canPutBack: boolean;
-  onPutBack(): void;
+  canUndo: boolean;
+  onUndo(): void;
   onShowAll(): void;
 }
 
 const isCutShort = ({ count, rows }: ChangePart): boolean => count > rows.length;
 
 /** Everything that one request did, at the same height whether it saved three rows or five hundred. */
-export function ChangeItem({ change, canPutBack, onPutBack, onShowAll }: Props): ReactElement {
+export function ChangeItem({ change, canUndo, onUndo, onShowAll }: Props): ReactElement {
   const locale = useLocale();
   const { t, instant } = locale;
-  const { parts, put_back } = change;
+  const { parts, undo } = change;
   const hasMore = parts.some(isCutShort);
-  const total = parts.reduce((rows, part) => rows + part.count, 0);
+  const total = rowCount(change);
+  const wording = undoWording(change);
 
   return (
     <Row role="article" style={styles.item}>
@@ -48,19 +49,13 @@ export function ChangeItem({ change, canPutBack, onPutBack, onShowAll }: Props):
           </Column>
         ))}
         <Text variant="small" color="muted">
-          {joinFacts(change.changed_by_name, instant(change.at), put_back === 'done' && t('history.putBackSince'))}
+          {joinFacts(change.changed_by_name, instant(change.at), undo === 'done' && t(wording.since))}
         </Text>
-        {(hasMore || put_back === 'possible') && (
+        {(hasMore || undo === 'possible') && (
           <Row wrap>
             {hasMore && <Chip label={t('history.showAll', { total })} onPress={onShowAll} />}
-            {put_back === 'possible' && (
-              <Chip
-                icon="arrow-undo"
-                tone="orange"
-                label={t('history.putBack')}
-                disabled={!canPutBack}
-                onPress={onPutBack}
-              />
+            {undo === 'possible' && (
+              <Chip icon="arrow-undo" tone="orange" label={t(wording.button)} disabled={!canUndo} onPress={onUndo} />
             )}
           </Row>
         )}

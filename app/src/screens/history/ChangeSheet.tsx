@@ -1,4 +1,5 @@
-import { historyRoutes, type Change, type HistoryEntity } from '@timesheet/domain/history/contract';
+import type { Sent } from '@timesheet/domain/api/route';
+import { historyRoutes, type Change } from '@timesheet/domain/history/contract';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { LoadState } from '@/components/Loaded';
@@ -12,13 +13,14 @@ import { describeChange } from './describe-change';
 
 interface Props {
   change: Change;
-  entity?: HistoryEntity;
+  /** The filters of the list that it was opened from. */
+  query: Sent<typeof historyRoutes.list>['query'];
   onClose(): void;
 }
 
 /** Every row of a large save. */
-export function ChangeSheet({ change, entity, onClose }: Props): ReactElement {
-  const rows = usePages(call(historyRoutes.list, { query: { change_id: change.id, entity } }));
+export function ChangeSheet({ change, query, onClose }: Props): ReactElement {
+  const rows = usePages(call(historyRoutes.list, { query: { ...query, change_id: change.id } }));
   return (
     <Sheet list title={describeChange(useLocale(), change)} onClose={onClose}>
       <FlatList

@@ -13,7 +13,7 @@ interface DescribedRow {
 }
 
 export function describeRow(locale: Locale, row: HistoryRow): DescribedRow {
-  const { subject, details, others = [] } = layoutOf(row);
+  const { subject, details, others } = layoutOf(row);
   const labelOf = (field: FieldName): string => locale.t(fieldNamed(field).label);
 
   function valueOf(field: FieldName, side: HistorySide | null): string {
@@ -60,3 +60,25 @@ export function describePart({ t }: Locale, { entity, action, count, rows: [firs
 
 export const describeChange = (locale: Locale, { parts }: Change): string =>
   joinFacts(...parts.map((part) => describePart(locale, part)));
+
+export const rowCount = ({ parts }: Change): number => parts.reduce((rows, part) => rows + part.count, 0);
+
+const puttingBack = {
+  button: 'history.putBack',
+  title: 'history.putBackTitle',
+  message: 'history.putBackMessage',
+  done: 'history.wasPutBack',
+  since: 'history.putBackSince',
+} as const;
+
+const undoing = {
+  button: 'common.undo',
+  title: 'history.undoTitle',
+  message: 'history.undoMessage',
+  done: 'common.undone',
+  since: 'history.undoneSince',
+} as const;
+
+/** A deletion is put back, and any other save is undone. */
+export const undoWording = (change: Change): typeof puttingBack | typeof undoing =>
+  change.put_back ? puttingBack : undoing;

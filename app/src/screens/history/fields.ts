@@ -1,4 +1,5 @@
-import type { HistoryEntity, HistoryRow, HistorySide } from '@timesheet/domain/history/contract';
+import type { HistoryRow, HistorySide } from '@timesheet/domain/history/contract';
+import { historyTables, type HistoryEntity, type HistoryField } from '@timesheet/domain/history/tables';
 import type { Mark } from '@timesheet/domain/timesheet/rules';
 import type { TextKey } from '@/locales';
 import { describeOvertime } from '@/utils/describe-mark';
@@ -26,7 +27,14 @@ const choice =
   (value, { locale }) =>
     locale.t(`${group}.${value}` as TextKey);
 
-const fields = {
+/** Fields that another one already puts into words. */
+const unworded = ['overtime_rate', 'unit', 'linked_type', 'transfer_pair_id'] as const satisfies HistoryField[];
+
+export type FieldName = Exclude<HistoryField, (typeof unworded)[number]>;
+
+/** A field that joins `historyTables` is a compile error until it is here or in `unworded`. */
+const fields: Record<FieldName, Field> = {
+  body: { label: 'notes.body', write: text },
   name: { label: 'common.name', write: text },
   description: { label: 'common.description', write: text },
   trade: { label: 'history.fields.trade', write: text },
@@ -37,6 +45,12 @@ const fields = {
   amount: { label: 'common.amount', write: money },
   agreed_amount: { label: 'history.fields.agreedAmount', write: money },
   wage_snapshot: { label: 'history.fields.wage', write: money },
+  unit_price: { label: 'taken.unitPrice', write: money, needsLabel: true },
+  total: { label: 'taken.lineTotal', write: money, needsLabel: true },
+  quantity: {
+    label: 'taken.quantity',
+    write: (value, { locale, side }) => `${locale.quantity(value)} ${side.unit ?? ''}`.trim(),
+  },
   opening_balance: { label: 'adjustmentKinds.opening', write: money, needsLabel: true },
   date: { label: 'common.date', write: day },
   start_date: { label: 'taken.startDate', write: day, needsLabel: true },
@@ -44,6 +58,9 @@ const fields = {
   closed_through: { label: 'history.fields.closedThrough', write: day },
   staff_id: { label: 'notes.types.staff', write: name },
   contractor_id: { label: 'notes.types.contractor', write: name },
+  client_id: { label: 'taken.client', write: name },
+  linked_id: { label: 'notes.link', write: name },
+  work_item_id: { label: 'taken.item', write: name },
   ref_id: { label: 'history.fields.party', write: name },
   cash_account_id: { label: 'history.fields.account', write: name },
   assignment_id: { label: 'history.fields.work', write: name },
@@ -59,7 +76,11 @@ const fields = {
     write: (_, { locale, side }) => describeOvertime(locale, side as unknown as Mark),
   },
   active: { label: 'common.status', write: choice('history.active') },
-  status: { label: 'common.status', write: choice('history.values') },
+  status: {
+    label: 'common.status',
+    write: (value, context) =>
+      choice(context.row.entity === 'taken_projects' ? 'taken.statuses' : 'history.values')(value, context),
+  },
   type: { label: 'history.fields.kind', write: choice('cash.types') },
   direction: { label: 'history.fields.direction', write: choice('history.values') },
   kind: {
@@ -67,54 +88,50 @@ const fields = {
     write: (value, context) =>
       choice(context.row.entity === 'cash_movements' ? 'movementKinds' : 'adjustmentKinds')(value, context),
   },
-} satisfies Record<string, Field>;
-
-export type FieldName = keyof typeof fields;
+};
 
 export const fieldNamed = (field: FieldName): Field => fields[field];
 
-interface Layout {
+interface Layout<Entity extends HistoryEntity = HistoryEntity> {
   /** What tells the row from others. */
-  subject: FieldName[];
+  subject: (HistoryField<Entity> & FieldName)[];
   /** Shown for a row that was added or deleted. */
-  details: FieldName[];
-  /** Shown only when they change. */
-  others?: FieldName[];
+  details: (HistoryField<Entity> & FieldName)[];
+  /** Would only repeat another field of this table. */
+  repeats?: (HistoryField<Entity> & FieldName)[];
 }
 
-const layouts: Record<HistoryEntity, Layout> = {
-  timesheet_entries: {
-    subject: ['staff_id', 'date'],
-    details: ['day_type', 'overtime_hours', 'project_id', 'amount'],
-    others: ['wage_snapshot'],
-  },
-  staff: { subject: ['name'], details: ['start_date'], others: ['active'] },
+const layouts: { [Entity in HistoryEntity]: Layout<Entity> } = {
+  timesheet_entries: { subject: ['staff_id', 'date'], details: ['day_type', 'overtime_hours', 'project_id', 'amount'] },
+  staff: { subject: ['name'], details: ['start_date'] },
   wages: { subject: ['staff_id'], details: ['amount', 'from_date'] },
   staff_adjustments: { subject: ['staff_id', 'date'], details: ['kind', 'amount', 'description'] },
   cash_accounts: { subject: ['name'], details: ['type', 'opening_balance'] },
   cash_movements: {
     subject: ['ref_id', 'date'],
     details: ['direction', 'amount', 'cash_account_id', 'project_id', 'assignment_id', 'description'],
-    others: ['kind'],
+    repeats: ['staff_id', 'contractor_id'],
   },
+  clients: { subject: ['name'], details: ['phone', 'tax_no'] },
+  taken_projects: { subject: ['name'], details: ['client_id', 'status', 'start_date'] },
+  work_items: { subject: ['description', 'project_id'], details: ['quantity', 'unit_price', 'total'] },
   contractors: { subject: ['name'], details: ['trade', 'phone'] },
-  assignments: {
-    subject: ['contractor_id', 'description'],
-    details: ['agreed_amount', 'taken_project_id', 'date'],
-    others: ['status'],
-  },
-  companies: {
-    subject: [],
-    details: [],
-    others: ['name', 'closed_through', 'time_zone', 'address', 'phone', 'tax_no'],
-  },
+  assignments: { subject: ['contractor_id', 'description'], details: ['agreed_amount', 'taken_project_id', 'date'] },
+  notes: { subject: ['linked_id'], details: ['body'] },
+  companies: { subject: [], details: [] },
 };
 
-const movementWithoutParty: Layout = {
+const movementWithoutParty: Layout<'cash_movements'> = {
+  ...layouts.cash_movements,
   subject: ['cash_account_id', 'date'],
   details: ['direction', 'amount', 'project_id', 'description'],
-  others: ['kind', 'ref_id', 'assignment_id'],
 };
 
-export const layoutOf = ({ entity, before, after }: HistoryRow): Layout =>
-  entity === 'cash_movements' && !(after ?? before)?.ref_id ? movementWithoutParty : layouts[entity];
+/** `others` are the table's remaining fields, which are shown only when they change. */
+export function layoutOf({ entity, before, after }: HistoryRow): Layout & { others: FieldName[] } {
+  const layout: Layout =
+    entity === 'cash_movements' && !(after ?? before)?.ref_id ? movementWithoutParty : layouts[entity];
+  const placed: HistoryField[] = [...layout.subject, ...layout.details, ...(layout.repeats ?? []), ...unworded];
+  const all: readonly HistoryField[] = historyTables[entity].fields;
+  return { ...layout, others: all.filter((field): field is FieldName => !placed.includes(field)) };
+}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
+import { HistoryButton } from '@/components/HistoryButton';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -42,6 +43,7 @@ export function NoteSheet({ note, link, onClose }: Props): ReactElement {
       form={form}
       title={t(note ? 'notes.edit' : 'notes.add')}
       onClose={onClose}
+      actions={note && <HistoryButton rowId={note.id} />}
       onDelete={note && (() => deleteNote(note))}
     >
       <TextField form={form} name="body" kind="lines" label={t('notes.body')} autoFocus={!note} />

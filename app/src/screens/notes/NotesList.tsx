@@ -29,7 +29,7 @@ function NoteRow({ note, showsLink, onPress }: RowProps): ReactElement {
     <Frame onPress={onPress} style={styles.row}>
       <Text numberOfLines={onPress && 8}>{note.body}</Text>
       <Text variant="caption" color="muted">
-        {joinFacts(showsLink && note.linked_name, instant(note.created_at))}
+        {joinFacts(showsLink && note.linked_name, note.created_by_name, instant(note.created_at))}
       </Text>
     </Frame>
   );

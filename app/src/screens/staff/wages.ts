@@ -1,7 +1,7 @@
 import type { Period } from '@timesheet/domain/calendar/dates';
 import { wageRoutes, type Repricing, type Wage } from '@timesheet/domain/staff/contract';
 import { useAll, type Loadable } from '@/hooks/useApi';
-import { wordPeriod } from '@/screens/statements/periods';
+import { wordPeriod } from '@/utils/periods';
 import { call, send, type Call } from '@/services/api';
 import type { Locale } from '@/utils/locale';
 

@@ -5,7 +5,7 @@ import { ExportButton } from '@/documents/ExportButton';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
 import { sendForAllPages } from '@/services/api';
-import { wordPeriod } from './periods';
+import { wordPeriod } from '@/utils/periods';
 import { statementDocument } from './statement-document';
 import { statementCall } from './subject';
 import type { Summary } from './useSummary';

@@ -5,7 +5,7 @@ import type { Document, Fact, Format, Table } from '@/documents/document';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 import { dayFigures, moneyFigures, openingLabel } from './figures';
-import { wordPeriod } from './periods';
+import { wordPeriod } from '@/utils/periods';
 import { paymentKindOf } from './subject';
 import type { Summary } from './useSummary';
 import { wordLine } from './word-line';

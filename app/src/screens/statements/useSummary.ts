@@ -2,14 +2,13 @@ import type { Period } from '@timesheet/domain/calendar/dates';
 import type { MovementKind } from '@timesheet/domain/cash/rules';
 import { useState } from 'react';
 import { useToday } from '@/hooks/useMe';
-import { periodOfPreset, type Preset } from './periods';
+import { periodOf, type When } from '@/utils/periods';
 import type { Subject } from './subject';
 
 export type { Subject };
 
 interface Choices {
-  /** A preset moves on with today; chosen dates stay. */
-  when: Preset | Period;
+  when: When;
   kind?: MovementKind;
   search: string;
 }
@@ -25,11 +24,10 @@ export interface Summary extends Choices {
 export function useSummary(subject: Subject): Summary {
   const today = useToday();
   const [choices, setChoices] = useState<Choices>({ when: 'allTime', search: '' });
-  const { when } = choices;
   return {
     ...choices,
     subject,
-    period: typeof when === 'string' ? periodOfPreset(when, today) : when,
+    period: periodOf(choices.when, today),
     choose: (changes) => setChoices((current) => ({ ...current, ...changes })),
   };
 }

@@ -2,6 +2,7 @@ import { clientRoutes, type Client } from '@timesheet/domain/taken/contract';
 import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
+import { HistoryButton } from '@/components/HistoryButton';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -33,6 +34,7 @@ export function ClientSheet({ client, onClose, onDeleted }: Props): ReactElement
       form={form}
       title={t(client ? 'taken.editClient' : 'taken.addClient')}
       onClose={() => onClose()}
+      actions={client && <HistoryButton rowId={client.id} />}
       onDelete={client && onDeleted && (() => deleteClient(client))}
     >
       <TextField form={form} name="name" kind="name" label={t('common.name')} autoFocus={!client} />

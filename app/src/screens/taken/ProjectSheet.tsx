@@ -6,6 +6,7 @@ import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
+import { HistoryButton } from '@/components/HistoryButton';
 import { useAction } from '@/hooks/useAction';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
@@ -52,6 +53,7 @@ export function ProjectSheet({ project, clientId, onClose, onDeleted }: Props): 
       form={form}
       title={t(project ? 'taken.editProject' : 'taken.addProject')}
       onClose={() => onClose()}
+      actions={project && <HistoryButton rowId={project.id} />}
       onDelete={project && onDeleted && (() => deleteProject(project))}
     >
       <TextField form={form} name="name" kind="name" label={t('taken.projectName')} autoFocus={!project} />

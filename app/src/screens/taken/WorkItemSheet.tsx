@@ -9,6 +9,7 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { NumberField } from '@/components/form/NumberField';
 import { decimalIn } from '@/components/form/NumberInput';
 import { TextField } from '@/components/form/TextField';
+import { HistoryButton } from '@/components/HistoryButton';
 import { Column, Row } from '@/components/layout/Stack';
 import { LoadState } from '@/components/Loaded';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -58,6 +59,7 @@ function WorkItemForm({ projectId, item, onClose }: Props & { item?: WorkItem })
       form={form}
       title={t(item ? 'taken.editItem' : 'taken.addItem')}
       onClose={onClose}
+      actions={item && <HistoryButton rowId={item.id} />}
       onDelete={item && (() => deleteItem(item))}
     >
       <TextField form={form} name="description" label={t('common.description')} autoFocus={!item} />

@@ -9,7 +9,7 @@ import {
 import { daySymbols, dayValues, type Mark } from '@timesheet/domain/timesheet/rules';
 import { sortByName } from '@timesheet/domain/text/search';
 import type { Cell, Column, Document, Format, Table } from '@/documents/document';
-import { wordPeriod } from '@/screens/statements/periods';
+import { wordPeriod } from '@/utils/periods';
 import type { Locale } from '@/utils/locale';
 
 function printedMark({ quantity }: Locale, { day_type, overtime_hours, overtime_rate }: Mark): string {
