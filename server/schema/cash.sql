@@ -2,7 +2,7 @@ call private.protect('cash_accounts', $$(select can_view('cash'))$$, $$(select c
 grant select, insert (name, type, opening_balance), update (name, type, opening_balance, version), delete
   on cash_accounts to timesheet_runtime;
 call private.keep_versions('cash_accounts');
-call private.after_changes('cash_accounts', 'record_history');
+call private.track('cash_accounts', readers => '{cash}', editor => 'cash', shown => '{name,type}', decimals => '{opening_balance}');
 
 call private.protect('account_totals', $$(select can_view('cash'))$$);
 grant select on account_totals to timesheet_runtime;
@@ -20,7 +20,13 @@ grant select,
   delete on cash_movements to timesheet_runtime;
 call private.keep_versions('cash_movements');
 call private.after_changes('cash_movements', 'guard_dates');
-call private.after_changes('cash_movements', 'record_history');
+call private.track('cash_movements', readers => '{cash}', editor => 'cash',
+  shown => '{cash_account_id,direction,date,kind,staff_id,contractor_id,project_id,assignment_id,ref_id,transfer_pair_id,
+             description}',
+  decimals => '{amount}', masked => '{"cash_account_id": "cash"}', hidden => '{cash_effect}',
+  kind_column => 'kind', party_reads => true,
+  kinds => '{staff_payment,collection,contractor_payment,other_income,other_expense,transfer}');
+call private.undoable('cash_movements', '{create,update}');
 
 -- An assignment implies its project, and belongs to the contractor who is paid.
 create function private.place_payment() returns trigger
@@ -37,7 +43,7 @@ begin
   end if;
   -- A payment that is put back follows its assignment, as it would have had it stayed.
   if new.project_id is distinct from job.taken_project_id and new.project_id is distinct from old.project_id
-     and new.project_id is not null and coalesce(current_setting('app.undoes', true), '') = '' then
+     and new.project_id is not null and private.undoing() is null then
     perform refuse('work_of_other_project', 'project_id', jsonb_build_object('assignment_id', job.id));
   end if;
   new.project_id := job.taken_project_id;

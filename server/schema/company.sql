@@ -1,7 +1,8 @@
 alter table companies enable row level security;
 create policy reading on companies for select using (id = (select my_company()));
 create policy changing on companies for update using (id = (select my_company()) and (select my_role()) = 'owner');
-grant select, update (name, time_zone, closed_through, address, phone, tax_no, version) on companies to timesheet_runtime;
+grant select (id, company_id, name, owner_id, currency, time_zone, closed_through, address, phone, tax_no, version, created_at),
+  update (name, time_zone, closed_through, address, phone, tax_no, version) on companies to timesheet_runtime;
 call private.keep_versions('companies');
 
 create function private.check_company() returns trigger language plpgsql as $$
@@ -17,5 +18,8 @@ exception when invalid_parameter_value then
 end $$;
 create trigger check_company before insert or update on companies for each row execute function private.check_company();
 
-create trigger record_history after update on companies referencing old table as old_rows new table as new_rows
-  for each statement execute function private.record_history();
+call private.track('companies', readers => '{timesheet,staff,cash,given,taken}', editor => null,
+  shown => '{name,time_zone,closed_through,address,phone,tax_no}', hidden => '{owner_id,currency}');
+-- A company's history holds its edits alone.
+drop trigger record_history_insert on companies;
+drop trigger record_history_delete on companies;

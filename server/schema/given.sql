@@ -1,7 +1,8 @@
 call private.protect('contractors', $$(select can_view('given'))$$, $$(select can_edit('given'))$$);
 grant select, insert (name, trade, phone), update (name, trade, phone, version), delete on contractors to timesheet_runtime;
 call private.keep_versions('contractors');
-call private.after_changes('contractors', 'record_history');
+call private.track('contractors', readers => '{given}', editor => 'given', named_for => '{given,cash}',
+  shown => '{name,trade,phone}');
 
 create trigger open_totals after insert on contractors for each row
   execute function private.open_totals('contractor_totals', 'contractor_id');
@@ -39,13 +40,15 @@ grant select, insert (contractor_id, taken_project_id, work_item_id, description
   update (contractor_id, taken_project_id, work_item_id, description, agreed_amount, date, status, version), delete
   on assignments to timesheet_runtime;
 call private.keep_versions('assignments');
-call private.after_changes('assignments', 'record_history');
+call private.track('assignments', readers => '{given}', editor => 'given',
+  shown => '{contractor_id,taken_project_id,work_item_id,description,date,status}', decimals => '{agreed_amount}');
 
 -- By how much an agreed amount changed on a later day. The first amount is the agreed one less these.
 call private.protect('assignment_revisions', $$(select can_view('given'))$$);
 grant select on assignment_revisions to timesheet_runtime;
 call private.after_changes('assignment_revisions', 'guard_dates');
-call private.after_changes('assignment_revisions', 'record_history');
+-- Shown to no one, since the assignment's own row tells the change. They come back with a deleted assignment.
+call private.track('assignment_revisions', readers => '{}', editor => 'given', shown => '{}', hidden => '{assignment_id,date,amount}');
 
 -- A work item implies its project, and stays behind when the assignment moves to another.
 create function private.place_assignment() returns trigger

@@ -1,10 +1,11 @@
 -- The table holds no money, so that `timesheet` alone may read it.
 call private.protect('staff', $$(select can_view('staff', 'timesheet')) or id = (select my_staff_id())$$,
                      $$(select can_edit('staff'))$$);
-grant select, insert (name, start_date, active), update (name, start_date, active, version), delete
-  on staff to timesheet_runtime;
+grant select (company_id, id, name, start_date, active, seq, version, created_at),
+  insert (name, start_date, active), update (name, start_date, active, version), delete on staff to timesheet_runtime;
 call private.keep_versions('staff');
-call private.after_changes('staff', 'record_history');
+call private.track('staff', readers => '{staff}', editor => 'staff', named_for => '{staff,timesheet,cash}',
+  shown => '{name,start_date,active}');
 
 -- Kept by triggers, so a balance costs the same after ten years, and is right when some of its rows are hidden.
 call private.protect('staff_totals', $$(select can_view('staff')) or staff_id = (select my_staff_id())$$);
@@ -18,7 +19,8 @@ grant select, insert (staff_id, date, kind, amount, description),
   update (staff_id, date, kind, amount, description, version), delete on staff_adjustments to timesheet_runtime;
 call private.keep_versions('staff_adjustments');
 call private.after_changes('staff_adjustments', 'guard_dates');
-call private.after_changes('staff_adjustments', 'record_history');
+call private.track('staff_adjustments', readers => '{staff}', editor => 'staff',
+  shown => '{staff_id,date,kind,description}', decimals => '{amount}', hidden => '{effect}');
 
 create function private.total_adjustments() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

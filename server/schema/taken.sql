@@ -1,14 +1,16 @@
 call private.protect('clients', $$(select can_view('taken'))$$, $$(select can_edit('taken'))$$);
 grant select, insert (name, phone, tax_no), update (name, phone, tax_no, version), delete on clients to timesheet_runtime;
 call private.keep_versions('clients');
+call private.track('clients', readers => '{taken}', editor => 'taken', shown => '{name,phone,tax_no}');
 
 -- The table holds no money, so that `timesheet` and `given` may read the names.
 call private.protect('taken_projects', $$(select can_view('taken', 'given', 'timesheet'))$$, $$(select can_edit('taken'))$$);
-grant select, insert (client_id, name, status, start_date), update (client_id, name, status, start_date, version), delete
+grant select (company_id, id, client_id, name, status, start_date, seq, version, created_at),
+  insert (client_id, name, status, start_date), update (client_id, name, status, start_date, version), delete
   on taken_projects to timesheet_runtime;
 call private.keep_versions('taken_projects');
--- Shown to no one. It lets the history of days and payments name a project that has been deleted.
-call private.after_changes('taken_projects', 'record_history');
+call private.track('taken_projects', readers => '{taken}', editor => 'taken', named_for => '{taken,given,timesheet}',
+  shown => '{client_id,name,status,start_date}');
 
 call private.protect('project_totals', $$(select can_view('taken'))$$);
 grant select on project_totals to timesheet_runtime;
@@ -20,6 +22,8 @@ grant select (company_id, id, project_id, description, unit, quantity, added_on,
   insert (project_id, description, unit, quantity, unit_price),
   update (description, unit, quantity, unit_price, version), delete on work_items to timesheet_runtime;
 call private.keep_versions('work_items');
+call private.track('work_items', readers => '{taken}', editor => 'taken', named_for => '{taken,given}',
+  shown => '{project_id,description,unit}', decimals => '{quantity,unit_price,total}', hidden => '{added_on}');
 
 create view priced_work_items with (security_barrier) as
 select * from work_items where company_id = (select my_company()) and (select can_view('taken'));

@@ -14,7 +14,13 @@ grant select (company_id, id, staff_id, date, day_type, overtime_hours, overtime
   on timesheet_entries to timesheet_runtime;
 call private.keep_versions('timesheet_entries');
 call private.after_changes('timesheet_entries', 'guard_dates');
-call private.after_changes('timesheet_entries', 'record_history');
+call private.track('timesheet_entries', readers => '{timesheet,staff}', editor => 'timesheet',
+  shown => '{staff_id,date,day_type,overtime_hours,overtime_rate,project_id}', decimals => '{wage_snapshot,amount}',
+  masked => '{"wage_snapshot": "staff", "amount": "staff"}', hidden => '{created_by,written_seq}');
+call private.undoable('timesheet_entries', '{create,update}');
+call private.undoable('timesheet_entries', '{update}', changing => 'wage_snapshot', editor => 'staff');
+-- A person is updated beside entries only when a save moved their start date.
+call private.undoable('staff', '{update}', beside => 'timesheet_entries', editor => 'timesheet');
 
 create view priced_entries with (security_barrier) as
 select * from timesheet_entries

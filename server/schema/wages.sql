@@ -3,7 +3,7 @@ call private.protect('wages', $$(select can_view('staff')) or staff_id = (select
 grant select, insert (staff_id, from_date, amount), update (from_date, amount, version), delete
   on wages to timesheet_runtime;
 call private.keep_versions('wages');
-call private.after_changes('wages', 'record_history');
+call private.track('wages', readers => '{staff}', editor => 'staff', shown => '{staff_id,from_date}', decimals => '{amount}');
 
 -- A wage holds until the next change, and the first one also covers earlier dates.
 -- Returns a table so that the planner inlines it, which it does unless an argument is a subquery.

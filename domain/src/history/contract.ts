@@ -59,6 +59,7 @@ const filters = {
   ...paging,
   ...period,
   ...idFilters('row_id', 'staff_id', 'cash_account_id'),
+  change_id: changeId.optional(),
   entity: entity.optional(),
   action: z.literal('delete').optional(),
 };
@@ -69,7 +70,7 @@ export const historyRoutes = {
     path: '/history',
     summary: 'List every changed row, newest first',
     access: readers,
-    query: z.object({ ...filters, change_id: changeId.optional() }),
+    query: z.object(filters),
     response: pageOf(historyRow),
   }),
   changes: route({

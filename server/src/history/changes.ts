@@ -3,13 +3,12 @@ import { historyEntities, type Change, type ChangePart, type HistoryRow } from '
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { newestFirst, readCursor, type PageRequest } from '../db/paging';
-import { matching } from '../db/table';
-import { endOfHistory, keysBefore, rowsAt, type HistoryFilter } from './rows';
+import { endOfHistory, keysBefore, rowsOfChange, type HistoryFilter } from './filters';
+import { rowsAt } from './rows';
 
 interface CountedPart extends Omit<ChangePart, 'rows'> {
   change_id: string;
   first_seqs: string[];
-  put_back: Change['put_back'];
 }
 
 /** Steps from each change to the one before, so that a large save costs one step. */
@@ -24,18 +23,20 @@ async function changesBefore(db: Queries, filter: HistoryFilter, before: string,
   return found.map(({ id }) => id);
 }
 
-function partsOf(db: Queries, changeIds: string[], { entity, rowIds }: HistoryFilter): Promise<CountedPart[]> {
+function partsOf(db: Queries, changeIds: string[], filter: HistoryFilter): Promise<CountedPart[]> {
   return db.all(sql`
-    select change as change_id, part.*,
-           case when part.action = 'delete' then
-             case coalesce(undo_obstacle(change), 'none') when 'none' then 'possible' when 'already_undone' then 'done' end
-           end as put_back
+    select change as change_id, part.*
     from unnest(${changeIds}::bigint[]) change,
          lateral (select entity, action, count(*)::int, (array_agg(seq order by seq))[1:2]::text[] as first_seqs
-                  from history
-                  where change_id = change and ${matching({ entity })} and ${rowIds ? sql`row_id = any (${rowIds})` : sql`true`}
-                  group by entity, action) part
+                  from (${rowsOfChange(filter, sql`change`)}) picked group by entity, action) part
     order by array_position(${historyEntities}::text[], part.entity), part.action`);
+}
+
+async function undoStatesOf(db: Queries, changeIds: string[]): Promise<Map<string, Change['undo']>> {
+  const states = await db.all<Pick<Change, 'id' | 'undo'>>(sql`
+    select change as id, case when obstacle is null then 'possible' when obstacle = 'already_undone' then 'done' end as undo
+    from undo_obstacles(${changeIds})`);
+  return new Map(states.map(({ id, undo }) => [id, undo]));
 }
 
 async function firstRowsOf(db: Queries, parts: CountedPart[]): Promise<Map<string, HistoryRow>> {
@@ -53,13 +54,16 @@ export async function listChanges(db: Queries, filter: HistoryFilter, page: Page
   const ids = found.slice(0, page.limit);
   const counted = await partsOf(db, ids, filter);
   const rows = await firstRowsOf(db, counted);
+  const undoStates = await undoStatesOf(db, ids);
 
   const items = ids.flatMap((id): Change[] => {
     const parts = counted
       .filter((part) => part.change_id === id)
       .map((part) => ({ ...part, rows: part.first_seqs.flatMap((seq) => rows.get(seq) ?? []) }));
     const first = parts[0]?.rows[0];
-    return first ? [{ ...first, id, parts, put_back: parts.find((part) => part.put_back)?.put_back ?? null }] : [];
+    const undo = undoStates.get(id) ?? null;
+    const deletes = parts.some((part) => part.action === 'delete');
+    return first ? [{ ...first, id, parts, undo, put_back: deletes ? undo : null }] : [];
   });
   return { items, next_cursor: found.length > page.limit ? (ids.at(-1) ?? null) : null };
 }

@@ -12,11 +12,11 @@ async function withWages(db: Queries, rowId: string): Promise<string[]> {
 }
 
 export const historyEndpoints: Endpoint[] = [
-  endpoint(historyRoutes.list, ({ db, query: { entity, change_id, row_id, ...page } }) =>
-    listRows(db, { entity, change_id, rowIds: row_id ? [row_id] : undefined }, page),
+  endpoint(historyRoutes.list, ({ db, query: { row_id, limit, cursor, ...filter } }) =>
+    listRows(db, { ...filter, rowIds: row_id ? [row_id] : undefined }, { limit, cursor }),
   ),
-  endpoint(historyRoutes.changes, async ({ db, query: { entity, row_id, ...page } }) =>
-    listChanges(db, { entity, rowIds: row_id ? await withWages(db, row_id) : undefined }, page),
+  endpoint(historyRoutes.changes, async ({ db, query: { row_id, limit, cursor, ...filter } }) =>
+    listChanges(db, { ...filter, rowIds: row_id ? await withWages(db, row_id) : undefined }, { limit, cursor }),
   ),
   endpoint(historyRoutes.undo, ({ db, body }) => db.one(sql`select undo_change(${body.change_id}) as undone`)),
 ];
