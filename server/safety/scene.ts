@@ -17,7 +17,7 @@ export const orViewer = (rule) => (who) => who.isViewer === true || rule(who);
 export const anyMember = (who) => who.levels !== undefined;
 export const ownerOnly = (who) => who.isOwner === true;
 export const nobody = () => false;
-export const seesHistory = sees('timesheet', 'staff', 'cash', 'given', 'taken');
+export const seesHistory = sees('timesheet', 'staff', 'cash', 'given', 'taken', 'notes');
 
 export async function setScene(server) {
   const owner = await server.signUp();

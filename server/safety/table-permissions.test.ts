@@ -49,6 +49,8 @@ const matrix = {
   }),
   ...each('private.movement_lines private.all_lines private.my_lines', {}),
   ...each('history history_rows', { select: seesHistory }),
+  history_subjects: { select: sees('timesheet', 'staff', 'cash') },
+  ...each('private.tracked_tables private.tracked_columns private.undo_rules private.topics private.first_names', {}),
   ...each(
     'private.users private.sessions private.codes private.me private.answers private.migrations private.backups',
     {},
@@ -65,6 +67,8 @@ beforeAll(async () => {
     `coalesce(array_agg(attname::text order by attnum) filter (where has_column_privilege('timesheet_runtime', c.oid, attnum, '${privilege}')), '{}')`;
   relations = await server.asOwner(`
     select c.oid::regclass::text as name, relkind = 'r' as is_table, relrowsecurity, reloptions,
+           has_table_privilege('timesheet_runtime', c.oid, 'select') as is_granted_whole,
+           has_table_privilege('timesheet_runtime', c.oid, 'insert, update') as is_written_whole,
            ${granted('select')} as readable, ${granted('insert')} as insertable, ${granted('update')} as updatable
     from pg_class c join pg_attribute on attrelid = c.oid and attnum > 0
     where relkind in ('r', 'v', 'm', 'p') and relnamespace::regnamespace::text in ('public', 'private') group by c.oid`);
@@ -141,6 +145,16 @@ test('tables have row security, and each view either reads as the member or is a
     name.startsWith('private.') ||
     (is_table ? relrowsecurity : /security_(invoker|barrier)=true/.test(String(reloptions)));
   expect(relations.filter((relation) => !isGuarded(relation))).toEqual([]);
+});
+
+test('a table that several modules read is granted by column, so that a new column reaches no one by itself', () => {
+  const readersOf = ({ name }) => modules.filter((module) => matrix[name].select?.({ levels: { [module]: 'view' } }));
+  const tables = relations.filter(({ is_table }) => is_table);
+  const tooOpen = tables.filter(
+    (table) => table.is_written_whole || (table.is_granted_whole && readersOf(table).length > 1),
+  );
+  expect(tooOpen.map(({ name }) => name)).toEqual([]);
+  expect(tables.filter((table) => readersOf(table).length > 1).map(({ name }) => name)).toContain('staff');
 });
 
 test("a foreign key between companies' tables includes the company", async () => {

@@ -10,8 +10,9 @@ begin
                           else readers && viewable and (party is null or party = any (viewable)) end);
 end $$;
 
-call private.protect('history', $$topic = any ((select my_topics())::text[])$$);
-call private.protect('history_subjects', $$topic = any ((select my_topics())::text[])
+-- Not `= any`, which would become a condition on the topic index and send each search to the end of its topic.
+call private.protect('history', $$array[topic] <@ (select my_topics())$$);
+call private.protect('history_subjects', $$array[topic] <@ (select my_topics())
                                            and (needs is null or needs = any ((select my_modules('view'))::text[]))$$);
 -- `before` and `after` hold wages and accounts, so they are read through a view that masks them.
 grant select (company_id, change_id, seq, at, user_id, entity, topic, row_id, action, undoes) on history to timesheet_runtime;
@@ -67,7 +68,8 @@ language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
   return coalesce(
     (select coalesce(coalesce(after, before) ->> 'name', coalesce(after, before) ->> 'description') from history
-     where company_id = company and row_id between wanted and wanted order by row_id desc, change_id desc, seq desc limit 1),
+     where company_id = company and row_id between wanted and wanted
+     order by row_id desc, change_id desc, seq desc limit 1),
     (select f.name from private.first_names f where f.company_id = company and f.id = wanted));
 end $$;
 -- The view below calls it with the member's rights. They cannot call it themselves, since they can name nothing in `private`.
@@ -88,5 +90,5 @@ from history h,
      lateral (select case when coalesce(h.former_topic, h.topic) = any ((select my_topics())::text[])
                           then (select * from shown_side(h.before, mine.forms)) end as before,
                      (select * from shown_side(h.after, mine.forms)) as after offset 0) shown
-where h.company_id = (select my_company()) and h.topic = any ((select my_topics())::text[]);
+where h.company_id = (select my_company()) and array[h.topic] <@ (select my_topics());
 grant select on history_rows to timesheet_runtime;
