@@ -73,7 +73,8 @@ test('a page is found without reading the rest, whoever asks and whatever the fi
   const owner = await server.signUp();
   const buyer = await owner.addSubuser({ given: 'view' });
   const [person, account] = [await owner.addStaff(), await owner.addAccount()];
-  await owner.delete(`/contractors/${(await owner.addContractor()).id}`);
+  await owner.addContractor();
+  await owner.delete(`/cash-movements/${(await owner.pay(account, person, '1')).id}`);
   await owner.mark(person, daysOf({ from: addDays(owner.today, -365), to: owner.today }));
   await owner.pay(account, person, '500');
 
