@@ -1,40 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { httpClient, sendJson } from './http-client';
 
 export const password = 'correct horse';
 export const newEmail = () => `${randomUUID()}@example.com`;
 
-/** Calls the API over HTTP. `send` gives `{status, body}`; the verbs give the body, and throw on a refusal. */
-export function apiClient(origin, token?) {
-  async function send(method, path, body?, headers = {}) {
-    const response = await fetch(`${origin}/api${path}`, {
-      method,
-      headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }), ...headers },
-      body: body === undefined ? undefined : JSON.stringify(body),
-    });
-    const text = await response.text();
-    return { status: response.status, body: text ? JSON.parse(text) : undefined };
-  }
-  const succeeding = (method) => async (path, body?) => {
-    const answer = await send(method, path, body);
-    if (answer.status >= 400) throw new Error(`${method} ${path}: ${answer.status} ${JSON.stringify(answer.body)}`);
-    return answer.body;
-  };
-  return {
-    token,
-    send,
-    get: succeeding('GET'),
-    post: succeeding('POST'),
-    patch: succeeding('PATCH'),
-    delete: succeeding('DELETE'),
-    /** Sets the stand-in's fault switch for this session. */
-    fault: (fault) =>
-      fetch(`${origin}/test/fault`, {
-        method: 'POST',
-        headers: { 'content-type': 'application/json' },
-        body: JSON.stringify({ token, ...fault }),
-      }),
-  };
-}
+export const apiClient = (origin, token?) => ({
+  ...httpClient(origin, token),
+  /** Sets the stand-in's fault switch for this session. */
+  fault: (fault) => sendJson('POST', `${origin}/test/fault`, { token, ...fault }),
+});
 
 async function signedIn(origin, path, fields) {
   const email = newEmail();

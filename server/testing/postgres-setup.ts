@@ -1,7 +1,7 @@
 import { startPostgres } from './postgres';
 
-export async function setup() {
+export async function setup(project) {
   const postgres = await startPostgres({ fsync: 'off' });
-  process.env.TEST_DATABASE_URL = postgres.url;
+  project.config.env = { TEST_DATABASE_URL: postgres.url };
   return postgres.stop;
 }

@@ -7,6 +7,7 @@ export const foldText = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .replaceAll('ı', 'i')
+    .replaceAll('ς', 'σ')
     .replace(/\s+/g, ' ')
     .trim();
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Received } from '@timesheet/domain/api/route';
-import type { Movement, movementRoutes, NewMovement } from '@timesheet/domain/cash/contract';
+import { movementRoutes, type Movement, type NewMovement } from '@timesheet/domain/cash/contract';
 import { isPaymentKind, type PaymentKind } from '@timesheet/domain/cash/rules';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
@@ -14,6 +14,7 @@ import { checkExpectedBalances } from './expected-balances';
 type Changes = Received<typeof movementRoutes.update>['body'];
 type Transfer = Received<typeof movementRoutes.transfer>['body'];
 type Party = Pick<NewMovement, 'kind' | 'ref_id' | 'project_id' | 'assignment_id'>;
+type PartyColumns = Record<'staff_id' | 'contractor_id' | 'project_id' | 'assignment_id', string | null>;
 type PathTo = (index: number, field: string) => string;
 
 export interface SavedMovements {
@@ -21,7 +22,7 @@ export interface SavedMovements {
   change_id: string;
 }
 
-export const movements = new Table<Movement>('cash_movements', 'movement_rows', latestDateFirst);
+export const movements = new Table(movementRoutes.list, 'cash_movements', 'movement_rows', latestDateFirst);
 
 const bareField: PathTo = (_, field) => field;
 
@@ -41,7 +42,10 @@ function linksOf(movement: Party & { cash_account_id: string }, pathTo: (field: 
 }
 
 /** Spreads `ref_id` over the typed columns that carry the foreign keys. */
-function partyColumns({ kind, ref_id, project_id, assignment_id }: Party, pathTo: (field: string) => string): Columns {
+function partyColumns(
+  { kind, ref_id, project_id, assignment_id }: Party,
+  pathTo: (field: string) => string,
+): PartyColumns {
   if (kind === 'transfer') throw Refusal.at(pathTo('kind'), 'transfer_has_two_legs');
   if (isPaymentKind(kind) !== Boolean(ref_id))
     throw Refusal.at(pathTo('ref_id'), ref_id ? 'not_for_this_kind' : 'required');

@@ -1,10 +1,10 @@
-import { accountRoutes, movementRoutes, type CashAccount } from '@timesheet/domain/cash/contract';
+import { accountRoutes, movementRoutes } from '@timesheet/domain/cash/contract';
 import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { addMovement, addMovements, addTransfer, changeMovement, movements, removeMovement } from './movements';
 import { payDayEndpoint } from './pay-day';
 
-const accounts = new Table<CashAccount>('cash_accounts', 'cash_account_rows');
+const accounts = new Table(accountRoutes.list, 'cash_accounts', 'cash_account_rows');
 
 export const cashEndpoints: Endpoint[] = [
   ...crudEndpoints(accounts, accountRoutes),

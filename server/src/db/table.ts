@@ -1,9 +1,10 @@
-import type { Page } from '@timesheet/domain/api/route';
+import type { AnswerOf, Page, Route } from '@timesheet/domain/api/route';
 import pg from 'pg';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { Refusal } from '../refusal';
 import type { Queries } from './database';
 import { oldestFirst, pageOf, type Order, type PageRequest } from './paging';
+import type { Relations } from './relations';
 
 /** Column names with their values. One that is `undefined` is left out. */
 export type Columns = Record<string, unknown>;
@@ -24,36 +25,51 @@ export function matching(filters: Columns): Sql {
   return join([sql`true`, ...conditions], ' and ');
 }
 
-/** A table that is written directly and read through a view that has the API's shape. Policies pick the company. */
-export class Table<Row extends { id: string }> {
+export type RowOf<R> = AnswerOf<R> extends Page<infer Row> ? Row : AnswerOf<R>;
+export type ViewWith<Field> = {
+  [Name in keyof Relations]: [Field] extends [Relations[Name]] ? Name : never;
+}[keyof Relations];
+
+/** Refuses a key that is not allowed, also in a value that is not written out in the call. */
+export type Only<Given, Allowed> = Given & Record<Exclude<keyof Given, Allowed>, never>;
+export type Filter<View extends keyof Relations> =
+  Relations[View] | keyof PageRequest | ('date' extends Relations[View] ? 'from' | 'to' : never);
+
+/**
+ * A table that is written directly and read through a view that has the API's shape. Policies pick the company.
+ * The route gives the type of a row: its answer, or an item of its page.
+ */
+export class Table<R extends Route, Name extends keyof Relations, View extends ViewWith<keyof RowOf<R>>> {
   private readonly table: Sql;
   private readonly view: Sql;
 
   constructor(
-    table: string,
-    view: string = table,
+    _route: R,
+    table: Name,
+    view: View,
     private readonly order: Order = oldestFirst,
   ) {
     this.table = identifier(table);
     this.view = identifier(view);
   }
 
-  list(db: Queries, { limit, cursor, ...filters }: PageRequest & Columns): Promise<Page<Row>> {
+  list<Query extends PageRequest>(db: Queries, query: Only<Query, Filter<View>>): Promise<Page<RowOf<R>>> {
+    const { limit, cursor, ...filters }: PageRequest = query;
     return pageOf(db, sql`select * from ${this.view} where ${matching(filters)}`, this.order, { limit, cursor });
   }
 
-  async get(db: Queries, id: string): Promise<Row> {
-    const row = await db.first<Row>(sql`select * from ${this.view} where id = ${id}`);
+  async get(db: Queries, id: string): Promise<RowOf<R>> {
+    const row = await db.first<RowOf<R>>(sql`select * from ${this.view} where id = ${id}`);
     if (!row) throw new Refusal('not_found');
     return row;
   }
 
   /** In the order that they were first saved. */
-  getMany(db: Queries, ids: readonly string[]): Promise<Row[]> {
+  getMany(db: Queries, ids: readonly string[]): Promise<RowOf<R>[]> {
     return db.all(sql`select * from ${this.view} where id = any (${ids}) order by seq`);
   }
 
-  async insert(db: Queries, columns: Columns): Promise<string> {
+  async insert<Given extends Columns>(db: Queries, columns: Only<Given, Relations[Name]>): Promise<string> {
     const values = given(columns);
     const { id } = await db.one<{ id: string }>(sql`
       insert into ${this.table} (${join(values.map(([name]) => identifier(name)))})
@@ -61,26 +77,31 @@ export class Table<Row extends { id: string }> {
     return id;
   }
 
-  async create(db: Queries, columns: Columns): Promise<Row> {
-    return this.get(db, await this.insert(db, columns));
+  async create<Given extends Columns>(db: Queries, columns: Only<Given, Relations[Name]>): Promise<RowOf<R>> {
+    return this.get(db, await this.insert<Given>(db, columns));
   }
 
   /** The row, unless it has changed since the sender saw `version`. The company's lock keeps it so until commit. */
-  async getUnchanged(db: Queries, id: string, version: unknown): Promise<Row> {
+  async getUnchanged(db: Queries, id: string, version: unknown): Promise<RowOf<R>> {
     const current = await this.get(db, id);
-    if (version !== undefined && 'version' in current && current.version !== version) {
+    if (version !== undefined && (current as Columns).version !== version) {
       throw new Refusal('stale_version', { current });
     }
     return current;
   }
 
-  async update(db: Queries, id: string, { version, ...columns }: Columns): Promise<Row> {
+  async update<Given extends Columns>(
+    db: Queries,
+    id: string,
+    changed: Only<Given, Relations[Name]>,
+  ): Promise<RowOf<R>> {
+    const { version, ...columns }: Columns = changed;
     await this.getUnchanged(db, id, version);
     const changes = given(columns).map(([name, value]) => sql`${identifier(name)} = ${value}`);
-    const changed = await db.run(
+    const count = await db.run(
       sql`update ${this.table} set ${join([...changes, sql`version = version`])} where id = ${id}`,
     );
-    if (changed === 0) throw new Refusal('not_permitted');
+    if (count === 0) throw new Refusal('not_permitted');
     return this.get(db, id);
   }
 

@@ -1,5 +1,5 @@
 import type { Page, Received } from '@timesheet/domain/api/route';
-import type { Assignment, assignmentRoutes } from '@timesheet/domain/given/contract';
+import { assignmentRoutes, type Assignment } from '@timesheet/domain/given/contract';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { namingUnknownIds, type Link } from '../db/links';
@@ -11,7 +11,7 @@ import { matchingWork } from './filters';
 type Query = Received<typeof assignmentRoutes.list>['query'];
 type NewJobs = Received<typeof assignmentRoutes.createMany>['body'];
 
-export const assignments = new Table<Assignment>('assignments', 'assignment_rows');
+export const assignments = new Table(assignmentRoutes.list, 'assignments', 'assignment_rows');
 
 export function listAssignments(db: Queries, { limit, cursor, unpaid, ...filters }: Query): Promise<Page<Assignment>> {
   const rows = sql`select * from assignment_rows where ${matchingWork(filters)} and ${unpaid ? sql`left_to_pay > 0` : sql`true`}`;

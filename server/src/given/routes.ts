@@ -1,9 +1,4 @@
-import {
-  assignmentRoutes,
-  contractorRoutes,
-  givenProjectRoutes,
-  type Contractor,
-} from '@timesheet/domain/given/contract';
+import { assignmentRoutes, contractorRoutes, givenProjectRoutes } from '@timesheet/domain/given/contract';
 import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { assignJobs, assignments, listAssignments } from './assignments';
@@ -12,7 +7,7 @@ import { listGivenProjects } from './given-projects';
 const { list, createMany, ...plainRoutes } = assignmentRoutes;
 
 export const givenEndpoints: Endpoint[] = [
-  ...crudEndpoints(new Table<Contractor>('contractors', 'contractor_rows'), contractorRoutes),
+  ...crudEndpoints(new Table(contractorRoutes.list, 'contractors', 'contractor_rows'), contractorRoutes),
   ...crudEndpoints(assignments, plainRoutes),
   endpoint(list, ({ db, query }) => listAssignments(db, query)),
   endpoint(createMany, async ({ db, body }) => ({ items: await assignJobs(db, body) })),

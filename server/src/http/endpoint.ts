@@ -2,7 +2,8 @@ import type { AnswerOf, CrudRoutes, Received, Route } from '@timesheet/domain/ap
 import type { Caller } from '../db/as-member';
 import type { Database, Queries } from '../db/database';
 import type { PageRequest } from '../db/paging';
-import type { Columns, Table } from '../db/table';
+import type { Relations } from '../db/relations';
+import type { Columns, Filter, RowOf, Table, ViewWith } from '../db/table';
 
 export interface MemberContext {
   /** The request's one transaction, under the member's policies. */
@@ -26,22 +27,41 @@ export const endpoint = <R extends Route>(
   handle: (request: Received<R> & ContextOf<R>) => Promise<AnswerOf<R>>,
 ): Endpoint => ({ route, handle });
 
-type Request = MemberContext & { id: string; query: PageRequest & Columns; body: Columns };
+type Action = keyof CrudRoutes;
+type Request = MemberContext & { id: string; query: PageRequest; body: Columns };
+
+type InputFields<R extends Route> =
+  | (Received<R> extends { body: infer Body } ? keyof Body : never)
+  | (Received<R> extends { query: infer Query } ? keyof Query : never);
+
+/** A route fits a table that answers its rows, and has a column for each of its fields. */
+type Fitting<R, Row, Column> = R extends Route
+  ? [InputFields<R>, Row] extends [Column, R extends { response: object } ? RowOf<R> : unknown]
+    ? R
+    : never
+  : never;
 
 /** The plain handler for each of the given routes. A feature leaves out the ones that it handles itself. */
-export function crudEndpoints<Row extends { id: string }>(
-  table: Table<Row>,
-  routes: Partial<Record<keyof CrudRoutes, Route>>,
+export function crudEndpoints<
+  R extends Route,
+  Name extends keyof Relations,
+  View extends ViewWith<keyof RowOf<R>>,
+  Routes extends Partial<Record<Action, Route>>,
+>(
+  table: Table<R, Name, View>,
+  routes: Routes & {
+    [A in Action & keyof Routes]: Fitting<Routes[A], RowOf<R>, A extends 'list' ? Filter<View> : Relations[Name]>;
+  },
 ): Endpoint[] {
-  const handlers: Record<keyof CrudRoutes, (request: Request) => Promise<unknown>> = {
-    list: ({ db, query }) => table.list(db, query),
+  const handlers: Record<Action, (request: Request) => Promise<unknown>> = {
+    list: ({ db, query }) => table.list<PageRequest>(db, query as never),
     get: ({ db, id }) => table.get(db, id),
-    create: ({ db, body }) => table.create(db, body),
-    update: ({ db, id, body }) => table.update(db, id, body),
+    create: ({ db, body }) => table.create(db, body as never),
+    update: ({ db, id, body }) => table.update(db, id, body as never),
     remove: ({ db, id }) => table.remove(db, id),
   };
   return Object.entries(handlers).flatMap(([action, handle]) => {
-    const route = routes[action as keyof CrudRoutes];
+    const route = routes[action as Action];
     return route ? [{ route, handle }] : [];
   });
 }

@@ -1,4 +1,4 @@
-import { authRoutes, companyRoutes, memberRoutes, type Company, type Member } from '@timesheet/domain/members/contract';
+import { authRoutes, companyRoutes, memberRoutes, type Member } from '@timesheet/domain/members/contract';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { Table } from '../db/table';
@@ -6,8 +6,8 @@ import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { Refusal } from '../refusal';
 import { hashCode, newCode } from './secrets';
 
-const companies = new Table<Company>('companies');
-const members = new Table<Member>('members', 'member_rows');
+const companies = new Table(companyRoutes.update, 'companies', 'companies');
+const members = new Table(memberRoutes.list, 'members', 'member_rows');
 
 async function withNewCode(db: Queries, id: string): Promise<Member & { invite_code: string }> {
   const code = newCode();

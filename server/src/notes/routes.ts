@@ -1,15 +1,19 @@
 import { linkTypes, noteRoutes, type Note } from '@timesheet/domain/notes/contract';
 import { newestFirst } from '../db/paging';
-import { Table, type Columns } from '../db/table';
+import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { Refusal } from '../refusal';
 
-const notes = new Table<Note>('notes', 'note_rows', newestFirst);
+const notes = new Table(noteRoutes.list, 'notes', 'note_rows', newestFirst);
+
+type LinkColumns = Record<`${(typeof linkTypes)[number]}_id`, string | null>;
 
 /** Spreads the link over the typed columns that carry the foreign keys. */
-function linkColumns({ linked_type, linked_id }: Partial<Pick<Note, 'linked_type' | 'linked_id'>>): Columns {
+function linkColumns({ linked_type, linked_id }: Partial<Pick<Note, 'linked_type' | 'linked_id'>>): LinkColumns {
   if (!linked_type !== !linked_id) throw Refusal.at(linked_type ? 'linked_id' : 'linked_type', 'required');
-  return Object.fromEntries(linkTypes.map((type) => [`${type}_id`, type === linked_type ? linked_id : null]));
+  return Object.fromEntries(
+    linkTypes.map((type) => [`${type}_id`, type === linked_type ? linked_id : null]),
+  ) as LinkColumns;
 }
 
 const { create, update, ...plainRoutes } = noteRoutes;

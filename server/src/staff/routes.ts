@@ -1,12 +1,6 @@
 import { signOf } from '@timesheet/domain/money/decimal';
-import {
-  adjustmentRoutes,
-  staffRoutes,
-  wageRoutes,
-  type Adjustment,
-  type Person,
-  type Wage,
-} from '@timesheet/domain/staff/contract';
+import { adjustmentRoutes, staffRoutes, wageRoutes, type Wage } from '@timesheet/domain/staff/contract';
+import { defaultWageDate } from '@timesheet/domain/staff/rules';
 import sql from 'sql-template-tag';
 import { latestDateFirst } from '../db/paging';
 import { Table } from '../db/table';
@@ -14,9 +8,9 @@ import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { Refusal } from '../refusal';
 import { changeWage, reprice } from './wages';
 
-const staff = new Table<Person>('staff', 'staff_rows');
-const wages = new Table<Wage>('wages', 'wage_rows', { by: ['date', 'seq'] });
-const adjustments = new Table<Adjustment>('staff_adjustments', 'staff_adjustments', latestDateFirst);
+const staff = new Table(staffRoutes.list, 'staff', 'staff_rows');
+const wages = new Table(wageRoutes.list, 'wages', 'wage_rows', { by: ['date', 'seq'] });
+const adjustments = new Table(adjustmentRoutes.list, 'staff_adjustments', 'staff_adjustments', latestDateFirst);
 
 const { create, update, ...plainRoutes } = staffRoutes;
 
@@ -38,11 +32,12 @@ export const staffEndpoints: Endpoint[] = [
     return staff.get(db, id);
   }),
 
-  endpoint(update, async ({ db, id, body: { daily_wage, wage_from, ...changes } }) => {
+  endpoint(update, async ({ db, caller, id, body: { daily_wage, wage_from, ...changes } }) => {
     if (wage_from && daily_wage === undefined) throw Refusal.at('daily_wage', 'required');
     const person = await staff.update(db, id, changes);
     if (daily_wage === undefined || (daily_wage === person.daily_wage && !wage_from)) return person;
-    await changeWage(db, person, daily_wage, wage_from);
+    const standing = await db.all<Wage>(sql`select * from wage_rows where staff_id = ${id}`);
+    await changeWage(db, person, daily_wage, wage_from ?? defaultWageDate(standing, person.start_date, caller.today));
     return staff.get(db, id);
   }),
 

@@ -4,17 +4,8 @@ import type { Person, Repricing } from '@timesheet/domain/staff/contract';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 
-/** Today, or the start date while the person has no entries. */
-async function defaultWageDate(db: Queries, person: Person): Promise<Day> {
-  const { date } = await db.one<{ date: Day }>(sql`
-    select case when exists (select from timesheet_entries where staff_id = ${person.id})
-                then today() else ${person.start_date}::date end as date`);
-  return date;
-}
-
 /** Sets the wage from a date until the next change. Saved entries keep their snapshots. */
-export async function changeWage(db: Queries, person: Person, amount: Money, from?: Day): Promise<void> {
-  const date = from ?? (await defaultWageDate(db, person));
+export async function changeWage(db: Queries, person: Person, amount: Money, date: Day): Promise<void> {
   // The first wage covers every earlier day. Once the start date has moved back, its own date has to say so,
   // or it would read as a later change and cut the new wage short.
   await db.run(sql`

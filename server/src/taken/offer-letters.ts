@@ -1,12 +1,12 @@
 import { sum } from '@timesheet/domain/money/decimal';
-import type { NewOfferLetter, OfferLetter } from '@timesheet/domain/taken/contract';
+import { offerLetterRoutes, type NewOfferLetter, type OfferLetter } from '@timesheet/domain/taken/contract';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { newestFirst } from '../db/paging';
 import { Table } from '../db/table';
 import { Refusal } from '../refusal';
 
-export const offerLetters = new Table<OfferLetter>('offer_letters', 'offer_letters', newestFirst);
+export const offerLetters = new Table(offerLetterRoutes.list, 'offer_letters', 'offer_letters', newestFirst);
 
 /** Letters are never deleted, and a write holds the company's lock, so a count gives no number twice. */
 async function nextNumber(db: Queries, year: string): Promise<string> {

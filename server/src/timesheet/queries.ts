@@ -1,13 +1,13 @@
 import type { Page } from '@timesheet/domain/api/route';
 import type { Day, Period } from '@timesheet/domain/calendar/dates';
-import type { Entry, PersonDay } from '@timesheet/domain/timesheet/contract';
+import { timesheetRoutes, type Entry, type PersonDay } from '@timesheet/domain/timesheet/contract';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { latestDateFirst, oldestFirst, pageOf, type PageRequest } from '../db/paging';
 import { matching, Table } from '../db/table';
 import { Refusal } from '../refusal';
 
-export const entries = new Table<Entry>('timesheet_entries', 'entry_rows', latestDateFirst);
+export const entries = new Table(timesheetRoutes.list, 'timesheet_entries', 'entry_rows', latestDateFirst);
 
 type BareDay = Omit<PersonDay, 'entry'> & { date: Day };
 
