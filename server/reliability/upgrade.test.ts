@@ -29,11 +29,22 @@ async function keepReleasedBooks(place) {
   return { email: owner.email, changes, backup };
 }
 
+async function expectHistoryToOpen(owner, [deletion, save]) {
+  const [[ahmet], [client]] = [(await owner.get('/staff')).items, (await owner.get('/clients')).items];
+  const { items } = await owner.get(`/history/changes?staff_id=${ahmet.id}`);
+  expect(items.slice(0, 2)).toMatchObject([deletion, save].map((id) => ({ id, undo: 'possible' })));
+  const payments = await owner.get(`/history/changes?row_id=${items[0].parts[0].rows[0].row_id}`);
+  expect(payments.items.map(({ undo }) => undo)).toEqual(['possible', null]);
+  expect((await owner.get('/history?entity=taken_projects')).items[0].names).toEqual({ [client.id]: client.name });
+  expect((await owner.get('/notes')).items[0].created_by_name).toBeNull();
+}
+
 async function expectToOpen(place, { email, changes }) {
   const server = await startServer(place);
   const { token } = await apiClient(server.origin).post('/auth/login', { email, password });
   const owner = apiClient(server.origin, token);
   expect(await balancesOf(owner)).toEqual({ ...sampleBalances, Ahmet: '4500.00', Kasa: '7000.00' });
+  await expectHistoryToOpen(owner, changes);
   for (const change_id of changes) await owner.post('/history/undo', { change_id });
   expect(await balancesOf(owner)).toEqual(sampleBalances);
   await server.stop();

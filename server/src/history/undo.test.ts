@@ -17,8 +17,9 @@ test('a deleted project comes back with its items and total, once its client has
   const [clientGone, projectGone] = await changesOf(planner);
   expect(projectGone.parts).toMatchObject([
     { entity: 'taken_projects', rows: [{ names: { [project.client_id]: 'Deniz Konut' } }] },
-    { entity: 'work_items', count: 2, rows: [{ before: { quantity: '2.500', total: '250.25' } }, {}] },
+    { entity: 'work_items', count: 2 },
   ]);
+  expect(projectGone.parts[1].rows.map(({ before }) => before.total).sort()).toEqual(['100.00', '250.25']);
   expect(await undo(planner, projectGone)).toEqual({
     code: 'put_back_first',
     message: expect.stringContaining('Deniz Konut'),
