@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -12,6 +13,45 @@ const neverImport = (folder, group) => ({
 });
 
 const theApp = ['@timesheet/app*', '**/app/src/**'];
+const theServer = ['@timesheet/server*', '**/server/**'];
+
+/** The screen folders that others use. Each may use only those before it, so there can be no circle. */
+const sharedFolders = ['cash', 'statements', 'notes', 'members', 'timesheet', 'taken', 'staff'];
+const screenFolders = readdirSync(new URL('app/src/screens', import.meta.url), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map((entry) => entry.name);
+
+const appImports = (files, ...patterns) => ({
+  files: [`app/src/${files}`],
+  ignores: tests,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [{ group: theServer, message: 'See docs/architecture.md.' }, ...patterns] },
+    ],
+  },
+});
+
+const onlyFaces = (faces) => ({
+  regex: `^(@/screens/(?!(${faces.join('|')})$)|(\\.\\./)+screens/)`,
+  message: `Of the screen folders, this file may import: ${faces.map((face) => `@/screens/${face}`).join(', ') || 'none'}.`,
+});
+
+function screenFolderImports(folder) {
+  const rank = sharedFolders.indexOf(folder);
+  const apart = [
+    onlyFaces(rank < 0 ? sharedFolders : sharedFolders.slice(0, rank)),
+    { regex: `^(\\.\\./)+(${screenFolders.join('|')})(/|$)`, message: 'Import another folder as @/screens/<folder>.' },
+  ];
+  const noScreens = {
+    regex: '^\\..*(Screen|/screens)$',
+    message: "Only screens.ts imports a screen, so that a folder's shared pieces load without its screens.",
+  };
+  return [
+    appImports(`screens/${folder}/**`, ...apart, noScreens),
+    appImports(`screens/${folder}/screens.ts`, ...apart),
+  ];
+}
 
 export default defineConfig(
   globalIgnores(['dist', 'data', '**/.expo', '**/test-results']),
@@ -47,5 +87,8 @@ export default defineConfig(
   neverImport('server/src', theApp),
   neverImport('server/src/{embedded,upkeep}', [...theApp, '../http/*']),
   neverImport('server/src/db', [...theApp, '../http/*', '../embedded/*', '../upkeep/*']),
-  neverImport('app/src', ['@timesheet/server*', '**/server/**']),
+  appImports('**', onlyFaces([])),
+  appImports('navigation/**', onlyFaces(['crash'])),
+  appImports('navigation/screens.ts', onlyFaces(screenFolders.map((folder) => `${folder}/screens`))),
+  screenFolders.flatMap(screenFolderImports),
 );

@@ -32,7 +32,7 @@ async function fill(owner) {
 const toursOf = ({ person, account, contractor, project }) => ({
   Home: { press: [/Ahmet/, 'Delete'] },
   Crew: { press: ['Everyone', 'Add overtime', 'Set all…'] },
-  Backdated: { query: `?staff_id=${person.id}` },
+  PastDays: { query: `?staff_id=${person.id}` },
   StaffList: { press: ['Add staff member', 'Save'] },
   Person: { id: person.id, press: ['Payments', 'Summary', 'Notes', 'Pay', /^Account:/] },
   Accounts: { press: ['Add account'] },

@@ -9,7 +9,7 @@ import { navigationTheme } from '@/constants/library-themes';
 import { size } from '@/constants/theme';
 import { MeContext, useMe } from '@/hooks/useMe';
 import { useIsWide, useTheme } from '@/hooks/useTheme';
-import { CrashBoundary } from '@/screens/crash/CrashBoundary';
+import { CrashBoundary } from '@/screens/crash';
 import { linkingFor } from './linking';
 import { hasTabs, reachableScreens } from './reachable';
 import { tabs, type ScreenName } from './routes';

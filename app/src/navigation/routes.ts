@@ -12,7 +12,7 @@ type Detail = { id: string; tab?: string };
 export type ScreenParams = {
   Home: undefined;
   Crew: Optional<{ date: Day }>;
-  Backdated: Optional<{ staff_id: string }>;
+  PastDays: Optional<{ staff_id: string }>;
   MonthSheet: Optional<{ month: Month; project_id: string }>;
   StaffList: undefined;
   Person: Detail;
@@ -68,7 +68,7 @@ interface Place {
 export const places: Record<ScreenName, Place> = {
   Home: { path: '', tab: 'home', access: 'member' },
   Crew: { path: 'timesheet', tab: 'timesheet', access: view('timesheet') },
-  Backdated: { path: 'timesheet/past-days', tab: 'timesheet', access: edit('timesheet') },
+  PastDays: { path: 'timesheet/past-days', tab: 'timesheet', access: edit('timesheet') },
   MonthSheet: { path: 'timesheet/month', tab: 'timesheet', access: view('timesheet') },
   StaffList: { path: 'staff', tab: 'staff', access: view('staff') },
   Person: { path: 'staff/:id', tab: 'staff', access: view('staff') },

@@ -1,3 +1,8 @@
-export { AccountScreen as Account } from './AccountScreen';
-export { AccountsScreen as Accounts } from './AccountsScreen';
-export { PayDayScreen as PayDay } from './pay-day/PayDayScreen';
+export { AccountSheet } from './AccountSheet';
+export { BelowZero } from './BelowZero';
+export { MovementSheet } from './MovementSheet';
+export { NewMovementSheet, type OwnKind } from './NewMovementSheet';
+export { PaymentSheet, type Work } from './PaymentSheet';
+export { useAccountPicker } from './useAccountPicker';
+export { rememberAccount, useAccounts, useOfferedAccount } from './useAccounts';
+export { useCanPay } from './useCanPay';

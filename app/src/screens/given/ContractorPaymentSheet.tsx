@@ -4,8 +4,8 @@ import { LoadState } from '@/components/Loaded';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
+import { PaymentSheet } from '@/screens/cash';
 import { call } from '@/services/api';
-import { PaymentSheet } from '../cash/PaymentSheet';
 import { useFirstFresh } from '@/hooks/useHeld';
 import { acrossProjects, jobsOf, wholeProject } from './payable-works';
 

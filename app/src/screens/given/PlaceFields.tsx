@@ -8,7 +8,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useProjectOptions } from '@/hooks/useProjects';
 import type { SaveForm } from '@/hooks/useSaveForm';
-import { ProjectSheet } from '../taken/ProjectSheet';
+import { ProjectSheet } from '@/screens/taken';
 import { ContractorSheet } from './ContractorSheet';
 import { useContractorOptions } from './useContractors';
 

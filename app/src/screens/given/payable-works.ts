@@ -1,7 +1,7 @@
 import type { Assignment, GivenProject } from '@timesheet/domain/given/contract';
+import type { Work } from '@/screens/cash';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
-import type { Work } from '../cash/PaymentSheet';
 
 export function wholeProject({ t }: Locale, { id, project_name, taken_project_id, balance }: GivenProject): Work {
   const label = project_name === null ? t('payment.noWork') : t('given.wholeProject', { name: project_name });

@@ -7,8 +7,8 @@ import { IconTile } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
-import { AccountSheet } from '@/screens/cash/AccountSheet';
-import { AddPersonSheet } from '@/screens/staff/AddPersonSheet';
+import { AccountSheet } from '@/screens/cash';
+import { AddPersonSheet } from '@/screens/staff';
 
 export function SetupPrompts({ home }: { home: Home }): ReactElement {
   const { t } = useLocale();

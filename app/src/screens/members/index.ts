@@ -1,2 +1,1 @@
-export { MembersScreen as Members } from './MembersScreen';
-export { SettingsScreen as Settings } from './SettingsScreen';
+export { LinkLoginSheet } from './LinkLoginSheet';

@@ -1,1 +1,1 @@
-export { NotesScreen as Notes } from './NotesScreen';
+export { NotesList } from './NotesList';

@@ -9,7 +9,7 @@ import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe, useToday } from '@/hooks/useMe';
 import { useNavigate } from '@/navigation/useNavigate';
-import { PartyPayments } from '@/screens/statements/PartyPayments';
+import { PartyPayments } from '@/screens/statements';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
 import { PersonCard } from './PersonCard';

@@ -8,7 +8,7 @@ import { Loaded, LoadState } from '@/components/Loaded';
 import { useAll, useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
-import { EntrySheet } from '@/screens/timesheet/EntrySheet';
+import { EntrySheet } from '@/screens/timesheet';
 import { call } from '@/services/api';
 import { MonthCalendar } from './MonthCalendar';
 

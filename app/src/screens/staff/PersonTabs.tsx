@@ -9,11 +9,9 @@ import { useDetailTabs } from '@/hooks/useDetailTabs';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
 import { useNavigate } from '@/navigation/useNavigate';
-import { NotesList } from '@/screens/notes/NotesList';
-import { PartyPayments } from '@/screens/statements/PartyPayments';
-import { SummaryList } from '@/screens/statements/SummaryList';
-import type { Summary } from '@/screens/statements/useSummary';
-import { EntrySheet } from '@/screens/timesheet/EntrySheet';
+import { NotesList } from '@/screens/notes';
+import { PartyPayments, SummaryList, type Summary } from '@/screens/statements';
+import { EntrySheet } from '@/screens/timesheet';
 import { AdjustmentForm, AdjustmentSheet } from './AdjustmentSheet';
 import { PersonMonth } from './PersonMonth';
 
@@ -59,12 +57,12 @@ export function PersonTabs({ person, summary, card }: Props): ReactElement {
         <ScreenScroll>
           {header}
           <PersonMonth staffId={person.id} month={month} onMonthChange={setMonth} />
-          {canOpen('Backdated') && (
+          {canOpen('PastDays') && (
             <Button
               look="tinted"
               icon="time-outline"
               label={t('staff.pastDays')}
-              onPress={() => open('Backdated', { staff_id: person.id })}
+              onPress={() => open('PastDays', { staff_id: person.id })}
             />
           )}
         </ScreenScroll>

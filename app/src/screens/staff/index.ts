@@ -1,3 +1,1 @@
-export { MyAccountScreen as MyAccount } from './MyAccountScreen';
-export { PersonScreen as Person } from './PersonScreen';
-export { StaffListScreen as StaffList } from './StaffListScreen';
+export { AddPersonSheet } from './AddPersonSheet';

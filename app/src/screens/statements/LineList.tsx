@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScreenList } from '@/components/layout/ScreenList';
 import type { PagedList } from '@/hooks/useApi';
 import { useCan } from '@/hooks/useMe';
-import { MovementSheet } from '../cash/MovementSheet';
+import { MovementSheet } from '@/screens/cash';
 import { LineRow } from './LineRow';
 import type { Subject } from './subject';
 

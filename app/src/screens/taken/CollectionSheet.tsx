@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
+import { PaymentSheet } from '@/screens/cash';
 import { call } from '@/services/api';
 import { ask } from '@/services/overlays';
-import { PaymentSheet } from '../cash/PaymentSheet';
 
 /** Money on an offer usually means that it was accepted, so the form asks to make the project active. */
 export function CollectionSheet({ project, onClose }: { project: Project; onClose(): void }): ReactElement {

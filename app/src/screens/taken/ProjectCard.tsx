@@ -5,8 +5,8 @@ import { BalanceCard } from '@/components/BalanceCard';
 import { Button } from '@/components/Button';
 import { Figures } from '@/components/Card';
 import { useLocale } from '@/hooks/useLocale';
+import { useCanPay } from '@/screens/cash';
 import { joinFacts } from '@/utils/join-facts';
-import { useCanPay } from '../cash/useCanPay';
 
 export function ProjectCard({ project, onCollect }: { project: Project; onCollect(): void }): ReactElement {
   const { t, money, day } = useLocale();

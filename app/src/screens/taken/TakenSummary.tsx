@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { SummaryList } from '../statements/SummaryList';
-import type { Summary } from '../statements/useSummary';
+import { SummaryList, type Summary } from '@/screens/statements';
 import { WorkItemSheet } from './WorkItemSheet';
 
 /** The Summary of a project or a client, whose lines open their work items. */

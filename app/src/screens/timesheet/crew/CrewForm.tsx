@@ -103,8 +103,8 @@ export function CrewForm({ store, date, onDate }: Props): ReactElement {
       title={t('timesheet.title')}
       actions={
         <>
-          {canOpen('Backdated') && (
-            <IconButton icon="time-outline" label={t('timesheet.backdated.title')} onPress={() => open('Backdated')} />
+          {canOpen('PastDays') && (
+            <IconButton icon="time-outline" label={t('timesheet.pastDays.title')} onPress={() => open('PastDays')} />
           )}
           <IconButton
             tone="indigo"

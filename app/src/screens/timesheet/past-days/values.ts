@@ -1,7 +1,7 @@
 import type { Day, Period } from '@timesheet/domain/calendar/dates';
 import type { Mark } from '@timesheet/domain/timesheet/rules';
 
-export interface BackdatedValues extends Period {
+export interface PastDaysValues extends Period {
   staff_id: string | null;
   /** Monday is 1. */
   weekdays: number[];

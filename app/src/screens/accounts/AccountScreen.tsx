@@ -12,12 +12,9 @@ import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import type { ScreenProps } from '@/navigation/routes';
+import { AccountSheet, NewMovementSheet, type OwnKind } from '@/screens/cash';
+import { SummaryExport, SummaryList, useSummary } from '@/screens/statements';
 import { call } from '@/services/api';
-import { SummaryExport } from '../statements/SummaryExport';
-import { SummaryList } from '../statements/SummaryList';
-import { useSummary } from '../statements/useSummary';
-import { AccountSheet } from './AccountSheet';
-import { NewMovementSheet, type OwnKind } from './NewMovementSheet';
 
 const newMovements = [
   { kind: 'other_income', tone: 'green' },

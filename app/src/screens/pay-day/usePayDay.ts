@@ -11,9 +11,9 @@ import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useSave, type Saver } from '@/hooks/useSave';
 import { nameOf } from '@/hooks/useSearch';
+import { rememberAccount, useOfferedAccount } from '@/screens/cash';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
-import { rememberAccount, useOfferedAccount } from '../useAccounts';
 import { usePayLines, type PayLines } from './usePayLines';
 
 export interface PayDay extends PayLines {

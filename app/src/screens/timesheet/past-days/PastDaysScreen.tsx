@@ -21,11 +21,11 @@ import { showToast } from '@/services/overlays';
 import { refusedRows, requestToSave } from '../saving';
 import { useRowScrolling } from '../useRowScrolling';
 import { describeResult, summarise } from '../wording';
-import { BackdatedFields } from './BackdatedFields';
+import { PastDaysFields } from './PastDaysFields';
 import { PreviewRow } from './PreviewRow';
-import { allWeekdays, toggled, type BackdatedValues } from './values';
+import { allWeekdays, toggled, type PastDaysValues } from './values';
 
-export function BackdatedScreen({ route, navigation }: ScreenProps<'Backdated'>): ReactElement {
+export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const today = useToday();
@@ -33,7 +33,7 @@ export function BackdatedScreen({ route, navigation }: ScreenProps<'Backdated'>)
   const sent = useRef<NewEntry[]>([]);
   const [problems, setProblems] = useState<Map<Day, string>>();
 
-  const form: SaveForm<BackdatedValues> = useSaveForm({
+  const form: SaveForm<PastDaysValues> = useSaveForm({
     defaults: {
       staff_id: route.params?.staff_id ?? null,
       ...usualRanges(today).thisWeek,
@@ -42,7 +42,7 @@ export function BackdatedScreen({ route, navigation }: ScreenProps<'Backdated'>)
       project_id: null,
       overwrite: false,
       unticked: [],
-    } as BackdatedValues,
+    } as PastDaysValues,
     async request({ project_id }) {
       const [person] = rows;
       if (!person) return undefined;
@@ -75,7 +75,7 @@ export function BackdatedScreen({ route, navigation }: ScreenProps<'Backdated'>)
   });
   useDiscardGuard(form.hasUnsavedInput, form.saver);
 
-  const values = useWatch({ control: form.control }) as BackdatedValues;
+  const values = useWatch({ control: form.control }) as PastDaysValues;
   const { staff_id, from, to, weekdays, mark, overwrite, unticked } = values;
   const problem = rangeProblem(values, today);
   const wanted = staff_id !== null && !problem && call(timesheetRoutes.days, { query: { staff_id, from, to } });
@@ -91,13 +91,13 @@ export function BackdatedScreen({ route, navigation }: ScreenProps<'Backdated'>)
       : { ...mark, replaces_version: overwrite ? row.entry?.version : undefined };
   }
   const totals = totalsOf(rows, tickOf);
-  const summary = summarise(locale, totals, t('timesheet.backdated.entries', { count: totals.written }));
+  const summary = summarise(locale, totals, t('timesheet.pastDays.entries', { count: totals.written }));
 
   const toggle = (date: Day): void => form.setValue('unticked', toggled(unticked, date), { shouldDirty: true });
 
   return (
     <Screen
-      title={t('timesheet.backdated.title')}
+      title={t('timesheet.pastDays.title')}
       footer={<SaveBar form={form} summary={summary} disabled={totals.written + totals.skipped === 0} />}
     >
       <ScreenList
@@ -105,14 +105,14 @@ export function BackdatedScreen({ route, navigation }: ScreenProps<'Backdated'>)
         // Until there is something to preview, nothing is loading.
         query={wanted ? query : { ...query, data: [] }}
         rows={rows}
-        header={<BackdatedFields {...{ form, values, problem }} standing={rows.filter(({ entry }) => entry).length} />}
+        header={<PastDaysFields {...{ form, values, problem }} standing={rows.filter(({ entry }) => entry).length} />}
         empty={
           <EmptyState
             icon="calendar-outline"
             message={
               problem
                 ? locale.problem({ code: problem })
-                : t(staff_id ? 'timesheet.backdated.noDates' : 'timesheet.backdated.choosePerson')
+                : t(staff_id ? 'timesheet.pastDays.noDates' : 'timesheet.pastDays.choosePerson')
             }
           />
         }

@@ -13,7 +13,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useNavigate } from '@/navigation/useNavigate';
-import { useAccountPicker } from '../useAccountPicker';
+import { useAccountPicker } from '@/screens/cash';
 import { PayFooter } from './PayFooter';
 import { PayRow } from './PayRow';
 import { PaySettings } from './PaySettings';

@@ -22,11 +22,11 @@ import { nameOf, useSearch } from '@/hooks/useSearch';
 import { themedStyles } from '@/hooks/useTheme';
 import { call } from '@/services/api';
 import { MarkFields } from '../MarkFields';
-import { allWeekdays, toggled, type BackdatedValues } from './values';
+import { allWeekdays, toggled, type PastDaysValues } from './values';
 
 interface Props {
-  form: SaveForm<BackdatedValues>;
-  values: BackdatedValues;
+  form: SaveForm<PastDaysValues>;
+  values: PastDaysValues;
   /** What is wrong with the range. */
   problem: ErrorCode | undefined;
   /** How many of the dates already have an entry. */
@@ -36,7 +36,7 @@ interface Props {
 const dirty = { shouldDirty: true };
 const rangeNames = ['thisWeek', 'thisMonth', 'lastMonth'] as const;
 
-export function BackdatedFields({ form, values, problem, standing }: Props): ReactElement {
+export function PastDaysFields({ form, values, problem, standing }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const styles = useStyles();
@@ -58,7 +58,7 @@ export function BackdatedFields({ form, values, problem, standing }: Props): Rea
   return (
     <>
       <Card style={styles.card}>
-        <PickField form={form} name="staff_id" label={t('timesheet.backdated.person')} options={people} />
+        <PickField form={form} name="staff_id" label={t('timesheet.pastDays.person')} options={people} />
         <Segmented
           label={t('statement.period')}
           segments={rangeNames.map((value) => ({ value, label: t(`common.${value}`) }))}
@@ -74,7 +74,7 @@ export function BackdatedFields({ form, values, problem, standing }: Props): Rea
             ))}
           </Row>
         </FieldFrame>
-        <FieldFrame label={t('timesheet.backdated.weekdays')}>
+        <FieldFrame label={t('timesheet.pastDays.weekdays')}>
           <Row gap="none" style={styles.weekdays}>
             {allWeekdays.map((weekday) => {
               const isTicked = values.weekdays.includes(weekday);
@@ -99,14 +99,14 @@ export function BackdatedFields({ form, values, problem, standing }: Props): Rea
           <PickField form={form} name="project_id" label={t('common.project')} options={projects} />
         )}
       </Card>
-      <SectionTitle title={t('timesheet.backdated.preview')} />
+      <SectionTitle title={t('timesheet.pastDays.preview')} />
       {standing > 0 && (
         <Card style={styles.warning}>
           <CheckField
             form={form}
             name="overwrite"
             label={t('timesheet.overwrite')}
-            hint={t(values.overwrite ? 'timesheet.backdated.standingReplaced' : 'timesheet.backdated.standingSkipped', {
+            hint={t(values.overwrite ? 'timesheet.pastDays.standingReplaced' : 'timesheet.pastDays.standingSkipped', {
               count: standing,
             })}
           />

@@ -2,7 +2,7 @@ import { PastDays, savedEntries } from '../pages/timesheet';
 import { expect, test } from '../support/fixtures';
 
 test(
-  '3. Backdating over a day that has an entry writes four and skips one',
+  '3. Entering past days over one that has an entry writes four and skips one',
   { tag: '@desktop' },
   async ({ app, owner }) => {
     await owner.mark(await owner.addStaff(), '2024-03-03', { day_type: 'half' });

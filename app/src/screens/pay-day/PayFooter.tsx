@@ -3,8 +3,8 @@ import { Button } from '@/components/Button';
 import { SaveBar } from '@/components/form/SaveBar';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
-import { BelowZero } from '../BelowZero';
 import { isInDoubt } from '@/hooks/useHeld';
+import { BelowZero } from '@/screens/cash';
 import type { PayDay } from './usePayDay';
 
 /** The warnings stand here rather than under the list, where a long crew would push them out of sight. */

@@ -45,7 +45,7 @@ export function PreviewRow({ row, tick, problem, onToggle }: Props): ReactElemen
         )}
       </Column>
       <Text variant="strong" color={isWritten ? 'text' : 'muted'} tabular>
-        {amount ? money(amount) : tick && !isWritten && t('timesheet.backdated.skipped')}
+        {amount ? money(amount) : tick && !isWritten && t('timesheet.pastDays.skipped')}
       </Text>
     </Touchable>
   );

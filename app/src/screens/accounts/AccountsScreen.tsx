@@ -11,8 +11,7 @@ import { ListRow } from '@/components/ListRow';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useNavigate } from '@/navigation/useNavigate';
-import { AccountSheet } from './AccountSheet';
-import { useAccounts } from './useAccounts';
+import { AccountSheet, useAccounts } from '@/screens/cash';
 
 const tiles = { cash: { name: 'wallet', tone: 'green' }, bank: { name: 'business', tone: 'indigo' } } as const;
 

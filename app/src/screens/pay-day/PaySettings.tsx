@@ -10,8 +10,8 @@ import { Touchable } from '@/components/Touchable';
 import { radius, size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
+import { useAccounts } from '@/screens/cash';
 import { joinFacts } from '@/utils/join-facts';
-import { useAccounts } from '../useAccounts';
 import type { PayDay } from './usePayDay';
 
 function Setting({ label, children }: { label: string; children: ReactNode }): ReactElement {

@@ -1,0 +1,2 @@
+export { AccountScreen as Account } from './AccountScreen';
+export { AccountsScreen as Accounts } from './AccountsScreen';

@@ -1,0 +1,2 @@
+export { MembersScreen as Members } from './MembersScreen';
+export { SettingsScreen as Settings } from './SettingsScreen';

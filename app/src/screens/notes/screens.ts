@@ -1,0 +1,1 @@
+export { NotesScreen as Notes } from './NotesScreen';

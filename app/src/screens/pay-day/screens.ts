@@ -1,0 +1,1 @@
+export { PayDayScreen as PayDay } from './PayDayScreen';

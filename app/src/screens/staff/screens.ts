@@ -1,0 +1,3 @@
+export { MyAccountScreen as MyAccount } from './MyAccountScreen';
+export { PersonScreen as Person } from './PersonScreen';
+export { StaffListScreen as StaffList } from './StaffListScreen';

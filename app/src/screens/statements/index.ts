@@ -1,0 +1,4 @@
+export { PartyPayments } from './PartyPayments';
+export { SummaryExport } from './SummaryExport';
+export { SummaryList } from './SummaryList';
+export { useSummary, type Summary } from './useSummary';
