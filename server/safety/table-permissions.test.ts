@@ -47,7 +47,7 @@ const matrix = {
   ...each('statement_lines statement_lines_oldest_first statement_lines_newest_first', {
     select: orViewer(sees('staff', 'cash', 'given', 'taken')),
   }),
-  ...each('private.movement_lines private.all_lines private.my_lines', {}),
+  ...each('private.named_movements private.movement_lines private.all_lines private.my_lines', {}),
   ...each('history history_rows', { select: seesHistory }),
   history_subjects: { select: sees('timesheet', 'staff', 'cash') },
   ...each('private.tracked_tables private.tracked_columns private.undo_rules private.topics private.first_names', {}),

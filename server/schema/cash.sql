@@ -134,14 +134,17 @@ from cash_movements
 where company_id = (select my_company()) and ref_id is not null
   and (array[party_module(kind)] <@ (select my_modules('view')) or staff_id = (select my_staff_id()));
 
--- `cash` shows the other party's name and nothing else about them.
-create view movement_parties with (security_barrier) as
-select m.id, case m.kind
+create view private.named_movements as
+select m.*, case m.kind
   when 'staff_payment' then (select name from staff where company_id = m.company_id and id = m.ref_id)
   when 'contractor_payment' then (select name from contractors where company_id = m.company_id and id = m.ref_id)
-  when 'collection' then (select name from taken_projects where company_id = m.company_id and id = m.ref_id) end as name
-from cash_movements m
-where m.company_id = (select my_company()) and (select can_view('cash'));
+  when 'collection' then (select name from taken_projects where company_id = m.company_id and id = m.ref_id) end as party_name
+from cash_movements m;
+
+-- `cash` shows the other party's name and nothing else about them.
+create view movement_parties with (security_barrier) as
+select id, party_name as name from private.named_movements
+where company_id = (select my_company()) and (select can_view('cash'));
 
 create view cash_account_rows with (security_invoker) as
 select a.id, a.name, a.type, a.opening_balance, a.opening_balance + t.money_in - t.money_out as balance, a.seq, a.version

@@ -7,15 +7,12 @@ select company_id, id, id as source_id, 'movement' as source, date, seq, kind, d
        ) as for_party,
        -- `cash` shows the other party's name and nothing else about them.
        json_build_object('direction', direction, 'job', null, 'party_name', case kind
-         when 'staff_payment' then (select name from staff where company_id = m.company_id and id = m.ref_id)
-         when 'contractor_payment' then (select name from contractors where company_id = m.company_id and id = m.ref_id)
-         when 'collection' then (select name from taken_projects where company_id = m.company_id and id = m.ref_id)
          when 'transfer' then (
            select a.name from cash_movements other
            join cash_accounts a on a.company_id = other.company_id and a.id = other.cash_account_id
            where other.company_id = m.company_id and other.transfer_pair_id = m.transfer_pair_id and other.id <> m.id)
-         end) as for_account
-from cash_movements m;
+         else party_name end) as for_account
+from private.named_movements m;
 
 -- Every line of every statement. `subject_id` is whose statement it is on, and `amount` what it adds to that balance.
 -- A branch says in `stands` what would be its WHERE, since only bare tables can be merged in the order of their indexes.

@@ -1,16 +1,29 @@
-import type { BodyOf, Route } from '@timesheet/domain/api/route';
+import type { AnswerOf, BodyOf, Only, Route } from '@timesheet/domain/api/route';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { Call } from '@/services/api';
 import type { SaveOutcomes } from './useSave';
 import { useSaveForm, type SaveForm } from './useSaveForm';
 
-interface RecordFormOptions<Row, Values, Create> extends SaveOutcomes<Row> {
-  routes: { create: Create; update: Route };
+/** A form that only edits has no `create`. */
+interface RecordRoutes {
+  create?: Route;
+  update: Route;
+}
+
+type Saved = { id: string; version: number };
+type RowOf<Routes extends RecordRoutes> = AnswerOf<Routes['update']> & Saved;
+type WholeBody<Routes extends RecordRoutes> = BodyOf<
+  Routes['create'] extends Route ? Routes['create'] : Routes['update']
+>;
+type FieldOf<Routes extends RecordRoutes> = keyof BodyOf<Routes['update']> | keyof WholeBody<Routes>;
+
+interface RecordFormOptions<Routes extends RecordRoutes, Values, Body> extends SaveOutcomes<RowOf<Routes>> {
+  routes: Routes;
   /** The row to edit. Without one, the form adds a row. */
-  row: Row | undefined;
-  valuesOf(row: Row | undefined): Values;
-  bodyOf(values: Values): BodyOf<Create>;
+  row: RowOf<Routes> | undefined;
+  valuesOf(row: RowOf<Routes> | undefined): Values;
+  bodyOf(values: Values): Only<Body, FieldOf<Routes>>;
   /** A last question before sending. False keeps the form open. */
   beforeSave?(values: Values): Promise<boolean>;
 }
@@ -24,11 +37,10 @@ const differences = <Fields extends object>(next: Fields, base: Fields): Partial
  * Adds or edits one row. An edit sends only what the user changed, with the version that they saw. If someone else
  * got there first, the form shows their values and keeps the user's, and saving again applies them.
  */
-export function useRecordForm<
-  Row extends { id: string; version: number },
-  Values extends FieldValues,
-  Create extends Route,
->(options: RecordFormOptions<Row, Values, Create>): SaveForm<Values> {
+export function useRecordForm<Routes extends RecordRoutes, Values extends FieldValues, Body extends WholeBody<Routes>>(
+  options: RecordFormOptions<Routes, Values, Body>,
+): SaveForm<Values> {
+  type Row = RowOf<Routes>;
   const { routes, valuesOf, bodyOf } = options;
   const [seen, setSeen] = useState(options.row);
   const [theirs, setTheirs] = useState<Partial<Values>>();
@@ -37,9 +49,10 @@ export function useRecordForm<
     defaults: valuesOf(seen),
     async request(values): Promise<Call<Row> | undefined> {
       if (options.beforeSave && !(await options.beforeSave(values))) return undefined;
-      if (!seen) return { route: routes.create, body: bodyOf(values) };
+      if (!seen) return routes.create && { route: routes.create, body: bodyOf(values) };
+      const { id, version }: Saved = seen;
       const changes = differences(bodyOf(values) as object, bodyOf(valuesOf(seen)) as object);
-      return { route: routes.update, id: seen.id, body: { ...changes, version: seen.version } };
+      return { route: routes.update, id, body: { ...changes, version } };
     },
     onSaved: options.onSaved,
     onRefused(error) {

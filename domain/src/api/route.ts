@@ -32,6 +32,9 @@ type QuerySent<R> = R extends { query: infer Query extends z.ZodType }
 export type BodyOf<R> = R extends { body: infer Body extends z.ZodType } ? z.input<Body> : undefined;
 export type AnswerOf<R> = R extends { response: infer Response extends z.ZodType } ? z.output<Response> : void;
 
+/** Refuses a key that is not allowed, also in a value that is not written out in the call. */
+export type Only<Given, Allowed> = Given & Record<Exclude<keyof Given, Allowed>, never>;
+
 /** What a client sends to a route. */
 export type Sent<R extends Route> = IdOf<R> &
   QuerySent<R> &

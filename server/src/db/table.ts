@@ -1,4 +1,4 @@
-import type { AnswerOf, Page, Route } from '@timesheet/domain/api/route';
+import type { AnswerOf, Only, Page, Route } from '@timesheet/domain/api/route';
 import pg from 'pg';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { Refusal } from '../refusal';
@@ -30,8 +30,6 @@ export type ViewWith<Field> = {
   [Name in keyof Relations]: [Field] extends [Relations[Name]] ? Name : never;
 }[keyof Relations];
 
-/** Refuses a key that is not allowed, also in a value that is not written out in the call. */
-export type Only<Given, Allowed> = Given & Record<Exclude<keyof Given, Allowed>, never>;
 export type Filter<View extends keyof Relations> =
   Relations[View] | keyof PageRequest | ('date' extends Relations[View] ? 'from' | 'to' : never);
 

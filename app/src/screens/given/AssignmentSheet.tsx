@@ -7,9 +7,8 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { decimalIn } from '@/components/form/NumberInput';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
-import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
-import { Sheet } from '@/components/overlays/Sheet';
+import { RecordSheet } from '@/components/form/RecordSheet';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
@@ -17,7 +16,6 @@ import { useCan } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { call } from '@/services/api';
 import { HistoryButton } from '@/components/HistoryButton';
-import { useFirstFresh } from '@/hooks/useHeld';
 import { JobFacts } from './JobFacts';
 import { OverPriceNotice } from './OverPriceNotice';
 import { PlaceFields } from './PlaceFields';
@@ -26,16 +24,16 @@ import { statusChoices } from './statuses';
 /** Edits or deletes an assignment. It is read-only without the right to change it. */
 export function AssignmentSheet({ id, onClose }: { id: string; onClose(): void }): ReactElement {
   const { t } = useLocale();
-  const canEdit = useCan(assignmentRoutes.update.access);
-  const loaded = useApi(call(assignmentRoutes.get, { id }));
-  const [job] = useFirstFresh(loaded);
-  if (job && canEdit) return <AssignmentForm job={job} onClose={onClose} />;
   return (
-    <Sheet title={t('given.job')} actions={<HistoryButton rowId={id} />} onClose={onClose}>
-      <Loaded query={{ ...loaded, data: job }}>
-        {(shown) => <JobFacts job={shown} whole withProject withStatus />}
-      </Loaded>
-    </Sheet>
+    <RecordSheet
+      query={useApi(call(assignmentRoutes.get, { id }))}
+      title={() => t('given.job')}
+      rowId={id}
+      canEdit={useCan(assignmentRoutes.update.access)}
+      form={(job) => <AssignmentForm job={job} onClose={onClose} />}
+      facts={(job) => <JobFacts job={job} whole withProject withStatus />}
+      onClose={onClose}
+    />
   );
 }
 

@@ -23,10 +23,10 @@ const timeZoneOptions = (current: string): Option[] =>
 export function CompanySheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useLocale();
   const { company } = useMe();
-  const form = useRecordForm<Company, Values, typeof companyRoutes.update>({
-    routes: { create: companyRoutes.update, update: companyRoutes.update },
+  const form = useRecordForm({
+    routes: { update: companyRoutes.update },
     row: company,
-    valuesOf: ({ name, address, phone, tax_no, time_zone } = company) => ({
+    valuesOf: ({ name, address, phone, tax_no, time_zone }: Company = company): Values => ({
       name,
       address: address ?? '',
       phone: phone ?? '',

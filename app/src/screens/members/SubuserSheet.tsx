@@ -24,14 +24,14 @@ export function SubuserSheet({ member, onClose }: { member?: Member; onClose(): 
   const locale = useLocale();
   const { t } = locale;
   const [issued, setIssued] = useState<MemberWithCode>();
-  const form = useRecordForm<Member, Values, typeof memberRoutes.invite>({
+  const form = useRecordForm({
     routes: { create: memberRoutes.invite, update: memberRoutes.update },
     row: member,
-    valuesOf: (row) => ({
+    valuesOf: (row): Values => ({
       name: row?.name ?? '',
       ...(row?.permissions ?? presets.foreman),
     }),
-    bodyOf: ({ name, ...permissions }) => ({ role: 'subuser', name, permissions }),
+    bodyOf: ({ name, ...permissions }) => ({ role: 'subuser' as const, name, permissions }),
     onSaved: member ? onClose : setIssued,
   });
   const chosenPreset = presetOf(useWatch({ control: form.control }) as Values);

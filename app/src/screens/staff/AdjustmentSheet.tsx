@@ -10,13 +10,12 @@ import { NumberField } from '@/components/form/NumberField';
 import { decimalIn } from '@/components/form/NumberInput';
 import { TextField } from '@/components/form/TextField';
 import { HistoryButton } from '@/components/HistoryButton';
-import { LoadState } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
-import { Sheet } from '@/components/overlays/Sheet';
+import { RecordSheet } from '@/components/form/RecordSheet';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
-import { isInDoubt, useFirstFresh, useHeld } from '@/hooks/useHeld';
+import { isInDoubt, useHeld } from '@/hooks/useHeld';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -31,23 +30,25 @@ interface Props {
 
 const kinds = ['bonus', 'deduction', 'opening'] as const;
 
-/** Edits or deletes a saved adjustment, and is read-only without the right to. */
+/** Edits or deletes a saved adjustment, and is read-only in closed books or without the right to. */
 export function AdjustmentSheet({ id, ...props }: Props & { id: string }): ReactElement {
   const { t, day, money } = useLocale();
-  const query = useApi(call(adjustmentRoutes.get, { id }));
-  const [adjustment] = useFirstFresh(query);
-  const canEdit = useCan(adjustmentRoutes.update.access);
-  if (adjustment && canEdit) return <AdjustmentForm {...props} adjustment={adjustment} />;
   return (
-    <Sheet title={adjustment ? t(`adjustmentKinds.${adjustment.kind}`) : props.person.name} onClose={props.onClose}>
-      {!adjustment && <LoadState query={{ ...query, data: undefined }} />}
-      {adjustment && (
+    <RecordSheet
+      query={useApi(call(adjustmentRoutes.get, { id }))}
+      title={(adjustment) => (adjustment ? t(`adjustmentKinds.${adjustment.kind}`) : props.person.name)}
+      rowId={id}
+      canEdit={useCan(adjustmentRoutes.update.access)}
+      dateOf={({ date }) => date}
+      form={(adjustment) => <AdjustmentForm {...props} adjustment={adjustment} />}
+      facts={({ amount, date, description }) => (
         <>
-          <Text variant="figure">{money(adjustment.amount)}</Text>
-          <Text color="muted">{joinFacts(day(adjustment.date), adjustment.description)}</Text>
+          <Text variant="figure">{money(amount)}</Text>
+          <Text color="muted">{joinFacts(day(date), description)}</Text>
         </>
       )}
-    </Sheet>
+      onClose={props.onClose}
+    />
   );
 }
 

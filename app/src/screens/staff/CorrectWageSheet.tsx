@@ -29,7 +29,7 @@ export function CorrectWageSheet({ wage, wages, onSaved, onClose }: Props): Reac
   const replacement = replacementOf(wages, wage);
 
   const form = useRecordForm({
-    routes: { create: wageRoutes.update, update: wageRoutes.update },
+    routes: { update: wageRoutes.update },
     row: wage,
     valuesOf: (row = wage) => ({ amount: row.amount }),
     bodyOf: (values) => values,

@@ -54,8 +54,8 @@ export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props):
     return wage_from ?? (wages ? defaultWageDate(wages, start_date, today) : today);
   }
 
-  const form = useRecordForm<Person, Values, typeof staffRoutes.create>({
-    routes: staffRoutes,
+  const form = useRecordForm({
+    routes: { update: staffRoutes.update },
     row: person,
     valuesOf: (row = person) => valuesOf(row),
     bodyOf(values) {

@@ -33,3 +33,15 @@ test('a staff viewer lands on their own month', async () => {
   expect(await screen.findByRole('button', { name: /^Today, .*Half day/ })).toBeOnTheScreen();
   await expectBalance('₺500.00');
 });
+
+test('a bonus in closed books opens as facts, and says why', async () => {
+  const owner = await signUp();
+  const { id } = await owner.addStaff();
+  await owner.post('/staff-adjustments', { staff_id: id, date: owner.today, kind: 'bonus', amount: '250' });
+  await owner.patch('/company', { closed_through: owner.today });
+  await openApp(owner, `/staff/${id}?tab=payments`);
+
+  await press(/^Bonus/);
+  expect(await screen.findByText(/^The books are closed through/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});

@@ -11,16 +11,14 @@ import { decimalIn } from '@/components/form/NumberInput';
 import { TextField } from '@/components/form/TextField';
 import { HistoryButton } from '@/components/HistoryButton';
 import { Column, Row } from '@/components/layout/Stack';
-import { LoadState } from '@/components/Loaded';
-import { Sheet } from '@/components/overlays/Sheet';
+import { RecordSheet } from '@/components/form/RecordSheet';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
-import { useAll } from '@/hooks/useApi';
+import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { call } from '@/services/api';
-import { useFirstFresh } from '@/hooks/useHeld';
 
 interface Props {
   projectId: string;
@@ -102,16 +100,17 @@ function WorkItemFacts({ item }: { item: WorkItem }): ReactElement {
 export function WorkItemSheet({ id, ...props }: Props & { id?: string }): ReactElement {
   const { t } = useLocale();
   const canEdit = useCan(workItemRoutes.update.access);
-  const items = useAll(id && call(workItemRoutes.list, { query: { project_id: props.projectId } }));
-  const [loaded] = useFirstFresh(items);
-  const item = loaded?.find((row) => row.id === id);
-
-  if (canEdit && (item || !id)) return <WorkItemForm {...props} item={item} />;
+  const query = useApi(id && call(workItemRoutes.get, { id }));
+  if (!id) return <WorkItemForm {...props} />;
   return (
-    <Sheet title={t('taken.item')} onClose={props.onClose}>
-      <LoadState query={{ ...items, data: loaded }} />
-      {item ? <WorkItemFacts item={item} /> : loaded && <Text color="muted">{t('errors.not_found')}</Text>}
-    </Sheet>
+    <RecordSheet
+      {...{ query, canEdit }}
+      title={() => t('taken.item')}
+      rowId={id}
+      form={(item) => <WorkItemForm {...props} item={item} />}
+      facts={(item) => <WorkItemFacts item={item} />}
+      onClose={props.onClose}
+    />
   );
 }
 

@@ -18,7 +18,7 @@ import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
 import { EntrySheet } from '../EntrySheet';
-import { useClosedBooks } from '../useClosedBooks';
+import { useClosedBooks } from '@/hooks/useClosedBooks';
 import { useRowScrolling } from '../useRowScrolling';
 import { CrewFooter } from './CrewFooter';
 import { CrewRow } from './CrewRow';
