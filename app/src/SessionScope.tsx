@@ -8,6 +8,7 @@ import { MeContext } from '@/hooks/useMe';
 import { refreshMe } from '@/services/api';
 import { closeOverlays, showToast } from '@/services/overlays';
 import { createQueryClient, isCurrentScope, persistenceFor, scopeOf } from '@/services/query-cache';
+import { keepScreenFresh } from '@/services/refreshing';
 import { followOtherWindows, useSession } from '@/services/session';
 
 const refreshInterval = 60_000;
@@ -44,6 +45,7 @@ function usePermissionsNotice(): void {
 function Cache({ scope, children }: { scope: string; children: ReactNode }): ReactElement {
   const [client] = useState(createQueryClient);
   const [persistence] = useState(() => persistenceFor(scope));
+  useEffect(() => keepScreenFresh(client), [client]);
 
   useEffect(() => {
     // A new permission can reveal amounts that were loaded as hidden.

@@ -22,9 +22,14 @@ begin
   if tg_op <> 'INSERT' then
     perform private.require_open(company_id, min(date)) from old_rows group by company_id;
   end if;
-  if tg_op <> 'DELETE' then
+  if tg_op = 'INSERT' then
     perform private.require_not_future(company_id, max(date)), private.require_open(company_id, min(date))
     from new_rows group by company_id;
+  elsif tg_op = 'UPDATE' then
+    -- Only a date that is being set: a change of time zone can leave a saved one after today.
+    perform private.require_not_future(company_id, max(date)), private.require_open(company_id, min(date))
+    from (select company_id, id, date from new_rows except select company_id, id, date from old_rows) moved
+    group by company_id;
   end if;
   return null;
 end $$;

@@ -33,7 +33,7 @@ create trigger total_adjustments after insert or update or delete on staff_adjus
   execute function private.total_adjustments();
 
 create view staff_rows with (security_invoker) as
-select s.id, s.name, s.start_date, s.active, wage.amount as daily_wage, t.balance, s.seq, s.version
+select s.id, s.name, s.start_date, s.active, wage.amount as daily_wage, t.earned, t.balance, s.seq, s.version
 from staff s
 left join staff_totals t on t.company_id = s.company_id and t.staff_id = s.id
 cross join (select (select today()) as day) today

@@ -35,17 +35,14 @@ export function PeriodFilter({ when, onChange, children }: Props): ReactElement 
       {typeof when === 'object' && (
         <Row wrap>
           <Column style={styles.date}>
-            <DateInput
-              label={t('common.from')}
-              value={when.from}
-              onChange={(from) => onChange({ from, to: from > when.to ? from : when.to })}
-            />
+            <DateInput label={t('common.from')} value={when.from} onChange={(from) => onChange({ ...when, from })} />
           </Column>
           <Column style={styles.date}>
             <DateInput
               label={t('common.to')}
               value={when.to}
-              onChange={(to) => onChange({ from: to < when.from ? to : when.from, to })}
+              onChange={(to) => onChange({ ...when, to })}
+              error={when.to < when.from ? t('errors.ends_before_start') : undefined}
             />
           </Column>
         </Row>

@@ -12,35 +12,29 @@ interface ActionOptions<Answer> {
 
 interface Action {
   run<Answer>(request: Call<Answer>, options?: ActionOptions<Answer>): Promise<void>;
-  /** Deletes after a question whose message names what will go and which balance will change. */
-  remove(request: Call, question: Pick<Question, 'title' | 'message'>, onDone?: () => void): Promise<void>;
   /** A toast's button that takes a save back. It still works after the screen has closed. */
   undoAction(changeId: string): Toast['action'];
   isRunning: boolean;
   canRun: boolean;
 }
 
-/** A write that has no form: a delete, a change of status, an undo. A failure shows as a toast. */
+/** A write that has no form: a change of status, an undo. A failure shows as a toast. */
 export function useAction(): Action {
   const { t, problem } = useLocale();
-  const { save, retry, isSaving, canSave } = useSave();
+  const { save, isSaving, canSave } = useSave();
 
   const run: Action['run'] = async (request, { question, onDone } = {}) => {
     if (question && !(await confirm(question))) return;
+    const retry = { label: t('common.retry'), onPress: () => void run(request, { onDone }) };
     await save(request, {
+      subject: JSON.stringify([request.route.method, request.route.path, request.id, request.query, request.body]),
       onSaved: onDone,
-      onRefused: (error) =>
-        showToast({
-          message: problem(error),
-          action: error.isIndefinite ? { label: t('common.retry'), onPress: retry } : undefined,
-        }),
+      onRefused: (error) => showToast({ message: problem(error), action: error.isIndefinite ? retry : undefined }),
     });
   };
 
   return {
     run,
-    remove: (request, question, onDone) =>
-      run(request, { question: { ...question, confirmLabel: t('common.delete'), destructive: true }, onDone }),
     undoAction: (change_id) => ({
       label: t('common.undo'),
       onPress: () =>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  keepPreviousData,
   skipToken,
   useInfiniteQuery,
   useQuery,
@@ -13,6 +12,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { pageCall, send, sendForAllPages, type Call } from '@/services/api';
 import { ApiError } from '@/services/api-error';
 import { freshFor } from '@/services/query-cache';
+import { together } from '@/services/refreshing';
 
 /** Server data for a screen. The last loaded answer stays readable offline and after a failed refresh. */
 export interface Loadable<Data> {
@@ -20,8 +20,6 @@ export interface Loadable<Data> {
   error: ApiError | null;
   /** Whether a request is under way. */
   isLoading: boolean;
-  /** With `keepPrevious`: the data answers the request before this one. */
-  isPrevious: boolean;
   reload(): void;
 }
 
@@ -31,33 +29,26 @@ export interface PagedList<Answer extends Page<unknown>> extends Loadable<Answer
   loadMore(): void;
 }
 
-interface Options {
-  /** Shows the last answer while the next one loads, as when a filter changes. */
-  keepPrevious?: boolean;
-}
-
 /** Anything falsy in place of a call loads nothing. */
 type MaybeCall<Answer> = Call<Answer> | false | null | undefined | '';
 
 const keyOf = (shape: string, request: MaybeCall<unknown>): QueryKey =>
   request ? [request.route.path, shape, request.id ?? null, request.query ?? request.body ?? {}] : [shape];
 
-type Result<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching' | 'isPlaceholderData' | 'isPaused'> & {
+type Result<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & {
   refetch(): unknown;
 };
 
 function loadable<Data>(result: Result<Data>): Loadable<Data> {
   const error = result.error && ApiError.from(result.error);
-  // What is gone or no longer permitted must not linger, nor may another request's answer stand in for good.
-  const isGone = error?.isGone || (result.isPlaceholderData && result.isPaused);
   return {
-    data: isGone ? undefined : result.data,
+    // What is gone or no longer permitted must not linger.
+    data: error?.isGone ? undefined : result.data,
     error,
     // A getter, so that only the screens that ask are drawn again at each refresh.
     get isLoading() {
       return result.isFetching;
     },
-    isPrevious: result.isPlaceholderData,
     reload: () => void result.refetch(),
   };
 }
@@ -65,11 +56,10 @@ function loadable<Data>(result: Result<Data>): Loadable<Data> {
 interface QueryOptions {
   queryKey: QueryKey;
   enabled(): boolean;
-  placeholderData?: typeof keepPreviousData;
 }
 
 /** Screens out of view stay mounted and load nothing. They catch up when they are shown, without being drawn again for it. */
-function useQueryOptions(queryKey: QueryKey, { keepPrevious }: Options): QueryOptions {
+function useQueryOptions(queryKey: QueryKey): QueryOptions {
   const navigation = useNavigation();
   const client = useQueryClient();
   const catchUp = useEffectEvent(() =>
@@ -82,31 +72,27 @@ function useQueryOptions(queryKey: QueryKey, { keepPrevious }: Options): QueryOp
   return {
     queryKey,
     enabled: () => navigation.isFocused(),
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
 }
 
-export function useApi<Answer>(request: MaybeCall<Answer>, options: Options = {}): Loadable<Answer> {
-  const queryFn = request ? () => send(request) : skipToken;
-  return loadable<Answer>(useQuery({ queryFn, ...useQueryOptions(keyOf('one', request), options) }));
+export function useApi<Answer>(request: MaybeCall<Answer>): Loadable<Answer> {
+  const queryFn = request ? () => together(send(request)) : skipToken;
+  return loadable<Answer>(useQuery({ queryFn, ...useQueryOptions(keyOf('one', request)) }));
 }
 
 /** Every row of a list that is searched and sorted on the device: people, accounts, projects. */
-export function useAll<Row>(request: MaybeCall<Page<Row>>, options: Options = {}): Loadable<Row[]> {
-  const queryFn = request ? async () => (await sendForAllPages(request)).items : skipToken;
-  return loadable<Row[]>(useQuery({ queryFn, ...useQueryOptions(keyOf('all', request), options) }));
+export function useAll<Row>(request: MaybeCall<Page<Row>>): Loadable<Row[]> {
+  const queryFn = request ? async () => (await together(sendForAllPages(request))).items : skipToken;
+  return loadable<Row[]>(useQuery({ queryFn, ...useQueryOptions(keyOf('all', request)) }));
 }
 
 /** A list that grows with the years, loaded as it is scrolled. */
-export function usePages<Answer extends Page<unknown>>(
-  request: Call<Answer>,
-  options: Options = {},
-): PagedList<Answer> {
+export function usePages<Answer extends Page<unknown>>(request: Call<Answer>): PagedList<Answer> {
   const result = useInfiniteQuery({
-    queryFn: ({ pageParam }) => send(pageCall(request, pageParam, 50)),
+    queryFn: ({ pageParam }) => together(send(pageCall(request, pageParam, 50))),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next_cursor,
-    ...useQueryOptions(keyOf('pages', request), options),
+    ...useQueryOptions(keyOf('pages', request)),
   });
   const pages = result.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);

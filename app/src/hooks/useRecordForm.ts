@@ -2,6 +2,8 @@ import type { AnswerOf, BodyOf, Only, Route } from '@timesheet/domain/api/route'
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { Call } from '@/services/api';
+import type { ApiError } from '@/services/api-error';
+import { useDelete, type DeleteQuestion, type SavedRow } from './useDelete';
 import type { SaveOutcomes } from './useSave';
 import { useSaveForm, type SaveForm } from './useSaveForm';
 
@@ -9,10 +11,10 @@ import { useSaveForm, type SaveForm } from './useSaveForm';
 interface RecordRoutes {
   create?: Route;
   update: Route;
+  remove?: Route;
 }
 
-type Saved = { id: string; version: number };
-type RowOf<Routes extends RecordRoutes> = AnswerOf<Routes['update']> & Saved;
+type RowOf<Routes extends RecordRoutes> = AnswerOf<Routes['update']> & SavedRow;
 type WholeBody<Routes extends RecordRoutes> = BodyOf<
   Routes['create'] extends Route ? Routes['create'] : Routes['update']
 >;
@@ -28,43 +30,68 @@ interface RecordFormOptions<Routes extends RecordRoutes, Values, Body> extends S
   beforeSave?(values: Values): Promise<boolean>;
 }
 
+export interface RecordForm<Values extends FieldValues, Row> extends SaveForm<Values> {
+  /** The saved row as the form last showed it. */
+  row: Row | undefined;
+  remove(question: DeleteQuestion, onDeleted?: () => void): Promise<void>;
+}
+
 const differences = <Fields extends object>(next: Fields, base: Fields): Partial<Fields> =>
   Object.fromEntries(
     Object.entries(next).filter(([name, value]) => value !== Reflect.get(base, name)),
   ) as Partial<Fields>;
 
 /**
- * Adds or edits one row. An edit sends only what the user changed, with the version that they saw. If someone else
+ * Adds, edits or deletes one row. An edit sends only what the user changed, with the version that they saw. If someone else
  * got there first, the form shows their values and keeps the user's, and saving again applies them.
  */
 export function useRecordForm<Routes extends RecordRoutes, Values extends FieldValues, Body extends WholeBody<Routes>>(
   options: RecordFormOptions<Routes, Values, Body>,
-): SaveForm<Values> {
+): RecordForm<Values, RowOf<Routes>> {
   type Row = RowOf<Routes>;
   const { routes, valuesOf, bodyOf } = options;
   const [seen, setSeen] = useState(options.row);
   const [theirs, setTheirs] = useState<Partial<Values>>();
 
-  const form: SaveForm<Values> = useSaveForm({
+  function changeTo(saved: Row, values: Values): Call<Row> {
+    const { id, version }: SavedRow = saved;
+    const changes = differences(bodyOf(values) as object, bodyOf(valuesOf(saved)) as object);
+    return { route: routes.update, id, body: { ...changes, version } };
+  }
+
+  function onRefused(error: ApiError): void {
+    if (error.code === 'stale_version') {
+      const current = error.current as Row;
+      const mine = differences(form.getValues(), valuesOf(seen));
+      setTheirs(differences(valuesOf(current), valuesOf(seen)));
+      setSeen(current);
+      form.reset({ ...valuesOf(current), ...mine }, { keepDefaultValues: true });
+    }
+    options.onRefused?.(error);
+  }
+
+  const form: SaveForm<Values> = useSaveForm<Values, Row>({
     defaults: valuesOf(seen),
-    async request(values): Promise<Call<Row> | undefined> {
+    async request(values) {
       if (options.beforeSave && !(await options.beforeSave(values))) return undefined;
-      if (!seen) return routes.create && { route: routes.create, body: bodyOf(values) };
-      const { id, version }: Saved = seen;
-      const changes = differences(bodyOf(values) as object, bodyOf(valuesOf(seen)) as object);
-      return { route: routes.update, id, body: { ...changes, version } };
+      return seen ? changeTo(seen, values) : routes.create && { route: routes.create, body: bodyOf(values) };
+    },
+    amend(saved) {
+      setSeen(saved);
+      return changeTo(saved, form.getValues());
     },
     onSaved: options.onSaved,
-    onRefused(error) {
-      if (error.code === 'stale_version') {
-        const current = error.current as Row;
-        const mine = differences(form.getValues(), valuesOf(seen));
-        setTheirs(differences(valuesOf(current), valuesOf(seen)));
-        setSeen(current);
-        form.reset({ ...valuesOf(current), ...mine }, { keepDefaultValues: true });
-      }
-      options.onRefused?.(error);
-    },
+    onRefused,
   });
-  return { ...form, theirs };
+  const deleteRow = useDelete(form.saver);
+
+  return {
+    ...form,
+    theirs,
+    row: seen,
+    async remove(question, onDeleted) {
+      if (routes.remove && seen)
+        await deleteRow(routes.remove, seen, question, { onSaved: () => onDeleted?.(), onRefused });
+    },
+  };
 }

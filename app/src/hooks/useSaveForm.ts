@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import type { Call } from '@/services/api';
-import { useSave, type SaveOutcomes, type Saver } from './useSave';
+import { useSave, type SaveOptions, type Saver } from './useSave';
 
 /** What the field components, `FormSheet` and `SaveError` take. */
 export interface SaveForm<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -15,7 +15,7 @@ export interface SaveForm<Values extends FieldValues> extends UseFormReturn<Valu
   theirs?: Partial<Values>;
 }
 
-interface SaveFormOptions<Values extends FieldValues, Answer> extends SaveOutcomes<Answer> {
+interface SaveFormOptions<Values extends FieldValues, Answer> extends Omit<SaveOptions<Answer>, 'subject'> {
   defaults: Values;
   /** Name the form's fields as the body's, and each error lands beside its field. Nothing is sent for `undefined`. */
   request(values: Values): Call<Answer> | undefined | Promise<Call<Answer> | undefined>;
@@ -41,6 +41,7 @@ export function useSaveForm<Values extends FieldValues, Answer>(
     const request = await options.request(form.getValues());
     if (!request) return;
     await saver.save(request, {
+      amend: options.amend,
       onSaved(answer) {
         isSaved.current = true;
         return options.onSaved?.(answer);

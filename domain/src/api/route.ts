@@ -15,6 +15,8 @@ export interface Route {
   body?: z.ZodType;
   /** Without one, the answer is 204. */
   response?: z.ZodType;
+  /** The row that a `stale_version` refusal carries, where it is not the answer. */
+  current?: z.ZodType;
   creates?: boolean;
   /** Fields of the answer that are shown once: a repeated request gets `null` for them. */
   secrets?: readonly string[];
@@ -77,6 +79,8 @@ type Changes<Shape extends z.ZodRawShape> = z.ZodObject<
 export const changesTo = <Shape extends z.ZodRawShape>(fields: Shape): Changes<Shape> =>
   z.strictObject({ ...fields, version }).partial() as Changes<Shape>;
 
+const seenVersion = z.object({ version: z.coerce.number<number>().pipe(version).optional() });
+
 interface Resource<Path, Row, Filters, Create, Update> {
   path: Path;
   /** Completes the routes' summaries: "a contractor". */
@@ -110,7 +114,7 @@ export interface CrudRoutes<
   get: Described & { method: 'GET'; path: `${Path}/:id`; response: Row };
   create: Described & { method: 'POST'; path: Path; body: Create; response: Row; creates: true };
   update: Described & { method: 'PATCH'; path: `${Path}/:id`; body: Update; response: Row };
-  remove: Described & { method: 'DELETE'; path: `${Path}/:id` };
+  remove: Described & { method: 'DELETE'; path: `${Path}/:id`; query: typeof seenVersion; current: Row };
 }
 
 export function crudRoutes<
@@ -130,6 +134,6 @@ export function crudRoutes<
     get: { ...reading, path: one, summary: `Read ${noun}`, response },
     create: { method: 'POST', path, access, summary: `Add ${noun}`, body: resource.create, response, creates: true },
     update: { method: 'PATCH', path: one, access, summary: `Change ${noun}`, body: resource.update, response },
-    remove: { method: 'DELETE', path: one, access, summary: `Delete ${noun}` },
+    remove: { method: 'DELETE', path: one, access, summary: `Delete ${noun}`, query: seenVersion, current: response },
   };
 }

@@ -56,6 +56,9 @@ const movementFields = {
   assignment_id: id.nullish(),
   description,
   expected_balance: balance.optional().meta({ description: "The party's whole balance as the form saw it" }),
+  expected_earned: balance
+    .optional()
+    .meta({ description: "With `expected_balance`: the person's `earned` then. New days then refuse nothing" }),
 };
 const newMovement = z.strictObject(movementFields);
 export type NewMovement = z.output<typeof newMovement>;

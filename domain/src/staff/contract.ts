@@ -9,6 +9,7 @@ const person = z.object({
   daily_wage: out.hiddenMoney,
   start_date: out.day,
   active: z.boolean(),
+  earned: out.hiddenMoney,
   balance: out.hiddenMoney,
   version: out.count,
 });

@@ -134,20 +134,20 @@ export async function changeMovement(db: Queries, id: string, changes: Changes):
   const current = await movements.getUnchanged(db, id, changes.version);
   if (current.kind === 'transfer') return changeTransfer(db, current, changes);
 
-  const { ref_id = current.ref_id, expected_balance, other_account_id, ...columns } = changes;
+  const { ref_id = current.ref_id, expected_balance, expected_earned, other_account_id, ...columns } = changes;
   if (other_account_id) throw Refusal.at('other_account_id', 'not_for_this_kind');
   // A collection's project is its party, and follows `ref_id` rather than staying behind.
   const kept =
     current.kind === 'collection' || changes.kind === 'collection' ? { ...current, project_id: null } : current;
   const next = { ...kept, ...columns, ref_id };
   const party = partyColumns(next, (field) => field);
-  await checkExpectedBalances(db, [{ ref_id, expected_balance }], bareField);
+  await checkExpectedBalances(db, [{ ref_id, expected_balance, expected_earned }], bareField);
   const links = linksOf(next, (field) => field);
   return namingUnknownIds(db, links, () => movements.update(db, id, { ...columns, ...party }));
 }
 
-export async function removeMovement(db: Queries, id: string): Promise<void> {
-  const { transfer_pair_id } = await movements.get(db, id);
+export async function removeMovement(db: Queries, id: string, version?: number): Promise<void> {
+  const { transfer_pair_id } = await movements.getUnchanged(db, id, version);
   if (transfer_pair_id) await db.run(sql`delete from cash_movements where transfer_pair_id = ${transfer_pair_id}`);
   else await movements.remove(db, id);
 }

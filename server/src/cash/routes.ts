@@ -11,7 +11,7 @@ export const cashEndpoints: Endpoint[] = [
   ...crudEndpoints(movements, { list: movementRoutes.list, get: movementRoutes.get }),
   endpoint(movementRoutes.create, ({ db, body }) => addMovement(db, body)),
   endpoint(movementRoutes.update, ({ db, id, body }) => changeMovement(db, id, body)),
-  endpoint(movementRoutes.remove, ({ db, id }) => removeMovement(db, id)),
+  endpoint(movementRoutes.remove, ({ db, id, query }) => removeMovement(db, id, query.version)),
   endpoint(movementRoutes.transfer, ({ db, body }) => addTransfer(db, body)),
   endpoint(movementRoutes.createMany, ({ db, body }) => addMovements(db, body.movements)),
   payDayEndpoint,

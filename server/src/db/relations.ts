@@ -36,7 +36,7 @@ export interface Relations {
   project_totals: 'company_id' | 'project_id' | 'total' | 'collected';
   staff: 'company_id' | 'id' | 'name' | 'start_date' | 'active' | 'seq' | 'version' | 'created_at';
   staff_adjustments: 'company_id' | 'id' | 'staff_id' | 'date' | 'kind' | 'amount' | 'effect' | 'description' | 'seq' | 'version' | 'created_at';
-  staff_rows: 'id' | 'name' | 'start_date' | 'active' | 'daily_wage' | 'balance' | 'seq' | 'version';
+  staff_rows: 'id' | 'name' | 'start_date' | 'active' | 'daily_wage' | 'earned' | 'balance' | 'seq' | 'version';
   staff_totals: 'company_id' | 'staff_id' | 'earned' | 'adjusted' | 'paid' | 'balance' | 'full_days' | 'half_days' | 'double_days' | 'absent_days' | 'overtime_hours';
   statement_lines: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   statement_lines_newest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';

@@ -103,8 +103,8 @@ export class Table<R extends Route, Name extends keyof Relations, View extends V
     return this.get(db, id);
   }
 
-  async remove(db: Queries, id: string): Promise<void> {
-    await this.get(db, id);
+  async remove(db: Queries, id: string, version?: number): Promise<void> {
+    await this.getUnchanged(db, id, version);
     if ((await db.run(sql`delete from ${this.table} where id = ${id}`)) === 0) throw new Refusal('not_permitted');
   }
 }

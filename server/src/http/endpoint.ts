@@ -28,7 +28,7 @@ export const endpoint = <R extends Route>(
 ): Endpoint => ({ route, handle });
 
 type Action = keyof CrudRoutes;
-type Request = MemberContext & { id: string; query: PageRequest; body: Columns };
+type Request = MemberContext & { id: string; query: PageRequest & { version?: number }; body: Columns };
 
 type InputFields<R extends Route> =
   | (Received<R> extends { body: infer Body } ? keyof Body : never)
@@ -58,7 +58,7 @@ export function crudEndpoints<
     get: ({ db, id }) => table.get(db, id),
     create: ({ db, body }) => table.create(db, body as never),
     update: ({ db, id, body }) => table.update(db, id, body as never),
-    remove: ({ db, id }) => table.remove(db, id),
+    remove: ({ db, id, query }) => table.remove(db, id, query.version),
   };
   return Object.entries(handlers).flatMap(([action, handle]) => {
     const route = routes[action as Action];

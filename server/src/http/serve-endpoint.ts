@@ -35,7 +35,8 @@ async function answerTo(request: FastifyRequest, { route, handle }: Endpoint, da
       const answer = await handle(context);
       return route.response ? JSON.stringify(route.response.parse(answer)) : '';
     } catch (error) {
-      if (error instanceof Refusal) error.details.current &&= route.response?.parse(error.details.current);
+      if (error instanceof Refusal)
+        error.details.current &&= (route.current ?? route.response)?.parse(error.details.current);
       throw error;
     }
   };

@@ -29,9 +29,22 @@ export function SaveError({ saver, shownFields, hasFieldError, onRetry }: Props)
     params: error.params,
   });
   return (
-    <Notice kind="error" message={error.code === 'stale_version' ? `${message} ${t('common.saveAgain')}` : message}>
+    <Notice
+      kind="error"
+      message={
+        error.code === 'stale_version'
+          ? `${message} ${t(saver.retryDelete ? 'common.notDeleted' : 'common.saveAgain')}`
+          : message
+      }
+    >
       {error.isIndefinite && (
-        <Button look="plain" tone="red" label={t('common.retry')} disabled={!saver.canSave} onPress={onRetry} />
+        <Button
+          look="plain"
+          tone="red"
+          label={t('common.retry')}
+          disabled={!saver.canSave}
+          onPress={saver.retryDelete ?? onRetry}
+        />
       )}
     </Notice>
   );

@@ -8,6 +8,7 @@ import { useScreenFocus } from '../keyboard';
 import { ToastHost } from '../overlays/ToastHost';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
+import { PullToRefresh } from './PullToRefresh';
 import { Column } from './Stack';
 
 /** How much of the screen's bottom the tab bar covers, not counting the home bar. */
@@ -71,7 +72,7 @@ export function Screen({
 /** Lets a screen's scroll view run under the translucent bars, and keeps its content clear of them. */
 export function useScreenScrolling(): Pick<
   ScrollViewProps,
-  'style' | 'contentContainerStyle' | 'keyboardShouldPersistTaps'
+  'style' | 'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl'
 > {
   const { top, bottom } = useContext(UnderBars);
   return useMemo(
@@ -79,6 +80,7 @@ export function useScreenScrolling(): Pick<
       style: { marginTop: -top, marginBottom: -bottom },
       contentContainerStyle: [styles.readable, { paddingTop: top + space.m, paddingBottom: bottom + space.m }],
       keyboardShouldPersistTaps: 'handled',
+      refreshControl: <PullToRefresh top={top} />,
     }),
     [top, bottom],
   );

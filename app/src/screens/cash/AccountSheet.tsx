@@ -10,7 +10,6 @@ import { decimalIn } from '@/components/form/NumberInput';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -25,7 +24,6 @@ interface Props {
 
 export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): ReactElement {
   const { t, money } = useLocale();
-  const action = useAction();
   const form = useRecordForm({
     routes: accountRoutes,
     row: account,
@@ -45,8 +43,7 @@ export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): 
   const balance = add(account?.balance ?? zero, raisedBy);
 
   const remove = (gone: CashAccount): Promise<void> =>
-    action.remove(
-      call(accountRoutes.remove, { id: gone.id }),
+    form.remove(
       {
         title: t('common.deleteTitle', { name: gone.name }),
         message: t('cash.deleteAccountMessage', { amount: money(gone.balance) }),
@@ -60,7 +57,7 @@ export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): 
       title={t(account ? 'cash.editAccount' : 'cash.addAccount')}
       actions={account && <HistoryButton rowId={account.id} />}
       onClose={() => onClose()}
-      onDelete={account && latest.data && !hasMovements && (() => remove(account))}
+      onDelete={account && latest.data && !hasMovements && (() => remove(form.row ?? account))}
     >
       <TextField form={form} name="name" kind="name" label={t('common.name')} autoFocus={!account} />
       <ChoiceField

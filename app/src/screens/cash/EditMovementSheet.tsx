@@ -2,46 +2,49 @@ import { movementRoutes, type Movement } from '@timesheet/domain/cash/contract';
 import { isPaymentKind } from '@timesheet/domain/cash/rules';
 import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/FormSheet';
-import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
-import { useRecordForm } from '@/hooks/useRecordForm';
-import { call } from '@/services/api';
+import { useRecordForm, type RecordForm } from '@/hooks/useRecordForm';
 import { showToast } from '@/services/overlays';
 import { describeDeletion, movementTitle } from './describe-movement';
 import { HistoryButton } from '@/components/HistoryButton';
-import { bodyOf, flowOf, savedValues } from './movement-values';
+import { bodyOf, flowOf, savedValues, type MovementValues } from './movement-values';
 import { MovementFields } from './MovementFields';
 import { PartyBalance } from './PartyBalance';
 import { useAccounts } from './useAccounts';
 import { isInDoubt, useHeld } from '@/hooks/useHeld';
-import { usePartyBalance, useWorkOptions } from './useMovementParty';
+import { usePartyStanding, useWorkOptions } from './useMovementParty';
+import { useCheckedBalance } from './useCheckedBalance';
 import { useMovementValues } from './useMovementValues';
 
 export function EditMovementSheet({ movement, onClose }: { movement: Movement; onClose(): void }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const action = useAction();
   const { accounts } = useAccounts();
   const closeWith = (message: string): void => {
     showToast({ message });
     onClose();
   };
-  const form = useRecordForm({
+  const party = usePartyStanding(movement);
+  const checked = useCheckedBalance(party);
+  const form: RecordForm<MovementValues, Movement> = useRecordForm({
     routes: movementRoutes,
     row: movement,
     valuesOf: (row = movement) => savedValues(row),
-    bodyOf,
+    bodyOf(values) {
+      const movesBalance = values.amount !== form.row?.amount || values.direction !== form.row.direction;
+      return { ...bodyOf(values), ...(movesBalance && checked.fieldsFor(values.amount)) };
+    },
+    onRefused: checked.onRefused,
     onSaved: () => closeWith(t('common.saved')),
   });
-  const balance = useHeld(usePartyBalance(movement), isInDoubt(form.saver));
+  const balance = useHeld(party?.balance, isInDoubt(form.saver));
   const before = useHeld(movement, isInDoubt(form.saver));
   const after = flowOf(useMovementValues(form));
   const change = after ? { before, after } : {};
 
   const remove = (): Promise<void> =>
-    action.remove(
-      call(movementRoutes.remove, { id: movement.id }),
-      { title: t('cash.deleteMovement'), message: describeDeletion(locale, before, accounts, balance) },
+    form.remove(
+      { title: t('cash.deleteMovement'), message: describeDeletion(locale, form.row ?? before, accounts, balance) },
       () => closeWith(t('cash.deleted')),
     );
 
@@ -54,7 +57,7 @@ export function EditMovementSheet({ movement, onClose }: { movement: Movement; o
       onDelete={remove}
     >
       {isPaymentKind(movement.kind) && balance && (
-        <PartyBalance kind={movement.kind} balance={balance} change={change} />
+        <PartyBalance kind={movement.kind} balance={balance} change={change} error={form.saver.error} />
       )}
       <MovementFields form={form} change={change} workOptions={useWorkOptions(movement)} />
     </FormSheet>

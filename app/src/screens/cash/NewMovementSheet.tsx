@@ -1,6 +1,7 @@
 import { movementRoutes } from '@timesheet/domain/cash/contract';
 import type { MovementKind, PaymentKind } from '@timesheet/domain/cash/rules';
 import type { ReactElement } from 'react';
+import { FormSheet } from '@/components/form/FormSheet';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useSaveForm } from '@/hooks/useSaveForm';
@@ -8,7 +9,6 @@ import { call, type Call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { bodyOf, flowOf, newValues, type MovementValues } from './movement-values';
 import { MovementFields } from './MovementFields';
-import { NewMovementFormSheet } from './NewMovementFormSheet';
 import { useMovementValues } from './useMovementValues';
 
 export type OwnKind = Exclude<MovementKind, PaymentKind>;
@@ -38,8 +38,8 @@ export function NewMovementSheet({ kind, accountId, onClose }: Props): ReactElem
   });
   const change = { after: flowOf(useMovementValues(form)) };
   return (
-    <NewMovementFormSheet form={form} title={t(`movementKinds.${kind}`)} onClose={onClose}>
+    <FormSheet form={form} title={t(`movementKinds.${kind}`)} onClose={onClose}>
       <MovementFields form={form} change={change} autoFocus />
-    </NewMovementFormSheet>
+    </FormSheet>
   );
 }

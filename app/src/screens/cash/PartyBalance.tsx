@@ -4,20 +4,24 @@ import type { Money } from '@timesheet/domain/money/decimal';
 import type { ReactElement } from 'react';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout/Stack';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles } from '@/hooks/useTheme';
+import type { ApiError } from '@/services/api-error';
 import { wordBalance } from '@/utils/balance';
 
 interface Props {
   kind: PaymentKind;
   balance: Money;
   change: FlowChange;
+  /** Why the last save failed. */
+  error: ApiError | undefined;
 }
 
 /** The other party's balance now, beside what it will be once the form is saved. */
-export function PartyBalance({ kind, balance, change }: Props): ReactElement {
+export function PartyBalance({ kind, balance, change, error }: Props): ReactElement {
   const locale = useLocale();
   const styles = useStyles();
   const side = (when: 'now' | 'after', amount: Money): ReactElement => {
@@ -34,12 +38,21 @@ export function PartyBalance({ kind, balance, change }: Props): ReactElement {
       </Column>
     );
   };
+  const fresh = error?.code === 'balance_moved' && error.params.balance;
   return (
-    <Row style={styles.box}>
-      {side('now', balance)}
-      <Icon name="arrow-forward" size={16} />
-      {side('after', change.after ? partyBalanceAfter(balance, change) : balance)}
-    </Row>
+    <>
+      {!!fresh && (
+        <Notice
+          kind="warning"
+          message={locale.t('payment.fresh', { balance: wordBalance(locale, fresh, kind).text })}
+        />
+      )}
+      <Row style={styles.box}>
+        {side('now', balance)}
+        <Icon name="arrow-forward" size={16} />
+        {side('after', change.after ? partyBalanceAfter(balance, change) : balance)}
+      </Row>
+    </>
   );
 }
 

@@ -5,12 +5,12 @@ import { Chip } from '@/components/Chip';
 import { Row } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
 import type { Option } from '@/components/overlays/PickerSheet';
+import { FormSheet } from '@/components/form/FormSheet';
 import { useLocale } from '@/hooks/useLocale';
 import { wordBalance } from '@/utils/balance';
 import type { Locale } from '@/utils/locale';
 import { flowOf, noParticularWork, workValue } from './movement-values';
 import { MovementFields } from './MovementFields';
-import { NewMovementFormSheet } from './NewMovementFormSheet';
 import { PartyBalance } from './PartyBalance';
 import { isInDoubt, useHeld } from '@/hooks/useHeld';
 import { useMovementValues } from './useMovementValues';
@@ -35,7 +35,6 @@ export function PaymentSheet(props: PaymentProps): ReactElement {
   const { t, money } = locale;
   const form = usePaymentForm(props);
   const values = useMovementValues(form);
-  const { error } = form.saver;
 
   const balance = useHeld(party.balance, isInDoubt(form.saver));
   const unpaid = useHeld(props.works, isInDoubt(form.saver)) ?? [];
@@ -50,21 +49,9 @@ export function PaymentSheet(props: PaymentProps): ReactElement {
   const change = { after: flowOf(values) };
   const excess = change.after && !isBack ? subtract(change.after.amount, due) : zero;
 
-  function fillInAll(): void {
-    form.setValue('amount', due, { shouldDirty: true });
-    form.setValue('expected_balance', balance);
-    form.clearErrors('amount');
-  }
-
   return (
-    <NewMovementFormSheet form={form} title={t(`payment.title.${usual}`, { name: party.name })} onClose={onClose}>
-      {error?.code === 'balance_moved' && error.params.balance && (
-        <Notice
-          kind="warning"
-          message={t('payment.fresh', { balance: wordBalance(locale, error.params.balance, kind).text })}
-        />
-      )}
-      <PartyBalance kind={kind} balance={balance} change={change} />
+    <FormSheet form={form} title={t(`payment.title.${usual}`, { name: party.name })} onClose={onClose}>
+      <PartyBalance kind={kind} balance={balance} change={change} error={form.saver.error} />
       <MovementFields
         form={form}
         change={change}
@@ -73,13 +60,16 @@ export function PaymentSheet(props: PaymentProps): ReactElement {
       >
         {signOf(due) > 0 && (
           <Row>
-            <Chip label={t(`payment.all.${isBack ? 'back' : usual}`, { amount: money(due) })} onPress={fillInAll} />
+            <Chip
+              label={t(`payment.all.${isBack ? 'back' : usual}`, { amount: money(due) })}
+              onPress={() => form.fillIn({ balance, earned: party.earned }, due)}
+            />
           </Row>
         )}
         {signOf(excess) > 0 && (
           <Notice kind="warning" message={t(`payment.tooMuch.${usual}`, { amount: money(excess) })} />
         )}
       </MovementFields>
-    </NewMovementFormSheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import type { Day } from '@timesheet/domain/calendar/dates';
 import type { Movement, NewMovement } from '@timesheet/domain/cash/contract';
 import type { Flow } from '@timesheet/domain/cash/effects';
 import { usualDirection, type Direction, type MovementKind } from '@timesheet/domain/cash/rules';
-import { signOf, type Money } from '@timesheet/domain/money/decimal';
+import { signOf } from '@timesheet/domain/money/decimal';
 import { decimalIn } from '@/components/form/NumberInput';
 
 /**
@@ -20,8 +20,6 @@ export interface MovementValues {
   to_account_id: string;
   /** What a contractor is paid for, as `workValue` writes it. */
   work: string | null;
-  /** The party's balance on screen when the amount was filled in from it. */
-  expected_balance?: Money;
 }
 
 type WorkIds = Pick<NewMovement, 'project_id' | 'assignment_id'>;

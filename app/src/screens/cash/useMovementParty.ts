@@ -10,6 +10,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useProjects } from '@/hooks/useProjects';
 import { call } from '@/services/api';
 import { noParticularWork, workValue } from './movement-values';
+import type { Standing } from './useCheckedBalance';
 
 const partyRoutes = {
   staff_payment: staffRoutes.get,
@@ -17,12 +18,12 @@ const partyRoutes = {
   collection: projectRoutes.get,
 };
 
-/** The balance of a payment's other party, once it has loaded. */
-export function usePartyBalance({ kind, ref_id }: Movement): Money | undefined {
-  const party = useApi<{ balance: Money | null }>(
+/** The figures of a payment's other party, once they have loaded. */
+export function usePartyStanding({ kind, ref_id }: Movement): Standing | undefined {
+  const { data } = useApi<{ balance: Money | null }>(
     isPaymentKind(kind) && ref_id && call(partyRoutes[kind], { id: ref_id }),
   );
-  return party.data?.balance ?? undefined;
+  return data?.balance ? (data as Standing) : undefined;
 }
 
 /** What a saved payment to a contractor can be moved to: any of their assignments or projects, paid off or not. */

@@ -10,6 +10,7 @@ import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { bodyOf, newValues, workValue, type MovementValues } from './movement-values';
 import { rememberAccount, useOfferedAccount } from './useAccounts';
+import { useCheckedBalance, type Standing } from './useCheckedBalance';
 import { isInDoubt } from '@/hooks/useHeld';
 
 /** Something that a contractor can be paid for: an assignment, or all their work on a project. */
@@ -23,7 +24,7 @@ export interface Work {
 
 export interface PaymentProps {
   kind: PaymentKind;
-  party: { id: string; name: string; balance: Money };
+  party: Standing & { id: string; name: string };
   works?: readonly Work[];
   initialWorkKey?: string;
   /** A last question, except for money that comes back. False keeps the form open. */
@@ -43,9 +44,12 @@ function useOffer(form: SaveForm<MovementValues>, name: 'cash_account_id' | 'wor
   }, [getValues, register, resetField, name, offer]);
 }
 
-export function usePaymentForm(props: PaymentProps): SaveForm<MovementValues> {
+export function usePaymentForm(
+  props: PaymentProps,
+): SaveForm<MovementValues> & { fillIn(shown: Standing, amount: Money): void } {
   const { kind, party, works = [], initialWorkKey, beforeSave, onClose } = props;
   const { t, money } = useLocale();
+  const checked = useCheckedBalance(party);
   const isAsking = useRef(false);
 
   async function isWanted({ direction }: MovementValues): Promise<boolean> {
@@ -59,7 +63,9 @@ export function usePaymentForm(props: PaymentProps): SaveForm<MovementValues> {
   const form: SaveForm<MovementValues> = useSaveForm({
     defaults: newValues(kind, useToday()),
     async request(values) {
-      const request = call(movementRoutes.create, { body: { ...bodyOf(values), ref_id: party.id } });
+      const request = call(movementRoutes.create, {
+        body: { ...bodyOf(values), ...checked.fieldsFor(values.amount), ref_id: party.id },
+      });
       if (isInDoubt(form.saver)) return request;
       if (works.length > 0 && values.work === null) return void form.setError('work', { type: 'required' });
       const isInvalid = check(movementRoutes.create.body, request.body).fields !== undefined;
@@ -70,14 +76,18 @@ export function usePaymentForm(props: PaymentProps): SaveForm<MovementValues> {
       showToast({ message: t(`payment.saved.${direction}`, { name: party.name, amount: money(amount) }) });
       onClose();
     },
-    onRefused({ code, params }) {
-      // The form now shows the fresh balance, so saving again is a decision made on it.
-      if (code === 'balance_moved') form.setValue('expected_balance', params.balance);
-    },
+    onRefused: checked.onRefused,
   });
 
   const meant = works.find(({ key }) => key === initialWorkKey) ?? (works.length === 1 ? works[0] : undefined);
   useOffer(form, 'work', meant && workValue(meant));
   useOffer(form, 'cash_account_id', useOfferedAccount());
-  return form;
+  return {
+    ...form,
+    fillIn(shown, amount) {
+      form.setValue('amount', amount, { shouldDirty: true });
+      form.clearErrors('amount');
+      checked.fillIn(shown, amount);
+    },
+  };
 }

@@ -9,7 +9,6 @@ import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { RecordSheet } from '@/components/form/RecordSheet';
-import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
@@ -40,7 +39,6 @@ export function AssignmentSheet({ id, onClose }: { id: string; onClose(): void }
 function AssignmentForm({ job, onClose }: { job: Assignment; onClose(): void }): ReactElement {
   const locale = useLocale();
   const { t, money } = locale;
-  const { remove } = useAction();
   const form = useRecordForm({
     routes: assignmentRoutes,
     row: job,
@@ -56,12 +54,11 @@ function AssignmentForm({ job, onClose }: { job: Assignment; onClose(): void }):
   const clientPrice = isMoved ? null : job.client_price;
   const hasPayments = signOf(job.paid) !== 0;
 
-  const confirmDelete = (): Promise<void> =>
-    remove(
-      call(assignmentRoutes.remove, { id: job.id }),
+  const confirmDelete = ({ description, contractor_name, agreed_amount }: Assignment): Promise<void> =>
+    form.remove(
       {
-        title: t('common.deleteTitle', { name: job.description.slice(0, 80) }),
-        message: t('given.deleteJob', { name: job.contractor_name, amount: money(job.agreed_amount) }),
+        title: t('common.deleteTitle', { name: description.slice(0, 80) }),
+        message: t('given.deleteJob', { name: contractor_name, amount: money(agreed_amount) }),
       },
       onClose,
     );
@@ -72,7 +69,7 @@ function AssignmentForm({ job, onClose }: { job: Assignment; onClose(): void }):
       title={t('given.editJob')}
       actions={<HistoryButton rowId={job.id} />}
       onClose={onClose}
-      onDelete={!hasPayments && (() => void confirmDelete())}
+      onDelete={!hasPayments && (() => confirmDelete(form.row ?? job))}
     >
       <TextField form={form} name="description" label={t('given.job')} />
       <NumberField

@@ -5,10 +5,8 @@ import { useWatch } from 'react-hook-form';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
-import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { call } from '@/services/api';
 import { HistoryButton } from '@/components/HistoryButton';
 import { useContractors } from './useContractors';
 
@@ -21,7 +19,6 @@ interface Props {
 
 export function ContractorSheet({ contractor, onClose, onDeleted }: Props): ReactElement {
   const { t } = useLocale();
-  const { remove } = useAction();
   const form = useRecordForm({
     routes: contractorRoutes,
     row: contractor,
@@ -32,12 +29,8 @@ export function ContractorSheet({ contractor, onClose, onDeleted }: Props): Reac
   const name = foldText(useWatch({ control: form.control, name: 'name' }));
   const namesake = useContractors().data?.find((other) => other.id !== contractor?.id && foldText(other.name) === name);
 
-  const confirmDelete = ({ id, name }: Contractor): Promise<void> =>
-    remove(
-      call(contractorRoutes.remove, { id }),
-      { title: t('common.deleteTitle', { name }), message: t('given.deleteContractor') },
-      onDeleted,
-    );
+  const confirmDelete = ({ name }: Contractor): Promise<void> =>
+    form.remove({ title: t('common.deleteTitle', { name }), message: t('given.deleteContractor') }, onDeleted);
 
   return (
     <FormSheet
@@ -45,7 +38,7 @@ export function ContractorSheet({ contractor, onClose, onDeleted }: Props): Reac
       title={t(contractor ? 'given.editContractor' : 'given.addContractor')}
       actions={contractor && <HistoryButton rowId={contractor.id} />}
       onClose={() => onClose()}
-      onDelete={contractor && (() => void confirmDelete(contractor))}
+      onDelete={contractor && (() => confirmDelete(form.row ?? contractor))}
     >
       <TextField form={form} name="name" kind="name" label={t('common.name')} autoFocus={!contractor} />
       {namesake && <Notice kind="warning" message={t('given.sameName', { name: namesake.name })} />}

@@ -36,7 +36,7 @@ export function GivenProjectsScreen(): ReactElement {
   const { open } = useNavigate();
   const canAssign = useCan(assignmentRoutes.createMany.access);
   const [filters, setFilters] = useState<Filters>({});
-  const projects = usePages(call(givenProjectRoutes.list, { query: filters }), { keepPrevious: true });
+  const projects = usePages(call(givenProjectRoutes.list, { query: filters }));
   const projectOptions = useProjectOptions();
   const contractorOptions = useContractorOptions();
 

@@ -4,10 +4,8 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
 import { HistoryButton } from '@/components/HistoryButton';
-import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { call } from '@/services/api';
 import { linkFields, linkKey, useLinkOptions, type NoteLink } from './useLinkOptions';
 
 interface Props {
@@ -19,7 +17,6 @@ interface Props {
 
 export function NoteSheet({ note, link, onClose }: Props): ReactElement {
   const { t } = useLocale();
-  const { remove } = useAction();
   const form = useRecordForm({
     routes: noteRoutes,
     row: note,
@@ -31,9 +28,8 @@ export function NoteSheet({ note, link, onClose }: Props): ReactElement {
     onSaved: onClose,
   });
 
-  const deleteNote = ({ id, body }: Note): Promise<void> =>
-    remove(
-      call(noteRoutes.remove, { id }),
+  const deleteNote = ({ body }: Note): Promise<void> =>
+    form.remove(
       { title: t('notes.deleteTitle'), message: body.length > 120 ? `${body.slice(0, 120)}…` : body },
       onClose,
     );
@@ -44,7 +40,7 @@ export function NoteSheet({ note, link, onClose }: Props): ReactElement {
       title={t(note ? 'notes.edit' : 'notes.add')}
       onClose={onClose}
       actions={note && <HistoryButton rowId={note.id} />}
-      onDelete={note && (() => deleteNote(note))}
+      onDelete={note && (() => deleteNote(form.row ?? note))}
     >
       <TextField form={form} name="body" kind="lines" label={t('notes.body')} autoFocus={!note} />
       <PickField form={form} name="linked_id" label={t('notes.link')} options={useLinkOptions()} />

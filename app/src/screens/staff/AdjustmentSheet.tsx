@@ -13,7 +13,6 @@ import { HistoryButton } from '@/components/HistoryButton';
 import { Notice } from '@/components/Notice';
 import { RecordSheet } from '@/components/form/RecordSheet';
 import { Text } from '@/components/Text';
-import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { isInDoubt, useHeld } from '@/hooks/useHeld';
 import { useLocale } from '@/hooks/useLocale';
@@ -55,7 +54,6 @@ export function AdjustmentSheet({ id, ...props }: Props & { id: string }): React
 export function AdjustmentForm({ person, adjustment, onClose }: Props & { adjustment?: Adjustment }): ReactElement {
   const locale = useLocale();
   const { t, day, money } = locale;
-  const { remove } = useAction();
   const today = useToday();
 
   const form = useRecordForm({
@@ -73,12 +71,11 @@ export function AdjustmentForm({ person, adjustment, onClose }: Props & { adjust
   const [kind, typedAmount] = useWatch({ control: form.control, name: ['kind', 'amount'] });
   const amount = decimalIn(typedAmount);
   const balance = useHeld(person.balance ?? zero, isInDoubt(form.saver));
-  const without = subtract(balance, adjustment ? effectOf(adjustment) : zero);
+  const without = subtract(balance, form.row ? effectOf(form.row) : zero);
   const after = amount && wordBalance(locale, add(without, effectOf({ kind, amount }))).text;
 
   const removeSaved = (saved: Adjustment): Promise<void> =>
-    remove(
-      call(adjustmentRoutes.remove, { id: saved.id }),
+    form.remove(
       {
         title: t('adjustments.deleteTitle', { amount: money(saved.amount) }),
         message: t('adjustments.deleteMessage', {
@@ -96,7 +93,7 @@ export function AdjustmentForm({ person, adjustment, onClose }: Props & { adjust
       form={form}
       title={adjustment ? t(`adjustmentKinds.${adjustment.kind}`) : t('adjustments.add')}
       actions={adjustment && <HistoryButton rowId={adjustment.id} />}
-      onDelete={adjustment && (() => removeSaved(adjustment))}
+      onDelete={adjustment && (() => removeSaved(form.row ?? adjustment))}
       onClose={onClose}
     >
       <ChoiceField

@@ -5,11 +5,9 @@ import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/FormSheet';
 import { NumberField } from '@/components/form/NumberField';
 import { HistoryButton } from '@/components/HistoryButton';
-import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { call } from '@/services/api';
 import { CorrectionNotice } from './WageNotices';
 import { describePeriod } from './wages';
 
@@ -24,12 +22,11 @@ interface Props {
 export function CorrectWageSheet({ wage, wages, onSaved, onClose }: Props): ReactElement {
   const locale = useLocale();
   const { t, money } = locale;
-  const { remove } = useAction();
   const period = periodOfChange(wages, wage.from_date, useToday());
   const replacement = replacementOf(wages, wage);
 
   const form = useRecordForm({
-    routes: { update: wageRoutes.update },
+    routes: wageRoutes,
     row: wage,
     valuesOf: (row = wage) => ({ amount: row.amount }),
     bodyOf: (values) => values,
@@ -37,10 +34,9 @@ export function CorrectWageSheet({ wage, wages, onSaved, onClose }: Props): Reac
   });
 
   const removeFor = (other: Wage): Promise<void> =>
-    remove(
-      call(wageRoutes.remove, { id: wage.id }),
+    form.remove(
       {
-        title: t('wages.removeTitle', { wage: money(wage.amount) }),
+        title: t('wages.removeTitle', { wage: money((form.row ?? wage).amount) }),
         message: t('wages.removeMessage', { other: money(other.amount), period: describePeriod(locale, wage) }),
       },
       () => onSaved(period),

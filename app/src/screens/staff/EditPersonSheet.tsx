@@ -9,11 +9,9 @@ import { DateField, DateInput } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { NumberField } from '@/components/form/NumberField';
 import { HistoryButton } from '@/components/HistoryButton';
-import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { NameField } from './NameField';
 import { CorrectionNotice, NewWageNotice } from './WageNotices';
@@ -42,7 +40,6 @@ function valuesOf({ name, start_date, active, daily_wage }: Person): Values {
 
 export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props): ReactElement {
   const { t } = useLocale();
-  const { remove } = useAction();
   const today = useToday();
   const wages = useWages(person.id).data;
   const current = wages && wageOn(wages, today);
@@ -55,7 +52,7 @@ export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props):
   }
 
   const form = useRecordForm({
-    routes: { update: staffRoutes.update },
+    routes: { update: staffRoutes.update, remove: staffRoutes.remove },
     row: person,
     valuesOf: (row = person) => valuesOf(row),
     bodyOf(values) {
@@ -71,14 +68,10 @@ export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props):
   const wageDate = wageDateOf(values);
 
   const removePerson = (): Promise<void> =>
-    remove(
-      call(staffRoutes.remove, { id: person.id }),
-      { title: t('common.deleteTitle', { name: person.name }), message: t('staff.deleteMessage') },
-      () => {
-        showToast({ message: t('staff.deleted', { name: person.name }) });
-        onDeleted();
-      },
-    );
+    form.remove({ title: t('common.deleteTitle', { name: person.name }), message: t('staff.deleteMessage') }, () => {
+      showToast({ message: t('staff.deleted', { name: person.name }) });
+      onDeleted();
+    });
 
   return (
     <FormSheet

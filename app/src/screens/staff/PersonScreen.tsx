@@ -70,7 +70,7 @@ function PersonPage({ person, state }: { person: Person; state: ReactElement }):
       )}
       {typeof sheet === 'object' && <RepriceSheet person={person} period={sheet.reprice} isOffer onClose={close} />}
       {sheet === 'pay' && balance && (
-        <PaymentSheet kind="staff_payment" party={{ id, name, balance }} onClose={close} />
+        <PaymentSheet kind="staff_payment" party={{ id, name, balance, earned: person.earned }} onClose={close} />
       )}
       {sheet === 'wages' && <WagesSheet person={person} onClose={close} />}
       {sheet === 'login' && <LinkLoginSheet person={person} onClose={close} />}

@@ -23,7 +23,7 @@ export function SummaryList({ summary, header, renderLineSheet }: LineListProps 
   const { t } = useLocale();
   const { subject, period, kind, choose } = summary;
   const search = useSettled(summary.search.trim()) || undefined;
-  const lines = usePages(statementCall(subject, { order: 'newest', ...period, kind, search }), { keepPrevious: true });
+  const lines = usePages(statementCall(subject, { order: 'newest', ...period, kind, search }));
   const isNarrowed = Boolean(period ?? kind ?? search);
 
   return (

@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { HistoryButton } from '@/components/HistoryButton';
-import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { call } from '@/services/api';
 
 interface Props {
   client?: Client;
@@ -17,7 +15,6 @@ interface Props {
 
 export function ClientSheet({ client, onClose, onDeleted }: Props): ReactElement {
   const { t } = useLocale();
-  const { remove } = useAction();
   const form = useRecordForm({
     routes: clientRoutes,
     row: client,
@@ -26,8 +23,8 @@ export function ClientSheet({ client, onClose, onDeleted }: Props): ReactElement
     onSaved: (saved: Client) => onClose(saved),
   });
 
-  const deleteClient = ({ id, name }: Client): Promise<void> =>
-    remove(call(clientRoutes.remove, { id }), { title: t('common.deleteTitle', { name }) }, onDeleted);
+  const deleteClient = ({ name }: Client): Promise<void> =>
+    form.remove({ title: t('common.deleteTitle', { name }) }, onDeleted);
 
   return (
     <FormSheet
@@ -35,7 +32,7 @@ export function ClientSheet({ client, onClose, onDeleted }: Props): ReactElement
       title={t(client ? 'taken.editClient' : 'taken.addClient')}
       onClose={() => onClose()}
       actions={client && <HistoryButton rowId={client.id} />}
-      onDelete={client && onDeleted && (() => deleteClient(client))}
+      onDelete={client && onDeleted && (() => deleteClient(form.row ?? client))}
     >
       <TextField form={form} name="name" kind="name" label={t('common.name')} autoFocus={!client} />
       <TextField form={form} name="phone" kind="phone" label={t('common.phone')} />

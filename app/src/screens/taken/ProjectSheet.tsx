@@ -7,7 +7,6 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
 import { HistoryButton } from '@/components/HistoryButton';
-import { useAction } from '@/hooks/useAction';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -26,7 +25,6 @@ interface Props {
 
 export function ProjectSheet({ project, clientId, onClose, onDeleted }: Props): ReactElement {
   const { t, money } = useLocale();
-  const { remove } = useAction();
   const clients = useSearch(useAll(call(clientRoutes.list)).data, nameOf).found;
   const form = useRecordForm({
     routes: projectRoutes,
@@ -41,9 +39,8 @@ export function ProjectSheet({ project, clientId, onClose, onDeleted }: Props): 
     onSaved: (saved: Project) => onClose(saved),
   });
 
-  const deleteProject = ({ id, name, total }: Project): Promise<void> =>
-    remove(
-      call(projectRoutes.remove, { id }),
+  const deleteProject = ({ name, total }: Project): Promise<void> =>
+    form.remove(
       { title: t('common.deleteTitle', { name }), message: t('taken.deleteProject', { total: money(total ?? zero) }) },
       onDeleted,
     );
@@ -54,7 +51,7 @@ export function ProjectSheet({ project, clientId, onClose, onDeleted }: Props): 
       title={t(project ? 'taken.editProject' : 'taken.addProject')}
       onClose={() => onClose()}
       actions={project && <HistoryButton rowId={project.id} />}
-      onDelete={project && onDeleted && (() => deleteProject(project))}
+      onDelete={project && onDeleted && (() => deleteProject(form.row ?? project))}
     >
       <TextField form={form} name="name" kind="name" label={t('taken.projectName')} autoFocus={!project} />
       <PickField

@@ -13,7 +13,6 @@ import { HistoryButton } from '@/components/HistoryButton';
 import { Column, Row } from '@/components/layout/Stack';
 import { RecordSheet } from '@/components/form/RecordSheet';
 import { Text } from '@/components/Text';
-import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
@@ -27,7 +26,6 @@ interface Props {
 
 function WorkItemForm({ projectId, item, onClose }: Props & { item?: WorkItem }): ReactElement {
   const { t, money } = useLocale();
-  const { remove } = useAction();
   const form = useRecordForm({
     routes: workItemRoutes,
     row: item,
@@ -42,9 +40,8 @@ function WorkItemForm({ projectId, item, onClose }: Props & { item?: WorkItem })
   });
   const [quantity, price] = useWatch({ control: form.control, name: ['quantity', 'unit_price'] }).map(decimalIn);
 
-  const deleteItem = ({ id, description, total }: WorkItem): Promise<void> =>
-    remove(
-      call(workItemRoutes.remove, { id }),
+  const deleteItem = ({ description, total }: WorkItem): Promise<void> =>
+    form.remove(
       {
         title: t('taken.deleteItemTitle'),
         message: t('taken.deleteItem', { description, total: money(total ?? zero) }),
@@ -58,7 +55,7 @@ function WorkItemForm({ projectId, item, onClose }: Props & { item?: WorkItem })
       title={t(item ? 'taken.editItem' : 'taken.addItem')}
       onClose={onClose}
       actions={item && <HistoryButton rowId={item.id} />}
-      onDelete={item && (() => deleteItem(item))}
+      onDelete={item && (() => deleteItem(form.row ?? item))}
     >
       <TextField form={form} name="description" label={t('common.description')} autoFocus={!item} />
       <Row style={styles.pair}>

@@ -1,5 +1,5 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
-import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/contract';
+import { timesheetRoutes, type Entry, type PersonDay } from '@timesheet/domain/timesheet/contract';
 import { fullDay, markOf, previewAmount } from '@timesheet/domain/timesheet/rules';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -9,11 +9,10 @@ import { HistoryButton } from '@/components/HistoryButton';
 import { Column, Row } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { useAction } from '@/hooks/useAction';
+import { useDelete } from '@/hooks/useDelete';
 import { useLocale } from '@/hooks/useLocale';
 import { useProjectOptions } from '@/hooks/useProjects';
 import { useSaveForm } from '@/hooks/useSaveForm';
-import { call } from '@/services/api';
 import { describeMark } from '@/utils/describe-mark';
 import { MarkFields } from './MarkFields';
 import { requestToSave } from './saving';
@@ -30,7 +29,6 @@ interface Props {
 export function EntryForm({ title, day, date, projectId, onClose }: Props): ReactElement {
   const locale = useLocale();
   const { t, money } = locale;
-  const action = useAction();
   const projects = useProjectOptions(t('common.noProject'));
   const [standing, setStanding] = useState(day.entry);
   const theirs = standing !== day.entry && standing;
@@ -51,6 +49,7 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
       ),
     onSaved: ({ skipped_entries: [inTheWay] }) => (inTheWay ? setStanding(inTheWay) : onClose()),
   });
+  const deleteRow = useDelete(form.saver);
   const mark = useWatch({ control: form.control, name: 'mark' });
   const wage = standing?.wage_snapshot ?? day.daily_wage;
   const amount = previewAmount(wage, mark);
@@ -63,7 +62,10 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
       title: t('timesheet.entry.deleteTitle'),
       message: t('timesheet.entry.deleteMessage', facts) + effect,
     };
-    void action.remove(call(timesheetRoutes.remove, { id: standing.id }), question, onClose);
+    void deleteRow(timesheetRoutes.remove, standing, question, {
+      onSaved: onClose,
+      onRefused: ({ current }) => current && setStanding(current as Entry),
+    });
   }
 
   return (
