@@ -117,6 +117,8 @@ export const routeMatrix = {
   'GET /timesheet': row(orViewer(sees('timesheet'))),
   'GET /timesheet/:id': row(orViewer(sees('timesheet')), byId('entry')),
   'GET /timesheet/crew': row(sees('timesheet'), ({ today }) => ({ query: { date: today } })),
+  'GET /timesheet/sites': row(sees('timesheet'), ({ today }) => ({ query: { date: today } })),
+  'GET /timesheet/missed-days': row(sees('timesheet')),
   'GET /timesheet/last-crew': row(sees('timesheet'), () => ({ query: { before: '2999-01-01' } })),
   'GET /timesheet/days': row(
     orViewer(sees('timesheet', 'staff')),

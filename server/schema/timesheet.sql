@@ -5,22 +5,48 @@ return case day_type when 'full' then 1 when 'half' then 0.5 when 'double' then 
 create or replace function entry_amount(wage numeric, day_type text, hours numeric, rate int) returns numeric language sql immutable
 return round(wage * (day_value(day_type) + hours * rate * 0.125), 2);
 
+-- What each project takes of an entry: one row, or two halves of which the first has the odd cent.
+-- `days` and `overtime_hours` are halved too. An entry with no project gives one row whose `project_id` is null.
+create function entry_shares(first_project uuid, second_project uuid, day_type text, hours numeric, whole numeric)
+returns table (project_id uuid, days numeric, overtime_hours numeric, amount numeric) language sql immutable
+begin atomic
+  select first_project,
+         case when second_project is null then day_value(day_type) else day_value(day_type) * 0.5 end,
+         case when second_project is null then hours else hours * 0.5 end,
+         case when second_project is null then whole else round(whole * 0.5, 2) end
+  union all
+  select second_project, day_value(day_type) * 0.5, hours * 0.5, whole - round(whole * 0.5, 2)
+  where second_project is not null;
+end;
+
 call private.protect('timesheet_entries', $$(select can_view('timesheet', 'staff')) or staff_id = (select my_staff_id())$$,
                      $$(select can_edit('timesheet'))$$);
 -- The amount reveals the wage, so neither is granted. Rows are added only by `save_entries`, which copies the wage.
-grant select (company_id, id, staff_id, date, day_type, overtime_hours, overtime_rate, project_id, created_by, seq,
-              written_seq, version, created_at),
-  update (day_type, overtime_hours, overtime_rate, project_id, version), delete
+grant select (company_id, id, staff_id, date, day_type, overtime_hours, overtime_rate, project_id, second_project_id,
+              note, created_by, seq, written_seq, version, created_at),
+  update (day_type, overtime_hours, overtime_rate, project_id, second_project_id, note, version), delete
   on timesheet_entries to timesheet_runtime;
 call private.keep_versions('timesheet_entries');
 call private.after_changes('timesheet_entries', 'guard_dates');
 call private.track('timesheet_entries', readers => '{timesheet,staff}', editor => 'timesheet',
-  shown => '{staff_id,date,day_type,overtime_hours,overtime_rate,project_id}', decimals => '{wage_snapshot,amount}',
+  shown => '{staff_id,date,day_type,overtime_hours,overtime_rate,project_id,second_project_id,note}',
+  decimals => '{wage_snapshot,amount}',
   masked => '{"wage_snapshot": "staff", "amount": "staff"}', hidden => '{created_by,written_seq}');
 call private.undoable('timesheet_entries', '{create,update}');
 call private.undoable('timesheet_entries', '{update}', changing => 'wage_snapshot', editor => 'staff');
 -- A person is updated beside entries only when a save moved their start date.
 call private.undoable('staff', '{update}', beside => 'timesheet_entries', editor => 'timesheet');
+
+-- Only a second project that the edit left as it was. One that the edit names is refused by the table's check.
+create function private.drop_second_project() returns trigger language plpgsql as $$
+begin
+  new.second_project_id := null;
+  return new;
+end $$;
+create trigger drop_second_project before update on timesheet_entries for each row
+  when (new.second_project_id = old.second_project_id
+        and (new.day_type in ('half', 'absent') or new.project_id is null or new.project_id = new.second_project_id))
+  execute function private.drop_second_project();
 
 create view priced_entries with (security_barrier) as
 select * from timesheet_entries
@@ -31,6 +57,10 @@ select e.id, e.staff_id,
        (select s.name from staff s where s.id = e.staff_id) as staff_name,
        e.date, e.day_type, e.overtime_hours::float8, e.overtime_rate, e.project_id,
        (select p.name from taken_projects p where p.id = e.project_id) as project_name,
+       e.second_project_id,
+       case when e.second_project_id is not null
+            then (select p.name from taken_projects p where p.id = e.second_project_id) end as second_project_name,
+       e.note,
        (select p.wage_snapshot from priced_entries p where p.id = e.id),
        (select p.amount from priced_entries p where p.id = e.id),
        e.created_by,
@@ -95,9 +125,11 @@ create trigger guard_later_start before update on staff for each row when (new.s
   execute function private.guard_later_start();
 
 -- Writes one entry for each position in the arrays, and returns the ids of the entries that stood in the way.
+-- An array that is null stands for a column of nulls.
 -- A standing entry is replaced with `overwrite`, or when its version is the one named in `replaced_versions`.
 create function save_entries(staff_ids uuid[], dates date[], day_types text[], hours numeric[], rates int[],
-                             project_ids uuid[], replaced_versions int[], overwrite boolean, move_start_date boolean)
+                             project_ids uuid[], second_project_ids uuid[], notes text[], replaced_versions int[],
+                             overwrite boolean, move_start_date boolean)
 returns uuid[] language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   company constant uuid := my_company();
@@ -111,6 +143,11 @@ begin
   perform refuse('not_found', 'project_id', jsonb_build_object('project_id', id))
   from (select unnest(project_ids) except select id from taken_projects where company_id = company) unknown (id)
   where id is not null;
+  if second_project_ids is not null then
+    perform refuse('not_found', 'second_project_id', jsonb_build_object('second_project_id', id))
+    from (select unnest(second_project_ids) except select id from taken_projects where company_id = company) unknown (id)
+    where id is not null;
+  end if;
 
   if move_start_date then
     update staff s set start_date = earliest.date
@@ -120,19 +157,21 @@ begin
 
   with wanted as (
     select w.*, standing.id as standing_id, overwrite or standing.version is not distinct from w.version as replaces
-    from unnest(staff_ids, dates, day_types, hours, rates, project_ids, replaced_versions)
-         w (staff_id, date, day_type, overtime_hours, overtime_rate, project_id, version)
+    from unnest(staff_ids, dates, day_types, hours, rates, project_ids, second_project_ids, notes, replaced_versions)
+         w (staff_id, date, day_type, overtime_hours, overtime_rate, project_id, second_project_id, note, version)
     left join lateral (select e.id, e.version from timesheet_entries e
                        where e.company_id = company and e.staff_id = w.staff_id and e.date = w.date limit 1) standing on true
   ), replaced as (
     update timesheet_entries e
     set day_type = w.day_type, overtime_hours = w.overtime_hours, overtime_rate = w.overtime_rate,
-        project_id = w.project_id, created_by = author, written_seq = default
+        project_id = w.project_id, second_project_id = w.second_project_id, note = w.note,
+        created_by = author, written_seq = default
     from wanted w where w.standing_id is not null and w.replaces and e.company_id = company and e.id = w.standing_id
   ), added as (
     insert into timesheet_entries (company_id, staff_id, date, day_type, overtime_hours, overtime_rate, project_id,
-                                   wage_snapshot, created_by)
-    select company, w.staff_id, w.date, w.day_type, w.overtime_hours, w.overtime_rate, w.project_id, wage.amount, author
+                                   second_project_id, note, wage_snapshot, created_by)
+    select company, w.staff_id, w.date, w.day_type, w.overtime_hours, w.overtime_rate, w.project_id,
+           w.second_project_id, w.note, wage.amount, author
     from wanted w, wage_on(company, w.staff_id, w.date) wage
     where w.standing_id is null
   )

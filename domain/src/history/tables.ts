@@ -14,6 +14,8 @@ export const historyTables = {
       'overtime_hours',
       'overtime_rate',
       'project_id',
+      'second_project_id',
+      'note',
       'wage_snapshot',
       'amount',
     ],

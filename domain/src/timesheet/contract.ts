@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import { edit, view, viewOrOwn } from '../access/permissions';
-import { bulkRows, day, fails, id, limits, month, out, version } from '../api/fields';
+import { bulkRows, day, fails, id, limits, month, optionalText, out, version } from '../api/fields';
 import { changesTo, crudRoutes, idFilters, pageOf, pageSize, paging, period, route } from '../api/route';
 import { lengthInDays } from '../calendar/dates';
 import { monthSheet } from './month-sheet';
-import { dayTypes, isOvertimeAllowed, longestSaveInDays, overtimeRates } from './rules';
+import { dayTypes, isOvertimeAllowed, longestSaveInDays, overtimeRates, sitesOf } from './rules';
 
 export const entry = z.object({
   id: out.id,
@@ -16,6 +16,9 @@ export const entry = z.object({
   overtime_rate: z.literal(overtimeRates),
   project_id: out.id.nullable(),
   project_name: out.text.nullable(),
+  second_project_id: out.id.nullable(),
+  second_project_name: out.text.nullable(),
+  note: out.text.nullable(),
   wage_snapshot: out.hiddenMoney,
   amount: out.hiddenMoney,
   created_by: out.id.nullable(),
@@ -30,6 +33,8 @@ const markFields = {
   overtime_hours: z.number().refine(isOvertimeAllowed, fails('overtime_range')).optional(),
   overtime_rate: z.literal(overtimeRates).optional(),
   project_id: id.nullish(),
+  second_project_id: id.nullish().meta({ description: 'Takes half of a full or double day' }),
+  note: optionalText.optional(),
 };
 
 const newEntry = z
@@ -44,6 +49,10 @@ const newEntry = z
   .refine(
     (mark) => mark.day_type !== 'absent' || !mark.overtime_hours,
     fails('overtime_on_absent_day', 'overtime_hours'),
+  )
+  .refine(
+    (mark) => !mark.second_project_id || sitesOf(mark).second_project_id !== null,
+    fails('cannot_split_day', 'second_project_id'),
   );
 export type NewEntry = z.output<typeof newEntry>;
 
@@ -70,6 +79,24 @@ const personDay = z.object({
 });
 export type PersonDay = z.output<typeof personDay>;
 
+const crewMember = personDay.extend({
+  active: z.boolean(),
+  usual_project_id: out.id.nullable().meta({
+    description:
+      'The active project that has most of their last three worked days before the date; in a tie, the latest',
+  }),
+  last_worked_on: out.day.nullable(),
+});
+export type CrewMember = z.output<typeof crewMember>;
+
+const siteDay = z.object({
+  project_id: out.id.nullable(),
+  project_name: out.text.nullable(),
+  entered: out.count,
+  waiting: out.count.meta({ description: 'Those who usually work there and have no entry yet' }),
+});
+export type SiteDay = z.output<typeof siteDay>;
+
 // Entries are added only in bulk, so there is no `create`.
 const { create: _create, ...singleEntryRoutes } = crudRoutes({
   path: '/timesheet',
@@ -87,17 +114,45 @@ export const timesheetRoutes = {
   crew: route({
     method: 'GET',
     path: '/timesheet/crew',
-    summary: 'List the active people, each with their wage and entry on a date',
+    summary: 'List the active people and anyone else with an entry on a date, each with their wage and that entry',
     access: view('timesheet'),
-    query: z.object({ ...paging, limit: pageSize.default(limits.page), date: day, ...idFilters('staff_id') }),
-    response: pageOf(personDay),
+    query: z.object({
+      ...paging,
+      limit: pageSize.default(limits.page),
+      date: day,
+      ...idFilters('staff_id'),
+      inactive: z.stringbool().default(false).meta({ description: 'Lists all inactive people too' }),
+    }),
+    response: pageOf(crewMember),
+  }),
+  sites: route({
+    method: 'GET',
+    path: '/timesheet/sites',
+    summary: 'List the sites that are being worked on, each with how many are entered on a date',
+    access: view('timesheet'),
+    query: z.object({ date: day }),
+    response: z.object({ items: z.array(siteDay) }),
+  }),
+  missedDays: route({
+    method: 'GET',
+    path: '/timesheet/missed-days',
+    summary: 'List the open working days of the last two weeks on which nobody was entered',
+    access: view('timesheet'),
+    query: z.object({ to: day.optional().meta({ description: 'The last of the two weeks; by default, yesterday' }) }),
+    response: z.object({ dates: z.array(out.day) }),
   }),
   lastCrew: route({
     method: 'GET',
     path: '/timesheet/last-crew',
     summary: 'Find who was marked on the last day before a date, on one project or on any',
     access: view('timesheet'),
-    query: z.object({ before: day, ...idFilters('project_id') }),
+    query: z.object({
+      before: day,
+      ...idFilters('project_id'),
+      usual: z.stringbool().default(false).meta({
+        description: 'Leaves out the absent, and passes over days with under half of the usual number of people',
+      }),
+    }),
     response: z.object({ date: out.day.nullable(), staff_ids: z.array(out.id) }),
   }),
   days: route({

@@ -11,6 +11,9 @@ const monthRow = z.object({
     description: "One for each day: empty when unmarked, else the day type's first letter and any overtime",
     examples: [['f', '', 'h', 'd', 'a', 'f+1.5x2']],
   }),
+  split_days: z.array(out.count).meta({
+    description: "The days of the month that two projects share. A project's sheet counts half of each",
+  }),
   days: out.count,
   overtime_hours: out.count,
   earned: out.hiddenMoney,
@@ -52,7 +55,7 @@ export function monthTotals(rows: readonly MonthRow[]): MonthFigures {
     rows[0]?.[column] ? sum(rows.map((row) => row[column] ?? zero)) : null;
   return {
     days: rows.reduce((days, row) => days + row.days, 0),
-    overtime_hours: rows.reduce((tenths, row) => tenths + Math.round(row.overtime_hours * 10), 0) / 10,
+    overtime_hours: rows.reduce((hundredths, row) => hundredths + Math.round(row.overtime_hours * 100), 0) / 100,
     ...(Object.fromEntries(moneyColumns.map((column) => [column, totalOf(column)])) as Pick<MonthRow, MoneyColumn>),
   };
 }

@@ -36,6 +36,24 @@ export const markOf = ({ day_type, overtime_hours, overtime_rate }: Mark): Mark 
 export const withDayType = (mark: Mark, day_type: DayType): Mark =>
   day_type === 'absent' ? { ...fullDay, day_type } : { ...markOf(mark), day_type };
 
+/** Where a day was worked. A second project takes half of it. */
+export interface Sites {
+  project_id: string | null;
+  second_project_id: string | null;
+}
+
+export const canSplit = (day_type: DayType): boolean => day_type === 'full' || day_type === 'double';
+
+/** The sites that a day of this type keeps, since a second needs a whole day and a first that differs from it. */
+export const sitesOf = ({
+  day_type,
+  project_id = null,
+  second_project_id = null,
+}: Pick<Mark, 'day_type'> & Partial<Sites>): Sites => ({
+  project_id,
+  second_project_id: canSplit(day_type) && project_id && project_id !== second_project_id ? second_project_id : null,
+});
+
 /** The live preview of what the database's `entry_amount` will store. */
 export function entryAmount(wage: Money, mark: Mark): Money {
   const tenthsOfAnHour = dayValues[mark.day_type] * 80 + Math.round(mark.overtime_hours * 10) * mark.overtime_rate;

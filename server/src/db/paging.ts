@@ -31,10 +31,13 @@ export function readCursor(cursor: string, order: Order): string[] {
   return keys;
 }
 
-/** Pages by key rather than by offset, so a late page costs what the first does and no row shows twice. */
+/**
+ * Pages by key rather than by offset, so a late page costs what the first does and no row shows twice.
+ * Several queries are merged, each read by its own index, which one query with `or` would not be.
+ */
 export async function pageOf<Row>(
   db: Queries,
-  rows: Sql,
+  rows: Sql | Sql[],
   order: Order,
   { limit, cursor }: PageRequest,
 ): Promise<Page<Row>> {
@@ -42,10 +45,12 @@ export async function pageOf<Row>(
   const afterCursor = cursor
     ? sql`(${raw(keys)}) ${raw(order.descending ? '<' : '>')} (${join(readCursor(cursor, order))})`
     : sql`true`;
-  const found = await db.all<Row & Record<string, unknown>>(sql`
-    select * from (${rows}) listed where ${afterCursor}
-    order by ${raw(order.by.map((column) => (order.descending ? `${column} desc` : column)).join(', '))}
-    limit ${limit + 1}`);
+  const sorted = raw(order.by.map((column) => (order.descending ? `${column} desc` : column)).join(', '));
+  const firstOf = (part: Sql): Sql =>
+    sql`select * from (${part}) listed where ${afterCursor} order by ${sorted} limit ${limit + 1}`;
+  const found = await db.all<Row & Record<string, unknown>>(
+    firstOf(Array.isArray(rows) ? join(rows.map(firstOf), ') union all (', '(', ')') : rows),
+  );
   const last = found.length > limit ? found[limit - 1] : undefined;
   return { items: found.slice(0, limit), next_cursor: last ? order.by.map((column) => last[column]).join('_') : null };
 }

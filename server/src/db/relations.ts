@@ -16,7 +16,7 @@ export interface Relations {
   contractor_rows: 'id' | 'name' | 'trade' | 'phone' | 'agreed' | 'paid' | 'balance' | 'seq' | 'version';
   contractor_totals: 'company_id' | 'contractor_id' | 'agreed' | 'paid' | 'balance';
   contractors: 'company_id' | 'id' | 'name' | 'trade' | 'phone' | 'seq' | 'version' | 'created_at';
-  entry_rows: 'id' | 'staff_id' | 'staff_name' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'project_name' | 'wage_snapshot' | 'amount' | 'created_by' | 'created_by_name' | 'created_at' | 'seq' | 'written_seq' | 'version';
+  entry_rows: 'id' | 'staff_id' | 'staff_name' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'project_name' | 'second_project_id' | 'second_project_name' | 'note' | 'wage_snapshot' | 'amount' | 'created_by' | 'created_by_name' | 'created_at' | 'seq' | 'written_seq' | 'version';
   given_project_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'agreed' | 'paid' | 'balance' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'first_jobs' | 'status' | 'seq';
   given_totals: 'company_id' | 'id' | 'contractor_id' | 'project_id' | 'agreed' | 'paid' | 'balance' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'payments' | 'seq';
   history: 'company_id' | 'change_id' | 'seq' | 'at' | 'user_id' | 'entity' | 'row_id' | 'action' | 'before' | 'after' | 'undoes' | 'topic' | 'former_topic' | 'follows';
@@ -31,7 +31,7 @@ export interface Relations {
   notes: 'company_id' | 'id' | 'body' | 'staff_id' | 'project_id' | 'contractor_id' | 'linked_type' | 'linked_id' | 'seq' | 'version' | 'created_at' | 'created_by';
   offer_letters: 'company_id' | 'id' | 'project_id' | 'number' | 'date' | 'valid_until' | 'terms' | 'project_name' | 'client' | 'lines' | 'total' | 'seq' | 'created_at';
   payments: 'id' | 'kind' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'ref_id' | 'project_id' | 'assignment_id' | 'description' | 'seq';
-  priced_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at';
+  priced_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';
   priced_work_items: 'company_id' | 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'added_on' | 'seq' | 'version' | 'created_at';
   project_totals: 'company_id' | 'project_id' | 'total' | 'collected';
   staff: 'company_id' | 'id' | 'name' | 'start_date' | 'active' | 'seq' | 'version' | 'created_at';
@@ -43,7 +43,7 @@ export interface Relations {
   statement_lines_oldest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   taken_project_rows: 'id' | 'client_id' | 'client_name' | 'name' | 'status' | 'start_date' | 'total' | 'collected' | 'balance' | 'seq' | 'version';
   taken_projects: 'company_id' | 'id' | 'client_id' | 'name' | 'status' | 'start_date' | 'seq' | 'version' | 'created_at';
-  timesheet_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at';
+  timesheet_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';
   wage_rows: 'id' | 'staff_id' | 'amount' | 'from_date' | 'to_date' | 'has_entries' | 'date' | 'seq' | 'version';
   wages: 'company_id' | 'id' | 'staff_id' | 'from_date' | 'amount' | 'seq' | 'version' | 'created_at';
   work_item_rows: 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'seq' | 'version';

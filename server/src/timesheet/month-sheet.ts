@@ -1,10 +1,10 @@
 import { lengthInDays, periodOfMonth, type Month, type Period } from '@timesheet/domain/calendar/dates';
 import type { MonthRow, MonthSheet } from '@timesheet/domain/timesheet/month-sheet';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { matching } from '../db/table';
 
-type Work = Pick<MonthRow, 'id' | 'name' | 'active' | 'days' | 'overtime_hours' | 'earned'> & {
+type Work = Pick<MonthRow, 'id' | 'name' | 'active' | 'days' | 'overtime_hours' | 'split_days' | 'earned'> & {
   /** `day:mark` pairs between spaces, which is far quicker to send and read than an array. */
   marked: string | null;
   is_expected: boolean;
@@ -21,19 +21,32 @@ const noBalances = {
 };
 
 function workIn(db: Queries, period: Period, project_id?: string): Promise<Work[]> {
-  const inSheet = matching({ ...period, project_id });
+  // A project's sheet carries its share of a split day, and the whole firm's carries the whole day.
+  const daysIn = (table: Sql, amount: Sql): Sql =>
+    project_id
+      ? sql`select e.staff_id, e.date, e.day_type, e.overtime_hours, e.overtime_rate, e.second_project_id,
+                   share.days, share.overtime_hours as hours, share.amount
+            from (select staff_id, date, day_type, overtime_hours, overtime_rate, project_id, second_project_id, ${amount} as amount
+                  from ${table} where ${matching({ ...period })} and (project_id = ${project_id} or second_project_id = ${project_id})) e,
+                 entry_shares(e.project_id, e.second_project_id, e.day_type, e.overtime_hours, e.amount) share
+            where share.project_id = ${project_id}`
+      : sql`select staff_id, date, day_type, overtime_hours, overtime_rate, second_project_id,
+                   day_value(day_type) as days, overtime_hours as hours, ${amount} as amount
+            from ${table} where ${matching({ ...period })}`;
   return db.all(sql`
     with marks as materialized (
-      select staff_id, sum(day_value(day_type)) as days, sum(overtime_hours) as hours,
+      select staff_id, sum(days) as days, sum(hours) as hours,
              string_agg((date - ${period.from}::date) || ':' || left(day_type, 1) ||
                         case when overtime_hours > 0 then '+' || overtime_hours::float8 || 'x' || overtime_rate else '' end,
-                        ' ') as marked
-      from timesheet_entries where ${inSheet} group by staff_id
+                        ' ') as marked,
+             array_agg(date - ${period.from}::date + 1) filter (where second_project_id is not null) as split_days
+      from (${daysIn(sql`timesheet_entries`, sql`null::numeric`)}) days group by staff_id
     ), pay as materialized (
-      select staff_id, sum(amount) as earned from priced_entries where ${inSheet} group by staff_id
+      select staff_id, sum(amount) as earned from (${daysIn(sql`priced_entries`, sql`amount`)}) days group by staff_id
     )
     select s.id, s.name, s.active, marks.marked, s.active and s.start_date <= ${period.to} as is_expected,
            coalesce(marks.days, 0)::float8 as days, coalesce(marks.hours, 0)::float8 as overtime_hours,
+           coalesce(marks.split_days, '{}') as split_days,
            case when (select can_view('staff')) then coalesce(pay.earned, 0.00) end as earned
     from staff s left join marks on marks.staff_id = s.id left join pay on pay.staff_id = s.id
     order by s.seq`);

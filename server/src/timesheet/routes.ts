@@ -1,12 +1,21 @@
+import { addDays } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type NewEntry } from '@timesheet/domain/timesheet/contract';
 import sql from 'sql-template-tag';
 import { namingRows } from '../db/refusals';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { readMonthSheet } from './month-sheet';
-import { crewOn, daysOfPerson, entries, lastCrew } from './queries';
+import { crewOn, daysOfPerson, entries, listEntries } from './queries';
+import { lastCrew, missedDaysUpTo, sitesOn } from './sites';
+
+const { list, ...otherRoutes } = timesheetRoutes;
 
 export const timesheetEndpoints: Endpoint[] = [
-  ...crudEndpoints(entries, timesheetRoutes),
+  ...crudEndpoints(entries, otherRoutes),
+  endpoint(list, ({ db, query }) => listEntries(db, query)),
+  endpoint(timesheetRoutes.sites, async ({ db, query }) => ({ items: await sitesOn(db, query.date) })),
+  endpoint(timesheetRoutes.missedDays, async ({ db, query, caller }) => ({
+    dates: await missedDaysUpTo(db, query.to && query.to < caller.today ? query.to : addDays(caller.today, -1)),
+  })),
   endpoint(timesheetRoutes.crew, ({ db, query }) => crewOn(db, query)),
   endpoint(timesheetRoutes.month, ({ db, query }) => readMonthSheet(db, query)),
   endpoint(timesheetRoutes.lastCrew, ({ db, query }) => lastCrew(db, query)),
@@ -15,13 +24,15 @@ export const timesheetEndpoints: Endpoint[] = [
   endpoint(timesheetRoutes.save, async ({ db, body }) => {
     const column = (field: keyof NewEntry, fallback: number | null = null): unknown[] =>
       body.entries.map((entry) => entry[field] ?? fallback);
+    const rareColumn = (field: keyof NewEntry): unknown[] | null =>
+      body.entries.some((entry) => entry[field]) ? column(field) : null;
     const save = db.one<{ skipped: string[]; change_id: string }>(sql`
       select save_entries(${column('staff_id')}, ${column('date')}, ${column('day_type')}, ${column('overtime_hours', 0)},
-                          ${column('overtime_rate', 1)}, ${column('project_id')}, ${column('replaces_version')},
-                          ${body.overwrite}, ${body.move_start_date}) as skipped,
+                          ${column('overtime_rate', 1)}, ${column('project_id')}, ${rareColumn('second_project_id')},
+                          ${rareColumn('note')}, ${rareColumn('replaces_version')}, ${body.overwrite}, ${body.move_start_date}) as skipped,
              current_change() as change_id`);
     // A row with no project must not be taken for one whose project was refused.
-    const rows = body.entries.map((entry) => ({ project_id: null, ...entry }));
+    const rows = body.entries.map((entry) => ({ project_id: null, second_project_id: null, ...entry }));
     const { skipped, change_id } = await namingRows('entries', rows, save);
     return {
       written: body.entries.length - skipped.length,

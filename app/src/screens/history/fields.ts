@@ -70,6 +70,8 @@ const fields: Record<FieldName, Field> = {
     label: 'common.project',
     write: (id, context) => (id === context.side.ref_id ? '' : name(id, context)),
   },
+  second_project_id: { label: 'timesheet.secondProject', write: name, needsLabel: true },
+  note: { label: 'timesheet.note', write: text },
   day_type: { label: 'history.fields.day', write: choice('marks') },
   overtime_hours: {
     label: 'marks.overtime',
@@ -102,7 +104,10 @@ interface Layout<Entity extends HistoryEntity = HistoryEntity> {
 }
 
 const layouts: { [Entity in HistoryEntity]: Layout<Entity> } = {
-  timesheet_entries: { subject: ['staff_id', 'date'], details: ['day_type', 'overtime_hours', 'project_id', 'amount'] },
+  timesheet_entries: {
+    subject: ['staff_id', 'date'],
+    details: ['day_type', 'overtime_hours', 'project_id', 'second_project_id', 'amount', 'note'],
+  },
   staff: { subject: ['name'], details: ['start_date'] },
   wages: { subject: ['staff_id'], details: ['amount', 'from_date'] },
   staff_adjustments: { subject: ['staff_id', 'date'], details: ['kind', 'amount', 'description'] },
