@@ -1,4 +1,6 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 /** Fires an event, and lets the promises that it starts (a form's checks, a navigation) run inside `act` too. */
 export const fire = (element, event, ...data) => act(async () => void fireEvent(element, event, ...data));
@@ -9,3 +11,15 @@ export async function press(name, role = 'button') {
 }
 
 export const type = async (label, text) => fire(await screen.findByLabelText(label), 'changeText', text);
+
+/** Opens the date picker with this label, and chooses a day as the platform has it done. */
+export async function pickDate(label, day) {
+  await press(label);
+  const date = new Date(`${day}T12:00:00`);
+  if (Platform.OS === 'android') {
+    await act(async () => jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0].onValueChange({}, date));
+    return;
+  }
+  await fire(await screen.findByTestId('date-picker'), 'valueChange', {}, date);
+  await press('Done');
+}

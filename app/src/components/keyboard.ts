@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import type { Role, View } from 'react-native';
+import { Platform, type Role, type TextInput, type View } from 'react-native';
 
 interface Control {
   role: Role;
@@ -17,7 +17,11 @@ export const keyProps: (control: Control) => object = () => ({});
 export const focusMark: (mark: 'fields' | 'autofocus') => object = () => ({});
 
 /** Props for an input whose text is replaced by what is typed next. */
-export const selectOnFocus: object = { selectTextOnFocus: true };
+export const selectOnFocus: object = Platform.select<object>({
+  // There `selectTextOnFocus` selects again at the next layout, which the first digit causes. The end is cut to the text.
+  android: { onFocus: ({ currentTarget }: { currentTarget: TextInput }) => currentTarget.setSelection(0, 10_000) },
+  default: { selectTextOnFocus: true },
+});
 
 /** Props for a screen's root, so that focus follows the user to the screen and back. */
 export const useScreenFocus: () => { ref?: Ref<View> } = () => ({});

@@ -5,8 +5,9 @@ import { IconButton } from '@/components/Button';
 import { IconTile } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
+import { afterDismissal } from '@/services/overlays';
 import { joinFacts } from '@/utils/join-facts';
 import { prepareExport } from './deliver';
 import type { Format } from './document';
@@ -31,20 +32,25 @@ export function ExportButton({ build, caption }: Props): ReactElement | null {
   if (!canExport) return null;
 
   function open(): void {
+    if (busyWith) return;
     setIsOpen(true);
     prepareExport();
   }
 
-  // The sheet stays until the file is handed over: iOS cannot show the share sheet from one that is closing.
-  async function choose(format: Format): Promise<void> {
-    if (busyWith) return;
-    await run(format, build);
+  // An iPhone answers before its share sheet has gone, and freezes if the sheet under it closes then. So ours goes first.
+  function choose(format: Format): void {
     setIsOpen(false);
+    afterDismissal(() => void run(format, build));
   }
 
   return (
     <>
-      <IconButton tone="orange" icon="share-outline" label={t('documents.export')} onPress={open} />
+      <View>
+        <IconButton tone="orange" icon="share-outline" label={t('documents.export')} onPress={open} />
+        {busyWith && (
+          <ActivityIndicator aria-label={t('common.loading')} size={size.touch} style={StyleSheet.absoluteFill} />
+        )}
+      </View>
       {isOpen && (
         <Sheet list title={joinFacts(t('documents.export'), caption)} onClose={() => setIsOpen(false)}>
           <View style={styles.choices}>
@@ -54,8 +60,7 @@ export function ExportButton({ build, caption }: Props): ReactElement | null {
                 title={t(`documents.${format}`)}
                 subtitle={t(`documents.${format}Use`)}
                 leading={<IconTile name={icon} tone={tone} />}
-                trailing={busyWith === format ? <ActivityIndicator aria-label={t('common.loading')} /> : undefined}
-                onPress={() => void choose(format)}
+                onPress={() => choose(format)}
               />
             ))}
           </View>

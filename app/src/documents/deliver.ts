@@ -12,7 +12,7 @@ const typeIdentifiers: Record<Format, string> = {
   xlsx: 'org.openxmlformats.spreadsheetml.sheet',
 };
 
-/** Android answers when an app has been picked, which may read the file only later. */
+/** The share sheet answers before its file has been read: Android when an app is picked, an iPhone when one is cancelled. */
 const receiverWait = 5 * 60_000;
 
 const exportsFolder = (): Directory => new Directory(Paths.cache, 'exports');
@@ -35,9 +35,10 @@ async function writeFile(file: File, printable: Printable, format: Format): Prom
     return file.write(workbookOf(printable));
   }
   const { width, height, margin } = paperOf(printable);
-  // Android takes the margins from the page's CSS, and iOS from here.
+  // Android takes the margins from the page's CSS. iOS takes them from here, and newer WebKit would add the CSS ones.
+  const html = htmlOf(printable, { setsPage: Platform.OS !== 'ios' });
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await printToFileAsync({ html: htmlOf(printable), width, height, margins });
+  const { uri } = await printToFileAsync({ html, width, height, margins });
   await new File(uri).move(file);
 }
 
@@ -54,7 +55,7 @@ export async function deliver(printable: Printable, format: Format): Promise<voi
       UTI: typeIdentifiers[format],
       dialogTitle: printable.title,
     });
-    mayBeRead = Platform.OS === 'android';
+    mayBeRead = true;
   } finally {
     if (mayBeRead) setTimeout(() => remove(folder), receiverWait);
     else remove(folder);

@@ -12,8 +12,8 @@ const pt = (length: number): string => `${(length * 0.93).toFixed(2)}pt`;
 const escape = (text: string): string => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 const div = (className: string, text: string): string => `<div class="${className}">${escape(text)}</div>`;
 
-const styleOf = ({ width, height, margin }: ReturnType<typeof paperOf>): string => `
-@page { size: ${width}pt ${height}pt; margin: ${margin}pt }
+const styleOf = ({ width, height, margin }: ReturnType<typeof paperOf>, setsPage: boolean): string => `
+@page { ${setsPage ? `size: ${width}pt ${height}pt; margin: ${margin}pt` : 'margin: 0'} }
 * { box-sizing: border-box }
 body { margin: 0; font: ${pt(body)}/${lineHeight} Roboto, Helvetica, Arial, sans-serif; color: ${ink.text};
   font-variant-ligatures: none; white-space: pre-wrap; overflow-wrap: anywhere;
@@ -133,7 +133,7 @@ function blocksOf(document: Printable, room: number): Block[] {
 }
 
 /** A phone's PDF, as expo-print takes it. */
-export function htmlOf(document: Printable): string {
+export function htmlOf(document: Printable, { setsPage = true } = {}): string {
   const { locale } = document;
   const paper = paperOf(document);
   const blocks = blocksOf(document, paper.width - 2 * paper.margin);
@@ -143,6 +143,6 @@ export function htmlOf(document: Printable): string {
   });
   return (
     `<!doctype html><html lang="${locale.language}"><head><meta charset="utf-8"><title>${escape(document.title)}</title>` +
-    `<style>${styleOf(paper)}</style></head><body>${pages.join('')}</body></html>`
+    `<style>${styleOf(paper, setsPage)}</style></head><body>${pages.join('')}</body></html>`
   );
 }

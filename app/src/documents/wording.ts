@@ -32,9 +32,9 @@ export function footerOf({ company, title, subject, tables, today, locale }: Pri
 /** At most `length` UTF-16 units, without half of a character at the end. */
 export const shorten = (text: string, length: number): string => text.slice(0, length).replace(/[\ud800-\udbff]$/, '');
 
-/** Safe on every file system, and short enough for one that counts bytes. */
+/** Safe on every file system, and in Java's `URI`, and short enough for a system that counts bytes. */
 export function fileNameOf({ title, subject }: Printable, format: Format): string {
-  const name = `${title} - ${subject}`.replace(/[\\/:*?"<>|%#\p{Cc}\p{Cf}]/gu, '-').replace(/\s+/g, ' ');
+  const name = `${title} - ${subject}`.replace(/[\\/:*?"<>|%#[\]{}^`\p{Cc}\p{Cf}]/gu, '-').replace(/\s+/g, ' ');
   return `${shorten(name, 80).replace(/^[. ]+|[-. ]+$/g, '')}.${format}`;
 }
 

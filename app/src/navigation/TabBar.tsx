@@ -51,7 +51,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       </View>
     </View>
   ) : (
-    <Bar role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Bar
+      role="navigation"
+      style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       <View role="tablist" aria-label={t('tabs.label')} style={styles.barItems}>
         {items}
       </View>

@@ -1,4 +1,4 @@
-import type { Day, Month } from '@timesheet/domain/calendar/dates';
+import { knownZone, type Day, type Month } from '@timesheet/domain/calendar/dates';
 import type { Money } from '@timesheet/domain/money/decimal';
 import { currencySymbol, formatMoney, formatQuantity } from '@timesheet/domain/money/format';
 import type { Language } from '@timesheet/domain/text/language';
@@ -40,6 +40,7 @@ export interface Locale {
 
 function createLocale(language: Language, currency: string, timeZone: string): Locale {
   const tag = language === 'en' ? 'en-GB' : language;
+  const zone = knownZone(timeZone);
   const formats = new Map<string, Intl.DateTimeFormat>();
   function format(name: string, options: Intl.DateTimeFormatOptions, instant: string): string {
     const known = formats.get(name) ?? new Intl.DateTimeFormat(tag, options);
@@ -68,7 +69,7 @@ function createLocale(language: Language, currency: string, timeZone: string): L
     money: (amount) => formatMoney(amount, currency, language),
     month: (month, style = 'month') => day(`${month}-01`, style),
     instant: (isoTime) =>
-      format('instant', { ...dayStyles.full, hour: '2-digit', minute: '2-digit', timeZone }, isoTime),
+      format('instant', { ...dayStyles.full, hour: '2-digit', minute: '2-digit', timeZone: zone }, isoTime),
     problem({ code, params = {} }) {
       const written = Object.entries(params).map(([name, value]) => [
         name,

@@ -1,5 +1,15 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { addDays, addMonths, dayIn, daysOf, isTimeZone, lengthInDays, periodOfMonth, weekdayOf } from './dates';
+import {
+  addDays,
+  addMonths,
+  dayIn,
+  daysOf,
+  isTimeZone,
+  lengthInDays,
+  periodOfMonth,
+  weekdayOf,
+  zoneOfDevice,
+} from './dates';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -45,4 +55,21 @@ test('a time zone is a name, not an offset', () => {
     false,
     false,
   ]);
+});
+
+test("a zone that this device lacks gives the device's own day", () => {
+  const noon = new Date(2026, 9, 1, 12);
+  expect(dayIn('Europe/Nowhere', noon)).toBe('2026-10-01');
+});
+
+test.each([
+  ['Europe/Istanbul', 180, 'Europe/Istanbul'],
+  ['GMT+03:00', 180, 'Etc/GMT-3'],
+  ['GMT-0500', -300, 'Etc/GMT+5'],
+  ['+05:30', 330, 'Asia/Kolkata'],
+  ['Etc/Unknown', 60, 'Etc/GMT-1'],
+  [null, 0, 'Etc/GMT+0'],
+])('a device in %s, %i minutes ahead, is in %s', (name, minutes, zone) => {
+  expect(zoneOfDevice(name, minutes)).toBe(zone);
+  expect(isTimeZone(zone)).toBe(true);
 });

@@ -45,7 +45,12 @@ const dayFormats = new Map<string, Intl.DateTimeFormat>();
 export function dayIn(timeZone: string, instant: Date): Day {
   const format =
     dayFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: knownZone(timeZone),
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
   dayFormats.set(timeZone, format);
   // Hermes on iOS has no `formatToParts`.
   const [month, day, year] = format.format(instant).split('/');
@@ -60,4 +65,24 @@ export function isTimeZone(name: string): boolean {
   } catch {
     return false;
   }
+}
+
+/** An old phone throws on a zone that is newer than it. It then goes by its own, which is what no zone means. */
+export const knownZone = (name: string): string | undefined => (isTimeZone(name) ? name : undefined);
+
+const zonesByOddOffset: Partial<Record<number, string>> = {
+  210: 'Asia/Tehran',
+  270: 'Asia/Kabul',
+  330: 'Asia/Kolkata',
+  345: 'Asia/Kathmandu',
+  390: 'Asia/Yangon',
+  570: 'Australia/Darwin',
+};
+
+/** A zone for a device that names none, or only an offset such as `GMT+03:00`. */
+export function zoneOfDevice(name: string | null, minutesAheadOfUtc: number): string {
+  if (name && !/:|^(GMT|UTC)[+-]/.test(name) && isTimeZone(name)) return name;
+  // The sign of these zones is the opposite of the usual one.
+  const hours = -Math.round(minutesAheadOfUtc / 60);
+  return zonesByOddOffset[minutesAheadOfUtc] ?? `Etc/GMT${hours < 0 ? '' : '+'}${hours}`;
 }

@@ -1,10 +1,11 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { Day } from '@timesheet/domain/calendar/dates';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useTheme } from '@/hooks/useTheme';
+import { Button } from '../Button';
 import { Sheet } from '../overlays/Sheet';
 import { Touchable } from '../Touchable';
 
@@ -24,26 +25,66 @@ const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 const dayOf = (date: Date): Day =>
   [date.getFullYear(), date.getMonth() + 1, date.getDate()].map((part) => String(part).padStart(2, '0')).join('-');
 
+interface CalendarProps {
+  label: string;
+  start: Day;
+  max?: Day;
+  onPick(day: Day): void;
+  onClose(): void;
+}
+
+/** Opened once by a call. As a component it goes back to its first day whenever its parent is drawn again. */
+function AndroidDialog({ start, max, onPick, onClose }: CalendarProps): null {
+  const pick = useEffectEvent(onPick);
+  const close = useEffectEvent(onClose);
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      value: noonOf(start),
+      maximumDate: max ? noonOf(max) : undefined,
+      onValueChange: (_, date) => pick(dayOf(date)),
+      onDismiss: () => close(),
+    }),
+  );
+  useEffect(() => {
+    open();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+/** The calendar reports each turn of its month wheel, and no tap on the highlighted day, so only Done picks. */
+function IosSheet({ label, start, max, onPick, onClose }: CalendarProps): ReactElement {
+  const { t, language } = useLocale();
+  const { scheme } = useTheme();
+  const [day, setDay] = useState(start);
+  return (
+    <Sheet title={label} onClose={onClose} footer={<Button label={t('common.done')} onPress={() => onPick(day)} />}>
+      <DateTimePicker
+        testID="date-picker"
+        display="inline"
+        locale={language}
+        themeVariant={scheme}
+        value={noonOf(day)}
+        maximumDate={max ? noonOf(max) : undefined}
+        onValueChange={(_, date) => setDay(dayOf(date))}
+      />
+    </Sheet>
+  );
+}
+
+const Calendar = Platform.OS === 'ios' ? IosSheet : AndroidDialog;
+
 export function DatePicker({ label, value, onChange, max, style, children }: DatePickerProps): ReactElement {
   const locale = useLocale();
-  const { scheme } = useTheme();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
 
-  const picker = isOpen && (
-    <DateTimePicker
-      testID="date-picker"
-      value={noonOf(value ?? today)}
-      maximumDate={max ? noonOf(max) : undefined}
-      onValueChange={(_, date) => {
-        close();
-        onChange(dayOf(date));
-      }}
-      onDismiss={close}
-      {...(Platform.OS === 'ios' && { display: 'inline', locale: locale.language, themeVariant: scheme })}
-    />
-  );
+  function pick(day: Day): void {
+    close();
+    onChange(day);
+  }
+
   return (
     <>
       <Touchable
@@ -54,13 +95,7 @@ export function DatePicker({ label, value, onChange, max, style, children }: Dat
       >
         {children}
       </Touchable>
-      {picker && Platform.OS === 'ios' ? (
-        <Sheet title={label} onClose={close}>
-          {picker}
-        </Sheet>
-      ) : (
-        picker
-      )}
+      {isOpen && <Calendar label={label} start={value ?? today} max={max} onPick={pick} onClose={close} />}
     </>
   );
 }

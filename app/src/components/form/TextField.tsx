@@ -1,5 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { size } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { IconButton } from '../Button';
 import { FieldFrame } from './FieldFrame';
 import { Input, type InputProps } from './Input';
 import { useField, type FieldProps } from './useField';
@@ -11,8 +15,9 @@ const kinds = {
   phone: { inputMode: 'tel' },
   code: { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },
-  password: { secureTextEntry: true, autoCapitalize: 'none', autoComplete: 'current-password' },
-  newPassword: { secureTextEntry: true, autoCapitalize: 'none', autoComplete: 'new-password' },
+  address: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' },
+  password: { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false, autoComplete: 'current-password' },
+  newPassword: { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false, autoComplete: 'new-password' },
 } satisfies Record<string, InputProps>;
 
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
@@ -26,18 +31,41 @@ export function TextField<Values extends FieldValues>({
   ...props
 }: Props<Values>): ReactElement {
   const { value, onChange, inputRef, frame } = useField<Values, string>(props, (text) => text);
+  const { t } = useLocale();
+  const isSecret = 'secureTextEntry' in kinds[kind];
+  const [isShown, setIsShown] = useState(false);
   return (
     <FieldFrame {...frame}>
-      <Input
-        {...kinds[kind]}
-        ref={inputRef}
-        aria-label={props.label}
-        value={value}
-        onChangeText={onChange}
-        onSubmitEditing={kind === 'lines' ? undefined : props.form.submit}
-        autoFocus={autoFocus}
-        error={frame.error !== undefined}
-      />
+      <View>
+        {' '}
+        <Input
+          {...kinds[kind]}
+          {...(isSecret && { secureTextEntry: !isShown, contentStyle: styles.beforeButton })}
+          ref={inputRef}
+          aria-label={props.label}
+          value={value}
+          onChangeText={onChange}
+          onSubmitEditing={kind === 'lines' ? undefined : props.form.submit}
+          autoFocus={autoFocus}
+          error={frame.error !== undefined}
+        />
+        {isSecret && (
+          <View style={styles.button}>
+            <IconButton
+              look="plain"
+              tone="grey"
+              icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+              label={t(isShown ? 'auth.hidePassword' : 'auth.showPassword')}
+              onPress={() => setIsShown(!isShown)}
+            />
+          </View>
+        )}
+      </View>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  beforeButton: { paddingRight: size.touch },
+  button: { position: 'absolute', top: 2, right: 2 },
+});

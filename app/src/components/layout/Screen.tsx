@@ -3,7 +3,7 @@ import { createContext, useContext, useEffect, useMemo, type ReactElement, type 
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, useIsWide } from '@/hooks/useTheme';
 import { useScreenFocus } from '../keyboard';
 import { ToastHost } from '../overlays/ToastHost';
 import { Header } from './Header';
@@ -41,6 +41,8 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const bottom = useContext(TabBarHeight) + insets.bottom;
+  // In a wide window the side rail, or the empty margin, already clears the notch.
+  const sides = { paddingLeft: useIsWide() ? 0 : insets.left, paddingRight: insets.right };
   const focus = useScreenFocus();
   const hasFooter = Boolean(footer);
   const underBars = useMemo(() => ({ top: size.header, bottom: hasFooter ? 0 : bottom }), [hasFooter, bottom]);
@@ -48,11 +50,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
-      <View
-        role="main"
-        {...focus}
-        style={[styles.fill, styles.noRing, { paddingBottom: bottom, paddingRight: insets.right }]}
-      >
+      <View role="main" {...focus} style={[styles.fill, styles.noRing, sides, { paddingBottom: bottom }]}>
         <Header title={title} actions={actions} maxWidth={fullWidth ? undefined : headerWidth} />
         <OfflineBanner />
         <View style={styles.fill}>

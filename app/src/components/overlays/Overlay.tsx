@@ -1,6 +1,6 @@
-import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal } from 'react-native';
-import { afterDismissal } from '@/services/overlays';
+import { afterDismissal, useOverlays } from '@/services/overlays';
 
 export interface OverlayProps {
   label: string;
@@ -12,8 +12,7 @@ export interface OverlayProps {
 /** How many overlays are on their way out. */
 let leaving = 0;
 
-/** The layer over the whole app that holds a sheet or a question. */
-export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+function NativeModal({ label, onClose, children }: OverlayProps): ReactElement {
   const [isVisible, setIsVisible] = useState(false);
   useLayoutEffect(() => {
     // It may be taking another's place, as a form does when its row has loaded.
@@ -37,5 +36,18 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
     >
       {children}
     </Modal>
+  );
+}
+
+const LayersBelow = createContext(0);
+
+/** The layer over the whole app that holds a sheet or a question. */
+export function Overlay(props: OverlayProps): ReactElement | null {
+  const layer = useContext(LayersBelow) + 1;
+  if (useOverlays(({ mostLayers }) => layer > mostLayers)) return null;
+  return (
+    <LayersBelow value={layer}>
+      <NativeModal {...props} />
+    </LayersBelow>
   );
 }

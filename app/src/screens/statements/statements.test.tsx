@@ -44,13 +44,17 @@ jest.mock('expo-print', () => ({
 
 async function exportAs(format) {
   await press('Export');
+  jest.mocked(shareAsync).mockClear();
   await fire(await screen.findByText(format), 'press');
-  await waitFor(() => expect(screen.queryByText(format)).toBeNull());
+  // An iPhone freezes if our sheet closes under the share sheet.
+  expect(screen.queryByText(format)).toBeNull();
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
 }
 
 test("a person's Summary goes to the share sheet as a PDF and a workbook, and leaves no file", async () => {
   const owner = await signUp();
-  const person = await owner.addStaff({ name: '<b>A/B</b>' });
+  const person = await owner.addStaff({ name: '<b>A/B</b> [2] usta' });
   await owner.mark(person, daysOf({ from: '2025-01-01', to: '2025-03-01' }));
   const shared = [];
   jest.mocked(shareAsync).mockImplementation(async (uri) => void shared.push({ uri, content: mockCache.get(uri) }));
@@ -64,8 +68,9 @@ test("a person's Summary goes to the share sheet as a PDF and a workbook, and le
   await exportAs('PDF');
   await exportAs('Excel');
   const [pdf, workbook] = shared;
-  expect(pdf.uri).toMatch(/\/Staff statement - -b-A-B--b\.pdf$/);
+  expect(pdf.uri).toMatch(/\/Staff statement - -b-A-B--b- -2- usta\.pdf$/);
   expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
+  expect(pdf.content).toMatch(Platform.OS === 'ios' ? '@page { margin: 0 }' : /@page { size: .* margin: \d+pt }/);
   expect(pdf.content).not.toContain('<b>');
   expect(pdf.content.match(/Full day · wage ₺1,000\.00/g)).toHaveLength(60);
   expect(pdf.content.match(/<thead>|Page \d of \d/g)).toEqual(['<thead>', 'Page 1 of 2', '<thead>', 'Page 2 of 2']);
@@ -73,8 +78,8 @@ test("a person's Summary goes to the share sheet as a PDF and a workbook, and le
   expect(rows).toHaveLength(61);
   expect(rows.at(-1)).toMatchObject({ Date: 'Total', Days: 60, Amount: 60_000 });
 
-  // Android's receiver gets five minutes to read them.
-  expect(mockCache.size).toBe(Platform.OS === 'android' ? 2 : 0);
+  // The receiver gets five minutes to read them.
+  expect(mockCache.size).toBe(2);
   global.setTimeout = setTimeout;
   later.forEach((run) => run());
   expect(mockCache.size).toBe(0);
