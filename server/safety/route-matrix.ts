@@ -157,6 +157,10 @@ export const routeMatrix = {
     paysStaff,
     sending((scene) => ({ movements: [payment(scene)] })),
   ),
+  'GET /pay-runs': row(both(sees('cash'), sees('staff'))),
+  'GET /pay-runs/:id': row(both(sees('cash'), sees('staff')), byId('payRun')),
+  'GET /pay-runs/:id/slips': row(both(sees('cash'), sees('staff')), byId('payRun')),
+  'GET /cash-accounts/:id/total': row(sees('cash'), byId('account')),
   'POST /transfers': row(
     edits('cash'),
     sending(async ({ owner, account, today }) => ({

@@ -26,7 +26,12 @@ export async function setScene(server) {
   const project = await owner.addProject({ name: 'Hiddensite', client_id: client.id });
   const item = await owner.addWorkItem(project, { unit_price: '9991.41' });
   const account = await owner.addAccount({ name: 'Hiddenbank', opening_balance: '8881.29' });
-  const person = await owner.addStaff({ name: 'Hiddenworker', daily_wage: '7771.13' });
+  const person = await owner.addStaff({
+    name: 'Hiddenworker',
+    daily_wage: '7771.13',
+    phone: 'Hiddenmobile',
+    iban: 'TR330006100519786457841326',
+  });
   const viewed = await owner.addStaff({ daily_wage: '6661.17' });
   const contractor = await owner.addContractor({ name: 'Hiddenfirm', phone: 'Hiddenphone' });
   const job = await owner.assign(contractor, '100', { work_item_id: item.id, date: '2024-01-01' });
@@ -35,7 +40,8 @@ export async function setScene(server) {
   const adjust = ({ id }, amount) => post('/staff-adjustments', { staff_id: id, date: today, kind: 'bonus', amount });
   for (const marked of [person, viewed]) await owner.mark(marked, today, { project_id: project.id });
   await adjust(person, '4441.19');
-  await owner.pay(account, viewed, '10');
+  const payment = { kind: 'staff_payment', direction: 'out', cash_account_id: account.id, date: today, amount: '10' };
+  const paid = await post('/cash-movements/bulk', { movements: [{ ...payment, ref_id: viewed.id }], up_to: today });
   await owner.pay(account, contractor, '2221.37', { kind: 'contractor_payment', assignment_id: job.id });
   await owner.pay(account, project, '1111.43', { kind: 'collection' });
   await owner.pay(account, undefined, '1231.47', { kind: 'other_expense' });
@@ -52,6 +58,7 @@ export async function setScene(server) {
     viewed,
     contractor,
     job,
+    payRun: { id: paid.pay_run_id },
     note: await post('/notes', { body: 'Hiddennote' }),
     adjustment: await adjust(viewed, '20'),
     movement: await owner.pay(account, person, '3331.23'),
@@ -61,6 +68,8 @@ export async function setScene(server) {
 
   const secrets = {
     Hiddenworker: sees('staff', 'timesheet', 'cash'),
+    Hiddenmobile: sees('staff'),
+    TR330006100519786457841326: sees('staff'),
     7771.13: sees('staff'),
     4441.19: sees('staff'),
     8881.09: sees('staff'),

@@ -29,6 +29,9 @@ const matrix = {
     only: `kind = 'staff_payment'`,
   },
   ...each('account_totals cash_account_rows movement_rows movement_parties', { select: sees('cash') }),
+  staff_contacts: { select: staffMoney },
+  pay_runs: { select: both(sees('cash'), sees('staff')), insert: both(edits('cash'), sees('staff')) },
+  ...each('run_payments run_payment_rows pay_run_rows', { select: both(sees('cash'), sees('staff')) }),
   payments: { select: orViewer(sees('staff', 'given', 'taken')) },
   ...each('contractors assignments', { select: sees('given'), ...writtenBy(edits('given')) }),
   ...each('contractor_totals given_totals assignment_revisions contractor_rows assignment_rows given_project_rows', {

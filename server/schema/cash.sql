@@ -1,8 +1,19 @@
 call private.protect('cash_accounts', $$(select can_view('cash'))$$, $$(select can_edit('cash'))$$);
-grant select, insert (name, type, opening_balance), update (name, type, opening_balance, version), delete
+grant select, insert (name, type, opening_balance, active), update (name, type, opening_balance, active, version), delete
   on cash_accounts to timesheet_runtime;
 call private.keep_versions('cash_accounts');
-call private.track('cash_accounts', readers => '{cash}', editor => 'cash', shown => '{name,type}', decimals => '{opening_balance}');
+call private.track('cash_accounts', readers => '{cash}', editor => 'cash', shown => '{name,type,active}',
+  decimals => '{opening_balance}', hidden => '{added_on}');
+
+-- Not a default, since an account that the first release deleted is put back with only its `created_at`.
+create function private.date_account() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  new.added_on := (select new.created_at at time zone time_zone from companies where id = new.company_id)::date;
+  return new;
+end $$;
+create trigger date_account before insert on cash_accounts for each row when (new.added_on is null)
+  execute function private.date_account();
 
 call private.protect('account_totals', $$(select can_view('cash'))$$);
 grant select on account_totals to timesheet_runtime;
@@ -14,16 +25,17 @@ call private.protect('cash_movements', $$(select can_view('cash'))$$,
                      $$(select can_edit('cash')) and array[party_module(kind)] <@ (select my_modules('view'))$$);
 grant select,
   insert (cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id, assignment_id,
-          transfer_pair_id, description),
+          transfer_pair_id, description, already_counted, advance, category, pay_run_id),
   update (cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id, assignment_id,
-          description, version),
+          description, already_counted, advance, category, version),
   delete on cash_movements to timesheet_runtime;
 call private.keep_versions('cash_movements');
 call private.after_changes('cash_movements', 'guard_dates');
 call private.track('cash_movements', readers => '{cash}', editor => 'cash',
   shown => '{cash_account_id,direction,date,kind,staff_id,contractor_id,project_id,assignment_id,ref_id,transfer_pair_id,
-             description}',
-  decimals => '{amount}', masked => '{"cash_account_id": "cash"}', hidden => '{cash_effect}',
+             description,already_counted,advance,category}',
+  decimals => '{amount}', masked => '{"cash_account_id": "cash", "already_counted": "cash"}',
+  hidden => '{cash_effect,pay_run_id}',
   kind_column => 'kind', party_reads => true,
   kinds => '{staff_payment,collection,contractor_payment,other_income,other_expense,transfer}');
 call private.undoable('cash_movements', '{create,update}');
@@ -92,11 +104,60 @@ end $$;
 create trigger guard_opening_balance after update on cash_accounts for each row
   when (new.opening_balance <> old.opening_balance) execute function private.guard_opening_balance();
 
+-- A movement that the opening balance already includes leaves the balance alone.
+create function account_balance(opening numeric, money_in numeric, money_out numeric, counted numeric) returns numeric
+language sql immutable return opening - counted + money_in - money_out;
+
+create function private.guard_closing() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform case when tg_op = 'INSERT' or old.active then refuse('account_not_empty', 'active')
+               else refuse('account_closed', 'opening_balance', jsonb_build_object('name', new.name)) end
+  from account_totals
+  where company_id = new.company_id and cash_account_id = new.id
+    and account_balance(new.opening_balance, money_in, money_out, counted) <> 0;
+  return null;
+end $$;
+-- Triggers run in the order of their names, and this one reads what `open_totals` adds.
+create trigger stay_empty after insert or update on cash_accounts for each row when (not new.active)
+  execute function private.guard_closing();
+
+-- Judges what one statement did to each account.
+create function private.guard_accounts(added cash_movements[], removed cash_movements[]) returns void language plpgsql as $$
+declare
+  change record;
+  account cash_accounts;
+begin
+  for change in
+    select company_id, cash_account_id, sum(sign * cash_effect) filter (where not already_counted) as moved,
+           sum(sign * cash_effect) filter (where already_counted) as counted,
+           max(date) filter (where already_counted and sign = 1) as last_counted
+    from (select *, 1 as sign from unnest(added) union all select *, -1 from unnest(removed)) movements
+    group by company_id, cash_account_id
+  loop
+    select * into account from cash_accounts where company_id = change.company_id and id = change.cash_account_id;
+    if change.last_counted > account.added_on then
+      perform refuse('counted_after_opening', 'already_counted', jsonb_build_object(
+        'cash_account_id', account.id, 'date', change.last_counted, 'added_on', account.added_on));
+    end if;
+    -- It moves the book's opening line, and with it every balance in the closed part.
+    if change.counted <> 0 then
+      perform private.require_open(account.company_id, min(date), 'already_counted')
+      from cash_movements where company_id = account.company_id and cash_account_id = account.id;
+    end if;
+    if change.moved <> 0 and not account.active then
+      perform refuse('account_closed', 'cash_account_id', jsonb_build_object('cash_account_id', account.id, 'name', account.name));
+    end if;
+  end loop;
+end $$;
+
 create function private.add_to_cash_totals(movements cash_movements[], sign int) returns void language plpgsql as $$
 begin
   update account_totals t
-  set money_in = t.money_in + sign * d.money_in, money_out = t.money_out + sign * d.money_out
-  from (select company_id, cash_account_id, sum(greatest(cash_effect, 0)) as money_in, sum(greatest(-cash_effect, 0)) as money_out
+  set money_in = t.money_in + sign * d.money_in, money_out = t.money_out + sign * d.money_out,
+      counted = t.counted + sign * d.counted
+  from (select company_id, cash_account_id, sum(greatest(cash_effect, 0)) as money_in, sum(greatest(-cash_effect, 0)) as money_out,
+               coalesce(sum(cash_effect) filter (where already_counted), 0) as counted
         from unnest(movements) group by company_id, cash_account_id) d
   where t.company_id = d.company_id and t.cash_account_id = d.cash_account_id;
 
@@ -116,13 +177,19 @@ end $$;
 
 create function private.total_movements() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  added cash_movements[];
+  removed cash_movements[];
 begin
   if tg_op <> 'DELETE' then
-    perform private.add_to_cash_totals(array(select n::cash_movements from new_rows n), 1);
+    added := array(select n::cash_movements from new_rows n);
+    perform private.add_to_cash_totals(added, 1);
   end if;
   if tg_op <> 'INSERT' then
-    perform private.add_to_cash_totals(array(select o::cash_movements from old_rows o), -1);
+    removed := array(select o::cash_movements from old_rows o);
+    perform private.add_to_cash_totals(removed, -1);
   end if;
+  perform private.guard_accounts(added, removed);
   return null;
 end $$;
 call private.after_changes('cash_movements', 'total_movements');
@@ -147,7 +214,8 @@ select id, party_name as name from private.named_movements
 where company_id = (select my_company()) and (select can_view('cash'));
 
 create view cash_account_rows with (security_invoker) as
-select a.id, a.name, a.type, a.opening_balance, a.opening_balance + t.money_in - t.money_out as balance, a.seq, a.version
+select a.id, a.name, a.type, a.opening_balance, a.active, a.added_on,
+       account_balance(a.opening_balance, t.money_in, t.money_out, t.counted) as balance, a.seq, a.version
 from cash_accounts a
 join account_totals t on t.company_id = a.company_id and t.cash_account_id = a.id;
 
@@ -157,6 +225,6 @@ select m.id, m.cash_account_id, m.direction, m.amount, m.date, m.kind, m.ref_id,
        m.project_id, m.assignment_id, m.transfer_pair_id,
        (select other.cash_account_id from cash_movements other
         where other.transfer_pair_id = m.transfer_pair_id and other.id <> m.id) as other_account_id,
-       m.description, m.seq, m.version
+       m.description, m.already_counted, m.advance, m.category, m.seq, m.version
 from cash_movements m;
 grant select on payments, movement_parties, cash_account_rows, movement_rows to timesheet_runtime;

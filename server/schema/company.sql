@@ -2,7 +2,7 @@ alter table companies enable row level security;
 create policy reading on companies for select using (id = (select my_company()));
 create policy changing on companies for update using (id = (select my_company()) and (select my_role()) = 'owner');
 grant select (id, company_id, name, owner_id, currency, time_zone, closed_through, address, phone, tax_no, version, created_at),
-  update (name, time_zone, closed_through, address, phone, tax_no, version) on companies to timesheet_runtime;
+  update (name, currency, time_zone, closed_through, address, phone, tax_no, version) on companies to timesheet_runtime;
 call private.keep_versions('companies');
 
 create function private.check_company() returns trigger language plpgsql as $$
@@ -18,8 +18,32 @@ exception when invalid_parameter_value then
 end $$;
 create trigger check_company before insert or update on companies for each row execute function private.check_company();
 
+-- No amount is ever converted, so the first one fixes the currency.
+create function currency_is_fixed() returns boolean
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+declare
+  company constant uuid := my_company();
+begin
+  return exists (select from wages where company_id = company and amount <> 0
+                 union all select from timesheet_entries where company_id = company and amount <> 0
+                 union all select from staff_adjustments where company_id = company
+                 union all select from cash_accounts where company_id = company and opening_balance <> 0
+                 union all select from cash_movements where company_id = company
+                 union all select from assignments where company_id = company
+                 union all select from work_items where company_id = company and unit_price <> 0
+                 union all select from offer_letters where company_id = company);
+end $$;
+
+create function private.guard_currency() returns trigger language plpgsql as $$
+begin
+  perform refuse('currency_in_use', 'currency') where currency_is_fixed();
+  return new;
+end $$;
+create trigger guard_currency before update on companies for each row when (new.currency <> old.currency)
+  execute function private.guard_currency();
+
 call private.track('companies', readers => '{timesheet,staff,cash,given,taken}', editor => null,
-  shown => '{name,time_zone,closed_through,address,phone,tax_no}', hidden => '{owner_id,currency}');
+  shown => '{name,currency,time_zone,closed_through,address,phone,tax_no}', hidden => '{owner_id}');
 -- A company's history holds its edits alone.
 drop trigger record_history_insert on companies;
 drop trigger record_history_delete on companies;

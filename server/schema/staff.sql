@@ -2,10 +2,11 @@
 call private.protect('staff', $$(select can_view('staff', 'timesheet')) or id = (select my_staff_id())$$,
                      $$(select can_edit('staff'))$$);
 grant select (company_id, id, name, start_date, active, seq, version, created_at),
-  insert (name, start_date, active), update (name, start_date, active, version), delete on staff to timesheet_runtime;
+  insert (name, start_date, active, phone, iban), update (name, start_date, active, phone, iban, version),
+  delete on staff to timesheet_runtime;
 call private.keep_versions('staff');
 call private.track('staff', readers => '{staff}', editor => 'staff', named_for => '{staff,timesheet,cash}',
-  shown => '{name,start_date,active}');
+  shown => '{name,start_date,active,phone,iban}', masked => '{"phone": "staff", "iban": "staff"}');
 
 -- Kept by triggers, so a balance costs the same after ten years, and is right when some of its rows are hidden.
 call private.protect('staff_totals', $$(select can_view('staff')) or staff_id = (select my_staff_id())$$);
@@ -32,10 +33,15 @@ end $$;
 create trigger total_adjustments after insert or update or delete on staff_adjustments for each row
   execute function private.total_adjustments();
 
+create view staff_contacts with (security_barrier) as
+select id, phone, iban from staff
+where company_id = (select my_company()) and ((select can_view('staff')) or id = (select my_staff_id()));
+
 create view staff_rows with (security_invoker) as
-select s.id, s.name, s.start_date, s.active, wage.amount as daily_wage, t.earned, t.balance, s.seq, s.version
+select s.id, s.name, s.start_date, s.active, wage.amount as daily_wage, t.earned, t.balance, c.phone, c.iban, s.seq, s.version
 from staff s
 left join staff_totals t on t.company_id = s.company_id and t.staff_id = s.id
+left join lateral (select phone, iban from staff_contacts where id = s.id limit 1) c on true
 cross join (select (select today()) as day) today
 cross join wage_on(s.company_id, s.id, today.day) wage;
-grant select on staff_rows to timesheet_runtime;
+grant select on staff_contacts, staff_rows to timesheet_runtime;

@@ -2,11 +2,12 @@
 create view private.movement_lines as
 select company_id, id, id as source_id, 'movement' as source, date, seq, kind, description,
        cash_effect, cash_account_id, ref_id, project_id,
-       json_build_object('direction', direction, 'party_name', null,
+       json_build_object('direction', direction, 'advance', advance, 'category', null, 'already_counted', null, 'party_name', null,
          'job', (select a.description from assignments a where a.company_id = m.company_id and a.id = m.assignment_id)
        ) as for_party,
        -- `cash` shows the other party's name and nothing else about them.
-       json_build_object('direction', direction, 'job', null, 'party_name', case kind
+       json_build_object('direction', direction, 'advance', advance, 'category', category, 'already_counted', already_counted,
+         'job', null, 'party_name', case kind
          when 'transfer' then (
            select a.name from cash_movements other
            join cash_accounts a on a.company_id = other.company_id and a.id = other.cash_account_id
@@ -32,7 +33,7 @@ select 'staff', ref_id, kind = 'staff_payment', cash_effect, project_id, company
        kind, description, null, null, for_party
 from private.movement_lines
 union all
-select 'cash', cash_account_id, true, cash_effect, null, company_id, id, source_id, source, date, seq,
+select 'cash', cash_account_id, true, cash_effect, project_id, company_id, id, source_id, source, date, seq,
        kind, description, null, null, for_account
 from private.movement_lines
 union all

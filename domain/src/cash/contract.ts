@@ -2,19 +2,26 @@ import * as z from 'zod';
 import { edit, view } from '../access/permissions';
 import { balance, bulkRows, day, fails, description, id, name, out, positiveMoney, signedMoney } from '../api/fields';
 import { changesTo, crudRoutes, idFilters, pageOf, paging, period, route } from '../api/route';
-import { accountTypes, directions, movementKinds } from './rules';
+import { accountTypes, directions, expenseCategories, movementKinds } from './rules';
 
 const account = z.object({
   id: out.id,
   name: out.text,
   type: z.enum(accountTypes),
   opening_balance: out.money,
+  active: z.boolean().meta({ description: 'False for a closed account' }),
+  added_on: out.day,
   balance: out.money,
   version: out.count,
 });
 export type CashAccount = z.output<typeof account>;
 
-const accountFields = { name, type: z.enum(accountTypes), opening_balance: signedMoney.optional() };
+const accountFields = {
+  name,
+  type: z.enum(accountTypes),
+  opening_balance: signedMoney.optional(),
+  active: z.boolean().optional(),
+};
 
 export const accountRoutes = crudRoutes({
   path: '/cash-accounts',
@@ -41,6 +48,9 @@ const movement = z.object({
   transfer_pair_id: out.id.nullable(),
   other_account_id: out.id.nullable(),
   description: out.text,
+  already_counted: z.boolean(),
+  advance: z.boolean(),
+  category: z.enum(expenseCategories).nullable(),
   version: out.count,
 });
 export type Movement = z.output<typeof movement>;
@@ -55,6 +65,9 @@ const movementFields = {
   project_id: id.nullish(),
   assignment_id: id.nullish(),
   description,
+  already_counted: z.boolean().optional().meta({ description: "The account's opening balance already includes it" }),
+  advance: z.boolean().optional().meta({ description: 'Labels a payment or collection, and changes no figure' }),
+  category: z.enum(expenseCategories).nullish(),
   expected_balance: balance.optional().meta({ description: "The party's whole balance as the form saw it" }),
   expected_earned: balance
     .optional()
@@ -91,8 +104,11 @@ export const movementRoutes = {
     path: '/cash-movements/bulk',
     summary: 'Add many movements, all or nothing',
     access: edit('cash'),
-    body: z.strictObject({ movements: bulkRows(newMovement) }),
-    response: savedMovements,
+    body: z.strictObject({
+      movements: bulkRows(newMovement),
+      up_to: day.optional().meta({ description: 'Makes these staff payments a pay day with this cut-off' }),
+    }),
+    response: savedMovements.extend({ pay_run_id: out.id.optional() }),
     creates: true,
   }),
   transfer: route({

@@ -8,6 +8,7 @@ export interface Flow {
   amount: Money;
   cash_account_id: string | null;
   other_account_id?: string | null;
+  already_counted?: boolean | null;
 }
 
 /** A new movement has no `before`, and a deleted one no `after`. */
@@ -17,7 +18,7 @@ export interface FlowChange {
 }
 
 function cashInto(accountId: string, flow: Flow | undefined): Money {
-  if (!flow) return zero;
+  if (!flow || flow.already_counted) return zero;
   const amount = flow.direction === 'in' ? flow.amount : negate(flow.amount);
   return subtract(
     flow.cash_account_id === accountId ? amount : zero,

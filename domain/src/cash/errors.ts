@@ -3,4 +3,10 @@ export const cashErrors = {
   not_for_this_kind: [400, 'This kind of movement does not take this.'],
   transfer_has_two_legs: [400, 'A transfer is made between two accounts, and stays a transfer.'],
   balance_moved: [409, 'The balance has changed since you opened this. Check the fresh amount.'],
+  account_not_empty: [409, 'Only an account at zero can be closed. Transfer what it holds first.'],
+  account_closed: [409, '%{name} is closed. Reopen it to change its balance.'],
+  counted_after_opening: [
+    400,
+    'The account was added on %{added_on}, so its opening balance cannot include a later day.',
+  ],
 } as const;

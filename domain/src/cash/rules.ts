@@ -3,11 +3,13 @@ import type { Module } from '../access/permissions';
 export const paymentKinds = ['staff_payment', 'contractor_payment', 'collection'] as const;
 export const movementKinds = [...paymentKinds, 'other_income', 'other_expense', 'transfer'] as const;
 export const directions = ['in', 'out'] as const;
+export const expenseCategories = ['materials', 'machines', 'fuel', 'food', 'transport', 'other'] as const;
 export const accountTypes = ['cash', 'bank'] as const;
 
 /** A movement with another party, whose balance it changes. */
 export type PaymentKind = (typeof paymentKinds)[number];
 export type MovementKind = (typeof movementKinds)[number];
+export type ExpenseCategory = (typeof expenseCategories)[number];
 export type Direction = (typeof directions)[number];
 
 export const isPaymentKind = (kind: MovementKind): kind is PaymentKind => paymentKinds.some((known) => known === kind);

@@ -55,6 +55,7 @@ const me = z.object({
   permissions: allLevels,
   today: out.day,
   company,
+  currency_is_fixed: z.boolean().meta({ description: 'Whether the company has any amount yet' }),
 });
 
 const member = z.object({
@@ -127,6 +128,7 @@ export const companyRoutes = {
     access: 'owner',
     body: changesTo({
       name,
+      currency,
       time_zone: timeZone,
       closed_through: day.nullable(),
       address: optionalText,

@@ -15,4 +15,5 @@ export const memberErrors = {
   owner_is_fixed: [409, 'The owner always has full access.'],
   invite_not_accepted: [409, 'This invitation was never accepted. Make a new one.'],
   member_revoked: [409, 'This member has no access any more.'],
+  currency_in_use: [409, 'The currency cannot change once there is an amount in it.'],
 } as const;

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { edit, viewOrOwn } from '../access/permissions';
-import { day, description, fails, id, money, name, out, signedMoney } from '../api/fields';
+import { day, description, fails, id, money, name, optionalText, out, signedMoney } from '../api/fields';
 import { changesTo, crudRoutes, idFilters, period, route } from '../api/route';
+import { iban } from './iban';
 
 const person = z.object({
   id: out.id,
@@ -11,11 +12,20 @@ const person = z.object({
   active: z.boolean(),
   earned: out.hiddenMoney,
   balance: out.hiddenMoney,
+  phone: out.text.nullable(),
+  iban: out.text.nullable(),
   version: out.count,
 });
 export type Person = z.output<typeof person>;
 
-const personFields = { name, daily_wage: money, start_date: day, active: z.boolean().optional() };
+const personFields = {
+  name,
+  daily_wage: money,
+  start_date: day,
+  active: z.boolean().optional(),
+  phone: optionalText.optional(),
+  iban: iban.optional(),
+};
 
 export const staffRoutes = crudRoutes({
   path: '/staff',

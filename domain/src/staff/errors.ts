@@ -1,4 +1,5 @@
 export const staffErrors = {
   start_after_entries: [400, 'There is an entry on %{date}, so the start date cannot be later.'],
   only_wage: [409, 'A person needs at least one wage. Correct this one instead.'],
+  invalid_iban: [400, 'This is not a valid IBAN. Check each digit, and start with the country, such as TR.'],
 } as const;

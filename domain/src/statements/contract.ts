@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import { view, viewOrOwn, type Access } from '../access/permissions';
 import { fails, id, out, shortText } from '../api/fields';
-import { idFilters, pageOf, paging, period } from '../api/route';
-import { directions } from '../cash/rules';
+import { idFilters, pageOf, paging, period, route } from '../api/route';
+import { directions, expenseCategories } from '../cash/rules';
 import { dayTypes, overtimeRates } from '../timesheet/rules';
 import { isLineKind, lineKinds, lineSources } from './rules';
 
-const line = z.object({
+export const statementLine = z.object({
   id: out.id,
   date: out.day,
   kind: z.enum(lineKinds),
@@ -28,13 +28,16 @@ const line = z.object({
   movement: z
     .object({
       direction: z.enum(directions),
+      advance: z.boolean(),
+      category: z.enum(expenseCategories).nullable(),
+      already_counted: z.boolean().nullable().meta({ description: 'In a cash book' }),
       party_name: out.text.nullable().meta({ description: 'In a cash book: the other party or the other account' }),
       job: out.text.nullable().meta({ description: "In a contractor's statement: the assignment that was paid for" }),
     })
     .nullable(),
   work_item: z.object({ quantity: out.text, unit: out.text, unit_price: out.money }).nullable(),
 });
-export type StatementLine = z.output<typeof line>;
+export type StatementLine = z.output<typeof statementLine>;
 
 const filters = {
   ...paging,
@@ -45,7 +48,10 @@ const filters = {
     .refine((kinds) => kinds.split(',').every(isLineKind), fails('invalid_value'))
     .optional()
     .meta({ description: 'One kind of line, or several with commas between them' }),
-  search: shortText.optional().meta({ description: "Words in the description or the other party's name" }),
+  category: z.enum(expenseCategories).optional(),
+  search: shortText
+    .optional()
+    .meta({ description: "Words in the description or the other party's name, or an amount" }),
 };
 const query = z.object(filters);
 const contractorQuery = z.object({
@@ -78,7 +84,7 @@ export type ContractorTotals = z.output<typeof contractorTotals>;
 export type ClientTotals = z.output<typeof clientTotals>;
 export type StatementTotals = StaffTotals | AccountTotals | ContractorTotals | ClientTotals;
 
-const page = pageOf(line).extend({ opening_balance: out.money, closing_balance: out.money });
+const page = pageOf(statementLine).extend({ opening_balance: out.money, closing_balance: out.money });
 
 /** The balances and `totals` are the whole period's, on every page and under every filter. */
 export type Statement<Totals = StatementTotals> = z.output<typeof page> & { totals: Totals };
@@ -115,4 +121,18 @@ export const statementRoutes = {
   },
   client: statementOf('/clients', 'a client', view('taken'), clientTotals),
   project: statementOf('/taken-projects', 'a taken project', view('taken'), clientTotals),
+};
+
+const matched = accountTotals.extend({ count: out.count });
+export type MatchedTotals = z.output<typeof matched>;
+
+export const bookRoutes = {
+  total: route({
+    method: 'GET',
+    path: '/cash-accounts/:id/total',
+    summary: 'Add up the lines of a cash book that its filters keep',
+    access: view('cash'),
+    query: query.omit({ limit: true, cursor: true, order: true }),
+    response: matched,
+  }),
 };

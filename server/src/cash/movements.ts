@@ -10,8 +10,10 @@ import { namingRows } from '../db/refusals';
 import { Table, type Columns } from '../db/table';
 import { Refusal } from '../refusal';
 import { checkExpectedBalances } from './expected-balances';
+import { payRuns } from './pay-runs';
 
 type Changes = Received<typeof movementRoutes.update>['body'];
+type Bulk = Received<typeof movementRoutes.createMany>['body'];
 type Transfer = Received<typeof movementRoutes.transfer>['body'];
 type Party = Pick<NewMovement, 'kind' | 'ref_id' | 'project_id' | 'assignment_id'>;
 type PartyColumns = Record<'staff_id' | 'contractor_id' | 'project_id' | 'assignment_id', string | null>;
@@ -20,6 +22,7 @@ type PathTo = (index: number, field: string) => string;
 export interface SavedMovements {
   items: Movement[];
   change_id: string;
+  pay_run_id?: string;
 }
 
 export const movements = new Table(movementRoutes.list, 'cash_movements', 'movement_rows', latestDateFirst);
@@ -61,13 +64,20 @@ function partyColumns(
   };
 }
 
+/** The database refuses these too, but cannot tell which row of a bulk save it was. */
+function checkLabels({ kind, advance, category }: NewMovement, pathTo: (field: string) => string): void {
+  if (advance && !isPaymentKind(kind)) throw Refusal.at(pathTo('advance'), 'not_for_this_kind');
+  if (category && kind !== 'other_expense') throw Refusal.at(pathTo('category'), 'not_for_this_kind');
+}
+
 async function insertMovements(db: Queries, rows: Columns[]): Promise<SavedMovements> {
   const { ids, change_id } = await db.one<{ ids: string[]; change_id: string }>(sql`
     with added as (
       insert into cash_movements (cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id,
-                                  assignment_id, transfer_pair_id, description)
+                                  assignment_id, transfer_pair_id, description, already_counted, advance, category, pay_run_id)
       select cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id,
-             assignment_id, transfer_pair_id, coalesce(description, '')
+             assignment_id, transfer_pair_id, coalesce(description, ''), already_counted is true, advance is true,
+             category, pay_run_id
       from json_populate_recordset(null::cash_movements, ${JSON.stringify(rows)})
       returning id)
     select array_agg(id) as ids, current_change() as change_id from added`);
@@ -80,10 +90,10 @@ async function checkAndInsert(
   pathTo: PathTo,
   insert: (rows: Columns[]) => Promise<SavedMovements>,
 ): Promise<SavedMovements> {
-  const rows = added.map((movement, index) => ({
-    ...movement,
-    ...partyColumns(movement, (field) => pathTo(index, field)),
-  }));
+  const rows = added.map((movement, index) => {
+    checkLabels(movement, (field) => pathTo(index, field));
+    return { ...movement, ...partyColumns(movement, (field) => pathTo(index, field)) };
+  });
   await checkExpectedBalances(db, added, pathTo);
   const links = added.flatMap((movement, index) => linksOf(movement, (field) => pathTo(index, field)));
   return namingUnknownIds(db, links, () => insert(rows));
@@ -94,9 +104,22 @@ export async function addMovement(db: Queries, added: NewMovement): Promise<Move
   return items[0] as Movement;
 }
 
-export function addMovements(db: Queries, added: NewMovement[]): Promise<SavedMovements> {
+export async function addMovements(db: Queries, { movements: added, up_to }: Bulk): Promise<SavedMovements> {
   const pathTo: PathTo = (index, field) => `movements.${index}.${field}`;
-  return checkAndInsert(db, added, pathTo, (rows) => namingRows('movements', added, insertMovements(db, rows)));
+  const stray = added.findIndex(({ kind, direction }) => kind !== 'staff_payment' || direction !== 'out');
+  if (up_to && stray >= 0) throw Refusal.at(pathTo(stray, 'kind'), 'not_for_this_kind');
+  const pay_run_id = up_to && (await payRuns.insert(db, { up_to }));
+  const saved = await checkAndInsert(db, added, pathTo, (rows) =>
+    namingRows(
+      'movements',
+      added,
+      insertMovements(
+        db,
+        rows.map((row) => ({ ...row, pay_run_id })),
+      ),
+    ),
+  );
+  return { ...saved, pay_run_id };
 }
 
 const accountLinks = (ids: Record<string, string | undefined>): Link[] =>
@@ -117,7 +140,9 @@ export function addTransfer(
 async function changeTransfer(db: Queries, leg: Movement, changes: Changes): Promise<Movement> {
   const next = { ...leg, ...changes };
   if (next.kind !== 'transfer') throw Refusal.at('kind', 'transfer_has_two_legs');
-  const misplaced = (['ref_id', 'project_id', 'assignment_id'] as const).find((field) => changes[field]);
+  const misplaced = (['ref_id', 'project_id', 'assignment_id', 'already_counted', 'advance', 'category'] as const).find(
+    (field) => changes[field],
+  );
   if (misplaced) throw Refusal.at(misplaced, 'not_for_this_kind');
   const { cash_account_id, other_account_id } = changes;
   const update = sql`
@@ -143,7 +168,9 @@ export async function changeMovement(db: Queries, id: string, changes: Changes):
   const party = partyColumns(next, (field) => field);
   await checkExpectedBalances(db, [{ ref_id, expected_balance, expected_earned }], bareField);
   const links = linksOf(next, (field) => field);
-  return namingUnknownIds(db, links, () => movements.update(db, id, { ...columns, ...party }));
+  // Labels stay behind when the kind changes.
+  const unlabelled = next.kind !== current.kind && { advance: false, category: null };
+  return namingUnknownIds(db, links, () => movements.update(db, id, { ...unlabelled, ...columns, ...party }));
 }
 
 export async function removeMovement(db: Queries, id: string, version?: number): Promise<void> {

@@ -3,6 +3,7 @@ import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { addMovement, addMovements, addTransfer, changeMovement, movements, removeMovement } from './movements';
 import { payDayEndpoint } from './pay-day';
+import { payRunEndpoints } from './pay-runs';
 
 const accounts = new Table(accountRoutes.list, 'cash_accounts', 'cash_account_rows');
 
@@ -13,6 +14,7 @@ export const cashEndpoints: Endpoint[] = [
   endpoint(movementRoutes.update, ({ db, id, body }) => changeMovement(db, id, body)),
   endpoint(movementRoutes.remove, ({ db, id, query }) => removeMovement(db, id, query.version)),
   endpoint(movementRoutes.transfer, ({ db, body }) => addTransfer(db, body)),
-  endpoint(movementRoutes.createMany, ({ db, body }) => addMovements(db, body.movements)),
+  endpoint(movementRoutes.createMany, ({ db, body }) => addMovements(db, body)),
   payDayEndpoint,
+  ...payRunEndpoints,
 ];

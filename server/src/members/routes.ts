@@ -18,6 +18,7 @@ async function withNewCode(db: Queries, id: string): Promise<Member & { invite_c
 export const memberEndpoints: Endpoint[] = [
   endpoint(authRoutes.me, async ({ db, caller }) => ({
     ...caller,
+    ...(await db.one<{ currency_is_fixed: boolean }>(sql`select currency_is_fixed()`)),
     company: await companies.get(db, caller.company_id),
   })),
   endpoint(companyRoutes.update, ({ db, caller, body }) => companies.update(db, caller.company_id, body)),

@@ -45,7 +45,7 @@ export const accountBook = (id: string): Book<AccountTotals> => ({
   subjects: sql`select ${id}::uuid`,
   totals: { money_in: { money: sql`greatest(amount, 0)` }, money_out: { money: sql`greatest(-amount, 0)` } },
   kept: sql`
-    select a.opening_balance as opening, a.balance, t.money_in, t.money_out
+    select a.opening_balance - t.counted as opening, a.balance, t.money_in, t.money_out
     from cash_account_rows a, account_totals t where a.id = ${id} and t.cash_account_id = ${id}`,
 });
 

@@ -1,11 +1,12 @@
-import { statementRoutes as routes } from '@timesheet/domain/statements/contract';
+import { bookRoutes, statementRoutes as routes } from '@timesheet/domain/statements/contract';
 import { endpoint, type Endpoint } from '../http/endpoint';
 import { accountBook, clientBook, contractorBook, projectBook, staffBook } from './books';
-import { readStatement } from './statement';
+import { readMatchedTotals, readStatement } from './statement';
 
 export const statementEndpoints: Endpoint[] = [
   endpoint(routes.staff, ({ db, id, query }) => readStatement(db, staffBook(id), query)),
   endpoint(routes.account, ({ db, id, query }) => readStatement(db, accountBook(id), query)),
+  endpoint(bookRoutes.total, ({ db, id, query }) => readMatchedTotals(db, accountBook(id), query)),
   endpoint(routes.contractor, ({ db, id, query }) => readStatement(db, contractorBook(id, query.project_id), query)),
   endpoint(routes.client, ({ db, id, query }) => readStatement(db, clientBook(id), query)),
   endpoint(routes.project, ({ db, id, query }) => readStatement(db, projectBook(id), query)),

@@ -1,12 +1,13 @@
 import type { Page } from '@timesheet/domain/api/route';
 import { add, subtract, type Money } from '@timesheet/domain/money/decimal';
-import type { Statement, StatementLine, StatementQuery } from '@timesheet/domain/statements/contract';
+import type { MatchedTotals, Statement, StatementLine, StatementQuery } from '@timesheet/domain/statements/contract';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { readCursor } from '../db/paging';
 import { matching } from '../db/table';
 import { Refusal } from '../refusal';
 import type { Book, Total } from './books';
+import { matchesSearch } from './search';
 
 type Figures<Totals> = Omit<Statement<Totals>, keyof Page<never>>;
 type Line = Omit<StatementLine, 'balance'> & { seq: string };
@@ -62,22 +63,38 @@ async function periodFigures<Totals>(
   return figures;
 }
 
-function hasWords(search: string): Sql {
-  const patterns = search.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql`fold_text(concat_ws(' ', description, facts ->> 'party_name', facts ->> 'job'))
-             like all (array(select fold_text(unnest(${patterns}::text[]))))`;
+type Filters = Omit<StatementQuery, 'limit' | 'cursor' | 'order'>;
+
+const keptBy = ({ from, to, kind, category, search, source_id, project_id }: Filters): Sql =>
+  join(
+    [
+      matching({ from, to, source_id, project_id: project_id === 'none' ? undefined : project_id }),
+      kind && sql`kind = any (${kind.split(',')})`,
+      category && sql`kind = 'other_expense' and facts ->> 'category' = ${category}`,
+      search && matchesSearch(search),
+    ].filter((condition) => typeof condition === 'object'),
+    ' and ',
+  );
+
+/** Apart from the page, which would otherwise wait for every line of the period to be read. */
+export async function readMatchedTotals(db: Queries, book: Book<unknown>, filters: Filters): Promise<MatchedTotals> {
+  const totals = await db.first<MatchedTotals>(sql`
+    select matched.* from (${book.kept}) kept, (
+      select count(*)::int as count, coalesce(sum(amount) filter (where amount > 0), 0.00) as money_in,
+             coalesce(-sum(amount) filter (where amount < 0), 0.00) as money_out
+      from (${linesOf(book, keptBy(filters))}) line) matched`);
+  if (!totals) throw new Refusal('not_found');
+  return totals;
 }
 
 /** The page's lines and one more, if there is one. */
 function findLines(db: Queries, book: Book<unknown>, query: StatementQuery): Promise<Line[]> {
-  const { from, to, cursor, kind, search, limit, source_id, project_id } = query;
+  const { cursor, limit } = query;
   const { view, by, after } = orders[query.order];
   const conditions = [
-    matching({ from, to, source_id, project_id: project_id === 'none' ? undefined : project_id }),
-    cursor && sql`(date, seq) ${after} (${join(readCursor(cursor, { by: ['date', 'seq'] }))})`,
-    kind && sql`kind = any (${kind.split(',')})`,
-    search && hasWords(search),
-  ].filter((condition) => typeof condition === 'object');
+    keptBy(query),
+    ...(cursor ? [sql`(date, seq) ${after} (${join(readCursor(cursor, { by: ['date', 'seq'] }))})`] : []),
+  ];
   return db.all(sql`
     select id, date, seq, kind, description, amount, source, source_id, project_id,
            (select name from taken_projects p where p.id = line.project_id) as project_name,

@@ -38,6 +38,7 @@ export const storedTotals: Totals[] = [
     sources: [
       { from: "cash_movements where direction = 'in'", adds: { money_in: 'amount' } },
       { from: "cash_movements where direction = 'out'", adds: { money_out: 'amount' } },
+      { from: 'cash_movements where already_counted', adds: { counted: 'cash_effect' } },
     ],
   },
   {

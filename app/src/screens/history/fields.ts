@@ -1,5 +1,6 @@
 import type { HistoryRow, HistorySide } from '@timesheet/domain/history/contract';
 import { historyTables, type HistoryEntity, type HistoryField } from '@timesheet/domain/history/tables';
+import { groupIban } from '@timesheet/domain/staff/iban';
 import type { Mark } from '@timesheet/domain/timesheet/rules';
 import type { TextKey } from '@/locales';
 import { describeOvertime } from '@/utils/describe-mark';
@@ -27,6 +28,11 @@ const choice =
   (value, { locale }) =>
     locale.t(`${group}.${value}` as TextKey);
 
+const flag =
+  (label: TextKey): Field['write'] =>
+  (value, { locale }) =>
+    value === 'true' ? locale.t(label) : '';
+
 /** Fields that another one already puts into words. */
 const unworded = ['overtime_rate', 'unit', 'linked_type', 'transfer_pair_id'] as const satisfies HistoryField[];
 
@@ -39,6 +45,8 @@ const fields: Record<FieldName, Field> = {
   description: { label: 'common.description', write: text },
   trade: { label: 'history.fields.trade', write: text },
   phone: { label: 'common.phone', write: text },
+  iban: { label: 'staff.iban', write: groupIban },
+  currency: { label: 'history.fields.currency', write: text },
   address: { label: 'history.fields.address', write: text },
   tax_no: { label: 'taken.taxNumber', write: text },
   time_zone: { label: 'history.fields.timeZone', write: text },
@@ -77,7 +85,14 @@ const fields: Record<FieldName, Field> = {
     label: 'marks.overtime',
     write: (_, { locale, side }) => describeOvertime(locale, side as unknown as Mark),
   },
-  active: { label: 'common.status', write: choice('history.active') },
+  active: {
+    label: 'common.status',
+    write: (value, context) =>
+      choice(context.row.entity === 'cash_accounts' ? 'cash.active' : 'history.active')(value, context),
+  },
+  already_counted: { label: 'cash.opening', write: flag('cash.counted.label') },
+  advance: { label: 'history.fields.label', write: flag('cash.advance') },
+  category: { label: 'cash.category', write: choice('cash.categories') },
   status: {
     label: 'common.status',
     write: (value, context) =>
@@ -114,7 +129,16 @@ const layouts: { [Entity in HistoryEntity]: Layout<Entity> } = {
   cash_accounts: { subject: ['name'], details: ['type', 'opening_balance'] },
   cash_movements: {
     subject: ['ref_id', 'date'],
-    details: ['direction', 'amount', 'cash_account_id', 'project_id', 'assignment_id', 'description'],
+    details: [
+      'direction',
+      'amount',
+      'cash_account_id',
+      'project_id',
+      'assignment_id',
+      'advance',
+      'already_counted',
+      'description',
+    ],
     repeats: ['staff_id', 'contractor_id'],
   },
   clients: { subject: ['name'], details: ['phone', 'tax_no'] },
@@ -129,7 +153,7 @@ const layouts: { [Entity in HistoryEntity]: Layout<Entity> } = {
 const movementWithoutParty: Layout<'cash_movements'> = {
   ...layouts.cash_movements,
   subject: ['cash_account_id', 'date'],
-  details: ['direction', 'amount', 'project_id', 'description'],
+  details: ['direction', 'amount', 'project_id', 'category', 'already_counted', 'description'],
 };
 
 /** `others` are the table's remaining fields, which are shown only when they change. */

@@ -1,0 +1,30 @@
+alter table cash_accounts add column active boolean not null default true, add column added_on date;
+update cash_accounts a set added_on = (a.created_at at time zone c.time_zone)::date from companies c where c.id = a.company_id;
+alter table cash_accounts alter column added_on set not null;
+
+-- What the movements that the opening balance already includes come to.
+alter table account_totals add column counted numeric(20, 2) not null default 0;
+
+-- One pay day. It holds no money: its payments point at it.
+create table pay_runs (
+  company_id uuid not null references companies on delete cascade,
+  id uuid not null default new_id(),
+  up_to date not null,
+  seq bigint not null default nextval('save_order'),
+  primary key (company_id, id)
+);
+create index on pay_runs (company_id, seq);
+create index on pay_runs (company_id, up_to);
+
+alter table cash_movements
+  add column already_counted boolean not null default false,
+  add column advance boolean not null default false,
+  add column category text check (category in ('materials', 'machines', 'fuel', 'food', 'transport', 'other')),
+  add column pay_run_id uuid,
+  add foreign key (company_id, pay_run_id) references pay_runs,
+  add constraint "already_counted:not_for_this_kind" check (not already_counted or kind <> 'transfer'),
+  add constraint "advance:not_for_this_kind" check (not advance or kind in ('staff_payment', 'contractor_payment', 'collection')),
+  add constraint "category:not_for_this_kind" check (category is null or kind = 'other_expense');
+create index on cash_movements (company_id, pay_run_id, seq) where pay_run_id is not null;
+
+alter table staff add column phone text, add column iban text;

@@ -1,0 +1,30 @@
+import { absolute, type Money } from '@timesheet/domain/money/decimal';
+import { readTypedNumber } from '@timesheet/domain/money/typed-number';
+import { languages } from '@timesheet/domain/text/language';
+import sql, { join, type Sql } from 'sql-template-tag';
+
+/** Every amount that the text could mean, in either language and without its sign. */
+const amountsIn = (text: string): Money[] =>
+  languages
+    .map((language) => readTypedNumber(text, 'money', language))
+    .flatMap((read) => ('value' in read ? [read.value] : 'readings' in read ? read.readings : []))
+    .map(absolute);
+
+const isAmount = (text: string): Sql => sql`abs(amount) = any (${amountsIn(text)}::numeric[])`;
+
+function hasWords(words: string[]): Sql {
+  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return sql`fold_text(concat_ws(' ', description, facts ->> 'party_name', facts ->> 'job'))
+             like all (array(select fold_text(unnest(${patterns}::text[]))))`;
+}
+
+/** A line that has each word in its text or as its amount. An amount may also have spaces in it: `1 250 TL`. */
+export function matchesSearch(search: string): Sql {
+  const words = search.split(/\s+/);
+  const numbers = words.filter((word) => amountsIn(word).length > 0);
+  const each = [
+    ...numbers.map((number) => sql`(${isAmount(number)} or ${hasWords([number])})`),
+    hasWords(words.filter((word) => !numbers.includes(word))),
+  ];
+  return sql`(${isAmount(search)} or ${join(each, ' and ')})`;
+}
