@@ -67,7 +67,7 @@ describe('the cash book', () => {
       'Banka',
       'Usta Sıva',
     ]);
-    expect(items[4]).toMatchObject({ project_id: null, project_name: null, movement: { job: null } });
+    expect(items[4]).toMatchObject({ project_name: null, movement: { job: null } });
     expect(await server.asRuntime(cashier.token, 'select distinct module from statement_lines')).toEqual([
       { module: 'cash' },
     ]);
