@@ -91,8 +91,9 @@ test('a form that is changed after a lost reply says that the first was saved', 
 
   await cash.save({ Amount: '600' });
   await expect(app.text('Your earlier attempt was saved.')).toBeVisible();
-  await expect(app.button('Save as a second one')).toBeVisible();
   await expect(cash.preview('now')).toHaveText('Owed ₺500.00');
+  await cash.save();
+  await expect(app.button('Save as a second one')).toBeVisible();
   expect(await movementsOf(owner)).toEqual(['out 500.00 Ahmet']);
 });
 

@@ -8,6 +8,8 @@ interface ActionOptions<Answer> {
   /** Asked first. */
   question?: Question;
   onDone?(answer: Answer): unknown;
+  /** Asks again on the fresh figures, in place of the toast. */
+  onBalanceMoved?(): unknown;
 }
 
 interface Action {
@@ -23,13 +25,16 @@ export function useAction(): Action {
   const { t, problem } = useLocale();
   const { save, isSaving, canSave } = useSave();
 
-  const run: Action['run'] = async (request, { question, onDone } = {}) => {
+  const run: Action['run'] = async (request, { question, ...outcomes } = {}) => {
     if (question && !(await confirm(question))) return;
-    const retry = { label: t('common.retry'), onPress: () => void run(request, { onDone }) };
+    const retry = { label: t('common.retry'), onPress: () => void run(request, outcomes) };
     await save(request, {
       subject: JSON.stringify([request.route.method, request.route.path, request.id, request.query, request.body]),
-      onSaved: onDone,
-      onRefused: (error) => showToast({ message: problem(error), action: error.isIndefinite ? retry : undefined }),
+      onSaved: outcomes.onDone,
+      onRefused: (error) =>
+        error.code === 'balance_moved' && outcomes.onBalanceMoved
+          ? outcomes.onBalanceMoved()
+          : showToast({ message: problem(error), action: error.isIndefinite ? retry : undefined }),
     });
   };
 

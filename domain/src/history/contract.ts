@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { edit, view } from '../access/permissions';
-import { out } from '../api/fields';
+import { balance, bulkRows, id, out } from '../api/fields';
 import { idFilters, pageOf, paging, period, route } from '../api/route';
 import { historyEntities } from './tables';
 
@@ -54,6 +54,16 @@ const change = z.object({
 });
 export type Change = z.output<typeof change>;
 
+const balanceMove = z.object({
+  type: z.enum(['staff', 'contractor', 'project', 'account']),
+  id: out.id,
+  name: out.text,
+  before: out.money,
+  after: out.money,
+});
+export type BalanceMove = z.output<typeof balanceMove>;
+
+const undoers = edit('timesheet', 'staff', 'cash', 'given', 'taken', 'notes');
 const readers = view('timesheet', 'staff', 'cash', 'given', 'taken', 'notes');
 const filters = {
   ...paging,
@@ -85,8 +95,19 @@ export const historyRoutes = {
     method: 'POST',
     path: '/history/undo',
     summary: 'Take back a save, or put back what was deleted',
-    access: edit('timesheet', 'staff', 'cash', 'given', 'taken', 'notes'),
-    body: z.strictObject({ change_id: changeId }),
+    access: undoers,
+    body: z.strictObject({
+      change_id: changeId,
+      expected_balances: bulkRows(z.strictObject({ id, balance })).optional(),
+    }),
     response: z.object({ undone: out.count }),
+  }),
+  previewUndo: route({
+    method: 'POST',
+    path: '/history/undo/preview',
+    summary: 'List the balances that an undo would change, without changing them',
+    access: undoers,
+    body: z.strictObject({ change_id: changeId }),
+    response: z.object({ items: z.array(balanceMove) }),
   }),
 };

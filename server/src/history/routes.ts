@@ -4,6 +4,7 @@ import type { Queries } from '../db/database';
 import { endpoint, type Endpoint } from '../http/endpoint';
 import { listChanges } from './changes';
 import { listRows } from './rows';
+import { previewUndo, undo } from './undo';
 
 /** A person's wages are rows of their own, but users change them on the person's form. */
 async function withWages(db: Queries, rowId: string): Promise<string[]> {
@@ -18,5 +19,6 @@ export const historyEndpoints: Endpoint[] = [
   endpoint(historyRoutes.changes, async ({ db, query: { row_id, limit, cursor, ...filter } }) =>
     listChanges(db, { ...filter, rowIds: row_id ? await withWages(db, row_id) : undefined }, { limit, cursor }),
   ),
-  endpoint(historyRoutes.undo, ({ db, body }) => db.one(sql`select undo_change(${body.change_id}) as undone`)),
+  endpoint(historyRoutes.undo, ({ db, body }) => undo(db, body)),
+  endpoint(historyRoutes.previewUndo, async ({ db, body }) => ({ items: await previewUndo(db, body.change_id) })),
 ];

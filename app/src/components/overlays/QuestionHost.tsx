@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
@@ -13,6 +14,7 @@ import { Overlay } from './Overlay';
 export function QuestionHost({ sheetId }: { sheetId?: string }): ReactElement | null {
   const { t } = useLocale();
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const question = useOverlays((overlays) => (overlays.sheets.at(-1) === sheetId ? overlays.question : undefined));
   if (!question) return null;
 
@@ -24,7 +26,11 @@ export function QuestionHost({ sheetId }: { sheetId?: string }): ReactElement | 
           <Text variant="title" role="heading" aria-level={2}>
             {question.title}
           </Text>
-          {!!question.message && <Text color="muted">{question.message}</Text>}
+          {!!question.message && (
+            <ScrollView tabIndex={0} style={{ maxHeight: height / 2 }}>
+              <Text color="muted">{question.message}</Text>
+            </ScrollView>
+          )}
           {/* Cancel comes first for the keyboard, and last for the eye. */}
           <Column style={styles.buttons}>
             <Button look="plain" label={question.cancelLabel ?? t('common.cancel')} onPress={cancel} />

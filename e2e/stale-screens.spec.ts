@@ -1,0 +1,109 @@
+// A write does what its screen showed, and a screen in view keeps up with the books.
+import { Cash, movementsOf } from './pages/cash';
+import { expect, test } from './support/fixtures';
+
+test('a typed payment is refused after someone else has paid, but not after a new day', async ({ app, owner }) => {
+  const cash = new Cash(app);
+  const [ahmet, kasa] = [await owner.addStaff({ daily_wage: '12000' }), await owner.addAccount()];
+  await owner.mark(ahmet, '2026-01-01');
+  await app.open(owner, `/staff/${ahmet.id}`);
+  await expect(cash.balance).toHaveText('₺12,000.00');
+  await owner.pay(kasa, ahmet, '10000');
+
+  await app.press('Pay');
+  await expect(app.button('Account: Kasa')).toBeVisible();
+  await cash.save({ Amount: '10000' });
+  await expect(app.text('The balance is now: Owed ₺2,000.00')).toBeVisible();
+  await expect(app.field('Amount')).toHaveValue('10,000.00');
+
+  await owner.mark(ahmet, '2026-01-02');
+  await cash.saveAndClose({ Amount: '2000' });
+  expect(await movementsOf(owner)).toEqual(['out 10000.00 Ahmet', 'out 2000.00 Ahmet']);
+});
+
+test('a bonus that is changed after a lost reply stays one bonus', async ({ app, owner }) => {
+  await app.open(owner, `/staff/${(await owner.addStaff()).id}?tab=payments`);
+  await app.press('Add bonus or deduction');
+  await owner.fault({ mode: 'lost-reply', method: 'POST', path: '/staff-adjustments' });
+  await new Cash(app).save({ Amount: '500' });
+  await expect(app.button('Retry')).toBeVisible();
+
+  await new Cash(app).saveAndClose({ Description: 'Bayram' });
+  expect((await owner.get('/staff-adjustments')).items).toMatchObject([{ amount: '500.00', description: 'Bayram' }]);
+});
+
+test('Delete spares an expense that has changed, and Put back asks again when a balance moves', async ({
+  app,
+  owner,
+}) => {
+  const cash = new Cash(app);
+  const kasa = await owner.addAccount({ opening_balance: '10000' });
+  const spend = (amount) => owner.pay(kasa, null, amount, { kind: 'other_expense', description: 'Nails' });
+  const expense = await spend('50');
+  await app.open(owner, `/cash/${kasa.id}`);
+  await cash.openMovement('Nails');
+  await owner.patch(`/cash-movements/${expense.id}`, { amount: '7000' });
+  const remove = async (amount) => {
+    await app.press('Delete');
+    await expect(app.text(amount).first()).toBeVisible();
+    await app.press('Delete');
+  };
+  await remove('₺50.00');
+  await expect(app.text('Nothing was deleted')).toBeVisible();
+  await remove('₺7,000.00');
+  await expect(app.sheets).toHaveCount(0);
+
+  await app.open(owner, '/history');
+  await app.press('Put back');
+  await expect(app.text('₺10,000.00 → ₺3,000.00')).toBeVisible();
+  await spend('7000');
+  await app.press('Put back');
+  await expect(app.text('₺3,000.00 → -₺4,000.00')).toBeVisible();
+  expect(await movementsOf(owner)).toEqual(['out 7000.00']);
+});
+
+test('a screen in view refreshes each half minute, and by pulling down', async ({ app, owner }) => {
+  const { balance } = new Cash(app);
+  const ahmet = await owner.addStaff();
+  await app.page.clock.install();
+  await app.open(await owner.addViewer(ahmet));
+  await expect(balance).toHaveText('₺0.00');
+
+  await owner.mark(ahmet, '2026-01-01');
+  await app.page.clock.fastForward(30_000);
+  await expect(balance).toHaveText('₺1,000.00');
+
+  await owner.mark(ahmet, '2026-01-02');
+  await balance.dispatchEvent('touchstart', { touches: [{ identifier: 1, clientY: 100 }] });
+  await balance.dispatchEvent('touchend', { changedTouches: [{ identifier: 1, clientY: 300 }] });
+  await expect(balance).toHaveText('₺2,000.00', { timeout: 10_000 });
+});
+
+test("typing one chosen date leaves the other, and no figure stands under another period's name", async ({
+  app,
+  owner,
+}) => {
+  const kasa = await owner.addAccount();
+  await owner.pay(kasa, null, '50', { kind: 'other_expense', description: 'Nails', date: '2026-01-01' });
+  await app.open(owner, `/cash/${kasa.id}`);
+  await expect(app.text('Nails')).toBeVisible();
+  await owner.fault({ mode: 'timeout', method: 'GET', path: `/cash-accounts/${kasa.id}/statement?order=newest&from` });
+  await app.pick('Period', 'Chosen dates');
+  await expect(app.text('Nails')).toHaveCount(0, { timeout: 5000 });
+
+  const from = await app.field('From').inputValue();
+  await app.fill({ To: '2020-01-01' });
+  await expect(app.text('The end is before the start.').first()).toBeVisible();
+  await expect(app.field('From')).toHaveValue(from);
+});
+
+test('Close the books saves again after a change elsewhere', async ({ app, owner }) => {
+  await app.open(owner, '/settings');
+  await app.press(/^Close the books/);
+  await owner.patch('/company', { phone: '0224' });
+  await app.press('Close the books');
+  await expect(app.text('save again')).toBeVisible();
+  await app.press('Close the books');
+  await expect(app.sheets).toHaveCount(0);
+  expect((await owner.get('/me')).company.closed_through).not.toBeNull();
+});
