@@ -17,11 +17,31 @@ async function compressAhead(file) {
   );
 }
 
+/** Keeps all that the build wrote, so that any screen and any export opens offline. It never touches the API. */
+async function writeServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    globDirectory: output,
+    globPatterns: ['**/*'],
+    // By default it would pass over the fonts, which Expo puts under `assets/…node_modules`.
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 20_000_000,
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api(\/|$)/],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    swDest: join(output, 'service-worker.js'),
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
 export function buildWeb() {
   const appFiles = ['src', 'assets', 'public', 'index.ts', 'app.config.js', 'metro.config.js'].map((path) =>
     join('app', path),
   );
-  const inputs = ['package-lock.json', 'domain/src', ...appFiles];
+  const inputs = ['package-lock.json', 'scripts/build-web.js', 'domain/src', ...appFiles];
   return whenStale(
     { stamp: join(output, '.built'), inputs, settings: [process.env.BUGSNAG_API_KEY, process.env.BUGSNAG_NOTIFY_URL] },
     async () => {
@@ -32,6 +52,7 @@ export function buildWeb() {
         // The built app calls the origin that serves it.
         env: { ...process.env, ...expoEnvironment, API_URL: '' },
       });
+      await writeServiceWorker();
       const files = await readdir(output, { recursive: true });
       await Promise.all(
         files.filter((file) => /\.(js|css|html|ttf)$/.test(file)).map((file) => compressAhead(join(output, file))),

@@ -5,7 +5,9 @@ import { buildServer } from './build-server.js';
 import { expoEnvironment } from './expo-environment.js';
 
 if (process.argv[2] === 'phone') {
-  execSync('npx expo start', { cwd: 'app', stdio: 'inherit', env: { ...process.env, ...expoEnvironment } });
+  // Not offline: Expo Go on an iPhone opens only a project that Expo's service has signed.
+  const { EXPO_OFFLINE: _offline, ...settings } = expoEnvironment;
+  execSync('npx expo start', { cwd: 'app', stdio: 'inherit', env: { ...process.env, ...settings } });
 } else {
   await buildServer();
   const API_URL = `http://127.0.0.1:${process.env.PORT ?? 3000}/api`;

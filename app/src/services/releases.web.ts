@@ -1,0 +1,58 @@
+import type * as phone from './releases';
+
+// Browsers offer service workers only over HTTPS and on localhost.
+const workers =
+  window.isSecureContext && !__DEV__ ? (navigator.serviceWorker as ServiceWorkerContainer | undefined) : undefined;
+
+/** The first screen's own requests go first. */
+const startAfter = 3000;
+const checkEvery = 60 * 60_000;
+
+function switchTo(waiting: ServiceWorker | null | undefined): void {
+  if (!waiting) return location.reload();
+  workers?.addEventListener('controllerchange', () => location.reload());
+  waiting.postMessage({ type: 'SKIP_WAITING' });
+}
+
+export const openNewestRelease: typeof phone.openNewestRelease = async () => {
+  const waiting = workers?.controller && (await workers.getRegistration())?.waiting;
+  if (!waiting) return;
+  switchTo(waiting);
+  // The reload ends this wait. Should it not come, the old release opens.
+  await new Promise((resolve) => setTimeout(resolve, 2000));
+};
+
+export const watchReleases: typeof phone.watchReleases = (onReady) => {
+  if (!workers) return undefined;
+  const stop = new AbortController();
+  const { signal } = stop;
+  let servedBy = workers.controller;
+
+  const offer = async (): Promise<void> => {
+    const registration = await workers.getRegistration();
+    servedBy ??= workers.controller;
+    // Another tab may have switched already.
+    if (servedBy && (registration?.waiting || servedBy !== workers.controller))
+      onReady(() => switchTo(registration?.waiting));
+  };
+
+  const check = async (): Promise<void> => {
+    if (document.hidden) return;
+    // These fail offline, and the next check tries again.
+    await workers.register('/service-worker.js').catch(() => undefined);
+    const registration = await workers.getRegistration();
+    await registration?.update().catch(() => undefined);
+    registration?.installing?.addEventListener('statechange', offer, { signal });
+    await offer();
+  };
+
+  const first = setTimeout(check, startAfter);
+  const later = setInterval(check, checkEvery);
+  document.addEventListener('visibilitychange', check, { signal });
+  workers.addEventListener('controllerchange', offer, { signal });
+  return () => {
+    clearTimeout(first);
+    clearInterval(later);
+    stop.abort();
+  };
+};
