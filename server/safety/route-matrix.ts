@@ -187,6 +187,12 @@ export const routeMatrix = {
     edits('given'),
     sending(({ contractor, item }) => ({ contractor_id: contractor.id, jobs: [{ ...job, work_item_id: item.id }] })),
   ),
+  ...crud('/progress-entries', 'progress', {
+    readers: sees('given'),
+    writers: edits('given'),
+    create: ({ job }) => ({ assignment_id: job.id, date: '2024-01-02', amount: '1' }),
+    change: { description: 'Measured' },
+  }),
   'GET /given-projects': row(sees('given')),
 
   ...crud('/clients', 'client', {

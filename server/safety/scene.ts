@@ -36,6 +36,11 @@ export async function setScene(server) {
   const contractor = await owner.addContractor({ name: 'Hiddenfirm', phone: 'Hiddenphone' });
   const job = await owner.assign(contractor, '100', { work_item_id: item.id, date: '2024-01-01' });
   await owner.patch(`/assignments/${job.id}`, { agreed_amount: '5551.31' });
+  const progress = await owner.post('/progress-entries', {
+    assignment_id: job.id,
+    date: '2024-01-02',
+    amount: '3331.47',
+  });
 
   const adjust = ({ id }, amount) => post('/staff-adjustments', { staff_id: id, date: today, kind: 'bonus', amount });
   for (const marked of [person, viewed]) await owner.mark(marked, today, { project_id: project.id });
@@ -57,6 +62,7 @@ export async function setScene(server) {
     person,
     viewed,
     contractor,
+    progress,
     job,
     payRun: { id: paid.pay_run_id },
     note: await post('/notes', { body: 'Hiddennote' }),
@@ -82,6 +88,7 @@ export async function setScene(server) {
     Hiddenfirm: sees('given', 'cash'),
     Hiddenphone: sees('given'),
     5551.31: sees('given'),
+    3331.47: sees('given'),
     2221.37: sees('given', 'cash'),
     Hiddensite: sees('taken', 'given', 'timesheet', 'cash'),
     Hiddenclient: sees('taken'),

@@ -33,7 +33,8 @@ const matrix = {
   pay_runs: { select: both(sees('cash'), sees('staff')), insert: both(edits('cash'), sees('staff')) },
   ...each('run_payments run_payment_rows pay_run_rows', { select: both(sees('cash'), sees('staff')) }),
   payments: { select: orViewer(sees('staff', 'given', 'taken')) },
-  ...each('contractors assignments', { select: sees('given'), ...writtenBy(edits('given')) }),
+  ...each('contractors assignments progress_entries', { select: sees('given'), ...writtenBy(edits('given')) }),
+  ...each('job_totals given_item_totals progress_rows', { select: sees('given') }),
   ...each('contractor_totals given_totals assignment_revisions contractor_rows assignment_rows given_project_rows', {
     select: sees('given'),
   }),

@@ -170,9 +170,6 @@ begin
   from (select company_id, project_id, sum(cash_effect) as cash_effect from unnest(movements)
         where kind = 'collection' group by company_id, project_id) d
   where t.company_id = d.company_id and t.project_id = d.project_id;
-
-  perform private.add_to_given_totals(company_id, contractor_id, project_id, sign, -cash_effect)
-  from unnest(movements) where kind = 'contractor_payment';
 end $$;
 
 create function private.total_movements() returns trigger

@@ -48,7 +48,7 @@ select 'given', contractor_id, true,
 from assignments a
 union all
 select 'given', a.contractor_id, true, r.amount, a.taken_project_id, a.company_id, r.id, a.id, 'assignment',
-       r.date, r.seq, 'revision', a.description, null, null, null
+       greatest(r.date, a.date), r.seq, 'revision', a.description, null, null, null
 from assignment_revisions r
 join assignments a on a.company_id = r.company_id and a.id = r.assignment_id
 union all

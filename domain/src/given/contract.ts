@@ -1,9 +1,45 @@
 import * as z from 'zod';
 import { edit, view } from '../access/permissions';
-import { bulkRows, day, id, longText, money, name, optionalText, out, shortText } from '../api/fields';
-import { changesTo, crudRoutes, idFilters, pageOf, paging, route } from '../api/route';
+import {
+  bulkRows,
+  day,
+  description,
+  fails,
+  id,
+  longText,
+  money,
+  name,
+  optionalText,
+  out,
+  positiveMoney,
+  quantity,
+  shortText,
+} from '../api/fields';
+import { changesTo, crudRoutes, idFilters, pageOf, paging, period, route } from '../api/route';
 
 const totals = { agreed: out.money, paid: out.money, balance: out.money };
+
+/** The figures of paying for measured work. */
+export const workDone = {
+  done: out.money.meta({
+    description: 'Progress; a job marked Done in full, and a job with neither up to what was paid towards it',
+  }),
+  retention: out.money.meta({ description: 'Held from the progress of jobs that are not Done' }),
+  due: out.money.nullable().meta({
+    description:
+      'Done less retention and paid; negative when paid ahead of the work, null if the contractor has no progress',
+  }),
+};
+
+const leftToPay = out.money.meta({
+  description: 'Its share of what the contractor is owed, after their money for the project and on account',
+});
+
+/** Over a contractor's projects, `left_to_pay` less `paid_ahead` adds up to their balance. */
+export const projectShare = {
+  left_to_pay: leftToPay,
+  paid_ahead: out.money.meta({ description: 'Its share of what the contractor was paid beyond all their jobs' }),
+};
 
 const contractor = z.object({
   id: out.id,
@@ -11,6 +47,7 @@ const contractor = z.object({
   trade: out.text,
   phone: out.text.nullable(),
   ...totals,
+  ...workDone,
   version: out.count,
 });
 export type Contractor = z.output<typeof contractor>;
@@ -47,9 +84,15 @@ const assignment = z.object({
   item_agreed: out.money.nullable().meta({ description: 'What all assignments of the same work item add up to' }),
   description: out.text,
   agreed_amount: out.money,
+  quantity: out.text.nullable(),
+  unit: out.text.nullable(),
+  unit_price: out.money.nullable().meta({ description: "The contractor's own" }),
+  retention_percent: out.count,
   paid: out.money.meta({ description: 'Only the payments that name this assignment' }),
   balance: out.money,
-  left_to_pay: out.money.meta({ description: 'The balance, but never below zero or above what its project has left' }),
+  left_to_pay: leftToPay,
+  progress: out.money.meta({ description: 'What its progress entries add up to' }),
+  ...workDone,
   date: out.day,
   status,
   version: out.count,
@@ -59,9 +102,13 @@ export type Assignment = z.output<typeof assignment>;
 /** Stands for "no project" where a project's id is expected in a filter or a URL. */
 export const noProject = 'none';
 
-const workFilters = {
+const placeFilters = {
   ...idFilters('contractor_id'),
   taken_project_id: z.union([z.literal(noProject), id]).optional(),
+};
+
+const workFilters = {
+  ...placeFilters,
   status: status.optional(),
   unpaid: z.literal('true').optional().meta({ description: 'Only work that still has something to pay' }),
 };
@@ -70,9 +117,27 @@ const placeFields = { contractor_id: id, taken_project_id: id.nullish(), date: d
 const jobFields = {
   description: longText.min(1),
   agreed_amount: money,
+  quantity: quantity.nullish(),
+  unit: optionalText.optional(),
+  unit_price: money.nullish(),
+  retention_percent: z
+    .number(fails('invalid_number'))
+    .min(0, fails('invalid_percent'))
+    .max(100, fails('invalid_percent'))
+    .multipleOf(0.01, fails('too_many_decimals'))
+    .optional(),
   status: status.optional(),
   work_item_id: id.nullish(),
 };
+const newJob = z
+  .strictObject({
+    ...jobFields,
+    agreed_amount: money.optional().meta({ description: 'Left out, it is the quantity times the unit price' }),
+  })
+  .refine(
+    (job) => job.agreed_amount ?? (job.unit_price && (job.quantity ?? job.work_item_id)),
+    fails('required', 'agreed_amount'),
+  );
 const assignmentFields = { ...placeFields, ...jobFields };
 
 export const assignmentRoutes = {
@@ -82,8 +147,12 @@ export const assignmentRoutes = {
     readers: view('given'),
     writers: edit('given'),
     row: assignment,
-    filters: { ...workFilters, ...idFilters('work_item_id') },
-    create: z.strictObject(assignmentFields),
+    filters: {
+      ...workFilters,
+      ...idFilters('work_item_id'),
+      paid: z.literal('true').optional().meta({ description: 'Only jobs that hold money paid for them by name' }),
+    },
+    create: newJob.safeExtend(placeFields),
     update: changesTo(assignmentFields),
   }),
   createMany: route({
@@ -91,15 +160,44 @@ export const assignmentRoutes = {
     path: '/assignments/bulk',
     summary: 'Assign several jobs to one contractor, all or nothing',
     access: edit('given'),
-    body: z.strictObject({ ...placeFields, jobs: bulkRows(z.strictObject(jobFields)) }),
+    body: z.strictObject({ ...placeFields, jobs: bulkRows(newJob) }),
     response: z.object({ items: z.array(assignment) }),
     creates: true,
   }),
 };
 
+const progressEntry = z.object({
+  id: out.id,
+  assignment_id: out.id,
+  job: out.text.meta({ description: "How the job's description begins" }),
+  date: out.day,
+  amount: out.money.meta({ description: 'The value of the work done since the last entry' }),
+  description: out.text,
+  version: out.count,
+});
+export type ProgressEntry = z.output<typeof progressEntry>;
+
+const progressFields = { assignment_id: id, date: day, amount: positiveMoney, description };
+const expected_progress = money
+  .optional()
+  .meta({ description: "The job's `progress` as the sender saw it. Any other is refused" });
+
+export const progressRoutes = crudRoutes({
+  path: '/progress-entries',
+  noun: 'a progress entry',
+  readers: view('given'),
+  writers: edit('given'),
+  row: progressEntry,
+  filters: { ...placeFilters, ...idFilters('assignment_id'), ...period },
+  create: z.strictObject({ ...progressFields, expected_progress }),
+  update: changesTo(progressFields),
+});
+
 const givenProject = z.object({
   ...whoAndWhere,
   ...totals,
+  ...projectShare,
+  ...workDone,
   jobs: out.count,
   jobs_in_progress: out.count,
   jobs_done: out.count,
@@ -117,7 +215,11 @@ export const givenProjectRoutes = {
     path: '/given-projects',
     summary: 'List one row for each project and contractor, newest first',
     access: view('given'),
-    query: z.object({ ...paging, ...workFilters }),
+    query: z.object({
+      ...paging,
+      ...workFilters,
+      job_status: status.optional().meta({ description: 'Only rows with at least one job of this status' }),
+    }),
     response: pageOf(givenProject).extend({
       totals: givenTotals.nullable().meta({ description: 'Of all rows that match, on the first page' }),
     }),

@@ -3,4 +3,9 @@ export const givenErrors = {
   other_contractors_work: [400, 'This work is assigned to another contractor.'],
   work_of_other_project: [400, 'This work belongs to another project.'],
   paid_work_cannot_move: [409, 'Work with payments cannot be moved to another contractor.'],
+  invalid_percent: [400, 'Enter a percentage from 0 to 100.'],
+  progress_past_agreed: [409, 'This is more work than was agreed. Revise the agreed amount first.'],
+  agreed_below_progress: [409, 'More work than this is already recorded as done. Correct the progress first.'],
+  progress_moved: [409, "This job's progress has changed since it was shown."],
+  has_progress: [409, 'A job with progress cannot be deleted. Delete its progress first.'],
 } as const;

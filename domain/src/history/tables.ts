@@ -30,8 +30,21 @@ export const historyTables = {
   contractors: { readers: ['given'], fields: ['name', 'trade', 'phone'] },
   assignments: {
     readers: ['given'],
-    fields: ['contractor_id', 'taken_project_id', 'work_item_id', 'description', 'agreed_amount', 'date', 'status'],
+    fields: [
+      'contractor_id',
+      'taken_project_id',
+      'work_item_id',
+      'description',
+      'agreed_amount',
+      'quantity',
+      'unit',
+      'unit_price',
+      'retention_percent',
+      'date',
+      'status',
+    ],
   },
+  progress_entries: { readers: ['given'], fields: ['assignment_id', 'date', 'amount', 'description'] },
   cash_movements: {
     readers: ['cash', 'staff', 'given', 'taken'],
     fields: [

@@ -3,6 +3,7 @@ import { view, viewOrOwn, type Access } from '../access/permissions';
 import { fails, id, out, shortText } from '../api/fields';
 import { idFilters, pageOf, paging, period, route } from '../api/route';
 import { directions, expenseCategories } from '../cash/rules';
+import { projectShare, workDone } from '../given/contract';
 import { dayTypes, overtimeRates } from '../timesheet/rules';
 import { isLineKind, lineKinds, lineSources } from './rules';
 
@@ -84,10 +85,16 @@ export type ContractorTotals = z.output<typeof contractorTotals>;
 export type ClientTotals = z.output<typeof clientTotals>;
 export type StatementTotals = StaffTotals | AccountTotals | ContractorTotals | ClientTotals;
 
+const standing = z.object({ ...projectShare, ...workDone });
+export type Standing = z.output<typeof standing>;
+
 const page = pageOf(statementLine).extend({ opening_balance: out.money, closing_balance: out.money });
 
 /** The balances and `totals` are the whole period's, on every page and under every filter. */
-export type Statement<Totals = StatementTotals> = z.output<typeof page> & { totals: Totals };
+export type Statement<Totals = StatementTotals> = z.output<typeof page> & {
+  totals: Totals;
+  standing?: Standing | null;
+};
 
 export interface StatementRoute<Totals = StatementTotals, Query = typeof query> {
   method: 'GET';
@@ -118,6 +125,12 @@ export const statementRoutes = {
   contractor: {
     ...statementOf('/contractors', 'a contractor', view('given'), contractorTotals),
     query: contractorQuery,
+    response: page.extend({
+      totals: contractorTotals,
+      standing: standing
+        .nullable()
+        .meta({ description: 'Of all the work up to the end of the period, on the first page' }),
+    }),
   },
   client: statementOf('/clients', 'a client', view('taken'), clientTotals),
   project: statementOf('/taken-projects', 'a taken project', view('taken'), clientTotals),

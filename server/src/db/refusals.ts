@@ -8,6 +8,7 @@ const reasonsInUse: Partial<Record<string, ErrorCode>> = {
   cash_movements: 'has_movements',
   staff_adjustments: 'has_adjustments',
   assignments: 'has_assignments',
+  progress_entries: 'has_progress',
   taken_projects: 'has_projects',
   offer_letters: 'has_offer_letters',
   notes: 'has_notes',

@@ -4,8 +4,8 @@
 export interface Relations {
   account_totals: 'company_id' | 'cash_account_id' | 'money_in' | 'money_out' | 'counted';
   assignment_revisions: 'company_id' | 'id' | 'assignment_id' | 'date' | 'amount' | 'seq';
-  assignment_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'work_item_id' | 'client_price' | 'item_agreed' | 'description' | 'agreed_amount' | 'paid' | 'balance' | 'left_to_pay' | 'date' | 'status' | 'seq' | 'version';
-  assignments: 'company_id' | 'id' | 'contractor_id' | 'taken_project_id' | 'work_item_id' | 'description' | 'agreed_amount' | 'date' | 'status' | 'seq' | 'version' | 'created_at';
+  assignment_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'work_item_id' | 'client_price' | 'item_agreed' | 'description' | 'agreed_amount' | 'quantity' | 'unit' | 'unit_price' | 'retention_percent' | 'paid' | 'balance' | 'left_to_pay' | 'progress' | 'done' | 'retention' | 'due' | 'date' | 'status' | 'seq' | 'version';
+  assignments: 'company_id' | 'id' | 'contractor_id' | 'taken_project_id' | 'work_item_id' | 'description' | 'agreed_amount' | 'date' | 'status' | 'seq' | 'version' | 'created_at' | 'quantity' | 'unit' | 'unit_price' | 'retention_percent' | 'done_on';
   author_names: 'user_id' | 'name';
   cash_account_rows: 'id' | 'name' | 'type' | 'opening_balance' | 'active' | 'added_on' | 'balance' | 'seq' | 'version';
   cash_accounts: 'company_id' | 'id' | 'name' | 'type' | 'opening_balance' | 'seq' | 'version' | 'created_at' | 'active' | 'added_on';
@@ -13,15 +13,17 @@ export interface Relations {
   client_rows: 'id' | 'name' | 'phone' | 'tax_no' | 'balance' | 'seq' | 'version';
   clients: 'company_id' | 'id' | 'name' | 'phone' | 'tax_no' | 'seq' | 'version' | 'created_at';
   companies: 'id' | 'company_id' | 'name' | 'owner_id' | 'currency' | 'time_zone' | 'closed_through' | 'address' | 'phone' | 'tax_no' | 'version' | 'created_at';
-  contractor_rows: 'id' | 'name' | 'trade' | 'phone' | 'agreed' | 'paid' | 'balance' | 'seq' | 'version';
-  contractor_totals: 'company_id' | 'contractor_id' | 'agreed' | 'paid' | 'balance';
+  contractor_rows: 'id' | 'name' | 'trade' | 'phone' | 'agreed' | 'paid' | 'balance' | 'done' | 'retention' | 'due' | 'seq' | 'version';
+  contractor_totals: 'company_id' | 'contractor_id' | 'agreed' | 'paid' | 'balance' | 'progress' | 'done' | 'retention';
   contractors: 'company_id' | 'id' | 'name' | 'trade' | 'phone' | 'seq' | 'version' | 'created_at';
   entry_rows: 'id' | 'staff_id' | 'staff_name' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'project_name' | 'second_project_id' | 'second_project_name' | 'note' | 'wage_snapshot' | 'amount' | 'created_by' | 'created_by_name' | 'created_at' | 'seq' | 'written_seq' | 'version';
-  given_project_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'agreed' | 'paid' | 'balance' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'first_jobs' | 'status' | 'seq';
-  given_totals: 'company_id' | 'id' | 'contractor_id' | 'project_id' | 'agreed' | 'paid' | 'balance' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'payments' | 'seq';
+  given_item_totals: 'company_id' | 'work_item_id' | 'agreed';
+  given_project_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'agreed' | 'paid' | 'balance' | 'left_to_pay' | 'paid_ahead' | 'done' | 'retention' | 'due' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'first_jobs' | 'status' | 'seq';
+  given_totals: 'company_id' | 'id' | 'contractor_id' | 'project_id' | 'agreed' | 'paid' | 'balance' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'payments' | 'seq' | 'left_to_pay' | 'paid_ahead' | 'progress' | 'done' | 'retention';
   history: 'company_id' | 'change_id' | 'seq' | 'at' | 'user_id' | 'entity' | 'row_id' | 'action' | 'before' | 'after' | 'undoes' | 'topic' | 'former_topic' | 'follows';
   history_rows: 'id' | 'change_id' | 'seq' | 'at' | 'changed_by' | 'changed_by_name' | 'entity' | 'row_id' | 'action' | 'undoes' | 'before' | 'after' | 'names';
   history_subjects: 'company_id' | 'subject_id' | 'topic' | 'change_id' | 'seq' | 'action' | 'needs';
+  job_totals: 'company_id' | 'assignment_id' | 'paid' | 'left_to_pay' | 'progress' | 'done' | 'retention';
   member_logins: 'id' | 'email' | 'code_expires_at';
   member_rows: 'id' | 'user_id' | 'email' | 'name' | 'role' | 'staff_id' | 'staff_name' | 'permissions' | 'status' | 'code_expires_at' | 'seq' | 'version';
   members: 'company_id' | 'id' | 'user_id' | 'name' | 'role' | 'staff_id' | 'permissions' | 'status' | 'seq' | 'version' | 'created_at';
@@ -35,6 +37,8 @@ export interface Relations {
   payments: 'id' | 'kind' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'ref_id' | 'project_id' | 'assignment_id' | 'description' | 'seq';
   priced_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';
   priced_work_items: 'company_id' | 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'added_on' | 'seq' | 'version' | 'created_at';
+  progress_entries: 'company_id' | 'id' | 'assignment_id' | 'date' | 'amount' | 'description' | 'seq' | 'version' | 'created_at';
+  progress_rows: 'id' | 'assignment_id' | 'job' | 'contractor_id' | 'taken_project_id' | 'date' | 'amount' | 'description' | 'seq' | 'version';
   project_totals: 'company_id' | 'project_id' | 'total' | 'collected';
   run_payment_rows: 'id' | 'pay_run_id' | 'staff_id' | 'name' | 'iban' | 'date' | 'amount' | 'seq';
   run_payments: 'id' | 'pay_run_id' | 'staff_id' | 'cash_account_id' | 'date' | 'amount' | 'advance' | 'seq';

@@ -118,7 +118,7 @@ test('a revision on a later day is recorded, and History keeps the old amount', 
   ).toEqual([{ was: '300000.00' }]);
 });
 
-test('no revision stands on or before the date of its job', async () => {
+test('no revision stands before its job, and moving the job and back loses none', async () => {
   const { owner, usta, balance, revisions } = await scene();
   const fresh = await owner.assign(usta, '100');
   await owner.patch(`/assignments/${fresh.id}`, { agreed_amount: '150' });
@@ -126,8 +126,25 @@ test('no revision stands on or before the date of its job', async () => {
   await owner.patch(`/assignments/${misdated.id}`, { agreed_amount: '1200' });
   await owner.patch(`/assignments/${misdated.id}`, { date: owner.today });
 
-  expect(await revisions()).toEqual([]);
+  const lines = async () =>
+    (await owner.get(`/contractors/${usta.id}/statement?source_id=${misdated.id}`)).items.map((line) => [
+      line.date,
+      line.amount,
+    ]);
+
+  expect(await revisions()).toEqual([{ date: owner.today, amount: '200.00' }]);
   expect(await balance()).toBe('1350.00');
+  await server.setClock(`${addDays(owner.today, 2)}T09:00Z`);
+  await owner.patch(`/assignments/${misdated.id}`, { date: addDays(owner.today, 1) });
+  expect(await lines()).toEqual([
+    [addDays(owner.today, 1), '1000.00'],
+    [addDays(owner.today, 1), '200.00'],
+  ]);
+  await owner.patch(`/assignments/${misdated.id}`, { date: misdated.date });
+  expect(await lines()).toEqual([
+    [misdated.date, '1000.00'],
+    [owner.today, '200.00'],
+  ]);
 });
 
 test('a job moved to another project takes its payments along, and leaves its work item', async () => {

@@ -13,16 +13,18 @@ type NewJobs = Received<typeof assignmentRoutes.createMany>['body'];
 
 export const assignments = new Table(assignmentRoutes.list, 'assignments', 'assignment_rows');
 
-export function listAssignments(db: Queries, { limit, cursor, unpaid, ...filters }: Query): Promise<Page<Assignment>> {
-  const rows = sql`select * from assignment_rows where ${matchingWork(filters)} and ${unpaid ? sql`left_to_pay > 0` : sql`true`}`;
+export function listAssignments(db: Queries, { limit, cursor, paid, ...filters }: Query): Promise<Page<Assignment>> {
+  const rows = sql`select * from assignment_rows where ${matchingWork(filters)} and ${paid ? sql`paid > 0` : sql`true`}`;
   return pageOf(db, rows, newestFirst, { limit, cursor });
 }
 
 function insertJobs(db: Queries, { jobs, ...place }: NewJobs): Promise<{ id: string }[]> {
   const insert = db.all<{ id: string }>(sql`
-    insert into assignments (contractor_id, taken_project_id, date, work_item_id, description, agreed_amount, status)
+    insert into assignments (contractor_id, taken_project_id, date, work_item_id, description, agreed_amount,
+                             quantity, unit, unit_price, retention_percent, status)
     select ${place.contractor_id}, ${place.taken_project_id ?? null}, coalesce(${place.date ?? null}, today()),
-           work_item_id, description, agreed_amount, coalesce(status, 'assigned')
+           work_item_id, description, agreed_amount, quantity, unit, unit_price, coalesce(retention_percent, 0),
+           coalesce(status, 'assigned')
     from json_populate_recordset(null::assignments, ${JSON.stringify(jobs)})
     returning id`);
   // Only a work item is one job's own fault; the contractor, project and date are the whole save's.

@@ -61,7 +61,7 @@ test("one contractor's advance hides no other's claim, on Home or in the totals"
     paid_ahead: '8000.00',
   });
   expect((await owner.get(`/given-projects?taken_project_id=${blockA.id}`)).totals).toMatchObject({
-    owed: '23000.00',
+    owed: '20000.00',
     paid_ahead: '8000.00',
   });
 });
@@ -70,6 +70,9 @@ test('rows are filtered by project, contractor, status and what is unpaid', asyn
   expect(await rows(`taken_project_id=${blockA.id}`)).toEqual(['Block A Volt', 'Block A Usta Sıva']);
   expect(await rows('taken_project_id=none')).toEqual(['null Usta Sıva']);
   expect(await rows(`contractor_id=${usta.id}&status=done`)).toEqual(['Block B Usta Sıva']);
+  expect(await rows('job_status=done')).toEqual(['Block B Usta Sıva', 'Block A Usta Sıva']);
+  expect(await rows('job_status=assigned')).toEqual(['Block A Volt', 'Block A Usta Sıva']);
+  expect(await rows('job_status=in_progress')).toEqual([]);
   expect(await rows('status=assigned')).toEqual(['Block A Volt']);
   expect(await rows('unpaid=true')).toEqual(['Block A Usta Sıva']);
   expect((await owner.send('GET', '/given-projects?taken_project_id=nope')).status).toBe(400);
@@ -79,7 +82,7 @@ test('a job is not unpaid once its project is paid as a whole', async () => {
   const { items } = await owner.get('/assignments?unpaid=true');
   expect(items.map((job) => [job.description, job.left_to_pay])).toEqual([
     ['Ceiling', '5000.00'],
-    ['Wall', '18000.00'],
+    ['Wall', '15000.00'],
   ]);
 });
 

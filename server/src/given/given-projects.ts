@@ -1,27 +1,37 @@
 import type { AnswerOf, Received } from '@timesheet/domain/api/route';
 import type { GivenProject, givenProjectRoutes, GivenTotals } from '@timesheet/domain/given/contract';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { newestFirst, pageOf } from '../db/paging';
 import { matchingWork } from './filters';
 
 type List = typeof givenProjectRoutes.list;
 type Query = Received<List>['query'];
+type Filters = Omit<Query, 'limit' | 'cursor'>;
+
+const hasJob = {
+  assigned: sql`jobs > jobs_in_progress + jobs_done`,
+  in_progress: sql`jobs_in_progress > 0`,
+  done: sql`jobs_done > 0`,
+};
+
+const rowsMatching = ({ job_status, ...filters }: Filters): Sql =>
+  sql`select * from given_project_rows where ${matchingWork(filters)} and ${job_status ? hasJob[job_status] : sql`true`}`;
 
 /** Each contractor's rows are netted first, so that one's advance hides no other's claim. */
-function totalsOf(db: Queries, filters: Omit<Query, 'limit' | 'cursor'>): Promise<GivenTotals> {
-  const coversWholeContractors = !filters.taken_project_id && !filters.status && !filters.unpaid;
+function totalsOf(db: Queries, filters: Filters): Promise<GivenTotals> {
+  const { contractor_id, ...narrower } = filters;
+  const byContractor = Object.values(narrower).some(Boolean)
+    ? sql`select sum(agreed) as agreed, sum(paid) as paid, sum(left_to_pay) as owed
+          from (${rowsMatching(filters)}) matched group by contractor_id`
+    : sql`select agreed, paid, greatest(balance, 0.00) as owed from contractor_totals where ${matchingWork({ contractor_id })}`;
   return db.one(sql`
-    select coalesce(sum(agreed), 0.00) as agreed, coalesce(sum(paid), 0.00) as paid,
-           coalesce(sum(agreed - paid) filter (where agreed > paid), 0.00) as owed,
+    select coalesce(sum(agreed), 0.00) as agreed, coalesce(sum(paid), 0.00) as paid, coalesce(sum(owed), 0.00) as owed,
            coalesce(sum(paid - agreed) filter (where paid > agreed), 0.00) as paid_ahead
-    from (select sum(agreed) as agreed, sum(paid) as paid
-          from ${coversWholeContractors ? sql`contractor_totals` : sql`given_project_rows`}
-          where ${matchingWork(filters)} group by contractor_id) by_contractor`);
+    from (${byContractor}) by_contractor`);
 }
 
 export async function listGivenProjects(db: Queries, { limit, cursor, ...filters }: Query): Promise<AnswerOf<List>> {
-  const rows = sql`select * from given_project_rows where ${matchingWork(filters)}`;
-  const page = await pageOf<GivenProject>(db, rows, newestFirst, { limit, cursor });
+  const page = await pageOf<GivenProject>(db, rowsMatching(filters), newestFirst, { limit, cursor });
   return { ...page, totals: cursor ? null : await totalsOf(db, filters) };
 }

@@ -1,4 +1,5 @@
 import { bookRoutes, statementRoutes as routes } from '@timesheet/domain/statements/contract';
+import { readStanding } from '../given/standing';
 import { endpoint, type Endpoint } from '../http/endpoint';
 import { accountBook, clientBook, contractorBook, projectBook, staffBook } from './books';
 import { readMatchedTotals, readStatement } from './statement';
@@ -7,7 +8,10 @@ export const statementEndpoints: Endpoint[] = [
   endpoint(routes.staff, ({ db, id, query }) => readStatement(db, staffBook(id), query)),
   endpoint(routes.account, ({ db, id, query }) => readStatement(db, accountBook(id), query)),
   endpoint(bookRoutes.total, ({ db, id, query }) => readMatchedTotals(db, accountBook(id), query)),
-  endpoint(routes.contractor, ({ db, id, query }) => readStatement(db, contractorBook(id, query.project_id), query)),
+  endpoint(routes.contractor, async ({ db, caller, id, query }) => ({
+    ...(await readStatement(db, contractorBook(id, query.project_id), query)),
+    standing: query.cursor ? null : await readStanding(db, id, query, caller.today),
+  })),
   endpoint(routes.client, ({ db, id, query }) => readStatement(db, clientBook(id), query)),
   endpoint(routes.project, ({ db, id, query }) => readStatement(db, projectBook(id), query)),
 ];

@@ -10,6 +10,14 @@ interface Totals {
 
 const countOf = (condition: string): string => `(${condition})::int`;
 const movements = (kind: string): string => `cash_movements where kind = '${kind}'`;
+const measured = `(
+  select p.company_id, p.amount, a.contractor_id, a.taken_project_id as project_id
+  from progress_entries p join assignments a on a.company_id = p.company_id and a.id = p.assignment_id) measured`;
+// How payments are shared out over jobs is said only once, so here it is worked out again by the same routine.
+const shares = `
+  (select company_id, array_agg(id) as ids from contractors group by company_id) payees,
+  private.share_payments(company_id, ids, 'infinity')`;
+const sharedJobs = `${shares} where job_id is not null`;
 
 /** Says again, apart from the triggers, what each stored total means. */
 export const storedTotals: Totals[] = [
@@ -55,7 +63,23 @@ export const storedTotals: Totals[] = [
     sources: [
       { from: 'assignments', adds: { agreed: 'agreed_amount' } },
       { from: movements('contractor_payment'), adds: { paid: '-cash_effect' } },
+      { from: measured, adds: { progress: 'amount' } },
+      { from: sharedJobs, adds: { done: 'done', retention: 'retention' } },
     ],
+  },
+  {
+    table: 'job_totals',
+    keys: 'assignment_id',
+    sources: [
+      { from: 'cash_movements where assignment_id is not null', adds: { paid: '-cash_effect' } },
+      { from: 'progress_entries', adds: { progress: 'amount' } },
+      { from: sharedJobs, keys: 'job_id', adds: { left_to_pay: 'left_to_pay', done: 'done', retention: 'retention' } },
+    ],
+  },
+  {
+    table: 'given_item_totals',
+    keys: 'work_item_id',
+    sources: [{ from: 'assignments where work_item_id is not null', adds: { agreed: 'agreed_amount' } }],
   },
   {
     table: 'given_totals',
@@ -72,6 +96,11 @@ export const storedTotals: Totals[] = [
         },
       },
       { from: movements('contractor_payment'), adds: { paid: '-cash_effect', payments: '1' } },
+      { from: measured, adds: { progress: 'amount' } },
+      {
+        from: shares,
+        adds: { left_to_pay: 'left_to_pay', paid_ahead: 'paid_ahead', done: 'done', retention: 'retention' },
+      },
     ],
   },
 ];

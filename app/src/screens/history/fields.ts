@@ -59,6 +59,11 @@ const fields: Record<FieldName, Field> = {
     label: 'taken.quantity',
     write: (value, { locale, side }) => `${locale.quantity(value)} ${side.unit ?? ''}`.trim(),
   },
+  retention_percent: {
+    label: 'given.retention',
+    write: (value, { locale }) => locale.t('given.percent', { value: locale.quantity(value) }),
+    needsLabel: true,
+  },
   opening_balance: { label: 'adjustmentKinds.opening', write: money, needsLabel: true },
   date: { label: 'common.date', write: day },
   start_date: { label: 'taken.startDate', write: day, needsLabel: true },
@@ -146,6 +151,7 @@ const layouts: { [Entity in HistoryEntity]: Layout<Entity> } = {
   work_items: { subject: ['description', 'project_id'], details: ['quantity', 'unit_price', 'total'] },
   contractors: { subject: ['name'], details: ['trade', 'phone'] },
   assignments: { subject: ['contractor_id', 'description'], details: ['agreed_amount', 'taken_project_id', 'date'] },
+  progress_entries: { subject: ['assignment_id', 'date'], details: ['amount', 'description'] },
   notes: { subject: ['linked_id'], details: ['body'] },
   companies: { subject: [], details: [] },
 };

@@ -1,0 +1,228 @@
+call private.protect('contractor_totals', $$(select can_view('given'))$$);
+call private.protect('given_totals', $$(select can_view('given'))$$);
+call private.protect('job_totals', $$(select can_view('given'))$$);
+call private.protect('given_item_totals', $$(select can_view('given'))$$);
+grant select on contractor_totals, given_totals, job_totals, given_item_totals to timesheet_runtime;
+create trigger open_totals after insert on contractors for each row
+  execute function private.open_totals('contractor_totals', 'contractor_id');
+
+-- Shares contractors' money out over their jobs, as it stood at the end of `day`. Answers a row for each job, and one
+-- with no job for what was paid for a project as a whole, or on account.
+-- Grouping and windows stand in for joins, so that no plan can make it grow faster than the rows that it reads.
+create function private.share_payments(company uuid, payees uuid[], day date)
+returns table (contractor_id uuid, project_id uuid, job_id uuid, seq bigint, status text, payments int, agreed numeric,
+               paid numeric, left_to_pay numeric, paid_ahead numeric, progress numeric, done numeric, retention numeric)
+language sql stable as $$
+  with lines as (
+    select a.contractor_id, a.taken_project_id as project_id, a.id as job_id, a.seq, a.status, a.retention_percent,
+           case when a.date <= day then a.date end as date,
+           a.status = 'done' and greatest(a.done_on, a.date) <= day as is_done,
+           case when day = 'infinity' then a.agreed_amount
+                when a.date > day then 0
+                else a.agreed_amount - (select coalesce(sum(r.amount), 0) from assignment_revisions r
+                                        where r.company_id = company and r.assignment_id = a.id and r.date > day) end as agreed,
+           (select coalesce(sum(p.amount), 0) from progress_entries p
+            where p.company_id = company and p.assignment_id = a.id and p.date <= day) as progress,
+           0 as paid, 0 as payments
+    from unnest(payees) payee,
+         lateral (select * from assignments a where a.company_id = company and a.contractor_id = payee offset 0) a
+    union all
+    select m.contractor_id, m.project_id, m.assignment_id, case when m.assignment_id is null then m.seq end,
+           null, 0, null, false, 0, 0, -m.cash_effect, 1
+    from unnest(payees) payee,
+         lateral (select * from cash_movements m where m.company_id = company and m.ref_id = payee and m.date <= day offset 0) m
+  ), netted as (
+    select contractor_id, project_id, job_id, min(seq) as seq, max(status) as status, max(date) as date,
+           max(retention_percent) as retention_percent, bool_or(is_done) as is_done, sum(progress) as progress,
+           sum(agreed) as agreed, sum(paid) as paid, sum(payments)::int as payments,
+           sum(agreed) - least(greatest(sum(paid), 0), sum(agreed)) as unpaid,
+           case when job_id is null and project_id is not null then greatest(sum(paid), 0) else 0 end as for_project
+    from lines group by contractor_id, project_id, job_id
+  ), after_projects as (
+    -- A project's money covers its jobs, oldest first.
+    select *, least(greatest(sum(unpaid) over so_far - sum(for_project) over project, 0), unpaid) as rest,
+           greatest(paid - agreed - least(for_project, sum(unpaid) over project), 0) as excess
+    from netted
+    window project as (partition by contractor_id, project_id),
+           so_far as (project order by date, seq rows unbounded preceding)
+  ), pooled as (
+    -- Without any job, the last row is the one that most money came back on.
+    select *, sum(agreed - paid) over contractor as balance, sum(rest - agreed + paid) over contractor as on_account,
+           sum(rest) over so_far as rest_so_far, sum(excess) over contractor - sum(excess) over so_far as later_excess,
+           lead(false, 1, true) over so_far as is_newest
+    from after_projects
+    window contractor as (partition by contractor_id),
+           so_far as (contractor order by date nulls first, case when date is null then paid end desc, seq
+                      rows unbounded preceding)
+  ), shared as (
+    -- Money on account covers the rest, oldest first. If more came back than was paid, the newest job carries it.
+    select *, least(greatest(rest_so_far - on_account, 0), rest)
+              + case when is_newest then greatest(-on_account, 0) else 0 end as left_to_pay
+    from pooled
+  )
+  select contractor_id, project_id, job_id, seq, status, payments, agreed, paid, left_to_pay,
+         least(greatest(-balance - later_excess, 0), excess), progress,
+         case when is_done then agreed when progress > 0 then progress else greatest(agreed - left_to_pay, 0) end,
+         case when is_done then 0 else round(progress * retention_percent / 100, 2) end
+  from shared
+$$;
+
+-- Works out all of these contractors' totals afresh, since one payment can change what is left on any of their jobs.
+create procedure private.total_contractors(company uuid, payees uuid[]) language plpgsql as $$
+begin
+  with shares as (select * from private.share_payments(company, payees, 'infinity')),
+  by_project as (
+    select contractor_id, project_id, min(seq) as seq, sum(agreed) as agreed, sum(paid) as paid, count(status)::int as jobs,
+           count(*) filter (where status = 'in_progress')::int as jobs_in_progress,
+           count(*) filter (where status = 'done')::int as jobs_done, sum(payments)::int as payments,
+           sum(left_to_pay) as left_to_pay, sum(paid_ahead) as paid_ahead, sum(progress) as progress, sum(done) as done,
+           sum(retention) as retention
+    from shares group by contractor_id, project_id
+  ), jobs as (
+    insert into job_totals (company_id, assignment_id, paid, left_to_pay, progress, done, retention)
+    select company, job_id, paid, left_to_pay, progress, done, retention from shares s
+    where status is not null and (paid, left_to_pay, progress, done, retention) is distinct from
+      (select (t.paid, t.left_to_pay, t.progress, t.done, t.retention) from job_totals t
+       where t.company_id = company and t.assignment_id = s.job_id)
+    on conflict (company_id, assignment_id) do update
+      set (paid, left_to_pay, progress, done, retention) =
+          (excluded.paid, excluded.left_to_pay, excluded.progress, excluded.done, excluded.retention)
+  ), projects as (
+    insert into given_totals as t (company_id, contractor_id, project_id, agreed, paid, jobs, jobs_in_progress, jobs_done,
+                                   payments, left_to_pay, paid_ahead, progress, done, retention)
+    select company, contractor_id, project_id, agreed, paid, jobs, jobs_in_progress, jobs_done,
+           payments, left_to_pay, paid_ahead, progress, done, retention
+    from by_project order by seq
+    on conflict (company_id, contractor_id, project_id) do update
+      set (agreed, paid, jobs, jobs_in_progress, jobs_done, payments, left_to_pay, paid_ahead, progress, done, retention) =
+          (excluded.agreed, excluded.paid, excluded.jobs, excluded.jobs_in_progress, excluded.jobs_done, excluded.payments,
+           excluded.left_to_pay, excluded.paid_ahead, excluded.progress, excluded.done, excluded.retention)
+      where (t.agreed, t.paid, t.jobs, t.jobs_in_progress, t.jobs_done, t.payments, t.left_to_pay, t.paid_ahead, t.progress,
+             t.done, t.retention) <>
+            (excluded.agreed, excluded.paid, excluded.jobs, excluded.jobs_in_progress, excluded.jobs_done, excluded.payments,
+             excluded.left_to_pay, excluded.paid_ahead, excluded.progress, excluded.done, excluded.retention)
+  )
+  delete from given_totals
+  where company_id = company and contractor_id = any (payees)
+    and (contractor_id, coalesce(project_id, company)) not in (select contractor_id, coalesce(project_id, company) from by_project);
+
+  update contractor_totals c
+  set (agreed, paid, progress, done, retention) = (
+    select coalesce(sum(t.agreed), 0), coalesce(sum(t.paid), 0), coalesce(sum(t.progress), 0), coalesce(sum(t.done), 0),
+           coalesce(sum(t.retention), 0)
+    from given_totals t where t.company_id = company and t.contractor_id = c.contractor_id)
+  where c.company_id = company and c.contractor_id = any (payees);
+end $$;
+
+-- For any table whose rows lead to a contractor, by `contractor_id` or through their job.
+create function private.total_given() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  payee constant text := case tg_table_name when 'progress_entries'
+    then '(select a.contractor_id from assignments a where a.company_id = r.company_id and a.id = r.assignment_id)'
+    else 'contractor_id' end;
+  changed constant text := case tg_op when 'INSERT' then 'new_rows' when 'DELETE' then 'old_rows'
+                                      else '(table old_rows union all table new_rows)' end;
+  touched record;
+begin
+  for touched in execute format('select company_id, array_agg(distinct payee) as payees
+    from (select company_id, %s as payee from %s r) rows where payee is not null group by company_id', payee, changed)
+  loop
+    call private.total_contractors(touched.company_id, touched.payees);
+  end loop;
+  return null;
+end $$;
+call private.after_changes('assignments', 'total_given');
+call private.after_changes('cash_movements', 'total_given');
+call private.after_changes('progress_entries', 'total_given');
+
+create function private.add_to_item_totals(jobs assignments[], sign int) returns void language sql
+begin atomic
+  insert into given_item_totals as t (company_id, work_item_id, agreed)
+  select company_id, work_item_id, sign * sum(agreed_amount) from unnest(jobs) job
+  where exists (select from work_items w where w.company_id = job.company_id and w.id = job.work_item_id offset 0)
+  group by company_id, work_item_id
+  on conflict (company_id, work_item_id) do update set agreed = t.agreed + excluded.agreed;
+end;
+
+create function private.total_given_items() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if tg_op <> 'DELETE' then
+    perform private.add_to_item_totals(array(select n::assignments from new_rows n where work_item_id is not null), 1);
+  end if;
+  if tg_op <> 'INSERT' then
+    perform private.add_to_item_totals(array(select o::assignments from old_rows o where work_item_id is not null), -1);
+  end if;
+  return null;
+end $$;
+call private.after_changes('assignments', 'total_given_items');
+
+-- Totals that an older release kept follow today's rule from here on.
+do $$
+declare
+  company record;
+begin
+  for company in select company_id as id, array_agg(id) as payees from contractors group by company_id loop
+    call private.total_contractors(company.id, company.payees);
+  end loop;
+end $$;
+
+-- A contractor's totals by project, as they stood at the end of a past day.
+create function given_totals_on(contractor uuid, day date)
+returns table (project_id uuid, agreed numeric, paid numeric, left_to_pay numeric, paid_ahead numeric, progress numeric,
+               done numeric, retention numeric)
+language sql stable security definer set search_path = public, pg_temp as $$
+  select project_id, sum(agreed), sum(paid), sum(left_to_pay), sum(paid_ahead), sum(progress), sum(done), sum(retention)
+  from private.share_payments(my_company(), array[contractor], day) where (select can_view('given')) group by project_id
+$$;
+
+-- Work done, less retention and all the money that counts towards it.
+create function due_now(done numeric, retention numeric, agreed numeric, unpaid numeric) returns numeric
+language sql immutable return done - retention - (agreed - unpaid);
+
+create view contractor_rows with (security_invoker) as
+select c.id, c.name, c.trade, c.phone, t.agreed, t.paid, t.balance, t.done, t.retention,
+       case when t.progress > 0 then due_now(t.done, t.retention, t.agreed, t.balance) end as due, c.seq, c.version
+from contractors c
+join contractor_totals t on t.company_id = c.company_id and t.contractor_id = c.id;
+
+create view assignment_rows with (security_invoker) as
+select a.id, a.contractor_id,
+       (select c.name from contractors c where c.id = a.contractor_id) as contractor_name,
+       a.taken_project_id,
+       (select p.name from taken_projects p where p.id = a.taken_project_id) as project_name,
+       a.work_item_id,
+       (select w.total from priced_work_items w where w.id = a.work_item_id) as client_price,
+       (select i.agreed from given_item_totals i where i.work_item_id = a.work_item_id) as item_agreed,
+       a.description, a.agreed_amount, a.quantity, a.unit, a.unit_price, a.retention_percent::float8,
+       t.paid, a.agreed_amount - t.paid as balance, t.left_to_pay, t.progress, t.done, t.retention,
+       (select due_now(t.done, t.retention, a.agreed_amount, t.left_to_pay) from contractor_totals c
+        where c.contractor_id = a.contractor_id and c.progress > 0) as due,
+       a.date, a.status, a.seq, a.version
+from assignments a,
+     lateral (select * from job_totals t where t.company_id = a.company_id and t.assignment_id = a.id offset 0) t;
+
+-- A project and "no project" are looked up apart, because no index serves `is not distinct from`.
+create view given_project_rows with (security_invoker) as
+select t.id, t.contractor_id,
+       (select c.name from contractors c where c.id = t.contractor_id) as contractor_name,
+       t.project_id as taken_project_id,
+       (select p.name from taken_projects p where p.id = t.project_id) as project_name,
+       t.agreed, t.paid, t.balance, t.left_to_pay, t.paid_ahead, t.done, t.retention,
+       (select due_now(t.done, t.retention, t.agreed, t.left_to_pay - t.paid_ahead) from contractor_totals c
+        where c.contractor_id = t.contractor_id and c.progress > 0) as due,
+       t.jobs, t.jobs_in_progress, t.jobs_done,
+       case when t.project_id is null
+            then array(select left(a.description, 80) from assignments a
+                       where a.contractor_id = t.contractor_id and a.taken_project_id is null order by a.seq limit 3)
+            else array(select left(a.description, 80) from assignments a
+                       where a.contractor_id = t.contractor_id and a.taken_project_id = t.project_id order by a.seq limit 3)
+       end as first_jobs,
+       case when t.jobs = 0 then null
+            when t.jobs_done = t.jobs then 'done'
+            when t.jobs_done + t.jobs_in_progress > 0 then 'in_progress'
+            else 'assigned' end as status,
+       t.seq
+from given_totals t;
+grant select on contractor_rows, assignment_rows, given_project_rows to timesheet_runtime;
