@@ -45,6 +45,8 @@ export interface Document {
   subject: string;
   /** Above the tables: the period, the client. */
   facts?: Fact[];
+  /** A sentence between the facts and the tables. */
+  opening?: string;
   /** Each is a sheet of a workbook. A PDF fits the columns to the page by itself. */
   tables: Table[];
   /** Under the tables, on the right, the last in bold. */

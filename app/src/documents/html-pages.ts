@@ -1,4 +1,4 @@
-import { widthOf } from './layout';
+import { widthOf } from './text-width';
 
 export const lineHeight = 1.25;
 

@@ -1,10 +1,12 @@
 import type { Fact, Printable } from './document';
+import { dayLines, gridType } from './grid-layout';
 import { heightOf, lineHeight, paginate, type Block } from './html-pages';
-import { fitTable, fittedLines, type FittedColumn, ink, paperOf, typeSizes, type FittedTable } from './layout';
+import { fitTable, type FittedColumn, ink, paperOf, typeSizes, type FittedTable, type RowKind } from './layout';
 import { companyDetails, footerOf, wordCell } from './wording';
 
 const { body } = typeSizes;
 const footerHeight = 20;
+const gridLineHeight = 1.15;
 const labelWidth = 90;
 
 // iOS prints a CSS point about 7% larger than Android does, so everything is drawn that much smaller to fit on both.
@@ -29,12 +31,16 @@ table { width: 100%; margin-top: ${pt(8)}; border-collapse: collapse; table-layo
 tr { page-break-inside: avoid }
 th, td { vertical-align: top; border: solid ${ink.line}; border-width: ${pt(0.5)} 0; padding: var(--padding) }
 .grid th, .grid td { border-width: ${pt(0.5)} }
-td.right, td.center { white-space: pre }
+.grid { margin-top: ${pt(2)}; line-height: ${gridLineHeight} }
+td.figure, .narrow { white-space: pre }
+.grid .narrow { padding-inline: 0 }
+td, div { unicode-bidi: plaintext }
 th, .totals, .strong, .company, .title, .subject, .heading { font-weight: bold }
 th, .totals, .shaded { background: ${ink.shade} }
 .company { font-size: ${pt(typeSizes.company)} }
 .title { font-size: ${pt(typeSizes.title)}; color: ${ink.accent} }
 .subject { font-size: ${pt(typeSizes.subject)} }
+.note { padding-top: ${pt(6)} }
 .heading { padding: ${pt(12)} 0 ${pt(3)} }
 .muted, .label, .signature { color: ${ink.muted} }
 .left { text-align: left } .center { text-align: center } .right { text-align: right }
@@ -45,29 +51,35 @@ th, .totals, .shaded { background: ${ink.shade} }
 
 function tableBlocks(fitted: FittedTable, room: number): Block[] {
   const { heading, columns, rows, totals, fontSize, padding, isGrid } = fitted;
-  const contentOf = (column: FittedColumn, text = ''): string =>
-    isGrid && (column.type ?? 'text') !== 'text'
-      ? fittedLines(fitted, column, text)
-          .map((line) => `<div style="font-size: ${pt(line.fontSize)}">${escape(line.text)}</div>`)
-          .join('')
-      : escape(text);
-  const wrapWidthOf = ({ align, width }: FittedColumn, tag: string): number =>
-    tag === 'th' || align === 'left' ? width - 2 * padding.x : Infinity;
-  const rowOf = (texts: string[], tag: 'th' | 'td', className = ''): Block => ({
-    html: `<tr class="${className}">${columns
-      .map(
-        (column, index) =>
-          `<${tag} class="${column.align}${column.shaded ? ' shaded' : ''}">${contentOf(column, texts[index])}</${tag}>`,
-      )
-      .join('')}</tr>`,
-    height:
-      Math.max(...columns.map((column, index) => heightOf(texts[index] ?? '', fontSize, wrapWidthOf(column, tag)))) +
-      2 * padding.y +
-      1,
-  });
+  function cellOf(column: FittedColumn, text: string, kind: RowKind): Block {
+    const { type = 'text', align, shaded, width } = column;
+    const size = isGrid && kind !== 'row' ? fontSize * gridType.smallShare : fontSize;
+    const tag = kind === 'titles' ? 'th' : 'td';
+    const classes = [align, shaded && 'shaded', type === 'narrow' ? type : type !== 'text' && 'figure'].filter(Boolean);
+    const cell = (content: string, height: number): Block => ({
+      html: `<${tag} class="${classes.join(' ')}"${size === fontSize ? '' : ` style="font-size: ${pt(size)}"`}>${content}</${tag}>`,
+      height: isGrid ? (height * gridLineHeight) / lineHeight : height,
+    });
+    if (type === 'narrow' && kind === 'row') {
+      const lines = dayLines(text, fontSize, width);
+      return cell(
+        lines.map((line) => `<div style="font-size: ${pt(line.fontSize)}">${escape(line.text)}</div>`).join(''),
+        lines.reduce((height, line) => height + line.fontSize * lineHeight, 0),
+      );
+    }
+    const wraps = kind === 'titles' ? type !== 'narrow' : type === 'text';
+    return cell(escape(text), heightOf(text, size, wraps ? width - 2 * padding.x : Infinity));
+  }
+  function rowOf(texts: string[], kind: RowKind): Block {
+    const cells = columns.map((column, index) => cellOf(column, texts[index] ?? '', kind));
+    return {
+      html: `<tr class="${kind}">${cells.map(({ html }) => html).join('')}</tr>`,
+      height: Math.max(...cells.map(({ height }) => height)) + 2 * padding.y + (isGrid ? 0.8 : 1),
+    };
+  }
   const header = rowOf(
     columns.map(({ title }) => title),
-    'th',
+    'titles',
   );
   const table = {
     html:
@@ -75,9 +87,9 @@ function tableBlocks(fitted: FittedTable, room: number): Block[] {
       `<table class="${isGrid ? 'grid' : ''}" style="font-size: ${pt(fontSize)}; --padding: ${pt(padding.y)} ${pt(padding.x)}">` +
       columns.map(({ width }) => `<col style="width: ${((100 * width) / room).toFixed(3)}%">`).join('') +
       `<thead>${header.html}</thead><tbody>`,
-    height: header.height + 8 + (heading ? 15 + heightOf(heading, body, room) : 0),
+    height: header.height + (isGrid ? 2 : 8) + (heading ? 15 + heightOf(heading, body, room) : 0),
   };
-  const all = [...rows.map((row) => rowOf(row, 'td')), ...(totals ? [rowOf(totals, 'td', 'totals')] : [])];
+  const all = [...rows.map((row) => rowOf(row, 'row')), ...(totals ? [rowOf(totals, 'totals')] : [])];
   return all.map((row) => ({ ...row, table }));
 }
 
@@ -96,7 +108,7 @@ function letterhead(document: Printable, room: number): Block {
 }
 
 function blocksOf(document: Printable, room: number): Block[] {
-  const { locale, facts = [], figures = [], paragraphs = [], signatures = [] } = document;
+  const { locale, opening, facts = [], figures = [], paragraphs = [], signatures = [] } = document;
   const valueOf = ({ value, type }: Fact): string => wordCell(locale, value, type);
   const figureRows = figures.map(
     (figure, index) =>
@@ -111,14 +123,15 @@ function blocksOf(document: Printable, room: number): Block[] {
       html: `<div class="pair">${div('label', fact.label)}${div('value', valueOf(fact))}</div>`,
       height: Math.max(heightOf(fact.label, body, labelWidth), heightOf(valueOf(fact), body, room - labelWidth)) + 2,
     })),
+    ...(opening ? [{ html: div('note', opening), height: heightOf(opening, body, room) + 6 }] : []),
     ...document.tables.flatMap((table) => tableBlocks(fitTable(document, table), room)),
     ...(figures.length > 0
       ? [{ html: `<div class="figures">${figureRows.join('')}</div>`, height: figuresHeight }]
       : []),
     ...paragraphs.flatMap(({ title = '', text }) =>
       text.split(/\r?\n/).map((line, index) => ({
-        html: (index === 0 ? div('heading', title) : '') + div('left', line || ' '),
-        height: heightOf(line, body, room) + (index === 0 ? 15 + heightOf(title, body, room) : 0),
+        html: (index === 0 ? div(title ? 'heading' : 'note', title) : '') + div('left', line || ' '),
+        height: heightOf(line, body, room) + (index > 0 ? 0 : title ? 15 + heightOf(title, body, room) : 6),
       })),
     ),
     ...(signatures.length > 0

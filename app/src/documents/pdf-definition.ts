@@ -1,58 +1,60 @@
-import type { Content, ContentText, Style, TableCell, TDocumentDefinitions } from 'pdfmake/interfaces';
+import type { Content, Style, TableCell, TDocumentDefinitions } from 'pdfmake/interfaces';
 import type { Fact, Printable } from './document';
-import { fitTable, fittedLines, ink, paperOf, typeSizes, type FittedTable } from './layout';
+import { dayLines, gridType } from './grid-layout';
+import { fitTable, ink, paperOf, typeSizes, type FittedTable, type RowKind } from './layout';
+import { textWriter, type WriteText } from './pdf-text';
 import { companyDetails, footerOf, shorten, wordCell } from './wording';
 
 const hairline = 0.4;
 /** A row with more text than this may be taller than a page, and so has to be allowed to break. */
 const longestUnbrokenText = 1000;
 
-// Roboto's "fi" has no dot, and so spells another Turkish letter. Only where needed: features bypass a layout cache.
-const noLigatures = { liga: false } as unknown as Style['fontFeatures'];
-
-const textOf = (text: string): ContentText => ({
-  // pdfmake lets a word that is wider than its column run off the page.
-  text: text.replace(/\S{18}(?=\S)/gu, '$&\u200b').replace(/\t/g, ' '),
-  ...(text.includes('fi') && { fontFeatures: noLigatures }),
-});
-
-function tableOf(table: FittedTable): Content {
+function tableOf(table: FittedTable, write: WriteText, room: number): Content {
   const { heading, columns, rows, totals, fontSize, padding, isGrid } = table;
-  const titles = columns.map(({ title }) => title);
-  const rowOf = (texts: string[], isStrong = false): TableCell[] =>
-    columns.map((column, index) => {
+  const paddingOf = (index: number): number => (columns[index]?.type === 'narrow' ? 0 : padding.x);
+  const rowOf = (texts: string[], kind: RowKind): TableCell[] =>
+    columns.map(({ type = 'text', align, shaded, width }, index) => {
       const text = texts[index] ?? '';
-      const isText = (column.type ?? 'text') === 'text';
-      return {
-        ...(isGrid && !isText ? { stack: fittedLines(table, column, text) } : textOf(text)),
-        alignment: column.align,
-        // A figure is never broken over two lines.
-        noWrap: column.align !== 'left' && texts !== titles,
-        bold: isStrong,
-        fillColor: isStrong || column.shaded ? ink.shade : undefined,
+      const style: Style = {
+        alignment: align,
+        // A figure or a date is never broken over two lines.
+        noWrap: kind === 'titles' ? type === 'narrow' : type !== 'text',
+        bold: kind !== 'row',
+        fontSize: isGrid && kind !== 'row' ? fontSize * gridType.smallShare : fontSize,
+        fillColor: kind !== 'row' || shaded ? ink.shade : undefined,
       };
+      return type === 'narrow' && kind === 'row'
+        ? { ...style, stack: dayLines(text, fontSize, width) }
+        : write(text, width - 2 * padding.x, style);
     });
   const rule = isGrid ? hairline : 0;
   return [
-    heading ? { text: heading, bold: true, marginTop: 12 } : [],
+    heading ? { marginTop: 12, stack: [write(heading, room, { bold: true })] } : [],
     {
       fontSize,
-      marginTop: 8,
+      marginTop: isGrid ? 2 : 8,
       table: {
         headerRows: 1,
         dontBreakRows: rows.every(
           (row) => row.join('').length < longestUnbrokenText && row.join('').split('\n').length < 40,
         ),
-        widths: columns.map(({ width }) => width - 2 * padding.x - rule),
-        body: [rowOf(titles, true), ...rows.map((row) => rowOf(row)), ...(totals ? [rowOf(totals, true)] : [])],
+        widths: columns.map(({ width }, index) => width - 2 * paddingOf(index) - rule),
+        body: [
+          rowOf(
+            columns.map(({ title }) => title),
+            'titles',
+          ),
+          ...rows.map((row) => rowOf(row, 'row')),
+          ...(totals ? [rowOf(totals, 'totals')] : []),
+        ],
       },
       layout: {
         hLineWidth: () => hairline,
         vLineWidth: () => rule,
         hLineColor: ink.line,
         vLineColor: ink.line,
-        paddingLeft: () => padding.x,
-        paddingRight: () => padding.x,
+        paddingLeft: paddingOf,
+        paddingRight: paddingOf,
         paddingTop: () => padding.y,
         paddingBottom: () => padding.y,
       },
@@ -62,23 +64,25 @@ function tableOf(table: FittedTable): Content {
 
 /** The web's PDF, as pdfmake takes it. */
 export function pdfDefinitionOf(document: Printable): TDocumentDefinitions {
-  const { locale, facts = [], figures = [], paragraphs = [], signatures = [] } = document;
+  const { locale, opening, facts = [], figures = [], paragraphs = [], signatures = [] } = document;
   const { width, height, margin } = paperOf(document);
   const room = width - 2 * margin;
-  const valueOf = ({ value, type }: Fact): ContentText => textOf(wordCell(locale, value, type));
+  const half = (room - 16) / 2;
+  const { write, images } = textWriter();
+  const valueOf = ({ value, type }: Fact): string => wordCell(locale, value, type);
 
   const letterhead: Content = {
     columnGap: 16,
     columns: [
       [
-        { ...textOf(document.company.name), bold: true, fontSize: typeSizes.company },
-        ...companyDetails(document).map((text) => ({ ...textOf(text), color: ink.muted })),
+        write(document.company.name, half, { bold: true, fontSize: typeSizes.company }),
+        ...companyDetails(document).map((text) => write(text, half, { color: ink.muted })),
       ],
       {
         alignment: 'right',
         stack: [
-          { ...textOf(document.title), bold: true, fontSize: typeSizes.title, color: ink.accent },
-          { ...textOf(document.subject), bold: true, fontSize: typeSizes.subject },
+          write(document.title, half, { bold: true, fontSize: typeSizes.title, color: ink.accent, alignment: 'right' }),
+          write(document.subject, half, { bold: true, fontSize: typeSizes.subject, alignment: 'right' }),
         ],
       },
     ],
@@ -87,16 +91,25 @@ export function pdfDefinitionOf(document: Printable): TDocumentDefinitions {
     bold: index === figures.length - 1,
     marginTop: index === 0 ? 10 : 3,
     marginLeft: room - 260,
-    columns: [figure.label, { ...valueOf(figure), alignment: 'right', width: 'auto' }],
+    columns: [figure.label, { text: valueOf(figure), alignment: 'right', width: 'auto' }],
   }));
   const signatureLines = signatures.map((text): Content => [
     {
       canvas: [{ type: 'line', x1: 0, y1: 0, x2: Math.min(170, room / signatures.length - 24), y2: 0, lineWidth: 0.6 }],
     },
-    { ...textOf(text), marginTop: 4, color: ink.muted },
+    { marginTop: 4, stack: [write(text, room / signatures.length - 24, { color: ink.muted })] },
   ]);
 
+  // Drawn before the pages are, so that its pictures are among the document's.
+  const footer = (): Content =>
+    write(shorten(footerOf(document), document.landscape ? 190 : 110), room - 50, {
+      fontSize: typeSizes.footer,
+      color: ink.muted,
+    });
+  footer();
+
   return {
+    images,
     info: { title: `${document.title} - ${document.subject}`, author: document.company.name },
     language: locale.language,
     pageSize: { width, height },
@@ -107,23 +120,21 @@ export function pdfDefinitionOf(document: Printable): TDocumentDefinitions {
       margin: [margin, 8, margin, 0],
       fontSize: typeSizes.footer,
       color: ink.muted,
-      columns: [
-        textOf(shorten(footerOf(document), document.landscape ? 190 : 120)),
-        { text: locale.t('documents.page', { page, pages }), width: 'auto' },
-      ],
+      columns: [footer(), { text: locale.t('documents.page', { page, pages }), width: 'auto' }],
     }),
     content: [
       letterhead,
-      { margin: [0, 8, 0, 8], canvas: [{ type: 'line', x1: 0, y1: 0, x2: room, y2: 0, lineColor: ink.accent }] },
+      { margin: [0, 6, 0, 6], canvas: [{ type: 'line', x1: 0, y1: 0, x2: room, y2: 0, lineColor: ink.accent }] },
       facts.map((fact) => ({
         marginBottom: 2,
-        columns: [{ text: fact.label, color: ink.muted, width: 90 }, valueOf(fact)],
+        columns: [{ text: fact.label, color: ink.muted, width: 90 }, write(valueOf(fact), room - 90)],
       })),
-      document.tables.map((table) => tableOf(fitTable(document, table))),
+      opening ? { marginTop: 10, stack: [write(opening, room)] } : [],
+      document.tables.map((table) => tableOf(fitTable(document, table), write, room)),
       figures.length > 0 ? { unbreakable: true, stack: figureRows } : [],
-      paragraphs.map(({ title = '', text }) => [
-        { text: title, bold: true, margin: [0, 14, 0, 3] },
-        { ...textOf(text), lineHeight: 1.15 },
+      paragraphs.map(({ title, text }) => [
+        title ? { text: title, bold: true, marginTop: 14 } : [],
+        { marginTop: title ? 3 : 6, stack: [write(text, room, { lineHeight: 1.15 })] },
       ]),
       signatures.length > 0
         ? { unbreakable: true, stack: [{ marginTop: 52, columnGap: 24, columns: signatureLines }] }

@@ -39,6 +39,7 @@ function rowsOf(document: Printable, table: Table): SheetRow[] {
   const blocks = [
     lines([document.company.name, ...companyDetails(document)]),
     [...lines([document.title, document.subject]), ...facts.map(factRow)],
+    lines(document.opening ? [document.opening] : []),
     body,
     figures.map(factRow),
     ...paragraphs.map(({ title, text }) => lines([...(title ? [title] : []), ...text.split(/\r?\n/)])),
