@@ -37,6 +37,10 @@
       input {
         scroll-margin-block: 80px;
       }
+      /* A phone's text box grows with its text by itself. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -34,7 +34,7 @@ export function EditMovementSheet({ movement, onClose }: { movement: Movement; o
       const movesBalance = values.amount !== form.row?.amount || values.direction !== form.row.direction;
       return { ...bodyOf(values), ...(movesBalance && checked.fieldsFor(values.amount)) };
     },
-    onRefused: checked.onRefused,
+    onRefused: (error) => checked.onRefused(error, form.row),
     onSaved: () => closeWith(t('common.saved')),
   });
   const balance = useHeld(party?.balance, isInDoubt(form.saver));
