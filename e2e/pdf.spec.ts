@@ -3,7 +3,7 @@ import { exportAs, readPdf } from './support/downloads';
 import { expect, test } from './support/fixtures';
 
 const picturesIn = ({ path }) =>
-  execFileSync('pdfimages', ['-list', path], { encoding: 'utf8' }).match(/ image /g) ?? [];
+  execFileSync('pdfimages', ['-list', path], { encoding: 'utf8' }).match(/^[ \d]+ image /gm) ?? [];
 
 test('25 people with overtime on most days fit one page, whatever script their names are in', async ({
   app,

@@ -58,7 +58,7 @@ test('Delete spares an expense that has changed, and Put back asks again when a 
   await expect(app.text('₺10,000.00 → ₺3,000.00')).toBeVisible();
   await spend('7000');
   await app.press('Put back');
-  await expect(app.text('₺3,000.00 → -₺4,000.00')).toBeVisible();
+  await expect(app.text('₺3,000.00 → −₺4,000.00')).toBeVisible();
   expect(await movementsOf(owner)).toEqual(['out 7000.00']);
 });
 
@@ -74,8 +74,9 @@ test('a screen in view refreshes each half minute, and by pulling down', async (
   await expect(balance).toHaveText('₺1,000.00');
 
   await owner.mark(ahmet, '2026-01-02');
-  await balance.dispatchEvent('touchstart', { touches: [{ identifier: 1, clientY: 100 }] });
-  await balance.dispatchEvent('touchend', { changedTouches: [{ identifier: 1, clientY: 300 }] });
+  const at = (clientY) => [{ identifier: 1, clientY }];
+  await balance.dispatchEvent('touchstart', { touches: at(100), changedTouches: at(100) });
+  await balance.dispatchEvent('touchend', { changedTouches: at(300) });
   await expect(balance).toHaveText('₺2,000.00', { timeout: 10_000 });
 });
 

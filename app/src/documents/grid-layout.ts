@@ -2,7 +2,7 @@
 import type { Column } from './document';
 import { widest, widthOf } from './text-width';
 
-export const gridType = { size: 7, smallShare: 0.86, padding: { x: 1.5, y: 0.4 } };
+export const gridType = { size: 7, smallShare: 0.82, padding: { x: 1.5, y: 0.4 } };
 
 /** In ems. A day has room for "+2×3" in the small size. */
 const ems = { day: 1.93, name: 10, longName: 15, signature: 6.2, wideSignature: 9 };

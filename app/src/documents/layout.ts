@@ -50,11 +50,16 @@ const total = (numbers: number[]): number => numbers.reduce((sum, number) => sum
 const textEms = { least: 9, most: 40 };
 const signatureEms = 6.5;
 const paddingEms = 0.5;
+const boldShare = 1.1;
 
 /** The least that a column needs and the most that it can use, in ems. Only text wraps. */
 function measure({ title, type = 'text' }: Column, cells: string[]): { least: number; most: number } {
   const content = type === 'signature' ? signatureEms : widest(cells.flatMap((cell) => cell.split('\n')));
-  const least = Math.max(widest(title.split(/\s/)), type === 'text' ? Math.min(content, textEms.least) : content, 1.2);
+  const least = Math.max(
+    boldShare * widest(title.split(/\s/)),
+    type === 'text' ? Math.min(content, textEms.least) : content,
+    1.2,
+  );
   return { least: least + 2 * paddingEms, most: Math.max(least, Math.min(content, textEms.most)) + 2 * paddingEms };
 }
 

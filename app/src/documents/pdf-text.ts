@@ -1,6 +1,7 @@
 import type { Content, Style } from 'pdfmake/interfaces';
 import { drawText, line, needsBrowser, outsideRoboto, overhang, type DrawnLine } from './browser-text';
 import { ink, typeSizes } from './layout';
+import { widthOf } from './text-width';
 
 // Roboto's "fi" has no dot, and so spells another Turkish letter. Only where needed: features bypass a layout cache.
 const noLigatures = { liga: false } as unknown as Style['fontFeatures'];
@@ -38,7 +39,9 @@ export function textWriter(): { write: WriteText; images: Record<string, string>
     if (needsBrowser(text)) return { stack: picturesOf(text, room, style), fillColor: style.fillColor };
     return {
       // pdfmake lets a word that is wider than its column run off the page.
-      text: text.replace(/\S{18}(?=\S)/gu, '$&\u200b'),
+      text: text.replace(/\S{18,}/gu, (word) =>
+        widthOf(word) * (style.fontSize ?? typeSizes.body) > 1.1 * room ? word.replace(/.{14}/gu, '$&\u200b') : word,
+      ),
       ...(text.includes('fi') && { fontFeatures: noLigatures }),
       ...style,
     };
