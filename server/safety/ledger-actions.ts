@@ -1,7 +1,9 @@
 // What members do, each as a request with the outcome that the model expects of it.
-import { money } from './ledger-model';
+import { cents, money } from './ledger-model';
+import { progressOf } from './ledger-given';
 
 const paths = {
+  progress: '/progress-entries',
   entry: '/timesheet',
   adjustment: '/staff-adjustments',
   movement: '/cash-movements',
@@ -28,6 +30,14 @@ export function actionsOn({ ledger, random, write, owner }) {
   }
 
   const legsOf = (row) => (row.pair ? ledger.all('movement', { pair: row.pair }) : [row]);
+
+  const hangingOn = ({ id }) => ['movement', 'progress'].flatMap((type) => ledger.all(type, { assignment_id: id }));
+  const datesOf = (job) => [job, ...hangingOn(job)].map(({ date }) => date);
+
+  function isPastAgreed({ assignment_id, amount }) {
+    const job = ledger.rows.get(assignment_id);
+    return progressOf(ledger, job) + cents(amount) > cents(job.agreed_amount);
+  }
 
   function newMark() {
     const day_type = pick(['full', 'full', 'half', 'double', 'absent']);
@@ -83,7 +93,9 @@ export function actionsOn({ ledger, random, write, owner }) {
     return (
       rows.some(({ id }) => ledger.lastChange.get(id) !== change) ||
       ledger.isClosed(...rows.map(({ date }) => date)) ||
-      restored.some((row) => isGone(row) || isTaken(row) || hasMoved(row))
+      restored.some(
+        (row) => isGone(row) || isTaken(row) || hasMoved(row) || (row.type === 'progress' && isPastAgreed(row)),
+      )
     );
   }
 
@@ -201,6 +213,7 @@ export function actionsOn({ ledger, random, write, owner }) {
         contractor_id: any('contractor').id,
         taken_project_id: chance(70) ? any('project').id : null,
         description: 'Work',
+        retention_percent: pick([0, 5, 7.35]),
         agreed_amount: amount(),
         date: pastDay(),
       };
@@ -210,12 +223,26 @@ export function actionsOn({ ledger, random, write, owner }) {
     async revise() {
       const [job, agreed_amount] = [any('job'), amount()];
       if (!job) return;
-      const difference = BigInt(agreed_amount.replace('.', '')) - BigInt(job.agreed_amount.replace('.', ''));
+      const difference = cents(agreed_amount) - cents(job.agreed_amount);
       const revisions =
-        job.date < ledger.today
+        job.date < ledger.today || job.revisions.length > 0
           ? [...job.revisions, { date: ledger.today, amount: difference, order: ++ledger.saves }]
           : [];
-      await update(job, { agreed_amount }, closed(ledger.today), [[job, { ...job, agreed_amount, revisions }]]);
+      const isBelowProgress = cents(agreed_amount) < progressOf(ledger, job);
+      const refusal = closed(ledger.today) || (isBelowProgress && 'agreed_below_progress');
+      await update(job, { agreed_amount }, refusal, [[job, { ...job, agreed_amount, revisions }]]);
+    },
+
+    async measure() {
+      const job = any('job');
+      if (!job) return;
+      const fields = { assignment_id: job.id, date: pastDay(), amount: money(BigInt(1 + upTo(150_000))) };
+      await create('progress', fields, isPastAgreed(fields) || closed(fields.date));
+    },
+
+    async redateJob() {
+      const [job, date, status] = [any('job'), pastDay(), pick(['assigned', 'in_progress', 'done'])];
+      if (job) await update(job, { date, status }, date !== job.date && closed(job.date, date));
     },
 
     async moveJob() {
@@ -226,7 +253,7 @@ export function actionsOn({ ledger, random, write, owner }) {
         [job, { ...job, taken_project_id }],
         ...payments.map((payment) => [payment, { ...payment, project_id: taken_project_id }]),
       ];
-      await update(job, { taken_project_id }, closed(job.date, ...payments.map(({ date }) => date)), moved);
+      await update(job, { taken_project_id }, closed(...datesOf(job)), moved);
     },
 
     async priceWork() {
@@ -252,9 +279,9 @@ export function actionsOn({ ledger, random, write, owner }) {
     },
 
     async remove() {
-      const row = any(pick(['entry', 'adjustment', 'movement', 'movement', 'job']));
+      const row = any(pick(['entry', 'adjustment', 'movement', 'movement', 'job', 'progress']));
       if (!row) return;
-      const isPaid = ledger.all('movement', { assignment_id: row.id }).length > 0;
+      const isPaid = hangingOn(row).length > 0;
       if (!(await write('DELETE', `${paths[row.type]}/${row.id}`, undefined, isPaid || closed(row.date)))) return;
       const [{ change_id }] = (await owner.get(`/history?row_id=${row.id}&limit=1`)).items;
       undoable.push({ change: ledger.apply(legsOf(row).map((leg) => [leg, undefined])), change_id });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { useServer } from '../testing/use-server';
 import { actionsOn } from './ledger-actions';
+import { expectGivenWork } from './ledger-given';
 import { cents, halfDays, Ledger, money, total } from './ledger-model';
 
 const server = useServer();
@@ -77,6 +78,7 @@ async function expectRecount(owner, ledger, random) {
   expect(
     given.map((row) => `${row.contractor_id} ${row.taken_project_id} ${row.agreed} ${row.paid} ${row.balance}`).sort(),
   ).toEqual(ledger.givenProjects());
+  await expectGivenWork(owner, ledger);
 
   const home = await owner.get('/home');
   expect(home).toMatchObject(ledger.homeCards());
