@@ -35,7 +35,11 @@ export async function bundleServer(root, entryPoints) {
 export async function buildServer() {
   const inputs = ['package-lock.json', 'scripts/build-server.js', 'domain/src', 'server/src'];
   await whenStale({ stamp: 'dist/server/.bundled', inputs }, () =>
-    bundleServer(process.cwd(), ['server/src/cli.ts', 'server/src/embedded/embedded-worker.ts']),
+    bundleServer(process.cwd(), [
+      'server/src/cli.ts',
+      'server/src/embedded/embedded-worker.ts',
+      'server/src/backups/read-back.ts',
+    ]),
   );
   await whenStale({ stamp: 'dist/server/.built', inputs: [], settings: [dependencies] }, buildEmptyDatabase);
 }

@@ -1,18 +1,13 @@
-import { cpSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { apiClient, signUp } from '../testing/api-client';
+import { apiClient, signIn, signUp } from '../testing/api-client';
+import { backupsIn, embedded, everything, query, untilBackedUp, usePostgres } from '../testing/inspect';
 import { balancesOf, keepSampleBooks, sampleBalances } from '../testing/sample-books';
-import { newFolder, launch, nextRelease, runCommand, startServer } from '../testing/server-process';
-import { everything, query, untilBackedUp, usePostgres } from '../testing/inspect';
+import { newFolder, launch, nextRelease, refusal, runCommand, startServer, succeed } from '../testing/server-process';
 
 const postgres = usePostgres();
-const embedded = async () => ({ DATA_DIR: join(newFolder(), 'data') });
-const engines = [
-  ['the embedded engine', embedded],
-  ['PostgreSQL', postgres.newPlace],
-];
-const backupsIn = ({ DATA_DIR }) => readdirSync(join(DATA_DIR, 'backups')).sort();
+const signedOut = (before) => ({ ...before, rows: { ...before.rows, 'private.sessions': [], 'private.codes': [] } });
 
 async function filled(place) {
   const server = await startServer(place);
@@ -22,15 +17,10 @@ async function filled(place) {
   return owner;
 }
 
-async function succeed(place, ...words) {
-  const { status, output } = await runCommand(place, ...words);
-  expect(status, output).toBe(0);
-  return output.trim();
-}
-
-async function expectToWork(place, { token }) {
+async function expectToWork(place, { email, token }) {
   const server = await startServer(place);
-  const api = apiClient(server.origin, token);
+  expect((await apiClient(server.origin, token).send('GET', '/me')).status).toBe(401);
+  const api = await signIn(server.origin, email);
   expect(await balancesOf(api)).toEqual(sampleBalances);
   await api.post('/staff', { name: 'Zeki', daily_wage: '900', start_date: '2026-01-01' });
   expect((await api.get('/staff')).items.at(-1).name).toBe('Zeki');
@@ -46,17 +36,17 @@ test('an embedded backup restores every row, keeps what it replaces, and is priv
 
   const cutShort = join(newFolder(), 'cut.tar.gz');
   writeFileSync(cutShort, readFileSync(file).subarray(0, -4));
-  expect(await runCommand(place, 'restore', cutShort)).toMatchObject({
-    status: 1,
-    output: expect.stringContaining('unpacked'),
-  });
+  expect(await runCommand(place, 'restore', cutShort)).toEqual(refusal('damaged'));
   expect(await query(place, 'select body from notes')).toEqual([{ body: 'later' }]);
 
-  const [, replaced] = /kept in (.+)\.$/.exec(await succeed(place, 'restore', file));
+  const report = await succeed(place, 'restore', file);
+  const [, replaced] = /kept in (.+)\.$/m.exec(report);
+  expect(report).toContain(`"Yıldız Yapı" "${owner.email}" owner`);
+  expect(report).toMatch(/@example.com" staff_viewer/);
   // This test has itself written in the replaced folder.
   const paths = ['', ...readdirSync(place.DATA_DIR, { recursive: true })].filter((path) => !/replaced.*\//.test(path));
   expect(paths.filter((path) => statSync(join(place.DATA_DIR, path)).mode & 0o077)).toEqual([]);
-  expect(await everything(place)).toEqual(before);
+  expect(await everything(place)).toEqual(signedOut(before));
   await expectToWork(place, owner);
 
   const DATA_DIR = newFolder();
@@ -72,11 +62,15 @@ test('a move to PostgreSQL, and a backup from there, keep every row, policy, gra
 
   await succeed({ ...moved, ...source }, 'move-to-postgres');
   expect(await everything(moved)).toEqual(before);
+  expect(await runCommand(source)).toEqual(refusal('were moved to PostgreSQL'));
+  rmSync(join(source.DATA_DIR, 'moved-to-postgres'));
+  expect(await runCommand({ ...moved, ...source }, 'move-to-postgres')).toEqual(refusal('not empty'));
+  expect(await everything(source)).toEqual(before);
 
   const file = await succeed(moved, 'backup');
   expect(statSync(file).mode & 0o077).toBe(0);
-  await succeed(restored, 'restore', file);
-  expect(await everything(restored)).toEqual(before);
+  expect(await succeed(restored, 'restore', file)).toContain(owner.email);
+  expect(await everything(restored)).toEqual(signedOut(before));
   await expectToWork(restored, owner);
 
   const inUse = await everything(restored);
@@ -92,7 +86,7 @@ test('a move to PostgreSQL, and a backup from there, keep every row, policy, gra
   expect((await everything(empty)).rows).toEqual({});
 });
 
-test.each(engines)(
+test.each(postgres.engines)(
   'on %s, a missed backup is made at the next start, and one before a migration',
   async (_, newPlace) => {
     const place = await newPlace();

@@ -1,13 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { chmodSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { signUp } from '../testing/api-client';
-import { builtCommand, newFolder, runCommand, startServer } from '../testing/server-process';
+import { builtCommand, newFolder, launch, refusal, runCommand, startServer } from '../testing/server-process';
 import { untilBackedUp } from '../testing/inspect';
 import { busyCompany } from '../testing/workload';
-
-const refusal = (text) => ({ status: 1, output: expect.stringContaining(text) });
 
 test('every commit is synced to disk before its answer, and so are folders', async () => {
   const [DATA_DIR, trace] = [newFolder(), join(newFolder(), 'trace')];
@@ -17,13 +15,16 @@ test('every commit is synced to disk before its answer, and so are folders', asy
     '--follow-forks',
     '--seccomp-bpf',
     '--decode-fds=path',
-    '--trace=fsync',
+    '--trace=fsync,openat',
     `--output=${trace}`,
   ];
   const server = await startServer({ DATA_DIR }, { command: [...strace, ...builtCommand] });
   const owner = await signUp(server.origin);
   await untilBackedUp(owner);
-  const syncsOf = (path) => readFileSync(trace, 'utf8').split(`<${DATA_DIR}/${path}`).length - 1;
+  const syncsOf = (path) =>
+    readFileSync(trace, 'utf8')
+      .split('\n')
+      .filter((line) => line.includes('fsync(') && line.includes(`<${DATA_DIR}/${path}`)).length;
 
   for (let commit = 0; commit < 20; commit++) {
     const before = syncsOf('database/pg_wal/0');
@@ -32,6 +33,8 @@ test('every commit is synced to disk before its answer, and so are folders', asy
   }
   for (const path of ['database/pg_xact>', 'database/base/', 'backups>'])
     expect(syncsOf(path), path).toBeGreaterThan(0);
+  // Windows locks no file that is open only for appending.
+  expect(readFileSync(trace, 'utf8')).toContain(`"${DATA_DIR}/lock", O_RDWR`);
 });
 
 test('a second server on the folder is refused, also while the first is paused', async () => {
@@ -63,4 +66,13 @@ test('a disk that takes no more ends the server with a message, and nothing conf
   expect(await company.writeUntilFailure(server.origin)).toBeUndefined();
   expect(await server.ended).toEqual(refusal('the disk is full'));
   await company.settle((await startServer(place)).origin);
+});
+
+test('a data folder that cannot be written is named, with what to do', async () => {
+  const DATA_DIR = newFolder();
+  chmodSync(DATA_DIR, 0o500);
+  const boundByPermissions = process.getuid() === 0 ? ['setpriv', '--bounding-set=-dac_override'] : [];
+  expect(await launch({ DATA_DIR }, { command: [...boundByPermissions, ...builtCommand] }).ended).toEqual(
+    refusal(`cannot write to ${DATA_DIR} (EACCES). Make them the owner`),
+  );
 });

@@ -2,7 +2,7 @@ import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { apiClient, password } from '../testing/api-client';
+import { signIn } from '../testing/api-client';
 import { buildFirstRelease } from '../testing/first-release';
 import { untilBackedUp, usePostgres } from '../testing/inspect';
 import { balancesOf, keepSampleBooks, sampleBalances } from '../testing/sample-books';
@@ -41,8 +41,7 @@ async function expectHistoryToOpen(owner, [deletion, save]) {
 
 async function expectToOpen(place, { email, changes }) {
   const server = await startServer(place);
-  const { token } = await apiClient(server.origin).post('/auth/login', { email, password });
-  const owner = apiClient(server.origin, token);
+  const owner = await signIn(server.origin, email);
   expect(await balancesOf(owner)).toEqual({ ...sampleBalances, Ahmet: '4500.00', Kasa: '7000.00' });
   await expectHistoryToOpen(owner, changes);
   for (const change_id of changes) await owner.post('/history/undo', { change_id });
@@ -51,26 +50,29 @@ async function expectToOpen(place, { email, changes }) {
   expect(await runCommand(place, 'check')).toMatchObject({ status: 0 });
 }
 
-test.each([
-  ['the embedded engine', async () => ({ DATA_DIR: join(newFolder(), 'data') })],
-  ['PostgreSQL', postgres.newPlace],
-])("on %s, the first release's data and backup open whole, and its changes can be undone", async (_, newPlace) => {
-  const place = await newPlace();
-  const books = await keepReleasedBooks(place);
-  const backups = () => readdirSync(join(place.DATA_DIR, 'backups')).filter((name) => /\.(dump|tar\.gz)$/.test(name));
-  const backupsBefore = backups().length;
+test.each(postgres.engines)(
+  "on %s, the first release's data and backup open whole, and its changes can be undone",
+  async (_, newPlace) => {
+    const place = await newPlace();
+    const books = await keepReleasedBooks(place);
+    const backups = () => readdirSync(join(place.DATA_DIR, 'backups')).filter((name) => /\.(dump|tar\.gz)$/.test(name));
+    const backupsBefore = backups().length;
 
-  await expectToOpen(place, books);
-  expect(backups()).toHaveLength(backupsBefore + 1);
-  expect(await launch(place, { command }).ended).toMatchObject({
-    status: 1,
-    output: expect.stringContaining('newer release'),
-  });
+    await expectToOpen(place, books);
+    expect(backups()).toHaveLength(backupsBefore + 1);
+    expect(await launch(place, { command }).ended).toMatchObject({
+      status: 1,
+      output: expect.stringContaining('newer release'),
+    });
 
-  const restored = await newPlace();
-  expect(await runCommand(restored, 'restore', books.backup)).toMatchObject({ status: 0 });
-  await expectToOpen(restored, books);
-});
+    const goingBack = [...command, 'restore', join(place.DATA_DIR, 'backups', backups().sort().at(-1))];
+    expect(await launch(await newPlace(), { command: goingBack }).ended).toMatchObject({ status: 0 });
+
+    const restored = await newPlace();
+    expect(await runCommand(restored, 'restore', books.backup)).toMatchObject({ status: 0 });
+    await expectToOpen(restored, books);
+  },
+);
 
 test("the first release's data folder moves to PostgreSQL", async () => {
   const [source, moved] = [{ DATA_DIR: join(newFolder(), 'data') }, await postgres.newPlace()];

@@ -9,5 +9,6 @@ export const paths = {
   manifest: fromRoot('package.json'),
   webApp: fromRoot('dist/web'),
   emptyDatabase: fromRoot('dist/server/empty-database.tar.gz'),
+  readBack: fromRoot('dist/server/read-back.js'),
   embeddedWorker: fromRoot('dist/server/embedded-worker.js'),
 };

@@ -21,6 +21,8 @@ test.each([
   ['SIGNUP', 'no'],
   ['TRUST_PROXY', 'true'],
   ['DATABASE_URL', 'localhost/books'],
+  ['DATABASE_URL', 'postgres://ali:10%ab@localhost/books'],
+  ['DATABASE_URL', 'postgres://localhost/books?sslrootcert=missing.crt'],
 ])('a wrong %s is named', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(name);
 });

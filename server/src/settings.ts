@@ -1,7 +1,17 @@
 import { join, resolve } from 'node:path';
+import pg from 'pg';
 import * as z from 'zod';
 
 const folder = z.string().transform((path) => resolve(path));
+
+/** Making a client parses the URL and reads the certificates that it names. */
+function checkDatabaseUrl(url: string, context: z.RefinementCtx): void {
+  try {
+    new pg.Client(url);
+  } catch (error) {
+    context.addIssue(error instanceof URIError ? 'Write each % of the password as %25' : (error as Error).message);
+  }
+}
 
 const environment = z
   .object({
@@ -10,7 +20,8 @@ const environment = z
     DATA_DIR: folder.prefault('data'),
     BACKUP_DIR: folder.optional(),
     DATABASE_URL: z
-      .url({ protocol: /^postgres(ql)?$/, error: 'Expected postgres://user:password@host/database' })
+      .url({ protocol: /^postgres(ql)?$/, error: 'Expected postgres://user:password@host/database', abort: true })
+      .superRefine(checkDatabaseUrl)
       .optional(),
     BUGSNAG_NOTIFY_URL: z.url({ protocol: /^https?$/ }).optional(),
     SIGNUP: z

@@ -10,6 +10,9 @@ export const apiClient = (origin, token?) => ({
   fault: (fault) => sendJson('POST', `${origin}/test/fault`, { token, ...fault }),
 });
 
+export const signIn = async (origin, email) =>
+  apiClient(origin, (await apiClient(origin).post('/auth/login', { email, password })).token);
+
 async function signedIn(origin, path, fields) {
   const email = newEmail();
   const { token } = await apiClient(origin).post(path, { email, password, ...fields });

@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { afterAll, beforeAll, expect } from 'vitest';
 import { openDatabase } from '../src/cli/open-database';
 import { closingAfter } from '../src/db/database';
@@ -5,17 +7,27 @@ import { startPostgres } from './postgres';
 import { newFolder } from './server-process';
 import { createServerDatabase } from './stand-in';
 
+export const embedded = async () => ({ DATA_DIR: join(newFolder(), 'data') });
+
 export function usePostgres() {
   let postgres;
   beforeAll(async () => void (postgres = await startPostgres()));
   afterAll(() => postgres.stop());
+  /** Settings for a server on a new, empty database. */
+  const newPlace = async () => ({ DATABASE_URL: await createServerDatabase(postgres.url), DATA_DIR: newFolder() });
   return {
     crash: () => postgres.crash(),
     start: () => postgres.start(),
-    /** Settings for a server on a new, empty database. */
-    newPlace: async () => ({ DATABASE_URL: await createServerDatabase(postgres.url), DATA_DIR: newFolder() }),
+    newPlace,
+    /** For `test.each`. */
+    engines: [
+      ['the embedded engine', embedded],
+      ['PostgreSQL', newPlace],
+    ],
   };
 }
+
+export const backupsIn = ({ DATA_DIR }) => readdirSync(join(DATA_DIR, 'backups')).sort();
 
 export const inspect = async (settings, work) =>
   closingAfter(await openDatabase(settings), (database) => database.connect(work));

@@ -10,7 +10,7 @@ import pg from 'pg';
 
 const debianVersions = '/usr/lib/postgresql';
 // PostgreSQL refuses to run as root.
-const nobody = process.getuid?.() === 0 ? { uid: 65_534, gid: 65_534 } : undefined;
+export const nobody = process.getuid?.() === 0 ? { uid: 65_534, gid: 65_534 } : undefined;
 
 function programFolder(): string {
   if (process.env.POSTGRES_BIN) return process.env.POSTGRES_BIN;
@@ -31,6 +31,8 @@ export async function freePort(): Promise<number> {
 export interface Postgres {
   /** As an owner role that, like a managed service's, has CREATEROLE and CREATEDB and is no superuser. */
   url: string;
+  /** Holds the `data` folder, and belongs to the server's user. */
+  folder: string;
   /** Ends the server at once, as a crash would, and keeps its data. */
   crash(): Promise<void>;
   start(): Promise<void>;
@@ -62,6 +64,7 @@ export async function startPostgres(settings: Record<string, string> = {}): Prom
 
   return {
     url: `postgres://timesheet_owner@127.0.0.1:${port}/postgres`,
+    folder,
     start,
     crash,
     stop: () => crash().finally(() => rm(folder, { recursive: true })),

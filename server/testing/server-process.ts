@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { cpSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 
 export const builtCommand = [process.execPath, resolve('dist/server/cli.js')];
 const noSettings = { HOST: '', DATABASE_URL: '', BACKUP_DIR: '', SIGNUP: '', TRUST_PROXY: '' };
@@ -43,6 +43,15 @@ export async function startServer(settings, options?) {
 
 /** Runs one of the command line's commands to its end, and gives `{status, output}`. */
 export const runCommand = (settings, ...words) => launch(settings, { command: [...builtCommand, ...words] }).ended;
+
+/** Gives what the command printed. */
+export async function succeed(settings, ...words) {
+  const { status, output } = await runCommand(settings, ...words);
+  expect(status, output).toBe(0);
+  return output.trim();
+}
+
+export const refusal = (text) => ({ status: 1, output: expect.stringContaining(text) });
 
 /** Options that launch a copy of this release with one more migration. */
 export function nextRelease(migration) {

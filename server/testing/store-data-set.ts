@@ -13,7 +13,7 @@ try {
   const standIn = await startStandIn();
   try {
     await keepSampleBooks(standIn.origin, { email: 'owner@example.com' });
-    await writeDump(standIn.database.url, file);
+    await writeDump(standIn.database, standIn.database.url, file);
   } finally {
     await standIn.stop();
   }

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import sql from 'sql-template-tag';
 import type { Database } from '../db/database';
 import { renameDurably, seal, timeInName } from '../files';
@@ -9,13 +10,21 @@ import { writeArchive } from './archive';
 import { writeDump } from './dump';
 import { backupsToDelete } from './thinning';
 
+const backupName = /^\d{4}-.+_[0-9a-f]{8}\.(dump|tar\.gz)$/;
+
 /** Names the source, so that databases that share a folder never thin out each other's backups. */
-function endingFor({ url, folder = '' }: Database): string {
+function endingFor({ url, folder = '' }: Pick<Database, 'url' | 'folder'>): string {
   const source = url ? new URL(url).host + new URL(url).pathname : folder;
   return `_${createHash('sha256').update(source).digest('hex').slice(0, 8)}.${url ? 'dump' : 'tar.gz'}`;
 }
 
-/** A backup gets its name only once it is whole and on disk. */
+/** The backups in a folder, oldest first: those of one source, or of any. */
+export async function backupsIn(backupDir: string, source?: Pick<Database, 'url' | 'folder'>): Promise<string[]> {
+  const names = existsSync(backupDir) ? await readdir(backupDir) : [];
+  return names.filter((name) => (source ? name.endsWith(endingFor(source)) : backupName.test(name))).sort();
+}
+
+/** A backup gets its name, and pushes out older ones, only once it has been read back whole and is on disk. */
 async function writeBackup(database: Database, backupDir: string, signal?: AbortSignal): Promise<string> {
   const ending = endingFor(database);
   const [workFolder, file] = [join(backupDir, `.unfinished${ending}.d`), join(backupDir, timeInName() + ending)];
@@ -23,15 +32,15 @@ async function writeBackup(database: Database, backupDir: string, signal?: Abort
   await rm(workFolder, { recursive: true, force: true });
   await mkdir(workFolder, { recursive: true, mode: 0o700 });
   try {
-    if (database.url) await writeDump(database.url, draft, signal);
+    if (database.url) await writeDump(database, database.url, draft, signal);
     else if (database.folder) await writeArchive(database, database.folder, draft, signal);
     await seal(draft, false);
     await renameDurably(draft, file);
   } finally {
     await rm(workFolder, { recursive: true, force: true });
   }
-  const backups = (await readdir(backupDir)).filter((name) => name.endsWith(ending));
-  for (const name of backupsToDelete(backups)) await rm(join(backupDir, name));
+  const backups = await backupsIn(backupDir, database);
+  for (const name of backupsToDelete(backups, basename(file))) await rm(join(backupDir, name));
   return file;
 }
 

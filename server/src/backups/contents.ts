@@ -4,6 +4,7 @@ import sql, { raw } from 'sql-template-tag';
 import { inTransaction, type Database, type Queries } from '../db/database';
 import { appliedScripts, applyMigrations, beginSchemaChange, compareHistory, upgrade } from '../upkeep/migrate';
 import type { Applied } from '../upkeep/sql-files';
+import { countRows, requireCounts, tablesOf, type RowCounts } from './row-counts';
 
 export interface Rows {
   table: string;
@@ -11,20 +12,24 @@ export interface Rows {
   /** Each value in PostgreSQL's text form. */
   rows: (string | null)[][];
 }
-export type Part = Rows | { sequence: string; value: string };
+/** Every table and sequence has at least one part. A sequence that was never used has no value. */
+export type Part = Rows | { sequence: string; value: string | null };
 
 export interface Contents {
   history: Applied[];
   parts: AsyncIterable<Part>;
+  /** The first release's backups have none. */
+  counts?: RowCounts;
 }
 
-export const rowsInBatch = 2000;
+export const bytesInBatch = 2 * 1024 * 1024;
 
-async function tablesOf(db: Queries): Promise<string[]> {
-  const tables = await db.all<{ name: string }>(sql`
-    select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname in ('public', 'private')`);
-  return tables.map(({ name }) => name);
-}
+/** A cursor is fetched by rows, so rows are read in classes of size, and fewer at a time the larger they are. */
+const sizeClasses = [
+  { over: 0, upTo: 8192, rows: 1000 },
+  { over: 8192, upTo: 2 ** 18, rows: 32 },
+  { over: 2 ** 18, upTo: 2 ** 30, rows: 1 },
+];
 
 async function storedColumnTypes(db: Queries, table: string): Promise<Map<string, string>> {
   const columns = await db.all<{ name: string; type: string }>(sql`
@@ -33,47 +38,76 @@ async function storedColumnTypes(db: Queries, table: string): Promise<Map<string
   return new Map(columns.map(({ name, type }) => [name, type]));
 }
 
-async function* partsOf(db: Queries): AsyncGenerator<Part> {
-  for (const table of await tablesOf(db)) {
-    const columns = [...(await storedColumnTypes(db, table)).keys()];
-    const values = columns.map((column) => `${pg.escapeIdentifier(column)}::text`);
-    await db.script(
-      `declare reading no scroll cursor for select json_build_array(${values.join()}) as row from ${table}`,
-    );
-    for (;;) {
-      const batch = await db.script<{ row: Rows['rows'][number] }>(`fetch ${rowsInBatch} from reading`);
-      if (batch.length === 0) break;
+async function* rowsOf(db: Queries, table: string): AsyncGenerator<Rows> {
+  const columns = [...(await storedColumnTypes(db, table)).keys()];
+  const row = `json_build_array(${columns.map((column) => `${pg.escapeIdentifier(column)}::text`).join()})`;
+  for (const { over, upTo, rows } of sizeClasses) {
+    await db.script(`
+      declare reading no scroll cursor for select row from (select ${row} as row from ${table} offset 0) built
+      where octet_length(row::text) between ${over + 1} and ${upTo}`);
+    for (let isFull = true; isFull;) {
+      const batch = await db.script<{ row: Rows['rows'][number] }>(`fetch ${rows} from reading`);
       yield { table, columns, rows: batch.map(({ row }) => row) };
+      isFull = batch.length === rows;
     }
     await db.script('close reading');
   }
-  yield* await db.all<Part>(sql`
+}
+
+const sequencesOf = (db: Queries): Promise<Exclude<Part, Rows>[]> =>
+  db.all(sql`
     select format('%I.%I', schemaname, sequencename) as sequence, last_value::text as value from pg_sequences
-    where last_value is not null`);
+    where schemaname in ('public', 'private')`);
+
+async function* partsOf(db: Queries): AsyncGenerator<Part> {
+  for (const table of await tablesOf(db)) yield* rowsOf(db, table);
+  yield* await sequencesOf(db);
 }
 
 /** `db` must be in a transaction. */
 export const contentsOf = async (db: Queries): Promise<Contents> => ({
   history: await appliedScripts(db),
+  counts: await countRows(db),
   parts: partsOf(db),
 });
 
 async function insertRows(db: Queries, { table, columns, rows }: Rows): Promise<void> {
   const types = await storedColumnTypes(db, table);
+  if (columns.toSorted().join() !== [...types.keys()].sort().join()) {
+    throw new Error(`The copy is not whole: the columns of ${table} differ.`);
+  }
   const values = columns.map((column, index) => `(item ->> ${index})::${types.get(column)}`);
   await db.run(sql`
     insert into ${raw(table)} (${raw(columns.map(pg.escapeIdentifier).join())}) overriding system value
     select ${raw(values.join())} from jsonb_array_elements(${JSON.stringify(rows)}) item`);
 }
 
+/** Even a backup without counts must name every table and sequence that its migrations made. */
+async function insertParts(db: Queries, { parts, counts }: Contents): Promise<void> {
+  const awaited = new Set([...(await tablesOf(db)), ...(await sequencesOf(db)).map(({ sequence }) => sequence)]);
+  for await (const part of parts) {
+    awaited.delete('rows' in part ? part.table : part.sequence);
+    if ('rows' in part) await insertRows(db, part);
+    else await db.run(sql`select setval(${part.sequence}, ${part.value})`);
+  }
+  if (awaited.size > 0) throw new Error(`The copy is not whole: it lacks ${[...awaited].join(', ')}.`);
+  requireCounts(await countRows(db), counts ?? {});
+}
+
 /**
  * Fills an empty database, all or nothing. The rows go into the tables that the source had, and are then upgraded,
  * so policies, grants and default privileges are those of a new installation, whichever role owns it.
+ * `finish` runs last, in the same transaction.
  */
-export async function loadContents(target: Database, { history, parts }: Contents): Promise<void> {
+export async function loadContents<Result>(
+  target: Database,
+  contents: Contents,
+  finish: (db: Queries) => Promise<Result>,
+): Promise<Result> {
+  const { history } = contents;
   if (history.length === 0) throw new Error('The source holds no data of this product.');
   const comparison = await compareHistory(history);
-  const load = async (db: Queries): Promise<void> => {
+  const load = async (db: Queries): Promise<Result> => {
     if ((await tablesOf(db)).length > 0) {
       throw new Error('The target database is not empty, and nothing was changed. Point DATABASE_URL at a new one.');
     }
@@ -86,14 +120,12 @@ export async function loadContents(target: Database, { history, parts }: Content
       from pg_constraint where contype = 'f' and conrelid = any (${tables}::regclass[]) order by oid`);
     await db.script(keys.map((key) => key.dropping).join(''));
     await db.script(`truncate ${tables.join()}`);
-    for await (const part of parts) {
-      if ('sequence' in part) await db.run(sql`select setval(${part.sequence}, ${part.value})`);
-      else await insertRows(db, part);
-    }
+    await insertParts(db, contents);
     await db.script(keys.map((key) => key.adding).join(''));
     // This copy has no backup of its own yet.
     await db.script('update private.backups set last_good_at = null, failed_at = null');
     await upgrade(db, comparison);
+    return finish(db);
   };
-  await inTransaction(target, load, beginSchemaChange);
+  return inTransaction(target, load, beginSchemaChange);
 }

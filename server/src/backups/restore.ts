@@ -1,37 +1,67 @@
 import { existsSync } from 'node:fs';
-import { installDatabase, lockDataDir, requireEngineVersion } from '../embedded/data-folder';
-import { closingAfter, openServerDatabase } from '../db/database';
+import sql from 'sql-template-tag';
+import { closingAfter, inTransaction, openServerDatabase, type Database, type Queries } from '../db/database';
+import { installDatabase, lockDataDir } from '../embedded/data-folder';
 import { createDatabaseIn, startEngine } from '../embedded/engine';
-import { migrate } from '../upkeep/migrate';
 import type { Settings } from '../settings';
+import { migrate } from '../upkeep/migrate';
 import { unpackArchive } from './archive';
 import { loadContents } from './contents';
 import { contentsOfDump } from './dump';
 
-async function fillFromArchive(file: string, folder: string): Promise<void> {
+export interface Login {
+  company: string;
+  email: string;
+  role: string;
+}
+
+export interface Restored {
+  /** Everyone who can sign in to the restored books. */
+  logins: Login[];
+  /** Where the embedded database that stood there went. */
+  replaced?: string;
+}
+
+/** The backup knows nothing of who has been shut out since, so no token or code of its time may work. */
+async function endSignIns(db: Queries): Promise<Login[]> {
+  await db.script('delete from private.sessions; delete from private.codes');
+  return db.all(sql`
+    select c.name as company, u.email, m.role
+    from members m join companies c on c.id = m.company_id join private.users u on u.id = m.user_id
+    where m.status = 'active' order by c.name, m.seq`);
+}
+
+async function fillFromArchive(file: string, folder: string): Promise<Login[]> {
   await unpackArchive(file, folder);
-  await requireEngineVersion(folder);
-  await closingAfter(await startEngine(folder), migrate);
+  return closingAfter(await startEngine(folder), async (database) => {
+    await migrate(database);
+    return inTransaction(database, endSignIns);
+  });
 }
 
-async function fillFromDump(file: string, folder: string): Promise<void> {
-  const contents = await contentsOfDump(file);
+async function loadDump(file: string, target: Database): Promise<Login[]> {
+  return closingAfter(target, async () => loadContents(target, await contentsOfDump(file), endSignIns));
+}
+
+async function fillFromDump(file: string, folder: string): Promise<Login[]> {
   await createDatabaseIn(folder);
-  await closingAfter(await startEngine(folder), (copy) => loadContents(copy, contents));
+  return loadDump(file, await startEngine(folder));
 }
 
-/** Destroys nothing: a server's database must be empty, and an embedded one is set aside. Answers where it went. */
-export async function restore(file: string, { DATABASE_URL, DATA_DIR }: Settings): Promise<string | undefined> {
+/** Destroys nothing: a server's database must be empty, and an embedded one is set aside. */
+export async function restore(file: string, { DATABASE_URL, DATA_DIR }: Settings): Promise<Restored> {
   if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
   const isDump = file.endsWith('.dump');
   if (!isDump && !file.endsWith('.tar.gz')) throw new Error("A backup's name ends in .tar.gz or .dump.");
   if (DATABASE_URL) {
     if (!isDump)
       throw new Error('This backup is of an embedded database. Restore it without DATABASE_URL, then move it.');
-    const contents = await contentsOfDump(file);
-    await closingAfter(openServerDatabase(DATABASE_URL), (target) => loadContents(target, contents));
-    return undefined;
+    return { logins: await loadDump(file, openServerDatabase(DATABASE_URL)) };
   }
   const unlock = lockDataDir(DATA_DIR);
-  return installDatabase(DATA_DIR, (folder) => (isDump ? fillFromDump : fillFromArchive)(file, folder)).finally(unlock);
+  let logins: Login[] = [];
+  const replaced = await installDatabase(DATA_DIR, async (folder) => {
+    logins = await (isDump ? fillFromDump : fillFromArchive)(file, folder);
+  }).finally(unlock);
+  return { logins, replaced };
 }

@@ -4,7 +4,7 @@ import { backupsToDelete } from './thinning';
 
 const after = (names) =>
   names.reduce((kept, name) => {
-    const deleted = backupsToDelete([...kept, name]);
+    const deleted = backupsToDelete([...kept, name], name);
     return [...kept, name].filter((other) => !deleted.includes(other));
   }, []);
 
@@ -33,4 +33,10 @@ test('many backups in one day, or a clock that jumps ahead, push out no earlier 
   const days = daysOf({ from: '2026-10-01', to: '2026-10-10' });
   const burst = Array.from({ length: 20 }, (_, index) => `2031-01-01T${10 + index}`);
   expect(after([...days, ...burst])).toEqual([...days, ...burst.slice(-5)]);
+});
+
+test('backups from a clock that was ahead take no place from those made since', () => {
+  const ahead = daysOf({ from: '2031-01-01', to: '2031-01-14' });
+  const since = [...daysOf({ from: '2026-10-01', to: '2026-10-09' }), '2026-10-10T06', '2026-10-10T07'];
+  expect(after([...ahead, ...since])).toEqual([...ahead, ...since]);
 });

@@ -7,10 +7,16 @@ const periods = [
 ];
 
 /** Counts only periods that have a backup, so a long pause or a wrong clock never deletes them all. */
-export function backupsToDelete(names: readonly string[]): string[] {
+function surplusOf(names: readonly string[]): string[] {
   const oldestFirst = names.toSorted();
   const kept = periods.flatMap(({ characters, count }) =>
     [...new Map(oldestFirst.map((name) => [name.slice(0, characters), name])).values()].slice(-count),
   );
   return oldestFirst.filter((name) => !kept.includes(name));
 }
+
+/** Names after the one just made come from a wrong clock, then or now. They take none of the others' places. */
+export const backupsToDelete = (names: readonly string[], justMade: string): string[] => [
+  ...surplusOf(names.filter((name) => name <= justMade)),
+  ...surplusOf(names.filter((name) => name > justMade)),
+];

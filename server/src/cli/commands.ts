@@ -5,6 +5,7 @@ import { backUp, backUpAndMigrate } from '../backups/backups';
 import { contentsOf, loadContents } from '../backups/contents';
 import { restore } from '../backups/restore';
 import { closingAfter, inTransaction, openServerDatabase } from '../db/database';
+import { markAsMoved } from '../embedded/data-folder';
 import { recount } from '../upkeep/recount';
 import { resetPassword } from '../members/accounts';
 import { hashPassword, newCode } from '../members/secrets';
@@ -17,18 +18,25 @@ export const backupCommand = (settings: Settings): Promise<string> =>
   withExistingDatabase(settings, (database) => backUp(database, settings.BACKUP_DIR));
 
 export async function restoreCommand(settings: Settings, file: string): Promise<string> {
-  const replaced = await restore(resolve(file), settings);
-  return `Restored ${file}.${replaced ? ` The data that it replaces is kept in ${replaced}.` : ''}`;
+  const { logins, replaced } = await restore(resolve(file), settings);
+  return [
+    `Restored ${file}.${replaced ? ` The data that it replaces is kept in ${replaced}.` : ''}`,
+    'Everyone is signed out, and every code has ended. These people can sign in, with the password and permissions',
+    'that they had at the backup. Have each owner remove again anyone who has lost access since.',
+    // Quoted, since users' text could else hold a line break or drive the terminal.
+    ...logins.map(({ company, email, role }) => `  ${JSON.stringify(company)} ${JSON.stringify(email)} ${role}`),
+  ].join('\n');
 }
 
 export async function moveCommand({ DATABASE_URL, DATA_DIR }: Settings): Promise<string> {
   if (!DATABASE_URL) throw new Error('Set DATABASE_URL to the empty database that should receive the data.');
   await withExistingDatabase({ DATA_DIR }, (source) =>
     closingAfter(openServerDatabase(DATABASE_URL), (target) =>
-      inTransaction(source, async (db) => loadContents(target, await contentsOf(db))),
+      // Marked before the copy commits, so that no kill leaves two that both take writes.
+      inTransaction(source, async (db) => loadContents(target, await contentsOf(db), () => markAsMoved(DATA_DIR))),
     ),
   );
-  return `Copied. Start the server with this DATABASE_URL from now on. ${DATA_DIR} still holds the old data.`;
+  return `Copied. Start the server with this DATABASE_URL from now on. ${DATA_DIR} keeps the old data, and will not be served.`;
 }
 
 export const checkCommand = (settings: Settings): Promise<string> =>

@@ -1,11 +1,13 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { backUpAndMigrate, backUpIfDue } from '../backups/backups';
-import { closingAfter, type Database } from '../db/database';
+import type { Database } from '../db/database';
 import { tidy } from '../upkeep/tidy';
 import { buildServer } from '../http/server';
 import type { Settings } from '../settings';
-import { openDatabase } from './open-database';
+import { withDatabaseToServe } from './open-database';
+import { stopSignal } from './stopping';
 
 const hour = 60 * 60 * 1000;
 
@@ -22,12 +24,11 @@ async function doChores(database: Database, backupDir: string, signal: AbortSign
 /** Lets the requests that have begun finish, without waiting on connections that are only being kept alive. */
 async function drain(server: FastifyInstance): Promise<void> {
   setInterval(() => server.server.closeIdleConnections(), 50).unref();
-  setTimeout(() => server.server.closeAllConnections(), 8000).unref();
   await server.close();
 }
 
 export async function serve(settings: Settings): Promise<void> {
-  await closingAfter(await openDatabase(settings), async (database) => {
+  await withDatabaseToServe(settings, async (database) => {
     await backUpAndMigrate(database, settings.BACKUP_DIR);
     const server = buildServer({
       database,
@@ -38,11 +39,11 @@ export async function serve(settings: Settings): Promise<void> {
     const address = await server.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
       throw new Error(`Cannot listen there (${error.message}). Set PORT or HOST to something else.`);
     });
-    const stopping = new AbortController();
-    // Not `once`: npm passes on the Ctrl-C that the terminal has already sent.
-    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopping.abort());
+    const stopping = stopSignal();
     console.log(`Open ${address}`);
-    await doChores(database, settings.BACKUP_DIR, stopping.signal);
-    await drain(server);
+    await Promise.all([
+      doChores(database, settings.BACKUP_DIR, stopping),
+      once(stopping, 'abort').then(() => drain(server)),
+    ]);
   });
 }

@@ -95,10 +95,10 @@ export const openServerDatabase = (url: string): Database => ({
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    // A process that freezes in mid-write must not hold its company's lock for ever.
-    idle_in_transaction_session_timeout: 60_000,
-    // Compiling a plan takes longer than any of this server's queries.
-    options: '-c jit=off -c datestyle=ISO',
+    // Set by a statement, since a pooler refuses start-up parameters. A process that freezes in mid-write must not hold
+    // its company's lock for ever, and compiling a plan takes longer than any of this server's queries.
+    onConnect: (client) =>
+      client.query(`set idle_in_transaction_session_timeout = '60s'; set jit = off; set datestyle = ISO`),
   }),
 });
 

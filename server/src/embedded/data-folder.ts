@@ -1,5 +1,5 @@
-import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
-import { mkdir, readFile, rm } from 'node:fs/promises';
+import { accessSync, closeSync, constants, existsSync, mkdirSync, openSync } from 'node:fs';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
 import { renameDurably, seal, timeInName } from '../files';
@@ -9,17 +9,49 @@ const engineVersion = '19';
 
 export const databaseFolderIn = (dataDir: string): string => join(dataDir, 'database');
 const readyFolderIn = (dataDir: string): string => join(dataDir, 'database.ready');
+const movedMarkIn = (dataDir: string): string => join(dataDir, 'moved-to-postgres');
+
+export const holdsDatabase = (dataDir: string): boolean =>
+  existsSync(databaseFolderIn(dataDir)) || existsSync(readyFolderIn(dataDir));
+
+function openLockFile(dataDir: string): number {
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    accessSync(dataDir, constants.W_OK);
+    // Windows locks no file that is open only for appending.
+    return openSync(join(dataDir, 'lock'), 'a+', 0o600);
+  } catch (cause) {
+    throw new Error(
+      `This user cannot write to ${dataDir} (${(cause as NodeJS.ErrnoException).code}). ` +
+        'Make them the owner of that folder and all in it, or set DATA_DIR to another.',
+      { cause },
+    );
+  }
+}
 
 /**
  * Two engines on one folder lose rows. The operating system holds this lock, so it ends with a killed process and
  * outlasts a paused one. Answers the function that frees it.
  */
 export function lockDataDir(dataDir: string): () => void {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const file = openSync(join(dataDir, 'lock'), 'a', 0o600);
+  const file = openLockFile(dataDir);
   if (tryLock(file)) return () => closeSync(file);
   closeSync(file);
   throw new Error(`Another server is using ${dataDir}. Stop it, or set DATA_DIR to another folder.`);
+}
+
+export async function markAsMoved(dataDir: string): Promise<void> {
+  await writeFile(movedMarkIn(dataDir), `The books in this folder were moved to PostgreSQL at ${timeInName()}.\n`);
+  await seal(movedMarkIn(dataDir), false);
+}
+
+/** Two copies that both take writes can never be joined again. */
+export function refuseIfMoved(dataDir: string): void {
+  if (!existsSync(movedMarkIn(dataDir))) return;
+  throw new Error(
+    `The books in ${dataDir} were moved to PostgreSQL. Set DATABASE_URL to that database. ` +
+      `To go back to this copy, without what was saved there since, delete ${movedMarkIn(dataDir)}.`,
+  );
 }
 
 export async function requireEngineVersion(folder: string): Promise<void> {
@@ -58,5 +90,6 @@ export async function installDatabase(
   const replaced = existsSync(live) ? `${live}.replaced-${timeInName()}` : undefined;
   if (replaced) await renameDurably(live, replaced);
   await finishInstalling(dataDir);
+  await rm(movedMarkIn(dataDir), { force: true });
   return replaced;
 }

@@ -4,7 +4,14 @@ import { Duplex } from 'node:stream';
 import { Worker } from 'node:worker_threads';
 import { extract } from 'tar';
 import { paths } from '../paths';
-import { databaseFolderIn, finishInstalling, installDatabase, lockDataDir, requireEngineVersion } from './data-folder';
+import {
+  databaseFolderIn,
+  finishInstalling,
+  installDatabase,
+  lockDataDir,
+  refuseIfMoved,
+  requireEngineVersion,
+} from './data-folder';
 import { databaseOn, type Database } from '../db/database';
 
 /** What `pg` needs of a socket, with the worker at the other end. */
@@ -30,9 +37,15 @@ class WorkerSocket extends Duplex {
   }
 }
 
+interface EngineOptions {
+  /** Offers the `pageinspect` extension. */
+  readsPages?: boolean;
+  afterClose?: () => void;
+}
+
 /** Opens the database in `folder`, or a new one in memory. It takes no lock. */
-export async function startEngine(folder?: string, afterClose?: () => void): Promise<Database> {
-  const worker = new Worker(paths.embeddedWorker, { workerData: { folder }, execArgv: [] });
+export async function startEngine(folder?: string, { readsPages, afterClose }: EngineOptions = {}): Promise<Database> {
+  const worker = new Worker(paths.embeddedWorker, { workerData: { folder, readsPages }, execArgv: [] });
   worker.on('message', ({ failure }: { failure?: string }) => {
     if (failure === undefined) return;
     // The engine cannot go on, and the next start recovers every confirmed write from its log.
@@ -58,10 +71,11 @@ export async function openEmbeddedDatabase(dataDir: string): Promise<Database> {
   const unlock = lockDataDir(dataDir);
   const folder = databaseFolderIn(dataDir);
   try {
+    refuseIfMoved(dataDir);
     await finishInstalling(dataDir);
     if (!existsSync(folder)) await installDatabase(dataDir, createDatabaseIn);
     await requireEngineVersion(folder);
-    return await startEngine(folder, unlock);
+    return await startEngine(folder, { afterClose: unlock });
   } catch (error) {
     unlock();
     throw error;

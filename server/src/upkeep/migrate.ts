@@ -1,3 +1,4 @@
+import pg from 'pg';
 import sql from 'sql-template-tag';
 import { inTransaction, type Database, type Queries } from '../db/database';
 import { clearSchema } from './clear-schema';
@@ -42,12 +43,28 @@ async function apply(db: Queries, { name, checksum, text }: Script): Promise<voi
   await db.run(sql`insert into private.migrations values (${name}, ${checksum})`);
 }
 
+/** The first migration makes or joins the runtime role, which belongs to the whole PostgreSQL server. */
+async function applyNamingRoleFault(db: Queries, migration: Script): Promise<void> {
+  const { owner, hasRole } = await db.one<{ owner: string; hasRole: boolean }>(sql`
+    select quote_ident(current_user) as owner, to_regrole('timesheet_runtime') is not null as "hasRole"`);
+  await apply(db, migration).catch((cause: unknown) => {
+    if (!(cause instanceof pg.DatabaseError && cause.code === '42501' && cause.where?.includes('timesheet_runtime')))
+      throw cause;
+    const commands = `${hasRole ? '' : 'create role timesheet_runtime nologin; '}grant timesheet_runtime to ${owner};`;
+    throw new Error(`${owner} may not take the role that requests run as. Have an administrator run: ${commands}`, {
+      cause,
+    });
+  });
+}
+
 /** Leaves bare tables, so that no view is in a migration's way and no trigger fires on its data. */
 export async function applyMigrations(db: Queries, migrations: Script[]): Promise<void> {
   await db.script(`
     create schema if not exists private;
     create table if not exists private.migrations (name text primary key, checksum text not null)`);
-  for (const migration of migrations.filter(({ name }) => name <= lastWithDefinitions)) await apply(db, migration);
+  for (const migration of migrations.filter(({ name }) => name <= lastWithDefinitions)) {
+    await applyNamingRoleFault(db, migration);
+  }
   await clearSchema(db);
   for (const migration of migrations.filter(({ name }) => name > lastWithDefinitions)) await apply(db, migration);
 }
