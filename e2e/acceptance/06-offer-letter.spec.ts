@@ -11,6 +11,7 @@ test('6. Offer letter export', { tag: '@desktop' }, async ({ app, owner }) => {
 
   const number = `${owner.today.slice(0, 4)}-001`;
   await taken.issueLetter({ Terms: 'Half in advance.' });
+  await app.press('Still an offer');
   const { text } = readPdf(await taken.exportLetter(number, 'PDF'));
 
   expect(text).toMatch(/Total ₺?2,500\.00/);

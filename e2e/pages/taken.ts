@@ -21,7 +21,7 @@ export class Taken {
     await this.saveAndClose({ Description: description, Quantity: quantity, Unit: 'm²', 'Unit price': price });
   }
 
-  /** Leaves the list of letters open. */
+  /** Leaves the list of letters open, or the question on a first letter. */
   async issueLetter(values = {}) {
     await this.app.press('Offer letter');
     await this.app.press('New offer letter');

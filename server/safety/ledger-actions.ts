@@ -1,5 +1,5 @@
 // What members do, each as a request with the outcome that the model expects of it.
-import { cents, money } from './ledger-model';
+import { cents, itemTotal, money } from './ledger-model';
 import { progressOf } from './ledger-given';
 
 const paths = {
@@ -61,7 +61,7 @@ export function actionsOn({ ledger, random, write, owner }) {
     const party = any({ staff_payment: 'person', contractor_payment: 'contractor', collection: 'project' }[kind]);
     const isIncoming = (kind === 'collection' || kind === 'other_income') !== chance(15);
     const job = kind === 'contractor_payment' && chance(60) ? any('job', { contractor_id: party.id }) : undefined;
-    const project = kind === 'contractor_payment' && chance(50) ? any('project') : undefined;
+    const project = /contractor|other/.test(kind) && chance(50) ? any('project') : undefined;
     return {
       kind,
       ref_id: party?.id ?? null,
@@ -259,11 +259,21 @@ export function actionsOn({ ledger, random, write, owner }) {
     async priceWork() {
       const prices = { quantity: `${upTo(50)}.${String(upTo(999)).padStart(3, '0')}`, unit_price: amount() };
       const item = chance(50) && any('item');
-      await (item
-        ? update(item, prices, false)
-        : create('item', { project_id: any('project').id, description: 'Wall', unit: 'm²', ...prices }, false, {
-            added: ledger.today,
-          }));
+      const project = item ? ledger.rows.get(item.project_id) : any('project');
+      const refusal = project.status !== 'offer' && closed(ledger.today);
+      if (item) {
+        const amount = itemTotal(prices) - itemTotal(item);
+        const isRevised = item.added < ledger.today || ledger.isClosed(item.date);
+        const revisions = isRevised ? [{ amount, date: ledger.today, order: ++ledger.saves }] : [];
+        return update(item, prices, refusal, [
+          [item, { ...item, ...prices, revisions: [...item.revisions, ...revisions] }],
+        ]);
+      }
+      const isFirstDay = ledger.all('item', { project_id: project.id }).every(({ added }) => added === ledger.today);
+      const date =
+        isFirstDay && project.start_date && !ledger.isClosed(project.start_date) ? project.start_date : ledger.today;
+      const fields = { project_id: project.id, description: 'Wall', unit: 'm²', ...prices };
+      await create('item', fields, refusal, { added: ledger.today, date, revisions: [] });
     },
 
     changeStatus: () =>

@@ -10,13 +10,13 @@ const roundHalfUp = (numerator, denominator) =>
   numerator / denominator + (2n * (numerator % denominator) >= denominator ? 1n : 0n);
 
 export const halfDays = { full: 2, half: 1, double: 4, absent: 0 };
-const earned = ({ wage, day_type, overtime_hours, overtime_rate }) =>
+export const earned = ({ wage, day_type, overtime_hours, overtime_rate }) =>
   roundHalfUp(
     wage * BigInt(halfDays[day_type]) * 80n + wage * BigInt(Math.round(overtime_hours * 10) * overtime_rate) * 2n,
     160n,
   );
-const signed = ({ direction, amount }) => (direction === 'in' ? cents(amount) : -cents(amount));
-const itemTotal = ({ quantity, unit_price }) => roundHalfUp(cents(quantity) * cents(unit_price), 1000n);
+export const signed = ({ direction, amount }) => (direction === 'in' ? cents(amount) : -cents(amount));
+export const itemTotal = ({ quantity, unit_price }) => roundHalfUp(cents(quantity) * cents(unit_price), 1000n);
 
 export class Ledger {
   rows = new Map();
@@ -80,8 +80,11 @@ export class Ledger {
         ...paid(),
       ],
       project: () => [
-        ...(['active', 'done'].includes(party.status) ? this.all('item', { project_id: party.id }) : []).map((item) =>
-          at(item, itemTotal(item), party.start_date ?? item.added),
+        ...(['active', 'done'].includes(party.status) ? this.all('item', { project_id: party.id }) : []).flatMap(
+          (item) => [
+            at(item, itemTotal(item) - total(item.revisions.map(({ amount }) => amount))),
+            ...item.revisions.map((revision) => at(revision, revision.amount)),
+          ],
         ),
         ...paid(),
       ],

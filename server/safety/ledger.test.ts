@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { useServer } from '../testing/use-server';
 import { actionsOn } from './ledger-actions';
 import { expectGivenWork } from './ledger-given';
+import { expectCosts } from './ledger-costs';
 import { cents, halfDays, Ledger, money, total } from './ledger-model';
 
 const server = useServer();
@@ -79,6 +80,8 @@ async function expectRecount(owner, ledger, random) {
     given.map((row) => `${row.contractor_id} ${row.taken_project_id} ${row.agreed} ${row.paid} ${row.balance}`).sort(),
   ).toEqual(ledger.givenProjects());
   await expectGivenWork(owner, ledger);
+
+  await expectCosts(owner, ledger);
 
   const home = await owner.get('/home');
   expect(home).toMatchObject(ledger.homeCards());

@@ -1,5 +1,6 @@
 import { backupEndpoints } from './backups/routes';
 import { cashEndpoints } from './cash/routes';
+import { costEndpoints } from './costs/routes';
 import { givenEndpoints } from './given/routes';
 import { historyEndpoints } from './history/routes';
 import { homeEndpoints } from './home/routes';
@@ -23,6 +24,7 @@ export const endpoints: Endpoint[] = [
   ...cashEndpoints,
   ...givenEndpoints,
   ...takenEndpoints,
+  ...costEndpoints,
   ...noteEndpoints,
   ...statementEndpoints,
   ...historyEndpoints,

@@ -8,6 +8,7 @@ import { ListRow } from './ListRow';
 interface Props {
   title: string;
   subtitle?: string;
+  remark?: string;
   balance: Money;
   /** Whose balance it is, which picks its words. */
   kind: PaymentKind;

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   subtitle?: string;
+  /** A second line under the title. */
+  remark?: string;
   /** Right-aligned: an amount. */
   value?: string;
   /** Under the value: what it means. */
@@ -23,6 +25,7 @@ interface Props {
 export function ListRow({
   title,
   subtitle,
+  remark,
   value,
   valueNote,
   valueColor,
@@ -42,6 +45,7 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {!!remark && <Text variant="caption">{remark}</Text>}
       </Column>
       {!!(value || valueNote) && (
         <View>

@@ -26,7 +26,10 @@ export const historyTables = {
   cash_accounts: { readers: ['cash'], fields: ['name', 'type', 'opening_balance', 'active'] },
   clients: { readers: ['taken'], fields: ['name', 'phone', 'tax_no'] },
   taken_projects: { readers: ['taken'], fields: ['client_id', 'name', 'status', 'start_date'] },
-  work_items: { readers: ['taken'], fields: ['project_id', 'description', 'unit', 'quantity', 'unit_price', 'total'] },
+  work_items: {
+    readers: ['taken'],
+    fields: ['project_id', 'description', 'unit', 'quantity', 'unit_price', 'total', 'date'],
+  },
   contractors: { readers: ['given'], fields: ['name', 'trade', 'phone'] },
   assignments: {
     readers: ['given'],

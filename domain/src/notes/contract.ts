@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { edit, view } from '../access/permissions';
-import { id, longText, out } from '../api/fields';
+import { id, longText, out, shortText } from '../api/fields';
 import { changesTo, crudRoutes, idFilters } from '../api/route';
 
 export const linkTypes = ['staff', 'project', 'contractor'] as const;
@@ -27,7 +27,7 @@ export const noteRoutes = crudRoutes({
   readers: view('notes'),
   writers: edit('notes'),
   row: note,
-  filters: { ...idFilters('linked_id'), linked_type: z.enum(linkTypes).optional() },
+  filters: { ...idFilters('linked_id'), linked_type: z.enum(linkTypes).optional(), search: shortText.optional() },
   create: z.strictObject(noteFields),
   update: changesTo(noteFields),
 });

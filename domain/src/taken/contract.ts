@@ -9,6 +9,8 @@ const client = z.object({
   phone: out.text.nullable(),
   tax_no: out.text.nullable(),
   balance: out.money,
+  receivable: out.money.meta({ description: 'The sum of the projects that have money to collect' }),
+  received_ahead: out.money.meta({ description: 'The sum of the others. `balance` is the difference' }),
   version: out.count,
 });
 export type Client = z.output<typeof client>;
@@ -63,11 +65,19 @@ const workItem = z.object({
   quantity: out.text,
   unit_price: out.hiddenMoney,
   total: out.hiddenMoney,
+  date: out.day,
+  contractor_names: z.array(out.text).nullable().meta({ description: 'Who does it. Null without `given`' }),
   version: out.count,
 });
 export type WorkItem = z.output<typeof workItem>;
 
-const workItemFields = { description: longText.min(1), unit: shortText, quantity, unit_price: money };
+const workItemFields = {
+  description: longText.min(1),
+  unit: shortText,
+  quantity,
+  unit_price: money,
+  date: day.optional(),
+};
 
 export const workItemRoutes = crudRoutes({
   path: '/work-items',

@@ -10,12 +10,13 @@ export interface Relations {
   cash_account_rows: 'id' | 'name' | 'type' | 'opening_balance' | 'active' | 'added_on' | 'balance' | 'seq' | 'version';
   cash_accounts: 'company_id' | 'id' | 'name' | 'type' | 'opening_balance' | 'seq' | 'version' | 'created_at' | 'active' | 'added_on';
   cash_movements: 'company_id' | 'id' | 'cash_account_id' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'kind' | 'staff_id' | 'contractor_id' | 'project_id' | 'assignment_id' | 'ref_id' | 'transfer_pair_id' | 'description' | 'seq' | 'version' | 'created_at' | 'already_counted' | 'advance' | 'category' | 'pay_run_id';
-  client_rows: 'id' | 'name' | 'phone' | 'tax_no' | 'balance' | 'seq' | 'version';
+  client_rows: 'id' | 'name' | 'phone' | 'tax_no' | 'balance' | 'receivable' | 'received_ahead' | 'seq' | 'version';
   clients: 'company_id' | 'id' | 'name' | 'phone' | 'tax_no' | 'seq' | 'version' | 'created_at';
   companies: 'id' | 'company_id' | 'name' | 'owner_id' | 'currency' | 'time_zone' | 'closed_through' | 'address' | 'phone' | 'tax_no' | 'version' | 'created_at';
   contractor_rows: 'id' | 'name' | 'trade' | 'phone' | 'agreed' | 'paid' | 'balance' | 'done' | 'retention' | 'due' | 'seq' | 'version';
   contractor_totals: 'company_id' | 'contractor_id' | 'agreed' | 'paid' | 'balance' | 'progress' | 'done' | 'retention';
   contractors: 'company_id' | 'id' | 'name' | 'trade' | 'phone' | 'seq' | 'version' | 'created_at';
+  cost_totals: 'company_id' | 'project_id' | 'part' | 'amount';
   entry_rows: 'id' | 'staff_id' | 'staff_name' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'project_name' | 'second_project_id' | 'second_project_name' | 'note' | 'wage_snapshot' | 'amount' | 'created_by' | 'created_by_name' | 'created_at' | 'seq' | 'written_seq' | 'version';
   given_item_totals: 'company_id' | 'work_item_id' | 'agreed';
   given_project_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'agreed' | 'paid' | 'balance' | 'left_to_pay' | 'paid_ahead' | 'done' | 'retention' | 'due' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'first_jobs' | 'status' | 'seq';
@@ -36,9 +37,10 @@ export interface Relations {
   pay_runs: 'company_id' | 'id' | 'up_to' | 'seq';
   payments: 'id' | 'kind' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'ref_id' | 'project_id' | 'assignment_id' | 'description' | 'seq';
   priced_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';
-  priced_work_items: 'company_id' | 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'added_on' | 'seq' | 'version' | 'created_at';
+  priced_work_items: 'company_id' | 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'added_on' | 'seq' | 'version' | 'created_at' | 'date';
   progress_entries: 'company_id' | 'id' | 'assignment_id' | 'date' | 'amount' | 'description' | 'seq' | 'version' | 'created_at';
   progress_rows: 'id' | 'assignment_id' | 'job' | 'contractor_id' | 'taken_project_id' | 'date' | 'amount' | 'description' | 'seq' | 'version';
+  project_cost_rows: 'project_id' | 'contract' | 'other_income' | 'labour' | 'contractors' | 'expenses' | 'categories' | 'margin' | 'seq';
   project_totals: 'company_id' | 'project_id' | 'total' | 'collected';
   run_payment_rows: 'id' | 'pay_run_id' | 'staff_id' | 'name' | 'iban' | 'date' | 'amount' | 'seq';
   run_payments: 'id' | 'pay_run_id' | 'staff_id' | 'cash_account_id' | 'date' | 'amount' | 'advance' | 'seq';
@@ -55,6 +57,7 @@ export interface Relations {
   timesheet_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';
   wage_rows: 'id' | 'staff_id' | 'amount' | 'from_date' | 'to_date' | 'has_entries' | 'date' | 'seq' | 'version';
   wages: 'company_id' | 'id' | 'staff_id' | 'from_date' | 'amount' | 'seq' | 'version' | 'created_at';
-  work_item_rows: 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'seq' | 'version';
-  work_items: 'company_id' | 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'added_on' | 'seq' | 'version' | 'created_at';
+  work_item_revisions: 'company_id' | 'id' | 'work_item_id' | 'date' | 'amount' | 'former' | 'revised' | 'seq';
+  work_item_rows: 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'date' | 'contractor_names' | 'seq' | 'version';
+  work_items: 'company_id' | 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'added_on' | 'seq' | 'version' | 'created_at' | 'date';
 }

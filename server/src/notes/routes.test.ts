@@ -40,3 +40,12 @@ test('a note keeps its tie through an edit, and can be moved or untied', async (
   expect((await owner.send('DELETE', `/taken-projects/${project.id}`)).body.code).toBe('has_notes');
   expect(await change({ linked_id: null })).toMatchObject({ linked_type: null, linked_name: null });
 });
+
+test('search finds every word in a note or in what it is tied to, whatever the case', async () => {
+  const owner = await server.signUp();
+  const { id } = await owner.addStaff({ name: 'IŞIK' });
+  await owner.post('/notes', { body: 'Çimento 50% geldi', linked_type: 'staff', linked_id: id });
+  await owner.post('/notes', { body: 'Çimento bitti' });
+  const count = async (search) => (await owner.get(`/notes?search=${encodeURIComponent(search)}`)).items.length;
+  expect(await Promise.all(['CIMENTO', 'isik cimento', '%', 'kum'].map(count))).toEqual([2, 1, 1, 0]);
+});

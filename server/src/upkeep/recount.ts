@@ -58,6 +58,24 @@ export const storedTotals: Totals[] = [
     ],
   },
   {
+    table: 'cost_totals',
+    keys: 'project_id, part',
+    sources: [
+      {
+        from: 'timesheet_entries e, entry_shares(project_id, second_project_id, day_type, overtime_hours, amount) share',
+        keys: "share.project_id, 'labour'",
+        adds: { amount: 'share.amount' },
+      },
+      { from: "staff_adjustments where kind <> 'opening'", keys: "null, 'labour'", adds: { amount: 'effect' } },
+      { from: movements('other_income'), keys: 'project_id, kind', adds: { amount: 'cash_effect' } },
+      {
+        from: movements('other_expense'),
+        keys: "project_id, coalesce(category, 'expenses')",
+        adds: { amount: '-cash_effect' },
+      },
+    ],
+  },
+  {
     table: 'contractor_totals',
     keys: 'contractor_id',
     sources: [

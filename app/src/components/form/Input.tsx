@@ -6,14 +6,14 @@ import { focusMark } from '../keyboard';
 
 export type InputProps = ComponentProps<typeof TextInput>;
 
-export function Input({ style, ...props }: InputProps): ReactElement {
+export function Input({ style, contentStyle, ...props }: InputProps): ReactElement {
   return (
     <TextInput
       mode="outlined"
       dense
       aria-invalid={props.error}
       outlineStyle={styles.outline}
-      contentStyle={props.multiline && styles.lines}
+      contentStyle={[props.multiline && styles.lines, contentStyle]}
       style={[styles.input, !props.multiline && styles.oneLine, style]}
       // A form that is refused keeps its focus, and its keyboard.
       blurOnSubmit={props.onSubmitEditing && false}
@@ -26,6 +26,6 @@ export function Input({ style, ...props }: InputProps): ReactElement {
 const styles = StyleSheet.create({
   input: { fontSize: typeScale.input.fontSize },
   oneLine: { height: space.xxl },
-  lines: { minHeight: 112, paddingTop: space.m - space.xs, paddingBottom: space.m - space.xs },
+  lines: { minHeight: space.xxl, paddingTop: space.m - space.xs, paddingBottom: space.m - space.xs },
   outline: { borderRadius: radius.m },
 });

@@ -11,7 +11,9 @@ import { useField, type FieldProps } from './useField';
 const kinds = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
-  lines: { multiline: true },
+  lines: { multiline: true, contentStyle: { minHeight: 112 } },
+  /** One line that wraps and grows. Enter still saves. */
+  long: { multiline: true, blurOnSubmit: true },
   phone: { inputMode: 'tel' },
   code: { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false, autoComplete: 'email' },

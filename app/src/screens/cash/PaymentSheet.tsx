@@ -45,7 +45,7 @@ export function PaymentSheet(props: PaymentProps): ReactElement {
 
   const usual = usualDirection(kind);
   const isBack = values.direction !== usual;
-  const due = greater(isBack ? negate(balance) : lesser(balance, work?.balance ?? balance), zero);
+  const due = greater(isBack ? negate(balance) : (props.expected ?? lesser(balance, work?.balance ?? balance)), zero);
   const change = { after: flowOf(values) };
   const excess = change.after && !isBack ? subtract(change.after.amount, due) : zero;
 

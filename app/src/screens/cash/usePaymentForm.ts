@@ -29,6 +29,9 @@ export interface PaymentProps {
   initialWorkKey?: string;
   /** A last question, except for money that comes back. False keeps the form open. */
   beforeSave?(): Promise<boolean>;
+  afterSave?(): unknown;
+  /** What can be paid without a warning, where that is not the balance: the rest of an offer. */
+  expected?: Money;
   onClose(): void;
 }
 
@@ -75,6 +78,7 @@ export function usePaymentForm(
       rememberAccount(cash_account_id);
       showToast({ message: t(`payment.saved.${direction}`, { name: party.name, amount: money(amount) }) });
       onClose();
+      props.afterSave?.();
     },
     onRefused: checked.onRefused,
   });

@@ -1,14 +1,12 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
-import { projectRoutes } from '@timesheet/domain/taken/contract';
 import type { ReactElement } from 'react';
 import type { Path } from 'react-hook-form';
 import { DateField } from '@/components/form/DateField';
 import { PickField } from '@/components/form/PickField';
 import { useLocale } from '@/hooks/useLocale';
-import { useCan } from '@/hooks/useMe';
 import { useProjectOptions } from '@/hooks/useProjects';
 import type { SaveForm } from '@/hooks/useSaveForm';
-import { ProjectSheet } from '@/screens/taken';
+import { useProjectAdder } from '@/screens/taken';
 import { ContractorSheet } from './ContractorSheet';
 import { useContractorOptions } from './useContractors';
 
@@ -46,12 +44,7 @@ export function PlaceFields<Values extends Place>({ form, projectHint }: Props<V
         label={t('common.project')}
         hint={projectHint}
         options={useProjectOptions(t('common.noProject'))}
-        add={
-          useCan(projectRoutes.create.access) && {
-            label: t('taken.addProject'),
-            sheet: (done) => <ProjectSheet onClose={(saved) => done(saved?.id)} />,
-          }
-        }
+        add={useProjectAdder()}
       />
       <DateField {...field('date')} label={t('common.date')} />
     </>

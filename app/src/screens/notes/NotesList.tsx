@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenList } from '@/components/layout/ScreenList';
+import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radius, space } from '@/constants/theme';
 import { usePages } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
+import { useSettled } from '@/hooks/useSettled';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
 import { NoteSheet } from './NoteSheet';
@@ -45,7 +47,9 @@ interface Props {
 export function NotesList({ link, header, emptyAction }: Props): ReactElement {
   const { t } = useLocale();
   const canEdit = useCan(noteRoutes.create.access);
-  const notes = usePages(call(noteRoutes.list, { query: { linked_type: link?.type, linked_id: link?.id } }));
+  const [typed, setTyped] = useState('');
+  const search = useSettled(typed.trim()) || undefined;
+  const notes = usePages(call(noteRoutes.list, { query: { linked_type: link?.type, linked_id: link?.id, search } }));
   const [editing, setEditing] = useState<{ note?: Note }>();
 
   return (
@@ -54,13 +58,15 @@ export function NotesList({ link, header, emptyAction }: Props): ReactElement {
         query={notes}
         rows={notes.data}
         header={
-          link && (
-            <>
-              {header}
-              {canEdit && <Button look="tinted" icon="add" label={t('notes.add')} onPress={() => setEditing({})} />}
-            </>
-          )
+          <>
+            {header}
+            {link && canEdit && (
+              <Button look="tinted" icon="add" label={t('notes.add')} onPress={() => setEditing({})} />
+            )}
+            {!!(typed || search || notes.data?.length) && <SearchField value={typed} onChange={setTyped} />}
+          </>
         }
+        search={search}
         renderRow={(note) => (
           <NoteRow note={note} showsLink={!link} onPress={canEdit ? () => setEditing({ note }) : undefined} />
         )}

@@ -1,22 +1,13 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { usePages } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
+import { useSettled } from '@/hooks/useSettled';
 import { LineList, type LineListProps } from './LineList';
 import { statementCall } from './subject';
 import { SummaryFilters } from './SummaryFilters';
 import { SummaryTotals } from './SummaryTotals';
 import type { Summary } from './useSummary';
-
-/** The text once typing has paused, so that not every letter is a request. */
-function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), 250);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
 
 /** The one statement screen: period, totals, and lines with their running balance. For an account, the cash book. */
 export function SummaryList({ summary, header, renderLineSheet }: LineListProps & { summary: Summary }): ReactElement {

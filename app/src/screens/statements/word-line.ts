@@ -43,7 +43,10 @@ export function wordLine(locale: Locale, subject: Subject, line: StatementLine):
 
   if (item) {
     const measure = `${locale.quantity(item.quantity)} ${item.unit}`.trim();
-    return { title: description, detail: joinFacts(`${measure} × ${locale.money(item.unit_price)}`, project) };
+    return {
+      title: description,
+      detail: joinFacts(line.kind === 'revision' && kind, `${measure} × ${locale.money(item.unit_price)}`, project),
+    };
   }
   if (line.source === 'assignment') return { title: description, detail: joinFacts(kind, project) };
   if (line.kind === 'transfer' && movement?.party_name) {

@@ -12,6 +12,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { SummaryExport, useSummary } from '@/screens/statements';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
+import { clientBalances } from './client-balances';
 import { ClientSheet } from './ClientSheet';
 import { ProjectList } from './ProjectList';
 import { TakenSummary } from './TakenSummary';
@@ -19,7 +20,8 @@ import { useAddProject } from './useAddProject';
 
 export function ClientScreen({ route, navigation }: ScreenProps<'Client'>): ReactElement {
   const { id } = route.params;
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const query = useApi(call(clientRoutes.get, { id }));
   const client = query.data;
   const canEdit = useCan(clientRoutes.update.access);
@@ -33,12 +35,13 @@ export function ClientScreen({ route, navigation }: ScreenProps<'Client'>): Reac
 
   if (!client) return <PendingScreen title={t('taken.client')} query={query} />;
 
+  const { balance, remark } = clientBalances(locale, client);
   const header = (
     <>
       <BalanceCard
         kind="collection"
-        balance={client.balance}
-        caption={joinFacts(client.phone, client.tax_no && `${t('taken.taxNumber')} ${client.tax_no}`)}
+        balance={balance}
+        caption={joinFacts(remark, client.phone, client.tax_no && `${t('taken.taxNumber')} ${client.tax_no}`)}
         action={add && <Button look="tinted" icon="add" {...add} />}
       />
       {tabs}

@@ -12,10 +12,12 @@ import { useCan } from '@/hooks/useMe';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
+import { clientBalances } from './client-balances';
 import { ClientSheet } from './ClientSheet';
 
 export function ClientsScreen(): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { open } = useNavigate();
   const clients = useAll(call(clientRoutes.list));
   const { search, setSearch, found } = useSearch(clients.data, nameOf);
@@ -27,13 +29,13 @@ export function ClientsScreen(): ReactElement {
       <ScreenList
         query={clients}
         rows={found}
-        renderRow={({ id, name, phone, balance }) => (
+        renderRow={(client) => (
           <BalanceRow
             kind="collection"
-            title={name}
-            subtitle={phone ?? undefined}
-            balance={balance}
-            onPress={() => open('Client', { id })}
+            title={client.name}
+            subtitle={client.phone ?? undefined}
+            {...clientBalances(locale, client)}
+            onPress={() => open('Client', { id: client.id })}
           />
         )}
         header={!!clients.data?.length && <SearchField value={search} onChange={setSearch} />}

@@ -1,11 +1,12 @@
 import { addDays } from '@timesheet/domain/calendar/dates';
-import { zero } from '@timesheet/domain/money/decimal';
-import { offerLetterRoutes, type Project } from '@timesheet/domain/taken/contract';
+import { signOf, zero } from '@timesheet/domain/money/decimal';
+import { offerLetterRoutes, projectRoutes, type Project } from '@timesheet/domain/taken/contract';
 import type { ReactElement } from 'react';
 import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
+import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useSaveForm } from '@/hooks/useSaveForm';
@@ -15,18 +16,34 @@ interface Props {
   project: Project;
   /** The terms to start from. */
   terms: string;
+  isFirst: boolean;
   onClose(): void;
 }
 
 const usualValidDays = 30;
 
-export function NewOfferLetterSheet({ project, terms, onClose }: Props): ReactElement {
+export function NewOfferLetterSheet({ project, terms, isFirst, onClose }: Props): ReactElement {
   const { t, money } = useLocale();
+  const { run } = useAction();
   const today = useToday();
   const form = useSaveForm({
     defaults: { date: today, valid_until: addDays(today, usualValidDays), terms },
     request: (values) => call(offerLetterRoutes.create, { body: { ...values, project_id: project.id } }),
-    onSaved: onClose,
+    async onSaved() {
+      const { id, status, version, collected, total } = project;
+      const isInDoubt = isFirst && status === 'active' && signOf(collected ?? zero) === 0;
+      if (isInDoubt) {
+        await run(call(projectRoutes.update, { id, body: { status: 'offer', version } }), {
+          question: {
+            title: t('offers.stillOfferTitle'),
+            message: t('offers.stillOfferMessage', { total: money(total ?? zero) }),
+            confirmLabel: t('offers.stillOffer'),
+            cancelLabel: t('offers.agreed'),
+          },
+        });
+      }
+      onClose();
+    },
   });
   return (
     <FormSheet form={form} title={t('offers.new')} saveLabel={t('offers.issue')} onClose={onClose}>

@@ -64,7 +64,8 @@ export function OfferLettersSheet({ project, hasItems, onClose }: Props): ReactE
       onClose={onClose}
       footer={
         canIssue &&
-        hasItems && (
+        hasItems &&
+        letters.data && (
           <Button
             look={latest ? 'tinted' : 'solid'}
             icon="add"
@@ -86,7 +87,12 @@ export function OfferLettersSheet({ project, hasItems, onClose }: Props): ReactE
         />
       )}
       {isIssuing && (
-        <NewOfferLetterSheet project={project} terms={latest?.terms ?? ''} onClose={() => setIsIssuing(false)} />
+        <NewOfferLetterSheet
+          project={project}
+          terms={latest?.terms ?? ''}
+          isFirst={!latest}
+          onClose={() => setIsIssuing(false)}
+        />
       )}
     </Sheet>
   );

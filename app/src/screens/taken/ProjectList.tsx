@@ -1,4 +1,5 @@
-import { zero } from '@timesheet/domain/money/decimal';
+import { costRoutes } from '@timesheet/domain/costs/contract';
+import { absolute, signOf, zero } from '@timesheet/domain/money/decimal';
 import { projectRoutes, type Project } from '@timesheet/domain/taken/contract';
 import { sortByStatus } from '@timesheet/domain/taken/rules';
 import type { ReactElement, ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { useSearch } from '@/hooks/useSearch';
 import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
+import { UnplacedCosts } from './costs/UnplacedCosts';
 
 interface Props {
   /** Lists only this client's. */
@@ -28,6 +30,14 @@ export function ProjectList({ clientId, header, add }: Props): ReactElement {
   const { open } = useNavigate();
   const projects = useAll(call(projectRoutes.list, { query: { client_id: clientId } }));
   const { search, setSearch, found } = useSearch(projects.data, textOf);
+  const costs = new Map(useAll(call(costRoutes.list)).data?.map((row) => [row.project_id, row]));
+  const unplaced = !clientId && !search && costs.get(null);
+
+  function wordMargin(id: string): string | undefined {
+    const margin = costs.get(id)?.margin;
+    if (!margin || signOf(margin) === 0) return undefined;
+    return t(signOf(margin) < 0 ? 'costs.listedLoss' : 'costs.listed', { amount: money(absolute(margin)) });
+  }
 
   return (
     <ScreenList
@@ -38,11 +48,13 @@ export function ProjectList({ clientId, header, add }: Props): ReactElement {
         <ListRow
           title={name}
           subtitle={joinFacts(status !== 'active' && t(`taken.statuses.${status}`), !clientId && client_name)}
+          remark={wordMargin(id)}
           value={money(total ?? zero)}
           valueNote={t('taken.collectedAmount', { amount: money(collected ?? zero) })}
           onPress={() => open('Project', { id })}
         />
       )}
+      footer={unplaced && <UnplacedCosts costs={unplaced} />}
       search={search}
       empty={<EmptyState icon="business-outline" tone="indigo" message={t('taken.noProjects')} action={add} />}
     />

@@ -3,7 +3,7 @@ import { projectRoutes } from '@timesheet/domain/taken/contract';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/Button';
 import { PendingScreen } from '@/components/layout/PendingScreen';
-import { Screen } from '@/components/layout/Screen';
+import { Screen, ScreenScroll } from '@/components/layout/Screen';
 import { useApi } from '@/hooks/useApi';
 import { useDetailTabs } from '@/hooks/useDetailTabs';
 import { useLocale } from '@/hooks/useLocale';
@@ -13,6 +13,8 @@ import { NotesList } from '@/screens/notes';
 import { PartyPayments, SummaryExport, useSummary } from '@/screens/statements';
 import { call } from '@/services/api';
 import { CollectionSheet } from './CollectionSheet';
+import { Costs } from './costs/Costs';
+import { CostsExport } from './costs/CostsExport';
 import { ProjectCard } from './ProjectCard';
 import { ProjectSheet } from './ProjectSheet';
 import { TakenSummary } from './TakenSummary';
@@ -29,6 +31,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): Re
   const [tab, tabs] = useDetailTabs([
     { value: 'items', label: t('taken.items') },
     { value: 'collections', label: t('taken.collections') },
+    { value: 'costs', label: t('costs.title') },
     { value: 'summary', label: t('common.summary') },
     useCan(view('notes')) && { value: 'notes', label: t('common.notes') },
   ]);
@@ -51,12 +54,18 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): Re
           {canEdit && (
             <IconButton icon="create-outline" label={t('taken.editProject')} onPress={() => setSheet('edit')} />
           )}
-          <SummaryExport summary={summary} />
+          {tab === 'costs' ? <CostsExport project={project} /> : <SummaryExport summary={summary} />}
         </>
       }
     >
       {tab === 'items' && <WorkItemList project={project} header={header} />}
       {tab === 'collections' && <PartyPayments subject={summary.subject} header={header} />}
+      {tab === 'costs' && (
+        <ScreenScroll>
+          {header}
+          <Costs projectId={id} onOpenContract={() => navigation.setParams({ tab: 'items' })} />
+        </ScreenScroll>
+      )}
       {tab === 'summary' && <TakenSummary summary={summary} header={header} />}
       {tab === 'notes' && <NotesList link={{ type: 'project', id }} header={header} />}
       {sheet === 'edit' && <ProjectSheet project={project} onClose={close} onDeleted={navigation.goBack} />}

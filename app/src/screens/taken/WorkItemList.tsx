@@ -1,3 +1,4 @@
+import { edit } from '@timesheet/domain/access/permissions';
 import { workItemRoutes, type Project } from '@timesheet/domain/taken/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,6 +9,7 @@ import { Row } from '@/components/layout/Stack';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
+import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
 import { OfferLettersSheet } from './OfferLettersSheet';
 import { WorkItemRow } from './WorkItemRow';
@@ -16,6 +18,8 @@ import { WorkItemSheet } from './WorkItemSheet';
 export function WorkItemList({ project, header }: { project: Project; header: ReactNode }): ReactElement {
   const { t } = useLocale();
   const canEdit = useCan(workItemRoutes.create.access);
+  const canAssign = useCan(edit('given'));
+  const { open } = useNavigate();
   const items = useAll(call(workItemRoutes.list, { query: { project_id: project.id } }));
   const [opened, setOpened] = useState<{ id?: string }>();
   const [showsLetters, setShowsLetters] = useState(false);
@@ -50,6 +54,17 @@ export function WorkItemList({ project, header }: { project: Project; header: Re
           </>
         }
         renderRow={(item) => <WorkItemRow item={item} onPress={() => setOpened({ id: item.id })} />}
+        footer={
+          canAssign &&
+          !!items.data?.length && (
+            <Button
+              look="tinted"
+              icon="hammer-outline"
+              label={t('taken.assign')}
+              onPress={() => open('Assign', { project_id: project.id })}
+            />
+          )
+        }
         empty={<EmptyState icon="list-outline" tone="indigo" message={t('taken.noItems')} />}
       />
       {opened && <WorkItemSheet projectId={project.id} id={opened.id} onClose={() => setOpened(undefined)} />}

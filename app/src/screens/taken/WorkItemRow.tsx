@@ -11,6 +11,7 @@ export function WorkItemRow({ item, onPress }: { item: WorkItem; onPress?(): voi
     <ListRow
       title={item.description}
       subtitle={`${howMuch} × ${money(item.unit_price ?? zero)}`}
+      remark={item.contractor_names?.join(', ')}
       value={money(item.total ?? zero)}
       onPress={onPress}
     />

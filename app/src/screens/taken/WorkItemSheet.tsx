@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Figures } from '@/components/Card';
+import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { NumberField } from '@/components/form/NumberField';
 import { decimalIn } from '@/components/form/NumberInput';
@@ -34,6 +35,7 @@ function WorkItemForm({ projectId, item, onClose }: Props & { item?: WorkItem })
       unit: row?.unit ?? '',
       quantity: row?.quantity ?? '',
       unit_price: row?.unit_price ?? '',
+      date: row?.date,
     }),
     bodyOf: (values) => ({ ...values, project_id: projectId }),
     onSaved: onClose,
@@ -57,7 +59,7 @@ function WorkItemForm({ projectId, item, onClose }: Props & { item?: WorkItem })
       actions={item && <HistoryButton rowId={item.id} />}
       onDelete={item && (() => deleteItem(form.row ?? item))}
     >
-      <TextField form={form} name="description" label={t('common.description')} autoFocus={!item} />
+      <TextField form={form} name="description" kind="long" label={t('common.description')} autoFocus={!item} />
       <Row style={styles.pair}>
         <Column grow>
           <NumberField form={form} name="quantity" kind="quantity" label={t('taken.quantity')} />
@@ -73,6 +75,7 @@ function WorkItemForm({ projectId, item, onClose }: Props & { item?: WorkItem })
         </Column>
         <Text variant="heading">{quantity && price ? money(lineTotal(quantity, price)) : '–'}</Text>
       </Row>
+      {item && <DateField form={form} name="date" label={t('common.date')} />}
     </FormSheet>
   );
 }

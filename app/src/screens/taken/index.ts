@@ -1,1 +1,1 @@
-export { ProjectSheet } from './ProjectSheet';
+export { useProjectAdder } from './useProjectAdder';

@@ -1,0 +1,60 @@
+import { allows, view } from '@timesheet/domain/access/permissions';
+import type { Received } from '@timesheet/domain/api/route';
+import {
+  costModules,
+  costRoutes,
+  type CostLine,
+  type CostPart,
+  type ProjectCosts,
+} from '@timesheet/domain/costs/contract';
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { latestDateFirst, oldestFirst, pageOf } from '../db/paging';
+import { endpoint, type Endpoint } from '../http/endpoint';
+import { Refusal } from '../refusal';
+
+type LinesQuery = Received<typeof costRoutes.lines>['query'];
+
+const holds = (column: string, value: string | undefined): Sql =>
+  value === undefined ? sql`true` : value === 'none' ? sql`${raw(column)} is null` : sql`${raw(column)} = ${value}`;
+
+const staffName = sql`(select name from staff s where s.id = staff_id) as name`;
+
+const daysOn = (project: string, column: string): Sql => sql`
+  select id, date, seq, staff_id as party_id, ${staffName}, coalesce(note, '') as description,
+         (select share.amount
+          from priced_entries p, entry_shares(p.project_id, p.second_project_id, p.day_type, p.overtime_hours, p.amount) share
+          where p.id = e.id and ${holds('share.project_id', project)}) as amount
+  from timesheet_entries e where ${holds(column, project)}`;
+
+const bonuses = sql`
+  select id, date, seq, staff_id, ${staffName}, description, effect from staff_adjustments where kind <> 'opening'`;
+
+const movements = (kind: string, amount: string, { project_id, category }: LinesQuery): Sql => sql`
+  select id, date, seq, null as party_id, null as name, description, ${raw(amount)} as amount from cash_movements
+  where kind = '${raw(kind)}' and ${holds('project_id', project_id)} and ${holds('category', category)}`;
+
+const linesOf: Record<CostPart, (query: LinesQuery) => Sql> = {
+  labour: ({ project_id }) =>
+    sql`${daysOn(project_id, 'project_id')} union all ${project_id === 'none' ? bonuses : daysOn(project_id, 'second_project_id')}`,
+  contractors: ({ project_id }) => sql`
+    select id, date, seq, contractor_id as party_id, (select name from contractors c where c.id = contractor_id) as name,
+           description, agreed_amount as amount
+    from assignments where ${holds('taken_project_id', project_id)}`,
+  other_income: (query) => movements('other_income', 'cash_effect', query),
+  expenses: (query) => movements('other_expense', '-cash_effect', query),
+};
+
+export const costEndpoints: Endpoint[] = [
+  endpoint(costRoutes.list, ({ db, query }) =>
+    pageOf<ProjectCosts>(
+      db,
+      sql`select * from project_cost_rows where ${holds('project_id', query.project_id)}`,
+      oldestFirst,
+      query,
+    ),
+  ),
+  endpoint(costRoutes.lines, async ({ db, caller, query }) => {
+    if (!allows(caller, view(costModules[query.part]))) throw new Refusal('not_permitted');
+    return pageOf<CostLine>(db, linesOf[query.part](query), latestDateFirst, query);
+  }),
+];
