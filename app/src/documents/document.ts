@@ -55,6 +55,8 @@ export interface Document {
   paragraphs?: { title?: string; text: string }[];
   /** One line to sign on for each, with this under it. */
   signatures?: string[];
+  /** For a PDF, in place of the content above: each starts on a new page, under its own title and subject. */
+  parts?: Document[];
   /** A4 on its side. */
   landscape?: boolean;
 }
@@ -66,3 +68,7 @@ export interface Printable extends Document {
   today: string;
   locale: Locale;
 }
+
+/** What stands under each letterhead of a PDF. */
+export const partsOf = (document: Printable): Printable[] =>
+  document.parts?.map((part) => ({ ...document, ...part })) ?? [document];

@@ -1,4 +1,4 @@
-import type { Fact, Printable } from './document';
+import { partsOf, type Fact, type Printable } from './document';
 import { dayLines, gridType } from './grid-layout';
 import { heightOf, lineHeight, paginate, type Block } from './html-pages';
 import { fitTable, type FittedColumn, ink, paperOf, typeSizes, type FittedTable, type RowKind } from './layout';
@@ -149,8 +149,10 @@ function blocksOf(document: Printable, room: number): Block[] {
 export function htmlOf(document: Printable, { setsPage = true } = {}): string {
   const { locale } = document;
   const paper = paperOf(document);
-  const blocks = blocksOf(document, paper.width - 2 * paper.margin);
-  const pages = paginate(blocks, paper.height - 2 * paper.margin - footerHeight).map((content, index, { length }) => {
+  const contents = partsOf(document).flatMap((part) =>
+    paginate(blocksOf(part, paper.width - 2 * paper.margin), paper.height - 2 * paper.margin - footerHeight),
+  );
+  const pages = contents.map((content, index, { length }) => {
     const number = locale.t('documents.page', { page: index + 1, pages: length });
     return `<section>${content}<footer>${div('origin', footerOf(document))}${div('right', number)}</footer></section>`;
   });

@@ -1,5 +1,5 @@
 import type { Content, Style, TableCell, TDocumentDefinitions } from 'pdfmake/interfaces';
-import type { Fact, Printable } from './document';
+import { partsOf, type Fact, type Printable } from './document';
 import { dayLines, gridType } from './grid-layout';
 import { fitTable, ink, paperOf, typeSizes, type FittedTable, type RowKind } from './layout';
 import { textWriter, type WriteText } from './pdf-text';
@@ -62,13 +62,9 @@ function tableOf(table: FittedTable, write: WriteText, room: number): Content {
   ];
 }
 
-/** The web's PDF, as pdfmake takes it. */
-export function pdfDefinitionOf(document: Printable): TDocumentDefinitions {
+function contentOf(document: Printable, write: WriteText, room: number): Content[] {
   const { locale, opening, facts = [], figures = [], paragraphs = [], signatures = [] } = document;
-  const { width, height, margin } = paperOf(document);
-  const room = width - 2 * margin;
   const half = (room - 16) / 2;
-  const { write, images } = textWriter();
   const valueOf = ({ value, type }: Fact): string => wordCell(locale, value, type);
 
   const letterhead: Content = {
@@ -100,6 +96,33 @@ export function pdfDefinitionOf(document: Printable): TDocumentDefinitions {
     { marginTop: 4, stack: [write(text, room / signatures.length - 24, { color: ink.muted })] },
   ]);
 
+  return [
+    letterhead,
+    { margin: [0, 6, 0, 6], canvas: [{ type: 'line', x1: 0, y1: 0, x2: room, y2: 0, lineColor: ink.accent }] },
+    facts.map((fact) => ({
+      marginBottom: 2,
+      columns: [{ text: fact.label, color: ink.muted, width: 90 }, write(valueOf(fact), room - 90)],
+    })),
+    opening ? { marginTop: 10, stack: [write(opening, room)] } : [],
+    document.tables.map((table) => tableOf(fitTable(document, table), write, room)),
+    figures.length > 0 ? { unbreakable: true, stack: figureRows } : [],
+    paragraphs.map(({ title, text }) => [
+      title ? { text: title, bold: true, marginTop: 14 } : [],
+      { marginTop: title ? 3 : 6, stack: [write(text, room, { lineHeight: 1.15 })] },
+    ]),
+    signatures.length > 0
+      ? { unbreakable: true, stack: [{ marginTop: 52, columnGap: 24, columns: signatureLines }] }
+      : [],
+  ];
+}
+
+/** The web's PDF, as pdfmake takes it. */
+export function pdfDefinitionOf(document: Printable): TDocumentDefinitions {
+  const { locale } = document;
+  const { width, height, margin } = paperOf(document);
+  const room = width - 2 * margin;
+  const { write, images } = textWriter();
+
   // Drawn before the pages are, so that its pictures are among the document's.
   const footer = (): Content =>
     write(shorten(footerOf(document), document.landscape ? 190 : 110), room - 50, {
@@ -122,23 +145,9 @@ export function pdfDefinitionOf(document: Printable): TDocumentDefinitions {
       color: ink.muted,
       columns: [footer(), { text: locale.t('documents.page', { page, pages }), width: 'auto' }],
     }),
-    content: [
-      letterhead,
-      { margin: [0, 6, 0, 6], canvas: [{ type: 'line', x1: 0, y1: 0, x2: room, y2: 0, lineColor: ink.accent }] },
-      facts.map((fact) => ({
-        marginBottom: 2,
-        columns: [{ text: fact.label, color: ink.muted, width: 90 }, write(valueOf(fact), room - 90)],
-      })),
-      opening ? { marginTop: 10, stack: [write(opening, room)] } : [],
-      document.tables.map((table) => tableOf(fitTable(document, table), write, room)),
-      figures.length > 0 ? { unbreakable: true, stack: figureRows } : [],
-      paragraphs.map(({ title, text }) => [
-        title ? { text: title, bold: true, marginTop: 14 } : [],
-        { marginTop: title ? 3 : 6, stack: [write(text, room, { lineHeight: 1.15 })] },
-      ]),
-      signatures.length > 0
-        ? { unbreakable: true, stack: [{ marginTop: 52, columnGap: 24, columns: signatureLines }] }
-        : [],
-    ],
+    content: partsOf(document).map((part, index): Content => ({
+      stack: contentOf(part, write, room),
+      pageBreak: index > 0 ? 'before' : undefined,
+    })),
   };
 }
