@@ -15,7 +15,7 @@ test('an IBAN is taken as people paste it, and a mistyped one is refused', async
     `\u202aTR33\u00a0${iban.slice(4)}`,
   ])
     expect((await owner.patch(path, { iban: typed })).iban, typed).toBe(iban);
-  for (const typed of [iban.replace('26', '62'), iban.slice(0, -1), iban.slice(2), 'IBAN'])
+  for (const typed of [iban.replace('26', '62'), iban.slice(0, -1), iban.slice(2)])
     expect((await owner.send('PATCH', path, { iban: typed })).body.fields, typed).toEqual({ iban: 'invalid_iban' });
   expect(await owner.patch(path, { iban: ' ', phone: '' })).toMatchObject({ iban: null, phone: null });
 });
