@@ -36,7 +36,7 @@ test(
     await app.fill({ Amount: '40000' });
     await app.press('Save');
     await expect(app.button(/^Cement/)).toContainText('₺40,000');
-    await app.press('Close');
+    await app.page.keyboard.press('Escape');
     await expect(app.top.getByTestId('margin')).toContainText('₺250,000');
   },
 );

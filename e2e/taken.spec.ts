@@ -65,7 +65,7 @@ test('an issued letter exports again as it was, and uses no number', async ({ ap
 
   await app.press('Offer letter');
   const [{ rows }] = readWorkbook(await taken.exportLetter('2025-001', 'Excel'));
-  expect(rows).toContainEqual(['=1+1', 2.5, 'm²', 200, 500]);
+  expect(rows).toContainEqual([1, '=1+1', 2.5, 'm²', 200, 500]);
   expect(rows.flat()).toContain(serialOf('2025-04-01'));
   await expect(app.button('New offer letter')).toHaveCount(0);
   expect((await owner.get('/offer-letters')).items).toHaveLength(1);

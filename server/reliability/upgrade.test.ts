@@ -20,6 +20,8 @@ async function keepReleasedBooks(place) {
   const owner = await keepSampleBooks(server.origin);
   const [ahmet] = (await owner.get('/staff')).items;
   const [payment] = (await owner.get('/cash-movements?kind=staff_payment')).items;
+  const [project] = (await owner.get('/taken-projects')).items;
+  await owner.patch(`/taken-projects/${project.id}`, { start_date: '2026-03-01' });
   await owner.mark(ahmet, '2026-03-05');
   await owner.delete(`/cash-movements/${payment.id}`);
   const changes = (await owner.get('/history?limit=2')).items.map((change) => change.change_id);
@@ -46,6 +48,8 @@ async function expectToOpen(place, { email, changes }) {
   await expectHistoryToOpen(owner, changes);
   for (const change_id of changes) await owner.post('/history/undo', { change_id });
   expect(await balancesOf(owner)).toEqual(sampleBalances);
+  expect((await owner.get('/work-items')).items).toMatchObject([{ date: '2026-03-01' }]);
+  expect((await owner.get('/project-costs')).items).toMatchObject([{ margin: '1200.00' }, { labour: '2225.25' }]);
   await server.stop();
   expect(await runCommand(place, 'check')).toMatchObject({ status: 0 });
 }

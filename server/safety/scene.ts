@@ -34,6 +34,8 @@ export async function setScene(server) {
   });
   const viewed = await owner.addStaff({ daily_wage: '6661.17' });
   const contractor = await owner.addContractor({ name: 'Hiddenfirm', phone: 'Hiddenphone' });
+  await server.asOwner(`update work_items set added_on = added_on - 1 where id = '${item.id}'`);
+  for (const quantity of ['2', '1']) await owner.patch(`/work-items/${item.id}`, { quantity });
   const job = await owner.assign(contractor, '100', { work_item_id: item.id, date: '2024-01-01' });
   await owner.patch(`/assignments/${job.id}`, { agreed_amount: '5551.31' });
   const progress = await owner.post('/progress-entries', {

@@ -88,7 +88,7 @@ grant select on statement_lines, statement_lines_oldest_first, statement_lines_n
 
 -- What each project has cost. No payment counts here: labour is what was earned, and contractors what was agreed.
 call private.protect('cost_totals', $$case part when 'labour' then (select can_view('staff')) else (select can_view('cash')) end$$);
-grant select on cost_totals to timesheet_runtime;
+grant select (company_id, project_id, part, amount) on cost_totals to timesheet_runtime;
 
 create function private.add_costs(costs cost_totals[], sign int) returns void language plpgsql as $$
 begin

@@ -18,7 +18,7 @@ const styleOf = ({ width, height, margin }: ReturnType<typeof paperOf>, setsPage
 @page { ${setsPage ? `size: ${width}pt ${height}pt; margin: ${margin}pt` : 'margin: 0'} }
 * { box-sizing: border-box }
 body { margin: 0; font: ${pt(body)}/${lineHeight} Roboto, Helvetica, Arial, sans-serif; color: ${ink.text};
-  font-variant-ligatures: none; white-space: pre-wrap; overflow-wrap: anywhere;
+  text-align: left; font-variant-ligatures: none; white-space: pre-wrap; overflow-wrap: anywhere;
   -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none }
 section { position: relative; min-height: ${pt(height - 2 * margin)}; padding-bottom: ${pt(footerHeight)} }
 section + section { page-break-before: always }

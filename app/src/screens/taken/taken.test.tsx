@@ -48,3 +48,15 @@ test('history puts a deleted account back', async () => {
   await press('Put back');
   expect(await screen.findByText('Cash account put back')).toBeOnTheScreen();
 });
+
+test("a project's Costs tab shows its margin, and opens the days behind it", async () => {
+  const owner = await signUp();
+  const project = await owner.addProject();
+  await owner.addWorkItem(project, { unit_price: '5000' });
+  await owner.mark(await owner.addStaff(), owner.today, { project_id: project.id });
+  await openApp(owner, `/projects/${project.id}?tab=costs`);
+
+  expect(await screen.findByTestId('margin')).toHaveTextContent(/^₺4,000/);
+  await press(/^Labour/);
+  expect(await screen.findByRole('button', { name: /^Ahmet/ })).toBeOnTheScreen();
+});
