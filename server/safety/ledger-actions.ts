@@ -69,6 +69,7 @@ export function actionsOn({ ledger, random, write, owner }) {
       project_id: job ? job.taken_project_id : (project?.id ?? null),
       cash_account_id: any('account').id,
       direction: isIncoming ? 'in' : 'out',
+      already_counted: chance(20),
       amount: amount(),
       date: pastDay(),
     };
@@ -93,6 +94,7 @@ export function actionsOn({ ledger, random, write, owner }) {
     return (
       rows.some(({ id }) => ledger.lastChange.get(id) !== change) ||
       ledger.isClosed(...rows.map(({ date }) => date)) ||
+      ledger.barsCounting(change.map(([before, after]) => [after, before])) ||
       restored.some(
         (row) => isGone(row) || isTaken(row) || hasMoved(row) || (row.type === 'progress' && isPastAgreed(row)),
       )
@@ -167,7 +169,7 @@ export function actionsOn({ ledger, random, write, owner }) {
 
     async pay() {
       const fields = newMovement();
-      await create('movement', fields, closed(fields.date));
+      await create('movement', fields, ledger.barsCounting([[undefined, fields]]) || closed(fields.date));
     },
 
     async payMany() {
@@ -177,7 +179,9 @@ export function actionsOn({ ledger, random, write, owner }) {
         ...movement,
         expected_balance: money(ledger.balanceOf(ledger.rows.get(movement.ref_id)) + BigInt(isStale)),
       });
-      const refusal = isStale ? 'balance_moved' : closed(...movements.map(({ date }) => date));
+      const refusal = isStale
+        ? 'balance_moved'
+        : ledger.barsCounting(movements.map((row) => [undefined, row])) || closed(...movements.map(({ date }) => date));
       await saveMovements('/cash-movements/bulk', { movements: movements.map(seen) }, movements, refusal);
     },
 
@@ -203,7 +207,7 @@ export function actionsOn({ ledger, random, write, owner }) {
       await update(
         row,
         changes,
-        closed(row.date, changes.date),
+        ledger.barsCounting([[row, { ...row, ...changes }]]) || closed(row.date, changes.date),
         legsOf(row).map((leg) => [leg, { ...leg, ...changes }]),
       );
     },
@@ -292,7 +296,15 @@ export function actionsOn({ ledger, random, write, owner }) {
       const row = any(pick(['entry', 'adjustment', 'movement', 'movement', 'job', 'progress']));
       if (!row) return;
       const isPaid = hangingOn(row).length > 0;
-      if (!(await write('DELETE', `${paths[row.type]}/${row.id}`, undefined, isPaid || closed(row.date)))) return;
+      if (
+        !(await write(
+          'DELETE',
+          `${paths[row.type]}/${row.id}`,
+          undefined,
+          isPaid || ledger.barsCounting([[row, undefined]]) || closed(row.date),
+        ))
+      )
+        return;
       const [{ change_id }] = (await owner.get(`/history?row_id=${row.id}&limit=1`)).items;
       undoable.push({ change: ledger.apply(legsOf(row).map((leg) => [leg, undefined])), change_id });
     },

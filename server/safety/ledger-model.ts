@@ -93,9 +93,21 @@ export class Ledger {
     return lines.sort((a, b) => a.date.localeCompare(b.date) || a.order - b.order);
   }
 
+  /** Whether `[before, after]` pairs count a movement after its account was added, or move a locked opening line. */
+  barsCounting(pairs) {
+    const counted = (row, account) => (row?.already_counted && row.cash_account_id === account.id ? signed(row) : 0n);
+    return this.all('account').some((account) => {
+      const dates = this.all('movement', { cash_account_id: account.id }).map(({ date }) => date);
+      const moved = total(pairs.map(([before, after]) => counted(after, account) - counted(before, account)));
+      const isLate = pairs.some(([, after]) => counted(after, account) !== 0n && after.date > account.added_on);
+      return isLate || (moved !== 0n && this.isClosed(...dates));
+    });
+  }
+
   balanceOf(party, before = '9999') {
     return (
-      cents(party.opening_balance ?? '0.00') +
+      cents(party.opening_balance ?? '0.00') -
+      total(this.all('movement', { cash_account_id: party.id, already_counted: true }).map(signed)) +
       total(
         this.linesOf(party)
           .filter(({ date }) => date < before)

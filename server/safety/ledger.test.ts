@@ -37,7 +37,7 @@ async function addParties(owner, ledger) {
     add('person', await owner.addStaff({ daily_wage: wage }), { wages: { '2020-01-01': cents(wage) } });
   }
   for (const opening_balance of ['0.00', '5000.50', '-120.00'])
-    add('account', await owner.addAccount({ opening_balance }), { opening_balance });
+    add('account', await owner.addAccount({ opening_balance }), { opening_balance, added_on: ledger.today });
   for (let count = 0; count < 3; count++) add('contractor', await owner.addContractor());
   for (let count = 0; count < 2; count++) {
     const client = await owner.addClient();
