@@ -89,15 +89,11 @@ export function actionsOn({ ledger, random, write, owner }) {
     const restored = change.filter(([, after]) => !after).map(([before]) => before);
     const isGone = ({ assignment_id }) => assignment_id && !ledger.rows.has(assignment_id);
     const isTaken = ({ type, staff_id, date }) => type === 'entry' && ledger.all(type, { staff_id, date }).length > 0;
-    const hasMoved = ({ assignment_id, project_id }) =>
-      assignment_id && project_id && ledger.rows.get(assignment_id).taken_project_id !== project_id;
     return (
       rows.some(({ id }) => ledger.lastChange.get(id) !== change) ||
       ledger.isClosed(...rows.map(({ date }) => date)) ||
       ledger.barsCounting(change.map(([before, after]) => [after, before])) ||
-      restored.some(
-        (row) => isGone(row) || isTaken(row) || hasMoved(row) || (row.type === 'progress' && isPastAgreed(row)),
-      )
+      restored.some((row) => isGone(row) || isTaken(row) || (row.type === 'progress' && isPastAgreed(row)))
     );
   }
 
