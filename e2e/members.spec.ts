@@ -44,7 +44,7 @@ test('the owner changes permissions, removes access, gives it back and resets a 
   await app.press(row);
   await members.level('Staff', 'View').click();
   await app.press('Save');
-  await expect(app.text('Timesheet, Staff')).toBeVisible();
+  await expect(app.text('Edit: Timesheet · View: Staff')).toBeVisible();
   expect((await foreman.get('/me')).permissions).toMatchObject({ timesheet: 'edit', staff: 'view', cash: 'none' });
 
   await app.press(row);

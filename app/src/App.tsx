@@ -13,11 +13,14 @@ import { paperTheme } from '@/constants/library-themes';
 import { sweepExportFiles } from '@/documents/deliver';
 import { LanguageContext } from '@/hooks/useLocale';
 import { ThemeContext, useChosenTheme } from '@/hooks/useTheme';
+import { readLaunchLink } from '@/navigation/arrival';
 import { Navigator } from '@/navigation/Navigator';
 import { watchConnection } from '@/services/connection';
 import { startCrashReports } from '@/services/crash-reports';
 import { markPageLanguage } from '@/services/page-language';
 import { usePreferences } from '@/services/preferences';
+import { openNewestRelease } from '@/services/releases';
+import { settleServer } from '@/services/server';
 import { restoreSession } from '@/services/session';
 import { SessionScope } from './SessionScope';
 
@@ -27,8 +30,9 @@ function launch(): Promise<unknown> {
   startCrashReports();
   return Promise.allSettled([
     loadFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font }),
-    usePreferences.persist.rehydrate(),
-    restoreSession(),
+    Promise.resolve(usePreferences.persist.rehydrate()).then(settleServer).then(restoreSession),
+    readLaunchLink(),
+    openNewestRelease(),
     Promise.resolve().then(sweepExportFiles),
   ]);
 }

@@ -5,9 +5,10 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { AppState } from 'react-native';
 import { useLocale } from '@/hooks/useLocale';
 import { MeContext } from '@/hooks/useMe';
+import { useUpdateOffer } from '@/hooks/useUpdateOffer';
 import { refreshMe } from '@/services/api';
 import { closeOverlays, showToast } from '@/services/overlays';
-import { createQueryClient, isCurrentScope, persistenceFor, scopeOf } from '@/services/query-cache';
+import { createQueryClient, dropWiderAnswers, isCurrentScope, persistenceFor, scopeOf } from '@/services/query-cache';
 import { keepScreenFresh } from '@/services/refreshing';
 import { followOtherWindows, useSession } from '@/services/session';
 
@@ -48,9 +49,10 @@ function Cache({ scope, children }: { scope: string; children: ReactNode }): Rea
   useEffect(() => keepScreenFresh(client), [client]);
 
   useEffect(() => {
-    // A new permission can reveal amounts that were loaded as hidden.
-    const unsubscribe = useSession.subscribe(({ me }, before) => {
-      if (isCurrentScope(scope) && me?.permissions !== before.me?.permissions) void client.invalidateQueries();
+    const unsubscribe = useSession.subscribe(({ me, narrowedAt }, before) => {
+      if (!isCurrentScope(scope) || me?.permissions === before.me?.permissions) return;
+      // A new permission can reveal amounts that were loaded as hidden.
+      void (narrowedAt === before.narrowedAt ? client.invalidateQueries() : dropWiderAnswers(client));
     });
     return () => {
       unsubscribe();
@@ -67,12 +69,13 @@ function Cache({ scope, children }: { scope: string; children: ReactNode }): Rea
   );
 }
 
-/** Starts afresh, with an empty cache, for another user or when a module is taken away. Other changes keep open forms. */
+/** Starts afresh, with an empty cache, for another user. A change of permissions keeps open forms. */
 export function SessionScope({ children }: { children: ReactNode }): ReactElement {
   const me = useSession((session) => session.me);
   const scope = useSession(scopeOf);
   useEffect(keepSessionFresh, []);
   usePermissionsNotice();
+  useUpdateOffer();
   return (
     <MeContext value={me}>
       <Cache key={scope} scope={scope}>

@@ -8,6 +8,8 @@ export const anyone = () => true;
 const row = (allowed, sample = () => ({}), options = {}) => ({ allowed, sample, ...options });
 const byId = (name) => (scene) => ({ id: scene[name].id });
 const sending = (body) => async (scene) => ({ body: await body(scene) });
+/** For a route that would delete the scene. `erasing.test.ts` gives it the right one. */
+const notThePassword = sending(() => ({ password: 'a guess' }));
 
 let daysUsed = 0;
 const unusedDay = () => new Date(Date.UTC(2020, 0, 2 + daysUsed++)).toISOString().slice(0, 10);
@@ -69,6 +71,8 @@ export const routeMatrix = {
     sending(async (scene) => ({ code: (await invite(scene)).invite_code, email: newEmail(), password })),
   ),
   'POST /auth/logout': row(anyMember, undefined, { endsSession: true }),
+  'POST /auth/delete': row(anyMember, notThePassword, { stopsAt: 'wrong_password' }),
+  'POST /company/delete': row(ownerOnly, notThePassword, { stopsAt: 'wrong_password' }),
   'POST /auth/password': row(
     anyMember,
     sending(() => ({ current_password: password, new_password: password })),

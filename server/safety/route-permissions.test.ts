@@ -26,7 +26,7 @@ async function anotherSession({ email }) {
 const routes = Object.keys(routeMatrix).sort((a, b) => Number(b.startsWith('GET')) - Number(a.startsWith('GET')));
 
 test.each(routes)('%s', async (route) => {
-  const { allowed, sample, namesRow, endsSession } = routeMatrix[route];
+  const { allowed, sample, namesRow, endsSession, stopsAt } = routeMatrix[route];
   if (allowed === anyone) {
     expect((await sendSample(server.client(), route, await sample(scene))).status).toBeLessThan(300);
     return;
@@ -50,7 +50,8 @@ test.each(routes)('%s', async (route) => {
       route,
       await sample(scene),
     );
-    expect(status, `${who.name}: ${JSON.stringify(body)}`).toBeLessThan(300);
+    if (stopsAt) expect(body.code, who.name).toBe(stopsAt);
+    else expect(status, `${who.name}: ${JSON.stringify(body)}`).toBeLessThan(300);
     expect(scene.leaksTo(who, body), who.name).toEqual([]);
   }
 });

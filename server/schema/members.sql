@@ -15,6 +15,17 @@ end $$;
 create trigger end_access after update on members for each row when (new.status = 'revoked')
   execute function private.end_access();
 
+create function private.check_return() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if exists (select from private.users where id = new.user_id and email is null) then perform refuse('login_deleted'); end if;
+  if exists (select from members where user_id = new.user_id and status = 'active') then perform refuse('member_rejoined'); end if;
+  if new.role = 'staff_viewer' and new.staff_id is null then perform refuse('person_deleted'); end if;
+  return new;
+end $$;
+create trigger check_return before update on members for each row when (old.status = 'revoked' and new.status = 'active')
+  execute function private.check_return();
+
 -- Views without `security_invoker` read as the database's owner, so each one filters by company and permission itself.
 create view member_logins with (security_barrier) as
 select m.id, u.email, case when not c.used then c.expires_at end as code_expires_at

@@ -10,11 +10,11 @@ import { size } from '@/constants/theme';
 import { MeContext, useMe } from '@/hooks/useMe';
 import { useIsWide, useTheme } from '@/hooks/useTheme';
 import { CrashBoundary } from '@/screens/crash';
-import { linkingFor } from './linking';
 import { hasTabs, reachableScreens } from './reachable';
 import { tabs, type ScreenName } from './routes';
 import { screens } from './screens';
 import { TabBar } from './TabBar';
+import { useLinks } from './useLinks';
 
 // Takes hidden tabs out of the page, and so out of the keyboard's reach.
 if (Platform.OS === 'web') enableScreens();
@@ -62,10 +62,7 @@ export function Navigator(): ReactElement {
   const me = useContext(MeContext);
   const theme = useTheme();
   return (
-    <NavigationContainer
-      theme={useMemo(() => navigationTheme(theme), [theme])}
-      linking={useMemo(() => linkingFor(me), [me])}
-    >
+    <NavigationContainer theme={useMemo(() => navigationTheme(theme), [theme])} {...useLinks(me)}>
       {hasTabs(me) ? <TabbedScreens /> : <ScreenStack first={reachableScreens(me)[0]} />}
     </NavigationContainer>
   );

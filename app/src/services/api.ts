@@ -5,7 +5,7 @@ import { create } from 'axios';
 import { ApiError } from './api-error';
 import { apiUrl } from './api-url';
 import { probeConnection } from './connection';
-import { beginSession, forgetSession, rememberMe, useSession } from './session';
+import { forgetSession, rememberMe, useSession } from './session';
 
 /** A request that has not been sent yet. */
 export interface Call<Answer = unknown> {
@@ -24,20 +24,22 @@ export const call = <R extends Route>(route: R, ...[sent]: SentIfNeeded<R>): Cal
   ...(sent as object | undefined),
 });
 
-const client = create({ baseURL: apiUrl, timeout: 15_000, transitional: { clarifyTimeoutError: true } });
+const client = create({ timeout: 15_000, transitional: { clarifyTimeoutError: true } });
 
 interface SendOptions {
   idempotencyKey?: string;
   token?: string | null;
+  server?: string;
 }
 
 /** Rejects only with an `ApiError`. */
 export async function send<Answer>(
   { route, id, query, body }: Call<Answer>,
-  { idempotencyKey, token = useSession.getState().token }: SendOptions = {},
+  { idempotencyKey, token = useSession.getState().token, server = apiUrl() }: SendOptions = {},
 ): Promise<Answer> {
   try {
     const { data } = await client.request<Answer>({
+      baseURL: server,
       method: route.method,
       url: pathOf(route, { id }),
       params: query,
@@ -80,13 +82,10 @@ export async function refreshMe(): Promise<void> {
   if (me && token === useSession.getState().token) await rememberMe(me);
 }
 
-export async function signInWith({ token }: { token: string }): Promise<void> {
-  await beginSession(token, await send(call(authRoutes.me), { token }));
-}
-
 export async function signOut(): Promise<void> {
   const { token } = useSession.getState();
+  const server = apiUrl();
   await forgetSession();
   // Offline the server cannot be told, but this device no longer has the token.
-  await send(call(authRoutes.signOut), { token }).catch(() => undefined);
+  await send(call(authRoutes.signOut), { token, server }).catch(() => undefined);
 }

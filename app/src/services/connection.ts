@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
-import { apiUrl } from './api-url';
+import { apiUrl, choosesServer } from './api-url';
+import { useSession } from './session';
 
 const probeTimeout = 5000;
 const probeInterval = 3000;
@@ -9,14 +10,19 @@ const probeInterval = 3000;
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
 let probesStarted = 0;
 
+/** `other` is an answer from something else, such as a Wi-Fi network's sign-in page. */
+export const askHealth = (url: string): Promise<'ok' | 'unwell' | 'other' | 'silent'> =>
+  axios.get(`${url}/health`, { timeout: probeTimeout, validateStatus: null }).then(
+    ({ status, data }) => (status >= 500 ? 'unwell' : data?.status === 'ok' ? 'ok' : 'other'),
+    () => 'silent',
+  );
+
 /** Online means that our server answers, which on an office network needs no internet. */
 export async function probeConnection(): Promise<void> {
   const probe = ++probesStarted;
   clearTimeout(nextProbe);
-  const isOnline = await axios.get(`${apiUrl}/health`, { timeout: probeTimeout }).then(
-    ({ data }) => data?.status === 'ok',
-    () => false,
-  );
+  // A phone's Sign in stays usable, since it is where another server is named.
+  const isOnline = (choosesServer && !useSession.getState().token) || (await askHealth(apiUrl())) === 'ok';
   // A slow answer must not overrule a later probe's.
   if (probe !== probesStarted) return;
   onlineManager.setOnline(isOnline);

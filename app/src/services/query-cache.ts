@@ -3,20 +3,34 @@ import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { ApiError } from './api-error';
-import { userStorage, useSession, type Session } from './session';
+import { cacheKey, userStorage, useSession, type Session } from './session';
 
 const mostStoredCharacters = 1_000_000;
 export const freshFor = 1000;
 const storedFor = 14 * 24 * 60 * 60 * 1000;
 
-/** Changes with the user, and when they may see less than before. A cache from another scope is thrown away. */
-export const scopeOf = ({ me, narrowings }: Session): string =>
-  JSON.stringify(me && [Constants.expoConfig?.version, me.user_id, me.company.id, me.role, narrowings]);
+/** Changes with the user. A cache from another scope is thrown away. */
+export const scopeOf = ({ me }: Session): string =>
+  JSON.stringify(me && [Constants.expoConfig?.version, me.user_id, me.company.id, me.role]);
 
 export const isCurrentScope = (scope: string): boolean => scopeOf(useSession.getState()) === scope;
 
 export const createQueryClient = (): QueryClient =>
   new QueryClient({ defaultOptions: { queries: { retry: false, staleTime: freshFor, gcTime: storedFor } } });
+
+const isFromWiderAccess = ({ dataUpdatedAt }: { dataUpdatedAt: number }): boolean =>
+  dataUpdatedAt <= useSession.getState().narrowedAt;
+
+/**
+ * After a module is taken away, any answer may hold amounts that are now hidden. Those in view are replaced in place, so
+ * that an open form stays. One that cannot be replaced goes too.
+ */
+export async function dropWiderAnswers(client: QueryClient): Promise<void> {
+  await client.cancelQueries();
+  await client.resetQueries({ type: 'inactive' });
+  await client.invalidateQueries();
+  await client.resetQueries({ predicate: ({ state }) => state.data !== undefined && isFromWiderAccess(state) });
+}
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   typeof data === 'object' && data !== null && 'pageParams' in data;
@@ -24,7 +38,8 @@ const isPaged = (data: unknown): data is InfiniteData<unknown> =>
 /** Keeps the most recently loaded answers that fit, and only the first page of a long list. */
 function serializeRecent({ clientState, ...cache }: PersistedClient): string {
   let room = mostStoredCharacters;
-  const queries = [...clientState.queries]
+  const queries = clientState.queries
+    .filter(({ state }) => !isFromWiderAccess(state))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .flatMap(({ state, ...query }) => {
       const data = isPaged(state.data)
@@ -52,7 +67,7 @@ export function persistenceFor(scope: string): Omit<PersistQueryClientOptions, '
     buster: scope,
     maxAge: storedFor,
     persister: createAsyncStoragePersister({
-      key: 'cache',
+      key: cacheKey,
       storage: { ...userStorage, setItem },
       // Data arrives just as a screen is being drawn, and storing it can wait.
       serialize: (cache) => new Promise((resolve) => setTimeout(() => resolve(serializeRecent(cache)), 700)),

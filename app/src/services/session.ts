@@ -4,6 +4,7 @@ import { hiddenModules } from '@timesheet/domain/access/permissions';
 import { dayIn, dayNumber } from '@timesheet/domain/calendar/dates';
 import type { Me } from '@timesheet/domain/members/contract';
 import { create } from 'zustand';
+import { whileUnstacked } from './overlays';
 import { tokenStore } from './token-store';
 
 export interface Session {
@@ -11,14 +12,15 @@ export interface Session {
   me: Me | null;
   /** By how many days the server's today was ahead of this device's, for a device whose clock is wrong. */
   clockError: number;
-  /** How often a module has been taken away in this session. What was loaded before the last time is dropped. */
-  narrowings: number;
+  /** When a module was last taken away in this session. What was loaded until then is dropped. */
+  narrowedAt: number;
   /** Whether the server, rather than the user, ended the last session. */
   wasEnded: boolean;
 }
 
-const signedOut: Session = { token: null, me: null, clockError: 0, narrowings: 0, wasEnded: false };
+const signedOut: Session = { token: null, me: null, clockError: 0, narrowedAt: 0, wasEnded: false };
 const userPrefix = 'user/';
+export const cacheKey = 'cache';
 
 export const useSession = create<Session>(() => signedOut);
 
@@ -61,9 +63,12 @@ export async function rememberMe(fresh: Me): Promise<void> {
   const remembered = {
     me: replaceEqualDeep(known.me, fresh),
     clockError: dayNumber(fresh.today) - dayNumber(dayIn(fresh.company.time_zone, new Date())),
-    narrowings: known.narrowings + Number(isNarrower),
+    narrowedAt: isNarrower ? Date.now() : known.narrowedAt,
   };
-  useSession.setState(remembered);
+  if (isNarrower) {
+    await whileUnstacked(() => useSession.getState().token === known.token && useSession.setState(remembered));
+    await userStorage.removeItem(cacheKey);
+  } else useSession.setState(remembered);
   await userStorage.setItem('session', JSON.stringify(remembered));
 }
 
@@ -75,6 +80,6 @@ export async function beginSession(token: string, me: Me): Promise<void> {
 }
 
 export async function forgetSession({ wasEnded = false } = {}): Promise<void> {
-  useSession.setState({ ...signedOut, wasEnded });
+  await whileUnstacked(() => useSession.setState({ ...signedOut, wasEnded }));
   await Promise.all([tokenStore.clear(), wipeUserStorage()]);
 }

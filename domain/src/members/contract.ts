@@ -31,7 +31,6 @@ const someLevels = z
   )
   .partial();
 const allLevels = z.record(z.enum(modules), z.enum(levels));
-const token = z.object({ token: out.text });
 
 const company = z.object({
   id: out.id,
@@ -58,6 +57,8 @@ const me = z.object({
   currency_is_fixed: z.boolean().meta({ description: 'Whether the company has any amount yet' }),
 });
 
+const session = z.object({ token: out.text, me });
+
 const member = z.object({
   id: out.id,
   user_id: out.id.nullable(),
@@ -75,6 +76,7 @@ const memberWithCode = member.extend({ invite_code: out.text.nullable() });
 
 export type Company = z.output<typeof company>;
 export type Me = z.output<typeof me>;
+export type NewSession = z.output<typeof session>;
 export type Member = z.output<typeof member>;
 
 export const authRoutes = {
@@ -87,10 +89,11 @@ export const authRoutes = {
       email,
       password: newPassword,
       company_name: shortText.optional(),
+      owner_name: shortText.optional(),
       currency: currency.default('TRY'),
       time_zone: timeZone.default('Europe/Istanbul'),
     }),
-    response: token,
+    response: session,
     creates: true,
   }),
   signIn: route({
@@ -99,15 +102,15 @@ export const authRoutes = {
     summary: 'Sign in',
     access: 'public',
     body: z.strictObject({ email, password }),
-    response: token,
+    response: session,
   }),
   acceptInvite: route({
     method: 'POST',
     path: '/invites/accept',
     summary: 'Join a company with an invitation code, or set a forgotten password with a new code',
     access: 'public',
-    body: z.strictObject({ code: name, email, password: newPassword }),
-    response: token,
+    body: z.strictObject({ code: name, email, password: newPassword, delete_empty_company: z.boolean().optional() }),
+    response: session,
   }),
   signOut: route({ method: 'POST', path: '/auth/logout', summary: 'End this session', access: 'member' }),
   changePassword: route({
@@ -116,6 +119,13 @@ export const authRoutes = {
     summary: 'Change the password, which ends the other sessions',
     access: 'member',
     body: z.strictObject({ current_password: password, new_password: newPassword }),
+  }),
+  deleteLogin: route({
+    method: 'POST',
+    path: '/auth/delete',
+    summary: "Delete one's own login for good. The books stay",
+    access: 'member',
+    body: z.strictObject({ password }),
   }),
   me: route({ method: 'GET', path: '/me', summary: 'Read who is signed in', access: 'member', response: me }),
 };
@@ -136,6 +146,13 @@ export const companyRoutes = {
       tax_no: optionalText,
     }),
     response: company,
+  }),
+  remove: route({
+    method: 'POST',
+    path: '/company/delete',
+    summary: 'Delete the company for good, with all its data and logins',
+    access: 'owner',
+    body: z.strictObject({ password }),
   }),
 };
 

@@ -4,7 +4,10 @@ export const memberErrors = {
   invalid_time_zone: [400, 'This is not a known time zone.'],
   invalid_currency: [400, 'Use a three-letter currency code such as TRY.'],
   wrong_credentials: [401, 'The e-mail or password is wrong.'],
-  access_revoked: [401, 'Your access has been removed. Ask the owner for a new invitation.'],
+  access_revoked: [
+    401,
+    'Your access has been removed. Ask the owner to give it back, or join with a new invitation and this same password.',
+  ],
   wrong_password: [400, 'This password is wrong.'],
   wrong_code: [400, 'This code is not right. Check it, or ask the owner for a new one.'],
   code_used: [400, 'This code has been used. Sign in, or ask the owner for a new one.'],
@@ -16,4 +19,28 @@ export const memberErrors = {
   invite_not_accepted: [409, 'This invitation was never accepted. Make a new one.'],
   member_revoked: [409, 'This member has no access any more.'],
   currency_in_use: [409, 'The currency cannot change once there is an amount in it.'],
+  password_of_login: [
+    409,
+    'This e-mail already has a password: enter that one. If you forgot it, use another e-mail, or ask the owner who removed you to give your access back and make a password code.',
+  ],
+  member_here: [409, 'This e-mail already has access to this company. Sign in, or use another address.'],
+  member_elsewhere: [
+    409,
+    'This e-mail is in use at another company. Use another address, or first sign in and delete that login in Settings.',
+  ],
+  owns_empty_company: [409, 'Joining deletes your empty company, %{company}. Confirm that to go on.'],
+  member_rejoined: [
+    409,
+    'This person has joined again with a new invitation, here or at another company, so their old access cannot come back.',
+  ],
+  login_deleted: [409, 'This person has deleted their login. Invite them again.'],
+  person_deleted: [409, 'The person whom this login was for has been deleted.'],
+  owner_deletes_company: [409, "The owner's login is deleted only with the company."],
+  invalid_server: [400, "Enter the server's address, such as books.example.com."],
+  server_unreachable: [400, 'Nothing answers at this address. Check it, and your connection.'],
+  server_needs_https: [
+    400,
+    'Nothing answers at this address. Check it, and your connection. An installed app needs an address that starts with https.',
+  ],
+  not_our_server: [400, 'This address answers, but is not a Timesheet server. Ask the owner for the right one.'],
 } as const;

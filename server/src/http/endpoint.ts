@@ -4,6 +4,7 @@ import type { Database, Queries } from '../db/database';
 import type { PageRequest } from '../db/paging';
 import type { Relations } from '../db/relations';
 import type { Columns, Filter, RowOf, Table, ViewWith } from '../db/table';
+import type { KeyedRequest } from './idempotency';
 
 export interface MemberContext {
   /** The request's one transaction, under the member's policies. */
@@ -13,6 +14,7 @@ export interface MemberContext {
 
 export interface PublicContext {
   database: Database;
+  keyed?: KeyedRequest;
 }
 
 type ContextOf<R extends Route> = R['access'] extends 'public' ? PublicContext : MemberContext;

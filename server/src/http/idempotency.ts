@@ -4,6 +4,20 @@ import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { hashSecret } from '../members/secrets';
 
+/** What is stored of a request that has an `Idempotency-Key`. */
+export interface KeyedRequest {
+  keyHash: string;
+  requestHash: string;
+}
+
+export const keyedRequest = (key: string, route: Route, input: object): KeyedRequest => ({
+  keyHash: hashSecret(key),
+  // Keyed by the key, which is not stored, so that the hash gives away no password.
+  requestHash: createHmac('sha256', key)
+    .update(`${route.method} ${route.path} ${JSON.stringify(input)}`)
+    .digest('hex'),
+});
+
 /** Runs a write once for its key, and gives the first answer to every repeat. The company's lock queues repeats. */
 export async function onceForKey(
   db: Queries,
@@ -12,12 +26,7 @@ export async function onceForKey(
   input: object,
   write: () => Promise<string>,
 ): Promise<string> {
-  const keyHash = hashSecret(key);
-  // Keyed by the key, which is not stored, so that the hash gives away no password.
-  const requestHash = createHmac('sha256', key)
-    .update(`${route.method} ${route.path} ${JSON.stringify(input)}`)
-    .digest('hex');
-
+  const { keyHash, requestHash } = keyedRequest(key, route, input);
   const { first } = await db.one<{ first: string | null }>(
     sql`select recall_answer(${keyHash}, ${requestHash}) as first`,
   );

@@ -7,7 +7,7 @@ import type * as z from 'zod';
 import { asMember } from '../db/as-member';
 import type { Database } from '../db/database';
 import type { Endpoint } from './endpoint';
-import { onceForKey } from './idempotency';
+import { keyedRequest, onceForKey } from './idempotency';
 import { describeRoute } from './openapi';
 import { Refusal } from '../refusal';
 
@@ -40,7 +40,11 @@ async function answerTo(request: FastifyRequest, { route, handle }: Endpoint, da
       throw error;
     }
   };
-  if (route.access === 'public') return run({ ...inputOf(route, request), database });
+  const key = request.headers['idempotency-key'];
+  if (route.access === 'public') {
+    const input = inputOf(route, request);
+    return run({ ...input, database, keyed: key ? keyedRequest(String(key), route, input) : undefined });
+  }
 
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw new Refusal('not_signed_in');
@@ -49,7 +53,6 @@ async function answerTo(request: FastifyRequest, { route, handle }: Endpoint, da
   return asMember(database, token, mode, (db, caller) => {
     if (!allows(caller, route.access)) throw new Refusal('not_permitted');
     const input = inputOf(route, request);
-    const key = request.headers['idempotency-key'];
     const perform = (): Promise<string> => run({ ...input, db, caller });
     return mode === 'write' && key ? onceForKey(db, String(key), route, input, perform) : perform();
   });

@@ -3,10 +3,12 @@ import type { Received } from '@timesheet/domain/api/route';
 import type { authRoutes } from '@timesheet/domain/members/contract';
 import sql from 'sql-template-tag';
 import { inTransaction, type Database, type Queries } from '../db/database';
+import type { PublicContext } from '../http/endpoint';
+import type { KeyedRequest } from '../http/idempotency';
 import { Refusal } from '../refusal';
 import { hashCode, hashPassword, hashSecret, isPassword, newToken } from './secrets';
 
-type Body<Name extends 'signUp' | 'signIn' | 'acceptInvite'> = Received<(typeof authRoutes)[Name]>['body'];
+type Request<Name extends 'signUp' | 'signIn' | 'acceptInvite'> = Received<(typeof authRoutes)[Name]> & PublicContext;
 
 interface User {
   id: string;
@@ -41,42 +43,68 @@ async function provenUser(db: Queries, { user, passwordMatches }: Claim): Promis
 }
 
 /** An e-mail that is already known can be used again only with its password. */
-async function addOrProveUser(db: Queries, claim: Claim, passwordHash: string): Promise<string> {
+async function addOrProveUser(db: Queries, claim: Claim, passwordHash: string): Promise<string | undefined> {
   const added = await db.first<{ id: string }>(sql`
     insert into private.users (email, password_hash) values (${claim.email}, ${passwordHash})
     on conflict (email) do nothing returning id`);
-  const userId = added?.id ?? (await provenUser(db, claim));
-  if (!userId) throw Refusal.at('email', 'email_taken');
-  return userId;
+  return added?.id ?? provenUser(db, claim);
 }
 
-async function startSession(db: Queries, { company_id, member_id }: Membership): Promise<{ token: string }> {
+async function startSession(db: Queries, { company_id, member_id }: Membership): Promise<string> {
   const token = newToken();
   await db.run(sql`
     insert into private.sessions (token_hash, company_id, member_id) values (${hashSecret(token)}, ${company_id}, ${member_id})`);
-  return { token };
+  return token;
 }
 
-export async function signUp(database: Database, body: Body<'signUp'>): Promise<{ token: string }> {
+async function admittedBefore(db: Queries, claim: Claim, keyed: KeyedRequest): Promise<Membership | undefined> {
+  const userId = await provenUser(db, claim);
+  if (!userId) return undefined;
+  return db.first(sql`
+    select company_id, m.id as member_id from members m join private.answers a using (company_id, user_id)
+    where user_id = ${userId} and m.status = 'active' and a.key_hash = ${keyed.keyHash} and a.request_hash = ${keyed.requestHash}`);
+}
+
+/** Lets someone in once for an `Idempotency-Key`. No token is stored, so a repeat gets a new session instead. */
+async function admitOnce(
+  { database, keyed, body }: Request<'signUp' | 'acceptInvite'>,
+  admit: (db: Queries, claim: Claim, passwordHash: string) => Promise<Membership>,
+): Promise<string> {
   const [claim, passwordHash] = await Promise.all([
     checkClaim(database, body.email, body.password),
     hashPassword(body.password),
   ]);
   return inTransaction(database, async (db) => {
-    const userId = await addOrProveUser(db, claim, passwordHash);
-    const membership = await db.one<Membership>(sql`
-      with company as (
-        insert into companies (name, owner_id, currency, time_zone)
-        values (${body.company_name || body.email.replace(/@.*/, '')}, ${userId}, ${body.currency}, ${body.time_zone})
-        returning id, owner_id)
-      insert into members (company_id, user_id, role, status) select id, owner_id, 'owner', 'active' from company
-      returning company_id, id as member_id`);
+    const membership = (keyed && (await admittedBefore(db, claim, keyed))) ?? (await admit(db, claim, passwordHash));
+    if (keyed) {
+      await db.run(sql`
+        insert into private.answers (company_id, user_id, key_hash, request_hash, body, modules_seen)
+        select company_id, user_id, ${keyed.keyHash}, ${keyed.requestHash}, '', '{}' from members
+        where company_id = ${membership.company_id} and id = ${membership.member_id}
+        on conflict do nothing`);
+    }
     return startSession(db, membership);
   });
 }
 
-export async function signIn(database: Database, { email, password }: Body<'signIn'>): Promise<{ token: string }> {
-  const claim = await checkClaim(database, email, password);
+export function signUp(request: Request<'signUp'>): Promise<string> {
+  const { body } = request;
+  return admitOnce(request, async (db, claim, passwordHash) => {
+    const userId = await addOrProveUser(db, claim, passwordHash);
+    if (!userId) throw Refusal.at('email', 'email_taken');
+    return db.one<Membership>(sql`
+      with company as (
+        insert into companies (name, owner_id, currency, time_zone)
+        values (${body.company_name || body.email.replace(/@.*/, '')}, ${userId}, ${body.currency}, ${body.time_zone})
+        returning id, owner_id)
+      insert into members (company_id, user_id, name, role, status)
+      select id, owner_id, ${body.owner_name || null}, 'owner', 'active' from company
+      returning company_id, id as member_id`);
+  });
+}
+
+export async function signIn({ database, body }: Request<'signIn'>): Promise<string> {
+  const claim = await checkClaim(database, body.email, body.password);
   return inTransaction(database, async (db) => {
     const userId = await provenUser(db, claim);
     if (!userId) throw new Refusal('wrong_credentials');
@@ -95,25 +123,32 @@ export async function resetPassword(db: Queries, userId: string, passwordHash: s
     where m.user_id = ${userId} and m.status = 'active' and s.company_id = m.company_id and s.member_id = m.id`);
 }
 
-/** Frees someone who signed up by mistake to join their real company. */
-const removeEmptyCompany = (db: Queries, ownerId: string, joining: string): Promise<number> =>
-  db.run(sql`
-    delete from companies c
-    where owner_id = ${ownerId} and id <> ${joining}
+/** An e-mail has one company at a time. Someone who signed up by mistake may give theirs up while it is empty. */
+async function freeToJoin(db: Queries, userId: string, joining: string, mayDelete = false): Promise<void> {
+  const { company_id } =
+    (await db.first<{ company_id: string }>(sql`
+    select company_id from members where user_id = ${userId} and status = 'active'`)) ?? {};
+  if (!company_id) return;
+  if (company_id === joining) throw new Refusal('email_taken', { fields: { email: 'member_here' } });
+
+  await db.run(sql`select private.lock_company(${company_id})`);
+  const empty = await db.first<{ name: string }>(sql`
+    select name from companies c
+    where id = ${company_id} and owner_id = ${userId}
       and not exists (select from members where company_id = c.id and role <> 'owner' and user_id is not null
                       union all select from staff where company_id = c.id
                       union all select from cash_accounts where company_id = c.id
                       union all select from clients where company_id = c.id
                       union all select from contractors where company_id = c.id
                       union all select from notes where company_id = c.id)`);
+  if (!empty) throw new Refusal('email_taken', { fields: { email: 'member_elsewhere' } });
+  if (!mayDelete) throw new Refusal('owns_empty_company', { params: { company: empty.name } });
+  await db.run(sql`select private.erase_company(${company_id})`);
+}
 
-export async function acceptCode(database: Database, body: Body<'acceptInvite'>): Promise<{ token: string }> {
-  const [claim, passwordHash] = await Promise.all([
-    checkClaim(database, body.email, body.password),
-    hashPassword(body.password),
-  ]);
-  const codeHash = hashCode(body.code);
-  return inTransaction(database, async (db) => {
+export function acceptCode(request: Request<'acceptInvite'>): Promise<string> {
+  const codeHash = hashCode(request.body.code);
+  return admitOnce(request, async (db, claim, passwordHash) => {
     await db.run(sql`select private.lock_company(company_id) from private.codes where code_hash = ${codeHash}`);
     const code = await db.first<Membership & { used: boolean; expired: boolean; user_id: string | null }>(sql`
       select c.company_id, c.member_id, c.used, c.expires_at <= clock() as expired, m.user_id
@@ -126,12 +161,14 @@ export async function acceptCode(database: Database, body: Body<'acceptInvite'>)
       if (code.user_id !== claim.user?.id) throw Refusal.at('email', 'code_for_other_email');
       await resetPassword(db, code.user_id, passwordHash);
     } else {
+      // An invitation names nobody, so it must not let its holder take over a removed user's login.
       const userId = await addOrProveUser(db, claim, passwordHash);
-      await removeEmptyCompany(db, userId, code.company_id);
+      if (!userId) throw new Refusal('email_taken', { fields: { password: 'password_of_login' } });
+      await freeToJoin(db, userId, code.company_id, request.body.delete_empty_company);
       await db.run(sql`
         update members set user_id = ${userId}, status = 'active' where company_id = ${code.company_id} and id = ${code.member_id}`);
     }
     await db.run(sql`update private.codes set used = true where code_hash = ${codeHash}`);
-    return startSession(db, code);
+    return code;
   });
 }

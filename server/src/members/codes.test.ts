@@ -49,16 +49,26 @@ test('an e-mail joins another company only after revocation, and only with its p
   expect((await signIn(foreman.email)).body.code).toBe('access_revoked');
   expect((await accept(code, foreman.email, 'not their password')).body.code).toBe('email_taken');
   expect((await meOf(await accept(code, foreman.email))).company.id).toBe(second.me.company.id);
-  expect((await first.send('PATCH', `/members/${foreman.member.id}`, { status: 'active' })).status).toBe(409);
+  expect((await first.send('PATCH', `/members/${foreman.member.id}`, { status: 'active' })).body.code).toBe(
+    'member_rejoined',
+  );
 });
 
-test('joining removes a company that was made by mistake, but never one that has data', async () => {
+test('joining removes a company that was made by mistake only when asked, and never one that has data', async () => {
   const [owner, mistaken, established] = [await server.signUp(), await server.signUp(), await server.signUp()];
   await established.addAccount();
+  const code = await invite(owner);
+  const replace = ({ email }) =>
+    server.client().send('POST', '/invites/accept', { code, email, password, delete_empty_company: true });
 
-  expect((await accept(await invite(owner), established.email)).body.code).toBe('email_taken');
+  expect((await replace(established)).body.fields).toEqual({ email: 'member_elsewhere' });
   expect((await established.get('/cash-accounts')).items).toHaveLength(1);
-  expect((await meOf(await accept(await invite(owner), mistaken.email))).company.id).toBe(owner.me.company.id);
+  expect((await accept(code, mistaken.email)).body).toMatchObject({
+    code: 'owns_empty_company',
+    params: { company: 'Yıldız Yapı' },
+  });
+  expect((await mistaken.get('/me')).role).toBe('owner');
+  expect((await meOf(await replace(mistaken))).company.id).toBe(owner.me.company.id);
   expect(await server.asOwner(`select from companies where id = '${mistaken.me.company.id}'`)).toEqual([]);
 });
 
@@ -92,4 +102,45 @@ test('the owner can be neither revoked nor given a code', async () => {
   const [{ id }] = (await owner.get('/members')).items;
   expect((await owner.send('PATCH', `/members/${id}`, { status: 'revoked' })).body.code).toBe('owner_is_fixed');
   expect((await owner.send('POST', `/members/${id}/code`)).body.code).toBe('owner_is_fixed');
+});
+
+test('a removed user who is invited again is told which password to use, and the code still works', async () => {
+  const owner = await server.signUp();
+  const foreman = await owner.addSubuser({});
+  const code = await invite(owner);
+  expect((await accept(code, foreman.email)).body.fields).toEqual({ email: 'member_here' });
+  await revoke(owner, foreman);
+  expect((await accept(code, foreman.email, 'a new password')).body.fields).toEqual({ password: 'password_of_login' });
+  expect((await accept(code, foreman.email)).body.me.permissions.cash).toBe('view');
+  expect((await owner.send('PATCH', `/members/${foreman.member.id}`, { status: 'active' })).body.code).toBe(
+    'member_rejoined',
+  );
+});
+
+test('access cannot come back to a viewer whose person has been deleted', async () => {
+  const owner = await server.signUp();
+  const person = await owner.addStaff();
+  const viewer = await owner.addViewer(person);
+  await revoke(owner, viewer);
+  await owner.send('DELETE', `/staff/${person.id}`);
+  expect((await owner.send('PATCH', `/members/${viewer.member.id}`, { status: 'active' })).body.code).toBe(
+    'person_deleted',
+  );
+});
+
+test('signing up and joining can be repeated with their key, and with nothing less', async () => {
+  const send = (path, body, key) => server.client().send('POST', path, body, { 'idempotency-key': key });
+  const code = await invite(await server.signUp());
+  for (const [path, fields, refusal] of [
+    ['/auth/signup', { owner_name: 'Ayşe' }, 'email_taken'],
+    ['/invites/accept', { code }, 'code_used'],
+  ] as const) {
+    const body = { email: newEmail(), password, ...fields };
+    const [first, again] = await Promise.all([send(path, body, 'k'), send(path, body, 'k')]);
+    expect(again.status).toBe(first.status);
+    expect(await meOf(again)).toEqual(first.body.me);
+    expect((await send(path, body, 'another')).body.code).toBe(refusal);
+    expect((await send(path, { ...body, password: 'only a guess' }, 'k')).body.code).toBe(refusal);
+  }
+  expect(await server.asOwner(`select from members where name = 'Ayşe' and role = 'owner'`)).toHaveLength(1);
 });

@@ -1,5 +1,6 @@
-import { authRoutes, companyRoutes, memberRoutes, type Member } from '@timesheet/domain/members/contract';
+import { authRoutes, companyRoutes, memberRoutes, type Me, type Member } from '@timesheet/domain/members/contract';
 import sql from 'sql-template-tag';
+import type { Caller } from '../db/as-member';
 import type { Queries } from '../db/database';
 import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
@@ -15,12 +16,14 @@ async function withNewCode(db: Queries, id: string): Promise<Member & { invite_c
   return { ...(await members.get(db, id)), invite_code: code };
 }
 
+export const describeCaller = async (db: Queries, caller: Caller): Promise<Me> => ({
+  ...caller,
+  ...(await db.one<{ currency_is_fixed: boolean }>(sql`select currency_is_fixed()`)),
+  company: await companies.get(db, caller.company_id),
+});
+
 export const memberEndpoints: Endpoint[] = [
-  endpoint(authRoutes.me, async ({ db, caller }) => ({
-    ...caller,
-    ...(await db.one<{ currency_is_fixed: boolean }>(sql`select currency_is_fixed()`)),
-    company: await companies.get(db, caller.company_id),
-  })),
+  endpoint(authRoutes.me, ({ db, caller }) => describeCaller(db, caller)),
   endpoint(companyRoutes.update, ({ db, caller, body }) => companies.update(db, caller.company_id, body)),
 
   ...crudEndpoints(members, { list: memberRoutes.list }),

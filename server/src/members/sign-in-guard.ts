@@ -1,18 +1,19 @@
-import { authRoutes, email } from '@timesheet/domain/members/contract';
+import { authRoutes, companyRoutes, email } from '@timesheet/domain/members/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
 import { hashSecret } from './secrets';
 import { Throttle, type Attempt } from './throttle';
 
-const { signUp, signIn, acceptInvite, changePassword } = authRoutes;
+const { signUp, signIn, acceptInvite, changePassword, deleteLogin } = authRoutes;
+const memberPaths: string[] = [changePassword, deleteLogin, companyRoutes.remove].map(({ path }) => path);
 // Each of these tells whether a password or a code is right.
-const guardedPaths: string[] = [signUp, signIn, acceptInvite, changePassword].map(({ path }) => path);
+const guardedPaths: string[] = [signUp.path, signIn.path, acceptInvite.path, ...memberPaths];
 
 function attemptOf(kind: string, { ip, body, headers }: FastifyRequest): Attempt {
-  if (kind === changePassword.path) {
+  if (memberPaths.includes(kind)) {
     // Counted by session alone: a borrowed phone gets no more guesses by changing network.
     const session = hashSecret(headers.authorization?.split(' ').at(-1) ?? '');
-    return { kind, address: session, account: session };
+    return { kind: changePassword.path, address: session, account: session };
   }
   return { kind, address: ip, account: email.safeParse((body as { email?: unknown } | null)?.email).data ?? '' };
 }

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { SaveBar } from '@/components/form/SaveBar';
@@ -9,28 +8,23 @@ import { Screen, ScreenScroll } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
-import type { SaveForm } from '@/hooks/useSaveForm';
+import { choosesServer } from '@/services/api-url';
+import { ServerField } from './ServerField';
+import type { AuthForm } from './useAuthForm';
 
 const pageWidth = 440;
 
-interface Props<Values extends FieldValues> {
+interface Props {
   title: string;
   introduction: string;
-  form: SaveForm<Values>;
+  form: AuthForm;
   submitLabel: string;
   /** The other ways in. */
   links?: ReactNode;
   children: ReactNode;
 }
 
-export function AuthPage<Values extends FieldValues>({
-  title,
-  introduction,
-  form,
-  submitLabel,
-  links,
-  children,
-}: Props<Values>): ReactElement {
+export function AuthPage({ title, introduction, form, submitLabel, links, children }: Props): ReactElement {
   return (
     <Screen title={title} headerWidth={pageWidth + 2 * space.m}>
       <ScreenScroll>
@@ -42,6 +36,7 @@ export function AuthPage<Values extends FieldValues>({
             </Text>
           </Row>
           <Card style={styles.fields}>
+            {choosesServer && <ServerField form={form} />}
             {children}
             <SaveBar form={form} label={submitLabel} />
           </Card>

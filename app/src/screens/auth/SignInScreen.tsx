@@ -1,32 +1,33 @@
 import { authRoutes } from '@timesheet/domain/members/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { Column } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
-import { useSaveForm } from '@/hooks/useSaveForm';
 import type { ScreenProps } from '@/navigation/routes';
-import { call, signInWith } from '@/services/api';
+import { call } from '@/services/api';
 import { useSession } from '@/services/session';
 import { AuthPage } from './AuthPage';
+import { useAuthForm } from './useAuthForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useLocale();
   const wasEnded = useSession((session) => session.wasEnded);
-  const form = useSaveForm({
+  const [hasForgotten, setHasForgotten] = useState(false);
+  const form = useAuthForm({
     defaults: { email: '', password: '' },
     request: (body) => call(authRoutes.signIn, { body }),
-    onSaved: signInWith,
   });
   const links = (
     <Column>
       <Button look="tinted" label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
       <Button look="tinted" label={t('auth.haveCode')} onPress={() => navigation.navigate('Join')} />
-      <Text variant="caption" color="muted" align="center">
-        {t('auth.forgotPassword')}
-      </Text>
+      {hasForgotten ? (
+        <Notice message={`${t('auth.forgotAsMember')}\n\n${t('auth.forgotAsOwner')}`} />
+      ) : (
+        <Button look="plain" label={t('auth.forgot')} onPress={() => setHasForgotten(true)} />
+      )}
     </Column>
   );
   return (

@@ -1,22 +1,25 @@
 import { authRoutes } from '@timesheet/domain/members/contract';
-import { getCalendars } from 'expo-localization';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ChoiceField } from '@/components/form/ChoiceField';
+import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
 import { useLocale } from '@/hooks/useLocale';
-import { useSaveForm } from '@/hooks/useSaveForm';
-import { call, signInWith } from '@/services/api';
+import { call } from '@/services/api';
+import { deviceTimeZone, timeZoneOptions } from '@/utils/time-zones';
 import { AuthPage } from './AuthPage';
+import { useAuthForm } from './useAuthForm';
 
 const currencies = ['TRY', 'EUR', 'USD', 'GBP'].map((code) => ({ value: code, label: code }));
 
 export function SignUpScreen(): ReactElement {
   const { t } = useLocale();
-  const form = useSaveForm({
-    defaults: { company_name: '', email: '', password: '', currency: 'TRY' },
-    request: (values) =>
-      call(authRoutes.signUp, { body: { ...values, time_zone: getCalendars()[0].timeZone ?? undefined } }),
-    onSaved: signInWith,
+  const [asksZone, setAsksZone] = useState(false);
+  const [time_zone] = useState(deviceTimeZone);
+  const form = useAuthForm({
+    defaults: { company_name: '', currency: 'TRY', owner_name: '', email: '', password: '', time_zone },
+    request: (body) => call(authRoutes.signUp, { body }),
+    // The server may not know the name that this device has for its zone.
+    onRefused: ({ fields }) => fields.time_zone && setAsksZone(true),
   });
   return (
     <AuthPage
@@ -26,6 +29,15 @@ export function SignUpScreen(): ReactElement {
       submitLabel={t('auth.createCompany')}
     >
       <TextField form={form} name="company_name" kind="name" label={t('auth.companyName')} />
+      {/* Above the password, whose Enter key sends the form. */}
+      <ChoiceField
+        form={form}
+        name="currency"
+        label={t('auth.currency')}
+        hint={t('auth.currencyHint')}
+        choices={currencies}
+      />
+      <TextField form={form} name="owner_name" kind="name" label={t('members.yourName')} />
       <TextField form={form} name="email" kind="email" label={t('auth.email')} />
       <TextField
         form={form}
@@ -34,7 +46,14 @@ export function SignUpScreen(): ReactElement {
         label={t('auth.password')}
         hint={t('auth.passwordHint')}
       />
-      <ChoiceField form={form} name="currency" label={t('auth.currency')} choices={currencies} />
+      {asksZone && (
+        <PickField
+          form={form}
+          name="time_zone"
+          label={t('settings.company.timeZone')}
+          options={timeZoneOptions(time_zone)}
+        />
+      )}
     </AuthPage>
   );
 }

@@ -1,24 +1,15 @@
 import { companyRoutes, type Company } from '@timesheet/domain/members/contract';
-import { getCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
-import type { Option } from '@/components/overlays/PickerSheet';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { timeZones } from './time-zones';
+import { timeZoneOptions } from '@/utils/time-zones';
 
 type Values = Record<'name' | 'address' | 'phone' | 'tax_no' | 'time_zone', string>;
-
-/** The company's zone and the device's come first. */
-const timeZoneOptions = (current: string): Option[] =>
-  [...new Set([current, getCalendars()[0].timeZone ?? current, ...timeZones])].map((zone) => ({
-    value: zone,
-    label: zone.replaceAll('_', ' '),
-  }));
 
 export function CompanySheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useLocale();

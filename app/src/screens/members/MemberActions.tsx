@@ -6,10 +6,17 @@ import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { call } from '@/services/api';
 import { CodeSheet } from './CodeSheet';
-import { memberName, type MemberWithCode } from './describe-member';
+import { describeAccess, memberName, type MemberWithCode } from './describe-member';
+
+interface Props {
+  member: Member;
+  /** What the sheet around shows, saved or not. That is the access which is given back. */
+  shown?: { name: string; permissions: Member['permissions'] };
+  onStatusChanged(): void;
+}
 
 /** A new code, and taking access away or giving it back. */
-export function MemberActions({ member, onStatusChanged }: { member: Member; onStatusChanged(): void }): ReactElement {
+export function MemberActions({ member, shown, onStatusChanged }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const { run, canRun } = useAction();
@@ -19,11 +26,14 @@ export function MemberActions({ member, onStatusChanged }: { member: Member; onS
   const name = memberName(locale, member);
   const label = t(`members.change.${status}.action`);
   const isRevoked = status === 'revoked';
+  const change = isRevoked ? ({ ...shown, status: 'active' } as const) : ({ status: 'revoked' } as const);
+  const access = t('members.getsAccess', { access: describeAccess(locale, { ...member, ...shown }) });
+  const message = t(`members.change.${status}.message`, { name });
   const changeStatus = (): Promise<void> =>
-    run(call(memberRoutes.update, { id, body: { status: isRevoked ? 'active' : 'revoked', version } }), {
+    run(call(memberRoutes.update, { id, body: { ...change, version } }), {
       question: {
         title: t(`members.change.${status}.title`),
-        message: t(`members.change.${status}.message`, { name }),
+        message: isRevoked ? `${message} ${access}` : message,
         confirmLabel: label,
         destructive: !isRevoked,
       },

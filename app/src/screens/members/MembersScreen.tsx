@@ -28,7 +28,9 @@ const sections = [
 
 const roleIcons = { owner: 'star', subuser: 'key', staff_viewer: 'eye' } as const;
 
-const wasWithdrawn = (member: Member): boolean => member.status === 'revoked' && member.user_id === null;
+/** Access cannot come back to a withdrawn invitation or a deleted login, nor to someone who has joined again. */
+const isOver = ({ status, email }: Member, all: Member[]): boolean =>
+  status === 'revoked' && (email === null || all.some((other) => other.email === email && other.status === 'active'));
 
 function ViewerSheet({ member, onClose }: { member: Member; onClose(): void }): ReactElement {
   const locale = useLocale();
@@ -51,7 +53,7 @@ export function MembersScreen(): ReactElement {
   const [openId, setOpenId] = useState<string>();
   const [isInviting, setIsInviting] = useState(false);
 
-  const listed = query.data?.filter((member) => !wasWithdrawn(member)) ?? [];
+  const listed = query.data?.filter((member, _, all) => !isOver(member, all)) ?? [];
   const members = sortByName(listed, (member) => memberName(locale, member), locale.language);
   const opened = members.find(({ id }) => id === openId);
   const MemberSheet = sheets[opened?.role ?? 'subuser'];

@@ -1,6 +1,7 @@
 import { companyRoutes } from '@timesheet/domain/members/contract';
 import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
 import { Card, RowsCard, SectionTitle } from '@/components/Card';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { IconTile } from '@/components/Icon';
@@ -17,10 +18,11 @@ import { usePreferences } from '@/services/preferences';
 import { BooksSheet } from './BooksSheet';
 import { CompanySettings } from './CompanySettings';
 import { CompanySheet } from './CompanySheet';
+import { DeleteSheet } from './DeleteSheet';
 import { PasswordSheet } from './PasswordSheet';
 
 const themes = ['automatic', 'light', 'dark'] as const;
-const sheets = { company: CompanySheet, books: BooksSheet, password: PasswordSheet };
+const sheets = { company: CompanySheet, books: BooksSheet, password: PasswordSheet, delete: DeleteSheet };
 
 export function SettingsScreen(): ReactElement {
   const { t } = useLocale();
@@ -71,6 +73,12 @@ export function SettingsScreen(): ReactElement {
             onPress={askToSignOut}
           />
         </RowsCard>
+        <Button
+          look="plain"
+          tone="red"
+          label={t(`settings.delete.${isOwner ? 'company' : 'login'}.title`)}
+          onPress={() => setOpened('delete')}
+        />
         <Text variant="caption" color="muted" align="center">
           {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>

@@ -34,7 +34,8 @@ export function SubuserSheet({ member, onClose }: { member?: Member; onClose(): 
     bodyOf: ({ name, ...permissions }) => ({ role: 'subuser' as const, name, permissions }),
     onSaved: member ? onClose : setIssued,
   });
-  const chosenPreset = presetOf(useWatch({ control: form.control }) as Values);
+  const { name, ...permissions } = useWatch({ control: form.control }) as Values;
+  const chosenPreset = presetOf(permissions);
   const choices = levels.map((level) => ({ value: level, label: t(`members.levels.${level}`) }));
 
   function startFrom(preset: Preset): void {
@@ -54,7 +55,7 @@ export function SubuserSheet({ member, onClose }: { member?: Member; onClose(): 
       onClose={onClose}
     >
       {member && <MemberFacts member={member} />}
-      {member && <MemberActions member={member} onStatusChanged={onClose} />}
+      {member && <MemberActions member={member} shown={{ name, permissions }} onStatusChanged={onClose} />}
       <TextField form={form} name="name" kind="name" label={t('common.name')} hint={t('members.nameHint')} />
       <FieldFrame label={t('members.startFrom')}>
         <Row wrap>

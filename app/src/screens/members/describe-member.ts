@@ -1,6 +1,7 @@
 import { modules, type Permissions } from '@timesheet/domain/access/permissions';
 import { presets, type Preset } from '@timesheet/domain/access/presets';
 import type { Member } from '@timesheet/domain/members/contract';
+import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 
 /** `invite_code` is there only in the answer that made it, and is `null` when that answer is repeated. */
@@ -14,12 +15,19 @@ export const presetOf = (permissions: Permissions): Preset | undefined =>
 export const memberName = ({ t }: Locale, member: Member): string =>
   member.staff_name ?? member.name ?? member.email ?? t('members.unnamed');
 
-export function describeAccess({ t }: Locale, { role, permissions }: Member): string {
+export function describeAccess({ t }: Locale, { role, permissions }: Pick<Member, 'role' | 'permissions'>): string {
   if (role !== 'subuser') return t(`members.roles.${role}`);
   const preset = presetOf(permissions);
   if (preset) return t(`members.presets.${preset}`);
-  const open = modules.filter((module) => permissions[module] !== 'none');
-  return open.map((module) => t(`members.modules.${module}.name`)).join(', ') || t('members.noModules');
+  const byLevel = (['edit', 'view'] as const).map((level) => {
+    const names = modules
+      .filter((module) => permissions[module] === level)
+      .map((module) => t(`members.modules.${module}.name`));
+    return (
+      names.length > 0 && t('members.accessAt', { level: t(`members.levels.${level}`), modules: names.join(', ') })
+    );
+  });
+  return joinFacts(...byLevel) || t('members.noModules');
 }
 
 /** How long the member's unused code lasts, if there is one. */

@@ -39,7 +39,9 @@ test("an invitation's code goes to the share sheet", async () => {
   await press('Create invitation code');
   await press('Share');
   const code = screen.getByTestId('code').props.children;
-  expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(`^Yıldız Yapı invites you.*${code}$`) });
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringMatching(`^Yıldız Yapı invites you.* ${process.env.STAND_IN}/join#code=${code}$`),
+  });
 });
 
 test('the time zone is picked from a list that needs no help from the engine', async () => {

@@ -1,3 +1,6 @@
+import { zoneOfDevice } from '@timesheet/domain/calendar/dates';
+import { getCalendars } from 'expo-localization';
+
 // From the IANA time zone database, since Hermes has no `Intl.supportedValuesOf`.
 const placesByRegion = {
   Africa: `Abidjan Accra Addis_Ababa Algiers Asmara Bamako Bangui Banjul Bissau Blantyre Brazzaville Bujumbura
@@ -45,6 +48,15 @@ const placesByRegion = {
     Wake Wallis`,
 };
 
-export const timeZones: string[] = Object.entries(placesByRegion).flatMap(([region, places]) =>
+const timeZones: string[] = Object.entries(placesByRegion).flatMap(([region, places]) =>
   places.split(/\s+/).map((place) => `${region}/${place}`),
 );
+
+export const deviceTimeZone = (): string => zoneOfDevice(getCalendars()[0].timeZone, -new Date().getTimezoneOffset());
+
+/** The current zone and the device's come first. */
+export const timeZoneOptions = (current: string): { value: string; label: string }[] =>
+  [...new Set([current, deviceTimeZone(), ...timeZones])].map((zone) => ({
+    value: zone,
+    label: zone.replaceAll('_', ' '),
+  }));

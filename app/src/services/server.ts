@@ -1,0 +1,36 @@
+// Which firm's server a phone talks to.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ErrorCode } from '@timesheet/domain/api/errors';
+import { readServerAddress } from '@timesheet/domain/members/addresses';
+import { apiUrl, choosesServer, defaultUrl } from './api-url';
+import { askHealth } from './connection';
+import { preferencesKey, usePreferences } from './preferences';
+import { forgetSession } from './session';
+
+/** Nothing from one server may reach another, so the token, cache and drafts go before the address changes. */
+async function moveTo(url: string): Promise<void> {
+  const last = usePreferences.getState().server?.url ?? defaultUrl();
+  if (last !== url) {
+    await forgetSession();
+    await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key !== preferencesKey));
+  }
+  usePreferences.setState({ server: { url, isChosen: url !== defaultUrl() } });
+}
+
+/** At launch. A new build may name another server than the last one did. */
+export async function settleServer(): Promise<void> {
+  if (!choosesServer) return;
+  // A build that names none keeps the last one's.
+  await moveTo(apiUrl() || (usePreferences.getState().server?.url ?? ''));
+}
+
+/** Checks a typed address, and makes it the server. Otherwise gives what is wrong with it. */
+export async function connectTo(typed: string): Promise<ErrorCode | undefined> {
+  const url = readServerAddress(typed);
+  if (!url) return 'invalid_server';
+  const health = await askHealth(url);
+  if (health === 'silent') return url.startsWith('http:') && !__DEV__ ? 'server_needs_https' : 'server_unreachable';
+  if (health !== 'ok') return health === 'unwell' ? 'database_unavailable' : 'not_our_server';
+  await moveTo(url);
+  return undefined;
+}
