@@ -102,6 +102,10 @@ export const routeMatrix = {
     create: () => ({ name: 'A', daily_wage: '1', start_date: '2020-01-01' }),
     change: { daily_wage: '2', wage_from: '2021-01-01' },
   }),
+  'POST /staff/bulk': row(
+    edits('staff'),
+    sending(({ today }) => ({ staff: [{ name: 'Pasted', daily_wage: '1', start_date: today, opening_balance: '2' }] })),
+  ),
   ...crud('/staff-adjustments', 'adjustment', {
     readers: orViewer(sees('staff')),
     writers: edits('staff'),
@@ -211,6 +215,13 @@ export const routeMatrix = {
     create: ({ client }) => ({ name: 'A', client_id: client.id }),
     change: { status: 'done' },
   }),
+  'POST /work-items/bulk': row(
+    edits('taken'),
+    sending(({ project }) => ({
+      project_id: project.id,
+      items: [{ description: 'A', unit: 'm', quantity: '2', unit_price: '1' }],
+    })),
+  ),
   ...crud('/work-items', 'item', {
     readers: sees('taken', 'given'),
     writers: edits('taken'),
@@ -229,6 +240,7 @@ export const routeMatrix = {
     change: { body: 'B' },
   }),
 
+  'GET /closing-balances': row(sees('staff', 'given', 'taken', 'cash'), ({ today }) => ({ query: { date: today } })),
   'GET /staff/:id/statement': row(orViewer(sees('staff')), byId('viewed')),
   'GET /cash-accounts/:id/statement': row(sees('cash'), byId('account')),
   'GET /contractors/:id/statement': row(sees('given'), byId('contractor')),

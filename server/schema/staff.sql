@@ -23,6 +23,11 @@ call private.after_changes('staff_adjustments', 'guard_dates');
 call private.track('staff_adjustments', readers => '{staff}', editor => 'staff',
   shown => '{staff_id,date,kind,description}', decimals => '{amount}', hidden => '{effect}');
 
+-- Adding people is undone with the wages and opening balances that came with them.
+call private.undoable('staff', '{create}');
+call private.undoable('wages', '{create}', beside => 'staff');
+call private.undoable('staff_adjustments', '{create}', beside => 'staff');
+
 create function private.total_adjustments() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { edit, viewOrOwn } from '../access/permissions';
-import { day, description, fails, id, money, name, optionalText, out, signedMoney } from '../api/fields';
+import { bulkRows, day, description, fails, id, money, name, optionalText, out, signedMoney } from '../api/fields';
 import { changesTo, crudRoutes, idFilters, period, route } from '../api/route';
 import { iban } from './iban';
 
@@ -27,6 +27,9 @@ const personFields = {
   iban: iban.optional(),
 };
 
+export const newPerson = z.strictObject({ ...personFields, opening_balance: signedMoney.optional() });
+export type NewPerson = z.output<typeof newPerson>;
+
 export const staffRoutes = crudRoutes({
   path: '/staff',
   noun: 'a staff member',
@@ -34,8 +37,18 @@ export const staffRoutes = crudRoutes({
   writers: edit('staff'),
   row: person,
   filters: {},
-  create: z.strictObject({ ...personFields, opening_balance: signedMoney.optional() }),
+  create: newPerson,
   update: changesTo({ ...personFields, wage_from: day }),
+});
+
+export const addPeopleRoute = route({
+  method: 'POST',
+  path: '/staff/bulk',
+  summary: 'Add many staff members, all or nothing',
+  access: edit('staff'),
+  body: z.strictObject({ staff: bulkRows(newPerson) }),
+  response: z.object({ items: z.array(person), change_id: out.text.meta({ description: 'Undoes this save' }) }),
+  creates: true,
 });
 
 const wage = z.object({

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { edit, view } from '../access/permissions';
-import { day, fails, id, longText, money, name, optionalText, out, quantity, shortText } from '../api/fields';
+import { bulkRows, day, fails, id, longText, money, name, optionalText, out, quantity, shortText } from '../api/fields';
 import { changesTo, crudRoutes, idFilters, pageOf, paging, route } from '../api/route';
 
 const client = z.object({
@@ -88,6 +88,19 @@ export const workItemRoutes = crudRoutes({
   filters: idFilters('project_id'),
   create: z.strictObject({ project_id: id, ...workItemFields }),
   update: changesTo(workItemFields),
+});
+
+export const newWorkItem = z.strictObject(workItemFields);
+export type NewWorkItem = z.output<typeof newWorkItem>;
+
+export const addItemsRoute = route({
+  method: 'POST',
+  path: '/work-items/bulk',
+  summary: 'Add many work items to a project in the given order, all or nothing',
+  access: edit('taken'),
+  body: z.strictObject({ project_id: id, items: bulkRows(newWorkItem) }),
+  response: z.object({ items: z.array(workItem), change_id: out.text.meta({ description: 'Undoes this save' }) }),
+  creates: true,
 });
 
 const offerLetter = z.object({

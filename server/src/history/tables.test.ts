@@ -84,9 +84,7 @@ test('an edit made before a column was added is undone, and the column keeps its
   });
 });
 
-test('one rule a table makes a save undoable, and what was built on it since is never taken along', async () => {
-  await server.asOwner(`call private.undoable('staff', '{create}'); call private.undoable('wages', '{create}');
-                        call private.undoable('staff_adjustments', '{create}')`);
+test('adding a person can be undone, and what was built on it since is never taken along', async () => {
   const owner = await server.signUp();
   const undo = async ({ id }) => (await owner.send('POST', '/history/undo', { change_id: id })).body;
   await owner.addStaff({ opening_balance: '500' });

@@ -1,11 +1,11 @@
-import { signOf } from '@timesheet/domain/money/decimal';
-import { adjustmentRoutes, staffRoutes, wageRoutes, type Wage } from '@timesheet/domain/staff/contract';
+import { addPeopleRoute, adjustmentRoutes, staffRoutes, wageRoutes, type Wage } from '@timesheet/domain/staff/contract';
 import { defaultWageDate } from '@timesheet/domain/staff/rules';
 import sql from 'sql-template-tag';
 import { latestDateFirst } from '../db/paging';
 import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { Refusal } from '../refusal';
+import { addPeople } from './add-people';
 import { changeWage, reprice } from './wages';
 
 const staff = new Table(staffRoutes.list, 'staff', 'staff_rows');
@@ -19,17 +19,11 @@ export const staffEndpoints: Endpoint[] = [
   ...crudEndpoints(wages, wageRoutes),
   ...crudEndpoints(adjustments, adjustmentRoutes),
 
-  endpoint(create, async ({ db, body: { daily_wage, opening_balance, ...person } }) => {
-    const id = await staff.insert(db, person);
-    await wages.insert(db, { staff_id: id, from_date: person.start_date, amount: daily_wage });
-    if (opening_balance && signOf(opening_balance) !== 0) {
-      // It stands at the start date, or at the nearest day that may be written.
-      await db.run(sql`
-        insert into staff_adjustments (staff_id, date, kind, amount)
-        select ${id}, least(greatest(${person.start_date}::date, closed_through + 1), today()), 'opening', ${opening_balance}
-        from companies`);
-    }
-    return staff.get(db, id);
+  endpoint(create, async ({ db, body }) => staff.get(db, String((await addPeople(db, [body])).ids[0]))),
+
+  endpoint(addPeopleRoute, async ({ db, body }) => {
+    const { ids, change_id } = await addPeople(db, body.staff);
+    return { items: await staff.getMany(db, ids), change_id };
   }),
 
   endpoint(update, async ({ db, caller, id, body: { daily_wage, wage_from, ...changes } }) => {

@@ -1,7 +1,9 @@
+import { closingBalancesRoute } from '@timesheet/domain/statements/closing-balances';
 import { bookRoutes, statementRoutes as routes } from '@timesheet/domain/statements/contract';
 import { readStanding } from '../given/standing';
 import { endpoint, type Endpoint } from '../http/endpoint';
 import { accountBook, clientBook, contractorBook, projectBook, staffBook } from './books';
+import { readClosingBalances } from './closing-balances';
 import { readMatchedTotals, readStatement } from './statement';
 
 export const statementEndpoints: Endpoint[] = [
@@ -14,4 +16,7 @@ export const statementEndpoints: Endpoint[] = [
   })),
   endpoint(routes.client, ({ db, id, query }) => readStatement(db, clientBook(id), query)),
   endpoint(routes.project, ({ db, id, query }) => readStatement(db, projectBook(id), query)),
+  endpoint(closingBalancesRoute, ({ db, caller, query }) =>
+    readClosingBalances(db, caller, query.date ?? caller.today),
+  ),
 ];
