@@ -10,6 +10,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { call } from '@/services/api';
+import { ContactFields } from './ContactFields';
 import { NameField } from './NameField';
 
 export function AddPersonSheet({ onClose }: { onClose(saved?: Person): void }): ReactElement {
@@ -18,7 +19,15 @@ export function AddPersonSheet({ onClose }: { onClose(saved?: Person): void }): 
   const [added, setAdded] = useState<Person>();
 
   const form = useSaveForm({
-    defaults: { name: '', daily_wage: '', start_date: useToday(), opening_balance: '', active: true },
+    defaults: {
+      name: '',
+      daily_wage: '',
+      start_date: useToday(),
+      opening_balance: '',
+      active: true,
+      phone: '',
+      iban: '',
+    },
     request: ({ opening_balance, ...person }) =>
       call(staffRoutes.create, { body: { ...person, opening_balance: opening_balance || undefined } }),
     onSaved: (person) => (staysOpen ? startNext(person) : onClose(person)),
@@ -28,7 +37,7 @@ export function AddPersonSheet({ onClose }: { onClose(saved?: Person): void }): 
   function startNext(person: Person): void {
     setAdded(person);
     form.setFocus('name');
-    form.reset({ ...form.getValues(), name: '', opening_balance: '' }, { keepFieldsRef: true });
+    form.reset({ ...form.getValues(), name: '', opening_balance: '', phone: '', iban: '' }, { keepFieldsRef: true });
   }
 
   return (
@@ -46,6 +55,7 @@ export function AddPersonSheet({ onClose }: { onClose(saved?: Person): void }): 
         label={t('adjustmentKinds.opening')}
         hint={t('staff.openingHint')}
       />
+      <ContactFields form={form} folded />
       <CheckField form={form} name="active" label={t('staff.active')} />
       <CheckRow label={t('staff.addAnother')} checked={staysOpen} onChange={setStaysOpen} />
     </FormSheet>

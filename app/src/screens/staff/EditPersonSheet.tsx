@@ -1,5 +1,6 @@
 import type { Day, Period } from '@timesheet/domain/calendar/dates';
 import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
+import { groupIban } from '@timesheet/domain/staff/iban';
 import { defaultWageDate, periodOfChange, wageOn } from '@timesheet/domain/staff/rules';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -13,6 +14,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { showToast } from '@/services/overlays';
+import { ContactFields } from './ContactFields';
 import { NameField } from './NameField';
 import { CorrectionNotice, NewWageNotice } from './WageNotices';
 import { periodToReprice, useWages } from './wages';
@@ -26,6 +28,8 @@ interface Props {
 }
 
 interface Values extends Pick<Person, 'name' | 'start_date' | 'active'> {
+  phone: string;
+  iban: string;
   daily_wage: string;
   /** The wage as it was when the form was filled. */
   saved_wage: string;
@@ -33,9 +37,10 @@ interface Values extends Pick<Person, 'name' | 'start_date' | 'active'> {
   wage_from: Day | null;
 }
 
-function valuesOf({ name, start_date, active, daily_wage }: Person): Values {
+function valuesOf({ name, start_date, active, daily_wage, phone, iban }: Person): Values {
   const wage = daily_wage ?? '';
-  return { name, start_date, active, daily_wage: wage, saved_wage: wage, change: 'new', wage_from: null };
+  const contacts = { phone: phone ?? '', iban: iban ? groupIban(iban) : '' };
+  return { name, start_date, active, ...contacts, daily_wage: wage, saved_wage: wage, change: 'new', wage_from: null };
 }
 
 export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props): ReactElement {
@@ -56,8 +61,8 @@ export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props):
     row: person,
     valuesOf: (row = person) => valuesOf(row),
     bodyOf(values) {
-      const { name, daily_wage, start_date, active } = values;
-      return { name, daily_wage, start_date, active, wage_from: wageDateOf(values) };
+      const { name, daily_wage, start_date, active, phone, iban } = values;
+      return { name, daily_wage, start_date, active, phone, iban, wage_from: wageDateOf(values) };
     },
     async onSaved() {
       const from = wageDateOf(form.getValues());
@@ -107,6 +112,7 @@ export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props):
         </>
       )}
       <DateField form={form} name="start_date" label={t('staff.startDate')} future />
+      <ContactFields form={form} />
       <CheckField form={form} name="active" label={t('staff.active')} hint={t('staff.activeHint')} />
     </FormSheet>
   );

@@ -1,5 +1,6 @@
 import { zero } from '@timesheet/domain/money/decimal';
 import type { Person, Wage } from '@timesheet/domain/staff/contract';
+import { groupIban } from '@timesheet/domain/staff/iban';
 import { wageOn } from '@timesheet/domain/staff/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { BalanceCard } from '@/components/BalanceCard';
@@ -33,7 +34,8 @@ export function PersonCard({ person, action, children }: Props): ReactElement {
       ? current !== coming && dated('perDaySince', current)
       : t('staff.perDay', { wage: money(person.daily_wage ?? zero) }),
   );
-  const caption = [present, coming && dated('perDayFrom', coming)].filter(Boolean).join('\n');
+  const contacts = joinFacts(person.phone, person.iban && groupIban(person.iban));
+  const caption = [present, coming && dated('perDayFrom', coming), contacts].filter(Boolean).join('\n');
   return (
     <BalanceCard kind="staff_payment" balance={person.balance ?? zero} caption={caption} action={action}>
       {children}
