@@ -15,9 +15,25 @@ update history set topic = entity || case entity when 'cash_movements' then ':' 
                and earlier.change_id < history.change_id);
 alter table history alter column topic set not null;
 
--- By topic, so that a member never waits for the rows that they may not see to be passed over.
-create index history_of_topic on history (company_id, topic, change_id, seq);
-create index history_of_deletions on history (company_id, topic, change_id, seq) where action = 'delete';
+-- What each statement of a change did, in sum. A page finds and counts changes here, without reading their rows.
+create table history_parts (
+  company_id uuid not null,
+  change_id bigint not null,
+  -- Its first two rows.
+  first_seqs bigint[] not null,
+  entity text not null,
+  topic text not null,
+  action text not null,
+  row_count int not null
+);
+insert into history_parts
+select company_id, change_id, (array_agg(seq order by seq))[1:2], entity, topic, action, count(*)
+from history group by company_id, change_id, entity, topic, action;
+create index on history_parts (company_id, change_id);
+-- By topic, so that a member never waits for the changes that they may not see to be passed over.
+create index on history_parts (company_id, topic, change_id);
+create index on history_parts (company_id, topic, change_id) where action = 'delete';
+
 create index history_following on history (company_id, follows) where follows is not null;
 
 -- The people and accounts that each history row is about. `needs` is the module that may know of the tie, if not all may.

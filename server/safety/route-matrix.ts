@@ -247,15 +247,18 @@ export const routeMatrix = {
   'GET /clients/:id/statement': row(sees('taken'), byId('client')),
   'GET /taken-projects/:id/statement': row(sees('taken'), byId('project')),
 
+  'GET /project-costs': row(sees('taken')),
+  'GET /project-costs/lines': row(both(sees('taken'), sees('staff')), ({ project }) => ({ query: { project_id: project.id, part: 'labour' } })),
+
   'GET /history': row(seesHistory),
   'GET /history/changes': row(seesHistory),
-  'POST /history/undo': row(
+  ...Object.fromEntries(['POST /history/undo', 'POST /history/undo/preview'].map((route) => [route, row(
     paysStaff,
     sending(async (scene) => ({
       change_id: (await scene.owner.post('/cash-movements/bulk', { movements: [payment(scene)] })).change_id,
     })),
     { namesRow: true },
-  ),
+  )])),
 };
 
 export function sendSample(api, route, { id, query, body }, headers?) {

@@ -56,6 +56,7 @@ const matrix = {
   }),
   ...each('private.named_movements private.movement_lines private.all_lines private.my_lines', {}),
   ...each('history history_rows', { select: seesHistory }),
+  history_parts: { select: seesHistory },
   history_subjects: { select: sees('timesheet', 'staff', 'cash') },
   ...each('private.tracked_tables private.tracked_columns private.undo_rules private.topics private.first_names', {}),
   ...each(

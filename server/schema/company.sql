@@ -45,5 +45,5 @@ create trigger guard_currency before update on companies for each row when (new.
 call private.track('companies', readers => '{timesheet,staff,cash,given,taken}', editor => null,
   shown => '{name,currency,time_zone,closed_through,address,phone,tax_no}', hidden => '{owner_id}');
 -- A company's history holds its edits alone.
-drop trigger record_history_insert on companies;
-drop trigger record_history_delete on companies;
+drop trigger record_companies_insert on companies;
+drop trigger record_companies_delete on companies;

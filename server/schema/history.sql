@@ -12,6 +12,8 @@ end $$;
 
 -- Not `= any`, which would become a condition on the topic index and send each search to the end of its topic.
 call private.protect('history', $$array[topic] <@ (select my_topics())$$);
+call private.protect('history_parts', $$array[topic] <@ (select my_topics())$$);
+grant select (company_id, change_id, first_seqs, entity, topic, action, row_count) on history_parts to timesheet_runtime;
 call private.protect('history_subjects', $$array[topic] <@ (select my_topics())
                                            and (needs is null or needs = any ((select my_modules('view'))::text[]))$$);
 -- `before` and `after` hold wages and accounts, so they are read through a view that masks them.

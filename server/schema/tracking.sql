@@ -16,63 +16,59 @@ create function party_module(kind text) returns text language sql immutable
 return case when kind in ('staff_payment', 'staff') then 'staff' when kind in ('contractor_payment', 'contractor') then 'given'
             when kind in ('collection', 'project') then 'taken' else 'cash' end;
 
-create function private.record_history() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
+-- Writes the trigger function that records a table's changes. It is the table's own, so that it reads the kind, person and
+-- account from their columns rather than parsing each row's JSON again.
+create procedure private.keep_history(tracked private.tracked_tables) language plpgsql as $$
 declare
-  change constant bigint := current_change();
-  author constant uuid := my_user_id();
-  undone constant bigint := private.undoing();
-  kind text;
-  person text;
-  account text;
-  companies uuid[];
-  ids uuid[];
-  befores json[];
-  afters json[];
+  side constant text := format(
+    '(select company_id, id, to_json(r) as content, concat_ws('':'', %L, %s) as topic, %s::uuid as person, %s::uuid as account from %%s r)',
+    tracked.entity, coalesce(tracked.kind_column, 'null'), coalesce(tracked.person_column, 'null'), coalesce(tracked.account_column, 'null'));
+  follows constant text := '(select h.change_id from history h
+    where h.company_id = w.company_id and h.row_id >= w.id and (h.row_id, h.change_id) < (w.id, change)
+    order by h.row_id desc, h.change_id desc limit 1)';
+  recording constant text := $recording$
+    with written as (
+      select *, nextval('save_order') as seq
+      from (%s) w (company_id, id, before, after, topic, person, account, former_topic, former_person, former_account)
+    ), added as (
+      insert into history (company_id, change_id, seq, user_id, undoes, entity, row_id, action, before, after, topic, former_topic, follows)
+      select company_id, change, seq, author, undone, tg_table_name, id, deed, before, after, topic, former_topic, %s from written w
+    ), subjects as (
+      -- A payment that an edit moves to another person or account stands in the history of both.
+      insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
+      select company_id, subject.id, topic, change, seq, deed, subject.needs
+      from written, lateral (values (person, null), (account, 'cash'), (former_person, 'staff'), (former_account, 'cash')) subject (id, needs)
+      where subject.id is not null
+    )
+    insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
+    select company_id, change, (array_agg(seq order by seq))[1:2], tg_table_name, topic, deed, count(*)
+    from written group by company_id, topic
+  $recording$;
+  no_former constant text := 'null::text, null::uuid, null::uuid';
 begin
-  if tg_op = 'INSERT' then
-    select array_agg(n.company_id), array_agg(n.id), array_agg(to_json(n)) into companies, ids, afters from new_rows n;
-  elsif tg_op = 'DELETE' then
-    select array_agg(o.company_id), array_agg(o.id), array_agg(to_json(o)) into companies, ids, befores from old_rows o;
-  else
-    -- Pairs the rows by grouping: a cached join plan made for one row would crawl on thousands.
-    select array_agg(company_id), array_agg(id), array_agg(before::json), array_agg(after::json)
-    into companies, ids, befores, afters
-    from (select company_id, id, max(before) as before, max(after) as after
-          from (select o.company_id, o.id, to_json(o)::text as before, null as after from old_rows o
-                union all
-                select n.company_id, n.id, null, to_json(n)::text from new_rows n) sides
-          group by company_id, id) pairs
-    where before::jsonb - 'version' <> after::jsonb - 'version';
-  end if;
-  if ids is null then return null; end if;
-
-  select kind_column, person_column, account_column into kind, person, account
-  from private.tracked_tables where entity = tg_table_name;
-  with added as (
-    insert into history (company_id, change_id, user_id, undoes, entity, row_id, action, before, after, topic, former_topic, follows)
-    select r.company_id, change, author, undone, tg_table_name, r.id,
-           case tg_op when 'INSERT' then 'create' else lower(tg_op) end, r.before, r.after,
-           concat_ws(':', tg_table_name, coalesce(r.after, r.before) ->> kind),
-           case when tg_op = 'UPDATE' and r.before ->> kind is distinct from r.after ->> kind
-                then concat_ws(':', tg_table_name, r.before ->> kind) end,
-           case when tg_op = 'INSERT' then undone
-                else (select h.change_id from history h
-                      where h.company_id = r.company_id and h.row_id >= r.id and (h.row_id, h.change_id) < (r.id, change)
-                      order by h.row_id desc, h.change_id desc limit 1) end
-    from unnest(companies, ids, befores, afters) r (company_id, id, before, after)
-    returning *
-  )
-  -- A payment that an edit moves to another person or account stands in the history of both.
-  insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
-  select company_id, subject.id::uuid, topic, change_id, seq, action, subject.needs
-  from added,
-       lateral (values (coalesce(after, before) ->> person, null), (coalesce(after, before) ->> account, 'cash'),
-                       (case action when 'update' then nullif(before ->> person, after ->> person) end, 'staff'),
-                       (case action when 'update' then nullif(before ->> account, after ->> account) end, 'cash'))
-               subject (id, needs)
-  where subject.id is not null;
-  return null;
+  execute format($function$
+    create function private.record_%s() returns trigger
+    language plpgsql security definer set search_path = public, pg_temp as $body$
+    declare
+      change constant bigint := current_change();
+      author constant uuid := my_user_id();
+      undone constant bigint := private.undoing();
+      deed constant text := case tg_op when 'INSERT' then 'create' else lower(tg_op) end;
+    begin
+      case tg_op when 'INSERT' then %s; when 'DELETE' then %s; else %s; end case;
+      return null;
+    end $body$
+  $function$, tracked.entity,
+    format(recording, format('select company_id, id, null::json, content, topic, person, account, %s from %s n', no_former, format(side, 'new_rows')), 'undone'),
+    format(recording, format('select company_id, id, content, null::json, topic, person, account, %s from %s o', no_former, format(side, 'old_rows')), follows),
+    -- A full join is never a nested loop, which a plan made for one row would choose and then crawl through on thousands.
+    format(recording, format($pairs$
+      select * from (
+        select company_id, id, o.content as before, n.content as after, n.topic, n.person, n.account,
+               nullif(o.topic, n.topic), nullif(o.person, n.person), nullif(o.account, n.account)
+        from %s o full join %s n using (company_id, id) offset 0) pairs
+      where before::jsonb - 'version' <> after::jsonb - 'version'$pairs$, format(side, 'old_rows'), format(side, 'new_rows')), follows));
+  call private.after_changes(tracked.entity::regclass, 'record_' || tracked.entity);
 end $$;
 
 -- Lets Undo take back these actions on a table's rows, with edit on `editor`, which is by default the table's own.
@@ -95,6 +91,8 @@ create procedure private.track(target regclass, readers text[], editor text, sho
                                hidden text[] default '{}', masked jsonb default '{}', named_for text[] default null,
                                kind_column text default null, kinds text[] default '{}', party_reads boolean default false)
 language plpgsql as $$
+declare
+  tracked private.tracked_tables;
 begin
   insert into private.tracked_columns (entity, name, form, needs, points_at)
   select target, name, form, masked ->> name,
@@ -115,10 +113,11 @@ begin
   )
   select target, readers, editor, coalesce(named_for, readers), kind_column, kinds, party_reads,
          (select name from links where points_at = 'staff'), (select name from links where points_at = 'cash_accounts'),
-         (select max(cardinality(path)) from parents);
+         (select max(cardinality(path)) from parents)
+  returning * into tracked;
 
   call private.undoable(target, '{delete}');
-  call private.after_changes(target, 'record_history');
+  call private.keep_history(tracked);
 end $$;
 
 create view private.topics as

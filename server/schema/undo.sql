@@ -12,10 +12,14 @@ begin
   return query
     select wanted, (
       with sorts as (
-        select distinct h.entity, h.action, h.topic, h.former_topic,
-               case h.action when 'update' then array(select name from unnest(watched) name
-                                                      where h.before ->> name is distinct from h.after ->> name) end as changed
-        from history h where h.company_id = company and h.change_id = wanted
+        select p.entity, p.action, p.topic, edit.former_topic, edit.changed
+        from (select distinct entity, action, topic from history_parts where company_id = company and change_id = wanted) p
+        left join lateral (
+          select distinct h.former_topic,
+                 array(select name from unnest(watched) name where h.before ->> name is distinct from h.after ->> name) as changed
+          from history h
+          where p.action = 'update' and h.company_id = company and h.change_id = wanted and h.topic = p.topic and h.action = p.action
+        ) edit on true
       )
       select case
         when count(*) = 0 then 'not_found'

@@ -7,8 +7,8 @@ import {
   type CostPart,
   type ProjectCosts,
 } from '@timesheet/domain/costs/contract';
-import sql, { raw, type Sql } from 'sql-template-tag';
-import { latestDateFirst, oldestFirst, pageOf } from '../db/paging';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
+import { latestDateFirst, oldestFirst, pageOf, readCursor } from '../db/paging';
 import { endpoint, type Endpoint } from '../http/endpoint';
 import { Refusal } from '../refusal';
 
@@ -19,12 +19,15 @@ const holds = (column: string, value: string | undefined): Sql =>
 
 const staffName = sql`(select name from staff s where s.id = staff_id) as name`;
 
-const daysOn = (project: string, column: string): Sql => sql`
+// Each branch has its own limit, or every day of the project would be sorted and priced for one page.
+const daysOn = ({ project_id, limit, cursor }: LinesQuery, column: string): Sql => sql`
   select id, date, seq, staff_id as party_id, ${staffName}, coalesce(note, '') as description,
          (select share.amount
           from priced_entries p, entry_shares(p.project_id, p.second_project_id, p.day_type, p.overtime_hours, p.amount) share
-          where p.id = e.id and ${holds('share.project_id', project)}) as amount
-  from timesheet_entries e where ${holds(column, project)}`;
+          where p.id = e.id and ${holds('share.project_id', project_id)}) as amount
+  from (select id, date, seq, staff_id, note from timesheet_entries
+        where ${holds(column, project_id)} and ${cursor ? sql`(date, seq) < (${join(readCursor(cursor, latestDateFirst))})` : sql`true`}
+        order by date desc, seq desc limit ${limit + 1}) e`;
 
 const bonuses = sql`
   select id, date, seq, staff_id, ${staffName}, description, effect from staff_adjustments where kind <> 'opening'`;
@@ -34,8 +37,8 @@ const movements = (kind: string, amount: string, { project_id, category }: Lines
   where kind = '${raw(kind)}' and ${holds('project_id', project_id)} and ${holds('category', category)}`;
 
 const linesOf: Record<CostPart, (query: LinesQuery) => Sql> = {
-  labour: ({ project_id }) =>
-    sql`${daysOn(project_id, 'project_id')} union all ${project_id === 'none' ? bonuses : daysOn(project_id, 'second_project_id')}`,
+  labour: (query) =>
+    sql`${daysOn(query, 'project_id')} union all ${query.project_id === 'none' ? bonuses : daysOn(query, 'second_project_id')}`,
   contractors: ({ project_id }) => sql`
     select id, date, seq, contractor_id as party_id, (select name from contractors c where c.id = contractor_id) as name,
            description, agreed_amount as amount

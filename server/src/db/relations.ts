@@ -22,6 +22,7 @@ export interface Relations {
   given_project_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'agreed' | 'paid' | 'balance' | 'left_to_pay' | 'paid_ahead' | 'done' | 'retention' | 'due' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'first_jobs' | 'status' | 'seq';
   given_totals: 'company_id' | 'id' | 'contractor_id' | 'project_id' | 'agreed' | 'paid' | 'balance' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'payments' | 'seq' | 'left_to_pay' | 'paid_ahead' | 'progress' | 'done' | 'retention';
   history: 'company_id' | 'change_id' | 'seq' | 'at' | 'user_id' | 'entity' | 'row_id' | 'action' | 'before' | 'after' | 'undoes' | 'topic' | 'former_topic' | 'follows';
+  history_parts: 'company_id' | 'change_id' | 'first_seqs' | 'entity' | 'topic' | 'action' | 'row_count';
   history_rows: 'id' | 'change_id' | 'seq' | 'at' | 'changed_by' | 'changed_by_name' | 'entity' | 'row_id' | 'action' | 'undoes' | 'before' | 'after' | 'names';
   history_subjects: 'company_id' | 'subject_id' | 'topic' | 'change_id' | 'seq' | 'action' | 'needs';
   job_totals: 'company_id' | 'assignment_id' | 'paid' | 'left_to_pay' | 'progress' | 'done' | 'retention';

@@ -3,7 +3,15 @@ import { historyEntities, type Change, type ChangePart, type HistoryRow } from '
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { newestFirst, readCursor, type PageRequest } from '../db/paging';
-import { endOfHistory, keysBefore, rowsOfChange, type HistoryFilter } from './filters';
+import {
+  endOfHistory,
+  keysBefore,
+  partsOfChange,
+  picksWholeParts,
+  rowsOfChange,
+  wholeChangesBefore,
+  type HistoryFilter,
+} from './filters';
 import { rowsAt } from './rows';
 
 interface CountedPart extends Omit<ChangePart, 'rows'> {
@@ -11,24 +19,32 @@ interface CountedPart extends Omit<ChangePart, 'rows'> {
   first_seqs: string[];
 }
 
-/** Steps from each change to the one before, so that a large save costs one step. */
 async function changesBefore(db: Queries, filter: HistoryFilter, before: string, most: number): Promise<string[]> {
-  const found = await db.all<{ id: string }>(sql`
+  // The walk steps from each change to the one before, so that a large save costs one step.
+  const walk = sql`
     with recursive walked (id) as (
       select ${before}::bigint
       union all
       select earlier.change_id from walked, lateral (${keysBefore(filter, [sql`walked.id`, '0'], 1)}) earlier
     )
-    select id from walked offset 1 limit ${most}`);
-  return found.map(({ id }) => id);
+    select id as change_id from walked offset 1 limit ${most}`;
+  const isDirect = picksWholeParts(filter) && !filter.change_id;
+  const found = await db.all<{ change_id: string }>(
+    isDirect ? wholeChangesBefore(filter, sql`${before}::bigint`, most) : walk,
+  );
+  return found.map(({ change_id }) => change_id);
 }
 
 function partsOf(db: Queries, changeIds: string[], filter: HistoryFilter): Promise<CountedPart[]> {
+  const counted = picksWholeParts(filter)
+    ? sql`select entity, action, seq, case when seq = first_seqs[1] then row_count end as row_count
+          from (${partsOfChange(filter, sql`change`)}) parts, unnest(first_seqs) seq`
+    : sql`select entity, action, seq, 1 as row_count from (${rowsOfChange(filter, sql`change`)}) picked`;
   return db.all(sql`
     select change as change_id, part.*
     from unnest(${changeIds}::bigint[]) change,
-         lateral (select entity, action, count(*)::int, (array_agg(seq order by seq))[1:2]::text[] as first_seqs
-                  from (${rowsOfChange(filter, sql`change`)}) picked group by entity, action) part
+         lateral (select entity, action, sum(row_count)::int as count, (array_agg(seq order by seq))[1:2]::text[] as first_seqs
+                  from (${counted}) counted group by entity, action) part
     order by array_position(${historyEntities}::text[], part.entity), part.action`);
 }
 

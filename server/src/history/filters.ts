@@ -48,12 +48,34 @@ export function rowsOfChange(filter: HistoryFilter, change: Sql | string): Sql {
   return sql`select h.change_id, h.seq, h.entity, h.action from history h where h.change_id = ${change} and ${picked}`;
 }
 
+/** Whether a filter picks whole parts of changes, so that `history_parts` can answer for it. */
+export const picksWholeParts = (filter: HistoryFilter): boolean => !filter.rowIds && subjectsOf(filter).length === 0;
+
+export const partsOfChange = (filter: HistoryFilter, change: Sql): Sql => sql`
+  select * from history_parts h
+  where h.change_id = ${change} and ${allOf(filter.entity && sql`h.entity = ${filter.entity}`, deletions(filter))}`;
+
+const boundsOf = ({ from, to }: HistoryFilter): { start: Sql; end: Sql } => ({
+  start: from ? sql`(select first_change_of(${from}))` : sql`0`,
+  end: to ? sql`(select first_change_of(${to}::date + 1))` : sql`${endOfHistory}::bigint`,
+});
+
+/** The `change_id` of the newest changes before one, for a filter that picks whole parts. */
+export function wholeChangesBefore(filter: HistoryFilter, before: Sql, most: number): Sql {
+  const { start, end } = boundsOf(filter);
+  return sql`
+    select distinct latest.change_id from unnest(${topicsOf(filter)}) wanted, lateral (
+      select distinct h.topic, h.change_id from history_parts h
+      where h.topic >= wanted and (h.topic, h.change_id) < (wanted, least(${before}, ${end})) and ${deletions(filter)}
+      order by h.topic desc, h.change_id desc limit ${most}) latest
+    where latest.change_id >= ${start} order by latest.change_id desc limit ${most}`;
+}
+
 /** The `change_id` and `seq` of the newest rows before a place. Each filter reads the index that suits it. */
 export function keysBefore(filter: HistoryFilter, [change, seq]: Place, most: number): Sql {
-  const { rowIds, change_id, entity, from, to } = filter;
+  const { rowIds, change_id, entity } = filter;
   const [subject, ...others] = subjectsOf(filter);
-  const end = to ? sql`(select first_change_of(${to}::date + 1))` : sql`${endOfHistory}::bigint`;
-  const start = from ? sql`(select first_change_of(${from}))` : sql`0`;
+  const { start, end } = boundsOf(filter);
   const place = sql`least(${change}::bigint, ${end}), case when ${change}::bigint < ${end} then ${seq}::bigint else 0 end`;
   const newest = (rows: Sql): Sql => sql`
     select change_id, seq from (${rows}) found where change_id >= ${start}
@@ -76,7 +98,14 @@ export function keysBefore(filter: HistoryFilter, [change, seq]: Place, most: nu
     const picked = allOf(entity && sql`h.entity = ${entity}`, ...subjectsOf(filter).map(isAbout));
     return newestOfEach(sql`${rowIds}::uuid[]`, sql`history`, sql`h.row_id`, picked);
   }
-  if (!subject) return newestOfEach(topicsOf(filter), sql`history`, sql`h.topic`, allOf());
+  if (!subject) {
+    // One more change, since the one that the place is in may have no row left.
+    return sql`
+      select latest.* from (${wholeChangesBefore(filter, sql`${change}::bigint + 1`, most + 1)}) changes, lateral (
+        select change_id, seq from (${rowsOfChange(filter, sql`changes.change_id`)}) h
+        where (change_id, seq) < (${place}) order by seq desc limit ${most}) latest
+      order by changes.change_id desc, latest.seq desc limit ${most}`;
+  }
   const about = allOf(sql`h.subject_id = ${subject}`, ...others.map(isAbout));
   return newestOfEach(topicsOf(filter), sql`history_subjects`, sql`h.topic`, about);
 }
