@@ -1,4 +1,5 @@
 import { authRoutes } from '@timesheet/domain/members/contract';
+import { usualCurrencies } from '@timesheet/domain/money/currencies';
 import { useState, type ReactElement } from 'react';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { PickField } from '@/components/form/PickField';
@@ -9,7 +10,7 @@ import { deviceTimeZone, timeZoneOptions } from '@/utils/time-zones';
 import { AuthPage } from './AuthPage';
 import { useAuthForm } from './useAuthForm';
 
-const currencies = ['TRY', 'EUR', 'USD', 'GBP'].map((code) => ({ value: code, label: code }));
+const currencies = usualCurrencies.map((code) => ({ value: code, label: code }));
 
 export function SignUpScreen(): ReactElement {
   const { t } = useLocale();

@@ -1,5 +1,7 @@
 import { companyRoutes, type Company } from '@timesheet/domain/members/contract';
+import { usualCurrencies } from '@timesheet/domain/money/currencies';
 import type { ReactElement } from 'react';
+import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
@@ -9,20 +11,21 @@ import { useMe } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { timeZoneOptions } from '@/utils/time-zones';
 
-type Values = Record<'name' | 'address' | 'phone' | 'tax_no' | 'time_zone', string>;
+type Values = Record<'name' | 'address' | 'phone' | 'tax_no' | 'time_zone' | 'currency', string>;
 
 export function CompanySheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useLocale();
-  const { company } = useMe();
+  const { company, currency_is_fixed } = useMe();
   const form = useRecordForm({
     routes: { update: companyRoutes.update },
     row: company,
-    valuesOf: ({ name, address, phone, tax_no, time_zone }: Company = company): Values => ({
+    valuesOf: ({ name, address, phone, tax_no, time_zone, currency }: Company = company): Values => ({
       name,
       address: address ?? '',
       phone: phone ?? '',
       tax_no: tax_no ?? '',
       time_zone,
+      currency,
     }),
     bodyOf: (values) => values,
     onSaved: onClose,
@@ -34,6 +37,15 @@ export function CompanySheet({ onClose }: { onClose(): void }): ReactElement {
       <TextField form={form} name="address" label={t('settings.company.address')} />
       <TextField form={form} name="phone" kind="phone" label={t('common.phone')} />
       <TextField form={form} name="tax_no" label={t('settings.company.taxNo')} />
+      {(!currency_is_fixed || form.getValues('currency') !== company.currency) && (
+        <ChoiceField
+          form={form}
+          name="currency"
+          label={t('auth.currency')}
+          hint={t('settings.company.currencyHint')}
+          choices={[...new Set([...usualCurrencies, company.currency])].map((code) => ({ value: code, label: code }))}
+        />
+      )}
       <PickField
         form={form}
         name="time_zone"
