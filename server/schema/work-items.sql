@@ -5,6 +5,7 @@ grant select (company_id, id, project_id, description, unit, quantity, date, add
 call private.keep_versions('work_items');
 call private.track('work_items', readers => '{taken}', editor => 'taken', named_for => '{taken,given}',
   shown => '{project_id,description,unit,date}', decimals => '{quantity,unit_price,total}', hidden => '{added_on}');
+call private.undoable('work_items', '{create}');
 
 -- Read only through statements. Shown in no history, since the item's own row tells the change.
 alter table work_item_revisions enable row level security;
