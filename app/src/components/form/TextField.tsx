@@ -39,7 +39,6 @@ export function TextField<Values extends FieldValues>({
   return (
     <FieldFrame {...frame}>
       <View>
-        {' '}
         <Input
           {...kinds[kind]}
           {...(isSecret && { secureTextEntry: !isShown, contentStyle: styles.beforeButton })}
