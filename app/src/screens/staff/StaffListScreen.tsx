@@ -13,6 +13,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useNavigate } from '@/navigation/useNavigate';
+import { usePasteSheet } from '@/screens/paste';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
 import { AddPersonSheet } from './AddPersonSheet';
@@ -26,6 +27,7 @@ export function StaffListScreen(): ReactElement {
   const [group, setGroup] = useState<'active' | 'inactive'>('active');
   const [isAdding, setIsAdding] = useState(false);
   const add = useCan(staffRoutes.create.access) && { label: t('staff.add'), onPress: () => setIsAdding(true) };
+  const paste = usePasteSheet();
 
   // A search looks through everyone, since who has left is often what the searcher does not know.
   const inactiveCount = people.filter(({ active }) => !active).length;
@@ -51,7 +53,14 @@ export function StaffListScreen(): ReactElement {
   return (
     <Screen
       title={t('tabs.staff')}
-      actions={add && <IconButton icon="add" {...add} />}
+      actions={
+        add && (
+          <>
+            {people.length > 0 && <IconButton icon="clipboard-outline" {...paste.action} />}
+            <IconButton icon="add" {...add} />
+          </>
+        )
+      }
       footer={
         people.length > 0 &&
         canOpen('PayDay') && <Button icon="cash-outline" label={t('payDay.title')} onPress={() => open('PayDay')} />
@@ -64,13 +73,17 @@ export function StaffListScreen(): ReactElement {
         renderRow={(person) => <PersonRow person={person} onPress={() => open('Person', { id: person.id })} />}
         search={search}
         empty={
-          <EmptyState
-            icon="people"
-            message={t(people.length > 0 ? 'staff.nobodyActive' : 'staff.empty')}
-            action={add && { ...add, label: t(people.length > 0 ? 'common.add' : 'staff.addFirst') }}
-          />
+          <>
+            <EmptyState
+              icon="people"
+              message={t(people.length > 0 ? 'staff.nobodyActive' : 'staff.empty')}
+              action={add && { ...add, label: t(people.length > 0 ? 'common.add' : 'staff.addFirst') }}
+            />
+            {add && people.length === 0 && <Button look="plain" icon="clipboard-outline" {...paste.action} />}
+          </>
         }
       />
+      {paste.sheet}
       {isAdding && (
         <AddPersonSheet
           onClose={(saved) => {

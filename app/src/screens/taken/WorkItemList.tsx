@@ -10,6 +10,7 @@ import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useNavigate } from '@/navigation/useNavigate';
+import { usePasteSheet } from '@/screens/paste';
 import { call } from '@/services/api';
 import { OfferLettersSheet } from './OfferLettersSheet';
 import { WorkItemRow } from './WorkItemRow';
@@ -23,6 +24,7 @@ export function WorkItemList({ project, header }: { project: Project; header: Re
   const items = useAll(call(workItemRoutes.list, { query: { project_id: project.id } }));
   const [opened, setOpened] = useState<{ id?: string }>();
   const [showsLetters, setShowsLetters] = useState(false);
+  const paste = usePasteSheet(project.id);
 
   return (
     <>
@@ -50,6 +52,7 @@ export function WorkItemList({ project, header }: { project: Project; header: Re
                 onPress={() => setShowsLetters(true)}
                 style={styles.button}
               />
+              {canEdit && <Button look="tinted" icon="clipboard-outline" {...paste.action} style={styles.button} />}
             </Row>
           </>
         }
@@ -68,6 +71,7 @@ export function WorkItemList({ project, header }: { project: Project; header: Re
         empty={<EmptyState icon="list-outline" tone="indigo" message={t('taken.noItems')} />}
       />
       {opened && <WorkItemSheet projectId={project.id} id={opened.id} onClose={() => setOpened(undefined)} />}
+      {paste.sheet}
       {showsLetters && (
         <OfferLettersSheet project={project} hasItems={!!items.data?.length} onClose={() => setShowsLetters(false)} />
       )}

@@ -1,0 +1,103 @@
+import type { Choices } from '@timesheet/domain/paste/choices';
+import { readList } from '@timesheet/domain/paste/read-list';
+import { isTooLarge } from '@timesheet/domain/paste/split';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { Input } from '@/components/form/Input';
+import { SaveBar } from '@/components/form/SaveBar';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useLocale } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useMe';
+import { useSave } from '@/hooks/useSave';
+import { showToast } from '@/services/overlays';
+import { Preview } from './Preview';
+import type { Target } from './target';
+
+interface Props<Field extends string, Row> {
+  target: Target<Field, Row>;
+  onClose(): void;
+}
+
+export function PasteSheet<Field extends string, Row>({ target, onClose }: Props<Field, Row>): ReactElement {
+  const { t, money, language } = useLocale();
+  const today = useToday();
+  const saver = useSave();
+  const { undoAction } = useAction();
+  const [text, setText] = useState('');
+  const [wasTooLarge, setWasTooLarge] = useState(false);
+  const [choices, setChoices] = useState<Choices<Field>>({});
+  const mayDiscard = useDiscardGuard(() => text.trim() !== '', saver);
+
+  // Typing in a long list does not wait for it to be read again.
+  const readText = useDeferredValue(text);
+  const { kind, savedNames } = target;
+  const read = useMemo(
+    () => readList(readText, kind, { language, today, savedNames, choices }),
+    [readText, kind, language, today, savedNames, choices],
+  );
+  const refusal = wasTooLarge ? 'too_large' : typeof read === 'string' && read;
+  const list = typeof read === 'object' && read.columns.length > 0 ? read : undefined;
+  const toSave = text === readText && !refusal ? list?.toSave : undefined;
+  const counted = (count: number): string => t(`paste.count.${target.name}`, { count });
+
+  // The box itself would freeze on such a text, so it keeps what it had.
+  function change(next: string): void {
+    const isRefused = isTooLarge(next);
+    setWasTooLarge(isRefused);
+    if (!isRefused) setText(next);
+  }
+
+  function submit(): void {
+    if (!toSave) return;
+    void saver.save(target.request(toSave), {
+      onSaved({ items, change_id }) {
+        onClose();
+        showToast({ message: t('paste.added', { what: counted(items.length) }), action: undoAction(change_id) });
+      },
+    });
+  }
+
+  async function close(): Promise<void> {
+    if (await mayDiscard()) onClose();
+  }
+
+  const total = list?.totals[0]?.total;
+  const summary = total ? { title: money(total), caption: counted(list.count) } : undefined;
+  return (
+    <Sheet
+      title={t('paste.title')}
+      onClose={close}
+      footer={<SaveBar form={{ saver, submit }} disabled={!toSave} summary={summary} />}
+    >
+      <FieldFrame
+        label={t('paste.rows')}
+        hint={list ? undefined : t(`paste.hints.${target.name}`)}
+        error={refusal ? t(`paste.refused.${refusal}`) : undefined}
+      >
+        <Input
+          multiline
+          autoFocus
+          autoCorrect={false}
+          autoCapitalize="none"
+          spellCheck={false}
+          aria-label={t('paste.rows')}
+          value={text}
+          onChangeText={change}
+          error={!!refusal}
+          contentStyle={styles.box}
+        />
+      </FieldFrame>
+      {list && (
+        <Preview
+          {...{ target, list, choices }}
+          onChoose={(name, more) => setChoices((former) => ({ ...former, [name]: { ...former[name], ...more } }))}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ box: { height: 128, paddingTop: 12, paddingBottom: 12 } });

@@ -1,0 +1,1 @@
+export { usePasteSheet } from './usePasteSheet';

@@ -1,0 +1,64 @@
+import Papa from 'papaparse';
+import { limits } from '../api/fields';
+
+/** A row that holds something. */
+export interface Line {
+  /** As the spreadsheet counts it, from the first row that was copied. */
+  number: number;
+  cells: string[];
+}
+
+// The comma is last, since it also stands inside numbers and names.
+const delimiters = ['\t', ';', '|', ','];
+/** Leaves room for titles, totals and empty rows around the most that can be saved. */
+const mostLines = limits.bulkRows * 3;
+const mostColumns = 100;
+
+export const isTooLarge = (text: string): boolean =>
+  text.length > limits.bodyBytes || new TextEncoder().encode(text).length > limits.bodyBytes;
+
+/** Papa Parse's own guess is misled by title rows and decimal commas. */
+function delimiterOf(text: string): string {
+  const lines = text
+    .slice(0, 50_000)
+    .replace(/(^|[\t;|,] *)"[^"\t]*(?:""[^"\t]*)*"/gm, '$1')
+    .split('\n');
+  const counts = delimiters.map((delimiter) => lines.filter((line) => line.includes(delimiter)).length);
+  return delimiters[counts.findIndex((count) => count * 2 > Math.max(...counts))] ?? '\t';
+}
+
+/** A spreadsheet copies `"A" block` and a ditto mark as they are, and such a quote would swallow the rows after it. */
+function withStrayQuotesEscaped(text: string, delimiter: string): string {
+  const inside = delimiter === '\t' ? '[^"\\t]*' : '[^"]*';
+  const quoted = `"${inside}(?:""${inside})*"|"[^"\\n]*"`;
+  const cell = new RegExp(`(^|[${delimiter}]) *(?:(${quoted}) *(?=[${delimiter}]|$)|("[^${delimiter}\\n]*))`, 'gm');
+  return text.replace(
+    cell,
+    (_, before: string, whole: string | undefined, stray: string) =>
+      before + (whole ?? `"${stray.replaceAll('"', '""')}"`),
+  );
+}
+
+const tidy = (cell: string): string =>
+  cell
+    .replace(/[\u200b\u200e\u200f\u2060\ufeff]|(?![\n\t])\p{Cc}/gu, '')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim()
+    // How a CSV file keeps leading zeros.
+    .replace(/^="(.*)"$|^'(?=[\d+])/, '$1')
+    .normalize();
+
+/** What a spreadsheet or a CSV file's text puts on the clipboard. Nothing if it has too many rows. */
+export function splitLines(pasted: string): Line[] | undefined {
+  const text = pasted.replace(/^\ufeff?(sep=.(?=[\r\n]))?/, '').replace(/\r\r\n|\r\n?/g, '\n');
+  const delimiter = delimiterOf(text);
+  const { data, meta } = Papa.parse<string[]>(withStrayQuotesEscaped(text, delimiter).trimEnd(), {
+    delimiter,
+    newline: '\n',
+    preview: mostLines,
+  });
+  if (meta.truncated) return undefined;
+  return data
+    .map((cells, index) => ({ number: index + 1, cells: cells.slice(0, mostColumns).map(tidy) }))
+    .filter(({ cells }) => cells.some(Boolean));
+}
