@@ -86,9 +86,9 @@ test('the PDF and the workbook hold each day and the money from brought forward 
   for (const part of ['Yıldız Yapı', 'March 2024', '+2×2', 'Signature']) expect(text).toContain(part);
 
   const [days, overtime] = readWorkbook(await exportAs(app, 'Excel'));
-  const figures = [1.5, 2, 1000, 2000, 100, 700, 2400, 400, 2000, null];
-  expect(rowOf(days, '=Şükrü').slice(1)).toEqual([1, 0.5, null, 0, ...Array(27).fill(null), ...figures]);
-  expect(rowOf(days, 'Total').slice(32)).toEqual(figures);
+  const money = [1000, 2000, 100, 700, 2400, 400, 2000, null];
+  expect(rowOf(days, '=Şükrü').slice(1)).toEqual([1, 0.5, null, 0, ...Array(27).fill(null), 1.5, 2, 2, 1000, ...money]);
+  expect(rowOf(days, 'Total').slice(32)).toEqual([1.5, 2, null, null, ...money]);
   expect(rowOf(overtime, '=Şükrü').slice(1)).toEqual([2, ...Array(30).fill(null), 2]);
 });
 
@@ -97,10 +97,10 @@ test("a project's export has only what was earned on it, and a foreman's has no 
   await app.open(owner, march);
   await app.pick('Project', 'Block A');
   const [ofProject] = readWorkbook(await exportAs(app, 'Excel'));
-  expect(rowOf(ofProject, 'Name').slice(32)).toEqual(['Days', 'OT (h)', 'Earned']);
-  expect(rowOf(ofProject, 'Total').slice(32)).toEqual([1, 2, 1500]);
+  expect(rowOf(ofProject, 'Name').slice(32)).toEqual(['Days', 'OT (h)', 'Overtime rate', 'Daily wage', 'Earned']);
+  expect(rowOf(ofProject, 'Total').slice(32)).toEqual([1, 2, null, null, 1500]);
 
   await app.open(await owner.addSubuser({ timesheet: 'view', export: 'view' }), march);
   const [ofForeman] = readWorkbook(await exportAs(app, 'Excel'));
-  expect(rowOf(ofForeman, 'Name').slice(32)).toEqual(['Days', 'OT (h)', 'Signature']);
+  expect(rowOf(ofForeman, 'Name').slice(32)).toEqual(['Days', 'OT (h)', 'Overtime rate', 'Signature']);
 });

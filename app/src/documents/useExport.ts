@@ -7,7 +7,8 @@ import { showToast } from '@/services/overlays';
 import { deliver } from './deliver';
 import type { Document, Format } from './document';
 
-export type BuildDocument = (format: Format) => Promise<Document> | Document;
+/** Gives nothing if the user has cancelled. */
+export type BuildDocument = (format: Format) => Promise<Document | undefined> | Document;
 
 interface Exporter {
   /** Builds the file and hands it over: a download on the web, the share sheet on a phone. A failure shows as a toast. */
@@ -30,7 +31,8 @@ export function useExport(): Exporter {
     isUnderWay.current = true;
     setBusyWith(format);
     try {
-      await deliver({ ...(await build(format)), company, today, locale }, format);
+      const document = await build(format);
+      if (document) await deliver({ ...document, company, today, locale }, format);
     } catch (error) {
       const isRefusal = error instanceof ApiError && !error.isIndefinite;
       showToast({

@@ -31,6 +31,7 @@ export type ScreenParams = {
   Clients: undefined;
   Client: Detail;
   Notes: undefined;
+  Workbook: undefined;
   History: Optional<{ row_id: string }>;
   Members: undefined;
   Settings: undefined;
@@ -86,6 +87,11 @@ export const places: Record<ScreenName, Place> = {
   Clients: { path: 'clients', tab: 'more', access: view('taken') },
   Client: { path: 'clients/:id', tab: 'more', access: view('taken') },
   Notes: { path: 'notes', tab: 'more', access: view('notes') },
+  Workbook: {
+    path: 'workbook',
+    tab: 'more',
+    access: { allOf: [view('export'), view('timesheet', 'staff', 'cash', 'given', 'taken')] },
+  },
   History: { path: 'history', tab: 'more', access: historyRoutes.changes.access },
   Members: { path: 'users', tab: 'more', access: 'owner' },
   Settings: { path: 'settings', tab: 'more', access: 'member' },

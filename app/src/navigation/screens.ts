@@ -11,6 +11,7 @@ import * as payDay from '@/screens/pay-day/screens';
 import * as staff from '@/screens/staff/screens';
 import * as taken from '@/screens/taken/screens';
 import * as timesheet from '@/screens/timesheet/screens';
+import * as workbook from '@/screens/workbook/screens';
 import type { ScreenName, ScreenProps } from './routes';
 
 /** Each folder's `screens.ts` exports its screens under their names in `ScreenParams`. */
@@ -24,6 +25,7 @@ export const screens: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   ...given,
   ...taken,
   ...notes,
+  ...workbook,
   ...history,
   ...members,
   ...more,

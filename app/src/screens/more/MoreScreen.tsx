@@ -17,6 +17,7 @@ const groups = [
   ],
   [
     { name: 'Notes', icon: 'document-text', tone: 'green' },
+    { name: 'Workbook', icon: 'grid', tone: 'green' },
     { name: 'History', icon: 'time', tone: 'blue' },
     { name: 'Members', icon: 'key', tone: 'blue' },
     { name: 'Settings', icon: 'settings', tone: 'grey' },

@@ -1,4 +1,5 @@
 import { daysOf, periodOfMonth, weekdayOf } from '@timesheet/domain/calendar/dates';
+import { timesheetRoutes, type Entry } from '@timesheet/domain/timesheet/contract';
 import {
   moneyColumns,
   monthTotals,
@@ -8,74 +9,130 @@ import {
 } from '@timesheet/domain/timesheet/month-sheet';
 import { daySymbols, dayValues, type Mark } from '@timesheet/domain/timesheet/rules';
 import { sortByName } from '@timesheet/domain/text/search';
-import type { Cell, Column, Document, Format, Table } from '@/documents/document';
+import type { Cell, Column, Document, Format, Table, ValueType } from '@/documents/document';
+import { wordCell } from '@/documents/wording';
+import { call, sendForAllPages } from '@/services/api';
 import { wordPeriod } from '@/utils/periods';
 import type { Locale } from '@/utils/locale';
+import { daysTable } from './days-table';
 
 function printedMark({ quantity }: Locale, { day_type, overtime_hours, overtime_rate }: Mark): string {
   const rate = overtime_rate > 1 ? `×${overtime_rate}` : '';
   return daySymbols[day_type] + (overtime_hours > 0 ? `\n+${quantity(overtime_hours)}${rate}` : '');
 }
 
-/** On paper a day's overtime stands under its mark. A workbook keeps both as numbers, on a sheet each. */
-export function monthDocument(locale: Locale, sheet: MonthSheet, format: Format, projectName?: string): Document {
-  const { t } = locale;
-  const period = periodOfMonth(sheet.month);
-  const rows = sortByName(sheet.items, ({ name }) => name, locale.language);
-  const totals = monthTotals(rows);
-  const money = moneyColumns.filter((column) => totals[column] !== null);
-  const isSigned = sheet.project_id === null;
-  const days = daysOf(period).map((date, index): Column => ({
+const dayColumns = ({ month }: MonthSheet): Column[] =>
+  daysOf(periodOfMonth(month)).map((date, index) => ({
     title: String(index + 1),
     type: 'narrow',
     shaded: weekdayOf(date) === 7,
   }));
 
-  const tableOf = (
-    name: string,
-    dayCell: (mark: Mark) => Cell,
-    columns: Column[],
-    figuresOf: (figures: MonthFigures) => Cell[],
-  ): Table => ({
+/** A column after the days. The total row is of nobody. */
+type Figure = [column: Column, cellOf: (figures: MonthFigures, staffId?: string) => Cell];
+
+function gridOf(
+  locale: Locale,
+  sheet: MonthSheet,
+  name: string,
+  dayCell: (mark: Mark) => Cell,
+  after: Figure[],
+): Table {
+  const { t, language } = locale;
+  const days = dayColumns(sheet);
+  const totals = monthTotals(sheet.items);
+  return {
     name,
-    columns: [{ title: t('staff.name') }, ...days, ...columns],
-    rows: rows.map((row) => [
+    columns: [{ title: t('staff.name') }, ...days, ...after.map(([column]) => column)],
+    rows: sortByName(sheet.items, (row) => row.name, language).map((row) => [
       row.name,
       ...row.marks.map(readMark).map((mark) => (mark ? dayCell(mark) : null)),
-      ...figuresOf(row),
+      ...after.map(([, cellOf]) => cellOf(row, row.id)),
     ]),
-    totals: [t('common.total'), ...days.map(() => null), ...figuresOf(totals)],
-  });
-  const overtime: Column = { title: t('timesheet.month.overtime'), type: 'number' };
-  const main = tableOf(
-    t('timesheet.month.title'),
-    (mark) => (format === 'pdf' ? printedMark(locale, mark) : dayValues[mark.day_type]),
-    [
-      { title: t('timesheet.month.days'), type: 'number' },
-      overtime,
-      ...money.map((column): Column => ({ title: t(`timesheet.month.${column}`), type: 'money' })),
-      ...(isSigned ? [{ title: t('timesheet.month.signature'), type: 'signature' } as const] : []),
-    ],
-    (figures) => [figures.days, figures.overtime_hours, ...money.map((column) => figures[column])],
-  );
+    totals: [t('common.total'), ...days.map(() => null), ...after.map(([, cellOf]) => cellOf(totals))],
+  };
+}
 
+const overtimeFigure = ({ t }: Locale): Figure => [
+  { title: t('timesheet.month.overtime'), type: 'number' },
+  (figures) => figures.overtime_hours,
+];
+
+/** `rates` stand between the time worked and the money. */
+function figuresOf(locale: Locale, sheet: MonthSheet, rates: Figure[] = []): Figure[] {
+  const { t } = locale;
+  const totals = monthTotals(sheet.items);
+  const signature: Figure = [{ title: t('timesheet.month.signature'), type: 'signature' }, () => null];
+  return [
+    [{ title: t('timesheet.month.days'), type: 'number' }, (figures) => figures.days],
+    overtimeFigure(locale),
+    ...rates,
+    ...moneyColumns
+      .filter((column) => totals[column] !== null)
+      .map((column): Figure => [
+        { title: t(`timesheet.month.${column}`), type: 'money' },
+        (figures) => figures[column],
+      ]),
+    ...(sheet.project_id === null ? [signature] : []),
+  ];
+}
+
+/** The month as a workbook's sheet. A wage or a rate that changed within it is a text that lists each. */
+export function monthTable(locale: Locale, sheet: MonthSheet, entries: readonly Entry[]): Table {
+  const { t } = locale;
+  function rate(title: string, type: ValueType, valueOf: (entry: Entry) => string | number | null): Figure {
+    const used = new Map<string | undefined, Set<string | number>>();
+    for (const entry of entries) {
+      const value = valueOf(entry);
+      if (value !== null) used.set(entry.staff_id, (used.get(entry.staff_id) ?? new Set()).add(value));
+    }
+    return [
+      { title, type },
+      (_, staffId) => {
+        const values = [...(used.get(staffId) ?? [])].sort((a, b) => Number(a) - Number(b));
+        const text = values.map((value) => wordCell(locale, value, type)).join(' / ');
+        return values.length > 1 ? { text } : (values[0] ?? null);
+      },
+    ];
+  }
+  const rates = [
+    rate(t('statement.columns.rate'), 'number', (entry) => (entry.overtime_hours ? entry.overtime_rate : null)),
+    ...(entries.some(({ amount }) => amount !== null)
+      ? [rate(t('statement.columns.wage'), 'money', (entry) => entry.wage_snapshot)]
+      : []),
+  ];
+  const dayCell = (mark: Mark): Cell => dayValues[mark.day_type];
+  return gridOf(locale, sheet, t('timesheet.month.title'), dayCell, figuresOf(locale, sheet, rates));
+}
+
+async function workbookTables(locale: Locale, sheet: MonthSheet): Promise<Table[]> {
+  const query = { ...periodOfMonth(sheet.month), project_id: sheet.project_id ?? undefined };
+  const { items: entries } = await sendForAllPages(call(timesheetRoutes.list, { query }));
+  return [
+    monthTable(locale, sheet, entries),
+    gridOf(locale, sheet, locale.t('marks.overtime'), (mark) => mark.overtime_hours || null, [overtimeFigure(locale)]),
+    daysTable(locale, entries, sheet.project_id),
+  ];
+}
+
+/** On paper a day's overtime stands under its mark. A workbook has it on a sheet of its own, and then each day in a row. */
+export async function monthDocument(
+  locale: Locale,
+  sheet: MonthSheet,
+  format: Format,
+  projectName?: string,
+): Promise<Document> {
+  const { t } = locale;
+  const title = t('timesheet.month.title');
   return {
-    title: t('timesheet.month.title'),
+    title,
     subject: [locale.month(sheet.month), projectName].filter(Boolean).join(', '),
     landscape: true,
-    facts: [{ label: t('statement.period'), value: wordPeriod(locale, period) }],
+    facts: [{ label: t('statement.period'), value: wordPeriod(locale, periodOfMonth(sheet.month)) }],
     tables:
       format === 'pdf'
-        ? [main]
-        : [
-            main,
-            tableOf(
-              t('marks.overtime'),
-              (mark) => mark.overtime_hours || null,
-              [overtime],
-              (figures) => [figures.overtime_hours],
-            ),
-          ],
+        ? [gridOf(locale, sheet, title, (mark) => printedMark(locale, mark), figuresOf(locale, sheet))]
+        : await workbookTables(locale, sheet),
     paragraphs: format === 'pdf' ? [{ text: t('timesheet.month.key') }] : [],
   };
 }

@@ -1,0 +1,16 @@
+import { view, type Access } from '@timesheet/domain/access/permissions';
+import { closingBalancesRoute } from '@timesheet/domain/statements/closing-balances';
+
+/** What a workbook holds, for those who may see it. */
+export const parts = {
+  days: view('timesheet'),
+  movements: view('cash'),
+  balances: closingBalancesRoute.access,
+  adjustments: view('staff'),
+  jobs: view('given'),
+  items: view('taken'),
+  notes: view('notes'),
+  months: view('timesheet'),
+} satisfies Record<string, Access>;
+
+export type Part = keyof typeof parts;

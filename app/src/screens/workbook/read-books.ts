@@ -1,0 +1,112 @@
+import { allows, view, type Access } from '@timesheet/domain/access/permissions';
+import type { Page } from '@timesheet/domain/api/route';
+import { addMonths, monthOf, periodOfMonth, type Day, type Period } from '@timesheet/domain/calendar/dates';
+import { accountRoutes, type CashAccount } from '@timesheet/domain/cash/contract';
+import { assignmentRoutes, contractorRoutes, type Assignment, type Contractor } from '@timesheet/domain/given/contract';
+import type { Me } from '@timesheet/domain/members/contract';
+import { noteRoutes, type Note } from '@timesheet/domain/notes/contract';
+import { adjustmentRoutes, staffRoutes, type Adjustment, type Person } from '@timesheet/domain/staff/contract';
+import { closingBalancesRoute, type ClosingBalances } from '@timesheet/domain/statements/closing-balances';
+import { statementRoutes, type Statement } from '@timesheet/domain/statements/contract';
+import {
+  clientRoutes,
+  projectRoutes,
+  workItemRoutes,
+  type Client,
+  type Project,
+  type WorkItem,
+} from '@timesheet/domain/taken/contract';
+import { timesheetRoutes, type Entry } from '@timesheet/domain/timesheet/contract';
+import type { MonthSheet } from '@timesheet/domain/timesheet/month-sheet';
+import { call, send, sendForAllPages, type Call } from '@/services/api';
+import { parts } from './parts';
+
+export interface Reading {
+  me: Me;
+  today: Day;
+  /** Nothing for all time. */
+  period: Period | undefined;
+  signal: AbortSignal;
+  /** From 0 to 1. */
+  onProgress(share: number): void;
+}
+
+/** What the member may not see is missing. */
+export interface Books {
+  people?: Person[];
+  accounts?: CashAccount[];
+  contractors?: Contractor[];
+  projects?: Project[];
+  clients?: Client[];
+  adjustments?: Adjustment[];
+  jobs?: Assignment[];
+  items?: WorkItem[];
+  notes?: Note[];
+  balances?: ClosingBalances;
+  months: { sheet: MonthSheet; entries: Entry[] }[];
+  cashBooks: { account: CashAccount; book: Statement }[];
+}
+
+export const lastDayOf = ({ period, today }: Reading): Day => (period && period.to < today ? period.to : today);
+
+/** No day lies before a person's start, so the months before the earliest one need no asking. */
+function monthsOf(reading: Reading, people: Person[]): Period[] {
+  const to = lastDayOf(reading);
+  const earliest = people.reduce((first, { start_date }) => (start_date < first ? start_date : first), to);
+  const from = reading.period && reading.period.from > earliest ? reading.period.from : earliest;
+  const months: Period[] = [];
+  for (let month = monthOf(from); from <= to && month <= monthOf(to); month = addMonths(month, 1)) {
+    const whole = periodOfMonth(month);
+    months.push({ from: from > whole.from ? from : whole.from, to: to < whole.to ? to : whole.to });
+  }
+  return months;
+}
+
+/** Reads a month or an account at a time. Gives nothing once it is cancelled. */
+export async function readBooks(reading: Reading): Promise<Books | undefined> {
+  const { me, period, signal, onProgress } = reading;
+  const all = async <Row>(list: Call<Page<Row>>, access: Access = list.route.access): Promise<Row[] | undefined> =>
+    allows(me, access) ? (await sendForAllPages(list)).items : undefined;
+
+  const [people, accounts, contractors, projects, clients, adjustments, jobs, items, notes] = await Promise.all([
+    all(call(staffRoutes.list)),
+    all(call(accountRoutes.list)),
+    all(call(contractorRoutes.list)),
+    all(call(projectRoutes.list), view('taken')),
+    all(call(clientRoutes.list)),
+    all(call(adjustmentRoutes.list, { query: period })),
+    all(call(assignmentRoutes.list)),
+    all(call(workItemRoutes.list), parts.items),
+    all(call(noteRoutes.list)),
+  ]);
+  const lists = { people, accounts, contractors, projects, clients, adjustments, jobs, items, notes };
+  const books: Books = { ...lists, months: [], cashBooks: [] };
+
+  async function readMonth(days: Period): Promise<void> {
+    const entries = await all(call(timesheetRoutes.list, { query: days }));
+    if (!entries?.length) return;
+    const sheet = await send(call(timesheetRoutes.month, { query: { month: monthOf(days.from) } }));
+    books.months.push({ sheet, entries });
+  }
+
+  async function readCashBook(account: CashAccount): Promise<void> {
+    const book = await sendForAllPages(call(statementRoutes.account, { id: account.id, query: period }));
+    books.cashBooks.push({ account, book });
+  }
+
+  async function readBalances(): Promise<void> {
+    books.balances = await send(call(closingBalancesRoute, { query: { date: lastDayOf(reading) } }));
+  }
+
+  const steps = [
+    ...(allows(me, parts.days) ? monthsOf(reading, people ?? []) : []).map((days) => () => readMonth(days)),
+    ...(accounts ?? []).map((account) => () => readCashBook(account)),
+    ...(allows(me, parts.balances) ? [readBalances] : []),
+  ];
+  for (const [index, step] of steps.entries()) {
+    if (signal.aborted) break;
+    onProgress((index + 1) / (steps.length + 1));
+    await step();
+  }
+  return signal.aborted ? undefined : books;
+}

@@ -1,0 +1,89 @@
+import { dayIn, type Day, type Period } from '@timesheet/domain/calendar/dates';
+import { movementKinds } from '@timesheet/domain/cash/rules';
+import { absolute } from '@timesheet/domain/money/decimal';
+import { effectOf } from '@timesheet/domain/staff/rules';
+import type { StatementLine } from '@timesheet/domain/statements/contract';
+import type { Cell, Table } from '@/documents/document';
+import { listTable, type ListColumn } from '@/documents/list-table';
+import { joinFacts } from '@/utils/join-facts';
+import type { Locale } from '@/utils/locale';
+import type { Books } from './read-books';
+
+/** Rows of one day keep their order. */
+const byDate = <Row extends { date: Day }>(rows: Row[]): Row[] =>
+  [...rows].sort((a, b) => (a.date === b.date ? 0 : a.date < b.date ? -1 : 1));
+
+/** Every account's lines. A transfer is two of them. */
+export function movementsTable({ t }: Locale, { cashBooks }: Books): Table {
+  const lines = cashBooks.flatMap(({ account, book }) => book.items.map((line) => ({ ...line, account })));
+  const kinds = new Map<string, string>(movementKinds.map((kind) => [kind, t(`movementKinds.${kind}`)]));
+  const going =
+    (direction: 'in' | 'out') =>
+    ({ movement, amount }: StatementLine): Cell =>
+      movement?.direction === direction ? absolute(amount) : null;
+
+  return listTable(t('workbook.parts.movements'), byDate(lines), [
+    [t('common.date'), (line) => line.date, 'day'],
+    [t('cash.account'), (line) => line.account.name],
+    [t('statement.kind'), (line) => kinds.get(line.kind)],
+    [t('workbook.columns.party'), (line) => line.movement?.party_name],
+    [t('common.project'), (line) => line.project_name],
+    [t('cash.category'), ({ movement }) => movement?.category && t(`cash.categories.${movement.category}`)],
+    [t('common.description'), (line) => line.description],
+    [t('statement.totals.money_in'), going('in'), 'money'],
+    [t('statement.totals.money_out'), going('out'), 'money'],
+    [t('cash.balance'), (line) => line.balance, 'money'],
+    [
+      t('workbook.columns.note'),
+      ({ movement }) =>
+        joinFacts(movement?.advance && t('cash.advance'), movement?.already_counted && t('cash.counted.short')),
+    ],
+  ]);
+}
+
+/** What changes a balance besides days and movements, and the notes. */
+export function recordTables({ t }: Locale, books: Books, period: Period | undefined, timeZone: string): Table[] {
+  function tableOf<Row extends { date: Day }>(
+    name: string,
+    rows: Row[] | undefined,
+    columns: ListColumn<Row>[],
+  ): Table[] {
+    const within = rows?.filter(({ date }) => !period || (date >= period.from && date <= period.to));
+    return within ? [listTable(name, byDate(within), [[t('common.date'), (row) => row.date, 'day'], ...columns])] : [];
+  }
+  const people = new Map(books.people?.map(({ id, name }) => [id, name]));
+  const projects = new Map(books.projects?.map((project) => [project.id, project]));
+  const notes = books.notes?.map((note) => ({ ...note, date: dayIn(timeZone, new Date(note.created_at)) }));
+  const measure: ListColumn<{ quantity: string | null; unit: string | null; unit_price: string | null }>[] = [
+    [t('taken.quantity'), (row) => row.quantity, 'number'],
+    [t('taken.unit'), (row) => row.unit],
+    [t('taken.unitPrice'), (row) => row.unit_price, 'money'],
+  ];
+
+  return [
+    ...tableOf(t('workbook.parts.adjustments'), books.adjustments, [
+      [t('workbook.columns.person'), (row) => people.get(row.staff_id)],
+      [t('statement.kind'), (row) => t(`adjustmentKinds.${row.kind}`)],
+      [t('common.description'), (row) => row.description],
+      [t('common.amount'), effectOf, 'money'],
+    ]),
+    ...tableOf(t('workbook.parts.jobs'), books.jobs, [
+      [t('workbook.columns.contractor'), (job) => job.contractor_name],
+      [t('common.project'), (job) => job.project_name],
+      [t('common.description'), (job) => job.description],
+      ...measure,
+      [t('statement.totals.agreed'), (job) => job.agreed_amount, 'money'],
+    ]),
+    ...tableOf(t('workbook.parts.items'), books.items, [
+      [t('common.project'), (item) => projects.get(item.project_id)?.name],
+      [t('common.description'), (item) => item.description],
+      ...measure,
+      [t('taken.lineTotal'), (item) => item.total, 'money'],
+    ]),
+    ...tableOf(t('workbook.parts.notes'), notes, [
+      [t('workbook.columns.about'), (note) => note.linked_name],
+      [t('workbook.columns.author'), (note) => note.created_by_name],
+      [t('workbook.columns.note'), (note) => note.body],
+    ]),
+  ];
+}

@@ -1,0 +1,1 @@
+export { WorkbookScreen as Workbook } from './WorkbookScreen';
