@@ -3,7 +3,7 @@ import { readTypedNumber } from '../money/typed-number';
 import { foldText } from '../text/search';
 import type { Setting } from './choices';
 import { dateReading, readTypedDay } from './dates';
-import type { Cells, ListKind } from './list';
+import { fieldsOf, type Cells, type ListKind } from './list';
 import { numberReading } from './numbers';
 import type { Question, ReadCell } from './reading';
 
@@ -14,6 +14,8 @@ export interface CellReader<Field extends string> {
   amountIn(cells: Cells<Field>, field: Field): Money | undefined;
 }
 
+/** A formula's error, a column too narrow for its value, or a long number that has lost its digits. */
+const spoiled = /^(#[\p{Lu}/0]+[!?]|#N\/A|#YOK|#{3,}|\d([.,]\d+)?E\+\d+)$/u;
 const yes = /^(aktif|calisiyor|evet|dogru|active|working|yes|true|[1eyx✓])$/;
 const no = /^(pasif|ayrildi|cikti|calismiyor|hayir|yanlis|inactive|left|no|false|[0hn])$/;
 
@@ -28,7 +30,7 @@ export function cellReader<Field extends string, Row>(
   kind: ListKind<Field, Row>,
   { language, choices = {} }: Setting<Field>,
 ): CellReader<Field> {
-  const fields = Object.keys(kind.columns) as Field[];
+  const fields = fieldsOf(kind);
   const textsOf = (type: string): string[] =>
     fields.flatMap((field) => (kind.columns[field].type === type ? rows.flatMap((cells) => cells[field] ?? []) : []));
   const numberCells = (['quantity', 'money'] as const).flatMap((type) =>
@@ -39,7 +41,7 @@ export function cellReader<Field extends string, Row>(
 
   function read(field: Field, cell: string, isTyped = false): ReadCell {
     const { type } = kind.columns[field];
-    if (type === 'text') return { value: cell };
+    if (type === 'text') return spoiled.test(cell) ? { problem: 'invalid_value' } : { value: cell };
     if (type === 'yesOrNo') return readYesOrNo(cell);
     if (type === 'day') return isTyped ? readTypedDay(cell) : dates.read(cell);
     return isTyped ? readTypedNumber(cell, type, language) : numbers.read({ text: cell, kind: type });

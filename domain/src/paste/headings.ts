@@ -34,10 +34,12 @@ export function headingReader<Field extends string>(rules: Record<Field, ColumnR
 
 export const countOf = (columns: Columns<string>): number => columns.filter(Boolean).length;
 
-const totalWords = 'toplam|toplami|toplamlar|yekun|total|totals|subtotal|sum';
-const onlyTotal = new RegExp(`^(genel|ara|sayfa|nakli|grand|sub|net)?(${totalWords})(tutar|amount)?$`);
-const namesTotal = new RegExp(`\\b(${totalWords}|kdv|vat)\\b`);
+const totalWords = 'toplam|toplami|toplamlar|yekun|total|totals|subtotal';
+const onlyTotal = new RegExp(`^(genel|ara|sayfa|nakli|grand|sub|net)?(${totalWords}|sum)(tutar|amount)?$`);
+const namesTotal = new RegExp(`\\b(${totalWords}|k\\.?d\\.?v|v\\.?a\\.?t)\\b`);
+const statistic = /^(ortalama|average|avg|mean|count|headcount|(kisi|personel|isci)sayisi)(yevmiye|wage)?$/;
 
 export const isOnlyTotal = (cell: string): boolean => onlyTotal.test(keyOf(cell));
 /** Such as "Walls, total" or "VAT 20%". */
-export const mentionsTotal = (cell: string): boolean => namesTotal.test(foldText(cell).replaceAll('.', ''));
+export const mentionsTotal = (cell: string): boolean => namesTotal.test(foldText(cell));
+export const isStatistic = (cell: string): boolean => statistic.test(keyOf(cell));

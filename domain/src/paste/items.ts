@@ -46,7 +46,7 @@ export const itemList: ListKind<ItemField, NewWorkItem> = {
   label: 'description',
   // A formula leaves a zero beside a section's heading.
   isEntry: ({ unit, quantity, unit_price, total = '' }) => !!(unit ?? quantity ?? unit_price) || /[1-9]/.test(total),
-  isCertain: ({ quantity, unit_price }) => !!quantity && !!unit_price,
+  isCertain: ({ unit, quantity, unit_price }) => !!quantity && !!(unit ?? unit_price),
   rowOf: ({ description, unit = '', quantity, unit_price }) => ({ description, unit, quantity, unit_price }),
   schema: newWorkItem.refine((item) => money.safeParse(totalOf(item)).success, {
     ...fails('amount_too_large', 'unit_price'),

@@ -1,5 +1,5 @@
-import { countOf, headingReader, isOnlyTotal, mentionsTotal, type Columns } from './headings';
-import type { Cells, ListKind } from './list';
+import { countOf, headingReader, isOnlyTotal, isStatistic, mentionsTotal, type Columns } from './headings';
+import { requiredOf, type Cells, type ListKind } from './list';
 import type { Line } from './split';
 
 export interface Layout<Field> {
@@ -13,18 +13,22 @@ export interface Layout<Field> {
 }
 
 const headingsWithin = 40;
-const hasNumber = ({ cells }: Line): boolean => cells.some((cell) => /^\W*\d[\d\W]*(tl)?$/i.test(cell));
+const isFigure = (cell = ''): boolean => /^\W*\d[\d\W]*(tl)?$/i.test(cell);
+const hasNumber = ({ cells }: Line): boolean => cells.some(isFigure);
 
-/** The headings are the row that names the most columns. */
+/** The headings are the first row that names every required column, else the one that names the most. */
 export function layoutOf<Field extends string, Row>(lines: Line[], kind: ListKind<Field, Row>): Layout<Field> {
   const columnsOf = headingReader(kind.columns);
+  const firstFigures = lines.find(hasNumber)?.number ?? Infinity;
+  // Among figures, one known word such as "Worker" is more likely a cell than a heading.
   const candidates = lines
     .filter((line, index) => index < headingsWithin || !hasNumber(line))
     .map((line) => ({ line, columns: columnsOf(line) }))
-    .filter(({ line, columns }) => countOf(columns) > (hasNumber(line) ? 1 : 0));
-  const [best] = candidates
-    .filter(({ line }) => line.number <= (lines[headingsWithin]?.number ?? Infinity))
-    .sort((a, b) => countOf(b.columns) - countOf(a.columns));
+    .filter(({ line, columns }) => countOf(columns) > (line.number < firstFigures ? 0 : 1));
+  const early = candidates.filter(({ line }) => line.number <= (lines[headingsWithin]?.number ?? Infinity));
+  const best =
+    early.find(({ columns }) => requiredOf(kind).every((field) => columns.includes(field))) ??
+    early.sort((a, b) => countOf(b.columns) - countOf(a.columns))[0];
   const later = candidates.filter(
     ({ line, columns }) => best && line.number > best.line.number && countOf(columns) > 1 && !hasNumber(line),
   );
@@ -45,7 +49,8 @@ export function cellsOf<Field extends string>({ cells }: Line, columns: Columns<
   return Object.fromEntries(filled) as Cells<Field>;
 }
 
-export type Role = 'entry' | 'title' | 'headings' | 'total';
+/** `above` would be an entry if it stood under the headings. */
+export type Role = 'entry' | 'title' | 'above' | 'headings' | 'total';
 
 export function roleOf<Field extends string, Row>(
   line: Line,
@@ -53,11 +58,14 @@ export function roleOf<Field extends string, Row>(
   layout: Layout<Field>,
   kind: ListKind<Field, Row>,
 ): Role {
-  if (line.number < (layout.headingLine?.number ?? 0)) return 'title';
+  if (line.number < (layout.headingLine?.number ?? 0)) {
+    const isFilled = (field: Field): boolean => (field === kind.label ? !!cells[field] : isFigure(cells[field]));
+    return requiredOf(kind).every(isFilled) ? 'above' : 'title';
+  }
   if (line === layout.headingLine || layout.repeats.has(line)) return 'headings';
   // A total's label stands in the names' column, or wherever there was room.
   const label = cells[kind.label];
   const labels = label ? [label] : line.cells;
   if (labels.some(isOnlyTotal) || (labels.some(mentionsTotal) && !kind.isCertain(cells))) return 'total';
-  return kind.isEntry(cells) ? 'entry' : 'title';
+  return kind.isEntry(cells) && !labels.some(isStatistic) ? 'entry' : 'title';
 }

@@ -31,3 +31,9 @@ export interface ListKind<Field extends string, Row> {
   /** What is added up, by the column in which the sheet has its own figure. The first is the list's total. */
   sums: [Field, (row: Row) => Money][];
 }
+
+export const fieldsOf = <Field extends string, Row>({ columns }: ListKind<Field, Row>): Field[] =>
+  Object.keys(columns) as Field[];
+
+export const requiredOf = <Field extends string, Row>(kind: ListKind<Field, Row>): Field[] =>
+  fieldsOf(kind).filter((field) => kind.columns[field].required);

@@ -20,9 +20,9 @@ export const peopleList: ListKind<PersonField, NewPerson> = {
     daily_wage: {
       type: 'money',
       required: true,
-      // A salary is by the month, so it is not among these.
-      headings: `yevmiye, yevmiyesi, günlük yevmiye, yevmiye ücreti, yevmiye tutarı, net yevmiye, günlük ücret,
-        günlük ücreti, gün ücreti, günl ücret, gündelik, gündeliği, yövmiye, yevm, yev, daily wage, daily wages, daily rate,
+      // A salary is by the month, so it is not among these. Beside "günlük ücret", "yevmiye" is a count of days.
+      headings: `günlük yevmiye, yevmiye ücreti, günlük ücret, günlük ücreti, gün ücreti, günl ücret, yevmiye, yevmiyesi,
+        net yevmiye, yevmiye tutarı, gündelik, gündeliği, yövmiye, yevm, yev, daily wage, daily wages, daily rate,
         day rate, day wage, daily pay, wage per day, rate per day, pay per day, wage day, rate day, per day, günlük, daily,
         ücret, ücreti, wage, wages, rate`,
     },
@@ -53,7 +53,7 @@ export const peopleList: ListKind<PersonField, NewPerson> = {
   label: 'name',
   // A name alone may be a person whose wage is missing, so it is marked and not passed over.
   isEntry: (cells) => Object.keys(cells).length > 0,
-  isCertain: () => false,
+  isCertain: ({ start_date, phone, iban }) => !!(start_date ?? phone ?? iban),
   rowOf: ({ name, surname, start_date, active, ...others }, today) => ({
     ...others,
     name: name && [name, surname].filter(Boolean).join(' ').replace(/\s+/g, ' '),

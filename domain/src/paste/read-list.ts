@@ -2,9 +2,10 @@ import { limits } from '../api/fields';
 import { sum, type Money } from '../money/decimal';
 import { cellReader } from './cells';
 import type { Setting } from './choices';
+import { currenciesIn } from './currency';
 import type { Columns } from './headings';
 import { cellsOf, layoutOf, roleOf, type Role } from './layout';
-import type { ListKind } from './list';
+import { requiredOf, type ListKind } from './list';
 import type { Question } from './reading';
 import { rowReader, type PastedRow } from './rows';
 import { isTooLarge, splitLines, type Line } from './split';
@@ -19,6 +20,8 @@ export interface PastedList<Field extends string, Row> {
   questions: Question[];
   rows: PastedRow<Field, Row>[];
   passedOver: { line: Line; role: Exclude<Role, 'entry'> }[];
+  /** Those that its amounts, their headings or a column of their own name. */
+  currencies: string[];
   /** How many rows would be saved. */
   count: number;
   /** Of the rows that would be saved, beside the sheet's own. */
@@ -48,8 +51,7 @@ export function readList<Field extends string, Row>(
   const { headingLine } = layout;
   const key = JSON.stringify([(headingLine ?? lines[0])?.cells, layout.columns.length]);
   const columns = setting.choices?.columns?.[key] ?? layout.columns;
-  const fields = Object.keys(kind.columns) as Field[];
-  const missing = fields.filter((field) => kind.columns[field].required && !columns.includes(field));
+  const missing = requiredOf(kind).filter((field) => !columns.includes(field));
   const sorted = lines.map((line) => {
     const cells = cellsOf(line, columns);
     return { line, cells, role: roleOf(line, cells, layout, kind) };
@@ -89,6 +91,9 @@ export function readList<Field extends string, Row>(
   const body = [...entries, ...sorted]
     .map(({ line }) => line)
     .filter(({ number }) => number > (headingLine?.number ?? 0));
+  const amounts = [...(headingLine ? [headingLine] : []), ...kept.map(({ line }) => line)].flatMap(({ cells }) =>
+    cells.filter((cell, at) => (columns[at] ? kind.columns[columns[at]].type === 'money' : cell.length <= 5)),
+  );
 
   return {
     key,
@@ -101,6 +106,7 @@ export function readList<Field extends string, Row>(
     questions: missing.length > 0 ? [] : reader.questions,
     rows: all,
     passedOver: sorted.flatMap(({ line, role }) => (role === 'entry' || line === headingLine ? [] : [{ line, role }])),
+    currencies: currenciesIn(amounts),
     count: good.length,
     totals,
     toSave: good.length > 0 && good.length === kept.length ? good : undefined,

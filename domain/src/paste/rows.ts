@@ -4,7 +4,7 @@ import { absolute, compare, subtract, type Money } from '../money/decimal';
 import { foldText } from '../text/search';
 import type { CellReader } from './cells';
 import type { Setting } from './choices';
-import type { Cells, ListKind } from './list';
+import { fieldsOf, type Cells, type ListKind } from './list';
 import type { CellProblem } from './reading';
 import type { Line } from './split';
 
@@ -37,7 +37,7 @@ export function rowReader<Field extends string, Row>(
   width: number,
   { today, savedNames = [], choices = {} }: Setting<Field>,
 ): (line: Line, cells: Cells<Field>) => PastedRow<Field, Row> {
-  const fields = Object.keys(kind.columns) as Field[];
+  const fields = fieldsOf(kind);
   const saved = new Set(savedNames.map(foldText));
   const [copyOf, namesakeOf] = [numbering(), numbering()];
 
@@ -60,7 +60,7 @@ export function rowReader<Field extends string, Row>(
     const checked = check(kind.schema, kind.rowOf(values, today));
     const broken = Object.entries(checked.fields ?? {}).filter(([field]) => !waiting.has(field));
     const problems = { ...Object.fromEntries(broken), ...unread };
-    const isMisaligned = line.cells.slice(width).some(Boolean);
+    const isMisaligned = line.cells.slice(width).some((cell) => cell || line.maySplitNumber);
     const isBad = isMisaligned || Object.keys(problems).length > 0;
     const row = checked.fields || isBad || waiting.size > 0 ? undefined : checked.value;
 

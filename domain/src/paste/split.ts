@@ -6,6 +6,8 @@ export interface Line {
   /** As the spreadsheet counts it, from the first row that was copied. */
   number: number;
   cells: string[];
+  /** Commas part its cells, and one of them could be a number's own, as in 1,750 without quotes. */
+  maySplitNumber: boolean;
 }
 
 // The comma is last, since it also stands inside numbers and names.
@@ -39,6 +41,8 @@ function withStrayQuotesEscaped(text: string, delimiter: string): string {
   );
 }
 
+const numberWithComma = /(^|,)\W?(\d{1,3},\d{3}|[\d.]+,\d\d?(,|$))/;
+
 const tidy = (cell: string): string =>
   cell
     .replace(/[\u200b\u200e\u200f\u2060\ufeff]|(?![\n\t])\p{Cc}/gu, '')
@@ -59,6 +63,9 @@ export function splitLines(pasted: string): Line[] | undefined {
   });
   if (meta.truncated) return undefined;
   return data
-    .map((cells, index) => ({ number: index + 1, cells: cells.slice(0, mostColumns).map(tidy) }))
+    .map((pastedCells, index) => {
+      const cells = pastedCells.slice(0, mostColumns).map(tidy);
+      return { number: index + 1, cells, maySplitNumber: delimiter === ',' && numberWithComma.test(cells.join()) };
+    })
     .filter(({ cells }) => cells.some(Boolean));
 }

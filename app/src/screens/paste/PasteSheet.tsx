@@ -65,7 +65,7 @@ export function PasteSheet<Field extends string, Row>({ target, onClose }: Props
   }
 
   const total = list?.totals[0]?.total;
-  const summary = total ? { title: money(total), caption: counted(list.count) } : undefined;
+  const summary = list && total ? { title: money(total), caption: counted(list.count) } : undefined;
   return (
     <Sheet
       title={t('paste.title')}

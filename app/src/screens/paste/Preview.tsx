@@ -39,10 +39,18 @@ function Some<Item>({ items, render }: { items: Item[]; render(item: Item): Reac
 /** How a pasted table was understood, with all that can be changed about it. */
 export function Preview<Field extends string, Row>(props: Props<Field, Row>): ReactElement {
   const { target, list, choices, onChoose } = props;
-  const { t, money, day, language } = useLocale();
+  const { t, money, day, language, currency } = useLocale();
   const kept = list.rows.filter(({ isLeftOut }) => !isLeftOut);
   const bad = kept.filter(({ isBad }) => isBad);
   const known = kept.filter(({ namesake }) => namesake === 'saved');
+  const miscounted = kept.filter(({ otherTotal }) => otherTotal).length;
+  const above = list.passedOver.filter(({ role }) => role === 'above').length;
+  const foreign = list.currencies.filter((code) => code !== currency).join(', ');
+  const warnings = [
+    foreign && t('paste.otherCurrency', { other: foreign, own: currency }),
+    miscounted > 0 && t('paste.otherTotals', { count: miscounted }),
+    above > 0 && t('paste.above', { count: above }),
+  ];
   const leaveOut = (rows: typeof kept): void =>
     onChoose('leftOut', Object.fromEntries(rows.map(({ key }) => [key, true])));
 
@@ -82,6 +90,7 @@ export function Preview<Field extends string, Row>(props: Props<Field, Row>): Re
           <Button look="plain" tone="orange" label={t('paste.leaveOutKnown')} onPress={() => leaveOut(known)} />
         </Notice>
       )}
+      {warnings.map((message) => !!message && <Notice key={message} kind="warning" message={message} />)}
       {list.totals.map(({ field, total, own }) => {
         if (!own || isWaiting) return null;
         const figures = { what: t(target.labels[field]), total: money(total), own: money(own) };

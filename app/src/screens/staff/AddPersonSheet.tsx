@@ -57,7 +57,7 @@ export function AddPersonSheet({ onClose }: { onClose(saved?: Person): void }): 
       />
       <ContactFields form={form} folded />
       <CheckField form={form} name="active" label={t('staff.active')} />
-      <CheckRow label={t('staff.addAnother')} checked={staysOpen} onChange={setStaysOpen} />
+      <CheckRow label={t('common.addAnother')} checked={staysOpen} onChange={setStaysOpen} />
     </FormSheet>
   );
 }

@@ -12,6 +12,7 @@ import { useCan } from '@/hooks/useMe';
 import { useNavigate } from '@/navigation/useNavigate';
 import { usePasteSheet } from '@/screens/paste';
 import { call } from '@/services/api';
+import { AddWorkItemSheet } from './AddWorkItemSheet';
 import { OfferLettersSheet } from './OfferLettersSheet';
 import { WorkItemRow } from './WorkItemRow';
 import { WorkItemSheet } from './WorkItemSheet';
@@ -22,7 +23,8 @@ export function WorkItemList({ project, header }: { project: Project; header: Re
   const canAssign = useCan(edit('given'));
   const { open } = useNavigate();
   const items = useAll(call(workItemRoutes.list, { query: { project_id: project.id } }));
-  const [opened, setOpened] = useState<{ id?: string }>();
+  const [isAdding, setIsAdding] = useState(false);
+  const [openedId, setOpenedId] = useState<string>();
   const [showsLetters, setShowsLetters] = useState(false);
   const paste = usePasteSheet(project.id);
 
@@ -40,7 +42,7 @@ export function WorkItemList({ project, header }: { project: Project; header: Re
                   look="tinted"
                   icon="add"
                   label={t('taken.addItem')}
-                  onPress={() => setOpened({})}
+                  onPress={() => setIsAdding(true)}
                   style={styles.button}
                 />
               )}
@@ -56,7 +58,7 @@ export function WorkItemList({ project, header }: { project: Project; header: Re
             </Row>
           </>
         }
-        renderRow={(item) => <WorkItemRow item={item} onPress={() => setOpened({ id: item.id })} />}
+        renderRow={(item) => <WorkItemRow item={item} onPress={() => setOpenedId(item.id)} />}
         footer={
           canAssign &&
           !!items.data?.length && (
@@ -70,7 +72,8 @@ export function WorkItemList({ project, header }: { project: Project; header: Re
         }
         empty={<EmptyState icon="list-outline" tone="indigo" message={t('taken.noItems')} />}
       />
-      {opened && <WorkItemSheet projectId={project.id} id={opened.id} onClose={() => setOpened(undefined)} />}
+      {isAdding && <AddWorkItemSheet projectId={project.id} onClose={() => setIsAdding(false)} />}
+      {openedId && <WorkItemSheet projectId={project.id} id={openedId} onClose={() => setOpenedId(undefined)} />}
       {paste.sheet}
       {showsLetters && (
         <OfferLettersSheet project={project} hasItems={!!items.data?.length} onClose={() => setShowsLetters(false)} />

@@ -133,6 +133,6 @@ export async function monthDocument(
       format === 'pdf'
         ? [gridOf(locale, sheet, title, (mark) => printedMark(locale, mark), figuresOf(locale, sheet))]
         : await workbookTables(locale, sheet),
-    paragraphs: format === 'pdf' ? [{ text: t('timesheet.month.key') }] : [],
+    paragraphs: [{ text: t(format === 'pdf' ? 'timesheet.month.key' : 'timesheet.month.formula') }],
   };
 }
