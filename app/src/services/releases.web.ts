@@ -1,3 +1,4 @@
+import { useOverlays } from './overlays';
 import type * as phone from './releases';
 
 // Browsers offer service workers only over HTTPS and on localhost.
@@ -50,7 +51,12 @@ export const watchReleases: typeof phone.watchReleases = (onReady) => {
   const later = setInterval(check, checkEvery);
   document.addEventListener('visibilitychange', check, { signal });
   workers.addEventListener('controllerchange', offer, { signal });
+  // A release is not offered over a form, so the offer is made again when the last one closes.
+  const unsubscribe = useOverlays.subscribe(({ sheets }, before) => {
+    if (sheets.length === 0 && before.sheets.length > 0) void offer();
+  });
   return () => {
+    unsubscribe();
     clearTimeout(first);
     clearInterval(later);
     stop.abort();

@@ -18,11 +18,11 @@ function giveFocusBack(openers: HTMLElement[]): void {
   openers.find((opener) => topmost.contains(opener))?.focus({ preventScroll: true });
 }
 
-/** Touch users get the on-screen keyboard only where a field asks for it. */
+/** Touch users get the on-screen keyboard only where a field asks for it. A question starts on its first answer. */
 function focusFirstField(dialog: HTMLElement, byKeyboard: boolean): void {
-  const first = byKeyboard
-    ? dialog.querySelector<HTMLElement>('[data-fields] :is(input, textarea, [tabindex="0"])')
-    : null;
+  const isQuestion = !dialog.querySelector('[data-fields]');
+  const controls = isQuestion ? 'button:enabled' : '[data-fields] :is(input, textarea, [tabindex="0"])';
+  const first = byKeyboard || isQuestion ? dialog.querySelector<HTMLElement>(controls) : null;
   (dialog.querySelector<HTMLElement>('[data-autofocus]') ?? first)?.focus();
 }
 
