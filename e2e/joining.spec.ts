@@ -91,6 +91,7 @@ test('a link to a page opens it after signing in, also when the session had ende
   await expect(app.title).toHaveText('Ahmet');
   await expect(page).toHaveURL(`/staff/${person.id}?tab=summary`);
 
+  await page.goto('about:blank');
   await owner.post('/auth/password', { current_password: password, new_password: password });
   await page.goto('/settings');
   await expect(app.text('Your session has ended.')).toBeVisible();
@@ -142,6 +143,7 @@ test('losing a module keeps an unrelated form open, and drops the amounts that i
 }) => {
   const members = new Members(app);
   await owner.mark(await owner.addStaff({ daily_wage: '7771' }));
+  await owner.addAccount();
   const accountant = await owner.addSubuser({ cash: 'edit', staff: 'view' });
   await page.clock.install();
   await app.open(accountant);

@@ -2,7 +2,7 @@ import { act, configure, renderAsync, screen } from '@testing-library/react-nati
 import { signUp as signUpAt } from '@timesheet/server/testing/api-client';
 import { Linking } from 'react-native';
 import { App } from '@/App';
-import { beginSession, forgetSession } from '@/services/session';
+import { beginSession, forgetSession, useSession } from '@/services/session';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -25,7 +25,13 @@ export const signUp = async () => acting(await signUpAt(process.env.STAND_IN));
 /** Launches the whole app at a path, signed in as `member` if there is one. */
 export async function openApp(member?, path = '') {
   await (member ? beginSession(member.token, await member.get('/me')) : forgetSession());
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`timesheet://${path.replace(/^\//, '')}`);
+  await launch(`timesheet://${path.replace(/^\//, '')}`);
+}
+
+/** Launches the app from a link, with whatever the phone has stored. */
+export async function launch(link = 'timesheet://') {
+  useSession.setState(useSession.getInitialState());
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link);
   await renderAsync(<App />);
   await screen.findAllByRole('heading');
 }

@@ -2,8 +2,17 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+/** A browser draws text that stands outside `Text`, and a phone does not. */
+function looseTextsIn(element) {
+  if (element.type === 'Text') return [];
+  return element.children.flatMap((child) => (typeof child === 'string' ? [child] : looseTextsIn(child)));
+}
+
 /** Fires an event, and lets the promises that it starts (a form's checks, a navigation) run inside `act` too. */
-export const fire = (element, event, ...data) => act(async () => void fireEvent(element, event, ...data));
+export async function fire(element, event, ...data) {
+  expect(looseTextsIn(screen.root)).toEqual([]);
+  await act(async () => void fireEvent(element, event, ...data));
+}
 
 /** Waits for an enabled control and presses it. Of several, the last is on the topmost sheet. */
 export async function press(name, role = 'button') {

@@ -6,7 +6,7 @@ export class App {
 
   /** Opens a URL as a member who has signed in on this device before. */
   async open(member, path = '/') {
-    await this.page.goto('/api/health');
+    await this.page.goto(path.replace(/^(http:\/\/[^/]+)?.*/, '$1/api/health'));
     await this.page.evaluate(
       ({ token, me }) => {
         localStorage.clear();
