@@ -26,10 +26,10 @@ export async function openEmptyDatabase() {
 export async function startStandIn({ port = 0, ...options } = {}) {
   const database = await openEmptyDatabase();
   await migrate(database);
-  const server = buildServer({ database, ...options });
+  const server = buildServer({ database, signUpsADay: Number.MAX_SAFE_INTEGER, ...options });
   addFaultSwitch(server);
   // A test that is busy for a minute would else send its next request down a connection that has just been closed.
-  server.server.keepAliveTimeout = 0;
+  server.server.keepAliveTimeout = server.server.timeout = 0;
   const origin = await server.listen({ host: '127.0.0.1', port });
 
   return {

@@ -2,7 +2,19 @@ import * as z from 'zod';
 import { fromUnits, signOf, toUnits } from '../money/decimal';
 import type { ErrorCode } from './errors';
 
-export const limits = { bodyBytes: 2 * 1024 * 1024, bulkRows: 5000, name: 200, text: 20_000, page: 1000 } as const;
+const megabyte = 1024 * 1024;
+
+export const limits = {
+  bodyBytes: 2 * megabyte,
+  /** Of a request without a session. */
+  publicBodyBytes: 16 * 1024,
+  bulkRows: 5000,
+  name: 200,
+  text: 20_000,
+  page: 1000,
+  pageBytes: 4 * megabyte,
+  letterBytes: 2 * megabyte,
+} as const;
 
 /** Options for a zod check that fails with this code, and skips the checks after it. */
 export const fails = (

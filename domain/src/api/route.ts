@@ -18,6 +18,8 @@ export interface Route {
   /** The row that a `stale_version` refusal carries, where it is not the answer. */
   current?: z.ZodType;
   creates?: boolean;
+  /** For a list whose rows can be far larger than a long text: about the most that one takes. */
+  rowBytes?: number;
   /** Fields of the answer that are shown once: a repeated request gets `null` for them. */
   secrets?: readonly string[];
 }

@@ -1,6 +1,19 @@
 import * as z from 'zod';
 import { edit, view } from '../access/permissions';
-import { bulkRows, day, fails, id, longText, money, name, optionalText, out, quantity, shortText } from '../api/fields';
+import {
+  bulkRows,
+  day,
+  fails,
+  id,
+  limits,
+  longText,
+  money,
+  name,
+  optionalText,
+  out,
+  quantity,
+  shortText,
+} from '../api/fields';
 import { changesTo, crudRoutes, idFilters, pageOf, paging, route } from '../api/route';
 
 const client = z.object({
@@ -132,6 +145,7 @@ export const offerLetterRoutes = {
     access: view('taken'),
     query: z.object({ ...paging, ...idFilters('project_id') }),
     response: pageOf(offerLetter),
+    rowBytes: limits.letterBytes,
   }),
   create: route({
     method: 'POST',

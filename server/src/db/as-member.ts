@@ -3,7 +3,7 @@ import pg from 'pg';
 import sql from 'sql-template-tag';
 import { Refusal } from '../refusal';
 import { hashSecret } from '../members/secrets';
-import { inTransaction, type Database, type Queries } from './database';
+import { inTransaction, type Database, type Mode, type Queries } from './database';
 
 export interface Caller extends Omit<Me, 'company'> {
   company_id: string;
@@ -13,7 +13,7 @@ export interface Caller extends Omit<Me, 'company'> {
 export async function asMember<Result>(
   database: Database,
   token: string,
-  mode: 'read' | 'write',
+  mode: Mode,
   work: (db: Queries, caller: Caller) => Promise<Result>,
 ): Promise<Result> {
   const tokenHash = hashSecret(token);

@@ -1,10 +1,15 @@
 import { createHash } from 'node:crypto';
 import pg from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { queryWithin, type Bound } from './bounded-query';
+import { Turns } from './turns';
+
+export type Mode = 'read' | 'write';
 
 /** Statements on one connection. Values always travel as parameters of a `sql` template. */
 export interface Queries {
-  all<Row>(query: Sql): Promise<Row[]>;
+  /** Throws `PastBound` if the rows outgrow `bound`. */
+  all<Row>(query: Sql, bound?: Bound): Promise<Row[]>;
   first<Row>(query: Sql): Promise<Row | undefined>;
   /** For a query that always gives a row. */
   one<Row>(query: Sql): Promise<Row>;
@@ -19,6 +24,8 @@ export interface Database {
   url?: string;
   /** Set for an embedded database that is on disk. */
   folder?: string;
+  /** Where a company's transactions wait, by its id, so that it never holds all the connections. */
+  turns: Record<Mode, Turns>;
   /** A connection as the database's owner, whom no policy binds, outside any transaction. */
   connect<Result>(work: (db: Queries) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
@@ -46,9 +53,11 @@ types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOStri
 
 function queriesOn(client: pg.PoolClient): Queries {
   // A named statement is planned once a connection; planning through the policies costs more than most queries.
-  const send = ({ text, values }: Sql): Promise<pg.QueryResult> =>
-    client.query({ name: createHash('sha1').update(text).digest('base64'), text, values });
-  const all = async <Row>(query: Sql): Promise<Row[]> => (await send(query)).rows;
+  const send = ({ text, values }: Sql, bound?: Bound): Promise<pg.QueryResult> => {
+    const statement = { name: createHash('sha1').update(text).digest('base64'), text, values };
+    return bound ? queryWithin(client, statement, bound) : client.query(statement);
+  };
+  const all = async <Row>(query: Sql, bound?: Bound): Promise<Row[]> => (await send(query, bound)).rows;
   return {
     all,
     first: async <Row>(query: Sql) => (await all<Row>(query))[0],
@@ -63,12 +72,13 @@ function queriesOn(client: pg.PoolClient): Queries {
 }
 
 /** Both engines speak the wire protocol to one pool, so the rest of the server cannot tell them apart. */
-export function databaseOn(config: pg.PoolConfig, afterClose?: () => Promise<void>): Database {
+export function databaseOn(config: pg.PoolConfig & { max: number }, afterClose?: () => Promise<void>): Database {
   const pool = new pg.Pool({ ...config, types, idleTimeoutMillis: 0 });
   const lost = new WeakSet<pg.PoolClient>();
   // A lost connection fails its query and leaves the pool. Without listeners it would also end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => lost.add(client)));
   return {
+    turns: { write: new Turns(1), read: new Turns(Math.ceil(config.max / 3)) },
     async connect(work) {
       const client = await pool.connect().catch((error: unknown) => Promise.reject(new DatabaseUnavailable(error)));
       try {

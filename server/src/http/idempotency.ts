@@ -1,8 +1,13 @@
 import { createHmac } from 'node:crypto';
+import { limits } from '@timesheet/domain/api/fields';
 import type { Route } from '@timesheet/domain/api/route';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { hashSecret } from '../members/secrets';
+import { Refusal } from '../refusal';
+
+/** Stored in place of an answer that is longer than a page. It is no JSON, so no answer equals it. */
+const notKept = 'not kept';
 
 /** What is stored of a request that has an `Idempotency-Key`. */
 export interface KeyedRequest {
@@ -30,6 +35,7 @@ export async function onceForKey(
   const { first } = await db.one<{ first: string | null }>(
     sql`select recall_answer(${keyHash}, ${requestHash}) as first`,
   );
+  if (first === notKept) throw new Refusal('already_saved');
   if (first !== null) return first;
 
   const answer = await write();
@@ -37,6 +43,7 @@ export async function onceForKey(
   const stored = secrets
     ? JSON.stringify(JSON.parse(answer), (field, value: unknown) => (secrets.includes(field) ? null : value))
     : answer;
-  await db.run(sql`select remember_answer(${keyHash}, ${requestHash}, ${stored})`);
+  const fits = Buffer.byteLength(stored) <= limits.pageBytes;
+  await db.run(sql`select remember_answer(${keyHash}, ${requestHash}, ${fits ? stored : notKept})`);
   return answer;
 }

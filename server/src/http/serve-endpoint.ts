@@ -1,14 +1,15 @@
 import { allows } from '@timesheet/domain/access/permissions';
 import { check } from '@timesheet/domain/api/field-errors';
-import { id } from '@timesheet/domain/api/fields';
+import { id, limits } from '@timesheet/domain/api/fields';
 import { statusOf, type Route } from '@timesheet/domain/api/route';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
-import { asMember } from '../db/as-member';
 import type { Database } from '../db/database';
+import type { Admission } from './admission';
 import type { Endpoint } from './endpoint';
 import { keyedRequest, onceForKey } from './idempotency';
 import { describeRoute } from './openapi';
+import { handleWithinPageBytes } from './page-bytes';
 import { Refusal } from '../refusal';
 
 function checked(schema: z.ZodType | undefined, input: unknown): unknown {
@@ -28,39 +29,47 @@ function inputOf(route: Route, request: FastifyRequest): object {
   return { id: rowId.data, query: checked(route.query, query), body: checked(route.body, request.body) };
 }
 
-async function answerTo(request: FastifyRequest, { route, handle }: Endpoint, database: Database): Promise<string> {
-  // Parsing the answer drops every column that the contract does not name.
-  const run = async (context: object): Promise<string> => {
-    try {
-      const answer = await handle(context);
-      return route.response ? JSON.stringify(route.response.parse(answer)) : '';
-    } catch (error) {
-      if (error instanceof Refusal)
-        error.details.current &&= (route.current ?? route.response)?.parse(error.details.current);
-      throw error;
-    }
-  };
-  const key = request.headers['idempotency-key'];
-  if (route.access === 'public') {
-    const input = inputOf(route, request);
-    return run({ ...input, database, keyed: key ? keyedRequest(String(key), route, input) : undefined });
+/** Parsing the answer drops every column that the contract does not name. */
+async function answerOf(route: Route, handled: () => Promise<unknown>): Promise<string> {
+  try {
+    const answer = await handled();
+    return route.response ? JSON.stringify(route.response.parse(answer)) : '';
+  } catch (error) {
+    if (error instanceof Refusal)
+      error.details.current &&= (route.current ?? route.response)?.parse(error.details.current);
+    throw error;
   }
+}
 
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) throw new Refusal('not_signed_in');
-  const mode = route.method === 'GET' ? 'read' : 'write';
+const keyOf = ({ headers }: FastifyRequest): string | undefined => headers['idempotency-key']?.toString();
 
-  return asMember(database, token, mode, (db, caller) => {
+function answerStranger(request: FastifyRequest, { route, handle }: Endpoint, database: Database): Promise<string> {
+  const [input, key] = [inputOf(route, request), keyOf(request)];
+  return answerOf(route, () =>
+    handle({ ...input, database, keyed: key ? keyedRequest(key, route, input) : undefined }),
+  );
+}
+
+function answerMember(request: FastifyRequest, endpoint: Endpoint, admission: Admission): Promise<string> {
+  const { route } = endpoint;
+  return admission.transact(request, (db, caller) => {
     if (!allows(caller, route.access)) throw new Refusal('not_permitted');
-    const input = inputOf(route, request);
-    const perform = (): Promise<string> => run({ ...input, db, caller });
-    return mode === 'write' && key ? onceForKey(db, String(key), route, input, perform) : perform();
+    const [input, key] = [inputOf(route, request), keyOf(request)];
+    const perform = (): Promise<string> =>
+      answerOf(route, () => handleWithinPageBytes(endpoint, { ...input, db, caller }));
+    return route.method !== 'GET' && key ? onceForKey(db, key, route, input, perform) : perform();
   });
 }
 
-/** The path of every request: session, permission, input, idempotency key, handler, answer. */
-export function serveEndpoint(api: FastifyInstance, endpoint: Endpoint, database: Database): void {
+/** The path of every request: session, body, turn, permission, input, idempotency key, handler, answer. */
+export function serveEndpoint(
+  api: FastifyInstance,
+  endpoint: Endpoint,
+  database: Database,
+  admission: Admission,
+): void {
   const { route } = endpoint;
+  const isPublic = route.access === 'public';
   api.route({
     method: route.method,
     url: route.path,
@@ -68,8 +77,11 @@ export function serveEndpoint(api: FastifyInstance, endpoint: Endpoint, database
     // The schema serves OpenAPI alone: input is checked after the session, so that a stranger learns nothing.
     validatorCompiler: () => () => true,
     serializerCompiler: () => JSON.stringify,
+    ...(!isPublic && { bodyLimit: limits.bodyBytes, onRequest: (request, reply) => admission.admit(request, reply) }),
     handler: async (request, reply) => {
-      const answer = await answerTo(request, endpoint, database);
+      const answer = await (isPublic
+        ? answerStranger(request, endpoint, database)
+        : answerMember(request, endpoint, admission));
       return reply.code(statusOf(route)).header('cache-control', 'no-store').type('application/json').send(answer);
     },
   });

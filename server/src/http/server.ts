@@ -6,6 +6,7 @@ import { keepPlansFresh } from '../upkeep/tidy';
 import { endpoints } from '../endpoints';
 import { guardSignIn } from '../members/sign-in-guard';
 import { paths } from '../paths';
+import { Admission } from './admission';
 import { compressLargeAnswers } from './compression';
 import { sendError } from './error-handler';
 import { publishOpenApi } from './openapi';
@@ -16,6 +17,8 @@ import { serveWebApp } from './web-app';
 export interface ServerOptions {
   database: Database;
   signUpIsOpen?: boolean;
+  /** From one address. */
+  signUpsADay?: number;
   /** Addresses and ranges whose X-Forwarded-For is believed. */
   proxies?: string[];
   /** The one other place that the web app may send to. */
@@ -26,15 +29,20 @@ export interface ServerOptions {
 export function buildServer({
   database,
   signUpIsOpen = true,
+  signUpsADay = 100,
   proxies,
   crashReportUrl,
 }: ServerOptions): FastifyInstance {
   const server = fastify({
-    bodyLimit: limits.bodyBytes,
+    // A member's routes raise this.
+    bodyLimit: limits.publicBodyBytes,
     logger: { level: 'error' },
     frameworkErrors: sendError,
     trustProxy: proxies,
-    requestTimeout: 120_000,
+    // The first is for a request to arrive whole, and the second for a client that has stopped reading.
+    requestTimeout: 30_000,
+    connectionTimeout: 120_000,
+    http: { headersTimeout: 10_000, connectionsCheckingInterval: 1000 },
     return503OnClosing: false,
   });
   server.setErrorHandler(sendError);
@@ -53,8 +61,9 @@ export function buildServer({
       await api.register(cors, { methods: ['GET', 'POST', 'PATCH', 'DELETE'], maxAge: 86_400 });
       await compressLargeAnswers(api);
       await publishOpenApi(api);
-      guardSignIn(api, signUpIsOpen);
-      for (const endpoint of endpoints) serveEndpoint(api, endpoint, database);
+      guardSignIn(api, signUpIsOpen, signUpsADay);
+      const admission = new Admission(database);
+      for (const endpoint of endpoints) serveEndpoint(api, endpoint, database, admission);
     },
     { prefix: '/api' },
   );

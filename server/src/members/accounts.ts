@@ -69,12 +69,13 @@ async function admittedBefore(db: Queries, claim: Claim, keyed: KeyedRequest): P
 async function admitOnce(
   { database, keyed, body }: Request<'signUp' | 'acceptInvite'>,
   admit: (db: Queries, claim: Claim, passwordHash: string) => Promise<Membership>,
+  joining?: string,
 ): Promise<string> {
   const [claim, passwordHash] = await Promise.all([
     checkClaim(database, body.email, body.password),
     hashPassword(body.password),
   ]);
-  return inTransaction(database, async (db) => {
+  const enter = async (db: Queries): Promise<string> => {
     const membership = (keyed && (await admittedBefore(db, claim, keyed))) ?? (await admit(db, claim, passwordHash));
     if (keyed) {
       await db.run(sql`
@@ -84,7 +85,11 @@ async function admitOnce(
         on conflict do nothing`);
     }
     return startSession(db, membership);
-  });
+  };
+  // Joining takes the company's lock, and so waits with its other writers.
+  return joining
+    ? database.turns.write.run(joining, () => inTransaction(database, enter))
+    : inTransaction(database, enter);
 }
 
 export function signUp(request: Request<'signUp'>): Promise<string> {
@@ -146,9 +151,12 @@ async function freeToJoin(db: Queries, userId: string, joining: string, mayDelet
   await db.run(sql`select private.erase_company(${company_id})`);
 }
 
-export function acceptCode(request: Request<'acceptInvite'>): Promise<string> {
+export async function acceptCode(request: Request<'acceptInvite'>): Promise<string> {
   const codeHash = hashCode(request.body.code);
-  return admitOnce(request, async (db, claim, passwordHash) => {
+  const inviter = await request.database.connect((db) =>
+    db.first<{ company_id: string }>(sql`select company_id from private.codes where code_hash = ${codeHash}`),
+  );
+  const join = async (db: Queries, claim: Claim, passwordHash: string): Promise<Membership> => {
     await db.run(sql`select private.lock_company(company_id) from private.codes where code_hash = ${codeHash}`);
     const code = await db.first<Membership & { used: boolean; expired: boolean; user_id: string | null }>(sql`
       select c.company_id, c.member_id, c.used, c.expires_at <= clock() as expired, m.user_id
@@ -170,5 +178,6 @@ export function acceptCode(request: Request<'acceptInvite'>): Promise<string> {
     }
     await db.run(sql`update private.codes set used = true where code_hash = ${codeHash}`);
     return code;
-  });
+  };
+  return admitOnce(request, join, inviter?.company_id);
 }

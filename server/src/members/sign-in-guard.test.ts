@@ -65,6 +65,17 @@ test('without a configured proxy, a forwarded address is not believed', async ()
   expect(answers.sort()).toEqual(tenOf(401, 429));
 });
 
+test('one address makes 100 companies a day, however they are sent, and a refused sign-up is not counted', async () => {
+  const post = serverWith({ proxies: ['127.0.0.1'] });
+  const signUpFrom = (address, email = newEmail()) =>
+    post('/auth/signup', { email, password }, { 'x-forwarded-for': address });
+
+  expect(await signUpFrom('2001:db8::1', 'no e-mail')).toBe(400);
+  const answers = await times(102, (index) => signUpFrom(`2001:db8::${index}`));
+  expect(answers.sort()).toEqual([...Array(100).fill(201), 429, 429]);
+  expect([await signUpFrom('2001:db8:0:1::1'), await signUpFrom(site)]).toEqual([201, 201]);
+});
+
 test('closed sign-up still lets invited people in', async () => {
   const post = serverWith({ signUpIsOpen: false });
   const { invite_code: code } = await (await server.signUp()).post('/invites', { role: 'subuser' });

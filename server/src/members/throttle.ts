@@ -1,4 +1,5 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { Turns } from '../db/turns';
 import { Refusal } from '../refusal';
 
 export interface Attempt {
@@ -22,21 +23,14 @@ export class Throttle {
   private readonly byAccount = new RateLimiterMemory({ points: 100, duration: quarterHour });
   private readonly byAddress = new RateLimiterMemory({ points: 1000, duration: quarterHour });
   private readonly provenPairs = new RateLimiterMemory({ points: 1, duration: threeWeeks });
-  private readonly queues = new Map<string, Promise<unknown>>();
+  private readonly turns = new Turns(1);
 
   constructor(private readonly kinds: readonly string[]) {}
 
   /** A pair's attempts take turns, so that guesses sent together are counted like any others. */
-  async run<Result>(attempt: Attempt, check: () => Promise<Result>): Promise<Result> {
+  run<Result>(attempt: Attempt, check: () => Promise<Result>): Promise<Result> {
     const pair = `${attempt.address} ${attempt.account}`;
-    const next = (): Promise<Result> => this.runCounted(attempt, pair, check);
-    const turn = this.queues.get(pair)?.then(next, next) ?? next();
-    this.queues.set(pair, turn);
-    try {
-      return await turn;
-    } finally {
-      if (this.queues.get(pair) === turn) this.queues.delete(pair);
-    }
+    return this.turns.run(pair, () => this.runCounted(attempt, pair, check));
   }
 
   private async runCounted<Result>(attempt: Attempt, pair: string, check: () => Promise<Result>): Promise<Result> {

@@ -18,6 +18,24 @@ async function firmWithOffer() {
   return { owner, project, item, letter, issue: (fields?) => owner.post('/offer-letters', letter(fields)) };
 }
 
+test('a letter past 2 MB or 5,000 items is refused, and takes no number', async () => {
+  const owner = await server.signUp();
+  async function issueWith(...saves) {
+    const { id: project_id } = await owner.addProject();
+    for (const [count, description] of saves) {
+      const items = Array(count).fill({ description, unit: 'm', quantity: '1', unit_price: '1' });
+      await owner.post('/work-items/bulk', { project_id, items });
+    }
+    return (await owner.send('POST', '/offer-letters', { project_id, date: '2026-01-01', valid_until: '2026-01-01' }))
+      .body;
+  }
+  const long = 'x'.repeat(20_000);
+
+  expect((await issueWith([100, long], [10, long])).code).toBe('letter_too_long');
+  expect((await issueWith([5000, 'Wall'], [1, 'Wall'])).code).toBe('letter_too_long');
+  expect(await issueWith([100, long])).toMatchObject({ number: '2026-001', total: '100.00' });
+});
+
 test('a letter keeps its number, client, lines and total when the project changes', async () => {
   const { owner, project, item, issue } = await firmWithOffer();
   const issued = await issue({ terms: 'Half in advance' });
