@@ -1,27 +1,18 @@
 import { allows } from '@timesheet/domain/access/permissions';
-import { addsUp } from '@timesheet/domain/statements/rules';
 import type { Document } from '@/documents/document';
 import { daysTable, monthTable } from '@/screens/timesheet';
 import type { Locale } from '@/utils/locale';
 import { wordPeriod } from '@/utils/periods';
 import { balanceTables } from './balance-tables';
 import { parts } from './parts';
-import { lastDayOf, readBooks, type Books, type Reading } from './read-books';
+import { lastDayOf, readBooks, type Reading } from './read-books';
 import { movementsTable, recordTables } from './record-tables';
-
-/** The books are read in many requests, between which someone may have saved. */
-const isWhole = ({ cashBooks, balances }: Books): boolean =>
-  cashBooks.every(
-    ({ account, book }) =>
-      addsUp(book) && balances?.accounts?.find(({ id }) => id === account.id)?.balance === book.closing_balance,
-  );
 
 /** A period's books as one workbook. Nothing once it is cancelled. */
 export async function monthEndDocument(reading: Reading & { locale: Locale }): Promise<Document | undefined> {
   const { locale, me, period } = reading;
   const books = await readBooks(reading);
   if (!books) return undefined;
-  if (!isWhole(books)) throw new Error('The books changed while they were read');
   reading.onProgress(1);
   // Writing holds the thread, so the screen first says that it has begun.
   await new Promise((resolve) => setTimeout(resolve, 30));

@@ -6,6 +6,7 @@ export const parts = {
   days: view('timesheet'),
   movements: view('cash'),
   balances: closingBalancesRoute.access,
+  wages: view('staff'),
   adjustments: view('staff'),
   jobs: view('given'),
   items: view('taken'),

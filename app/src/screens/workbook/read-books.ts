@@ -5,7 +5,14 @@ import { accountRoutes, type CashAccount } from '@timesheet/domain/cash/contract
 import { assignmentRoutes, contractorRoutes, type Assignment, type Contractor } from '@timesheet/domain/given/contract';
 import type { Me } from '@timesheet/domain/members/contract';
 import { noteRoutes, type Note } from '@timesheet/domain/notes/contract';
-import { adjustmentRoutes, staffRoutes, type Adjustment, type Person } from '@timesheet/domain/staff/contract';
+import {
+  adjustmentRoutes,
+  staffRoutes,
+  wageRoutes,
+  type Adjustment,
+  type Person,
+  type Wage,
+} from '@timesheet/domain/staff/contract';
 import { closingBalancesRoute, type ClosingBalances } from '@timesheet/domain/statements/closing-balances';
 import { statementRoutes, type Statement } from '@timesheet/domain/statements/contract';
 import {
@@ -38,6 +45,7 @@ export interface Books {
   contractors?: Contractor[];
   projects?: Project[];
   clients?: Client[];
+  wages?: Wage[];
   adjustments?: Adjustment[];
   jobs?: Assignment[];
   items?: WorkItem[];
@@ -46,6 +54,8 @@ export interface Books {
   months: { sheet: MonthSheet; entries: Entry[] }[];
   cashBooks: { account: CashAccount; book: Statement }[];
 }
+
+const mostTries = 3;
 
 export const lastDayOf = ({ period, today }: Reading): Day => (period && period.to < today ? period.to : today);
 
@@ -62,24 +72,25 @@ function monthsOf(reading: Reading, people: Person[]): Period[] {
   return months;
 }
 
-/** Reads a month or an account at a time. Gives nothing once it is cancelled. */
-export async function readBooks(reading: Reading): Promise<Books | undefined> {
+/** Reads a month or an account at a time, until it is cancelled. */
+async function readRecords(reading: Reading): Promise<Books> {
   const { me, period, signal, onProgress } = reading;
   const all = async <Row>(list: Call<Page<Row>>, access: Access = list.route.access): Promise<Row[] | undefined> =>
     allows(me, access) ? (await sendForAllPages(list)).items : undefined;
 
-  const [people, accounts, contractors, projects, clients, adjustments, jobs, items, notes] = await Promise.all([
+  const [people, accounts, contractors, projects, clients, wages, adjustments, jobs, items, notes] = await Promise.all([
     all(call(staffRoutes.list)),
     all(call(accountRoutes.list)),
     all(call(contractorRoutes.list)),
     all(call(projectRoutes.list), view('taken')),
     all(call(clientRoutes.list)),
+    all(call(wageRoutes.list)),
     all(call(adjustmentRoutes.list, { query: period })),
     all(call(assignmentRoutes.list)),
     all(call(workItemRoutes.list), parts.items),
     all(call(noteRoutes.list)),
   ]);
-  const lists = { people, accounts, contractors, projects, clients, adjustments, jobs, items, notes };
+  const lists = { people, accounts, contractors, projects, clients, wages, adjustments, jobs, items, notes };
   const books: Books = { ...lists, months: [], cashBooks: [] };
 
   async function readMonth(days: Period): Promise<void> {
@@ -94,19 +105,32 @@ export async function readBooks(reading: Reading): Promise<Books | undefined> {
     books.cashBooks.push({ account, book });
   }
 
-  async function readBalances(): Promise<void> {
-    books.balances = await send(call(closingBalancesRoute, { query: { date: lastDayOf(reading) } }));
-  }
-
   const steps = [
     ...(allows(me, parts.days) ? monthsOf(reading, people ?? []) : []).map((days) => () => readMonth(days)),
     ...(accounts ?? []).map((account) => () => readCashBook(account)),
-    ...(allows(me, parts.balances) ? [readBalances] : []),
   ];
   for (const [index, step] of steps.entries()) {
     if (signal.aborted) break;
     onProgress((index + 1) / (steps.length + 1));
     await step();
   }
-  return signal.aborted ? undefined : books;
+  return books;
+}
+
+const readBalances = async (reading: Reading): Promise<ClosingBalances | undefined> =>
+  allows(reading.me, parts.balances)
+    ? send(call(closingBalancesRoute, { query: { date: lastDayOf(reading) } }))
+    : undefined;
+
+/** Starts again if a save moved a balance meanwhile, since the sheets would not agree. Gives nothing once it is cancelled. */
+export async function readBooks(reading: Reading): Promise<Books | undefined> {
+  let balances = await readBalances(reading);
+  for (let tries = 0; tries < mostTries; tries++) {
+    const books = await readRecords(reading);
+    const before = JSON.stringify(balances);
+    balances = await readBalances(reading);
+    if (reading.signal.aborted) return undefined;
+    if (JSON.stringify(balances) === before) return { ...books, balances };
+  }
+  throw new Error('The books kept changing while they were read');
 }

@@ -1,6 +1,7 @@
 import { dayIn, type Day, type Period } from '@timesheet/domain/calendar/dates';
 import { movementKinds } from '@timesheet/domain/cash/rules';
 import { absolute } from '@timesheet/domain/money/decimal';
+import type { Wage } from '@timesheet/domain/staff/contract';
 import { effectOf } from '@timesheet/domain/staff/rules';
 import type { StatementLine } from '@timesheet/domain/statements/contract';
 import type { Cell, Table } from '@/documents/document';
@@ -59,8 +60,18 @@ export function recordTables({ t }: Locale, books: Books, period: Period | undef
     [t('taken.unit'), (row) => row.unit],
     [t('taken.unitPrice'), (row) => row.unit_price, 'money'],
   ];
+  const wages = books.wages
+    ?.filter(({ from_date, to_date }) => !period || (from_date <= period.to && (to_date ?? period.to) >= period.from))
+    .map((wage) => ({ ...wage, date: wage.from_date }));
+  const wageColumns: ListColumn<Wage>[] = [
+    [t('workbook.columns.person'), (wage) => people.get(wage.staff_id)],
+    [t('common.from'), (wage) => wage.from_date, 'day'],
+    [t('common.to'), (wage) => wage.to_date, 'day'],
+    [t('staff.dailyWage'), (wage) => wage.amount, 'money'],
+  ];
 
   return [
+    ...(wages ? [listTable(t('workbook.parts.wages'), byDate(wages), wageColumns)] : []),
     ...tableOf(t('workbook.parts.adjustments'), books.adjustments, [
       [t('workbook.columns.person'), (row) => people.get(row.staff_id)],
       [t('statement.kind'), (row) => t(`adjustmentKinds.${row.kind}`)],
@@ -73,6 +84,7 @@ export function recordTables({ t }: Locale, books: Books, period: Period | undef
       [t('common.description'), (job) => job.description],
       ...measure,
       [t('statement.totals.agreed'), (job) => job.agreed_amount, 'money'],
+      [t('common.status'), (job) => t(`given.status.${job.status}`)],
     ]),
     ...tableOf(t('workbook.parts.items'), books.items, [
       [t('common.project'), (item) => projects.get(item.project_id)?.name],

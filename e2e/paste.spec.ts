@@ -1,0 +1,104 @@
+import { expect, test } from './support/fixtures';
+
+/** Pastes from the real clipboard. A bar stands for a tab. */
+async function paste(app, ...lines) {
+  await app.page.context().grantPermissions(['clipboard-write']);
+  await app.press('Paste from a spreadsheet');
+  await expect(app.field('Rows')).toBeFocused();
+  await app.page.evaluate((text) => navigator.clipboard.writeText(text), lines.join('\r\n').replaceAll('|', '\t'));
+  await app.page.keyboard.press('ControlOrMeta+V');
+}
+
+const saved = async (owner, path, ...fields) =>
+  (await owner.get(path)).items.map((row) => fields.map((field) => row[field]));
+
+test('a crew is pasted, mended, saved once although the reply is lost, and undone', async ({ app, owner }) => {
+  await owner.addStaff({ name: 'Efe' });
+  await app.open(owner, '/staff');
+  await paste(
+    app,
+    'EKİP||',
+    'Ad Soyad|Yevmiye|Devir',
+    'Veli Ak|2.250,00|-300',
+    'Naz Su|sonra|',
+    'EFE|900|',
+    'Toplam|4.150|',
+  );
+  await expect(app.text('1 row needs mending, or leaving out.')).toBeVisible();
+  await expect(app.text('Row 1 (Title or note): EKİP')).toBeVisible();
+  await expect(app.button('Save')).toBeDisabled();
+
+  await app.fill({ 'Daily wage, Row 4': '1000' });
+  await expect(app.text("Daily wage: ₺4,150.00, the same as the sheet's own.")).toBeVisible();
+  await app.press('Leave these out');
+  await expect(app.text('2 people')).toBeVisible();
+  await owner.fault({ mode: 'lost-reply', method: 'POST' });
+  await app.press('Save');
+  await app.press('Retry');
+  await expect(app.button(/^Veli Ak/)).toBeVisible();
+  expect(await saved(owner, '/staff', 'name', 'daily_wage', 'balance')).toEqual([
+    ['Efe', '1000.00', '0.00'],
+    ['Veli Ak', '2250.00', '-300.00'],
+    ['Naz Su', '1000.00', '0.00'],
+  ]);
+
+  await app.page.getByRole('button', { name: 'Undo' }).click();
+  await expect(app.button(/^Veli Ak/)).toHaveCount(0);
+  expect(await saved(owner, '/staff', 'name')).toEqual([['Efe']]);
+});
+
+test('items wait for a column and an answer, and keep their order', { tag: '@desktop' }, async ({ app, owner }) => {
+  const project = await owner.addProject();
+  await app.open(owner, `/projects/${project.id}`);
+  await paste(app, 'Description|Unit|Qty|Ours ($)', '"Sand,\nwashed"|t|2.500|40', '=1+1|m|3|10');
+  await expect(app.text('Choose the column for: Unit price.')).toBeVisible();
+  await app.pick('Ours \\(\\$\\)', 'Unit price');
+  await expect(app.text('The sheet has amounts in USD.')).toBeVisible();
+  await expect(app.text('What does 2.500 mean?')).toBeVisible();
+  await expect(app.button('Save')).toBeDisabled();
+
+  await app.control('checkbox', '2.5').click();
+  await app.press('Save');
+  await expect(app.page.getByText('2 items added.')).toBeVisible();
+  expect(await saved(owner, `/work-items?project_id=${project.id}`, 'description', 'unit', 'total')).toEqual([
+    ['Sand,\nwashed', 't', '100.00'],
+    ['=1+1', 'm', '30.00'],
+  ]);
+});
+
+test('too many rows are refused, closing asks first, and a viewer cannot paste', async ({ app, owner }) => {
+  await app.open(owner, '/staff');
+  await paste(app, 'Name|Wage', ...Array(5001).fill('Veli|900'));
+  await expect(app.text('This is more than 5,000 rows.')).toBeVisible();
+  await expect(app.button('Save')).toBeDisabled();
+  await app.press('Close');
+  await app.press('Discard');
+
+  await owner.addStaff();
+  await app.open(await owner.addSubuser({ staff: 'view' }), '/staff');
+  await expect(app.button(/^Ahmet/)).toBeVisible();
+  await expect(app.button('Paste from a spreadsheet')).toHaveCount(0);
+});
+
+test('items are typed one after another, with a unit from the chips', async ({ app, owner, page }) => {
+  const project = await owner.addProject();
+  await app.open(owner, `/projects/${project.id}`);
+  await app.press('Add work item');
+  await app.control('checkbox', 'Add another after saving').click();
+  await app.control('checkbox', 'm³').click();
+  await app.fill({ Description: 'Concrete', Quantity: '4', 'Unit price': '250' });
+  await page.keyboard.press('Enter');
+  await expect(app.text('Concrete was added at ₺1,000.00.')).toBeVisible();
+
+  await page.keyboard.type('Door');
+  await app.control('checkbox', 'piece').click();
+  await app.fill({ Quantity: '2', 'Unit price': '90' });
+  await app.press('Save');
+  await expect(app.text('Door was added at ₺180.00.')).toBeVisible();
+  await app.press('Close');
+  await expect(app.sheets).toHaveCount(0);
+  expect(await saved(owner, `/work-items?project_id=${project.id}`, 'description', 'unit', 'total')).toEqual([
+    ['Concrete', 'm³', '1000.00'],
+    ['Door', 'piece', '180.00'],
+  ]);
+});
