@@ -23,7 +23,7 @@ export type ScreenParams = {
   GivenProjects: undefined;
   /** `project_id` is `none` for work with no project. */
   GivenProject: { contractor_id: string; project_id: string; tab?: string };
-  Assign: Optional<{ contractor_id: string; project_id: string }>;
+  Assign: Optional<{ contractor_id: string; project_id: string; work_item_id: string }>;
   Contractors: undefined;
   Contractor: Detail;
   Projects: undefined;

@@ -6,3 +6,17 @@ export function overClientPrice(agreedForItem: Money, clientPrice: Money | null)
   const excess = subtract(agreedForItem, clientPrice);
   return signOf(excess) > 0 ? excess : undefined;
 }
+
+interface Share {
+  /** Agreed, less the payments that name this work. */
+  balance: Money;
+  left_to_pay: Money;
+  paid_ahead?: Money;
+}
+
+/** A job's or a project's part of the contractor's balance. */
+export const shareOfBalance = ({ left_to_pay, paid_ahead = '0.00' }: Omit<Share, 'balance'>): Money =>
+  subtract(left_to_pay, paid_ahead);
+
+/** What payments that do not name this work cover of it. Negative when its own money counts on account instead. */
+export const coveredByOthers = (work: Share): Money => subtract(work.balance, shareOfBalance(work));

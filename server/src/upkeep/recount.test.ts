@@ -16,6 +16,10 @@ test('every stored total is recounted', async () => {
 
 test('right books pass, and a drift in any total is found', async () => {
   expect(await balancesOf(await keepSampleBooks(server.origin))).toEqual(sampleBalances);
+  const owner = await server.signUp();
+  await owner.assign(await owner.addContractor(), '5', {
+    work_item_id: (await owner.addWorkItem(await owner.addProject())).id,
+  });
   for (const [table, column] of recounted) {
     await server.asOwner(`update ${table} set ${column} = ${column} + 1`);
     expect(await recount(server.database), column).toContainEqual(expect.stringContaining(table));

@@ -1,32 +1,18 @@
 import { usualDirection } from '@timesheet/domain/cash/rules';
-import { greater, lesser, negate, signOf, subtract, zero } from '@timesheet/domain/money/decimal';
+import { greater, lesser, negate, signOf, subtract, zero, type Money } from '@timesheet/domain/money/decimal';
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
-import type { Option } from '@/components/overlays/PickerSheet';
 import { FormSheet } from '@/components/form/FormSheet';
 import { useLocale } from '@/hooks/useLocale';
-import { wordBalance } from '@/utils/balance';
-import type { Locale } from '@/utils/locale';
 import { flowOf, noParticularWork, workValue } from './movement-values';
 import { MovementFields } from './MovementFields';
 import { PartyBalance } from './PartyBalance';
 import { isInDoubt, useHeld } from '@/hooks/useHeld';
 import { useMovementValues } from './useMovementValues';
-import { usePaymentForm, type PaymentProps, type Work } from './usePaymentForm';
-
-export type { Work };
-
-function workOptions(locale: Locale, works: readonly Work[]): Option[] {
-  const options: Option[] = works.map((work) => ({
-    value: workValue(work),
-    label: work.label,
-    detail: wordBalance(locale, work.balance).text,
-  }));
-  const isComplete = options.length === 0 || options.some(({ value }) => value === noParticularWork);
-  return isComplete ? options : [...options, { value: noParticularWork, label: locale.t('payment.noWork') }];
-}
+import { usePaymentForm, type PaymentProps } from './usePaymentForm';
+import { noChoices, workOptions } from './works';
 
 /** The one payment form: for a person, a contractor, or a collection on a project. */
 export function PaymentSheet(props: PaymentProps): ReactElement {
@@ -37,17 +23,26 @@ export function PaymentSheet(props: PaymentProps): ReactElement {
   const values = useMovementValues(form);
 
   const balance = useHeld(party.balance, isInDoubt(form.saver));
-  const unpaid = useHeld(props.works, isInDoubt(form.saver)) ?? [];
-  const unpaidWork = unpaid.find((work) => workValue(work) === values.work);
+  const { works, meant, dueOnAccount } = useHeld(props.choices?.[values.direction] ?? noChoices, isInDoubt(form.saver));
+  const listedWork = works.find((work) => workValue(work) === values.work);
   // Work that someone else has just paid off leaves the list, but stays the user's choice.
-  const lastWork = useHeld(unpaidWork, !unpaidWork && values.work !== noParticularWork);
-  const work = unpaidWork ?? (lastWork && { ...lastWork, balance: zero });
+  const isGone = !listedWork && values.work !== null && values.work !== noParticularWork;
+  const lastWork = useHeld(listedWork, isGone);
+  const unlistedWork = props.choices?.[usualDirection(kind)].works.find((work) => workValue(work) === values.work);
+  const work = listedWork ?? unlistedWork ?? (lastWork && { ...lastWork, balance: zero, due: undefined });
 
   const usual = usualDirection(kind);
   const isBack = values.direction !== usual;
-  const due = greater(isBack ? negate(balance) : (props.expected ?? lesser(balance, work?.balance ?? balance)), zero);
+  const owed = props.expected ?? lesser(balance, work?.balance ?? balance);
+  const all = greater(isBack ? negate(work && signOf(work.balance) < 0 ? work.balance : balance) : owed, zero);
+  const dueForWork = work ? work.due : dueOnAccount;
+  const due = !isBack && dueForWork && party.due ? greater(lesser(lesser(dueForWork, party.due), all), zero) : all;
   const change = { after: flowOf(values) };
-  const excess = change.after && !isBack ? subtract(change.after.amount, due) : zero;
+  const beyond = (limit: Money): Money => (change.after && !isBack ? subtract(change.after.amount, limit) : zero);
+  const excess = beyond(all);
+  const offer = (label: string, amount: Money): ReactElement => (
+    <Chip label={label} onPress={() => form.fillIn({ balance, earned: party.earned }, amount)} />
+  );
 
   return (
     <FormSheet form={form} title={t(`payment.title.${usual}`, { name: party.name })} onClose={onClose}>
@@ -55,16 +50,17 @@ export function PaymentSheet(props: PaymentProps): ReactElement {
       <MovementFields
         form={form}
         change={change}
-        workOptions={workOptions(locale, work && !unpaidWork ? [...unpaid, work] : unpaid)}
-        autoFocus={unpaid.length < 2 || props.initialWorkKey !== undefined}
+        workOptions={workOptions(locale, work && !listedWork ? [...works, work] : works)}
+        autoFocus={works.length < 2 || meant !== undefined}
       >
-        {signOf(due) > 0 && (
-          <Row>
-            <Chip
-              label={t(`payment.all.${isBack ? 'back' : usual}`, { amount: money(due) })}
-              onPress={() => form.fillIn({ balance, earned: party.earned }, due)}
-            />
+        {signOf(all) > 0 && (
+          <Row wrap>
+            {due !== all && signOf(due) > 0 && offer(t('given.payDue', { amount: money(due) }), due)}
+            {offer(t(`payment.all.${isBack ? 'back' : usual}`, { amount: money(all) }), all)}
           </Row>
+        )}
+        {signOf(excess) <= 0 && signOf(beyond(due)) > 0 && (
+          <Notice message={t('given.moreThanDue', { amount: money(beyond(due)) })} />
         )}
         {signOf(excess) > 0 && (
           <Notice kind="warning" message={t(`payment.tooMuch.${usual}`, { amount: money(excess) })} />

@@ -1,8 +1,9 @@
 import { check } from '@timesheet/domain/api/field-errors';
 import { movementRoutes } from '@timesheet/domain/cash/contract';
-import { usualDirection, type PaymentKind } from '@timesheet/domain/cash/rules';
+import { usualDirection, type Direction, type PaymentKind } from '@timesheet/domain/cash/rules';
 import type { Money } from '@timesheet/domain/money/decimal';
 import { useEffect, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
@@ -11,22 +12,14 @@ import { showToast } from '@/services/overlays';
 import { bodyOf, newValues, workValue, type MovementValues } from './movement-values';
 import { rememberAccount, useOfferedAccount } from './useAccounts';
 import { useCheckedBalance, type Standing } from './useCheckedBalance';
+import type { WorkChoices } from './works';
 import { isInDoubt } from '@/hooks/useHeld';
-
-/** Something that a contractor can be paid for: an assignment, or all their work on a project. */
-export interface Work {
-  key: string;
-  label: string;
-  balance: Money;
-  project_id?: string | null;
-  assignment_id?: string | null;
-}
 
 export interface PaymentProps {
   kind: PaymentKind;
-  party: Standing & { id: string; name: string };
-  works?: readonly Work[];
-  initialWorkKey?: string;
+  party: Standing & { id: string; name: string; due?: Money | null };
+  /** For a contractor: the work to choose from, by the way that the money goes. */
+  choices?: Record<Direction, WorkChoices>;
   /** A last question, except for money that comes back. False keeps the form open. */
   beforeSave?(): Promise<boolean>;
   afterSave?(): unknown;
@@ -35,8 +28,13 @@ export interface PaymentProps {
   onClose(): void;
 }
 
-/** Fills a field that is still empty, without counting as the user's input. */
-function useOffer(form: SaveForm<MovementValues>, name: 'cash_account_id' | 'work', value: string | undefined): void {
+/** Fills a field that is still empty, without counting as the user's input. It offers again on each `occasion`. */
+function useOffer(
+  form: SaveForm<MovementValues>,
+  name: 'cash_account_id' | 'work',
+  value: string | undefined,
+  occasion?: string,
+): void {
   const { getValues, register, resetField } = form;
   const offer = isInDoubt(form.saver) ? undefined : value;
   useEffect(() => {
@@ -44,13 +42,13 @@ function useOffer(form: SaveForm<MovementValues>, name: 'cash_account_id' | 'wor
     // The sheet may not have drawn the field yet, and only a registered one can be reset.
     register(name);
     resetField(name, { defaultValue: offer });
-  }, [getValues, register, resetField, name, offer]);
+  }, [getValues, register, resetField, name, offer, occasion]);
 }
 
 export function usePaymentForm(
   props: PaymentProps,
 ): SaveForm<MovementValues> & { fillIn(shown: Standing, amount: Money): void } {
-  const { kind, party, works = [], initialWorkKey, beforeSave, onClose } = props;
+  const { kind, party, choices, beforeSave, onClose } = props;
   const { t, money } = useLocale();
   const checked = useCheckedBalance(party);
   const isAsking = useRef(false);
@@ -70,7 +68,8 @@ export function usePaymentForm(
         body: { ...bodyOf(values), ...checked.fieldsFor(values.amount), ref_id: party.id },
       });
       if (isInDoubt(form.saver)) return request;
-      if (works.length > 0 && values.work === null) return void form.setError('work', { type: 'required' });
+      if (choices?.[values.direction].works.length && values.work === null)
+        return void form.setError('work', { type: 'required' });
       const isInvalid = check(movementRoutes.create.body, request.body).fields !== undefined;
       return isInvalid || (await isWanted(values)) ? request : undefined;
     },
@@ -83,8 +82,14 @@ export function usePaymentForm(
     onRefused: checked.onRefused,
   });
 
-  const meant = works.find(({ key }) => key === initialWorkKey) ?? (works.length === 1 ? works[0] : undefined);
-  useOffer(form, 'work', meant && workValue(meant));
+  const direction = useWatch({ control: form.control, name: 'direction' });
+  const meant = choices?.[direction].meant;
+  const { getFieldState, resetField } = form;
+  // Work that was offered for a payment is seldom the one that money comes back on.
+  useEffect(() => {
+    if (!getFieldState('work').isDirty) resetField('work', { defaultValue: null });
+  }, [direction, getFieldState, resetField]);
+  useOffer(form, 'work', meant && workValue(meant), direction);
   useOffer(form, 'cash_account_id', useOfferedAccount());
   return {
     ...form,

@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card, SectionTitle } from '@/components/Card';
-import { NumberField } from '@/components/form/NumberField';
 import { decimalIn } from '@/components/form/NumberInput';
 import { SaveBar } from '@/components/form/SaveBar';
 import { TextField } from '@/components/form/TextField';
@@ -14,6 +13,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
 import type { ScreenProps } from '@/navigation/routes';
 import { PlaceFields } from './PlaceFields';
+import { TermsFields } from './TermsFields';
 import { useAssignForm, type AssignForm } from './useAssignForm';
 import { WorkItemChoices } from './WorkItemChoices';
 
@@ -33,8 +33,8 @@ export function AssignScreen({ route }: ScreenProps<'Assign'>): ReactElement {
         {typed.length > 0 && <SectionTitle title={t(projectId ? 'given.otherJobs' : 'given.jobs')} />}
         {typed.map(({ key, index }, place) => (
           <Card key={key} style={styles.fields} role="group" aria-label={t('given.jobNumber', { number: place + 1 })}>
-            <TextField form={form} name={`jobs.${index}.description`} label={t('given.job')} />
-            <NumberField form={form} name={`jobs.${index}.agreed_amount`} label={t('given.agreedAmount')} />
+            <TextField form={form} name={`jobs.${index}.description`} kind="long" label={t('given.job')} />
+            <TermsFields form={form} prefix={`jobs.${index}.`} />
             {ticked.size + typed.length > 1 && (
               <Button
                 look="plain"

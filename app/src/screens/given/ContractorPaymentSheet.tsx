@@ -1,13 +1,14 @@
 import { assignmentRoutes, givenProjectRoutes, type Contractor } from '@timesheet/domain/given/contract';
+import { signOf } from '@timesheet/domain/money/decimal';
 import { useMemo, type ReactElement } from 'react';
 import { LoadState } from '@/components/Loaded';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
-import { PaymentSheet } from '@/screens/cash';
+import { PaymentSheet, type Work, type WorkChoices } from '@/screens/cash';
 import { call } from '@/services/api';
 import { useFirstFresh } from '@/hooks/useHeld';
-import { acrossProjects, jobsOf, wholeProject } from './payable-works';
+import { acrossProjects, dueTogether, paidWorks, projectAndJobs } from './payable-works';
 
 interface Props {
   contractor: Contractor;
@@ -16,23 +17,42 @@ interface Props {
   onClose(): void;
 }
 
-/** The payment form, with the work that is still to be paid. */
+const only = (works: readonly Work[]): Work | undefined => (works.length === 1 ? works[0] : undefined);
+
+/** The payment form, with the work that is still to be paid, and the work that money can come back on. */
 export function ContractorPaymentSheet({ contractor, projectId, onClose }: Props): ReactElement {
   const locale = useLocale();
-  const query = { contractor_id: contractor.id, taken_project_id: projectId, unpaid: 'true' } as const;
-  const jobs = useAll(call(assignmentRoutes.list, { query }));
-  // A project's own page can pay it ahead, so there its row is wanted even when it is settled.
-  const projects = useAll(
-    call(givenProjectRoutes.list, { query: projectId ? { ...query, unpaid: undefined } : query }),
-  );
+  const place = { contractor_id: contractor.id, taken_project_id: projectId };
+  const jobs = useAll(call(assignmentRoutes.list, { query: { ...place, unpaid: 'true' } }));
+  const projects = useAll(call(givenProjectRoutes.list, { query: place }));
+  const paidJobs = useAll(call(assignmentRoutes.list, { query: { ...place, paid: 'true' } }));
 
-  const { works, meant } = useMemo(() => {
-    const [project] = projects.data ?? [];
-    if (!projectId || !project) return { works: acrossProjects(locale, projects.data ?? [], jobs.data ?? []) };
-    const whole = wholeProject(locale, project);
-    const unpaid = jobsOf(project, jobs.data ?? []);
-    return { works: [whole, ...unpaid], meant: unpaid.length === 1 ? unpaid[0] : whole };
-  }, [locale, projectId, projects.data, jobs.data]);
+  const paying = useMemo((): WorkChoices => {
+    const [rows, unpaid] = [projects.data ?? [], jobs.data ?? []];
+    // A project's own page can pay it ahead, so there it is offered even when it is settled.
+    const project = projectId && rows[0];
+    const works = project
+      ? projectAndJobs(locale, project, unpaid)
+      : acrossProjects(
+          locale,
+          rows.filter(({ left_to_pay }) => signOf(left_to_pay) > 0),
+          unpaid,
+        );
+    const jobWorks = works.filter(({ assignment_id }) => assignment_id);
+    const dueWorks = jobWorks.filter(({ due }) => due && signOf(due) > 0);
+    return {
+      works,
+      dueOnAccount: projectId ? undefined : dueTogether(contractor.due, unpaid),
+      meant: only(jobWorks) ?? only(dueWorks) ?? (project ? works[0] : only(works)),
+    };
+  }, [locale, projectId, contractor.due, projects.data, jobs.data]);
+
+  const returning = useMemo((): WorkChoices => {
+    const works = paidWorks(locale, projects.data ?? [], paidJobs.data ?? []);
+    const overpaid = works.filter(({ balance }) => signOf(balance) < 0);
+    const overpaidJobs = overpaid.filter(({ assignment_id }) => assignment_id);
+    return { works, meant: paidJobs.data && (only(overpaidJobs) ?? only(overpaid)) };
+  }, [locale, projects.data, paidJobs.data]);
 
   // The form picks the only unpaid job, and must not do so from a list that is out of date.
   const [firstJobs] = useFirstFresh(jobs);
@@ -48,8 +68,7 @@ export function ContractorPaymentSheet({ contractor, projectId, onClose }: Props
     <PaymentSheet
       kind="contractor_payment"
       party={contractor}
-      works={works}
-      initialWorkKey={meant?.key}
+      choices={{ out: paying, in: returning }}
       onClose={onClose}
     />
   );

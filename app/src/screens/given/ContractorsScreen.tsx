@@ -10,13 +10,16 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useSearch } from '@/hooks/useSearch';
 import { useNavigate } from '@/navigation/useNavigate';
+import { joinFacts } from '@/utils/join-facts';
+import { dueFigure, writeFigure } from '@/utils/work-figures';
 import { ContractorSheet } from './ContractorSheet';
 import { useContractors } from './useContractors';
 
 const nameAndTrade = ({ name, trade }: Contractor): string => `${name} ${trade}`;
 
 export function ContractorsScreen(): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { open } = useNavigate();
   const contractors = useContractors();
   const { search, setSearch, found } = useSearch(contractors.data, nameAndTrade);
@@ -32,11 +35,11 @@ export function ContractorsScreen(): ReactElement {
         query={contractors}
         rows={found}
         header={!!contractors.data?.length && <SearchField value={search} onChange={setSearch} />}
-        renderRow={({ id, name, trade, balance }) => (
+        renderRow={({ id, name, trade, balance, due }) => (
           <BalanceRow
             kind="contractor_payment"
             title={name}
-            subtitle={trade}
+            subtitle={joinFacts(trade, due && writeFigure(locale, dueFigure(locale, due)))}
             balance={balance}
             onPress={() => open('Contractor', { id })}
           />

@@ -1,4 +1,5 @@
 import { noProject, type GivenProject } from '@timesheet/domain/given/contract';
+import { coveredByOthers, shareOfBalance } from '@timesheet/domain/given/rules';
 import { absolute, signOf } from '@timesheet/domain/money/decimal';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,18 +10,25 @@ import { radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useNavigate } from '@/navigation/useNavigate';
 import { joinFacts } from '@/utils/join-facts';
+import { coveredFigure, dueFigure, writeFigure } from '@/utils/work-figures';
 import { Amounts } from './Amounts';
 import { JobProgress } from './JobProgress';
 import { StatusBadge } from './StatusBadge';
 
 /** Who does what on which project, how far it is, and what was agreed, paid and is left. */
 export function GivenProjectRow({ project }: { project: GivenProject }): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { open } = useNavigate();
-  const { contractor_id, first_jobs, balance } = project;
+  const { contractor_id, first_jobs, due } = project;
+  const [balance, covered] = [shareOfBalance(project), coveredByOthers(project)];
   const unnamedJobs = project.jobs - first_jobs.length;
   const jobs = first_jobs.join(', ') + (unnamedJobs > 0 ? ` +${unnamedJobs}` : '');
   const isAhead = signOf(balance) < 0;
+  const notes = joinFacts(
+    signOf(covered) !== 0 && writeFigure(locale, coveredFigure(locale, covered)),
+    due && signOf(due) > 0 && writeFigure(locale, dueFigure(locale, due)),
+  );
   return (
     <Touchable
       style={styles.row}
@@ -45,6 +53,7 @@ export function GivenProjectRow({ project }: { project: GivenProject }): ReactEl
           { label: t(isAhead ? 'balance.payee.ahead' : 'given.left'), amount: absolute(balance), warns: isAhead },
         ]}
       />
+      {!!notes && <Text variant="caption">{notes}</Text>}
     </Touchable>
   );
 }

@@ -26,7 +26,7 @@ import { useContractorOptions } from './useContractors';
 interface Filters {
   taken_project_id?: string;
   contractor_id?: string;
-  status?: AssignmentStatus;
+  job_status?: AssignmentStatus;
   unpaid?: 'true';
 }
 
@@ -69,8 +69,8 @@ export function GivenProjectsScreen(): ReactElement {
         <PickerChip<AssignmentStatus | null>
           title={t('common.status')}
           options={[{ value: null, label: t('given.anyStatus') }, ...statusChoices(locale)]}
-          value={filters.status ?? null}
-          onPick={(status) => filterBy({ status: status ?? undefined })}
+          value={filters.job_status ?? null}
+          onPick={(status) => filterBy({ job_status: status ?? undefined })}
         />
         <Chip
           label={t('given.unpaid')}
@@ -78,7 +78,9 @@ export function GivenProjectsScreen(): ReactElement {
           onPress={() => filterBy({ unpaid: filters.unpaid ? undefined : 'true' })}
         />
       </Row>
-      {hasRows && totals && <Totals totals={totals} />}
+      {hasRows && totals && (
+        <Totals totals={totals} withAdvances={!filters.taken_project_id && !filters.job_status && !filters.unpaid} />
+      )}
     </>
   );
 

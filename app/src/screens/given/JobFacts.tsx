@@ -1,5 +1,5 @@
 import type { Assignment } from '@timesheet/domain/given/contract';
-import { overClientPrice } from '@timesheet/domain/given/rules';
+import { coveredByOthers, overClientPrice } from '@timesheet/domain/given/rules';
 import { signOf } from '@timesheet/domain/money/decimal';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,20 +8,29 @@ import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { joinFacts } from '@/utils/join-facts';
+import { coveredFigure, writeFigure } from '@/utils/work-figures';
 import { StatusBadge } from './StatusBadge';
+import { wordMeasures, wordTerms } from './word-work';
 
 interface Props {
   job: Assignment;
-  /** Shows a long description in full. */
+  /** Shows a long description in full, and the client's price, which a list that the contractor may see leaves out. */
   whole?: boolean;
   withProject?: boolean;
   withStatus?: boolean;
 }
 
-/** A job with its agreed amount, what was paid against it and, for those who may see it, the client's price. */
+/** A job with its agreed amount, its progress, and what was paid for it by name and otherwise. */
 export function JobFacts({ job, whole, withProject, withStatus }: Props): ReactElement {
-  const { t, money, day } = useLocale();
-  const excess = job.item_agreed && overClientPrice(job.item_agreed, job.client_price);
+  const locale = useLocale();
+  const { t, money, day } = locale;
+  const clientPrice = whole ? job.client_price : null;
+  const excess = job.item_agreed && overClientPrice(job.item_agreed, clientPrice);
+  const covered = coveredByOthers(job);
+  const payments = joinFacts(
+    signOf(job.paid) !== 0 && t('given.paidAmount', { amount: money(job.paid) }),
+    signOf(covered) !== 0 && writeFigure(locale, coveredFigure(locale, covered)),
+  );
   const left = signOf(job.left_to_pay) > 0 && t('given.leftAmount', { amount: money(job.left_to_pay) });
   return (
     <Column gap="xs">
@@ -31,23 +40,33 @@ export function JobFacts({ job, whole, withProject, withStatus }: Props): ReactE
             {job.description}
           </Text>
           <Text variant="caption" color="muted">
-            {joinFacts(withProject && (job.project_name ?? t('common.noProject')), day(job.date))}
+            {joinFacts(
+              withProject && (job.project_name ?? t('common.noProject')),
+              day(job.date),
+              wordTerms(locale, job),
+            )}
           </Text>
         </Column>
         <Column gap="none">
           <Text variant="strong" align="right" tabular>
             {money(job.agreed_amount)}
           </Text>
-          {!!job.client_price && (
+          {!!clientPrice && (
             <Text variant="caption" color="muted" align="right">
-              {t('given.clientPriceShort', { amount: money(job.client_price) })}
+              {t('given.clientPriceShort', { amount: money(clientPrice) })}
             </Text>
           )}
         </Column>
       </Row>
-      {signOf(job.paid) !== 0 && (
-        <Text variant="caption">{joinFacts(t('given.paidAmount', { amount: money(job.paid) }), left)}</Text>
+      {signOf(job.progress) > 0 && (
+        <Text variant="caption">
+          {joinFacts(
+            writeFigure(locale, { label: t('given.workDone'), value: job.done }),
+            wordMeasures(locale, job, job.done),
+          )}
+        </Text>
       )}
+      {!!payments && <Text variant="caption">{joinFacts(payments, left)}</Text>}
       {!!excess && (
         <Row gap="xs">
           <Icon name="warning" size={14} color="orange" />

@@ -7,6 +7,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { call } from '@/services/api';
 import { AssignmentSheet } from './AssignmentSheet';
 import { JobRow } from './JobRow';
+import { ProgressSheet } from './ProgressSheet';
 
 interface Props {
   contractorId: string;
@@ -21,17 +22,28 @@ export function JobList({ contractorId, projectId, header }: Props): ReactElemen
   const jobs = usePages(
     call(assignmentRoutes.list, { query: { contractor_id: contractorId, taken_project_id: projectId } }),
   );
-  const [opened, setOpened] = useState<string>();
+  const [opened, setOpened] = useState<{ id: string; sheet: 'job' | 'progress' }>();
+  const close = (): void => setOpened(undefined);
   return (
     <>
       <ScreenList
         query={jobs}
         rows={jobs.data}
         header={header}
-        renderRow={(job) => <JobRow job={job} withProject={!projectId} onOpen={() => setOpened(job.id)} />}
+        renderRow={(job) => (
+          <JobRow
+            job={job}
+            withProject={!projectId}
+            onOpen={() => setOpened({ id: job.id, sheet: 'job' })}
+            onMeasure={() => setOpened({ id: job.id, sheet: 'progress' })}
+          />
+        )}
         empty={<EmptyState icon="hammer-outline" tone="orange" message={t('given.noJobs')} />}
       />
-      {opened && <AssignmentSheet id={opened} onClose={() => setOpened(undefined)} />}
+      {opened?.sheet === 'job' && (
+        <AssignmentSheet id={opened.id} onMeasure={() => setOpened({ ...opened, sheet: 'progress' })} onClose={close} />
+      )}
+      {opened?.sheet === 'progress' && <ProgressSheet jobId={opened.id} onClose={close} />}
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Path } from 'react-hook-form';
 import { DateField } from '@/components/form/DateField';
 import { PickField } from '@/components/form/PickField';
+import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
 import { useProjectOptions } from '@/hooks/useProjects';
 import type { SaveForm } from '@/hooks/useSaveForm';
@@ -19,10 +20,12 @@ export interface Place {
 interface Props<Values extends Place> {
   form: SaveForm<Values>;
   projectHint?: string;
+  /** About the contractor or the project that was chosen. */
+  warning?: string;
 }
 
 /** Who gets the work, on which project and when. A contractor or a project can be made on the spot. */
-export function PlaceFields<Values extends Place>({ form, projectHint }: Props<Values>): ReactElement {
+export function PlaceFields<Values extends Place>({ form, projectHint, warning }: Props<Values>): ReactElement {
   const { t } = useLocale();
   const field = (name: keyof Place): { form: SaveForm<Values>; name: Path<Values> } => ({
     form,
@@ -39,6 +42,7 @@ export function PlaceFields<Values extends Place>({ form, projectHint }: Props<V
           sheet: (done) => <ContractorSheet onClose={(saved) => done(saved?.id)} />,
         }}
       />
+      {!!warning && <Notice kind="warning" message={warning} />}
       <PickField
         {...field('taken_project_id')}
         label={t('common.project')}

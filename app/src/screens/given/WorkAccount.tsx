@@ -2,7 +2,6 @@ import { assignmentRoutes, noProject, type Contractor, type GivenProject } from 
 import { noteRoutes } from '@timesheet/domain/notes/contract';
 import type { StatementLine } from '@timesheet/domain/statements/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { BalanceCard } from '@/components/BalanceCard';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/layout/Screen';
 import { useDetailTabs } from '@/hooks/useDetailTabs';
@@ -16,6 +15,8 @@ import { joinFacts } from '@/utils/join-facts';
 import { AssignmentSheet } from './AssignmentSheet';
 import { ContractorPaymentSheet } from './ContractorPaymentSheet';
 import { JobList } from './JobList';
+import { progressTables } from './progress-table';
+import { WorkBalance } from './WorkBalance';
 
 interface Props {
   contractor: Contractor;
@@ -35,7 +36,8 @@ const renderLineSheet = (line: StatementLine, close: () => void): ReactNode => (
 
 /** The page of a contractor or of one of their projects: balance, jobs, payments and Summary. */
 export function WorkAccount({ contractor, project, actions, facts, details }: Props): ReactElement {
-  const { t, money } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { open } = useNavigate();
   const canPay = useCanPay('contractor_payment');
   const canAssign = useCan(assignmentRoutes.createMany.access);
@@ -49,7 +51,6 @@ export function WorkAccount({ contractor, project, actions, facts, details }: Pr
   ]);
 
   const { id, name } = contractor;
-  const { agreed, paid, balance } = project ?? contractor;
   const projectId = project && (project.taken_project_id ?? noProject);
   const title = project ? (project.project_name ?? t('common.noProject')) : name;
   const subject = project
@@ -60,14 +61,12 @@ export function WorkAccount({ contractor, project, actions, facts, details }: Pr
 
   const header = (
     <>
-      <BalanceCard
-        kind="contractor_payment"
-        balance={balance}
-        caption={t('given.agreedAndPaid', { agreed: money(agreed), paid: money(paid) })}
+      <WorkBalance
+        work={project ?? contractor}
         action={canPay && <Button label={t('given.pay')} onPress={() => setIsPaying(true)} />}
       >
         {facts}
-      </BalanceCard>
+      </WorkBalance>
       {details}
       {tabs}
     </>
@@ -79,7 +78,12 @@ export function WorkAccount({ contractor, project, actions, facts, details }: Pr
       actions={
         <>
           {actions}
-          <SummaryExport summary={summary} />
+          <SummaryExport
+            summary={summary}
+            appendix={() =>
+              progressTables(locale, { ...summary.period, contractor_id: id, taken_project_id: projectId })
+            }
+          />
         </>
       }
       footer={

@@ -7,7 +7,6 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { RowsCard, SectionTitle } from '@/components/Card';
 import { CheckRow } from '@/components/CheckRow';
-import { NumberField } from '@/components/form/NumberField';
 import { Column } from '@/components/layout/Stack';
 import { LoadState } from '@/components/Loaded';
 import { SearchField } from '@/components/SearchField';
@@ -18,6 +17,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
 import { OverPriceNotice } from './OverPriceNotice';
+import { TermsFields } from './TermsFields';
 import type { AssignForm } from './useAssignForm';
 
 const searchableFrom = 8;
@@ -76,16 +76,16 @@ interface AmountProps {
 }
 
 function ItemAmount({ form, index, item, holders }: AmountProps): ReactElement {
-  const { t } = useLocale();
   const name = `jobs.${index}.agreed_amount` as const;
   return (
     <Column style={styles.amount} role="group" aria-label={item.description}>
-      <NumberField form={form} name={name} label={t('given.agreedAmount')} />
-      <OverPriceNotice
-        typed={useWatch({ control: form.control, name })}
-        alreadyAgreed={sum(holders.map((job) => job.agreed_amount))}
-        clientPrice={item.total}
-      />
+      <TermsFields form={form} prefix={`jobs.${index}.`}>
+        <OverPriceNotice
+          typed={useWatch({ control: form.control, name })}
+          alreadyAgreed={sum(holders.map((job) => job.agreed_amount))}
+          clientPrice={item.total}
+        />
+      </TermsFields>
     </Column>
   );
 }

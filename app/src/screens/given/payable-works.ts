@@ -1,22 +1,37 @@
 import type { Assignment, GivenProject } from '@timesheet/domain/given/contract';
+import { shareOfBalance } from '@timesheet/domain/given/rules';
+import { signOf, type Money } from '@timesheet/domain/money/decimal';
 import type { Work } from '@/screens/cash';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 
-export function wholeProject({ t }: Locale, { id, project_name, taken_project_id, balance }: GivenProject): Work {
-  const label = project_name === null ? t('payment.noWork') : t('given.wholeProject', { name: project_name });
-  return { key: id, label, balance, project_id: taken_project_id };
-}
+/** Any other job counts as done as far as it is paid, so paying it would leave what is due as it was. */
+const isMeasured = (job: Assignment): boolean => job.status === 'done' || signOf(job.progress) > 0;
 
-export const jobsOf = (project: GivenProject, unpaidJobs: readonly Assignment[]): Work[] =>
-  unpaidJobs
-    .filter((job) => job.taken_project_id === project.taken_project_id)
-    .map((job) => ({
-      key: job.id,
-      label: joinFacts(job.description, job.project_name),
-      balance: job.left_to_pay,
-      assignment_id: job.id,
-    }));
+/** What is due for these jobs together, if money that names none of them would pay it off. */
+export const dueTogether = (due: Money | null, unpaidJobs: readonly Assignment[]): Money | undefined =>
+  due !== null && unpaidJobs.every(isMeasured) ? due : undefined;
+
+const jobWork = (job: Assignment): Work => ({
+  label: joinFacts(job.description, job.project_name),
+  balance: job.left_to_pay,
+  due: dueTogether(job.due, [job]),
+  assignment_id: job.id,
+});
+
+const projectWork = ({ t }: Locale, project: GivenProject): Work => ({
+  label: project.project_name === null ? t('payment.noWork') : t('given.wholeProject', { name: project.project_name }),
+  balance: shareOfBalance(project),
+  project_id: project.taken_project_id,
+});
+
+/** A project as a whole, then its unpaid jobs. */
+export function projectAndJobs(locale: Locale, project: GivenProject, unpaidJobs: readonly Assignment[]): Work[] {
+  const jobs = unpaidJobs.filter((job) => job.taken_project_id === project.taken_project_id);
+  // Money with no project is money on account, which may go to any project's jobs.
+  const due = project.taken_project_id === null ? undefined : dueTogether(project.due, jobs);
+  return [{ ...projectWork(locale, project), due }, ...jobs.map(jobWork)];
+}
 
 /** Each unpaid job, under its project as a whole wherever that is not the same thing. */
 export const acrossProjects = (
@@ -25,6 +40,17 @@ export const acrossProjects = (
   unpaidJobs: readonly Assignment[],
 ): Work[] =>
   projects.flatMap((project) => {
-    const jobs = jobsOf(project, unpaidJobs);
-    return jobs.length === 1 || project.taken_project_id === null ? jobs : [wholeProject(locale, project), ...jobs];
+    const works = projectAndJobs(locale, project, unpaidJobs);
+    return works.length === 2 || project.taken_project_id === null ? works.slice(1) : works;
   });
+
+/** What money can come back on. Work that was paid more than it is agreed for shows the excess, and comes first. */
+export function paidWorks(locale: Locale, projects: readonly GivenProject[], paidJobs: readonly Assignment[]): Work[] {
+  const works = [
+    ...paidJobs.map((job) => ({ ...jobWork(job), balance: signOf(job.balance) < 0 ? job.balance : job.left_to_pay })),
+    ...projects
+      .filter(({ taken_project_id, paid }) => taken_project_id !== null && signOf(paid) > 0)
+      .map((project) => projectWork(locale, project)),
+  ];
+  return works.sort((a, b) => Number(signOf(b.balance) < 0) - Number(signOf(a.balance) < 0));
+}

@@ -1,5 +1,6 @@
 import { assignmentRoutes, noProject } from '@timesheet/domain/given/contract';
 import { workItemRoutes, type WorkItem } from '@timesheet/domain/taken/contract';
+import { useEffect } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useAll, type Loadable } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
@@ -9,11 +10,11 @@ import type { ScreenParams } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
+import { bodyWithTerms, termsOf, type Terms } from './job-terms';
 import type { Place } from './PlaceFields';
 
-interface Job {
+interface Job extends Terms {
   description: string;
-  agreed_amount: string;
   work_item_id: string | null;
 }
 
@@ -39,7 +40,15 @@ export interface AssignForm {
   remove(index: number): void;
 }
 
-const blankJob: Job = { description: '', agreed_amount: '', work_item_id: null };
+const blankJob: Job = { ...termsOf({}), description: '', work_item_id: null };
+const isBlank = (job: Job): boolean => !Object.values(job).some(Boolean);
+
+/** The client's unit price stays behind. */
+const jobFor = ({ id, description, quantity, unit }: WorkItem): Job => ({
+  ...termsOf({ quantity, unit }),
+  description,
+  work_item_id: id,
+});
 
 /** A ticked item that the chosen project does not have counts as a typed job, so a change of project loses nothing. */
 export function useAssignForm(params: ScreenParams['Assign']): AssignForm {
@@ -53,7 +62,7 @@ export function useAssignForm(params: ScreenParams['Assign']): AssignForm {
       jobs: [blankJob],
     },
     request({ jobs, ...place }: AssignValues) {
-      const placed = jobs.map((job) => (isOfProject(job) ? job : { ...job, work_item_id: null }));
+      const placed = jobs.map((job) => bodyWithTerms(isOfProject(job) ? job : { ...job, work_item_id: null }));
       return call(assignmentRoutes.createMany, { body: { ...place, jobs: placed } });
     },
     onSaved({ items: saved }) {
@@ -61,21 +70,28 @@ export function useAssignForm(params: ScreenParams['Assign']): AssignForm {
       showToast({ message: t('given.assigned', { count: saved.length, name: saved[0]?.contractor_name ?? '' }) });
     },
   });
-  const { control } = form;
+  const { control, getValues, reset } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'jobs' });
   const projectId = useWatch({ control, name: 'taken_project_id' });
   const items = useAll(projectId && call(workItemRoutes.list, { query: { project_id: projectId } }));
   const itemIds = new Set<string | null>(items.data?.map(({ id }) => id));
   const isOfProject = (job: Job): boolean => itemIds.has(job.work_item_id);
 
+  const meantItem = items.data?.find(({ id }) => id === params?.work_item_id);
+  const isUntouched = !form.formState.isDirty;
+  useEffect(() => {
+    if (meantItem && isUntouched && getValues('jobs').every(isBlank))
+      reset({ ...getValues(), jobs: [jobFor(meantItem)] });
+  }, [meantItem, isUntouched, getValues, reset]);
+
   const slots = fields.map((job, index) => ({ job, key: job.id, index }));
   const ticked = new Map(slots.filter(({ job }) => isOfProject(job)).map((slot) => [slot.job.work_item_id, slot]));
 
-  function tick({ id, description }: WorkItem, isTicked: boolean): void {
-    const slot = ticked.get(id);
+  function tick(item: WorkItem, isTicked: boolean): void {
+    const slot = ticked.get(item.id);
     if (slot && !isTicked) return remove(slot.index);
-    remove(form.getValues('jobs').flatMap((job, index) => (job.description || job.agreed_amount ? [] : [index])));
-    append({ description, agreed_amount: '', work_item_id: id }, { shouldFocus: false });
+    remove(form.getValues('jobs').flatMap((job, index) => (isBlank(job) ? [index] : [])));
+    append(jobFor(item), { shouldFocus: false });
   }
 
   return {

@@ -1,6 +1,6 @@
 import { addsUp } from '@timesheet/domain/statements/rules';
 import type { ReactElement } from 'react';
-import type { Document, Format } from '@/documents/document';
+import type { Document, Format, Table } from '@/documents/document';
 import { ExportButton } from '@/documents/ExportButton';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
@@ -10,8 +10,14 @@ import { statementDocument } from './statement-document';
 import { statementCall } from './subject';
 import type { Summary } from './useSummary';
 
+interface Props {
+  summary: Summary;
+  /** Tables that follow the statement's own. */
+  appendix?(): Promise<Table[]>;
+}
+
 /** Exports the whole period that the Summary shows, however much of it is loaded. */
-export function SummaryExport({ summary }: { summary: Summary }): ReactElement {
+export function SummaryExport({ summary, appendix }: Props): ReactElement {
   const locale = useLocale();
   const { company } = useMe();
   const { subject, period, kind, search } = summary;
@@ -22,7 +28,8 @@ export function SummaryExport({ summary }: { summary: Summary }): ReactElement {
     );
     // Pages are read one after another, and a save between two of them would put wrong figures on paper.
     if (!kind && !search.trim() && !addsUp(statement)) throw new Error('The statement changed while it was read');
-    return statementDocument(locale, summary, statement, format, company.name);
+    const document = statementDocument(locale, summary, statement, format, company.name);
+    return { ...document, tables: [...document.tables, ...((await appendix?.()) ?? [])] };
   }
   return <ExportButton build={build} caption={wordPeriod(locale, period)} />;
 }

@@ -2,7 +2,8 @@ import type { Statement } from '@timesheet/domain/statements/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/layout/Stack';
+import { Column } from '@/components/layout/Stack';
+import { MoneyLines } from '@/components/MoneyLines';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { dayFigures, moneyFigures } from './figures';
@@ -14,19 +15,7 @@ export function SummaryTotals({ summary, statement }: { summary: Summary; statem
   return (
     <>
       <Card testID="totals">
-        {figures.map(({ label, value }, index) => {
-          const isLast = index === figures.length - 1;
-          return (
-            <Row key={label}>
-              <Text variant={isLast ? 'strong' : 'body'} color={isLast ? 'text' : 'muted'} style={styles.label}>
-                {label}
-              </Text>
-              <Text variant={isLast ? 'strong' : 'body'} tabular>
-                {locale.money(value)}
-              </Text>
-            </Row>
-          );
-        })}
+        <MoneyLines figures={figures} />
       </Card>
       {'earned' in statement.totals && (
         <Card style={styles.days}>
@@ -45,7 +34,6 @@ export function SummaryTotals({ summary, statement }: { summary: Summary; statem
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
   days: { flexDirection: 'row', flexWrap: 'wrap' },
   day: { minWidth: '30%' },
 });

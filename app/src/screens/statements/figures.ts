@@ -1,8 +1,10 @@
+import { coveredByOthers, shareOfBalance } from '@timesheet/domain/given/rules';
 import { absolute, signOf, type Money } from '@timesheet/domain/money/decimal';
 import type { StaffTotals, Statement } from '@timesheet/domain/statements/contract';
 import { dayTypes } from '@timesheet/domain/timesheet/rules';
 import { wordBalance } from '@/utils/balance';
 import type { Locale } from '@/utils/locale';
+import { coveredFigure, workFigures } from '@/utils/work-figures';
 import { paymentKindOf, type Subject } from './subject';
 
 interface Figure<Value> {
@@ -12,7 +14,7 @@ interface Figure<Value> {
 
 const moneyTotals = ['earned', 'adjusted', 'agreed', 'total', 'money_in', 'paid', 'collected', 'money_out'] as const;
 
-/** From the balance brought forward, through the period's totals, to the closing balance. */
+/** From the balance brought forward, through the period's totals, to the closing balance and what is due now. */
 export function moneyFigures(
   locale: Locale,
   subject: Subject,
@@ -26,6 +28,20 @@ export function moneyFigures(
       ? { label: `${label} (${wordBalance(locale, amount, kind).word})`, value: absolute(amount) }
       : { label, value: amount };
 
+  function closing(): Figure<Money>[] {
+    const { standing, closing_balance } = statement;
+    const label = t(isAllTime ? 'statement.balance' : 'statement.closing');
+    if (!standing) return [balance(label, closing_balance)];
+    // One project's lines leave out what the contractor was paid on account.
+    const covered = coveredByOthers({ ...standing, balance: closing_balance });
+    const left = shareOfBalance(standing);
+    return [
+      ...(signOf(covered) === 0 ? [] : [coveredFigure(locale, covered)]),
+      standing.due && signOf(left) > 0 ? { label: t('given.leftOnContract'), value: left } : balance(label, left),
+      ...workFigures(locale, standing),
+    ];
+  }
+
   const totals: Partial<Record<(typeof moneyTotals)[number], Money>> = statement.totals;
   const hasOpening = !isAllTime || signOf(statement.opening_balance) !== 0;
   return [
@@ -35,7 +51,7 @@ export function moneyFigures(
       const isShown = value !== undefined && (name !== 'adjusted' || signOf(value) !== 0);
       return isShown ? [{ label: t(`statement.totals.${name}`), value }] : [];
     }),
-    balance(t(isAllTime ? 'statement.balance' : 'statement.closing'), statement.closing_balance),
+    ...closing(),
   ];
 }
 

@@ -1,0 +1,137 @@
+import { assignmentRoutes, type Assignment } from '@timesheet/domain/given/contract';
+import { coveredByOthers } from '@timesheet/domain/given/rules';
+import { signOf, subtract, zero } from '@timesheet/domain/money/decimal';
+import { workItemRoutes } from '@timesheet/domain/taken/contract';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { FormSheet } from '@/components/form/FormSheet';
+import { decimalIn } from '@/components/form/NumberInput';
+import { PickField } from '@/components/form/PickField';
+import { TextField } from '@/components/form/TextField';
+import { HistoryButton } from '@/components/HistoryButton';
+import { Notice } from '@/components/Notice';
+import { useAll, useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { call } from '@/services/api';
+import { bodyWithTerms, termsOf } from './job-terms';
+import { OverPriceNotice } from './OverPriceNotice';
+import { PlaceFields } from './PlaceFields';
+import { statusChoices } from './statuses';
+import { TermsFields } from './TermsFields';
+
+interface Props {
+  job: Assignment;
+  onMeasure?(): void;
+  onClose(): void;
+}
+
+export function AssignmentForm({ job: opened, onMeasure, onClose }: Props): ReactElement {
+  const locale = useLocale();
+  const { t, money } = locale;
+  const form = useRecordForm({
+    routes: assignmentRoutes,
+    row: opened,
+    valuesOf(row: Assignment = opened) {
+      const { description, status, contractor_id, taken_project_id, work_item_id, date } = row;
+      return { description, status, contractor_id, taken_project_id, work_item_id, date, ...termsOf(row) };
+    },
+    bodyOf: (values) => bodyWithTerms(values),
+    onSaved: onClose,
+  });
+  const { row: job = opened, control, watch, setValue } = form;
+  const [typed, contractorId, projectId, itemId] = useWatch({
+    control,
+    name: ['agreed_amount', 'contractor_id', 'taken_project_id', 'work_item_id'],
+  });
+
+  // A work item stays with its project, and is linked again when the job comes back.
+  useEffect(
+    () =>
+      watch(({ taken_project_id }, { name }) => {
+        if (name !== 'taken_project_id') return;
+        setValue('work_item_id', taken_project_id === job.taken_project_id ? job.work_item_id : null, {
+          shouldDirty: true,
+        });
+      }).unsubscribe,
+    [watch, setValue, job],
+  );
+
+  const items = useAll(projectId && call(workItemRoutes.list, { query: { project_id: projectId } })).data ?? [];
+  const isRelinked = itemId !== job.work_item_id;
+  const holders = useApi(
+    isRelinked && itemId && call(assignmentRoutes.list, { query: { work_item_id: itemId, limit: 1 } }),
+  );
+  const clientPrice = isRelinked ? (items.find(({ id }) => id === itemId)?.total ?? null) : job.client_price;
+  const alreadyAgreed = isRelinked
+    ? holders.data?.items[0]?.item_agreed
+    : job.item_agreed && subtract(job.item_agreed, job.agreed_amount);
+
+  const isRevised = (decimalIn(typed) ?? job.agreed_amount) !== job.agreed_amount;
+  const isMoved = projectId !== job.taken_project_id;
+  const isHandedOver = contractorId !== job.contractor_id;
+  const hasPayments = signOf(job.paid) !== 0;
+  const covered = coveredByOthers(job);
+
+  const confirmDelete = (): Promise<void> =>
+    form.remove(
+      {
+        title: t('common.deleteTitle', { name: job.description.slice(0, 80) }),
+        message: t('given.deleteJob', { name: job.contractor_name, amount: money(job.agreed_amount) }),
+      },
+      onClose,
+    );
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('given.editJob')}
+      actions={<HistoryButton rowId={job.id} />}
+      onClose={onClose}
+      onDelete={!hasPayments && signOf(job.progress) === 0 && confirmDelete}
+    >
+      <TextField form={form} name="description" kind="long" label={t('given.job')} />
+      <TermsFields form={form} hint={clientPrice ? t('given.clientPrice', { amount: money(clientPrice) }) : undefined}>
+        <OverPriceNotice typed={typed} alreadyAgreed={alreadyAgreed ?? zero} clientPrice={clientPrice} />
+        {isRevised && <Notice message={t('given.revision', { amount: money(job.agreed_amount) })} />}
+      </TermsFields>
+      <ChoiceField form={form} name="status" label={t('common.status')} choices={statusChoices(locale)} />
+      {onMeasure && (
+        <Button
+          look="tinted"
+          icon="trending-up"
+          label={t('progress.title')}
+          disabled={form.formState.isDirty}
+          onPress={onMeasure}
+        />
+      )}
+      <PlaceFields
+        form={form}
+        projectHint={isMoved && hasPayments ? t('given.paymentsMoveAlong') : undefined}
+        warning={
+          (isHandedOver || isMoved) && signOf(covered) > 0
+            ? t(isHandedOver ? 'given.coveredMoves' : 'given.coveredLeaves', {
+                amount: money(covered),
+                name: job.contractor_name,
+              })
+            : undefined
+        }
+      />
+      {(items.length > 0 || job.work_item_id !== null) && (
+        <PickField
+          form={form}
+          name="work_item_id"
+          label={t('given.workItem')}
+          hint={isMoved && job.work_item_id && !itemId ? t('given.itemLeftBehind') : undefined}
+          options={[
+            { value: null, label: t('given.noWorkItem') },
+            ...items.map(({ id, description }) => ({ value: id, label: description })),
+          ]}
+        />
+      )}
+      {hasPayments && <Notice message={t('given.hasPayments', { amount: money(job.paid) })} />}
+    </FormSheet>
+  );
+}
