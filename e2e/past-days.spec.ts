@@ -1,5 +1,5 @@
 import { addDays } from '@timesheet/domain/calendar/dates';
-import { PastDays, savedEntries } from './pages/timesheet';
+import { addCrew, PastDays, savedEntries } from './pages/timesheet';
 import { expect, test } from './support/fixtures';
 
 test('past days are previewed at their own wages, narrowed, and saved without those before the start', async ({
@@ -32,4 +32,27 @@ test('past days are previewed at their own wages, narrowed, and saved without th
     ['2024-03-02', '1000.00'],
     ['2024-03-05', '1200.00'],
   ]);
+});
+
+test('closed dates are not promised, unticked ones belong to one person, and an overwritten day keeps its project', async ({
+  app,
+  owner,
+}) => {
+  const [ali] = await addCrew(owner, 'Ali', 'Barış');
+  await owner.mark(ali, '2024-03-03', { project_id: (await owner.addProject()).id, day_type: 'half' });
+  await owner.patch('/company', { closed_through: '2024-03-01' });
+  await app.open(owner, '/timesheet/past-days');
+  const pastDays = new PastDays(app);
+  await pastDays.choose('Barış', '2024-03-01', '2024-03-03');
+  await pastDays.date('2 Mar').click();
+  await app.pick('Staff member', 'Ali');
+  await app.control('checkbox', /^Change/).click();
+  await expect(app.text(/2 entries/)).toBeVisible();
+  await app.press('Save');
+  await expect
+    .poll(() => savedEntries(owner, 'date', 'project_name'))
+    .toEqual([
+      ['2024-03-02', null],
+      ['2024-03-03', 'Block A'],
+    ]);
 });

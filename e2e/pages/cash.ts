@@ -46,6 +46,12 @@ export class Cash {
     await expect(this.app.field('Amount')).toBeVisible();
   }
 
+  /** Pay day's Pay, and the one on its review. */
+  async payAfterReview() {
+    await this.app.press('Pay');
+    await this.app.press(/^Pay ₺/);
+  }
+
   amountFor(name) {
     return this.app.field(`Amount for ${name}`);
   }

@@ -1,6 +1,7 @@
 // What members do, each as a request with the outcome that the model expects of it.
-import { cents, itemTotal, money } from './ledger-model';
+import { dayActions } from './ledger-days';
 import { progressOf } from './ledger-given';
+import { cents, itemTotal, money } from './ledger-model';
 
 const paths = {
   progress: '/progress-entries',
@@ -37,15 +38,6 @@ export function actionsOn({ ledger, random, write, owner }) {
   function isPastAgreed({ assignment_id, amount }) {
     const job = ledger.rows.get(assignment_id);
     return progressOf(ledger, job) + cents(amount) > cents(job.agreed_amount);
-  }
-
-  function newMark() {
-    const day_type = pick(['full', 'full', 'half', 'double', 'absent']);
-    return {
-      day_type,
-      overtime_hours: day_type === 'absent' || chance(50) ? 0 : upTo(160) / 10,
-      overtime_rate: pick([1, 2, 3]),
-    };
   }
 
   function newMovement(
@@ -98,57 +90,7 @@ export function actionsOn({ ledger, random, write, owner }) {
   }
 
   return {
-    async markDays() {
-      const [date, overwrite] = [pastDay(), chance(40)];
-      const entries = ledger
-        .all('person')
-        .filter((_, index) => index === 0 || chance(50))
-        .map(({ id }) => ({ staff_id: id, date, ...newMark() }));
-      const standing = (entry) => any('entry', { staff_id: entry.staff_id, date });
-      const written = entries.filter((entry) => overwrite || !standing(entry));
-      const saved = await write('POST', '/timesheet/bulk', { entries, overwrite }, written.length > 0 && closed(date), {
-        written: written.length,
-        skipped: entries.length - written.length,
-      });
-      if (!saved || written.length === 0) return;
-      const { items } = await owner.get(`/timesheet?from=${date}&to=${date}`);
-      const pairs = written.map((entry) => {
-        const { id } = items.find(({ staff_id }) => staff_id === entry.staff_id);
-        return [
-          standing(entry),
-          {
-            type: 'entry',
-            id,
-            wage: ledger.wageOn(ledger.rows.get(entry.staff_id), date),
-            ...standing(entry),
-            ...entry,
-          },
-        ];
-      });
-      undoable.push({ change: ledger.apply(pairs), change_id: saved.change_id });
-    },
-
-    async editEntry() {
-      const entry = any('entry');
-      if (entry) await update(entry, newMark(), closed(entry.date));
-    },
-
-    async changeWage() {
-      const [person, wage_from, wage] = [any('person'), pastDay(), BigInt(1 + upTo(300_000))];
-      await write('PATCH', `/staff/${person.id}`, { daily_wage: money(wage), wage_from });
-      person.wages[wage_from] = wage;
-    },
-
-    async reprice() {
-      const [person, [from, to]] = [any('person'), [pastDay(), pastDay()].sort()];
-      const pairs = ledger
-        .all('entry', { staff_id: person.id })
-        .filter(({ date, wage }) => date >= from && date <= to && wage !== ledger.wageOn(person, date))
-        .map((entry) => [entry, { ...entry, wage: ledger.wageOn(person, entry.date) }]);
-      const refusal = closed(...pairs.map(([{ date }]) => date));
-      if (await write('POST', `/staff/${person.id}/reprice`, { from, to }, refusal, { changed: pairs.length }))
-        ledger.apply(pairs);
-    },
+    ...dayActions({ ledger, random, write, owner, update, undoable }),
 
     async adjust() {
       const fields = {

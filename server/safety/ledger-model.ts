@@ -49,9 +49,19 @@ export class Ledger {
     return change;
   }
 
+  get firstOpenDay() {
+    return this.closedThrough && new Date(Date.parse(this.closedThrough) + 86_400_000).toISOString().slice(0, 10);
+  }
+
+  /** The first wage stands under no date. A change on the start date replaces it, unless there is one by then. */
+  setWage({ wages, start_date }, from, wage) {
+    const hasChanged = Object.keys(wages).some((date) => date !== '' && date <= from);
+    wages[from === start_date && !hasChanged ? '' : from] = wage;
+  }
+
   wageOn({ wages }, date) {
     const dates = Object.keys(wages).sort();
-    return wages[dates.findLast((from) => from <= date) ?? dates[0]];
+    return wages[dates.findLast((from) => from <= date)];
   }
 
   /** A party's lines, as `{date, order, amount}`, in a statement's order. */

@@ -33,8 +33,10 @@ function randomFrom(daysPassed) {
 
 async function addParties(owner, ledger) {
   const add = (type, { id }, fields = {}) => ledger.apply([[undefined, { type, id, ...fields }]]);
-  for (const wage of ['333.33', '1250.10', '1000.00', '1875.55']) {
-    add('person', await owner.addStaff({ daily_wage: wage }), { wages: { '2020-01-01': cents(wage) } });
+  const starts = { '333.33': -999, '1250.10': -40, '1000.00': -20, '1875.55': 0 };
+  for (const [daily_wage, offset] of Object.entries(starts)) {
+    const start_date = dayAt(offset);
+    add('person', await owner.addStaff({ daily_wage, start_date }), { start_date, wages: { '': cents(daily_wage) } });
   }
   for (const opening_balance of ['0.00', '5000.50', '-120.00'])
     add('account', await owner.addAccount({ opening_balance }), { opening_balance, added_on: ledger.today });

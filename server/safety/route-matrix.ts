@@ -116,6 +116,20 @@ export const routeMatrix = {
   'GET /wages/:id': row(orViewer(sees('staff')), byId('wage')),
   'PATCH /wages/:id': row(edits('staff'), async (scene) => ({ id: await freshWage(scene), body: { amount: '3' } })),
   'DELETE /wages/:id': row(edits('staff'), async (scene) => ({ id: await freshWage(scene) })),
+  'POST /wages/bulk': row(
+    edits('staff'),
+    sending(({ person, today }) => ({
+      from: today,
+      wages: [{ staff_id: person.id, amount: '5' }],
+      reprice: true,
+      preview: true,
+    })),
+  ),
+  'GET /opening-checks': row(sees('staff')),
+  'POST /opening-checks': row(
+    sees('staff'),
+    sending(({ adjustment }) => ({ answers: [{ id: adjustment.id }] })),
+  ),
   'POST /staff/:id/reprice': row(edits('staff'), ({ person, today }) => ({
     id: person.id,
     body: { from: today, to: today },
@@ -248,17 +262,24 @@ export const routeMatrix = {
   'GET /taken-projects/:id/statement': row(sees('taken'), byId('project')),
 
   'GET /project-costs': row(sees('taken')),
-  'GET /project-costs/lines': row(both(sees('taken'), sees('staff')), ({ project }) => ({ query: { project_id: project.id, part: 'labour' } })),
+  'GET /project-costs/lines': row(both(sees('taken'), sees('staff')), ({ project }) => ({
+    query: { project_id: project.id, part: 'labour' },
+  })),
 
   'GET /history': row(seesHistory),
   'GET /history/changes': row(seesHistory),
-  ...Object.fromEntries(['POST /history/undo', 'POST /history/undo/preview'].map((route) => [route, row(
-    paysStaff,
-    sending(async (scene) => ({
-      change_id: (await scene.owner.post('/cash-movements/bulk', { movements: [payment(scene)] })).change_id,
-    })),
-    { namesRow: true },
-  )])),
+  ...Object.fromEntries(
+    ['POST /history/undo', 'POST /history/undo/preview'].map((route) => [
+      route,
+      row(
+        paysStaff,
+        sending(async (scene) => ({
+          change_id: (await scene.owner.post('/cash-movements/bulk', { movements: [payment(scene)] })).change_id,
+        })),
+        { namesRow: true },
+      ),
+    ]),
+  ),
 };
 
 export function sendSample(api, route, { id, query, body }, headers?) {

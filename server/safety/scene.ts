@@ -33,6 +33,8 @@ export async function setScene(server) {
     iban: 'TR330006100519786457841326',
   });
   const viewed = await owner.addStaff({ daily_wage: '6661.17' });
+  const movedIn = await owner.addStaff({ opening_balance: '1' });
+  await post('/staff-adjustments', { staff_id: movedIn.id, date: '2019-01-01', kind: 'bonus', amount: '1' });
   const contractor = await owner.addContractor({ name: 'Hiddenfirm', phone: 'Hiddenphone' });
   await server.asOwner(`update work_items set added_on = added_on - 1 where id = '${item.id}'`);
   for (const quantity of ['2', '1']) await owner.patch(`/work-items/${item.id}`, { quantity });

@@ -29,6 +29,8 @@ const matrix = {
     only: `kind = 'staff_payment'`,
   },
   ...each('account_totals cash_account_rows movement_rows movement_parties', { select: sees('cash') }),
+  opening_balances: {},
+  opening_check_rows: { select: sees('staff') },
   staff_contacts: { select: staffMoney },
   pay_runs: { select: both(sees('cash'), sees('staff')), insert: both(edits('cash'), sees('staff')) },
   ...each('run_payments run_payment_rows pay_run_rows', { select: both(sees('cash'), sees('staff')) }),
@@ -109,7 +111,10 @@ async function breachesOf(name, sabotage?) {
     const [{ sample }] = await server.asOwner(
       `select to_json(t)::text as sample from ${name} t where ${ours} order by xmin::text::bigint desc limit 1`,
     );
-    const [columns, column] = [insertable.length > 0 ? insertable : readable[0], updatable[0] ?? 'company_id'];
+    const [columns, column] = [
+      insertable.length > 0 ? insertable : (readable[0] ?? 'company_id'),
+      updatable[0] ?? 'company_id',
+    ];
     statements.insert = `insert into ${name} (${columns}) select ${columns} from json_populate_record(null::${name}, $row$${sample}$row$) returning 1`;
     statements.update = `update ${name} set ${column} = ${column === 'company_id' ? 'default' : column} where ${ours} returning 1`;
     statements.delete = `delete from ${name} where ${ours} returning 1`;

@@ -25,7 +25,6 @@ call private.track('staff_adjustments', readers => '{staff}', editor => 'staff',
 
 -- Adding people is undone with the wages and opening balances that came with them.
 call private.undoable('staff', '{create}');
-call private.undoable('wages', '{create}', beside => 'staff');
 call private.undoable('staff_adjustments', '{create}', beside => 'staff');
 
 create function private.total_adjustments() returns trigger

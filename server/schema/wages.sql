@@ -5,14 +5,14 @@ grant select, insert (staff_id, from_date, amount), update (from_date, amount, v
 call private.keep_versions('wages');
 call private.track('wages', readers => '{staff}', editor => 'staff', shown => '{staff_id,from_date}', decimals => '{amount}');
 
--- A wage holds until the next change, and the first one also covers earlier dates.
+-- A wage holds until the next change, and the first one, which needs no date, covers all days before that.
 -- Returns a table so that the planner inlines it, which it does unless an argument is a subquery.
 create function wage_on(company uuid, person uuid, day date) returns table (amount numeric) language sql stable
 begin atomic
   select coalesce(
     (select w.amount from wages w where w.company_id = company and w.staff_id = person and w.from_date <= day
-     order by w.from_date desc limit 1),
-    (select w.amount from wages w where w.company_id = company and w.staff_id = person order by w.from_date limit 1));
+     order by w.from_date desc nulls last limit 1),
+    (select w.amount from wages w where w.company_id = company and w.staff_id = person order by w.from_date nulls first limit 1));
 end;
 
 create function private.keep_one_wage() returns trigger
@@ -26,21 +26,20 @@ begin
 end $$;
 create trigger keep_one_wage after delete on wages for each row execute function private.keep_one_wage();
 
--- Each wage with the days that it covers. The first one starts with the person, whatever its own date.
+-- Each wage with the days that it covers. The first is shown from the start date, or as its last day if that is earlier.
 create view wage_rows with (security_invoker) as
-select w.id, w.staff_id, w.amount, period.from_date, period.to_date,
+select w.id, w.staff_id, w.amount, period.from_date, others.to_date, others.is_first,
        exists (select from timesheet_entries e
                where e.company_id = w.company_id and e.staff_id = w.staff_id
-                 and e.date between period.from_date and coalesce(period.to_date, 'infinity')) as has_entries,
-       w.from_date as date, w.seq, w.version
+                 and e.date between period.from_date and coalesce(others.to_date, 'infinity')) as has_entries,
+       period.from_date as date, w.seq, w.version
 from wages w
 join staff s on s.company_id = w.company_id and s.id = w.staff_id
 cross join lateral (
-  select case when min(other.from_date) = w.from_date
-               and s.start_date < coalesce(min(other.from_date) filter (where other.from_date > w.from_date), 'infinity')
-              then s.start_date else w.from_date end as from_date,
-         min(other.from_date) filter (where other.from_date > w.from_date) - 1 as to_date
-  from wages other where other.company_id = w.company_id and other.staff_id = w.staff_id) period;
+  select w.from_date is null or bool_and(other.from_date is not null and other.from_date >= w.from_date) as is_first,
+         min(other.from_date) filter (where other.from_date > coalesce(w.from_date, '-infinity')) - 1 as to_date
+  from wages other where other.company_id = w.company_id and other.staff_id = w.staff_id) others
+cross join lateral (select case when is_first then least(s.start_date, others.to_date) else w.from_date end as from_date) period;
 grant select on wage_rows to timesheet_runtime;
 
 -- A person's form shows their wage, so a change of wages must make an open form stale.
@@ -56,21 +55,26 @@ end $$;
 create trigger bump_wage_earner after insert or update or delete on wages for each row
   execute function private.bump_wage_earner();
 
--- The only way that a snapshot changes.
-create function reprice(person uuid, first_day date, last_day date, preview boolean)
+call private.undoable('wages', '{create,update}');
+call private.undoable('staff', '{update}', beside => 'wages');
+
+-- The only way that a snapshot changes. Each person has a last day of their own.
+create function reprice(people uuid[], first_day date, last_days date[], preview boolean)
 returns table (changed int, old_total numeric, new_total numeric)
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   company constant uuid := my_company();
 begin
   if not can_edit('staff') then perform refuse('not_permitted'); end if;
-  if not exists (select from staff where company_id = company and id = person) then perform refuse('not_found'); end if;
+  if exists (select unnest(people) except select id from staff where company_id = company) then perform refuse('not_found'); end if;
   return query
     with days as (
       select e.id, e.amount, wage.amount as wage, wage.amount <> e.wage_snapshot as differs,
              entry_amount(wage.amount, e.day_type, e.overtime_hours, e.overtime_rate) as new_amount
-      from timesheet_entries e, wage_on(company, person, e.date) wage
-      where e.company_id = company and e.staff_id = person and e.date between first_day and last_day
+      from unnest(people, last_days) wanted (person, last_day),
+           lateral (select * from timesheet_entries
+                    where company_id = company and staff_id = person and date between first_day and last_day offset 0) e,
+           wage_on(company, person, e.date) wage
     ), repriced as (
       update timesheet_entries e set wage_snapshot = days.wage
       from days where e.company_id = company and e.id = days.id and days.differs and not preview

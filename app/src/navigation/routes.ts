@@ -1,8 +1,9 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { edit, view, type Access } from '@timesheet/domain/access/permissions';
-import { historyRoutes } from '@timesheet/domain/history/contract';
 import type { Day, Month } from '@timesheet/domain/calendar/dates';
+import { payRunRoutes } from '@timesheet/domain/cash/pay-runs';
+import { historyRoutes } from '@timesheet/domain/history/contract';
 import type { IconName } from '@/components/Icon';
 
 type Optional<Params> = Partial<Params> | undefined;
@@ -10,13 +11,18 @@ type Detail = { id: string; tab?: string };
 
 /** Every parameter is a string, since it travels in the URL. */
 export type ScreenParams = {
-  Home: undefined;
-  Crew: Optional<{ date: Day }>;
+  Home: Optional<{ date: Day }>;
+  /** `project_id` chooses the site, and is `none` for no project. */
+  Crew: Optional<{ date: Day; project_id: string }>;
   PastDays: Optional<{ staff_id: string }>;
   MonthSheet: Optional<{ month: Month; project_id: string }>;
+  Paint: { month: Month; project_id?: string };
   StaffList: undefined;
   Person: Detail;
-  PayDay: undefined;
+  /** `other_than` is an account that is not to be offered. */
+  PayDay: Optional<{ up_to: Day; other_than: string }>;
+  PayRun: { id: string; change_id?: string; account_id?: string };
+  Raise: undefined;
   Accounts: undefined;
   Account: Detail;
   More: undefined;
@@ -71,9 +77,12 @@ export const places: Record<ScreenName, Place> = {
   Crew: { path: 'timesheet', tab: 'timesheet', access: view('timesheet') },
   PastDays: { path: 'timesheet/past-days', tab: 'timesheet', access: edit('timesheet') },
   MonthSheet: { path: 'timesheet/month', tab: 'timesheet', access: view('timesheet') },
+  Paint: { path: 'timesheet/paint/:month', tab: 'timesheet', access: edit('timesheet') },
   StaffList: { path: 'staff', tab: 'staff', access: view('staff') },
   Person: { path: 'staff/:id', tab: 'staff', access: view('staff') },
   PayDay: { path: 'pay-day', tab: 'staff', access: { allOf: [edit('cash'), view('staff')] } },
+  PayRun: { path: 'pay-day/:id', tab: 'staff', access: payRunRoutes.get.access },
+  Raise: { path: 'raise', tab: 'staff', access: edit('staff') },
   Accounts: { path: 'cash', tab: 'cash', access: view('cash') },
   Account: { path: 'cash/:id', tab: 'cash', access: view('cash') },
   More: { path: 'more', tab: 'more', access: 'member' },

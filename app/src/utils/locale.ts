@@ -1,4 +1,4 @@
-import { knownZone, type Day, type Month } from '@timesheet/domain/calendar/dates';
+import { knownZone, weekdayOf, type Day, type Month } from '@timesheet/domain/calendar/dates';
 import type { Money } from '@timesheet/domain/money/decimal';
 import { currencySymbol, formatMoney, formatQuantity } from '@timesheet/domain/money/format';
 import type { Language } from '@timesheet/domain/text/language';
@@ -32,6 +32,8 @@ export interface Locale {
   money(amount: Money): string;
   quantity(value: string | number): string;
   day(day: Day, style?: keyof typeof dayStyles): string;
+  /** Two letters, no two alike. */
+  weekday(day: Day): string;
   month(month: Month, style?: 'month' | 'shortMonth'): string;
   /** Day and time in the company's time zone. */
   instant(isoTime: string): string;
@@ -66,6 +68,7 @@ function createLocale(language: Language, currency: string, timeZone: string): L
     t,
     quantity,
     day,
+    weekday: (date) => t('common.weekdays').split(' ')[weekdayOf(date) - 1] ?? '',
     money: (amount) => formatMoney(amount, currency, language),
     month: (month, style = 'month') => day(`${month}-01`, style),
     instant: (isoTime) =>

@@ -18,6 +18,7 @@ const home = z.object({
   crew_today: z.object({ entered: out.count, people: out.count }).nullable(),
   has_staff: z.boolean(),
   has_accounts: z.boolean(),
+  has_projects: z.boolean(),
 });
 export type Home = z.output<typeof home>;
 

@@ -1,6 +1,18 @@
 import * as z from 'zod';
 import { edit, viewOrOwn } from '../access/permissions';
-import { bulkRows, day, description, fails, id, money, name, optionalText, out, signedMoney } from '../api/fields';
+import {
+  balance,
+  bulkRows,
+  day,
+  description,
+  fails,
+  id,
+  money,
+  name,
+  optionalText,
+  out,
+  signedMoney,
+} from '../api/fields';
 import { changesTo, crudRoutes, idFilters, period, route } from '../api/route';
 import { iban } from './iban';
 
@@ -57,6 +69,7 @@ const wage = z.object({
   amount: out.money,
   from_date: out.day,
   to_date: out.day.nullable().meta({ description: 'The day before the next change, or null for the last wage' }),
+  is_first: z.boolean().meta({ description: 'The first wage also covers every day before `from_date`' }),
   has_entries: z.boolean().meta({ description: 'Whether a timesheet entry lies in its period' }),
   version: out.count,
 });
@@ -74,6 +87,10 @@ const { create: _create, ...savedWageRoutes } = crudRoutes({
   update: changesTo({ amount: money }),
 });
 
+export const expectedTotal = balance
+  .optional()
+  .meta({ description: "The preview's `new_total`; another total gets 409" });
+
 const repricing = z.object({
   changed: out.count,
   old_total: out.money,
@@ -90,7 +107,7 @@ export const wageRoutes = {
     summary: "Copy the wages that now apply into a person's saved entries, or preview the totals",
     access: edit('staff'),
     body: z
-      .strictObject({ from: day, to: day, preview: z.boolean().default(false) })
+      .strictObject({ from: day, to: day, preview: z.boolean().default(false), expected_total: expectedTotal })
       .refine(({ from, to }) => from <= to, fails('ends_before_start', 'to')),
     response: repricing,
   }),

@@ -1,22 +1,30 @@
 import type { Day } from '../calendar/dates';
 import { sum, type Money } from '../money/decimal';
-import type { NewEntry, PersonDay } from './contract';
-import { fullDay, markOf, previewAmount, workedDays, type Mark } from './rules';
+import type { Entry, NewEntry, PersonDay } from './contract';
+import { fullDay, markOf, previewAmount, sitesOf, withDayType, workedDays, type Mark, type Sites } from './rules';
 
 /** A ticked row of the crew form. It overwrites only the version that the user saw and chose to replace. */
-export type Tick = Mark & { replaces_version?: number };
+export interface Tick extends Mark {
+  replaces_version?: number;
+  /** Left out, an overwritten day keeps its own. */
+  note?: string;
+  /** An overwritten day stays on its own projects, unless it is moved to the form's or shared with it. */
+  place?: 'moved' | 'shared';
+}
+
 /** By staff id. */
 export type Ticks = Partial<Record<string, Tick>>;
 
 /** Whether Everyone ticks this person. */
 export const awaitsMark = (person: PersonDay, date: Day): boolean => !person.entry && person.start_date <= date;
 
-export const willBeSkipped = ({ entry }: PersonDay, tick: Tick): boolean =>
+export const willBeSkipped = ({ entry }: Pick<PersonDay, 'entry'>, tick: Tick): boolean =>
   entry !== null && entry.version !== tick.replaces_version;
 
 /** Whether a tick says more than "came to work", and so would take effort to enter again. */
 export const isException = (tick: Tick | undefined): boolean =>
-  tick !== undefined && (tick.day_type !== 'full' || tick.overtime_hours !== 0 || tick.replaces_version !== undefined);
+  tick !== undefined &&
+  (tick.day_type !== 'full' || tick.overtime_hours !== 0 || tick.replaces_version !== undefined || Boolean(tick.note));
 
 export const changeTicks = (
   ticks: Ticks,
@@ -27,8 +35,23 @@ export const changeTicks = (
   ...Object.fromEntries(people.map((person) => [person.id, change(ticks[person.id], person)])),
 });
 
-export const tickEveryone = (ticks: Ticks, crew: readonly PersonDay[], date: Day): Ticks =>
-  changeTicks(ticks, crew, (tick, person) => tick ?? (awaitsMark(person, date) ? fullDay : undefined));
+export const tickAll = (ticks: Ticks, people: readonly PersonDay[]): Ticks =>
+  changeTicks(ticks, people, (tick) => tick ?? fullDay);
+
+/** Who Everyone stands for. It passes by those who had not started, unless nobody had. */
+export function everyoneOf<Person extends PersonDay>(people: readonly Person[], date: Day): Person[] {
+  const hasStarted = people.some(({ start_date }) => start_date <= date);
+  return people.filter((person) => (hasStarted ? awaitsMark(person, date) : !person.entry));
+}
+
+/** What was touched in a control for many rows. */
+export type TickChange = Partial<Mark & Pick<Tick, 'note'>>;
+
+/** Changes only what the setting names, and gives an absent person no overtime. */
+export function withChange(tick: Tick, setting: TickChange): Tick {
+  const next = { ...tick, ...setting };
+  return { ...next, ...withDayType(next, next.day_type) };
+}
 
 /** Ticks these people and no others, but keeps the exceptions that the user has entered. */
 export const tickOnly = (ticks: Ticks, crew: readonly PersonDay[], date: Day, ids: ReadonlySet<string>): Ticks =>
@@ -39,16 +62,47 @@ export const tickOnly = (ticks: Ticks, crew: readonly PersonDay[], date: Day, id
 
 /** A morning on one site and an afternoon on another make one full day, which keeps the overtime of either. */
 export const joinHalves = (tick: Tick, standing: Mark & { version: number }): Tick => ({
+  ...tick,
   ...markOf(tick.overtime_hours > 0 ? tick : standing),
   day_type: 'full',
   replaces_version: standing.version,
+  place: 'shared',
 });
 
+type Placed = Sites & Pick<Entry, 'note'>;
+
+/** A tick as it is saved. `standing` is the day that it replaces, and `project_id` the form's project. */
+export function entryFields(
+  { place, note, ...tick }: Tick,
+  standing: Placed | null | undefined,
+  project_id: string | null,
+): Mark & Placed & Pick<Tick, 'replaces_version'> {
+  const sites = standing
+    ? {
+        ...standing,
+        ...(place === 'moved' && { project_id }),
+        ...(place === 'shared' && { second_project_id: project_id }),
+      }
+    : { project_id };
+  return { ...tick, ...sitesOf({ ...sites, day_type: tick.day_type }), note: (note ?? standing?.note)?.trim() || null };
+}
+
 export const entriesOf = (ticks: Ticks, crew: readonly PersonDay[], date: Day, project_id: string | null): NewEntry[] =>
-  crew.flatMap(({ staff_id }) => {
+  crew.flatMap(({ staff_id, entry }) => {
     const tick = ticks[staff_id];
-    return tick ? [{ staff_id, date, project_id, ...tick }] : [];
+    return tick ? [{ staff_id, date, ...entryFields(tick, tick.replaces_version ? entry : null, project_id) }] : [];
   });
+
+/** Whether the books already hold all that these ticks say, as they do after a save whose reply was lost. */
+export function standsAsTicked(ticks: Ticks, crew: readonly PersonDay[], project_id: string | null): boolean {
+  const standing = new Map(crew.map(({ id, entry }) => [id, entry]));
+  return Object.entries(ticks).every(([id, tick]) => {
+    if (!tick) return true;
+    const entry = standing.get(id);
+    const { replaces_version, ...wanted } = entryFields(tick, tick.replaces_version ? entry : null, project_id);
+    return entry && Object.entries(wanted).every(([field, value]) => entry[field as keyof Entry] === value);
+  });
+}
 
 export interface SaveTotals {
   written: number;
@@ -59,7 +113,7 @@ export interface SaveTotals {
 }
 
 /** What saving these days would write. */
-export function totalsOf<Row extends PersonDay>(
+export function totalsOf<Row extends Pick<PersonDay, 'entry' | 'daily_wage'>>(
   rows: readonly Row[],
   tickOf: (row: Row) => Tick | undefined,
 ): SaveTotals {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { joinHalves, tickEveryone, tickOnly, totalsOf } from './crew-draft';
+import { entryFields, everyoneOf, joinHalves, tickAll, tickOnly, totalsOf, withChange } from './crew-draft';
+import { groupCrew } from './crew-groups';
 import { rangeProblem, usualRanges } from './past-days';
 import { fullDay } from './rules';
 
@@ -9,7 +10,7 @@ const person = (id, fields = {}) => ({ id, start_date: date, daily_wage: '333.33
 
 test('Everyone keeps exceptions, and passes by the entered and those who had not started', () => {
   const crew = [person('a'), person('b'), person('c', { entry: {} }), person('d', { start_date: '2024-03-02' })];
-  expect(tickEveryone({ b: half }, crew, date)).toEqual({ a: fullDay, b: half });
+  expect(tickAll({ b: half }, everyoneOf(crew, date))).toEqual({ a: fullDay, b: half });
 });
 
 test('repeating a crew unticks the others, but not an exception', () => {
@@ -23,6 +24,7 @@ test('two half days make a full one that keeps the standing overtime', () => {
     day_type: 'full',
     ...overtime,
     replaces_version: 4,
+    place: 'shared',
   });
 });
 
@@ -47,4 +49,37 @@ test.each([
   [date, '2024-02-29', 'ends_before_start'],
 ])('past days from %s to %s: %s', (from, to, problem) => {
   expect(rangeProblem({ from, to }, date)).toBe(problem);
+});
+
+test('overtime for all leaves a half day half, and the absent without any', () => {
+  const ticks = [fullDay, half, { ...fullDay, day_type: 'absent' }].map((tick) =>
+    withChange(tick, { overtime_hours: 2 }),
+  );
+  expect(ticks.map(({ day_type, overtime_hours }) => `${day_type} ${overtime_hours}`)).toEqual([
+    'full 2',
+    'half 2',
+    'absent 0',
+  ]);
+});
+
+test.each([
+  [{}, ['A', 'B', 'rain']],
+  [{ day_type: 'half' }, ['A', null, 'rain']],
+  [{ note: '' }, ['A', 'B', null]],
+  [{ place: 'moved' }, ['C', 'B', 'rain']],
+  [{ place: 'shared' }, ['A', 'C', 'rain']],
+])('overwriting a split day with %j on site C leaves %j', (change, left) => {
+  const saved = entryFields({ ...fullDay, ...change }, { project_id: 'A', second_project_id: 'B', note: 'rain' }, 'C');
+  expect([saved.project_id, saved.second_project_id, saved.note]).toEqual(left);
+});
+
+test("a site's own crew is those who usually work there, unless it has none yet", () => {
+  const at = (id, usual_project_id, fields = {}) => person(id, { usual_project_id, last_worked_on: null, ...fields });
+  const crew = [at('a', 'A'), at('b', 'B'), at('new', null), at('lent', 'A', { entry: { project_id: 'B' } })];
+  const own = (site, people = crew) => groupCrew(people, date, site).own.map(({ id }) => id);
+  expect(own('A')).toEqual(['a']);
+  expect(own('B')).toEqual(['b', 'lent']);
+  expect(own('C')).toEqual(['a', 'b', 'new']);
+  expect(own(null)).toEqual(['a', 'b', 'new', 'lent']);
+  expect(own('A', [crew[0], crew[2]])).toEqual(['a', 'new']);
 });

@@ -37,6 +37,9 @@ export function readMark(code: string): Mark | undefined {
   return day_type && { day_type, overtime_hours: Number(hours), overtime_rate: Number(rate) as OvertimeRate };
 }
 
+export const writeMark = ({ day_type, overtime_hours, overtime_rate }: Mark): string =>
+  day_type[0] + (overtime_hours > 0 ? `+${overtime_hours}x${overtime_rate}` : '');
+
 export const moneyColumns = [
   'brought_forward',
   'earned',

@@ -34,6 +34,8 @@ export interface Relations {
   note_rows: 'id' | 'body' | 'linked_type' | 'linked_id' | 'linked_name' | 'created_by' | 'created_by_name' | 'created_at' | 'seq' | 'version';
   notes: 'company_id' | 'id' | 'body' | 'staff_id' | 'project_id' | 'contractor_id' | 'linked_type' | 'linked_id' | 'seq' | 'version' | 'created_at' | 'created_by';
   offer_letters: 'company_id' | 'id' | 'project_id' | 'number' | 'date' | 'valid_until' | 'terms' | 'project_name' | 'client' | 'lines' | 'total' | 'seq' | 'created_at';
+  opening_balances: 'company_id' | 'staff_id' | 'adjustment_id' | 'given_for' | 'is_checked' | 'told';
+  opening_check_rows: 'id' | 'staff_id' | 'name' | 'amount' | 'given_for' | 'earlier' | 'seq' | 'version';
   pay_run_rows: 'id' | 'up_to' | 'date' | 'count' | 'total' | 'seq' | 'account_name';
   pay_runs: 'company_id' | 'id' | 'up_to' | 'seq';
   payments: 'id' | 'kind' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'ref_id' | 'project_id' | 'assignment_id' | 'description' | 'seq';
@@ -56,7 +58,7 @@ export interface Relations {
   taken_project_rows: 'id' | 'client_id' | 'client_name' | 'name' | 'status' | 'start_date' | 'total' | 'collected' | 'balance' | 'seq' | 'version';
   taken_projects: 'company_id' | 'id' | 'client_id' | 'name' | 'status' | 'start_date' | 'seq' | 'version' | 'created_at';
   timesheet_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';
-  wage_rows: 'id' | 'staff_id' | 'amount' | 'from_date' | 'to_date' | 'has_entries' | 'date' | 'seq' | 'version';
+  wage_rows: 'id' | 'staff_id' | 'amount' | 'from_date' | 'to_date' | 'is_first' | 'has_entries' | 'date' | 'seq' | 'version';
   wages: 'company_id' | 'id' | 'staff_id' | 'from_date' | 'amount' | 'seq' | 'version' | 'created_at';
   work_item_revisions: 'company_id' | 'id' | 'work_item_id' | 'date' | 'amount' | 'former' | 'revised' | 'seq';
   work_item_rows: 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'date' | 'contractor_names' | 'seq' | 'version';

@@ -13,7 +13,8 @@ type Rows<Part extends keyof Home> = NonNullable<Home[Part]>;
 const cards = (db: Queries): Promise<Cards> =>
   db.one(sql`
     select *
-    from (select exists (select from staff) as has_staff, exists (select from cash_accounts) as has_accounts) setup
+    from (select exists (select from staff) as has_staff, exists (select from cash_accounts) as has_accounts,
+                 exists (select from taken_projects) as has_projects) setup
     left join (select coalesce(sum(balance) filter (where balance > 0), 0.00) as staff_owed,
                       coalesce(-sum(balance) filter (where balance < 0), 0.00) as staff_paid_ahead
                from staff_totals) staff on (select can_view('staff'))

@@ -15,7 +15,7 @@ export async function addPeople(db: Queries, people: NewPerson[]): Promise<{ ids
   const given = sql`
     json_to_recordset(${JSON.stringify(people.map((person, index) => ({ ...person, id: added.ids[index] })))})
     as given (id uuid, start_date date, daily_wage numeric, opening_balance numeric)`;
-  await db.run(sql`insert into wages (staff_id, from_date, amount) select id, start_date, daily_wage from ${given}`);
+  await db.run(sql`insert into wages (staff_id, amount) select id, daily_wage from ${given}`);
   // An opening balance stands at the start date, or at the nearest day that may be written.
   await db.run(sql`
     insert into staff_adjustments (staff_id, date, kind, amount)

@@ -1,23 +1,22 @@
-import { addPeopleRoute, adjustmentRoutes, staffRoutes, wageRoutes, type Wage } from '@timesheet/domain/staff/contract';
+import { addPeopleRoute, staffRoutes, wageRoutes, type Wage } from '@timesheet/domain/staff/contract';
+import { raiseRoute } from '@timesheet/domain/staff/raise';
 import { defaultWageDate } from '@timesheet/domain/staff/rules';
 import sql from 'sql-template-tag';
-import { latestDateFirst } from '../db/paging';
 import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { Refusal } from '../refusal';
 import { addPeople } from './add-people';
-import { changeWage, reprice } from './wages';
+import { adjustmentEndpoints } from './adjustments';
+import { changeWages, raiseWages, reprice } from './wages';
 
 const staff = new Table(staffRoutes.list, 'staff', 'staff_rows');
 const wages = new Table(wageRoutes.list, 'wages', 'wage_rows', { by: ['date', 'seq'] });
-const adjustments = new Table(adjustmentRoutes.list, 'staff_adjustments', 'staff_adjustments', latestDateFirst);
-
 const { create, update, ...plainRoutes } = staffRoutes;
 
 export const staffEndpoints: Endpoint[] = [
   ...crudEndpoints(staff, plainRoutes),
   ...crudEndpoints(wages, wageRoutes),
-  ...crudEndpoints(adjustments, adjustmentRoutes),
+  ...adjustmentEndpoints,
 
   endpoint(create, async ({ db, body }) => staff.get(db, String((await addPeople(db, [body])).ids[0]))),
 
@@ -31,9 +30,14 @@ export const staffEndpoints: Endpoint[] = [
     const person = await staff.update(db, id, changes);
     if (daily_wage === undefined || (daily_wage === person.daily_wage && !wage_from)) return person;
     const standing = await db.all<Wage>(sql`select * from wage_rows where staff_id = ${id}`);
-    await changeWage(db, person, daily_wage, wage_from ?? defaultWageDate(standing, person.start_date, caller.today));
+    await changeWages(
+      db,
+      [{ staff_id: id, amount: daily_wage }],
+      wage_from ?? defaultWageDate(standing, person.start_date, caller.today),
+    );
     return staff.get(db, id);
   }),
 
+  endpoint(raiseRoute, ({ db, body }) => raiseWages(db, body)),
   endpoint(wageRoutes.reprice, ({ db, id, body }) => reprice(db, id, body)),
 ];

@@ -87,10 +87,13 @@ describe('a wage from a date', () => {
     ]);
   });
 
-  test('dated before the start, it replaces the starting wage', async () => {
+  test('dated before the start, it leaves the first wage the days before it', async () => {
     const { setWage, periods } = await hire();
     await setWage('1200', '2025-01-01');
-    expect(await periods()).toEqual([['1200.00', '2025-09-01', null]]);
+    expect(await periods()).toEqual([
+      ['1000.00', '2024-12-31', '2024-12-31'],
+      ['1200.00', '2025-01-01', null],
+    ]);
   });
 
   test('dated on an earlier change, it replaces that one, also after the start date has moved past it', async () => {

@@ -9,7 +9,7 @@ type Work = Pick<MonthRow, 'id' | 'name' | 'active' | 'days' | 'overtime_hours' 
   marked: string | null;
   is_expected: boolean;
 };
-type Balances = Omit<MonthRow, keyof Work | 'marks'> & { id: string; has_money: boolean };
+type Balances = Omit<MonthRow, keyof Work | 'marks'> & { id: string };
 
 const noBalances = {
   brought_forward: null,
@@ -69,7 +69,20 @@ function balancesAround(db: Queries, { from, to }: Period): Promise<Balances[]> 
              sum(balance) - coalesce(sum(earned + adjusted - paid) filter (where date > ${to}), 0) as remaining
       from parts group by staff_id
     )
-    select *, (brought_forward, adjustments, paid) <> (0, 0, 0) as has_money from sums`);
+    select * from sums`);
+}
+
+/** Those of these people who brought a balance into the period, or whose balance moved in it. */
+async function whoHasMoney(db: Queries, ids: string[], { from, to }: Period): Promise<string[]> {
+  const found = await db.all<{ id: string }>(sql`
+    with parts (id, date, effect) as (
+      select staff_id, null::date, -balance from staff_totals where staff_id = any (${ids}::uuid[])
+      union all select staff_id, date, amount from priced_entries where staff_id = any (${ids}::uuid[]) and date >= ${from}
+      union all select staff_id, date, effect from staff_adjustments where staff_id = any (${ids}::uuid[]) and date >= ${from}
+      union all select ref_id, date, cash_effect from payments where ref_id = any (${ids}::uuid[]) and date >= ${from}
+    )
+    select id from parts group by id having sum(effect) <> 0 or min(date) <= ${to}`);
+  return found.map(({ id }) => id);
 }
 
 function marksOf(marked: string | null, length: number): string[] {
@@ -89,15 +102,16 @@ export async function readMonthSheet(
   const period = periodOfMonth(month);
   const length = lengthInDays(period);
   const people = await workIn(db, period, project_id);
+  const isListed = ({ marked, is_expected }: Work): boolean => marked !== null || (!project_id && is_expected);
   const balances = new Map(
     (query.balances && !project_id ? await balancesAround(db, period) : []).map((row) => [row.id, row]),
   );
 
   // Someone who has left stays for as long as the month holds a day or any money of theirs.
+  const others = project_id ? [] : people.filter((person) => !isListed(person)).map(({ id }) => id);
+  const withMoney = new Set(others.length > 0 ? await whoHasMoney(db, others, period) : []);
   const items = people
-    .filter(
-      ({ id, marked, is_expected }) => marked !== null || (!project_id && is_expected) || balances.get(id)?.has_money,
-    )
+    .filter((person) => isListed(person) || withMoney.has(person.id))
     .map((person) => ({ ...noBalances, ...balances.get(person.id), ...person, marks: marksOf(person.marked, length) }));
   return { month, project_id: project_id ?? null, items };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
@@ -34,6 +34,8 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
   const isWide = useIsWide();
   const isFocused = useIsFocused();
   const id = useId();
+  // The second half of a double tap must not close what the first half opened.
+  const [settlesAt] = useState(() => Date.now() + 400);
 
   useEffect(() => {
     if (!isFocused) return undefined;
@@ -53,7 +55,11 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
         behavior="padding"
         style={[styles.backdrop, { paddingTop: insets.top + space.l }, isWide && styles.centred]}
       >
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => Date.now() > settlesAt && onClose()}
+        />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }, isWide && styles.floating]}>
           <Row style={styles.header}>
             <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>

@@ -8,6 +8,7 @@ import { PendingScreen } from '@/components/layout/PendingScreen';
 import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
+import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
@@ -30,6 +31,8 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): Re
   const summary = useSummary({ type: 'account', id, name: account?.name ?? '' });
   const canEdit = useCan(accountRoutes.update.access);
   const [sheet, setSheet] = useState<OwnKind | 'account'>();
+  const action = useAction();
+  const reopen = (): void => void action.run(call(accountRoutes.update, { id, body: { active: true } }));
   const close = (): void => setSheet(undefined);
 
   if (!account) return <PendingScreen title={t('cash.account')} query={query} />;
@@ -45,7 +48,8 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): Re
         </>
       }
       footer={
-        canEdit && (
+        canEdit &&
+        account.active && (
           <Row>
             {newMovements.map(({ kind, tone }) => (
               <Button
@@ -66,6 +70,11 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): Re
         header={
           <BalanceCard label={t('cash.balance')} balance={account.balance}>
             {signOf(account.balance) < 0 && <Notice kind="warning" message={t('cash.isBelowZero')} />}
+            {!account.active && (
+              <Notice message={t('cash.isClosed')}>
+                {canEdit && <Button look="plain" label={t('cash.reopen')} disabled={!action.canRun} onPress={reopen} />}
+              </Notice>
+            )}
           </BalanceCard>
         }
       />

@@ -12,6 +12,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useNavigate } from '@/navigation/useNavigate';
 import { AccountSheet, useAccounts } from '@/screens/cash';
+import { joinFacts } from '@/utils/join-facts';
 
 const tiles = { cash: { name: 'wallet', tone: 'green' }, bank: { name: 'business', tone: 'indigo' } } as const;
 
@@ -22,13 +23,13 @@ export function AccountsScreen(): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
   const add = useCan(accountRoutes.create.access) && { label: t('cash.addAccount'), onPress: () => setIsAdding(true) };
 
-  function renderRow({ id, name, type, balance }: CashAccount): ReactElement {
+  function renderRow({ id, name, type, balance, active }: CashAccount): ReactElement {
     const isBelowZero = signOf(balance) < 0;
     return (
       <ListRow
-        leading={<IconTile {...tiles[type]} />}
+        leading={<IconTile {...tiles[type]} {...(!active && { tone: 'grey' })} />}
         title={name}
-        subtitle={t(`cash.types.${type}`)}
+        subtitle={joinFacts(t(`cash.types.${type}`), !active && t('cash.active.false'))}
         value={money(balance)}
         valueColor={isBelowZero ? 'orange' : undefined}
         valueNote={isBelowZero ? t('cash.belowZero') : undefined}
@@ -48,7 +49,7 @@ export function AccountsScreen(): ReactElement {
     >
       <ScreenList
         query={query}
-        rows={accounts}
+        rows={[...accounts].sort((a, b) => Number(b.active) - Number(a.active))}
         renderRow={renderRow}
         header={
           accounts.length > 0 && (

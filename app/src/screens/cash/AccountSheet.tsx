@@ -1,8 +1,10 @@
 import { accountRoutes, movementRoutes, type CashAccount } from '@timesheet/domain/cash/contract';
 import { accountTypes } from '@timesheet/domain/cash/rules';
 import { absolute, add, signOf, subtract, zero } from '@timesheet/domain/money/decimal';
+import { foldText } from '@timesheet/domain/text/search';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { CheckField } from '@/components/form/CheckField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { NumberField } from '@/components/form/NumberField';
@@ -11,10 +13,12 @@ import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useApi } from '@/hooks/useApi';
+import { isInDoubt } from '@/hooks/useHeld';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { call } from '@/services/api';
 import { HistoryButton } from '@/components/HistoryButton';
+import { useAccounts } from './useAccounts';
 
 interface Props {
   account?: CashAccount;
@@ -31,14 +35,21 @@ export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): 
       name: row?.name ?? '',
       type: row?.type ?? 'cash',
       opening_balance: row?.opening_balance ?? '',
+      closed: row?.active === false,
     }),
-    bodyOf: (values) => ({ ...values, opening_balance: values.opening_balance || zero }),
+    bodyOf: ({ closed, ...values }) => ({
+      ...values,
+      opening_balance: values.opening_balance || zero,
+      active: !closed,
+    }),
     onSaved: (saved) => onClose(saved),
   });
   const latest = useApi(account && call(movementRoutes.list, { query: { cash_account_id: account.id, limit: 1 } }));
   const hasMovements = Boolean(latest.data?.items.length);
 
-  const [name, opening] = useWatch({ control: form.control, name: ['name', 'opening_balance'] });
+  const [name, opening, closed] = useWatch({ control: form.control, name: ['name', 'opening_balance', 'closed'] });
+  const others = useAccounts().accounts.filter(({ id }) => id !== account?.id);
+  const hasNamesake = !isInDoubt(form.saver) && others.some((other) => foldText(other.name) === foldText(name.trim()));
   const raisedBy = subtract(decimalIn(opening) ?? zero, account?.opening_balance ?? zero);
   const balance = add(account?.balance ?? zero, raisedBy);
 
@@ -60,6 +71,7 @@ export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): 
       onDelete={account && latest.data && !hasMovements && (() => remove(form.row ?? account))}
     >
       <TextField form={form} name="name" kind="name" label={t('common.name')} autoFocus={!account} />
+      {hasNamesake && <Notice kind="warning" message={t('cash.sameName')} />}
       <ChoiceField
         form={form}
         name="type"
@@ -72,6 +84,9 @@ export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): 
           kind="warning"
           message={t('cash.willBeBelowZero', { name: name || t('cash.account'), amount: money(absolute(balance)) })}
         />
+      )}
+      {account && (closed || signOf(balance) === 0) && (
+        <CheckField form={form} name="closed" label={t('cash.active.false')} hint={t('cash.closedHint')} />
       )}
       {hasMovements && (
         <Text variant="caption" color="muted">

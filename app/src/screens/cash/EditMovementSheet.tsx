@@ -14,6 +14,7 @@ import { useAccounts } from './useAccounts';
 import { isInDoubt, useHeld } from '@/hooks/useHeld';
 import { usePartyStanding, useWorkOptions } from './useMovementParty';
 import { useCheckedBalance } from './useCheckedBalance';
+import { useCounting } from './useCounting';
 import { useMovementValues } from './useMovementValues';
 
 export function EditMovementSheet({ movement, onClose }: { movement: Movement; onClose(): void }): ReactElement {
@@ -26,13 +27,14 @@ export function EditMovementSheet({ movement, onClose }: { movement: Movement; o
   };
   const party = usePartyStanding(movement);
   const checked = useCheckedBalance(party);
+  const count = useCounting(movement);
   const form: RecordForm<MovementValues, Movement> = useRecordForm({
     routes: movementRoutes,
     row: movement,
     valuesOf: (row = movement) => savedValues(row),
     bodyOf(values) {
       const movesBalance = values.amount !== form.row?.amount || values.direction !== form.row.direction;
-      return { ...bodyOf(values), ...(movesBalance && checked.fieldsFor(values.amount)) };
+      return { ...bodyOf(count(values).values), ...(movesBalance && checked.fieldsFor(values.amount)) };
     },
     onRefused: (error) => checked.onRefused(error, form.row),
     onSaved: () => closeWith(t('common.saved')),
@@ -59,7 +61,7 @@ export function EditMovementSheet({ movement, onClose }: { movement: Movement; o
       {isPaymentKind(movement.kind) && balance && (
         <PartyBalance kind={movement.kind} balance={balance} change={change} error={form.saver.error} />
       )}
-      <MovementFields form={form} change={change} workOptions={useWorkOptions(movement)} />
+      <MovementFields form={form} saved={movement} change={change} workOptions={useWorkOptions(movement)} />
     </FormSheet>
   );
 }

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
+import { useProjects } from '@/hooks/useProjects';
 import type { TextKey } from '@/locales';
-import { savedValues } from './movement-values';
+import { hasOwnProject, savedValues } from './movement-values';
 import { useAccounts } from './useAccounts';
 
 /** A movement for someone who may not change it. */
@@ -14,8 +15,9 @@ export function MovementFacts({ movement }: { movement: Movement }): ReactElemen
   const { accounts } = useAccounts();
   const { kind, direction, amount, date, description, ...ids } = savedValues(movement);
   const nameOf = (id: string): string | undefined => accounts.find((account) => account.id === id)?.name;
+  const project = useProjects().find(({ id }) => id === movement.project_id);
   const usual = usualDirection(kind);
-  const fact = (label: TextKey, value: string | undefined): ReactElement | null =>
+  const fact = (label: TextKey, value: string | false | null | undefined): ReactElement | null =>
     value ? (
       <FieldFrame label={t(label)}>
         <Text variant="input">{value}</Text>
@@ -37,7 +39,11 @@ export function MovementFacts({ movement }: { movement: Movement }): ReactElemen
         </>
       )}
       {fact('common.date', day(date))}
+      {fact('cash.opening', movement.already_counted && t('cash.counted.short'))}
       {fact('common.description', description)}
+      {fact('common.project', hasOwnProject(kind) && project?.name)}
+      {fact('cash.category', movement.category && t(`cash.categories.${movement.category}`))}
+      {fact('history.fields.label', movement.advance && t('cash.advance'))}
     </>
   );
 }

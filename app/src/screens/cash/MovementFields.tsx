@@ -1,6 +1,8 @@
+import type { Movement } from '@timesheet/domain/cash/contract';
 import type { FlowChange } from '@timesheet/domain/cash/effects';
-import { usualDirection } from '@timesheet/domain/cash/rules';
+import { expenseCategories, usualDirection } from '@timesheet/domain/cash/rules';
 import type { ReactElement, ReactNode } from 'react';
+import { CheckField } from '@/components/form/CheckField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { NumberField } from '@/components/form/NumberField';
@@ -8,13 +10,19 @@ import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
 import type { Option } from '@/components/overlays/PickerSheet';
 import { useLocale } from '@/hooks/useLocale';
+import { useProjectOptions } from '@/hooks/useProjects';
 import type { SaveForm } from '@/hooks/useSaveForm';
 import { BelowZero } from './BelowZero';
-import type { MovementValues } from './movement-values';
+import { CountedField } from './CountedField';
+import { hasOwnProject, type MovementValues } from './movement-values';
 import { useAccountPicker } from './useAccountPicker';
+import { useCounting } from './useCounting';
+import { useMovementValues } from './useMovementValues';
 
 interface Props {
   form: SaveForm<MovementValues>;
+  /** The movement that is being edited. */
+  saved?: Movement;
   change: FlowChange;
   /** For a contractor: what the payment can be for. */
   workOptions?: readonly Option[];
@@ -24,17 +32,22 @@ interface Props {
 }
 
 /** The fields of a payment, an income, an expense or a transfer, whether it is new or edited. */
-export function MovementFields({ form, change, workOptions = [], autoFocus, children }: Props): ReactElement {
+export function MovementFields({ form, saved, change, workOptions = [], autoFocus, children }: Props): ReactElement {
   const { t } = useLocale();
-  const accountPicker = useAccountPicker();
-  const kind = form.getValues('kind');
+  const { account, counting, values } = useCounting(saved)(useMovementValues(form));
+  const { kind, already_counted } = values;
+  const accountPicker = useAccountPicker([saved?.cash_account_id, saved?.other_account_id, account?.id]);
+  const projects = useProjectOptions(t('common.noProject'));
   const usual = usualDirection(kind);
   return (
     <>
       {workOptions.length > 0 && <PickField form={form} name="work" label={t('payment.work')} options={workOptions} />}
       <NumberField form={form} name="amount" label={t('common.amount')} autoFocus={autoFocus} />
       {children}
-      <BelowZero change={change} saver={form.saver} />
+      <BelowZero
+        change={{ ...change, after: change.after && { ...change.after, already_counted } }}
+        saver={form.saver}
+      />
       {kind === 'transfer' ? (
         <>
           <PickField form={form} name="from_account_id" label={t('cash.fromAccount')} {...accountPicker} />
@@ -55,7 +68,25 @@ export function MovementFields({ form, change, workOptions = [], autoFocus, chil
         </>
       )}
       <DateField form={form} name="date" label={t('common.date')} />
+      {account && counting !== 'none' && <CountedField {...{ form, account, counting }} value={already_counted} />}
       <TextField form={form} name="description" label={t('common.description')} />
+      {hasOwnProject(kind) && projects.length > 1 && (
+        <PickField form={form} name="project_id" label={t('common.project')} options={projects} />
+      )}
+      {kind === 'other_expense' && (
+        <PickField
+          form={form}
+          name="category"
+          label={t('cash.category')}
+          options={[
+            { value: null, label: t('cash.noCategory') },
+            ...expenseCategories.map((value) => ({ value, label: t(`cash.categories.${value}`) })),
+          ]}
+        />
+      )}
+      {(kind === 'staff_payment' || kind === 'contractor_payment' || saved?.advance) && (
+        <CheckField form={form} name="advance" label={t('cash.advance')} />
+      )}
     </>
   );
 }

@@ -4,12 +4,15 @@ import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/FormSheet';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
-import { useSaveForm } from '@/hooks/useSaveForm';
+import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { call, type Call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { bodyOf, flowOf, newValues, type MovementValues } from './movement-values';
 import { MovementFields } from './MovementFields';
+import { rememberAccount, useOfferedAccount } from './useAccounts';
+import { useCounting } from './useCounting';
 import { useMovementValues } from './useMovementValues';
+import { useOffer } from './useOffer';
 
 export type OwnKind = Exclude<MovementKind, PaymentKind>;
 
@@ -21,21 +24,26 @@ function requestFor(values: MovementValues): Call {
 
 interface Props {
   kind: OwnKind;
-  accountId: string;
+  /** Without one, the account that was used last is offered. */
+  accountId?: string;
+  projectId?: string;
   onClose(): void;
 }
 
 /** A new income, expense or transfer. */
-export function NewMovementSheet({ kind, accountId, onClose }: Props): ReactElement {
+export function NewMovementSheet({ kind, accountId, projectId, onClose }: Props): ReactElement {
   const { t } = useLocale();
-  const form = useSaveForm({
-    defaults: newValues(kind, useToday(), accountId),
-    request: requestFor,
+  const count = useCounting();
+  const form: SaveForm<MovementValues> = useSaveForm({
+    defaults: { ...newValues(kind, useToday(), accountId), project_id: projectId ?? null },
+    request: (values) => requestFor(count(values).values),
     onSaved() {
+      if (!accountId) rememberAccount(form.getValues('cash_account_id'));
       showToast({ message: t('common.saved') });
       onClose();
     },
   });
+  useOffer(form, 'cash_account_id', useOfferedAccount());
   const change = { after: flowOf(useMovementValues(form)) };
   return (
     <FormSheet form={form} title={t(`movementKinds.${kind}`)} onClose={onClose}>

@@ -63,7 +63,10 @@ export function PaymentSheet(props: PaymentProps): ReactElement {
           <Notice message={t('given.moreThanDue', { amount: money(beyond(due)) })} />
         )}
         {signOf(excess) > 0 && (
-          <Notice kind="warning" message={t(`payment.tooMuch.${usual}`, { amount: money(excess) })} />
+          <Notice
+            kind={values.advance ? 'info' : 'warning'}
+            message={t(`payment.tooMuch.${usual}`, { amount: money(excess) })}
+          />
         )}
       </MovementFields>
     </FormSheet>

@@ -45,6 +45,7 @@ test('pay day pays the changed amount', async () => {
   await screen.findByRole('button', { name: /^From: Kasa/ });
   await type('Amount for Ahmet', '600');
   await press('Pay');
+  await press('Pay ₺600.00');
 
   await screen.findByText('₺600.00 paid to 1 person.');
   expect((await owner.get(`/staff/${ahmet.id}`)).balance).toBe('400.00');

@@ -7,3 +7,4 @@ export type { Work, WorkChoices } from './works';
 export { useAccountPicker } from './useAccountPicker';
 export { rememberAccount, useAccounts, useOfferedAccount } from './useAccounts';
 export { useCanPay } from './useCanPay';
+export { CountedChoice } from './CountedChoice';

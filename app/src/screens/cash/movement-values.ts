@@ -1,7 +1,7 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import type { Movement, NewMovement } from '@timesheet/domain/cash/contract';
 import type { Flow } from '@timesheet/domain/cash/effects';
-import { usualDirection, type Direction, type MovementKind } from '@timesheet/domain/cash/rules';
+import { usualDirection, type Direction, type ExpenseCategory, type MovementKind } from '@timesheet/domain/cash/rules';
 import { signOf } from '@timesheet/domain/money/decimal';
 import { decimalIn } from '@/components/form/NumberInput';
 
@@ -20,7 +20,15 @@ export interface MovementValues {
   to_account_id: string;
   /** What a contractor is paid for, as `workValue` writes it. */
   work: string | null;
+  /** Of an income or an expense. */
+  project_id: string | null;
+  category: ExpenseCategory | null;
+  advance: boolean;
+  /** `null` until the user says. `useCounting` turns it into what is saved. */
+  already_counted: boolean | null;
 }
+
+export const hasOwnProject = (kind: MovementKind): boolean => kind === 'other_income' || kind === 'other_expense';
 
 type WorkIds = Pick<NewMovement, 'project_id' | 'assignment_id'>;
 
@@ -45,13 +53,18 @@ export const newValues = (kind: MovementKind, date: Day, accountId = ''): Moveme
   from_account_id: accountId,
   to_account_id: '',
   work: null,
+  project_id: null,
+  category: null,
+  advance: false,
+  already_counted: null,
 });
 
 export function savedValues(movement: Movement): MovementValues {
-  const { kind, direction, amount, date, description, cash_account_id } = movement;
+  const { kind, direction, amount, date, description, cash_account_id, project_id, category, advance } = movement;
   const other = movement.other_account_id ?? '';
   return {
-    ...{ kind, direction, amount, date, description, cash_account_id },
+    ...{ kind, direction, amount, date, description, cash_account_id, project_id, category, advance },
+    already_counted: movement.already_counted || null,
     from_account_id: direction === 'out' ? cash_account_id : other,
     to_account_id: direction === 'out' ? other : cash_account_id,
     work: kind === 'contractor_payment' ? workValue(movement) : null,
@@ -60,8 +73,12 @@ export function savedValues(movement: Movement): MovementValues {
 
 /** A transfer is sent as the leg that goes in `direction`. */
 export function bodyOf(values: MovementValues): NewMovement & { other_account_id?: string } {
-  const { from_account_id: from, to_account_id: to, work, ...fields } = values;
-  if (fields.kind !== 'transfer') return { ...fields, ...(work !== null && workIds(work)) };
+  const { from_account_id: from, to_account_id: to, work, project_id, already_counted, ...fields } = values;
+  if (fields.kind !== 'transfer') {
+    // An open question goes as `null`, which the contract refuses beside the field.
+    const body = { ...fields, already_counted: already_counted as boolean };
+    return { ...body, ...(hasOwnProject(fields.kind) && { project_id }), ...(work !== null && workIds(work)) };
+  }
   const isOut = fields.direction === 'out';
   return { ...fields, cash_account_id: isOut ? from : to, other_account_id: isOut ? to : from };
 }

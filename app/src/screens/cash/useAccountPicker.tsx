@@ -4,11 +4,14 @@ import { joinFacts } from '@/utils/join-facts';
 import { AccountSheet } from './AccountSheet';
 import { useAccounts } from './useAccounts';
 
-/** The accounts to pick from, and a way to make one on the spot. */
-export function useAccountPicker(): Pick<PickerProps<string | null>, 'options' | 'add'> {
+/** The open accounts, with any closed one that the form already `names`, and a way to make one on the spot. */
+export function useAccountPicker(
+  names: readonly (string | null | undefined)[] = [],
+): Pick<PickerProps<string | null>, 'options' | 'add'> {
   const { t, money } = useLocale();
+  const accounts = useAccounts().accounts.filter(({ id, active }) => active || names.includes(id));
   return {
-    options: useAccounts().accounts.map(({ id, name, type, balance }) => ({
+    options: accounts.map(({ id, name, type, balance }) => ({
       value: id,
       label: name,
       detail: joinFacts(t(`cash.types.${type}`), money(balance)),

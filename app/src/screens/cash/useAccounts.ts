@@ -16,14 +16,15 @@ export function useAccounts(): Loadable<CashAccount[]> & { accounts: CashAccount
 export const rememberAccount = (id: string): void => void userStorage.setItem(lastUsedKey, id);
 
 /** The account to start a payment with: the last one used on this device, or the only one. It is offered once. */
-export function useOfferedAccount(): string | undefined {
+export function useOfferedAccount(except?: string): string | undefined {
   const { accounts } = useAccounts();
   const [offered, setOffered] = useState<string>();
   useEffect(() => {
     void userStorage.getItem(lastUsedKey).then((lastUsed) => {
-      const account = accounts.find(({ id }) => id === lastUsed || accounts.length === 1);
+      const open = accounts.filter(({ id, active }) => active && id !== except);
+      const account = open.find(({ id }) => id === lastUsed || open.length === 1);
       setOffered((earlier) => earlier ?? account?.id);
     });
-  }, [accounts]);
+  }, [accounts, except]);
   return offered;
 }

@@ -4,6 +4,7 @@ import { usualDirection, type Direction, type PaymentKind } from '@timesheet/dom
 import type { Money } from '@timesheet/domain/money/decimal';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
+import { isInDoubt } from '@/hooks/useHeld';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
@@ -12,8 +13,9 @@ import { showToast } from '@/services/overlays';
 import { bodyOf, newValues, workValue, type MovementValues } from './movement-values';
 import { rememberAccount, useOfferedAccount } from './useAccounts';
 import { useCheckedBalance, type Standing } from './useCheckedBalance';
+import { useCounting } from './useCounting';
+import { useOffer } from './useOffer';
 import type { WorkChoices } from './works';
-import { isInDoubt } from '@/hooks/useHeld';
 
 export interface PaymentProps {
   kind: PaymentKind;
@@ -25,24 +27,9 @@ export interface PaymentProps {
   afterSave?(): unknown;
   /** What can be paid without a warning, where that is not the balance: the rest of an offer. */
   expected?: Money;
+  /** Starts out labelled as an advance. */
+  advance?: boolean;
   onClose(): void;
-}
-
-/** Fills a field that is still empty, without counting as the user's input. It offers again on each `occasion`. */
-function useOffer(
-  form: SaveForm<MovementValues>,
-  name: 'cash_account_id' | 'work',
-  value: string | undefined,
-  occasion?: string,
-): void {
-  const { getValues, register, resetField } = form;
-  const offer = isInDoubt(form.saver) ? undefined : value;
-  useEffect(() => {
-    if (!offer || getValues(name)) return;
-    // The sheet may not have drawn the field yet, and only a registered one can be reset.
-    register(name);
-    resetField(name, { defaultValue: offer });
-  }, [getValues, register, resetField, name, offer, occasion]);
 }
 
 export function usePaymentForm(
@@ -51,6 +38,7 @@ export function usePaymentForm(
   const { kind, party, choices, beforeSave, onClose } = props;
   const { t, money } = useLocale();
   const checked = useCheckedBalance(party);
+  const count = useCounting();
   const isAsking = useRef(false);
 
   async function isWanted({ direction }: MovementValues): Promise<boolean> {
@@ -62,10 +50,10 @@ export function usePaymentForm(
   }
 
   const form: SaveForm<MovementValues> = useSaveForm({
-    defaults: newValues(kind, useToday()),
+    defaults: { ...newValues(kind, useToday()), advance: props.advance === true },
     async request(values) {
       const request = call(movementRoutes.create, {
-        body: { ...bodyOf(values), ...checked.fieldsFor(values.amount), ref_id: party.id },
+        body: { ...bodyOf(count(values).values), ...checked.fieldsFor(values.amount), ref_id: party.id },
       });
       if (isInDoubt(form.saver)) return request;
       if (choices?.[values.direction].works.length && values.work === null)

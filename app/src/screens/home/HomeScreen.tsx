@@ -11,10 +11,16 @@ import { Loaded } from '@/components/Loaded';
 import { useAll, useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
+import type { ScreenProps } from '@/navigation/routes';
+import { useDayParam } from '@/navigation/useDayParam';
 import { useNavigate } from '@/navigation/useNavigate';
+import { OpeningChecks } from '@/screens/statements';
+import { MissedDays, SiteDays } from '@/screens/timesheet';
 import { call } from '@/services/api';
+import { CashShortcuts } from './CashShortcuts';
 import { CashChart, DaysChart } from './Charts';
 import { LatestEntries } from './LatestEntries';
+import { OverdrawnAccounts } from './OverdrawnAccounts';
 import { SetupPrompts } from './SetupPrompts';
 import { SummaryCards } from './SummaryCards';
 import { TodayButton } from './TodayButton';
@@ -26,13 +32,15 @@ function CrewCache(): null {
   return null;
 }
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useLocale();
   const { open, canOpen } = useNavigate();
   const query = useApi(call(homeRoutes.get));
   const canMark = useCan(timesheetRoutes.save.access);
   const seesAnything = useCan(view('timesheet', 'staff', 'cash', 'given', 'taken'));
-  const isOfToday = query.data?.timesheet_chart?.at(-1)?.date === useToday();
+  const today = useToday();
+  const date = useDayParam(route.params?.date);
+  const isOfToday = query.data?.timesheet_chart?.at(-1)?.date === today;
 
   return (
     <Screen
@@ -43,11 +51,18 @@ export function HomeScreen(): ReactElement {
         {canOpen('Crew') && query.data?.has_staff !== false && (
           <TodayButton progress={isOfToday ? query.data?.crew_today : undefined} />
         )}
+        {canOpen('Crew') && (
+          <SiteDays date={date} onDate={(next) => navigation.setParams({ date: next < today ? next : undefined })} />
+        )}
+        <MissedDays />
+        <OpeningChecks />
         <Loaded query={query}>
           {(home) => (
             <>
               <SetupPrompts home={home} />
+              {home.has_accounts && <CashShortcuts />}
               <SummaryCards home={home} />
+              {home.has_accounts && <OverdrawnAccounts />}
               {home.cash_chart && <CashChart months={home.cash_chart} />}
               {home.timesheet_chart && <DaysChart days={home.timesheet_chart} />}
               {home.latest_entries && <LatestEntries entries={home.latest_entries} />}

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { useLocale } from '@/hooks/useLocale';
 import { EntrySheet } from '@/screens/timesheet';
-import { describeOvertime } from '@/utils/describe-mark';
+import { describeOvertime, describeSites } from '@/utils/describe-mark';
 import { joinFacts } from '@/utils/join-facts';
 
 export function LatestEntries({ entries }: { entries: Entry[] }): ReactElement {
@@ -22,7 +22,12 @@ export function LatestEntries({ entries }: { entries: Entry[] }): ReactElement {
             key={entry.id}
             leading={<DayMark dayType={entry.day_type} />}
             title={entry.staff_name}
-            subtitle={joinFacts(locale.day(entry.date, 'short'), describeOvertime(locale, entry), entry.project_name)}
+            subtitle={joinFacts(
+              locale.day(entry.date, 'short'),
+              describeOvertime(locale, entry),
+              describeSites(entry),
+              entry.note,
+            )}
             value={entry.amount ? locale.money(entry.amount) : undefined}
             onPress={() => setOpened(entry)}
           />

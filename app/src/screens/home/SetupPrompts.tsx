@@ -1,24 +1,30 @@
+import { addDays } from '@timesheet/domain/calendar/dates';
 import { accountRoutes } from '@timesheet/domain/cash/contract';
 import type { Home } from '@timesheet/domain/home/contract';
 import { staffRoutes } from '@timesheet/domain/staff/contract';
+import { projectRoutes } from '@timesheet/domain/taken/contract';
 import { useState, type ReactElement } from 'react';
 import { RowsCard } from '@/components/Card';
 import { IconTile } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useLocale } from '@/hooks/useLocale';
-import { useCan } from '@/hooks/useMe';
+import { useCan, useMe, useToday } from '@/hooks/useMe';
 import { AccountSheet } from '@/screens/cash';
 import { AddPersonSheet } from '@/screens/staff';
+import { ProjectSheet } from '@/screens/taken';
 
 export function SetupPrompts({ home }: { home: Home }): ReactElement {
   const { t } = useLocale();
-  const [adding, setAdding] = useState<'person' | 'account'>();
+  const [adding, setAdding] = useState<'person' | 'account' | 'site'>();
+  // Sites are optional, so a firm that works without them is not asked for ever.
+  const isMovingIn = useMe().company.created_at >= addDays(useToday(), -30);
   const needsStaff = useCan(staffRoutes.create.access) && !home.has_staff;
   const needsAccount = useCan(accountRoutes.create.access) && !home.has_accounts;
+  const needsSite = useCan(projectRoutes.create.access) && !home.has_projects && isMovingIn;
   const close = (): void => setAdding(undefined);
   return (
     <>
-      {(needsStaff || needsAccount) && (
+      {(needsStaff || needsAccount || needsSite) && (
         <RowsCard>
           {needsStaff && (
             <ListRow
@@ -36,10 +42,19 @@ export function SetupPrompts({ home }: { home: Home }): ReactElement {
               onPress={() => setAdding('account')}
             />
           )}
+          {needsSite && (
+            <ListRow
+              leading={<IconTile name="business" tone="indigo" />}
+              title={t('home.addSite')}
+              subtitle={t('home.addSiteHint')}
+              onPress={() => setAdding('site')}
+            />
+          )}
         </RowsCard>
       )}
       {adding === 'person' && <AddPersonSheet onClose={close} />}
       {adding === 'account' && <AccountSheet onClose={close} />}
+      {adding === 'site' && <ProjectSheet onClose={close} />}
     </>
   );
 }

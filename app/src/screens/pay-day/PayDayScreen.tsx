@@ -2,6 +2,8 @@ import type { PayLine } from '@timesheet/domain/cash/pay-day';
 import { signOf } from '@timesheet/domain/money/decimal';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { CheckRow } from '@/components/CheckRow';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
@@ -12,50 +14,78 @@ import { space } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
 import { nameOf, useSearch } from '@/hooks/useSearch';
+import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
-import { useAccountPicker } from '@/screens/cash';
+import { CountedChoice, useAccountPicker } from '@/screens/cash';
+import { OpeningChecks } from '@/screens/statements';
+import { MissedDays } from '@/screens/timesheet';
+import { EarlierRuns } from './EarlierRuns';
 import { PayFooter } from './PayFooter';
 import { PayRow } from './PayRow';
 import { PaySettings } from './PaySettings';
+import { ReviewSheet } from './ReviewSheet';
 import { usePayDay } from './usePayDay';
 
 const searchableFrom = 12;
 
 const isOwed = ({ to_pay }: PayLine): boolean => signOf(to_pay) > 0;
 
-export function PayDayScreen(): ReactElement {
+export function PayDayScreen({ route, navigation }: ScreenProps<'PayDay'>): ReactElement {
   const { t } = useLocale();
-  const { open, back } = useNavigate();
-  const payDay = usePayDay();
-  const { lines, change, accountId, isPaid } = payDay;
+  const { open } = useNavigate();
+  const payDay = usePayDay(route.params);
+  const { lines, change, account, counting, isCounted, paid } = payDay;
   const { search, setSearch, found } = useSearch(lines, nameOf);
   const accountPicker = useAccountPicker();
-  const [isPicking, setIsPicking] = useState(false);
+  const [sheet, setSheet] = useState<'account' | 'review' | 'earlier'>();
+  const close = (): void => setSheet(undefined);
 
-  useDiscardGuard(() => !isPaid && lines.some((line) => line.isAmountTyped || line.isTickChosen), payDay.saver);
+  useDiscardGuard(() => !paid && lines.some((line) => line.isAmountTyped || line.isTickChosen), payDay.saver);
   useEffect(() => {
-    if (isPaid) back();
-  }, [isPaid, back]);
+    if (paid) navigation.replace('PayRun', paid);
+  }, [paid, navigation]);
 
-  const owed = lines.filter(isOwed);
-  const pay = (): void => (accountId ? payDay.pay(accountId) : setIsPicking(true));
+  const isAdvance = payDay.rule.way === 'advance';
+  const isForEveryone = (line: PayLine): boolean => (isAdvance ? line.active : isOwed(line));
+  const everyone = lines.filter(isForEveryone);
+
+  function review(): void {
+    if (!account) setSheet('account');
+    else if (payDay.isValid()) setSheet('review');
+    else payDay.pay();
+  }
 
   return (
-    <Screen title={t('payDay.title')} footer={<PayFooter payDay={payDay} onPay={pay} />}>
+    <Screen
+      title={t('payDay.title')}
+      actions={<IconButton icon="receipt-outline" label={t('payDay.earlier')} onPress={() => setSheet('earlier')} />}
+      footer={<PayFooter payDay={payDay} onPay={review} />}
+    >
       <ScreenList
         query={payDay.query}
         rows={found}
-        renderRow={(line) => <PayRow line={line} problem={payDay.problems.get(line.id)} change={change} />}
+        renderRow={(line) => (
+          <PayRow line={line} upTo={payDay.upTo} problem={payDay.problems.get(line.id)} change={change} />
+        )}
         header={
           <>
-            <PaySettings payDay={payDay} onPickAccount={() => setIsPicking(true)} />
+            <PaySettings payDay={payDay} onPickAccount={() => setSheet('account')} />
+            {account && counting !== 'none' && (
+              <Card>
+                <CountedChoice {...{ account, counting }} value={isCounted} onChange={payDay.setIsCounted} />
+              </Card>
+            )}
+            <OpeningChecks />
+            <MissedDays to={payDay.upTo} />
             {lines.length >= searchableFrom && <SearchField value={search} onChange={setSearch} />}
-            {owed.length > 1 && !search && (
+            {everyone.length > 1 && !search && (
               <View style={styles.everyone}>
                 <CheckRow
-                  label={t('payDay.everyone')}
-                  checked={owed.every(({ isTicked }) => isTicked)}
-                  onChange={(isTicked) => change((line) => !isTicked || isOwed(line), { isTicked, isTickChosen: true })}
+                  label={t(isAdvance ? 'payDay.everyoneActive' : 'payDay.everyone')}
+                  checked={everyone.every(({ isTicked }) => isTicked)}
+                  onChange={(isTicked) =>
+                    change((line) => !isTicked || isForEveryone(line), { isTicked, isTickChosen: true })
+                  }
                 />
               </View>
             )}
@@ -70,13 +100,15 @@ export function PayDayScreen(): ReactElement {
           />
         }
       />
-      {isPicking && (
+      {sheet === 'review' && !paid && <ReviewSheet payDay={payDay} onClose={close} />}
+      {sheet === 'earlier' && <EarlierRuns onClose={close} />}
+      {sheet === 'account' && (
         <PickerSheet
           {...accountPicker}
           title={t('cash.account')}
-          value={accountId}
+          value={account?.id}
           onPick={(id) => id && payDay.setAccountId(id)}
-          onClose={() => setIsPicking(false)}
+          onClose={close}
         />
       )}
     </Screen>

@@ -10,25 +10,34 @@ import type { PayDay } from './usePayDay';
 /** The warnings stand here rather than under the list, where a long crew would push them out of sight. */
 export function PayFooter({ payDay, onPay }: { payDay: PayDay; onPay(): void }): ReactElement {
   const { t, money } = useLocale();
-  const { saver, ticked, total, problems, accountId = null } = payDay;
+  const { saver, ticked, total, problems, account, isCounted } = payDay;
   const wrongLine = ticked.find(({ id }) => problems.has(id));
   const amountPaths = Object.keys(saver.error?.fields ?? {}).filter((path) => path.endsWith('.amount'));
   return (
     <>
-      {payDay.isOutdated && !isInDoubt(saver) && !payDay.isPaid && (
+      {payDay.isOutdated && !isInDoubt(saver) && !payDay.paid && (
         <Notice message={t('payDay.outdated')}>
           <Button look="plain" label={t('payDay.update')} onPress={payDay.refill} />
         </Notice>
       )}
       <BelowZero
         saver={saver}
-        change={{ after: { kind: 'staff_payment', direction: 'out', amount: total, cash_account_id: accountId } }}
+        change={{
+          after: {
+            kind: 'staff_payment',
+            direction: 'out',
+            amount: total,
+            cash_account_id: account?.id ?? null,
+            already_counted: isCounted === true,
+          },
+        }}
       />
+      {isCounted === null && <Notice kind="warning" message={t('payDay.answerFirst')} />}
       {wrongLine && <Notice kind="error" message={t('payDay.checkAmount', { name: wrongLine.name })} />}
       <SaveBar
         form={{ saver, submit: onPay, shownFields: new Set(amountPaths) }}
         label={t('payDay.pay')}
-        disabled={ticked.length === 0 || payDay.isPaid}
+        disabled={ticked.length === 0 || payDay.paid !== undefined || isCounted === null}
         summary={{ title: money(total), caption: t('payDay.payments', { count: ticked.length }) }}
       />
     </>

@@ -1,55 +1,58 @@
 import type { ErrorCode } from '@timesheet/domain/api/errors';
-import type { PayLine } from '@timesheet/domain/cash/pay-day';
+import type { Day } from '@timesheet/domain/calendar/dates';
+import { excessOf, type PayLine } from '@timesheet/domain/cash/pay-day';
+import { signOf, subtract } from '@timesheet/domain/money/decimal';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CheckRow } from '@/components/CheckRow';
-import { NumberInput } from '@/components/form/NumberInput';
-import { Row } from '@/components/layout/Stack';
-import { space } from '@/constants/theme';
+import { AmountRow } from '@/components/AmountRow';
+import { decimalIn } from '@/components/form/NumberInput';
 import { useLocale } from '@/hooks/useLocale';
 import { wordBalance } from '@/utils/balance';
 import { joinFacts } from '@/utils/join-facts';
+import type { Locale } from '@/utils/locale';
 import type { PayLines } from './usePayLines';
 
 interface Props {
   line: PayLine;
+  upTo: Day;
   problem?: ErrorCode;
   change: PayLines['change'];
 }
 
-export const PayRow = memo(function PayRow({ line, problem, change }: Props): ReactElement {
+/** Why the amount is not today's balance. */
+function explain({ t, money, day }: Locale, line: PayLine, upTo: Day): string | false {
+  const amount = line.isTicked && decimalIn(line.amount);
+  if (!amount || amount === line.balance) return false;
+  const excess = excessOf(line, amount);
+  if (signOf(excess) > 0) return t('payDay.over', { amount: money(excess) });
+  const rest = money(subtract(line.balance, amount));
+  return amount === line.to_pay
+    ? t('payDay.later', { amount: rest, date: day(upTo, 'short') })
+    : t('payDay.leaves', { amount: rest });
+}
+
+export const PayRow = memo(function PayRow({ line, upTo, problem, change }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const isThis = ({ id }: PayLine): boolean => id === line.id;
   return (
-    <Row style={styles.row}>
-      <CheckRow
-        grow
-        label={line.name}
-        caption={joinFacts(
-          wordBalance(locale, line.balance).text,
-          !line.active && t('staff.inactive'),
-          line.hasMoved && t('payDay.changed'),
-        )}
-        checked={line.isTicked}
-        onChange={(isTicked) => change(isThis, { isTicked, isTickChosen: true })}
-      />
-      {(line.isTicked || (line.hasMoved && line.isAmountTyped)) && (
-        <View style={styles.amount}>
-          <NumberInput
-            compact
-            label={t('payDay.amountFor', { name: line.name })}
-            value={line.amount}
-            onChange={(amount) => change(isThis, { amount, isAmountTyped: true, isTicked: true })}
-            error={problem && locale.problem({ code: problem })}
-          />
-        </View>
+    <AmountRow
+      name={line.name}
+      caption={joinFacts(
+        wordBalance(locale, line.balance).text,
+        explain(locale, line, upTo),
+        !line.active && t('staff.inactive'),
+        line.hasMoved && t('payDay.changed'),
       )}
-    </Row>
+      isTicked={line.isTicked}
+      onTick={(isTicked) => change(isThis, { isTicked, isTickChosen: true })}
+      amount={
+        (line.isTicked || (line.hasMoved === true && line.isAmountTyped === true)) && {
+          label: t('payDay.amountFor', { name: line.name }),
+          value: line.amount,
+          onChange: (amount) => change(isThis, { amount, isAmountTyped: true, isTicked: true }),
+          error: problem && locale.problem({ code: problem }),
+        }
+      }
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', minHeight: 64, paddingHorizontal: space.m, paddingVertical: space.s },
-  amount: { width: '42%', maxWidth: 180 },
 });

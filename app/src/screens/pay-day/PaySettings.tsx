@@ -1,16 +1,18 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { paysTheSame, payWays, type PayRule } from '@timesheet/domain/cash/pay-day';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { RowsCard } from '@/components/Card';
 import { DatePicker } from '@/components/form/DatePicker';
+import { decimalIn, NumberInput } from '@/components/form/NumberInput';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout/Stack';
+import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radius, size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
-import { useAccounts } from '@/screens/cash';
 import { joinFacts } from '@/utils/join-facts';
 import type { PayDay } from './usePayDay';
 
@@ -54,9 +56,46 @@ function DateSetting(props: { label: string; value: Day; onChange(day: Day): voi
   );
 }
 
+function Amounts({ rule, onChange }: { rule: PayRule; onChange(rule: PayRule): void }): ReactElement {
+  const { t } = useLocale();
+  const [isPicking, setIsPicking] = useState(false);
+  const [each, setEach] = useState('');
+  const [label, way] = [t('payDay.amounts'), t(`payDay.ways.${rule.way}`)];
+  return (
+    <>
+      <Setting label={label}>
+        <Touchable aria-label={`${label}: ${way}`} onPress={() => setIsPicking(true)} style={styles.control}>
+          <Value text={way} />
+        </Touchable>
+      </Setting>
+      {paysTheSame(rule) && (
+        <View style={styles.each}>
+          <NumberInput
+            label={t('payDay.each')}
+            value={each}
+            onChange={(typed) => {
+              setEach(typed);
+              onChange({ ...rule, each: decimalIn(typed) });
+            }}
+          />
+        </View>
+      )}
+      {isPicking && (
+        <PickerSheet
+          title={label}
+          options={payWays.map((value) => ({ value, label: t(`payDay.ways.${value}`) }))}
+          value={rule.way}
+          onPick={(picked) => onChange({ ...rule, way: picked })}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
 export function PaySettings({ payDay, onPickAccount }: { payDay: PayDay; onPickAccount(): void }): ReactElement {
   const { t, money } = useLocale();
-  const account = useAccounts().accounts.find(({ id }) => id === payDay.accountId);
+  const { account } = payDay;
   const name = account?.name ?? t('common.choose');
   const balance = account && money(account.balance);
   return (
@@ -72,12 +111,14 @@ export function PaySettings({ payDay, onPickAccount }: { payDay: PayDay; onPickA
       </Setting>
       <DateSetting label={t('common.date')} value={payDay.date} onChange={payDay.setDate} />
       <DateSetting label={t('payDay.upTo')} value={payDay.upTo} onChange={payDay.setUpTo} />
+      <Amounts rule={payDay.rule} onChange={payDay.setRule} />
     </RowsCard>
   );
 }
 
 const styles = StyleSheet.create({
   setting: { padding: space.xs, paddingLeft: space.m },
+  each: { padding: space.m, paddingTop: 0 },
   control: { flex: 1, minWidth: 0, borderRadius: radius.m },
   value: { minHeight: size.touch, paddingHorizontal: space.m - space.xs },
 });

@@ -1,1 +1,2 @@
 export { PayDayScreen as PayDay } from './PayDayScreen';
+export { PayRunScreen as PayRun } from './PayRunScreen';

@@ -1,72 +1,96 @@
 import type { ErrorCode } from '@timesheet/domain/api/errors';
+import { check } from '@timesheet/domain/api/field-errors';
+import type { AnswerOf } from '@timesheet/domain/api/route';
 import type { Day } from '@timesheet/domain/calendar/dates';
-import { movementRoutes } from '@timesheet/domain/cash/contract';
-import type { PayLine } from '@timesheet/domain/cash/pay-day';
+import { movementRoutes, type CashAccount } from '@timesheet/domain/cash/contract';
+import { countedBy, countingFor, type Counting } from '@timesheet/domain/cash/counting';
+import { getsPaid, type PayLine } from '@timesheet/domain/cash/pay-day';
 import { greater, sum, zero, type Money } from '@timesheet/domain/money/decimal';
 import { sortByName } from '@timesheet/domain/text/search';
 import { useState } from 'react';
 import { decimalIn } from '@/components/form/NumberInput';
-import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useSave, type Saver } from '@/hooks/useSave';
 import { nameOf } from '@/hooks/useSearch';
-import { rememberAccount, useOfferedAccount } from '@/screens/cash';
-import { call } from '@/services/api';
-import { showToast } from '@/services/overlays';
+import type { ScreenParams } from '@/navigation/routes';
+import { useDayParam } from '@/navigation/useDayParam';
+import { rememberAccount, useAccounts, useOfferedAccount } from '@/screens/cash';
+import { call, type Call } from '@/services/api';
 import { usePayLines, type PayLines } from './usePayLines';
 
 export interface PayDay extends PayLines {
-  accountId: string | undefined;
+  account: CashAccount | undefined;
   setAccountId(id: string): void;
   date: Day;
   setDate(day: Day): void;
+  counting: Counting;
+  /** Whether the account's opening balance already includes the payments. `null` while that question is open. */
+  isCounted: boolean | null;
+  setIsCounted(isCounted: boolean): void;
+  /** Those who get a payment, in the user's alphabet. */
   ticked: PayLine[];
   total: Money;
   saver: Saver;
-  pay(accountId: string): void;
-  isPaid: boolean;
+  /** Whether the payments pass the contract, and so are ready for review. If not, `pay` shows why and sends nothing. */
+  isValid(): boolean;
+  pay(onRefused?: () => void): void;
+  paid: ScreenParams['PayRun'] | undefined;
   /** The amounts that the last save refused and that are still as they were, by person. */
   problems: Map<string, ErrorCode>;
 }
 
-export function usePayDay(): PayDay {
-  const { t, money, day, language } = useLocale();
-  const payLines = usePayLines();
+export function usePayDay({ up_to, other_than }: ScreenParams['PayDay'] = {}): PayDay {
+  const { t, day, language } = useLocale();
+  const today = useToday();
+  const payLines = usePayLines(useDayParam(up_to));
   const saver = useSave();
-  const { undoAction } = useAction();
-  const offeredAccount = useOfferedAccount();
+  const offeredAccount = useOfferedAccount(other_than);
   const [accountId = offeredAccount, setAccountId] = useState<string>();
-  const [date, setDate] = useState(useToday());
-  const [isPaid, setIsPaid] = useState(false);
+  const account = useAccounts().accounts.find(({ id }) => id === accountId);
+  const [date, setDate] = useState(today);
+  const [answer, setIsCounted] = useState<boolean | null>(null);
+  const counting = account ? countingFor(account, date) : 'none';
+  const isCounted = countedBy(counting, answer);
+  const [paid, setPaid] = useState<PayDay['paid']>();
   const [sent, setSent] = useState<PayLine[]>([]);
 
-  const ticked = payLines.lines.filter(({ isTicked }) => isTicked);
+  // The cash book lists them in the order in which they are written.
+  const ticked = sortByName(payLines.lines.filter(getsPaid), nameOf, language);
   const total = sum(ticked.map(({ amount }) => greater(decimalIn(amount) ?? zero, zero)));
 
-  function pay(cash_account_id: string): void {
-    const description = t('payDay.description', { date: day(payLines.upTo) });
-    const payment = { kind: 'staff_payment', direction: 'out', cash_account_id, date, description } as const;
-    // The cash book lists them in the order in which they are written.
-    const lines = sortByName(ticked, nameOf, language);
-    const movements = lines.map(({ id, amount, balance }) => ({
+  function request(): Call<AnswerOf<typeof movementRoutes.createMany>> {
+    const advance = payLines.rule.way === 'advance';
+    const description = advance ? '' : t('payDay.description', { date: day(payLines.upTo) });
+    const payment = {
+      kind: 'staff_payment',
+      direction: 'out',
+      cash_account_id: accountId ?? '',
+      date,
+      description,
+      advance,
+    } as const;
+    const movements = ticked.map(({ id, amount, balance }) => ({
       ...payment,
       ref_id: id,
       amount,
       expected_balance: balance,
+      already_counted: isCounted === true,
     }));
-    setSent(lines);
-    void saver.save(call(movementRoutes.createMany, { body: { movements } }), {
-      onSaved({ change_id }) {
-        rememberAccount(cash_account_id);
-        setIsPaid(true);
-        showToast({
-          message: t('payDay.paid', { count: ticked.length, amount: money(total) }),
-          action: undoAction(change_id),
-        });
+    return call(movementRoutes.createMany, { body: { movements, up_to: payLines.upTo } });
+  }
+
+  function pay(onRefused?: () => void): void {
+    setSent(ticked);
+    void saver.save(request(), {
+      onSaved({ change_id, pay_run_id = '' }) {
+        // The account for the rest is the exception, and not the one to offer next time.
+        if (accountId && !other_than) rememberAccount(accountId);
+        setPaid({ id: pay_run_id, change_id, account_id: accountId });
       },
-      onRefused({ code }) {
+      onRefused({ code, isIndefinite }) {
         if (code === 'balance_moved' || code === 'key_reused' || code === 'not_found') payLines.refill();
+        if (!isIndefinite) onRefused?.();
       },
     });
   }
@@ -77,5 +101,11 @@ export function usePayDay(): PayDay {
       return code && ticked.includes(line) ? [[line.id, code] as const] : [];
     }),
   );
-  return { ...payLines, accountId, setAccountId, date, setDate, ticked, total, saver, pay, isPaid, problems };
+
+  return {
+    ...payLines,
+    ...{ account, setAccountId, date, setDate, counting, isCounted, setIsCounted },
+    ...{ ticked, total, saver, pay, paid, problems },
+    isValid: () => !check(movementRoutes.createMany.body, request().body).fields,
+  };
 }

@@ -1,17 +1,18 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import { payDayRoutes, type PayDayRow } from '@timesheet/domain/cash/contract';
-import { fillPayLines, type PayLine } from '@timesheet/domain/cash/pay-day';
+import { applyRule, fillPayLines, type PayLine, type PayRule } from '@timesheet/domain/cash/pay-day';
 import { useCallback, useState } from 'react';
 import { useAll, type Loadable } from '@/hooks/useApi';
-import { useToday } from '@/hooks/useMe';
-import { call } from '@/services/api';
 import { useFirstFresh } from '@/hooks/useHeld';
+import { call } from '@/services/api';
 
 export interface PayLines {
   /** Its data is there once the lines are filled in for `upTo`. */
   query: Loadable<unknown>;
   lines: PayLine[];
   change(applies: (line: PayLine) => boolean, changes: Partial<PayLine>): void;
+  rule: PayRule;
+  setRule(rule: PayRule): void;
   upTo: Day;
   setUpTo(day: Day): void;
   /** The server has newer figures than the lines. */
@@ -22,12 +23,13 @@ export interface PayLines {
 const noLines: PayLine[] = [];
 
 /** Pay day's amounts. A background refresh never changes them: only `refill` and another `upTo` do. */
-export function usePayLines(): PayLines {
-  const [upTo, setUpTo] = useState(useToday());
+export function usePayLines(firstUpTo: Day): PayLines {
+  const [upTo, setUpTo] = useState(firstUpTo);
+  const [rule, setRule] = useState<PayRule>({ way: 'owed' });
   const query = useAll(call(payDayRoutes.list, { query: { up_to: upTo } }));
   const [rows, refill] = useFirstFresh(query);
   const [filled, setFilled] = useState<{ rows: PayDayRow[]; lines: PayLine[] }>();
-  if (rows && rows !== filled?.rows) setFilled({ rows, lines: fillPayLines(rows, filled?.lines) });
+  if (rows && rows !== filled?.rows) setFilled({ rows, lines: fillPayLines(rows, filled?.lines, rule) });
 
   const change: PayLines['change'] = useCallback(
     (applies, changes) =>
@@ -41,6 +43,11 @@ export function usePayLines(): PayLines {
     query: { ...query, data: rows },
     lines: (rows && filled?.lines) ?? noLines,
     change,
+    rule,
+    setRule(next) {
+      setRule(next);
+      setFilled((old) => old && { ...old, lines: applyRule(old.lines, next) });
+    },
     upTo,
     setUpTo(day) {
       setUpTo(day);

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { dayTones, radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
-import { describeMark } from '@/utils/describe-mark';
+import { describeMark, shortOvertime } from '@/utils/describe-mark';
 
 interface CalendarState {
   /** The company's. The library's own idea of today follows the device. */
@@ -53,7 +53,7 @@ export function CalendarDay(props: { date?: { dateString: Day; day: number } }):
           </Text>
           {entry.overtime_hours > 0 && (
             <Text variant="small" color={tone} maxFontSizeMultiplier={1} style={styles.overtime}>
-              +{locale.quantity(entry.overtime_hours)}
+              {shortOvertime(locale, entry)}
             </Text>
           )}
         </View>
@@ -82,6 +82,6 @@ const useStyles = themedStyles((theme) => ({
     borderColor: 'transparent',
   },
   today: { borderColor: theme.blue.fill },
-  mark: { flexDirection: 'row' },
+  mark: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   overtime: { fontSize: 11, letterSpacing: -0.75 },
 }));

@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
 import { PaymentSheet, useCanPay } from '@/screens/cash';
 import { LinkLoginSheet } from '@/screens/members';
-import { SummaryExport, useSummary } from '@/screens/statements';
+import { OpeningChecks, SummaryExport, useSummary } from '@/screens/statements';
 import { call } from '@/services/api';
 import { EditPersonSheet } from './EditPersonSheet';
 import { PersonCard } from './PersonCard';
@@ -43,6 +43,7 @@ function PersonPage({ person, state }: { person: Person; state: ReactElement }):
   const card = (
     <>
       {state}
+      <OpeningChecks />
       <PersonCard person={person} action={canPay && <Button label={t('staff.pay')} onPress={() => setSheet('pay')} />}>
         <Row wrap>
           <Chip icon="pricetag-outline" label={t('wages.title')} onPress={() => setSheet('wages')} />

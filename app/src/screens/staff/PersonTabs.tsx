@@ -60,7 +60,7 @@ export function PersonTabs({ person, summary, card }: Props): ReactElement {
           {canOpen('PastDays') && (
             <Button
               look="tinted"
-              icon="time-outline"
+              icon="calendar-outline"
               label={t('staff.pastDays')}
               onPress={() => open('PastDays', { staff_id: person.id })}
             />

@@ -3,22 +3,23 @@ import { add, subtract, zero } from '@timesheet/domain/money/decimal';
 import { wageRoutes, type Person, type Repricing } from '@timesheet/domain/staff/contract';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
+import { Facts } from '@/components/Facts';
 import { DateInput } from '@/components/form/DateField';
 import { SaveBar } from '@/components/form/SaveBar';
-import { Column, Row } from '@/components/layout/Stack';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
+import { useFirstFresh } from '@/hooks/useHeld';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useSave';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { wordBalance } from '@/utils/balance';
-import { previewReprice } from './wages';
+import { previewReprice, repricingFacts } from './wages';
 
 interface Props {
   person: Person;
@@ -34,15 +35,22 @@ export function RepriceSheet({ person, isOffer, onClose, ...props }: Props): Rea
   const { undoAction } = useAction();
   const saver = useSave();
   const closedThrough = useMe().company.closed_through;
-  const [period, setPeriod] = useState(props.period);
+  const [period, setChosenPeriod] = useState(props.period);
 
   const reachesClosedBooks = closedThrough !== null && period.from <= closedThrough;
   const open = { from: reachesClosedBooks ? addDays(closedThrough, 1) : period.from, to: period.to };
   const hasOpenDays = open.from <= open.to;
   const preview = useApi(hasOpenDays && previewReprice(person.id, open));
+  // What is saved is checked against the totals that the user saw, which no refresh replaces.
+  const [totals, retake] = useFirstFresh(preview);
+  function setPeriod(next: Period): void {
+    setChosenPeriod(next);
+    retake();
+  }
 
   const submit = (): void =>
-    void saver.save(call(wageRoutes.reprice, { id: person.id, body: open }), {
+    void saver.save(call(wageRoutes.reprice, { id: person.id, body: { ...open, expected_total: totals?.new_total } }), {
+      onRefused: ({ isIndefinite }) => !isIndefinite && retake(),
       onSaved({ changed, old_total, new_total, change_id }) {
         showToast({
           message: t('reprice.done', { count: changed, before: money(old_total), after: money(new_total) }),
@@ -52,7 +60,7 @@ export function RepriceSheet({ person, isOffer, onClose, ...props }: Props): Rea
       },
     });
 
-  const canReprice = Boolean(preview.data?.changed) && !preview.isLoading && !preview.error;
+  const canReprice = hasOpenDays && Boolean(totals?.changed);
   const footer = (
     <>
       {isOffer && <Button look="tinted" label={t('reprice.keep')} onPress={onClose} />}
@@ -70,35 +78,25 @@ export function RepriceSheet({ person, isOffer, onClose, ...props }: Props): Rea
         error={period.to < period.from ? problem({ code: 'ends_before_start' }) : undefined}
       />
       {reachesClosedBooks && <Notice kind="warning" message={t('reprice.closed', { date: day(closedThrough) })} />}
-      {hasOpenDays && <Loaded query={preview}>{(totals) => <Preview person={person} totals={totals} />}</Loaded>}
+      {hasOpenDays && (
+        <Loaded query={{ ...preview, data: totals }}>{(shown) => <Preview person={person} totals={shown} />}</Loaded>
+      )}
     </Sheet>
   );
 }
 
 function Preview({ person, totals }: { person: Person; totals: Repricing }): ReactElement {
   const locale = useLocale();
-  const { t, money, quantity } = locale;
+  const { t } = locale;
   if (totals.changed === 0) return <Notice kind="success" message={t('reprice.nothing')} />;
 
   const balance = add(person.balance ?? zero, subtract(totals.new_total, totals.old_total));
-  const facts = [
-    [t('reprice.changed'), quantity(totals.changed)],
-    [t('reprice.oldTotal'), money(totals.old_total)],
-    [t('reprice.newTotal'), money(totals.new_total)],
-    [t('reprice.balanceAfter'), wordBalance(locale, balance).text],
-  ];
   return (
-    <Column role="status">
-      {facts.map(([label, value]) => (
-        <Row key={label}>
-          <Column grow>
-            <Text color="muted">{label}</Text>
-          </Column>
-          <Text variant="strong" tabular>
-            {value}
-          </Text>
-        </Row>
-      ))}
-    </Column>
+    <Facts
+      facts={[
+        ...repricingFacts(locale, totals),
+        { label: t('reprice.balanceAfter'), value: wordBalance(locale, balance).text },
+      ]}
+    />
   );
 }

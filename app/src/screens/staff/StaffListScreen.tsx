@@ -6,6 +6,7 @@ import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
+import { Column, Row } from '@/components/layout/Stack';
 import { SearchField } from '@/components/SearchField';
 import { Segmented } from '@/components/Segmented';
 import { useAll } from '@/hooks/useApi';
@@ -63,7 +64,16 @@ export function StaffListScreen(): ReactElement {
       }
       footer={
         people.length > 0 &&
-        canOpen('PayDay') && <Button icon="cash-outline" label={t('payDay.title')} onPress={() => open('PayDay')} />
+        (add || canOpen('PayDay')) && (
+          <Row>
+            {add && <Button look="tinted" label={t('raise.open')} onPress={() => open('Raise')} />}
+            {canOpen('PayDay') && (
+              <Column grow>
+                <Button icon="cash-outline" label={t('payDay.title')} onPress={() => open('PayDay')} />
+              </Column>
+            )}
+          </Row>
+        )
       }
     >
       <ScreenList

@@ -45,3 +45,27 @@ test('a bonus in closed books opens as facts, and says why', async () => {
   expect(await screen.findByText(/^The books are closed through/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
+
+test('the crew gets a raise', async () => {
+  const owner = await signUp();
+  await owner.addStaff();
+  await openApp(owner, '/raise');
+  await screen.findByLabelText('New wage of Ahmet');
+  await type('Raise in percent', '25');
+  await press('Save');
+  await screen.findByText(/1 wage changed/);
+  expect((await owner.get('/staff')).items[0].daily_wage).toBe('1250.00');
+});
+
+test('an opening balance is corrected for the days that were entered before it', async () => {
+  const owner = await signUp();
+  const { id } = await owner.addStaff({ start_date: owner.today, opening_balance: '5000' });
+  await owner.post('/timesheet/bulk', {
+    entries: [{ staff_id: id, date: '2024-03-01', day_type: 'full' }],
+    move_start_date: true,
+  });
+  await openApp(owner, `/staff/${id}`);
+  await press('Yes, correct it', 'radio');
+  await press('Save');
+  await waitFor(async () => expect((await owner.get(`/staff/${id}`)).balance).toBe('5000.00'));
+});

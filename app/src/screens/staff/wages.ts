@@ -8,10 +8,12 @@ import type { Locale } from '@/utils/locale';
 /** A person's wages in date order. */
 export const useWages = (staff_id: string): Loadable<Wage[]> => useAll(call(wageRoutes.list, { query: { staff_id } }));
 
-export const describePeriod = (locale: Locale, { from_date, to_date }: Wage): string =>
-  to_date
-    ? wordPeriod(locale, { from: from_date, to: to_date })
-    : locale.t('wages.openPeriod', { from: locale.day(from_date) });
+export function describePeriod(locale: Locale, { from_date, to_date, is_first }: Wage): string {
+  if (!to_date) return locale.t('wages.openPeriod', { from: locale.day(from_date) });
+  return is_first
+    ? locale.t('wages.firstPeriod', { to: locale.day(to_date) })
+    : wordPeriod(locale, { from: from_date, to: to_date });
+}
 
 export const previewReprice = (id: string, period: Period): Call<Repricing> =>
   call(wageRoutes.reprice, { id, body: { ...period, preview: true } });
@@ -21,3 +23,12 @@ export async function periodToReprice(staffId: string, period: Period | undefine
   const preview = period && (await send(previewReprice(staffId, period)).catch(() => undefined));
   return preview?.changed === 0 ? undefined : period;
 }
+
+export const repricingFacts = (
+  { t, money, quantity }: Locale,
+  totals: Repricing,
+): { label: string; value: string }[] => [
+  { label: t('reprice.changed'), value: quantity(totals.changed) },
+  { label: t('reprice.oldTotal'), value: money(totals.old_total) },
+  { label: t('reprice.newTotal'), value: money(totals.new_total) },
+];

@@ -8,7 +8,7 @@ import { sendForAllPages } from '@/services/api';
 import { wordPeriod } from '@/utils/periods';
 import { statementDocument } from './statement-document';
 import { statementCall } from './subject';
-import type { Summary } from './useSummary';
+import { filtersOf, type Summary } from './useSummary';
 
 interface Props {
   summary: Summary;
@@ -20,14 +20,13 @@ interface Props {
 export function SummaryExport({ summary, appendix }: Props): ReactElement {
   const locale = useLocale();
   const { company } = useMe();
-  const { subject, period, kind, search } = summary;
+  const { subject, period } = summary;
 
   async function build(format: Format): Promise<Document> {
-    const statement = await sendForAllPages(
-      statementCall(subject, { ...period, kind, search: search.trim() || undefined }),
-    );
+    const filters = filtersOf(summary);
+    const statement = await sendForAllPages(statementCall(subject, { ...period, ...filters }));
     // Pages are read one after another, and a save between two of them would put wrong figures on paper.
-    if (!kind && !search.trim() && !addsUp(statement)) throw new Error('The statement changed while it was read');
+    if (!filters && !addsUp(statement)) throw new Error('The statement changed while it was read');
     const document = statementDocument(locale, summary, statement, format, company.name);
     return { ...document, tables: [...document.tables, ...((await appendix?.()) ?? [])] };
   }

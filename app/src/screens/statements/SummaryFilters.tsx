@@ -1,30 +1,59 @@
-import { movementKinds } from '@timesheet/domain/cash/rules';
+import { expenseCategories, movementKinds } from '@timesheet/domain/cash/rules';
 import type { ReactElement } from 'react';
 import { PeriodFilter } from '@/components/PeriodFilter';
 import { PickerChip } from '@/components/PickerChip';
 import { SearchField } from '@/components/SearchField';
 import { useLocale } from '@/hooks/useLocale';
+import { useProjectOptions } from '@/hooks/useProjects';
 import type { Summary } from './useSummary';
 
-/** The period, and for a cash book the kind and the search. */
-export function SummaryFilters({ summary }: { summary: Summary }): ReactElement {
+function BookFilters({ summary: { kind, category, project, choose } }: { summary: Summary }): ReactElement {
   const { t } = useLocale();
+  const projects = useProjectOptions(t('common.allProjects'));
+  return (
+    <>
+      <PickerChip
+        title={t('statement.kind')}
+        options={[
+          { value: null, label: t('statement.allKinds') },
+          ...movementKinds.map((value) => ({ value, label: t(`movementKinds.${value}`) })),
+        ]}
+        value={kind ?? null}
+        onPick={(picked) => choose({ kind: picked ?? undefined, category: undefined })}
+      />
+      {kind === 'other_expense' && (
+        <PickerChip
+          title={t('cash.category')}
+          options={[
+            { value: null, label: t('cash.allCategories') },
+            ...expenseCategories.map((value) => ({ value, label: t(`cash.categories.${value}`) })),
+          ]}
+          value={category ?? null}
+          onPick={(picked) => choose({ category: picked ?? undefined })}
+        />
+      )}
+      {projects.length > 1 && (
+        <PickerChip
+          title={t('common.project')}
+          options={projects}
+          value={project?.id ?? null}
+          onPick={(id) =>
+            choose({ project: id ? { id, name: projects.find(({ value }) => value === id)?.label ?? '' } : undefined })
+          }
+        />
+      )}
+    </>
+  );
+}
+
+/** The period, and for a cash book the kind, the project and the search. */
+export function SummaryFilters({ summary }: { summary: Summary }): ReactElement {
   const { choose } = summary;
   const isCashBook = summary.subject.type === 'account';
   return (
     <>
       <PeriodFilter when={summary.when} onChange={(when) => choose({ when })}>
-        {isCashBook && (
-          <PickerChip
-            title={t('statement.kind')}
-            options={[
-              { value: null, label: t('statement.allKinds') },
-              ...movementKinds.map((value) => ({ value, label: t(`movementKinds.${value}`) })),
-            ]}
-            value={summary.kind ?? null}
-            onPick={(kind) => choose({ kind: kind ?? undefined })}
-          />
-        )}
+        {isCashBook && <BookFilters summary={summary} />}
       </PeriodFilter>
       {isCashBook && <SearchField value={summary.search} onChange={(search) => choose({ search })} />}
     </>

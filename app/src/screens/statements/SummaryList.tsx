@@ -6,16 +6,16 @@ import { useSettled } from '@/hooks/useSettled';
 import { LineList, type LineListProps } from './LineList';
 import { statementCall } from './subject';
 import { SummaryFilters } from './SummaryFilters';
-import { SummaryTotals } from './SummaryTotals';
-import type { Summary } from './useSummary';
+import { MatchedTotals, SummaryTotals } from './SummaryTotals';
+import { filtersOf, type Summary } from './useSummary';
 
 /** The one statement screen: period, totals, and lines with their running balance. For an account, the cash book. */
 export function SummaryList({ summary, header, renderLineSheet }: LineListProps & { summary: Summary }): ReactElement {
   const { t } = useLocale();
-  const { subject, period, kind, choose } = summary;
-  const search = useSettled(summary.search.trim()) || undefined;
-  const lines = usePages(statementCall(subject, { order: 'newest', ...period, kind, search }));
-  const isNarrowed = Boolean(period ?? kind ?? search);
+  const { subject, period, choose } = summary;
+  const filters = filtersOf({ ...summary, search: useSettled(summary.search.trim()) });
+  const lines = usePages(statementCall(subject, { order: 'newest', ...period, ...filters }));
+  const isNarrowed = Boolean(period ?? filters);
 
   return (
     <LineList
@@ -24,23 +24,24 @@ export function SummaryList({ summary, header, renderLineSheet }: LineListProps 
         <>
           {header}
           <SummaryFilters summary={summary} />
-          {lines.firstPage && !kind && !search && <SummaryTotals summary={summary} statement={lines.firstPage} />}
+          {filters ? (
+            <MatchedTotals id={subject.id} query={{ ...period, ...filters }} />
+          ) : (
+            lines.firstPage && <SummaryTotals summary={summary} statement={lines.firstPage} />
+          )}
         </>
       }
       empty={
         <EmptyState
           icon={isNarrowed ? 'search' : 'receipt-outline'}
           message={t(
-            kind || search
-              ? 'common.nothingFound'
-              : period
-                ? 'statement.nothingInPeriod'
-                : `statement.empty.${subject.type}`,
+            filters ? 'common.nothingFound' : period ? 'statement.nothingInPeriod' : `statement.empty.${subject.type}`,
           )}
           action={
             isNarrowed && {
               label: t('statement.showAll'),
-              onPress: () => choose({ when: 'allTime', kind: undefined, search: '' }),
+              onPress: () =>
+                choose({ when: 'allTime', kind: undefined, category: undefined, project: undefined, search: '' }),
             }
           }
         />

@@ -1,13 +1,16 @@
-import type { Statement } from '@timesheet/domain/statements/contract';
+import type { Period } from '@timesheet/domain/calendar/dates';
+import { bookRoutes, type Statement } from '@timesheet/domain/statements/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/layout/Stack';
 import { MoneyLines } from '@/components/MoneyLines';
 import { Text } from '@/components/Text';
+import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
-import { dayFigures, moneyFigures } from './figures';
-import type { Summary } from './useSummary';
+import { call } from '@/services/api';
+import { dayFigures, matchedFigures, moneyFigures } from './figures';
+import type { LineFilters, Summary } from './useSummary';
 
 export function SummaryTotals({ summary, statement }: { summary: Summary; statement: Statement }): ReactElement {
   const locale = useLocale();
@@ -30,6 +33,23 @@ export function SummaryTotals({ summary, statement }: { summary: Summary; statem
         </Card>
       )}
     </>
+  );
+}
+
+export function MatchedTotals({
+  id,
+  query,
+}: {
+  id: string;
+  query: Partial<Period> & LineFilters;
+}): ReactElement | null {
+  const locale = useLocale();
+  const totals = useApi(call(bookRoutes.total, { id, query })).data;
+  if (!totals?.count) return null;
+  return (
+    <Card testID="totals">
+      <MoneyLines figures={matchedFigures(locale, totals)} />
+    </Card>
   );
 }
 

@@ -1,6 +1,6 @@
 import { coveredByOthers, shareOfBalance } from '@timesheet/domain/given/rules';
-import { absolute, signOf, type Money } from '@timesheet/domain/money/decimal';
-import type { StaffTotals, Statement } from '@timesheet/domain/statements/contract';
+import { absolute, signOf, subtract, type Money } from '@timesheet/domain/money/decimal';
+import type { MatchedTotals as Matched, StaffTotals, Statement } from '@timesheet/domain/statements/contract';
 import { dayTypes } from '@timesheet/domain/timesheet/rules';
 import { wordBalance } from '@/utils/balance';
 import type { Locale } from '@/utils/locale';
@@ -65,4 +65,11 @@ export const dayFigures = ({ t }: Locale, totals: StaffTotals): Figure<number>[]
   ...dayTypes
     .map((type) => ({ label: t(`marks.${type}`), value: totals[`${type}_days`] }))
     .filter(({ value }) => value > 0),
+];
+
+/** The lines that a filter keeps have no balance, only sums. */
+export const matchedFigures = ({ t }: Locale, { count, money_in, money_out }: Matched): Figure<Money>[] => [
+  { label: t('statement.totals.money_in'), value: money_in },
+  { label: t('statement.totals.money_out'), value: money_out },
+  { label: t('statement.matched', { count }), value: subtract(money_in, money_out) },
 ];

@@ -2,3 +2,5 @@ export { PartyPayments } from './PartyPayments';
 export { SummaryExport } from './SummaryExport';
 export { SummaryList } from './SummaryList';
 export { useSummary, type Summary } from './useSummary';
+export { kindOf } from './word-line';
+export { OpeningChecks } from './OpeningChecks';

@@ -4,10 +4,10 @@ import { dayValues } from '@timesheet/domain/timesheet/rules';
 import type { Document, Fact, Format, Table } from '@/documents/document';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
-import { dayFigures, moneyFigures, openingLabel } from './figures';
+import { dayFigures, matchedFigures, moneyFigures, openingLabel } from './figures';
 import { wordPeriod } from '@/utils/periods';
 import { paymentKindOf } from './subject';
-import type { Summary } from './useSummary';
+import { filtersOf, type Summary } from './useSummary';
 import { wordLine } from './word-line';
 
 function entriesTable({ t }: Locale, lines: StatementLine[], totals: StaffTotals): Table {
@@ -44,12 +44,14 @@ function entriesTable({ t }: Locale, lines: StatementLine[], totals: StaffTotals
   };
 }
 
-function linesTable(locale: Locale, { subject, period }: Summary, statement: Statement): Table {
+const added = ({ amount }: StatementLine): Money => greater(amount, zero);
+const taken = ({ amount }: StatementLine): Money => greater(negate(amount), zero);
+
+function linesTable(locale: Locale, summary: Summary, statement: Statement): Table {
   const { t } = locale;
+  const { subject, period } = summary;
   const { items, opening_balance, closing_balance } = statement;
   const side = paymentKindOf[subject.type] ?? 'account';
-  const added = ({ amount }: StatementLine): Money => greater(amount, zero);
-  const taken = ({ amount }: StatementLine): Money => greater(negate(amount), zero);
 
   const rows = items.map((line) => {
     const { title, detail } = wordLine(locale, subject, line);
@@ -61,7 +63,7 @@ function linesTable(locale: Locale, { subject, period }: Summary, statement: Sta
     return [line.date, joinFacts(title, wage, detail), ...amounts, line.balance];
   });
   const opening = [period?.from ?? null, openingLabel(locale, !period), null, null, opening_balance];
-  return {
+  const table = {
     name: t('statement.sheet'),
     columns: [
       { title: t('common.date'), type: 'day' },
@@ -72,6 +74,14 @@ function linesTable(locale: Locale, { subject, period }: Summary, statement: Sta
     ],
     rows: period || signOf(opening_balance) !== 0 ? [opening, ...rows] : rows,
     totals: [{ text: t('common.total') }, null, sum(items.map(added)), sum(items.map(taken)), closing_balance],
+  } satisfies Table;
+  if (!filtersOf(summary)) return table;
+  // Balances would jump over the hidden lines, and look like wrong sums.
+  return {
+    ...table,
+    columns: table.columns.slice(0, -1),
+    rows: rows.map((row) => row.slice(0, -1)),
+    totals: table.totals.slice(0, -1),
   };
 }
 
@@ -84,13 +94,22 @@ export function statementDocument(
   company: string,
 ): Document {
   const { t } = locale;
-  const { subject, period, kind, search } = summary;
+  const { subject, period, kind, category, project, search } = summary;
   const staffTotals = 'earned' in statement.totals ? statement.totals : undefined;
-  const filter = joinFacts(kind && t(`movementKinds.${kind}`), search.trim() && `“${search.trim()}”`);
+  const filter = joinFacts(
+    kind && t(`movementKinds.${kind}`),
+    category && t(`cash.categories.${category}`),
+    project?.name,
+    search.trim() && `“${search.trim()}”`,
+  );
   const days = staffTotals ? dayFigures(locale, staffTotals) : [];
   const inOneLine = joinFacts(...days.map(({ label, value }) => `${label}: ${locale.quantity(value)}`));
   const dayFacts = staffTotals && format === 'pdf' ? [{ label: t('tabs.timesheet'), value: inOneLine }] : days;
   const lines = linesTable(locale, summary, statement);
+  const { items } = statement;
+  const figures = filter
+    ? matchedFigures(locale, { count: items.length, money_in: sum(items.map(added)), money_out: sum(items.map(taken)) })
+    : moneyFigures(locale, subject, statement, !period);
 
   return {
     title: t(`statement.titles.${subject.type}`),
@@ -101,7 +120,7 @@ export function statementDocument(
       ...(filter ? [{ label: t('statement.onlyLines'), value: filter }] : []),
     ],
     tables: staffTotals && format === 'xlsx' ? [entriesTable(locale, statement.items, staffTotals), lines] : [lines],
-    figures: moneyFigures(locale, subject, statement, !period).map((figure): Fact => ({ ...figure, type: 'money' })),
+    figures: figures.map((figure): Fact => ({ ...figure, type: 'money' })),
     signatures:
       format === 'pdf' && ['staff', 'contractor', 'given', 'client'].includes(subject.type)
         ? [company, subject.name]

@@ -1,5 +1,6 @@
 import type { Period } from '@timesheet/domain/calendar/dates';
-import type { MovementKind } from '@timesheet/domain/cash/rules';
+import type { ExpenseCategory, MovementKind } from '@timesheet/domain/cash/rules';
+import type { StatementQuery } from '@timesheet/domain/statements/contract';
 import { useState } from 'react';
 import { useToday } from '@/hooks/useMe';
 import { periodOf, type When } from '@/utils/periods';
@@ -10,6 +11,8 @@ export type { Subject };
 interface Choices {
   when: When;
   kind?: MovementKind;
+  category?: ExpenseCategory;
+  project?: { id: string; name: string };
   search: string;
 }
 
@@ -19,6 +22,14 @@ export interface Summary extends Choices {
   /** Nothing for all time. */
   period: Period | undefined;
   choose(changes: Partial<Choices>): void;
+}
+
+export type LineFilters = Pick<StatementQuery, 'kind' | 'category' | 'project_id' | 'search'>;
+
+/** What hides lines of the period, if anything does. */
+export function filtersOf({ kind, category, project, search }: Choices): LineFilters | undefined {
+  const filters = { kind, category, project_id: project?.id, search: search.trim() || undefined };
+  return Object.values(filters).some(Boolean) ? filters : undefined;
 }
 
 export function useSummary(subject: Subject): Summary {

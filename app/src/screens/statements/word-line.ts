@@ -11,7 +11,11 @@ interface WordedLine {
   detail: string;
 }
 
-function kindOf(locale: Locale, subject: Subject, { kind, entry, movement }: StatementLine): string {
+export function kindOf(
+  locale: Locale,
+  subject: Subject,
+  { kind, entry, movement }: Pick<StatementLine, 'kind' | 'entry' | 'movement'>,
+): string {
   const { t } = locale;
   switch (kind) {
     case 'entry':
@@ -25,9 +29,11 @@ function kindOf(locale: Locale, subject: Subject, { kind, entry, movement }: Sta
     case 'work_item':
       return t(`statement.kinds.${kind}`);
     default: {
+      if (movement?.category) return joinFacts(t(`movementKinds.${kind}`), t(`cash.categories.${movement.category}`));
       if (!isPaymentKind(kind)) return t(`movementKinds.${kind}`);
       const isReturned = movement?.direction === (kind === 'collection' ? 'out' : 'in');
       if (isReturned) return t(kind === 'collection' ? 'statement.kinds.refund' : 'statement.kinds.returned');
+      if (movement?.advance) return t('cash.advance');
       return t(
         subject.type === 'account' || kind === 'collection' ? `movementKinds.${kind}` : 'statement.kinds.payment',
       );
@@ -53,7 +59,14 @@ export function wordLine(locale: Locale, subject: Subject, line: StatementLine):
     const title = locale.t(`statement.transfer.${movement.direction}`, { account: movement.party_name });
     return { title, detail: description };
   }
-  if (movement?.party_name) return { title: movement.party_name, detail: joinFacts(kind, description) };
-  if (subject.type === 'account' && description) return { title: description, detail: kind };
-  return { title: kind, detail: joinFacts(description, movement?.job, project) };
+  const counted = movement?.already_counted && locale.t('cash.counted.short');
+  if (movement?.party_name) {
+    return {
+      title: movement.party_name,
+      detail: joinFacts(kind, counted, line.kind !== 'collection' && project, description),
+    };
+  }
+  if (subject.type === 'account' && description)
+    return { title: description, detail: joinFacts(kind, counted, project) };
+  return { title: kind, detail: joinFacts(counted, description, movement?.job, project) };
 }

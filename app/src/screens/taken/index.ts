@@ -1,1 +1,2 @@
 export { useProjectAdder } from './useProjectAdder';
+export { ProjectSheet } from './ProjectSheet';

@@ -1,8 +1,19 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type Entry, type PersonDay } from '@timesheet/domain/timesheet/contract';
-import { fullDay, markOf, previewAmount } from '@timesheet/domain/timesheet/rules';
+import { withChange } from '@timesheet/domain/timesheet/crew-draft';
+import {
+  canSplit,
+  fullDay,
+  markOf,
+  previewAmount,
+  sitesOf,
+  type Mark,
+  type Sites,
+} from '@timesheet/domain/timesheet/rules';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { FieldFrame } from '@/components/form/FieldFrame';
 import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
 import { HistoryButton } from '@/components/HistoryButton';
@@ -12,9 +23,10 @@ import { Text } from '@/components/Text';
 import { useDelete } from '@/hooks/useDelete';
 import { useLocale } from '@/hooks/useLocale';
 import { useProjectOptions } from '@/hooks/useProjects';
-import { useSaveForm } from '@/hooks/useSaveForm';
+import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { describeMark } from '@/utils/describe-mark';
 import { MarkFields } from './MarkFields';
+import { NoteInput } from './NoteInput';
 import { requestToSave } from './saving';
 import { describeEntry } from './wording';
 
@@ -33,24 +45,51 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
   const [standing, setStanding] = useState(day.entry);
   const theirs = standing !== day.entry && standing;
 
-  const form = useSaveForm({
-    defaults: {
-      mark: markOf(day.entry ?? fullDay),
-      project_id: day.entry ? day.entry.project_id : (projectId ?? null),
-    },
-    request: ({ mark, project_id }) =>
+  const valuesOf = (entry: Entry | null): Sites & { mark: Mark; note: string } => ({
+    mark: markOf(entry ?? fullDay),
+    project_id: entry ? entry.project_id : (projectId ?? null),
+    second_project_id: entry?.second_project_id ?? null,
+    note: entry?.note ?? '',
+  });
+
+  /** Shows what someone else saved meanwhile, and keeps what the user changed. */
+  function showTheirs(entry: Entry): void {
+    setStanding(entry);
+    const [before, now, typed] = [valuesOf(standing), valuesOf(entry), form.getValues()];
+    for (const name of ['project_id', 'second_project_id', 'note'] as const) {
+      if (typed[name] === before[name]) form.setValue(name, now[name]);
+    }
+  }
+
+  const form: SaveForm<ReturnType<typeof valuesOf>> = useSaveForm({
+    defaults: valuesOf(day.entry),
+    request: ({ mark, note, ...sites }) =>
       requestToSave(
         locale,
-        [{ staff_id: day.staff_id, date, ...mark, project_id, replaces_version: standing?.version }],
+        [
+          {
+            staff_id: day.staff_id,
+            date,
+            ...mark,
+            ...sitesOf({ ...mark, ...sites }),
+            note,
+            replaces_version: standing?.version,
+          },
+        ],
         {
           includes: () => date < day.start_date,
           message: t('timesheet.beforeStart.oneDay', { name: day.name, date: locale.day(day.start_date) }),
         },
       ),
-    onSaved: ({ skipped_entries: [inTheWay] }) => (inTheWay ? setStanding(inTheWay) : onClose()),
+    onSaved: ({ skipped_entries: [inTheWay] }) => (inTheWay ? showTheirs(inTheWay) : onClose()),
   });
   const deleteRow = useDelete(form.saver);
-  const mark = useWatch({ control: form.control, name: 'mark' });
+  const [mark, firstId, secondId, note] = useWatch({
+    control: form.control,
+    name: ['mark', 'project_id', 'second_project_id', 'note'],
+  });
+  const [isSplitting, setIsSplitting] = useState(false);
+  const mayShare = canSplit(mark.day_type) && firstId !== null && projects.length > 2;
   const wage = standing?.wage_snapshot ?? day.daily_wage;
   const amount = previewAmount(wage, mark);
 
@@ -64,7 +103,7 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
     };
     void deleteRow(timesheetRoutes.remove, standing, question, {
       onSaved: onClose,
-      onRefused: ({ current }) => current && setStanding(current as Entry),
+      onRefused: ({ current }) => current && showTheirs(current as Entry),
     });
   }
 
@@ -86,10 +125,27 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
           message={`${t('common.changedTo', { value: describeEntry(locale, theirs) })}. ${t('common.saveAgain')}`}
         />
       )}
-      <MarkFields mark={mark} onChange={(next) => form.setValue('mark', next, { shouldDirty: true })} />
+      <MarkFields
+        mark={mark}
+        onChange={(change) => form.setValue('mark', withChange(mark, change), { shouldDirty: true })}
+      />
       {projects.length > 1 && (
         <PickField form={form} name="project_id" label={t('common.project')} options={projects} />
       )}
+      {mayShare &&
+        (isSplitting || secondId ? (
+          <PickField
+            form={form}
+            name="second_project_id"
+            label={t('timesheet.secondProject')}
+            options={projects.filter(({ value }) => value !== firstId)}
+          />
+        ) : (
+          <Button look="plain" label={t('timesheet.entry.split')} onPress={() => setIsSplitting(true)} />
+        ))}
+      <FieldFrame label={t('timesheet.note')}>
+        <NoteInput value={note} onChange={(text) => form.setValue('note', text, { shouldDirty: true })} />
+      </FieldFrame>
       <Row>
         <Column grow gap="none">
           {wage !== null && <Text color="muted">{t('staff.perDay', { wage: money(wage) })}</Text>}

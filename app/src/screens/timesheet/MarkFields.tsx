@@ -1,22 +1,28 @@
-import { isOvertimeAllowed, withDayType, type Mark } from '@timesheet/domain/timesheet/rules';
+import type { Mark } from '@timesheet/domain/timesheet/rules';
 import type { ReactElement } from 'react';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { useLocale } from '@/hooks/useLocale';
 import { DayTypeControl } from './DayTypeControl';
 import { OvertimeControl } from './OvertimeControl';
 
+interface Props {
+  /** What is left out shows as not chosen. */
+  mark: Partial<Mark>;
+  /** Gets only the part that was touched. */
+  onChange(change: Partial<Mark>): void;
+}
+
 /** A day type and its overtime, as the fields of a form. */
-export function MarkFields({ mark, onChange }: { mark: Mark; onChange(mark: Mark): void }): ReactElement {
-  const { t, problem } = useLocale();
-  const error = isOvertimeAllowed(mark.overtime_hours) ? undefined : problem({ code: 'overtime_range' });
+export function MarkFields({ mark, onChange }: Props): ReactElement {
+  const { t } = useLocale();
   return (
     <>
       <FieldFrame label={t('timesheet.dayType')}>
-        <DayTypeControl spelledOut value={mark.day_type} onChange={(dayType) => onChange(withDayType(mark, dayType))} />
+        <DayTypeControl spelledOut value={mark.day_type} onChange={(day_type) => onChange({ day_type })} />
       </FieldFrame>
       {mark.day_type !== 'absent' && (
-        <FieldFrame label={t('marks.overtime')} error={error}>
-          <OvertimeControl mark={mark} onChange={onChange} />
+        <FieldFrame label={t('marks.overtime')}>
+          <OvertimeControl value={mark} onChange={onChange} />
         </FieldFrame>
       )}
     </>

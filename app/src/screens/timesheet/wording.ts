@@ -1,17 +1,24 @@
 import type { Entry, SaveResult } from '@timesheet/domain/timesheet/contract';
 import type { SaveTotals } from '@timesheet/domain/timesheet/crew-draft';
-import { describeMark } from '@/utils/describe-mark';
+import type { Mark } from '@timesheet/domain/timesheet/rules';
+import { describeMark, describeSites } from '@/utils/describe-mark';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 
 const mostListed = 12;
 const mostDescribed = 3;
 
-/** "Full day · 2 h × 2 · Block A · by Murat". */
+/** "Full day · 2 h × 2 · Block A + Block B". */
+export const describeDay = (
+  locale: Locale,
+  entry: Mark & Pick<Entry, 'project_name' | 'second_project_name'>,
+): string => joinFacts(describeMark(locale, entry), describeSites(entry));
+
+/** The same, with its note and who entered it. */
 export const describeEntry = (locale: Locale, entry: Entry): string =>
   joinFacts(
-    describeMark(locale, entry),
-    entry.project_name,
+    describeDay(locale, entry),
+    entry.note,
     entry.created_by_name && locale.t('timesheet.by', { name: entry.created_by_name }),
   );
 
@@ -21,9 +28,17 @@ export function listSome({ t }: Locale, names: readonly string[]): string {
 }
 
 /** "22 written, 1 skipped. Already entered: Ahmet (Half day · Block B)." */
-export function describeResult(locale: Locale, result: SaveResult, nameOf: (skipped: Entry) => string): string {
+export function describeResult(
+  locale: Locale,
+  result: SaveResult,
+  saved: 'savedPeople' | 'savedDays' | 'movedPeople',
+  nameOf: (skipped: Entry) => string,
+): string {
   const { written, skipped, skipped_entries } = result;
-  const counts = locale.t('timesheet.result', { written, skipped });
+  const counts =
+    [locale.t(`timesheet.${saved}`, { count: written }), locale.t('timesheet.wereSkipped', { count: skipped })]
+      .filter(Boolean)
+      .join(', ') + '.';
   if (skipped === 0) return counts;
   const names = skipped_entries.map((entry) =>
     skipped > mostDescribed ? nameOf(entry) : `${nameOf(entry)} (${describeEntry(locale, entry)})`,

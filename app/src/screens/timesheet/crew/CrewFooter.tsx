@@ -2,23 +2,21 @@ import type { Day } from '@timesheet/domain/calendar/dates';
 import type { PersonDay } from '@timesheet/domain/timesheet/contract';
 import { totalsOf, type Ticks } from '@timesheet/domain/timesheet/crew-draft';
 import { memo, useDeferredValue, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { SaveBar } from '@/components/form/SaveBar';
 import { useLocale } from '@/hooks/useLocale';
 import { summarise } from '../wording';
-import { ticksOn, type DraftStore } from './drafts';
+import { useTicks } from './drafts';
 import type { CrewSave } from './useCrewSave';
 
 interface Props {
-  store: DraftStore;
   date: Day;
   crew: readonly PersonDay[];
   form: CrewSave;
 }
 
 /** The totals follow a tap by a frame, so that the row under the thumb answers first. */
-export function CrewFooter({ store, date, crew, form }: Props): ReactElement {
-  const ticks = useDeferredValue(useStore(store, (drafts) => ticksOn(drafts, date)));
+export function CrewFooter({ date, crew, form }: Props): ReactElement {
+  const ticks = useDeferredValue(useTicks(date));
   return <Totals {...{ crew, form, ticks }} />;
 }
 

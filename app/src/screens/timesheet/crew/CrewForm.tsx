@@ -1,46 +1,48 @@
 import { monthOf, type Day } from '@timesheet/domain/calendar/dates';
 import { staffRoutes } from '@timesheet/domain/staff/contract';
-import { projectRoutes } from '@timesheet/domain/taken/contract';
-import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/contract';
-import { useEffect, useEffectEvent, useMemo, useState, type ComponentPropsWithRef, type ReactElement } from 'react';
+import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
+import { changeTicks } from '@timesheet/domain/timesheet/crew-draft';
+import { useEffect, useEffectEvent, useState, type ComponentPropsWithRef, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { useStore } from 'zustand';
-import { IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { CardSlice } from '@/components/Card';
+import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Blocks, Screen, useScreenScrolling } from '@/components/layout/Screen';
 import { LoadState } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
-import { useAll } from '@/hooks/useApi';
+import { useClosedBooks } from '@/hooks/useClosedBooks';
 import { useLocale } from '@/hooks/useLocale';
-import { useCan } from '@/hooks/useMe';
+import { useCan, useToday } from '@/hooks/useMe';
+import { useProjects } from '@/hooks/useProjects';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useNavigate } from '@/navigation/useNavigate';
-import { call } from '@/services/api';
 import { EntrySheet } from '../EntrySheet';
-import { useClosedBooks } from '@/hooks/useClosedBooks';
 import { useRowScrolling } from '../useRowScrolling';
 import { CrewFooter } from './CrewFooter';
 import { CrewRow } from './CrewRow';
 import { CrewTools } from './CrewTools';
 import { DateBar } from './DateBar';
-import { projectOn, type DraftStore } from './drafts';
+import { setTicks, useSite } from './drafts';
 import { EveryoneRow } from './EveryoneRow';
+import { GroupHeading } from './GroupHeading';
 import { OtherDrafts } from './OtherDrafts';
 import { useCrew } from './useCrew';
+import { useCrewRows, type CrewListRow } from './useCrewRows';
 import { useCrewSave } from './useCrewSave';
 
 const rowsInView = 7;
 
 interface Props {
-  store: DraftStore;
   date: Day;
+  /** A link to another site was not followed, because of this date's draft. */
+  isHeldBack: boolean;
   /** Without a date, the form goes back to today. */
   onDate(date?: Day): void;
 }
 
-export function CrewForm({ store, date, onDate }: Props): ReactElement {
-  const { t } = useLocale();
+export function CrewForm({ date, isHeldBack, onDate }: Props): ReactElement {
+  const { t, day } = useLocale();
   const { open, canOpen } = useNavigate();
   const closedBooks = useClosedBooks(date);
   const mayEdit = useCan(timesheetRoutes.save.access);
@@ -48,27 +50,22 @@ export function CrewForm({ store, date, onDate }: Props): ReactElement {
   const canAddStaff = useCan(staffRoutes.create.access);
   const [editedId, setEditedId] = useState<string>();
 
-  const query = useCrew(date);
+  const { query, deletedNames } = useCrew(date);
   const crew = useSearch(query.data, nameOf).found;
   const { search, setSearch, found } = useSearch(crew, nameOf);
-  const rows = useMemo(
-    () => [...found].sort((a, b) => Number(a.start_date > date) - Number(b.start_date > date)),
-    [found, date],
-  );
-  const firstNotStarted = rows.find((person) => person.start_date > date);
+  const site = useSite(date);
+  const siteName = useProjects().find(({ id }) => id === site)?.name ?? null;
+  const { rows, own, notStarted, isUnfolded, toggleFold } = useCrewRows(crew, search ? found : undefined, date, site);
   const { scrollTo, listProps } = useRowScrolling(rows);
-
-  // A project that was deleted since it was chosen is let go.
-  const chosenId = useStore(store, (drafts) => projectOn(drafts, date));
-  const projects = useAll(call(projectRoutes.list)).data;
-  const projectId = projects?.every(({ id }) => id !== chosenId) ? null : chosenId;
+  const today = useToday();
+  const leftOut = deletedNames.length > 0 && t('timesheet.crew.deleted', { names: deletedNames.join(', ') });
 
   const form = useCrewSave({
-    ...{ store, date, crew, projectId },
+    ...{ date, crew, site, siteName, leftOut },
     onSaved() {
       setSearch('');
       onDate(undefined);
-      open('Home');
+      open('Home', { date: date < today ? date : undefined });
     },
     onBadRow(staffId) {
       setSearch('');
@@ -81,11 +78,26 @@ export function CrewForm({ store, date, onDate }: Props): ReactElement {
   const header = (
     <Blocks>
       <DateBar date={date} onDate={onDate} />
-      {mayEdit && <OtherDrafts store={store} date={date} onDate={onDate} />}
+      {mayEdit && <OtherDrafts date={date} onDate={onDate} />}
       {mayEdit && !!closedBooks && <Notice message={closedBooks} />}
-      {crew.length > 0 && <CrewTools {...{ store, date, crew, projectId, canEdit, search, setSearch }} />}
+      {isHeldBack && (
+        <Notice kind="warning" message={t('timesheet.crew.otherSiteDraft', { date: day(date, 'withWeekday') })} />
+      )}
+      {!!leftOut && (
+        <Notice kind="warning" message={leftOut}>
+          <Button
+            look="plain"
+            tone="orange"
+            label={t('common.discard')}
+            onPress={() => setTicks(date, [], (ticks) => changeTicks({}, crew, (_, { id }) => ticks[id]))}
+          />
+        </Notice>
+      )}
+      {crew.length > 0 && <CrewTools {...{ date, crew, site, canEdit, search, setSearch }} />}
       <LoadState query={query} />
-      {rows.length > 0 && <EveryoneRow {...{ store, date, canEdit }} people={rows} isSearching={search !== ''} />}
+      {rows.length > 0 && (
+        <EveryoneRow {...{ date, canEdit, notStarted }} people={own} inView={found} isSearching={search !== ''} />
+      )}
     </Blocks>
   );
   const empty = search ? (
@@ -103,34 +115,35 @@ export function CrewForm({ store, date, onDate }: Props): ReactElement {
       title={t('timesheet.title')}
       actions={
         <>
-          {canOpen('PastDays') && (
-            <IconButton icon="time-outline" label={t('timesheet.pastDays.title')} onPress={() => open('PastDays')} />
-          )}
-          <IconButton
+          {canOpen('PastDays') && <Chip label={t('timesheet.pastDays.title')} onPress={() => open('PastDays')} />}
+          <Chip
             tone="indigo"
-            icon="apps"
             label={t('timesheet.month.title')}
             onPress={() => open('MonthSheet', { month: monthOf(date) })}
           />
         </>
       }
-      footer={canEdit && crew.length > 0 && <CrewFooter {...{ store, date, crew, form }} />}
+      footer={canEdit && crew.length > 0 && <CrewFooter {...{ date, crew, form }} />}
     >
       <CrewList
         {...listProps}
         data={rows}
         ListHeaderComponent={header}
         ListEmptyComponent={query.data && empty}
-        renderItem={({ item: person, index }) => (
+        renderItem={({ item: row, index }) => (
           <CardSlice isFirst={false} isLast={index === rows.length - 1}>
-            <CrewRow
-              key={date}
-              {...{ store, date, person, canEdit }}
-              isFarDown={index >= rowsInView}
-              isFirstNotStarted={person === firstNotStarted}
-              problem={form.problems?.get(person.id)}
-              onOpen={setEditedId}
-            />
+            {'person' in row ? (
+              <CrewRow
+                key={date}
+                {...{ date, site, siteName, canEdit }}
+                person={row.person}
+                isFarDown={index >= rowsInView}
+                problem={form.problems?.get(row.id)}
+                onOpen={setEditedId}
+              />
+            ) : (
+              <GroupHeading group={row.id} people={row.people} {...{ site, isUnfolded }} onToggle={toggleFold} />
+            )}
           </CardSlice>
         )}
       />
@@ -140,6 +153,6 @@ export function CrewForm({ store, date, onDate }: Props): ReactElement {
 }
 
 /** Its window is small, because Everyone draws each mounted row again. */
-function CrewList(props: ComponentPropsWithRef<typeof FlatList<PersonDay>>): ReactElement {
+function CrewList(props: ComponentPropsWithRef<typeof FlatList<CrewListRow>>): ReactElement {
   return <FlatList initialNumToRender={rowsInView} windowSize={3} {...useScreenScrolling()} {...props} />;
 }

@@ -1,14 +1,32 @@
-import { day } from '@timesheet/domain/api/fields';
-import type { ReactElement } from 'react';
-import { useToday } from '@/hooks/useMe';
+import { id } from '@timesheet/domain/api/fields';
+import { useLayoutEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '@/navigation/routes';
+import { useDayParam } from '@/navigation/useDayParam';
+import { setDraft, useDrafts } from '@/services/drafts';
 import { CrewForm } from './CrewForm';
-import { useDraftStore } from './drafts';
 
 export function CrewScreen({ route, navigation }: ScreenProps<'Crew'>): ReactElement | null {
-  const today = useToday();
-  const store = useDraftStore();
-  const wanted = day.safeParse(route.params?.date).data;
-  const date = wanted && wanted < today ? wanted : today;
-  return store ? <CrewForm store={store} date={date} onDate={(next) => navigation.setParams({ date: next })} /> : null;
+  const areDraftsRead = useDrafts(({ prefix }) => prefix !== undefined);
+  const date = useDayParam(route.params?.date);
+
+  // Ticks that were made for another site must not follow a link to this one.
+  const linked = route.params?.project_id;
+  const site = id.safeParse(linked).data ?? null;
+  const isHeldBack = useDrafts(
+    ({ drafts }) => linked !== undefined && (drafts[`crew/${date}`] ?? { projectId: site }).projectId !== site,
+  );
+  useLayoutEffect(() => {
+    if (linked === undefined || isHeldBack || !areDraftsRead) return;
+    setDraft('site', site);
+    navigation.setParams({ project_id: undefined });
+  }, [linked, site, isHeldBack, areDraftsRead, navigation]);
+
+  if (!areDraftsRead) return null;
+  return (
+    <CrewForm
+      date={date}
+      isHeldBack={isHeldBack}
+      onDate={(next) => navigation.setParams({ date: next, project_id: undefined })}
+    />
+  );
 }

@@ -11,45 +11,50 @@ import { SearchField } from '@/components/SearchField';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useProjectOptions } from '@/hooks/useProjects';
+import { useProjectAdder } from '@/screens/taken';
 import { call } from '@/services/api';
 import { haptics } from '@/services/haptics';
-import { setProject, setTicks, type DraftStore } from './drafts';
+import { showToast } from '@/services/overlays';
+import { setSite, setTicks } from './drafts';
 
 interface Props {
-  store: DraftStore;
   date: Day;
   crew: readonly PersonDay[];
-  projectId: string | null;
+  site: string | null;
   canEdit: boolean;
   search: string;
   setSearch(search: string): void;
 }
 
 /** The project, "Same as last time" and the search. */
-export function CrewTools({ store, date, crew, projectId, canEdit, search, setSearch }: Props): ReactElement {
-  const { t } = useLocale();
+export function CrewTools({ date, crew, site, canEdit, search, setSearch }: Props): ReactElement {
+  const { t, day } = useLocale();
   const projects = useProjectOptions(t('common.noProject'));
+  const add = useProjectAdder();
   const [isSearching, setIsSearching] = useState(false);
   const last = useApi(
-    canEdit && call(timesheetRoutes.lastCrew, { query: { before: date, project_id: projectId ?? undefined } }),
+    canEdit &&
+      call(timesheetRoutes.lastCrew, { query: { before: date, project_id: site ?? undefined, usual: 'true' } }),
   ).data;
 
   function repeatLastCrew(): void {
     haptics.selected();
-    setTicks(store, date, (ticks) => tickOnly(ticks, crew, date, new Set(last?.staff_ids)));
+    setTicks(date, crew, (ticks) => tickOnly(ticks, crew, date, new Set(last?.staff_ids)));
+    if (last?.date) showToast({ message: t('timesheet.crew.copied', { date: day(last.date, 'withWeekday') }) });
   }
 
   if (!canEdit) return <SearchField value={search} onChange={setSearch} />;
   return (
     <>
       <Row>
-        {projects.length > 1 && (
+        {(projects.length > 1 || add) && (
           <View style={styles.project}>
             <PickerChip
               title={t('common.project')}
               options={projects}
-              value={projectId}
-              onPick={(id) => setProject(store, date, id)}
+              value={site}
+              add={add}
+              onPick={(id) => setSite(date, id)}
             />
           </View>
         )}

@@ -1,40 +1,50 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import type { PersonDay } from '@timesheet/domain/timesheet/contract';
-import { awaitsMark, changeTicks, isException, tickEveryone } from '@timesheet/domain/timesheet/crew-draft';
-import { fullDay, isOvertimeAllowed, type Mark } from '@timesheet/domain/timesheet/rules';
+import {
+  changeTicks,
+  everyoneOf,
+  isException,
+  tickAll,
+  withChange,
+  type TickChange,
+} from '@timesheet/domain/timesheet/crew-draft';
+import { fullDay } from '@timesheet/domain/timesheet/rules';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
 import { CardSlice } from '@/components/Card';
 import { CheckRow } from '@/components/CheckRow';
 import { Row } from '@/components/layout/Stack';
-import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { confirm } from '@/services/overlays';
-import { MarkFields } from '../MarkFields';
-import { setTicks, ticksOn, type DraftStore } from './drafts';
+import { setTicks, useTicks } from './drafts';
 import { rowEdge } from './row-edge';
 import { RowAction } from './RowAction';
+import { SetAllSheet } from './SetAllSheet';
 
 interface Props {
-  store: DraftStore;
   date: Day;
-  /** Those in view, so a search narrows both controls. */
+  /** The site's own crew, or those whom a search found. */
   people: readonly PersonDay[];
+  /** With the other groups, whose ticked people Set all also reaches. */
+  inView: readonly PersonDay[];
+  notStarted: number;
   isSearching: boolean;
   canEdit: boolean;
 }
 
-export function EveryoneRow({ store, date, people, isSearching, canEdit }: Props): ReactElement {
+export function EveryoneRow({ date, people, inView, notStarted, isSearching, canEdit }: Props): ReactElement {
   const { t } = useLocale();
-  const ticks = useStore(store, (drafts) => ticksOn(drafts, date));
-  const [markForAll, setMarkForAll] = useState<Mark>();
-  const awaiting = people.filter((person) => awaitsMark(person, date));
-  const ticked = people.filter(({ id }) => ticks[id]);
+  const ticks = useTicks(date);
+  const [isSetting, setIsSetting] = useState(false);
+
+  const awaiting = everyoneOf(people, date);
+  const ticked = inView.filter(({ id }) => ticks[id]);
   const left = awaiting.filter(({ id }) => !canEdit || !ticks[id]).length;
-  const status = left > 0 ? t('timesheet.crew.notEntered', { count: left }) : t('timesheet.crew.allMarked');
+  const status =
+    left > 0
+      ? t('timesheet.crew.notEntered', { count: left })
+      : t(notStarted > 0 ? 'timesheet.crew.hadNotStarted' : 'timesheet.crew.allMarked', { count: notStarted });
   const targets = ticked.length > 0 ? ticked : awaiting;
 
   async function untickAll(): Promise<void> {
@@ -45,12 +55,12 @@ export function EveryoneRow({ store, date, people, isSearching, canEdit }: Props
       destructive: true,
     };
     if (ticked.some(({ id }) => isException(ticks[id])) && !(await confirm(question))) return;
-    setTicks(store, date, (now) => changeTicks(now, ticked, () => undefined));
+    setTicks(date, [], (now) => changeTicks(now, ticked, () => undefined));
   }
 
-  function setAll(mark: Mark): void {
-    setTicks(store, date, (now) => changeTicks(now, targets, (tick) => ({ ...tick, ...mark })));
-    setMarkForAll(undefined);
+  function setAll(setting: TickChange): void {
+    setTicks(date, targets, (now) => changeTicks(now, targets, (tick = fullDay) => withChange(tick, setting)));
+    setIsSetting(false);
   }
 
   return (
@@ -63,7 +73,7 @@ export function EveryoneRow({ store, date, people, isSearching, canEdit }: Props
               label={t(isSearching ? 'timesheet.crew.everyoneFound' : 'timesheet.crew.everyone')}
               checked={left === 0}
               onChange={(checked) =>
-                checked ? setTicks(store, date, (now) => tickEveryone(now, people, date)) : void untickAll()
+                checked ? setTicks(date, awaiting, (now) => tickAll(now, awaiting)) : void untickAll()
               }
             />
             <Text variant="caption" color="muted">
@@ -76,24 +86,10 @@ export function EveryoneRow({ store, date, people, isSearching, canEdit }: Props
           </Text>
         )}
         {canEdit && targets.length > 0 && (
-          <RowAction label={t('timesheet.crew.setAll')} onPress={() => setMarkForAll(fullDay)} />
+          <RowAction label={t('timesheet.crew.setAll')} onPress={() => setIsSetting(true)} />
         )}
       </Row>
-      {markForAll && (
-        <Sheet
-          title={t('timesheet.crew.setAllTitle', { count: targets.length })}
-          onClose={() => setMarkForAll(undefined)}
-          footer={
-            <Button
-              label={t('timesheet.crew.apply')}
-              disabled={!isOvertimeAllowed(markForAll.overtime_hours)}
-              onPress={() => setAll(markForAll)}
-            />
-          }
-        >
-          <MarkFields mark={markForAll} onChange={setMarkForAll} />
-        </Sheet>
-      )}
+      {isSetting && <SetAllSheet count={targets.length} onApply={setAll} onClose={() => setIsSetting(false)} />}
     </CardSlice>
   );
 }

@@ -1,6 +1,6 @@
 import type { PersonDay } from '@timesheet/domain/timesheet/contract';
-import type { Tick } from '@timesheet/domain/timesheet/crew-draft';
-import { fullDay, previewAmount, withDayType, type DayType, type Mark } from '@timesheet/domain/timesheet/rules';
+import { withChange, type Tick, type TickChange } from '@timesheet/domain/timesheet/crew-draft';
+import { fullDay, previewAmount, type DayType, type Mark } from '@timesheet/domain/timesheet/rules';
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
@@ -10,6 +10,7 @@ import { size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { haptics } from '@/services/haptics';
 import { DayTypeControl } from '../DayTypeControl';
+import { NoteInput } from '../NoteInput';
 import { OvertimeControl } from '../OvertimeControl';
 import { rowEdge } from './row-edge';
 
@@ -26,18 +27,22 @@ export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: P
   const { t, money } = useLocale();
   const mark = tick ?? fullDay;
   const amount = previewAmount(person.daily_wage, mark);
-  const setDayType = useCallback(
-    (dayType: DayType) => onChange((now = fullDay) => ({ ...now, ...withDayType(now, dayType) })),
-    [onChange],
-  );
+  const set = useCallback((setting: TickChange) => onChange((now = fullDay) => withChange(now, setting)), [onChange]);
+  const setDayType = useCallback((day_type: DayType) => set({ day_type }), [set]);
+
+  const addOvertime = useCallback(() => set({ overtime_hours: 1 }), [set]);
 
   // The hours pass through nothing while they are typed, and their field has to stay.
   const [touchedTick, setTouchedTick] = useState<Mark>();
   const showsOvertime = mark.overtime_hours !== 0 || touchedTick === mark;
-  function setOvertime(next: Mark): void {
+  function setOvertime(setting: TickChange): void {
+    const next = withChange(mark, setting);
     setTouchedTick(next);
     onChange(() => next);
   }
+  const isShort = mark.day_type === 'absent' || mark.day_type === 'half';
+  const [wantsNote, setWantsNote] = useState(false);
+  const note = tick && (tick.note ?? (wantsNote ? (person.entry?.note ?? '') : undefined));
 
   return (
     <>
@@ -55,42 +60,56 @@ export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: P
           >
             <TickBox checked={tick !== undefined} />
           </Touchable>
-          <Text variant="strong" numberOfLines={2} style={styles.passive}>
-            {person.name}
-          </Text>
+          <View style={styles.passive}>
+            <Text variant="strong">{person.name}</Text>
+          </View>
           <View style={styles.caption}>
             {!!amount && (
-              <Text variant="small" color={tick ? 'text' : 'muted'} style={styles.passive}>
-                {money(amount)}
-              </Text>
+              <View style={styles.passive}>
+                <Text variant="small" color={tick ? 'text' : 'muted'}>
+                  {money(amount)}
+                </Text>
+              </View>
             )}
-            {!showsOvertime && mark.day_type !== 'absent' && <AddOvertime onChange={onChange} />}
+            {!showsOvertime && mark.day_type !== 'absent' && <Addition name="addOvertime" onPress={addOvertime} />}
+            {isShort && note === undefined && <Addition name="addNote" onPress={() => setWantsNote(true)} />}
           </View>
         </View>
         <DayTypeControl value={tick?.day_type} onChange={setDayType} />
       </View>
       {showsOvertime && (
-        <View style={styles.overtime}>
-          <Text variant="small" color="muted">
+        <View style={styles.extra}>
+          <Text variant="small" color="muted" style={styles.label}>
             {t('marks.overtime')}
           </Text>
-          <OvertimeControl mark={mark} onChange={setOvertime} />
+          <View style={styles.control}>
+            <OvertimeControl value={mark} onChange={setOvertime} />
+          </View>
+        </View>
+      )}
+      {note !== undefined && (
+        <View style={styles.extra}>
+          <View style={styles.control}>
+            <NoteInput autoFocus={wantsNote} value={note} onChange={(text) => set({ note: text })} />
+          </View>
         </View>
       )}
     </>
   );
 });
 
-const AddOvertime = memo(function AddOvertime({ onChange }: Pick<Props, 'onChange'>): ReactElement {
+const Addition = memo(function Addition({
+  name,
+  onPress,
+}: {
+  name: 'addOvertime' | 'addNote';
+  onPress(): void;
+}): ReactElement {
   const { t } = useLocale();
   return (
-    <Touchable
-      aria-label={t('timesheet.crew.addOvertime')}
-      onPress={() => onChange((now = fullDay) => ({ ...now, overtime_hours: 1 }))}
-      style={styles.addOvertime}
-    >
+    <Touchable aria-label={t(`timesheet.crew.${name}`)} onPress={onPress} style={styles.addition}>
       <Text variant="small" color="blue">
-        {t('timesheet.crew.addOvertimeShort')}
+        {t(`timesheet.crew.${name}Short`)}
       </Text>
     </Touchable>
   );
@@ -108,6 +127,7 @@ const styles = StyleSheet.create({
   },
   // It lies under the name and the amount, which let touches through, so that the overtime button is not inside it.
   checkbox: { position: 'absolute', inset: 0, justifyContent: 'center', paddingLeft: rowEdge, outlineOffset: -2 },
+  // Android ignores this on a text, so it goes on a view around it.
   passive: { pointerEvents: 'none' },
   caption: {
     flexDirection: 'row',
@@ -116,17 +136,18 @@ const styles = StyleSheet.create({
     columnGap: space.xs,
     pointerEvents: 'box-none',
   },
-  addOvertime: {
+  addition: {
     minWidth: size.touch,
     minHeight: size.touch,
     marginVertical: -14,
     marginRight: -space.xs,
     justifyContent: 'center',
   },
-  overtime: {
+  label: { lineHeight: size.touch },
+  control: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  extra: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     gap: space.xs,
     alignSelf: 'flex-end',
     width: '100%',

@@ -1,5 +1,6 @@
 import type { Entry, PersonDay } from '@timesheet/domain/timesheet/contract';
-import { joinHalves, willBeSkipped, type Tick } from '@timesheet/domain/timesheet/crew-draft';
+import { entryFields, joinHalves, willBeSkipped, type Tick } from '@timesheet/domain/timesheet/crew-draft';
+import { isOnSite, lacksHalf } from '@timesheet/domain/timesheet/crew-groups';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
@@ -7,25 +8,39 @@ import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
-import { describeEntry } from '../wording';
+import { describeDay, describeEntry } from '../wording';
 import { rowEdge } from './row-edge';
 
 interface Props {
   person: PersonDay;
   entry: Entry;
   tick: Tick;
+  site: string | null;
+  siteName: string | null;
   onChange(tick: Tick): void;
 }
 
 /** Under a ticked row whose day already has an entry: which of the two will stand. */
-export function OverwriteNote({ person, entry, tick, onChange }: Props): ReactElement {
+export function OverwriteNote({ person, entry, tick, site, siteName, onChange }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const isSkipped = willBeSkipped(person, tick);
+  const saved = entryFields(tick, entry, site);
+  const names = new Map([
+    [entry.project_id, entry.project_name],
+    [entry.second_project_id, entry.second_project_name],
+    [site, siteName],
+  ]);
+  const becomes = describeDay(locale, {
+    ...tick,
+    project_name: names.get(saved.project_id) ?? null,
+    second_project_name: names.get(saved.second_project_id) ?? null,
+  });
   return (
     <Row wrap style={styles.note}>
       <Text variant="caption" color="orange" style={styles.text}>
         {t(isSkipped ? 'timesheet.crew.willBeSkipped' : 'timesheet.replaces', { what: describeEntry(locale, entry) })}
+        {!isSkipped && `\n${t('timesheet.crew.becomes', { what: becomes })}`}
       </Text>
       {isSkipped && (
         <Chip
@@ -35,7 +50,13 @@ export function OverwriteNote({ person, entry, tick, onChange }: Props): ReactEl
         />
       )}
       {tick.day_type === 'half' && entry.day_type === 'half' && (
-        <Chip label={t('timesheet.crew.makeFull')} onPress={() => onChange(joinHalves(tick, entry))} />
+        <Chip
+          label={t(lacksHalf(person, site) ? 'timesheet.crew.otherHalf' : 'timesheet.crew.makeFull')}
+          onPress={() => onChange(joinHalves(tick, entry))}
+        />
+      )}
+      {!isSkipped && site !== null && !isOnSite(saved, site) && (
+        <Chip label={t('timesheet.crew.moveHere')} onPress={() => onChange({ ...tick, place: 'moved' })} />
       )}
     </Row>
   );

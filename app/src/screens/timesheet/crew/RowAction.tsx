@@ -6,9 +6,17 @@ import { size } from '@/constants/theme';
 import { rowEdge } from './row-edge';
 
 /** A few blue words at the end of a row: far cheaper to draw than a button. */
-export function RowAction({ label, onPress }: { label: string; onPress(): void }): ReactElement {
+export function RowAction({
+  label,
+  accessibleName,
+  onPress,
+}: {
+  label: string;
+  accessibleName?: string;
+  onPress(): void;
+}): ReactElement {
   return (
-    <Touchable onPress={onPress} style={styles.action}>
+    <Touchable aria-label={accessibleName} onPress={onPress} style={styles.action}>
       <Text variant="label" color="blue">
         {label}
       </Text>
@@ -17,5 +25,12 @@ export function RowAction({ label, onPress }: { label: string; onPress(): void }
 }
 
 const styles = StyleSheet.create({
-  action: { minHeight: size.touch, justifyContent: 'center', paddingRight: rowEdge, outlineOffset: -2 },
+  action: {
+    minWidth: size.touch,
+    maxWidth: '40%',
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingRight: rowEdge,
+    outlineOffset: -2,
+  },
 });

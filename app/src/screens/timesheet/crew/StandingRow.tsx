@@ -7,41 +7,43 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
-import { joinFacts } from '@/utils/join-facts';
-import { describeEntry } from '../wording';
+import { describeDay } from '../wording';
 import { RowAction } from './RowAction';
 
 interface Props {
   person: PersonDay;
   onOpen(): void;
   onOverwrite?(): void;
+  onOtherHalf?(): void;
 }
 
 /** What stands on a person's day. */
-export function StandingRow({ person: { name, entry }, onOpen, onOverwrite }: Props): ReactElement {
+export function StandingRow({ person: { name, entry }, onOpen, onOverwrite, onOtherHalf }: Props): ReactElement {
   const locale = useLocale();
-  const { t, money } = locale;
-  const what = entry && joinFacts(describeEntry(locale, entry), entry.amount && money(entry.amount));
+  const { t } = locale;
+  const what = entry && describeDay(locale, entry);
   const content = (
     <>
       {entry && <DayMark dayType={entry.day_type} />}
       <Column grow gap="none">
-        <Text variant="strong" numberOfLines={2}>
-          {name}
-        </Text>
+        <Text variant="strong">{name}</Text>
         <Text variant="small" color="muted">
-          {what ? t('timesheet.alreadyEntered', { what }) : t('timesheet.notEntered')}
+          {what ?? t('timesheet.notEntered')}
         </Text>
       </Column>
     </>
   );
-  if (!onOverwrite) return <Row style={styles.standing}>{content}</Row>;
+  if (!entry) return <Row style={styles.standing}>{content}</Row>;
   return (
     <Row gap="none">
       <Touchable onPress={onOpen} style={[styles.standing, styles.grow]}>
         {content}
       </Touchable>
-      <RowAction label={t('timesheet.overwrite')} onPress={onOverwrite} />
+      {onOtherHalf ? (
+        <RowAction label={t('timesheet.crew.otherHalf')} onPress={onOtherHalf} />
+      ) : (
+        onOverwrite && <RowAction label={t('timesheet.overwrite')} onPress={onOverwrite} />
+      )}
     </Row>
   );
 }
@@ -51,7 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
-    minHeight: 64,
+    minHeight: 56,
     padding: space.s,
     outlineOffset: -2,
   },

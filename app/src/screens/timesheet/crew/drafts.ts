@@ -1,59 +1,45 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
+import { projectRoutes } from '@timesheet/domain/taken/contract';
+import type { PersonDay } from '@timesheet/domain/timesheet/contract';
 import type { Ticks } from '@timesheet/domain/timesheet/crew-draft';
-import { useEffect, useState } from 'react';
-import { createStore, type StoreApi } from 'zustand';
-import { userStorage } from '@/services/session';
+import { useAll } from '@/hooks/useApi';
+import { call } from '@/services/api';
+import { setDraft, useDrafts, type CrewDraft, type Drafts } from '@/services/drafts';
 
-interface Draft {
-  ticks: Ticks;
-  projectId: string | null;
-}
-
-interface Drafts {
-  /** Only dates that have a tick. */
-  byDate: Partial<Record<Day, Draft>>;
-  /** The project last chosen on this device, which a new draft starts with. */
-  projectId: string | null;
-}
-
-/** A store, so that a tap draws its own row and the totals again, and not the list. */
-export type DraftStore = StoreApi<Drafts>;
-
-const storageKey = 'crew-drafts';
 const noTicks: Ticks = {};
 
-export const ticksOn = ({ byDate }: Drafts, date: Day): Ticks => byDate[date]?.ticks ?? noTicks;
-export const projectOn = (drafts: Drafts, date: Day): string | null => (drafts.byDate[date] ?? drafts).projectId;
+export const ticksOn = (drafts: Drafts, date: Day): Ticks => drafts[`crew/${date}`]?.ticks ?? noTicks;
+export const draftOn = (date: Day): CrewDraft | undefined => useDrafts.getState().drafts[`crew/${date}`];
+export const discardDraft = (date: Day): void => setDraft(`crew/${date}`, undefined);
 
-export function setTicks(store: DraftStore, date: Day, change: (ticks: Ticks) => Ticks): void {
-  store.setState((drafts) => {
-    const ticks = change(ticksOn(drafts, date));
-    const { [date]: _replaced, ...others } = drafts.byDate;
-    const isEmpty = !Object.values(ticks).some(Boolean);
-    return { byDate: isEmpty ? others : { ...others, [date]: { ticks, projectId: projectOn(drafts, date) } } };
-  });
+/** A tap draws its own row and the totals again, and not the list. */
+export const useTicks = (date: Day): Ticks => useDrafts(({ drafts }) => ticksOn(drafts, date));
+
+/** `people` are those whom the change may tick. */
+export function setTicks(date: Day, people: readonly PersonDay[], change: (ticks: Ticks) => Ticks): void {
+  const draft = draftOn(date) ?? { ticks: noTicks, projectId: useDrafts.getState().drafts.site ?? null };
+  const ticks = change(draft.ticks);
+  const names = {
+    ...draft.names,
+    ...Object.fromEntries(people.filter(({ id }) => ticks[id]).map(({ id, name }) => [id, name])),
+  };
+  setDraft(`crew/${date}`, Object.values(ticks).some(Boolean) ? { ...draft, ticks, names } : undefined);
 }
 
-export const discardDraft = (store: DraftStore, date: Day): void => setTicks(store, date, () => noTicks);
-
-export function setProject(store: DraftStore, date: Day, projectId: string | null): void {
-  store.setState(({ byDate }) => ({
-    projectId,
-    byDate: byDate[date] ? { ...byDate, [date]: { ...byDate[date], projectId } } : byDate,
-  }));
+export function changeDraft(date: Day, changes: Partial<CrewDraft>): void {
+  const draft = draftOn(date);
+  if (draft) setDraft(`crew/${date}`, { ...draft, ...changes });
 }
 
-/** The half-filled crew forms, once they are read from the device. Every change is written back at once. */
-export function useDraftStore(): DraftStore | undefined {
-  const [store, setStore] = useState<DraftStore>();
-  useEffect(() => {
-    void userStorage.getItem(storageKey).then((stored) => {
-      const drafts = createStore<Drafts>(() =>
-        stored ? (JSON.parse(stored) as Drafts) : { byDate: {}, projectId: null },
-      );
-      drafts.subscribe((state) => void userStorage.setItem(storageKey, JSON.stringify(state)));
-      setStore(drafts);
-    });
-  }, []);
-  return store;
+/** The site that the form's new days go to: its draft's, or else the one chosen last. */
+export function useSite(date: Day): string | null {
+  const chosenId = useDrafts(({ drafts }) => (drafts[`crew/${date}`] ?? { projectId: drafts.site ?? null }).projectId);
+  const projects = useAll(call(projectRoutes.list));
+  // A project that was deleted since it was chosen is let go. One that was just added may not be listed yet.
+  return projects.data?.every(({ id }) => id !== chosenId) && !projects.isLoading ? null : chosenId;
+}
+
+export function setSite(date: Day, projectId: string | null): void {
+  setDraft('site', projectId);
+  changeDraft(date, { projectId });
 }

@@ -1,6 +1,7 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
-import type { PersonDay } from '@timesheet/domain/timesheet/contract';
+import type { CrewMember } from '@timesheet/domain/timesheet/contract';
 import { awaitsMark, entriesOf } from '@timesheet/domain/timesheet/crew-draft';
+import { groupCrew } from '@timesheet/domain/timesheet/crew-groups';
 import { useState } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
@@ -8,13 +9,15 @@ import { useSave, type Saver } from '@/hooks/useSave';
 import { showToast } from '@/services/overlays';
 import { refusedRows, requestToSave } from '../saving';
 import { describeResult, listSome } from '../wording';
-import { discardDraft, ticksOn, type DraftStore } from './drafts';
+import { changeDraft, discardDraft, draftOn } from './drafts';
 
 interface Options {
-  store: DraftStore;
   date: Day;
-  crew: readonly PersonDay[];
-  projectId: string | null;
+  crew: readonly CrewMember[];
+  site: string | null;
+  siteName: string | null;
+  /** Says who is in the draft and cannot be saved. */
+  leftOut: string | false;
   onSaved(): void;
   onBadRow(staffId: string): void;
 }
@@ -26,7 +29,7 @@ export interface CrewSave {
   problems?: ReadonlyMap<string, string>;
 }
 
-export function useCrewSave({ store, date, crew, projectId, onSaved, onBadRow }: Options): CrewSave {
+export function useCrewSave({ date, crew, site, siteName, leftOut, onSaved, onBadRow }: Options): CrewSave {
   const locale = useLocale();
   const { t } = locale;
   const saver = useSave();
@@ -34,9 +37,9 @@ export function useCrewSave({ store, date, crew, projectId, onSaved, onBadRow }:
   const [problems, setProblems] = useState<Map<string, string>>();
 
   async function submit(): Promise<void> {
-    const ticks = ticksOn(store.getState(), date);
+    const ticks = draftOn(date)?.ticks ?? {};
     const early = crew.filter((person) => ticks[person.id] && date < person.start_date);
-    const request = await requestToSave(locale, entriesOf(ticks, crew, date, projectId), {
+    const request = await requestToSave(locale, entriesOf(ticks, crew, date, site), {
       includes: (entry) => early.some(({ id }) => id === entry.staff_id),
       message: t('timesheet.beforeStart.people', {
         date: locale.day(date),
@@ -48,17 +51,28 @@ export function useCrewSave({ store, date, crew, projectId, onSaved, onBadRow }:
     });
     if (!request) return;
     await saver.save(request, {
+      subject: date,
       onSaved(result) {
-        const count = crew.filter((person) => awaitsMark(person, date) && !ticks[person.id]).length;
-        const left = count > 0 ? ` ${t('timesheet.crew.notEntered', { count })}.` : '';
+        const count = groupCrew(crew, date, site).own.filter(
+          (person) => awaitsMark(person, date) && !ticks[person.id],
+        ).length;
+        const left = count > 0 && `${t('timesheet.crew.notEntered', { count })}.`;
         onSaved();
-        discardDraft(store, date);
+        discardDraft(date);
         showToast({
-          message: describeResult(locale, result, (entry) => entry.staff_name) + left,
+          message: [
+            siteName && `${siteName}:`,
+            describeResult(locale, result, 'savedPeople', (entry) => entry.staff_name),
+            left,
+            leftOut,
+          ]
+            .filter(Boolean)
+            .join(' '),
           action: result.written > 0 ? undoAction(result.change_id) : undefined,
         });
       },
       onRefused(error) {
+        if (error.isIndefinite) changeDraft(date, { isInDoubt: true });
         const refused = refusedRows(locale, error, request.entries);
         setProblems(new Map(refused.map(({ entry, message }) => [entry.staff_id, message])));
         if (refused[0]) onBadRow(refused[0].entry.staff_id);

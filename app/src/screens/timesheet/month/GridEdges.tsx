@@ -8,6 +8,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { themedStyles } from '@/hooks/useTheme';
 import { joinFacts } from '@/utils/join-facts';
 import { rowHeight, type DayColumn } from './grid-layout';
+import { GridName } from './GridName';
 
 const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
@@ -20,7 +21,7 @@ export const DayHeadings = memo(function DayHeadings({
   today: Day;
   width: number;
 }): ReactElement[] {
-  const { day } = useLocale();
+  const { weekday } = useLocale();
   const styles = useStyles();
   return columns.map(({ date, isSunday }, index) => (
     <Text
@@ -31,7 +32,7 @@ export const DayHeadings = memo(function DayHeadings({
       maxFontSizeMultiplier={1.2}
       style={[styles.heading, date === today && styles.today, { width }]}
     >
-      {`${day(date, 'weekday').slice(0, width < 36 ? 2 : 3)}\n${index + 1}`}
+      {`${weekday(date)}\n${index + 1}`}
     </Text>
   ));
 });
@@ -45,13 +46,11 @@ export const NameCell = memo(function NameCell({
 }): ReactElement {
   const { t, money, quantity } = useLocale();
   const totals = row.earned ? joinFacts(quantity(row.days), money(row.earned)) : t('marks.days', { count: row.days });
-  const caption = withTotals ? totals : !row.active && t('staff.inactive');
+  const caption = joinFacts(!row.active && t('timesheet.month.left'), withTotals && totals);
   return (
     <View style={useStyles().name}>
-      <Text variant="label" color={row.active ? 'text' : 'muted'} {...oneLine} numberOfLines={caption ? 1 : 2}>
-        {row.name}
-      </Text>
-      {caption && (
+      <GridName person={row} />
+      {caption !== '' && (
         <Text variant="small" color="muted" {...oneLine}>
           {caption}
         </Text>

@@ -1,9 +1,10 @@
 import { id as idField, month as monthField } from '@timesheet/domain/api/fields';
-import { addMonths, monthOf, type Day } from '@timesheet/domain/calendar/dates';
+import { addMonths, monthOf, periodOfMonth, type Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
@@ -15,6 +16,7 @@ import { space } from '@/constants/theme';
 import type { Document, Format } from '@/documents/document';
 import { ExportButton } from '@/documents/ExportButton';
 import { useApi } from '@/hooks/useApi';
+import { useClosedBooks } from '@/hooks/useClosedBooks';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useProjectOptions } from '@/hooks/useProjects';
@@ -22,7 +24,9 @@ import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useIsWide } from '@/hooks/useTheme';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
+import { OpeningChecks } from '@/screens/statements';
 import { call, send } from '@/services/api';
+import { useDrafts } from '@/services/drafts';
 import { EntrySheet } from '../EntrySheet';
 import { monthDocument } from './month-document';
 import { MonthGrid } from './MonthGrid';
@@ -31,7 +35,7 @@ import { MonthTotals } from './MonthTotals';
 export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'>): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const { open } = useNavigate();
+  const { open, canOpen } = useNavigate();
   const isWide = useIsWide();
   const thisMonth = monthOf(useToday());
   const month = monthField.safeParse(route.params?.month).data ?? thisMonth;
@@ -40,6 +44,8 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
 
   const query = useApi(call(timesheetRoutes.month, { query: { month, project_id, balances: 'false' } }));
   const rows = useSearch(query.data?.items, nameOf).found;
+  const isClosed = useClosedBooks(periodOfMonth(month).to) !== undefined;
+  const hasPaint = useDrafts(({ drafts }) => drafts[`paint/${month}`] !== undefined);
   const [cell, setCell] = useState<{ staffId: string; date: Day }>();
   const openCell = useCallback((staffId: string, date: Day) => setCell({ staffId, date }), [setCell]);
 
@@ -52,7 +58,19 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
     <Screen
       fullWidth
       title={t('timesheet.month.title')}
-      actions={rows.length > 0 && <ExportButton build={buildDocument} caption={locale.month(month)} />}
+      actions={
+        <>
+          {canOpen('Paint') && (hasPaint || !isClosed) && (
+            <Chip
+              icon="brush-outline"
+              tone={hasPaint ? 'orange' : 'blue'}
+              label={t(hasPaint ? 'timesheet.paint.resume' : 'timesheet.paint.open')}
+              onPress={() => open('Paint', { month, project_id })}
+            />
+          )}
+          {rows.length > 0 && <ExportButton build={buildDocument} caption={locale.month(month)} />}
+        </>
+      }
     >
       <Column grow style={isWide ? styles.wide : styles.narrow}>
         <Row>
@@ -79,6 +97,7 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
             </View>
           )}
         </Row>
+        <OpeningChecks />
         <LoadState query={query} />
         {rows.length > 0 && (
           <>

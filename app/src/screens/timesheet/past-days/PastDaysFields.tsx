@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@timesheet/domain/api/errors';
 import { addDays, type Period } from '@timesheet/domain/calendar/dates';
 import { staffRoutes } from '@timesheet/domain/staff/contract';
+import { withChange } from '@timesheet/domain/timesheet/crew-draft';
 import { usualRanges } from '@timesheet/domain/timesheet/past-days';
 import type { ReactElement } from 'react';
 import { Card, SectionTitle } from '@/components/Card';
@@ -94,7 +95,10 @@ export function PastDaysFields({ form, values, problem, standing }: Props): Reac
             })}
           </Row>
         </FieldFrame>
-        <MarkFields mark={values.mark} onChange={(mark) => form.setValue('mark', mark, dirty)} />
+        <MarkFields
+          mark={values.mark}
+          onChange={(change) => form.setValue('mark', withChange(values.mark, change), dirty)}
+        />
         {projects.length > 1 && (
           <PickField form={form} name="project_id" label={t('common.project')} options={projects} />
         )}
@@ -110,6 +114,11 @@ export function PastDaysFields({ form, values, problem, standing }: Props): Reac
               count: standing,
             })}
           />
+          {values.overwrite && projects.length > 1 && (
+            <Text variant="caption" color="muted">
+              {t(values.project_id ? 'timesheet.pastDays.movedToProject' : 'timesheet.pastDays.ownProject')}
+            </Text>
+          )}
         </Card>
       )}
     </>

@@ -1,9 +1,9 @@
 import { weekdayOf, type Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type NewEntry, type PersonDay } from '@timesheet/domain/timesheet/contract';
-import { totalsOf, type Tick } from '@timesheet/domain/timesheet/crew-draft';
+import { entryFields, totalsOf, type Tick } from '@timesheet/domain/timesheet/crew-draft';
 import { rangeProblem, usualRanges } from '@timesheet/domain/timesheet/past-days';
 import { fullDay } from '@timesheet/domain/timesheet/rules';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { EmptyState } from '@/components/EmptyState';
 import { SaveBar } from '@/components/form/SaveBar';
@@ -13,7 +13,7 @@ import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
-import { useToday } from '@/hooks/useMe';
+import { useMe, useToday } from '@/hooks/useMe';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { call } from '@/services/api';
@@ -48,7 +48,7 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
       if (!person) return undefined;
       const entries = rows.flatMap((row) => {
         const tick = tickOf(row);
-        return tick ? [{ staff_id: row.staff_id, date: row.date, project_id, ...tick }] : [];
+        return tick ? [{ staff_id: row.staff_id, date: row.date, ...entryFields(tick, row.entry, project_id) }] : [];
       });
       const includes = ({ date }: NewEntry): boolean => date < person.start_date;
       const facts = { name: person.name, date: locale.day(person.start_date), count: entries.filter(includes).length };
@@ -62,7 +62,7 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
     onSaved(result) {
       navigation.goBack();
       showToast({
-        message: describeResult(locale, result, ({ date }) => locale.day(date, 'short')),
+        message: describeResult(locale, result, 'savedDays', ({ date }) => locale.day(date, 'short')),
         action: result.written > 0 ? undoAction(result.change_id) : undefined,
       });
     },
@@ -77,6 +77,11 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
 
   const values = useWatch({ control: form.control }) as PastDaysValues;
   const { staff_id, from, to, weekdays, mark, overwrite, unticked } = values;
+  const closedThrough = useMe().company.closed_through ?? '';
+  const isClosed = (date: Day): boolean => date <= closedThrough;
+  const { setValue } = form;
+  // Dates are left out for one person.
+  useEffect(() => setValue('unticked', []), [setValue, staff_id]);
   const problem = rangeProblem(values, today);
   const wanted = staff_id !== null && !problem && call(timesheetRoutes.days, { query: { staff_id, from, to } });
   const query = useApi(wanted);
@@ -86,9 +91,13 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
   const { scrollTo, listProps } = useRowScrolling(rows);
 
   function tickOf(row: PersonDay & { date: Day }): Tick | undefined {
-    return unticked.includes(row.date)
+    return unticked.includes(row.date) || isClosed(row.date)
       ? undefined
-      : { ...mark, replaces_version: overwrite ? row.entry?.version : undefined };
+      : {
+          ...mark,
+          replaces_version: overwrite ? row.entry?.version : undefined,
+          place: values.project_id ? 'moved' : undefined,
+        };
   }
   const totals = totalsOf(rows, tickOf);
   const summary = summarise(locale, totals, t('timesheet.pastDays.entries', { count: totals.written }));
@@ -105,7 +114,12 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
         // Until there is something to preview, nothing is loading.
         query={wanted ? query : { ...query, data: [] }}
         rows={rows}
-        header={<PastDaysFields {...{ form, values, problem }} standing={rows.filter(({ entry }) => entry).length} />}
+        header={
+          <PastDaysFields
+            {...{ form, values, problem }}
+            standing={rows.filter(({ entry, date }) => entry && !isClosed(date)).length}
+          />
+        }
         empty={
           <EmptyState
             icon="calendar-outline"
@@ -120,6 +134,7 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
           <PreviewRow
             row={row}
             tick={tickOf(row)}
+            isClosed={isClosed(row.date)}
             problem={form.saver.error && problems?.get(row.date)}
             onToggle={toggle}
           />

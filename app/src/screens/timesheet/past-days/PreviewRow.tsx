@@ -15,21 +15,30 @@ import { describeEntry } from '../wording';
 interface Props {
   row: PersonDay & { date: Day };
   tick: Tick | undefined;
+  isClosed: boolean;
   problem: string | undefined;
   onToggle(date: Day): void;
 }
 
-export function PreviewRow({ row, tick, problem, onToggle }: Props): ReactElement {
+export function PreviewRow({ row, tick, isClosed, problem, onToggle }: Props): ReactElement {
   const locale = useLocale();
   const { t, money } = locale;
   const isWritten = tick !== undefined && !willBeSkipped(row, tick);
   const amount = isWritten && previewAmount(row.daily_wage, tick);
-  const flag = row.entry
-    ? t(isWritten ? 'timesheet.replaces' : 'timesheet.alreadyEntered', { what: describeEntry(locale, row.entry) })
-    : row.date < row.start_date && t('timesheet.beforeStart.title');
+  const flag = isClosed
+    ? t('timesheet.pastDays.closed')
+    : row.entry
+      ? t(isWritten ? 'timesheet.replaces' : 'timesheet.alreadyEntered', { what: describeEntry(locale, row.entry) })
+      : row.date < row.start_date && t('timesheet.beforeStart.title');
 
   return (
-    <Touchable role="checkbox" aria-checked={tick !== undefined} onPress={() => onToggle(row.date)} style={styles.row}>
+    <Touchable
+      role="checkbox"
+      aria-checked={tick !== undefined}
+      disabled={isClosed}
+      onPress={() => onToggle(row.date)}
+      style={styles.row}
+    >
       <TickBox checked={tick !== undefined} />
       <Column grow gap="none">
         <Text variant="strong">{locale.day(row.date, 'withWeekday')}</Text>

@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { isInDoubt } from '@/hooks/useHeld';
+import type { SaveForm } from '@/hooks/useSaveForm';
+import type { MovementValues } from './movement-values';
+
+/** Fills a field that is still empty, without counting as the user's input. It offers again on each `occasion`. */
+export function useOffer(
+  form: SaveForm<MovementValues>,
+  name: 'cash_account_id' | 'work',
+  value: string | undefined,
+  occasion?: string,
+): void {
+  const { getValues, register, resetField } = form;
+  const offer = isInDoubt(form.saver) ? undefined : value;
+  useEffect(() => {
+    if (!offer || getValues(name)) return;
+    // The sheet may not have drawn the field yet, and only a registered one can be reset.
+    register(name);
+    resetField(name, { defaultValue: offer });
+  }, [getValues, register, resetField, name, offer, occasion]);
+}

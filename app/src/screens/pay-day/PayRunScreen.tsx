@@ -1,0 +1,147 @@
+import { payDayRoutes } from '@timesheet/domain/cash/contract';
+import { payRunRoutes } from '@timesheet/domain/cash/pay-runs';
+import { historyRoutes } from '@timesheet/domain/history/contract';
+import { signOf, sum } from '@timesheet/domain/money/decimal';
+import { groupIban } from '@timesheet/domain/staff/iban';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+import { Button, IconButton } from '@/components/Button';
+import { Card, RowsCard } from '@/components/Card';
+import { Facts } from '@/components/Facts';
+import { IconTile } from '@/components/Icon';
+import { PendingScreen } from '@/components/layout/PendingScreen';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import type { Format } from '@/documents/document';
+import { useExport } from '@/documents/useExport';
+import { useAction } from '@/hooks/useAction';
+import { useAll, useApi } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
+import { nameOf, useSearch } from '@/hooks/useSearch';
+import type { ScreenProps } from '@/navigation/routes';
+import { useNavigate } from '@/navigation/useNavigate';
+import { OpeningChecks } from '@/screens/statements';
+import { call, send } from '@/services/api';
+import { showToast } from '@/services/overlays';
+import { listDocument, slipsDocument } from './run-documents';
+
+/** What a pay day paid, and its files. Straight after paying it also offers Undo. */
+export function PayRunScreen({ route, navigation }: ScreenProps<'PayRun'>): ReactElement {
+  const { id, change_id, account_id } = route.params;
+  const locale = useLocale();
+  const { t, money, day } = locale;
+  const { canOpen } = useNavigate();
+  const action = useAction();
+  const exporter = useExport();
+  const query = useApi(call(payRunRoutes.get, { id }));
+  const run = query.data;
+  const payments = useSearch(run?.payments, nameOf).found;
+  const rows = useAll(run && canOpen('PayDay') && call(payDayRoutes.list, { query: { up_to: run.up_to } })).data;
+  if (!run) return <PendingScreen title={t('payDay.title')} query={query} />;
+
+  const owed = (rows ?? []).map(({ to_pay }) => to_pay).filter((amount) => signOf(amount) > 0);
+  const list = (format: Format) => () => exporter.run(format, () => listDocument(locale, run, format));
+  const slips = (staffId?: string) => () =>
+    exporter.run('pdf', async () => slipsDocument(locale, await send(call(payRunRoutes.slips, { id })), staffId));
+  const files = [
+    { name: 'listPdf', icon: 'document-text-outline', tone: 'red', make: list('pdf') },
+    { name: 'listXlsx', icon: 'grid-outline', tone: 'green', make: list('xlsx') },
+    { name: 'slips', icon: 'receipt-outline', tone: 'indigo', make: slips() },
+  ] as const;
+
+  const undo = (changeId: string): Promise<void> =>
+    action.run(call(historyRoutes.undo, { body: { change_id: changeId } }), {
+      question: {
+        title: t('payDay.undoTitle'),
+        message: t('payDay.undoMessage', { count: run.count, amount: money(run.total), account: run.account_name }),
+        confirmLabel: t('common.undo'),
+        destructive: true,
+      },
+      onDone() {
+        navigation.goBack();
+        showToast({ message: t('common.undone') });
+      },
+    });
+
+  const header = (
+    <>
+      <Notice kind="success" message={t('payDay.paid', { count: run.count, amount: money(run.total) })}>
+        {!!change_id && (
+          <Button
+            look="plain"
+            tone="green"
+            label={t('common.undo')}
+            disabled={!action.canRun}
+            onPress={() => undo(change_id)}
+          />
+        )}
+      </Notice>
+      <Card>
+        <Facts
+          facts={[
+            { label: t('cash.account'), value: run.account_name },
+            { label: t('common.date'), value: day(run.date) },
+            { label: t('payDay.upTo'), value: day(run.up_to) },
+          ]}
+        />
+      </Card>
+      <OpeningChecks />
+      {owed.length > 0 && (
+        <Card>
+          <Text>{t('payDay.stillOwed', { count: owed.length, amount: money(sum(owed)), date: day(run.up_to) })}</Text>
+          <Button
+            look="tinted"
+            label={t('payDay.rest')}
+            onPress={() => navigation.push('PayDay', { up_to: run.up_to, other_than: account_id })}
+          />
+        </Card>
+      )}
+      {exporter.canExport && (
+        <RowsCard>
+          {files.map(({ name, icon, tone, make }) => (
+            <ListRow
+              key={name}
+              leading={<IconTile name={icon} tone={tone} />}
+              title={t(`payDay.${name}`)}
+              subtitle={t(`payDay.${name}Use`)}
+              onPress={make}
+            />
+          ))}
+        </RowsCard>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('payDay.title')}
+      actions={exporter.busyWith && <ActivityIndicator aria-label={t('common.loading')} />}
+    >
+      <ScreenList
+        {...{ query, header }}
+        rows={payments}
+        empty={null}
+        renderRow={({ staff_id, name, iban, amount }) => (
+          <ListRow
+            title={name}
+            subtitle={iban ? groupIban(iban) : t('payDay.noIban')}
+            value={money(amount)}
+            trailing={
+              exporter.canExport && (
+                <IconButton
+                  look="plain"
+                  icon="share-outline"
+                  label={t('payDay.slipFor', { name })}
+                  onPress={slips(staff_id)}
+                />
+              )
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,143 @@
+import { id as idField, month as monthField } from '@timesheet/domain/api/fields';
+import { daysOf, monthOf, periodOfMonth, type Month } from '@timesheet/domain/calendar/dates';
+import type { Brush } from '@timesheet/domain/timesheet/painting';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, IconButton } from '@/components/Button';
+import { SaveBar } from '@/components/form/SaveBar';
+import { Screen } from '@/components/layout/Screen';
+import { Column, Row } from '@/components/layout/Stack';
+import { LoadState } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { PickerChip } from '@/components/PickerChip';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useMe';
+import { useProjectOptions } from '@/hooks/useProjects';
+import { useIsWide } from '@/hooks/useTheme';
+import type { ScreenProps } from '@/navigation/routes';
+import { useNavigate } from '@/navigation/useNavigate';
+import { useDrafts } from '@/services/drafts';
+import { joinFacts } from '@/utils/join-facts';
+import { summarise } from '../wording';
+import { Brushes } from './Brushes';
+import { PaintGrid } from './PaintGrid';
+import { usePainting } from './usePainting';
+import { usePaintSave } from './usePaintSave';
+
+const daysOnAPhone = 7;
+
+export function PaintScreen({ route, navigation }: ScreenProps<'Paint'>): ReactElement | null {
+  const thisMonth = monthOf(useToday());
+  const month = monthField.safeParse(route.params.month).data ?? thisMonth;
+  if (!useDrafts(({ prefix }) => prefix !== undefined)) return null;
+  return (
+    <PaintForm
+      key={month}
+      month={month}
+      projectId={idField.safeParse(route.params.project_id).data ?? null}
+      onProject={(id) => navigation.setParams({ project_id: id ?? undefined })}
+    />
+  );
+}
+
+interface Props {
+  month: Month;
+  projectId: string | null;
+  onProject(id: string | null): void;
+}
+
+function PaintForm({ month, projectId, onProject }: Props): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const isWide = useIsWide();
+  const projects = useProjectOptions(t('common.noProject'));
+  const painting = usePainting(month);
+  const form = usePaintSave(painting, projectId, useNavigate().back);
+  const { totals, replacing, leftOut } = form;
+  const [brush, setBrush] = useState<Brush>('full');
+
+  // A phone shows a week at a time, so that a sideways drag paints and need not scroll.
+  const [first, setFirst] = useState(0);
+  const days = useMemo(() => daysOf(periodOfMonth(month)), [month]);
+  const last = days.length - daysOnAPhone;
+  const dates = useMemo(
+    () => (isWide ? days : days.slice(Math.min(first, last), first + daysOnAPhone)),
+    [days, first, last, isWide],
+  );
+  const pager = !isWide && (
+    <Row gap="none">
+      <IconButton
+        look="plain"
+        icon="chevron-back"
+        label={t('timesheet.paint.earlier')}
+        disabled={first === 0}
+        onPress={() => setFirst(first - daysOnAPhone)}
+      />
+      <IconButton
+        look="plain"
+        icon="chevron-forward"
+        label={t('timesheet.paint.later')}
+        disabled={first >= last}
+        onPress={() => setFirst(first + daysOnAPhone)}
+      />
+    </Row>
+  );
+
+  const { title, caption } = summarise(locale, totals, t('timesheet.pastDays.entries', { count: totals.written }));
+  const hint =
+    typeof brush === 'object'
+      ? t('timesheet.paint.overtimeHint')
+      : [t('timesheet.paint.hint'), isWide && t('timesheet.paint.keys')].filter(Boolean).join(' ');
+
+  return (
+    <Screen
+      fullWidth
+      title={locale.month(month)}
+      actions={
+        <IconButton
+          icon="arrow-undo"
+          label={t('timesheet.paint.stepBack')}
+          disabled={!painting.stepBack}
+          onPress={() => painting.stepBack?.()}
+        />
+      }
+      footer={
+        <>
+          {!!leftOut && (
+            <Notice kind="warning" message={leftOut}>
+              {totals.written === 0 && (
+                <Button look="plain" tone="orange" label={t('common.discard')} onPress={painting.clear} />
+              )}
+            </Notice>
+          )}
+          <SaveBar
+            form={form}
+            disabled={totals.written === 0}
+            summary={{
+              title,
+              caption: joinFacts(caption, replacing > 0 && t('timesheet.paint.replacing', { count: replacing })),
+            }}
+          />
+        </>
+      }
+    >
+      <Column grow style={{ padding: isWide ? space.m : space.s }}>
+        <Row wrap>
+          <Brushes brush={brush} onChange={setBrush} />
+          {projects.length > 1 && (
+            <PickerChip title={t('timesheet.paint.project')} options={projects} value={projectId} onPick={onProject} />
+          )}
+          <Text variant="small" color="muted" style={styles.hint}>
+            {hint}
+          </Text>
+        </Row>
+        <LoadState query={painting.query} />
+        {painting.query.data !== undefined && <PaintGrid {...{ painting, dates, brush }} corner={pager} />}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { flexGrow: 1, flexShrink: 1, flexBasis: 180 } });

@@ -1,0 +1,75 @@
+import { daysOf, periodOfMonth, type Day, type Month } from '@timesheet/domain/calendar/dates';
+import { staffRoutes } from '@timesheet/domain/staff/contract';
+import { timesheetRoutes, type Entry } from '@timesheet/domain/timesheet/contract';
+import type { Paint, PaintedPerson } from '@timesheet/domain/timesheet/painting';
+import { useCallback, useMemo, useState } from 'react';
+import { useAll, type Loadable } from '@/hooks/useApi';
+import { useMe, useToday } from '@/hooks/useMe';
+import { nameOf, useSearch } from '@/hooks/useSearch';
+import { call } from '@/services/api';
+import { setDraft, useDrafts } from '@/services/drafts';
+
+const noPaint: Paint = {};
+const mostSteps = 100;
+
+export interface Painting {
+  query: Loadable<unknown>;
+  people: PaintedPerson[];
+  /** The month's days that have come, and that closed books leave open. */
+  openDates: Day[];
+  paint: Paint;
+  /** Begins a stroke. Its function may be called again and again, and each time starts from the paint before the stroke. */
+  begin(): (change: (paint: Paint) => Paint) => void;
+  stepBack: (() => void) | undefined;
+  clear(): void;
+}
+
+/** A month's people and saved days, with the paint on them. The paint is a draft, and so outlasts the screen. */
+export function usePainting(month: Month): Painting {
+  const today = useToday();
+  const closedThrough = useMe().company.closed_through ?? '';
+  const staff = useAll(call(staffRoutes.list));
+  const entries = useAll(call(timesheetRoutes.list, { query: periodOfMonth(month) }));
+  const paint = useDrafts(({ drafts }) => drafts[`paint/${month}`]) ?? noPaint;
+  const [paintAtFirst] = useState(paint);
+  const [steps, setSteps] = useState<Paint[]>([]);
+
+  const sorted = useSearch(staff.data, nameOf).found;
+  const saved = entries.data;
+  const people = useMemo(() => {
+    const days = new Map(sorted.map(({ id }) => [id, new Map<Day, Entry>()]));
+    for (const entry of saved ?? []) days.get(entry.staff_id)?.set(entry.date, entry);
+    return saved
+      ? sorted
+          .map((person) => ({ ...person, entries: days.get(person.id) ?? new Map<Day, Entry>() }))
+          .filter(({ id, active, entries: own }) => active || own.size > 0 || id in paintAtFirst)
+      : [];
+  }, [sorted, saved, paintAtFirst]);
+  const openDates = useMemo(
+    () => daysOf(periodOfMonth(month)).filter((date) => date > closedThrough && date <= today),
+    [month, closedThrough, today],
+  );
+
+  const store = useCallback(
+    (next: Paint) => setDraft(`paint/${month}`, Object.keys(next).length > 0 ? next : undefined),
+    [month],
+  );
+  const begin: Painting['begin'] = useCallback(() => {
+    const before = useDrafts.getState().drafts[`paint/${month}`] ?? noPaint;
+    setSteps((earlier) => [...earlier.slice(-mostSteps), before]);
+    return (change) => store(change(before));
+  }, [month, store]);
+
+  const last = steps.at(-1);
+  return {
+    query: staff.data ? entries : staff,
+    ...{ people, openDates, paint, begin },
+    stepBack:
+      last &&
+      (() => {
+        store(last);
+        setSteps(steps.slice(0, -1));
+      }),
+    clear: () => store(noPaint),
+  };
+}

@@ -1,0 +1,134 @@
+import { weekdayOf, type Day } from '../calendar/dates';
+import type { Entry, NewEntry } from './contract';
+import { entryFields, isException, type Tick } from './crew-draft';
+import { fullDay, markOf, withDayType, type DayType, type Mark } from './rules';
+
+/** Each changes only what it names: the day type, the overtime, or whether the day is painted at all. */
+export type Brush = DayType | 'erase' | Pick<Mark, 'overtime_hours' | 'overtime_rate'>;
+
+/** The unsaved days of one month, by staff id. The name is kept for a person who is deleted meanwhile. */
+export type Paint = Partial<Record<string, { name: string; days: Record<Day, Tick> }>>;
+
+export interface PaintedPerson {
+  id: string;
+  name: string;
+  active: boolean;
+  start_date: Day;
+  entries: ReadonlyMap<Day, Entry>;
+}
+
+export interface PaintCell {
+  person: PaintedPerson;
+  date: Day;
+}
+
+const isSame = (a: Mark, b: Mark): boolean =>
+  a.day_type === b.day_type &&
+  a.overtime_hours === b.overtime_hours &&
+  (a.overtime_hours === 0 || a.overtime_rate === b.overtime_rate);
+
+/** The paint on a cell, unless the day has changed since it was painted. */
+export function tickAt(paint: Paint, { person, date }: PaintCell): Tick | undefined {
+  const tick = paint[person.id]?.days[date];
+  return tick?.replaces_version === person.entries.get(date)?.version ? tick : undefined;
+}
+
+function brushed(paint: Paint, cell: PaintCell, brush: Brush): Tick | undefined {
+  if (brush === 'erase') return undefined;
+  const saved = cell.person.entries.get(cell.date);
+  const shown = tickAt(paint, cell) ?? saved;
+  const mark =
+    typeof brush === 'string'
+      ? withDayType(shown ?? fullDay, brush)
+      : shown && { ...markOf(shown), ...(shown.day_type !== 'absent' && brush) };
+  return !mark || (saved && isSame(mark, saved)) ? undefined : { ...mark, replaces_version: saved?.version };
+}
+
+/** A tap, a drag or a key: it paints exactly these cells, saved ones too. */
+export function paintCells(paint: Paint, cells: readonly PaintCell[], brush: Brush): Paint {
+  const changed = new Map<PaintedPerson, Map<Day, Tick>>();
+  for (const cell of cells) {
+    const days = changed.get(cell.person) ?? new Map(Object.entries(paint[cell.person.id]?.days ?? {}));
+    const tick = brushed(paint, cell, brush);
+    if (tick) days.set(cell.date, tick);
+    else days.delete(cell.date);
+    changed.set(cell.person, days);
+  }
+  const people = new Map(Object.entries(paint));
+  for (const [{ id, name }, days] of changed) {
+    if (days.size > 0) people.set(id, { name, days: Object.fromEntries(days) });
+    else people.delete(id);
+  }
+  return Object.fromEntries(people);
+}
+
+const holds = (tick: Tick | undefined, brush: Brush): boolean => tick?.day_type === brush && tick.overtime_hours === 0;
+
+/** A second tap with the same day type takes the first one back. */
+export const tapCell = (paint: Paint, cell: PaintCell, brush: Brush): Paint =>
+  paintCells(paint, [cell], holds(tickAt(paint, cell), brush) ? 'erase' : brush);
+
+/**
+ * A whole row or day. It leaves saved days alone, and a day type leaves the exceptions that were painted.
+ * With nothing left to fill, it takes its own paint back.
+ */
+export function fillCells(paint: Paint, cells: readonly PaintCell[], brush: Brush): Paint {
+  if (brush === 'erase') return paintCells(paint, cells, brush);
+  const unsaved = cells.filter(({ person, date }) => !person.entries.has(date));
+  if (typeof brush !== 'string') return paintCells(paint, unsaved, brush);
+  const open = unsaved.filter((cell) => !isException(tickAt(paint, cell)) && !holds(tickAt(paint, cell), brush));
+  if (open.length > 0) return paintCells(paint, open, brush);
+  return paintCells(
+    paint,
+    unsaved.filter((cell) => holds(tickAt(paint, cell), brush)),
+    'erase',
+  );
+}
+
+/**
+ * A person's Mondays to Saturdays, from their start date if that is among the dates. Someone who was added later gets
+ * them all, since their start date is then usually just the day that they were typed in.
+ */
+export function workingDaysOf(person: PaintedPerson, dates: readonly Day[]): PaintCell[] {
+  const started = dates.filter((date) => date >= person.start_date);
+  return (started.length > 0 ? started : dates)
+    .filter((date) => weekdayOf(date) !== 7)
+    .map((date) => ({ person, date }));
+}
+
+/** Who a whole day is for: the active people who had started or have earlier paint, or all of them if none had. */
+export function crewFor(paint: Paint, people: readonly PaintedPerson[], date: Day): PaintCell[] {
+  const active = people.filter((person) => person.active);
+  const started = active.filter(
+    ({ id, start_date }) => start_date <= date || Object.keys(paint[id]?.days ?? {}).some((day) => day <= date),
+  );
+  return (started.length > 0 ? started : active).map((person) => ({ person, date }));
+}
+
+/** A painted day as it is saved. One that replaces another keeps that one's projects and note. */
+export const entryOf = ({ person, date }: PaintCell, tick: Tick, project_id: string | null): NewEntry => ({
+  staff_id: person.id,
+  date,
+  ...entryFields(tick, person.entries.get(date), project_id),
+});
+
+/** Parts the paint into what a save writes, and what it cannot: a changed day, closed books or a deleted person. */
+export function sortPaint(
+  paint: Paint,
+  people: readonly PaintedPerson[],
+  openDates: readonly Day[],
+): { painted: (PaintCell & { tick: Tick })[]; leftOut: { name: string; date: Day }[] } {
+  const byId = new Map(people.map((person) => [person.id, person]));
+  const sorted: ReturnType<typeof sortPaint> = { painted: [], leftOut: [] };
+  for (const [id, { name, days } = { name: '', days: {} }] of Object.entries(paint)) {
+    const person = byId.get(id);
+    for (const [date, wanted] of Object.entries(days)) {
+      const saved = person?.entries.get(date);
+      const tick = person && openDates.includes(date) && tickAt(paint, { person, date });
+      if (tick) sorted.painted.push({ person, date, tick });
+      // A day that already stands as it was painted is not lost.
+      else if (!saved || !isSame(saved, wanted)) sorted.leftOut.push({ name, date });
+    }
+  }
+  return sorted;
+}

@@ -1,0 +1,79 @@
+import { addCrew, savedEntries } from './pages/timesheet';
+import { expect, test } from './support/fixtures';
+
+const cell = (app, name, day) => app.button(new RegExp(`^${name}, ${day} Mar:`));
+
+async function drag(page, from, to) {
+  await from.hover();
+  await page.mouse.down();
+  const { x, y, width, height } = await to.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 6 });
+  await page.mouse.up();
+}
+
+test('a month takes one tap a person and one action an exception, and one Undo takes it back @desktop', async ({
+  app,
+  owner,
+  page,
+}) => {
+  const [ali] = await addCrew(owner, 'Ali', 'Barış');
+  const site = await owner.addProject();
+  await owner.mark(ali, '2024-03-01', { day_type: 'half', project_id: site.id, note: 'Rain' });
+  await app.open(owner, '/timesheet/month?month=2024-03');
+  await app.press('Paint');
+  for (const name of ['Ali', 'Barış']) await app.press(`Paint the working days of ${name}`);
+  await app.control('radio', 'Absent').click();
+  await drag(page, cell(app, 'Barış', 4), cell(app, 'Barış', 6));
+  await app.control('radio', 'Double day').click();
+  await cell(app, 'Ali', 1).click();
+  await page.reload();
+  await expect(app.text(/₺50,000/)).toBeVisible();
+  await app.press('Save');
+  await expect(app.text('52 written')).toBeVisible();
+  expect((await owner.get('/staff')).items.map(({ balance }) => balance)).toEqual(['27000.00', '23000.00']);
+  expect((await owner.get(`/timesheet?project_id=${site.id}`)).items).toMatchObject([
+    { day_type: 'double', note: 'Rain' },
+  ]);
+  await app.press('Undo');
+  await expect.poll(() => savedEntries(owner)).toEqual([['Ali', '500.00']]);
+});
+
+test('keys paint and move, and a day that someone else entered meanwhile is named and left alone', async ({
+  app,
+  owner,
+  page,
+}) => {
+  const [, baris] = await addCrew(owner, 'Ali', 'Barış');
+  await app.open(owner, '/timesheet/paint/2024-03');
+  await cell(app, 'Ali', 1).click();
+  for (const key of ['ArrowRight', '5', '2', 'ArrowDown', '1']) await page.keyboard.press(key);
+  await owner.mark(baris, '2024-03-04', { day_type: 'absent' });
+  await app.press('Save');
+  await expect(app.text(/3 written, 1 skipped.*Barış 4 Mar/)).toBeVisible();
+  expect((await savedEntries(owner, 'date')).map(([, amount]) => amount)).toEqual([
+    '1000.00',
+    '500.00',
+    '2000.00',
+    '0.00',
+  ]);
+});
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('a finger paints sideways', async ({ app, owner, page, context }) => {
+    await addCrew(owner, 'Ali');
+    await app.open(owner, '/timesheet/paint/2024-03');
+    const { x, y, width, height } = await cell(app, 'Ali', 2).boundingBox();
+    const screen = await context.newCDPSession(page);
+    const touch = (type, cells) =>
+      screen.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: type === 'touchEnd' ? [] : [{ x: x + (cells + 0.5) * (width + 2), y: y + height / 2 }],
+      });
+    await touch('touchStart', 0);
+    for (const cells of [0.7, 1.5, 2.2, 3]) await touch('touchMove', cells);
+    await touch('touchEnd', 3);
+    await expect(app.text(/4 entries/)).toBeVisible();
+  });
+});

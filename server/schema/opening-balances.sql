@@ -1,0 +1,61 @@
+-- The opening balance given with a person is what was owed before their first day or payment here.
+call private.protect('opening_balances', $$(select can_view('staff'))$$);
+
+create function private.note_opening_balance() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  insert into opening_balances (company_id, staff_id, adjustment_id, given_for)
+  select company_id, id, new.id, new.date from staff
+  where company_id = new.company_id and id = new.staff_id and version = 1 and xmin = pg_current_xact_id()::xid
+  on conflict do nothing;
+  return null;
+end $$;
+create trigger note_opening_balance after insert on staff_adjustments for each row when (new.kind = 'opening')
+  execute function private.note_opening_balance();
+
+-- It stays ahead of the person's days, as far as the books are open. So does one that was added later at the start date.
+create function private.move_opening_balance() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  first_day constant date := greatest(new.start_date, (select closed_through + 1 from companies where id = new.company_id));
+begin
+  if private.undoing() is not null then return null; end if;
+  update staff_adjustments set date = first_day
+  where company_id = new.company_id and staff_id = new.id and kind = 'opening' and date > first_day
+    and (date <= old.start_date
+         or id = (select adjustment_id from opening_balances where company_id = new.company_id and staff_id = new.id));
+  return null;
+end $$;
+create trigger move_opening_balance after update on staff for each row when (new.start_date < old.start_date)
+  execute function private.move_opening_balance();
+call private.undoable('staff_adjustments', '{update}', beside => 'timesheet_entries', editor => 'timesheet');
+
+-- The opening balances that something earlier has been entered behind, and that the member has not been asked about.
+create view opening_check_rows with (security_barrier) as
+select a.id, o.staff_id, (select name from staff where company_id = o.company_id and id = o.staff_id) as name,
+       a.amount, o.given_for, earlier.amount as earlier, a.seq, a.version
+from opening_balances o,
+     lateral (select sum(amount) as amount
+              from (select amount from timesheet_entries
+                    where company_id = o.company_id and staff_id = o.staff_id and date < o.given_for
+                    union all
+                    select effect from staff_adjustments
+                    where company_id = o.company_id and staff_id = o.staff_id and date < o.given_for and id <> o.adjustment_id
+                    union all
+                    select cash_effect from cash_movements
+                    where company_id = o.company_id and ref_id = o.staff_id and date < o.given_for) lines) earlier,
+     lateral (select id, amount, seq, version from staff_adjustments
+              where earlier.amount <> 0 and company_id = o.company_id and id = o.adjustment_id
+                and staff_id = o.staff_id and kind = 'opening' limit 1) a
+where o.company_id = (select my_company()) and (select can_view('staff'))
+  and not o.is_checked and (select my_user_id()) <> all (o.told);
+grant select on opening_check_rows to timesheet_runtime;
+
+-- Only someone who could have corrected a balance settles the question for everyone.
+create function settle_opening_checks(adjustments uuid[]) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if not can_view('staff') then perform refuse('not_permitted'); end if;
+  update opening_balances set is_checked = can_edit('staff'), told = told || my_user_id()
+  where company_id = (select my_company()) and not is_checked and adjustment_id = any (adjustments);
+end $$;

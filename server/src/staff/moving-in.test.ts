@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+import { useServer } from '../../testing/use-server';
+
+const server = useServer();
+
+/** Added on 6 January, with the start date left as it was. */
+async function addedToday(fields = {}) {
+  await server.setClock('2027-01-06T09:00:00Z');
+  const owner = await server.signUp();
+  const person = await owner.addStaff({ start_date: '2027-01-06', ...fields });
+  const enter = (member, ...dates) =>
+    member.post('/timesheet/bulk', {
+      entries: dates.map((date) => ({ staff_id: person.id, date, day_type: 'full' })),
+      move_start_date: true,
+    });
+  const amounts = async () => (await owner.get('/timesheet')).items.map(({ amount }) => amount).reverse();
+  const opening = async () => (await owner.get('/staff-adjustments')).items[0];
+  return { owner, person, enter, amounts, opening };
+}
+
+test.each(['without a date', 'as the first release stored it'])(
+  'a wage from before the start date keeps the first one, %s',
+  async (form) => {
+    const { owner, person, enter, amounts } = await addedToday();
+    if (form !== 'without a date')
+      await server.asOwner(`update wages set from_date = '2027-01-06' where staff_id = '${person.id}'`);
+    await owner.patch(`/staff/${person.id}`, { daily_wage: '1200', wage_from: '2026-12-15' });
+    await enter(owner, '2026-12-14', '2026-12-15', '2027-01-06');
+    expect(await amounts()).toEqual(['1000.00', '1200.00', '1200.00']);
+  },
+);
+
+test("an opening balance moves back with the start date, also by a foreman's save and its Undo", async () => {
+  const { owner, enter, opening } = await addedToday({ opening_balance: '5000' });
+  const foreman = await owner.addSubuser({ timesheet: 'edit' });
+  const saved = await enter(foreman, '2026-12-01', '2026-12-02');
+  expect((await owner.get('/pay-day?up_to=2026-12-31')).items[0].to_pay).toBe('7000.00');
+  expect(JSON.stringify([saved, await foreman.get('/history')])).not.toContain('5000');
+  await foreman.post('/history/undo', { change_id: saved.change_id });
+  expect((await opening()).date).toBe('2027-01-06');
+});
+
+test('an opening balance moves no further than the first open day', async () => {
+  const { owner, person, opening } = await addedToday({ opening_balance: '5000' });
+  await owner.patch('/company', { closed_through: '2026-11-30' });
+  await owner.patch(`/staff/${person.id}`, { start_date: '2026-10-01' });
+  expect((await opening()).date).toBe('2026-12-01');
+});
+
+test('whoever sees an opening balance is asked once whether it includes earlier days, until an editor answers', async () => {
+  const { owner, enter, opening } = await addedToday({ opening_balance: '5000' });
+  const viewer = await owner.addSubuser({ staff: 'view' });
+  const asked = async (member) => (await member.get('/opening-checks')).items;
+  expect(await asked(owner)).toEqual([]);
+  await enter(owner, '2026-12-01');
+
+  const [{ id }] = await asked(viewer);
+  expect(
+    (await viewer.send('POST', '/opening-checks', { answers: [{ id, amount: '1' }] })).status,
+  ).toBeGreaterThanOrEqual(403);
+  await viewer.post('/opening-checks', { answers: [{ id }] });
+  expect(await asked(viewer)).toEqual([]);
+  expect(await asked(owner)).toMatchObject([{ amount: '5000.00', earlier: '1000.00' }]);
+
+  await owner.post('/opening-checks', { answers: [{ id, amount: '4000' }] });
+  await enter(owner, '2026-11-30');
+  expect([await asked(owner), (await opening()).amount]).toEqual([[], '4000.00']);
+});
