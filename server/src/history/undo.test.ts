@@ -94,7 +94,7 @@ test('every change says whether this member can undo it, as trying it then shows
   expect(await states(foreman)).toEqual(['possible', null, null]);
   expect(await states(owner)).toEqual(['possible', 'possible', 'possible', 'possible', null, null, 'possible']);
   // The person is last in the list, and by then has a payment.
-  for (const change of (await changesOf(owner)).slice(0, -1)) {
+  for (const change of (await changesOf(owner)).slice(0, -1).toReversed()) {
     expect('undone' in (await undo(owner, change))).toBe(change.undo === 'possible');
   }
   expect((await states(owner)).slice(4, 8)).toEqual(['done', 'done', 'done', 'done']);
