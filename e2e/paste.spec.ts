@@ -70,7 +70,9 @@ test('too many rows are refused, closing asks first, and a viewer cannot paste',
   await app.open(owner, '/staff');
   await paste(app, 'Name|Wage', ...Array(5001).fill('Veli|900'));
   await expect(app.text('This is more than 5,000 rows.')).toBeVisible();
-  await expect(app.button('Save')).toBeDisabled();
+  await expect(app.field('Rows')).toHaveValue('');
+  await app.fill({ Rows: 'Name;Wage\nVeli;900' });
+  await expect(app.button('Save')).toBeEnabled();
   await app.press('Close');
   await app.press('Discard');
 

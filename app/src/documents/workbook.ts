@@ -10,6 +10,8 @@ type SheetRow = (CellObject | null)[];
 const epochSerial = 25_569;
 const firstSoundDay = '1900-03-01';
 const longestSheetName = 31;
+/** Cells in arrays, which is much faster for a long sheet. The library's types lack the option. */
+const layout: object = { dense: true };
 
 // A cell of type `s` is never run as a formula. A reader would take `_x0041_` for an escaped letter.
 const textCell = (text: string): CellObject => ({ t: 's', v: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_') });
@@ -56,7 +58,8 @@ function columnWidths({ locale, facts = [], figures = [] }: Printable, table: Ta
     beside.filter(({ type = 'text' }) => type !== 'text').map(({ value, type }) => wordCell(locale, value, type)),
   ];
   return table.columns.map(({ title, type }, index) => {
-    const cells = [...table.rows, table.totals ?? []].map((row) => wordCell(locale, row[index], type));
+    const values = new Set([...table.rows, table.totals ?? []].map((row) => row[index]));
+    const cells = [...values].map((value) => wordCell(locale, value, type));
     const longest = [title, ...cells, ...(others[index] ?? [])].reduce((most, text) => Math.max(most, text.length), 0);
     return type === 'signature' ? 18 : Math.min(longest + 2, 60);
   });
@@ -72,7 +75,7 @@ export function workbookOf(document: Printable): Uint8Array<ArrayBuffer> {
   const book = utils.book_new();
   book.Props = { Title: `${document.title} - ${document.subject}`, Author: document.company.name };
   for (const table of document.tables) {
-    const sheet = utils.aoa_to_sheet(rowsOf(document, table));
+    const sheet = utils.aoa_to_sheet(rowsOf(document, table), layout);
     sheet['!cols'] = columnWidths(document, table).map((wch) => ({ wch }));
     utils.book_append_sheet(book, sheet, sheetNameOf(table.name, book.SheetNames));
   }

@@ -19,6 +19,9 @@ const mostColumns = 100;
 export const isTooLarge = (text: string): boolean =>
   text.length > limits.bodyBytes || new TextEncoder().encode(text).length > limits.bodyBytes;
 
+/** A quick look, after which only reading the text tells. */
+export const mayExceedLimits = (text: string): boolean => isTooLarge(text) || text.split('\n').length > limits.bulkRows;
+
 /** Papa Parse's own guess is misled by title rows and decimal commas. */
 function delimiterOf(text: string): string {
   const lines = text

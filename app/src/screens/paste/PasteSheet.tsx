@@ -1,6 +1,6 @@
 import type { Choices } from '@timesheet/domain/paste/choices';
-import { readList } from '@timesheet/domain/paste/read-list';
-import { isTooLarge } from '@timesheet/domain/paste/split';
+import { readList, type Refusal } from '@timesheet/domain/paste/read-list';
+import { mayExceedLimits } from '@timesheet/domain/paste/split';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FieldFrame } from '@/components/form/FieldFrame';
@@ -15,6 +15,7 @@ import { useSave } from '@/hooks/useSave';
 import { showToast } from '@/services/overlays';
 import { Preview } from './Preview';
 import type { Target } from './target';
+import { usePasteGuard } from './usePasteGuard';
 
 interface Props<Field extends string, Row> {
   target: Target<Field, Row>;
@@ -27,7 +28,7 @@ export function PasteSheet<Field extends string, Row>({ target, onClose }: Props
   const saver = useSave();
   const { undoAction } = useAction();
   const [text, setText] = useState('');
-  const [wasTooLarge, setWasTooLarge] = useState(false);
+  const [turnedDown, setTurnedDown] = useState<Refusal>();
   const [choices, setChoices] = useState<Choices<Field>>({});
   const mayDiscard = useDiscardGuard(() => text.trim() !== '', saver);
 
@@ -38,17 +39,18 @@ export function PasteSheet<Field extends string, Row>({ target, onClose }: Props
     () => readList(readText, kind, { language, today, savedNames, choices }),
     [readText, kind, language, today, savedNames, choices],
   );
-  const refusal = wasTooLarge ? 'too_large' : typeof read === 'string' && read;
+  const refusal = turnedDown ?? (typeof read === 'string' && read);
   const list = typeof read === 'object' && read.columns.length > 0 ? read : undefined;
   const toSave = text === readText && !refusal ? list?.toSave : undefined;
   const counted = (count: number): string => t(`paste.count.${target.name}`, { count });
 
   // The box itself would freeze on such a text, so it keeps what it had.
-  function change(next: string): void {
-    const isRefused = isTooLarge(next);
-    setWasTooLarge(isRefused);
-    if (!isRefused) setText(next);
+  function refuses(next: string): boolean {
+    const tried = mayExceedLimits(next) && readList(next, kind, { language, today });
+    setTurnedDown(typeof tried === 'string' ? tried : undefined);
+    return typeof tried === 'string';
   }
+  usePasteGuard(refuses);
 
   function submit(): void {
     if (!toSave) return;
@@ -85,7 +87,7 @@ export function PasteSheet<Field extends string, Row>({ target, onClose }: Props
           spellCheck={false}
           aria-label={t('paste.rows')}
           value={text}
-          onChangeText={change}
+          onChangeText={(next) => refuses(next) || setText(next)}
           error={!!refusal}
           contentStyle={styles.box}
         />

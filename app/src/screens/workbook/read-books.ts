@@ -56,6 +56,7 @@ export interface Books {
 }
 
 const mostTries = 3;
+const atOnce = 4;
 
 export const lastDayOf = ({ period, today }: Reading): Day => (period && period.to < today ? period.to : today);
 
@@ -72,7 +73,7 @@ function monthsOf(reading: Reading, people: Person[]): Period[] {
   return months;
 }
 
-/** Reads a month or an account at a time, until it is cancelled. */
+/** Reads a few months or accounts at a time, until it is cancelled. */
 async function readRecords(reading: Reading): Promise<Books> {
   const { me, period, signal, onProgress } = reading;
   const all = async <Row>(list: Call<Page<Row>>, access: Access = list.route.access): Promise<Row[] | undefined> =>
@@ -90,31 +91,47 @@ async function readRecords(reading: Reading): Promise<Books> {
     all(call(workItemRoutes.list), parts.items),
     all(call(noteRoutes.list)),
   ]);
-  const lists = { people, accounts, contractors, projects, clients, wages, adjustments, jobs, items, notes };
-  const books: Books = { ...lists, months: [], cashBooks: [] };
 
-  async function readMonth(days: Period): Promise<void> {
-    const entries = await all(call(timesheetRoutes.list, { query: days }));
-    if (!entries?.length) return;
-    const sheet = await send(call(timesheetRoutes.month, { query: { month: monthOf(days.from) } }));
-    books.months.push({ sheet, entries });
+  async function readMonth(days: Period): Promise<Books['months']> {
+    const { items: entries } = await sendForAllPages(call(timesheetRoutes.list, { query: days }));
+    if (entries.length === 0) return [];
+    return [{ entries, sheet: await send(call(timesheetRoutes.month, { query: { month: monthOf(days.from) } })) }];
   }
 
-  async function readCashBook(account: CashAccount): Promise<void> {
-    const book = await sendForAllPages(call(statementRoutes.account, { id: account.id, query: period }));
-    books.cashBooks.push({ account, book });
-  }
-
-  const steps = [
-    ...(allows(me, parts.days) ? monthsOf(reading, people ?? []) : []).map((days) => () => readMonth(days)),
-    ...(accounts ?? []).map((account) => () => readCashBook(account)),
+  const readCashBook = async (account: CashAccount): Promise<Books['cashBooks']> => [
+    { account, book: await sendForAllPages(call(statementRoutes.account, { id: account.id, query: period })) },
   ];
-  for (const [index, step] of steps.entries()) {
-    if (signal.aborted) break;
-    onProgress((index + 1) / (steps.length + 1));
-    await step();
+
+  const periods = allows(me, parts.days) ? monthsOf(reading, people ?? []) : [];
+  const steps = periods.length + (accounts?.length ?? 0);
+  let done = 0;
+  async function readEach<Item, Read>(list: Item[], read: (item: Item) => Promise<Read[]>): Promise<Read[]> {
+    const found: Read[] = [];
+    for (let at = 0; at < list.length && !signal.aborted; at += atOnce) {
+      const batch = await Promise.all(list.slice(at, at + atOnce).map(read));
+      found.push(...batch.flat());
+      done += batch.length;
+      if (!signal.aborted) onProgress(done / (steps + 1));
+    }
+    return found;
   }
-  return books;
+
+  const months = await readEach(periods, readMonth);
+  const cashBooks = await readEach(accounts ?? [], readCashBook);
+  return {
+    people,
+    accounts,
+    contractors,
+    projects,
+    clients,
+    wages,
+    adjustments,
+    jobs,
+    items,
+    notes,
+    months,
+    cashBooks,
+  };
 }
 
 const readBalances = async (reading: Reading): Promise<ClosingBalances | undefined> =>
