@@ -29,7 +29,7 @@ test('an account takes income, expense and a transfer, and warns of going below 
   await expect(cash.balance).toHaveText('−₺99.50');
 
   await app.press('Edit account');
-  await expect(app.text('can be renamed but not deleted')).toBeVisible();
+  await expect(app.text('so it cannot be deleted')).toBeVisible();
   await cash.saveAndClose({ Name: 'Site box' });
   await app.press('Back');
   await expect(cash.line('Site box')).toContainText('Below zero');
@@ -94,7 +94,7 @@ test("an edit warns below zero and meets someone else's, and a delete names both
   await expect(app.text('Ahmet Paid ahead ₺100.00 → Owed ₺1,000.00')).toBeVisible();
   await expect(app.text('Kasa −₺100.00 → ₺1,000.00')).toBeVisible();
   await app.press('Delete');
-  await expect(cash.balance).toHaveText('₺1,000.00');
+  await expect(cash.balance).toHaveText('₺1,000');
   expect(await movementsOf(owner)).toEqual([]);
 });
 

@@ -141,7 +141,7 @@ test('a paid job is revised and moved with its payments; an unpaid one is delete
 
   await given.row('Painting').click();
   await given.confirmDelete();
-  await expect(given.balance).toHaveText('₺250,000.00');
+  await expect(given.balance).toHaveText('₺250,000');
 
   await given.row('Plastering').click();
   await app.fill({ 'Agreed amount': '80000' });
@@ -152,7 +152,7 @@ test('a paid job is revised and moved with its payments; an unpaid one is delete
   await expect(app.text('Work with payments cannot be moved to another contractor.')).toBeVisible();
   await app.pick('Contractor', 'Usta');
   await given.saveSheet();
-  await expect(given.balance).toHaveText('₺30,000.00');
+  await expect(given.balance).toHaveText('₺30,000');
   expect((await owner.get('/given-projects')).items).toMatchObject([
     { taken_project_id: project.id, paid: '50000.00' },
   ]);

@@ -37,7 +37,7 @@ test('measured work is priced, recorded, paid for and signed', async ({ app, own
   await expect(app.top.getByTestId('work-done')).toHaveText(
     'Work done in all₺76,000.00Retention₺3,800.00Paid in all₺70,000.00Due now₺2,200.00',
   );
-  await expect(given.balance).toHaveText('₺91,500.00');
+  await expect(given.balance).toHaveText('₺91,500');
 
   const text = await pdfText(app);
   expect(text).toContain('Left on the contract ₺91,500.00');
@@ -87,7 +87,7 @@ test('work paid on account is settled on its page and on paper, and warns before
   const job = await owner.assign(usta, '70000', { description: 'Plaster', taken_project_id: project.id });
   await pay('70000');
   await app.open(owner, `/given/${usta.id}/${project.id}`);
-  await expect(given.balance).toHaveText('₺0.00');
+  await expect(given.balance).toHaveText('₺0');
   expect(await pdfText(app)).toContain('From other payments ₺70,000.00 Balance ₺0.00');
 
   await given.row('Plaster').click();

@@ -23,7 +23,7 @@ test('past days are previewed at their own wages, narrowed, and saved without th
   await expect(pastDays.date('5 Mar')).toContainText('₺1,200.00 a day');
   await app.control('checkbox', 'Sun').click();
   await pastDays.date('4 Mar').click();
-  await app.control('checkbox', /^Overwrite/).click();
+  await app.control('checkbox', /^Change/).click();
   await app.press('Save');
   await app.press('Leave them out');
 

@@ -37,7 +37,7 @@ test('pay day fills in what is owed up to a day, takes changes, and can be undon
   await app.press('Undo');
   await expect(app.text('All 3 payments')).toBeVisible();
   await app.press('Undo');
-  await expect(cash.balance).toHaveText('₺4,000.00');
+  await expect(cash.balance).toHaveText('₺4,000');
 });
 
 test('what another phone paid meanwhile is not paid again, and typed amounts stay', async ({ app, owner }) => {

@@ -60,7 +60,7 @@ test('someone with days can be made inactive but not deleted; someone without ca
   await app.control('checkbox', /^Active/).click();
   await app.press('Save');
   await expect(app.text(/^Inactive · /)).toBeVisible();
-  await expect(staff.balance).toHaveText('₺1,000.00');
+  await expect(staff.balance).toHaveText('₺1,000');
 });
 
 test('a calendar day is added by keyboard, changed and deleted, and the totals follow', async ({
@@ -93,7 +93,7 @@ test('a calendar day is added by keyboard, changed and deleted, and the totals f
   await expect(app.sheets).toHaveCount(2);
   await app.press('Delete');
   await expect(day).toHaveAccessibleName(/Not entered$/);
-  await expect(staff.balance).toHaveText('₺1,500.00');
+  await expect(staff.balance).toHaveText('₺1,500');
 });
 
 test('correcting a mistyped wage leads to Reprice, which can be undone', async ({ app, owner }) => {
@@ -106,13 +106,13 @@ test('correcting a mistyped wage leads to Reprice, which can be undone', async (
   await staff.choose('Correct a mistake');
   await app.press('Save');
   await expect(app.text('Owed ₺3,000.00')).toBeVisible();
-  await expect(staff.balance).toHaveText('₺30,000.00');
+  await expect(staff.balance).toHaveText('₺30,000');
   await staff.saveAndClose('Reprice');
-  await expect(staff.balance).toHaveText('₺3,000.00');
+  await expect(staff.balance).toHaveText('₺3,000');
   expect((await owner.get('/wages')).items).toMatchObject([{ amount: '1000.00', from_date: september[0] }]);
 
   await app.press('Undo');
-  await expect(staff.balance).toHaveText('₺30,000.00');
+  await expect(staff.balance).toHaveText('₺30,000');
 });
 
 test('wages are listed, added and removed, and repricing leaves closed days alone', async ({ app, owner }) => {
@@ -136,7 +136,7 @@ test('wages are listed, added and removed, and repricing leaves closed days alon
   await expect(app.text(/The books are closed through 2 Sept? 2025/)).toBeVisible();
   await app.press('Reprice');
   await expect(staff.rows).toHaveCount(2);
-  await expect(staff.balance).toHaveText('₺7,000.00');
+  await expect(staff.balance).toHaveText('₺7,000');
 });
 
 test("a form that was open during someone else's wage change says so, and keeps its input", async ({ app, owner }) => {
@@ -163,7 +163,7 @@ test('a deduction is added, turned into a bonus and deleted on the Payments tab'
   await expect(app.text('Enter an amount above zero.')).toBeVisible();
   await app.fill({ Amount: '250' });
   await staff.saveAndClose();
-  await expect(staff.balance).toHaveText('₺750.00');
+  await expect(staff.balance).toHaveText('₺750');
 
   await app.press(/Drill/);
   await staff.choose('Bonus');
@@ -174,7 +174,7 @@ test('a deduction is added, turned into a bonus and deleted on the Payments tab'
   await app.press('Delete');
   await expect(app.text('The balance of Ahmet will become: Owed ₺1,000.00.')).toBeVisible();
   await app.press('Delete');
-  await expect(staff.balance).toHaveText('₺1,000.00');
+  await expect(staff.balance).toHaveText('₺1,000');
 });
 
 test('view on staff alone gives two tabs and nothing that changes', async ({ app, owner }) => {

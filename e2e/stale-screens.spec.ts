@@ -7,7 +7,7 @@ test('a typed payment is refused after someone else has paid, but not after a ne
   const [ahmet, kasa] = [await owner.addStaff({ daily_wage: '12000' }), await owner.addAccount()];
   await owner.mark(ahmet, '2026-01-01');
   await app.open(owner, `/staff/${ahmet.id}`);
-  await expect(cash.balance).toHaveText('₺12,000.00');
+  await expect(cash.balance).toHaveText('₺12,000');
   await owner.pay(kasa, ahmet, '10000');
 
   await app.press('Pay');
@@ -67,17 +67,17 @@ test('a screen in view refreshes each half minute, and by pulling down', async (
   const ahmet = await owner.addStaff();
   await app.page.clock.install();
   await app.open(await owner.addViewer(ahmet));
-  await expect(balance).toHaveText('₺0.00');
+  await expect(balance).toHaveText('₺0');
 
   await owner.mark(ahmet, '2026-01-01');
   await app.page.clock.fastForward(30_000);
-  await expect(balance).toHaveText('₺1,000.00');
+  await expect(balance).toHaveText('₺1,000');
 
   await owner.mark(ahmet, '2026-01-02');
   const at = (clientY) => [{ identifier: 1, clientY }];
   await balance.dispatchEvent('touchstart', { touches: at(100), changedTouches: at(100) });
   await balance.dispatchEvent('touchend', { changedTouches: at(300) });
-  await expect(balance).toHaveText('₺2,000.00', { timeout: 10_000 });
+  await expect(balance).toHaveText('₺2,000', { timeout: 10_000 });
 });
 
 test("typing one chosen date leaves the other, and no figure stands under another period's name", async ({

@@ -28,7 +28,7 @@ test('a first project is made with its client on the spot, and its items add up'
   await app.press('Delete');
   await expect(app.text('the contract total goes down by ₺15,631.25')).toBeVisible();
   await app.press('Delete');
-  await expect(taken.balance).toHaveText('₺600.00');
+  await expect(taken.balance).toHaveText('₺600');
 
   await app.press('Back');
   await expect(app.button(/^Block A/)).toContainText(/Deniz Konut.*₺600\.00.*Collected ₺0\.00/);
@@ -45,11 +45,11 @@ test('collecting on an offer asks to activate it', async ({ app, owner }) => {
   await app.press('Keep as offer');
   await expect(app.sheets).toHaveCount(0);
   await expect(app.text('Received ahead').first()).toBeVisible();
-  await expect(taken.balance).toHaveText('₺1,000.00');
+  await expect(taken.balance).toHaveText('₺1,000');
 
   await taken.collect('2000');
   await app.press('Make active');
-  await expect(taken.balance).toHaveText('₺6,000.00');
+  await expect(taken.balance).toHaveText('₺6,000');
   expect(await owner.get(`/taken-projects/${project.id}`)).toMatchObject({ status: 'active', collected: '3000.00' });
 });
 

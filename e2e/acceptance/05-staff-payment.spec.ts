@@ -8,15 +8,15 @@ test('5. Staff payment', { tag: '@desktop' }, async ({ app, owner }) => {
   await owner.addAccount({ name: 'Bank', type: 'bank' });
   await owner.addAccount({ name: 'Kasa', opening_balance: '2000' });
   await app.open(owner, `/staff/${a.id}`);
-  await expect(cash.balance).toHaveText('₺1,500.00');
+  await expect(cash.balance).toHaveText('₺1,500');
 
   await app.press('Pay');
   await app.pick('Account', 'Kasa');
   await cash.saveAndClose({ Amount: '500' });
-  await expect(cash.balance).toHaveText('₺1,000.00');
+  await expect(cash.balance).toHaveText('₺1,000');
 
   await app.mainTab('Cash').click();
   await app.press(/^Kasa/);
-  await expect(cash.balance).toHaveText('₺1,500.00');
+  await expect(cash.balance).toHaveText('₺1,500');
   await expect(cash.line('Staff payment')).toContainText('−₺500.00');
 });

@@ -15,7 +15,7 @@ test(
     await payables.click();
     await given.row('C ').click();
     await given.pay('1000');
-    await expect(given.balance).toHaveText('₺2,000.00');
+    await expect(given.balance).toHaveText('₺2,000');
 
     await app.press('Back');
     await expect(given.row('C ')).toContainText('₺2,000.00');

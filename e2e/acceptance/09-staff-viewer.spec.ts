@@ -18,7 +18,7 @@ test(
     await app.press('Sign in');
 
     await expect(app.title).toHaveText('My account');
-    await expect(staff.balance).toHaveText('₺1,100.00');
+    await expect(staff.balance).toHaveText('₺1,100');
     await expect(staff.figure('Earned')).toHaveText('₺1,500.00');
     await expect(staff.figure('Paid')).toHaveText('₺400.00');
     await expect(app.text('−₺400.00')).toBeVisible();

@@ -21,7 +21,7 @@ interface Props {
 
 /** The large figure at the top of a person's, contractor's, project's or account's page. */
 export function BalanceCard({ balance, kind, label, caption, action, children }: Props): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const worded = kind && wordBalance(locale, balance, kind);
   return (
     <Card>

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
-import { radius, size, space, typeScale, type Tone } from '@/constants/theme';
+import { ActivityIndicator } from 'react-native-paper';
+import { inkOn, radius, size, space, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ButtonProps {
@@ -28,24 +29,26 @@ export function Button({
   busy,
   style,
 }: ButtonProps): ReactElement {
-  const theme = useTheme();
+  const shades = useTheme()[tone];
   const isSolid = look === 'solid';
+  const color = isSolid ? inkOn(tone) : tone;
+  const backgroundColor = { solid: shades.solid, tinted: shades.tint, plain: undefined }[look];
   return (
-    <PaperButton
-      mode={look === 'plain' ? 'text' : 'contained'}
-      onPress={() => onPress()}
-      disabled={disabled}
-      loading={busy}
-      accessibilityLabel={label}
-      icon={icon && (() => <Icon name={icon} size={18} color={disabled ? 'muted' : isSolid ? 'onSolid' : tone} />)}
-      buttonColor={look === 'plain' ? undefined : theme[tone][isSolid ? 'solid' : 'tint']}
-      textColor={isSolid ? theme.onSolid : theme[tone].text}
-      style={[styles.button, style]}
-      contentStyle={isSolid ? styles.tall : styles.content}
-      labelStyle={isSolid ? typeScale.heading : typeScale.strong}
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      {...{ onPress, disabled }}
+      style={[styles.button, isSolid && styles.tall, { backgroundColor }, style]}
     >
-      {label}
-    </PaperButton>
+      {busy ? (
+        <ActivityIndicator size={18} color={shades[isSolid ? 'tint' : 'text']} />
+      ) : (
+        icon && <Icon name={icon} size={18} color={color} />
+      )}
+      <Text variant={isSolid ? 'heading' : 'strong'} color={color} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -77,8 +80,18 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.m },
-  content: { minHeight: size.touch },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    minHeight: size.touch,
+    minWidth: size.touch,
+    paddingHorizontal: space.m - space.xs,
+    paddingVertical: space.xs,
+    borderRadius: radius.m,
+  },
+  label: { flexShrink: 1 },
   tall: { minHeight: space.xxl },
   iconButton: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, size, space, type Tone } from '@/constants/theme';
+import { inkOn, radius, size, space, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -31,7 +31,7 @@ export function Chip({
   disabled,
 }: Props): ReactElement {
   const shades = useTheme()[tone];
-  const color = selected ? 'onSolid' : tone;
+  const color = selected ? inkOn(tone) : tone;
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/theme';
+import { Cells } from './Columns';
 import { Icon } from './Icon';
 import { Column } from './layout/Stack';
 import { Text, type TextColor } from './Text';
@@ -16,6 +17,8 @@ interface Props {
   /** Under the value: what it means. */
   valueNote?: string;
   valueColor?: TextColor;
+  /** In a list with columns, in place of the value. */
+  cells?: readonly string[] | false;
   leading?: ReactNode;
   /** Never a control when the row itself has `onPress`. */
   trailing?: ReactNode;
@@ -29,6 +32,7 @@ export function ListRow({
   value,
   valueNote,
   valueColor,
+  cells,
   leading,
   trailing,
   onPress,
@@ -47,7 +51,8 @@ export function ListRow({
         )}
         {!!remark && <Text variant="caption">{remark}</Text>}
       </Column>
-      {!!(value || valueNote) && (
+      {cells && <Cells cells={cells} />}
+      {!cells && !!(value || valueNote) && (
         <View>
           <Text variant="strong" color={valueColor} align="right" tabular>
             {value}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, size, space, type Tone } from '@/constants/theme';
+import { inkOn, radius, size, space, type Tone } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { haptics } from '@/services/haptics';
 import { Text } from './Text';
@@ -55,7 +55,7 @@ export function Segmented<Value extends string | number>(props: Props<Value>): R
           >
             <Text
               variant={segment.accessibleName ? 'strong' : 'label'}
-              color={isChosen ? (tone ? 'onSolid' : 'text') : 'muted'}
+              color={isChosen ? (tone ? inkOn(tone) : 'text') : 'muted'}
               align="center"
             >
               {segment.label}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { typeScale, type Theme, type Tone } from '@/constants/theme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { mostFontScale, typeScale, type Theme, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-export type TextColor = Tone | 'text' | 'muted' | 'onSolid';
+export type TextColor = Tone | 'text' | 'muted' | 'onSolid' | 'onBright';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -22,7 +22,7 @@ export function Text({ variant = 'body', color = 'text', align, tabular, style, 
   const theme = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={mostFontScale}
       {...props}
       style={[
         variants[variant],

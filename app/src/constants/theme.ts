@@ -2,7 +2,7 @@ import type { DayType } from '@timesheet/domain/timesheet/rules';
 
 export type Tone = 'blue' | 'indigo' | 'green' | 'orange' | 'red' | 'grey';
 
-/** One hue in its four uses. `text` reaches 4.5:1 on cards and on `tint`, and white reaches it on `solid`. */
+/** One hue in its four uses. `text` reaches 4.5:1 on cards and on `tint`, and `inkOn` reaches it on `solid`. */
 interface Shades {
   fill: string;
   solid: string;
@@ -26,6 +26,8 @@ export interface Theme extends Record<Tone, Shades> {
   text: string;
   muted: string;
   onSolid: string;
+  /** On solid orange, where white could not be read. */
+  onBright: string;
 }
 
 const light: Theme = {
@@ -41,10 +43,11 @@ const light: Theme = {
   text: '#1C1C1E',
   muted: '#66666A',
   onSolid: '#FFFFFF',
+  onBright: '#1C1C1E',
   blue: { fill: '#007AFF', solid: '#0066D6', text: '#005FC7', tint: '#DEECFF' },
   indigo: { fill: '#5856D6', solid: '#4B49B8', text: '#4B49B8', tint: '#E5E4FA' },
   green: { fill: '#30D158', solid: '#1B7A35', text: '#17702F', tint: '#DDF6E3' },
-  orange: { fill: '#FF9500', solid: '#B25000', text: '#9A4500', tint: '#FFECD1' },
+  orange: { fill: '#FF9500', solid: '#FFA51F', text: '#9A4500', tint: '#FFECD1' },
   red: { fill: '#FF3B30', solid: '#C4241B', text: '#B81F17', tint: '#FFE1DF' },
   grey: { fill: '#8E8E93', solid: '#1C1C1E', text: '#48484A', tint: '#E9E9EE' },
 };
@@ -62,15 +65,18 @@ const dark: Theme = {
   text: '#FFFFFF',
   muted: '#AEAEB2',
   onSolid: '#FFFFFF',
+  onBright: '#1C1C1E',
   blue: { fill: '#0A84FF', solid: '#0A6CDB', text: '#6CB4FF', tint: '#12304F' },
   indigo: { fill: '#5E5CE6', solid: '#5E5CE6', text: '#B1B0FF', tint: '#2A2958' },
   green: { fill: '#32D74B', solid: '#1B7A35', text: '#5BE371', tint: '#15381D' },
-  orange: { fill: '#FF9F0A', solid: '#B25000', text: '#FFB84D', tint: '#43290A' },
+  orange: { fill: '#FF9F0A', solid: '#FFA51F', text: '#FFB84D', tint: '#43290A' },
   red: { fill: '#FF453A', solid: '#C9302A', text: '#FF8F88', tint: '#4A1815' },
   grey: { fill: '#8E8E93', solid: '#636366', text: '#D1D1D6', tint: '#2C2C2E' },
 };
 
 export const themes = { light, dark };
+
+export const inkOn = (tone: Tone): 'onSolid' | 'onBright' => (tone === 'orange' ? 'onBright' : 'onSolid');
 
 export const dayTones: Record<DayType, Tone> = { full: 'blue', half: 'orange', double: 'indigo', absent: 'red' };
 
@@ -83,11 +89,15 @@ export const size = {
   tabBar: 62,
   rail: 220,
   content: 760,
+  wideContent: 1120,
   sheet: 520,
   wideFrom: 900,
 } as const;
 
 export const fonts = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
+
+/** How far text follows the device's text size. */
+export const mostFontScale = 1.6;
 
 export const typeScale = {
   figure: { fontSize: 28, lineHeight: 34, fontFamily: fonts.bold },

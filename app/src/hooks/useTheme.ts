@@ -1,5 +1,5 @@
-import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import { Dimensions, StyleSheet, useColorScheme } from 'react-native';
 import { size, themes, type Theme } from '@/constants/theme';
 import { usePreferences } from '@/services/preferences';
 
@@ -23,5 +23,12 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-/** Wide enough for the side rail. */
-export const useIsWide = (): boolean => useWindowDimensions().width >= size.wideFrom;
+const isWide = (): boolean => Dimensions.get('window').width >= size.wideFrom;
+
+function watchWindow(onChange: () => void): () => void {
+  const subscription = Dimensions.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** Wide enough for the side rail and for columns. */
+export const useIsWide = (): boolean => useSyncExternalStore(watchWindow, isWide);

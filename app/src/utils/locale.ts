@@ -40,7 +40,12 @@ export interface Locale {
   problem(problem: { code: ProblemCode; params?: Record<string, string> }): string;
 }
 
-function createLocale(language: Language, currency: string, timeZone: string): Locale {
+export interface AppLocale extends Locale {
+  /** For lists and cards: the same, except that a whole amount has no decimals. */
+  brief: Locale;
+}
+
+function createLocale(language: Language, currency: string, timeZone: string): AppLocale {
   const tag = language === 'en' ? 'en-GB' : language;
   const zone = knownZone(timeZone);
   const formats = new Map<string, Intl.DateTimeFormat>();
@@ -61,7 +66,7 @@ function createLocale(language: Language, currency: string, timeZone: string): L
     return i18n.t(key, { ...Object.fromEntries(written), count, locale: language });
   };
 
-  return {
+  const locale: Locale = {
     language,
     currency,
     currencySymbol: currencySymbol(currency).trim(),
@@ -81,12 +86,13 @@ function createLocale(language: Language, currency: string, timeZone: string): L
       return t(`errors.${code}`, Object.fromEntries(written));
     },
   };
+  return { ...locale, brief: { ...locale, money: (amount) => locale.money(amount.replace(/\.00$/, '')) } };
 }
 
-const locales = new Map<string, Locale>();
+const locales = new Map<string, AppLocale>();
 
 /** The same object for the same settings, so that memoised rows stay put. */
-export function localeFor(language: Language, currency: string, timeZone: string): Locale {
+export function localeFor(language: Language, currency: string, timeZone: string): AppLocale {
   const key = `${language} ${currency} ${timeZone}`;
   const locale = locales.get(key) ?? createLocale(language, currency, timeZone);
   locales.set(key, locale);

@@ -8,7 +8,7 @@ export const habitPeriod = (to: Day): Period => ({ from: addDays(to, -41), to })
 
 /**
  * The recent working days on which nobody was entered. `entered` holds the days of `habitPeriod` that have an entry.
- * Monday to Friday are working days. Saturday is unless most other Saturdays are empty, and Sunday only if most are not.
+ * Monday to Friday are working days. Saturday is unless most other Saturdays are empty, and Sunday only if none is.
  */
 export function missedDays(entered: readonly Day[], to: Day): Day[] {
   const [from] = [...entered].sort();
@@ -18,7 +18,7 @@ export function missedDays(entered: readonly Day[], to: Day): Day[] {
     const weekday = weekdayOf(day);
     const others = days.filter((other) => other !== day && weekdayOf(other) === weekday);
     const lead = others.reduce((count, other) => count + (entered.includes(other) ? 1 : -1), 0);
-    return weekday < 6 || lead > 0 || (weekday === 6 && lead === 0);
+    return weekday < 6 || (weekday === 6 ? lead >= 0 : lead > 1 && lead === others.length);
   }
   return days.slice(-recentDays).filter((day) => !entered.includes(day) && isWorkingDay(day));
 }

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
-import { useTheme } from '@/hooks/useTheme';
+import { useIsWide, useTheme } from '@/hooks/useTheme';
+import { moduleOf } from '@/navigation/modules';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
 import { Bar } from './Bar';
@@ -21,8 +22,12 @@ export function Header({ title, actions, maxWidth }: Props): ReactElement {
   const { t } = useLocale();
   const theme = useTheme();
   const navigation = useNavigation();
-  const { key } = useRoute();
-  const hasBack = useNavigationState((state) => state.routes[0]?.key !== key);
+  const { key, name, params } = useRoute();
+  // A module in the rail has nothing above it to go back to.
+  const isInRail = useIsWide() && !params && moduleOf(name) === name;
+  const hasBack = useNavigationState(
+    ({ routes: [first] }) => first?.key !== key && !(isInRail && first?.name === 'More'),
+  );
   return (
     <Bar style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
       <Row style={[styles.row, { maxWidth }]}>

@@ -13,8 +13,8 @@ export function OfflineBanner(): ReactElement | null {
   if (useOnline()) return null;
   return (
     <Row role="alert" style={styles.banner}>
-      <Icon name="cloud-offline" size={16} color="onSolid" />
-      <Text variant="label" color="onSolid" style={styles.text}>
+      <Icon name="cloud-offline" size={16} color="onBright" />
+      <Text variant="label" color="onBright" style={styles.text}>
         {t('common.offline')}
       </Text>
     </Row>

@@ -14,7 +14,11 @@ import { Column } from './Stack';
 /** How much of the screen's bottom the tab bar covers, not counting the home bar. */
 export const TabBarHeight = createContext(0);
 
-const UnderBars = createContext({ top: 0, bottom: 0 });
+const UnderBars = createContext<{ top: number; bottom: number; maxWidth: number }>({
+  top: 0,
+  bottom: 0,
+  maxWidth: size.content,
+});
 
 interface Props {
   title: string;
@@ -22,6 +26,8 @@ interface Props {
   actions?: ReactNode;
   /** Stays at the bottom, above the keyboard: the main action. */
   footer?: ReactNode;
+  /** Uses more of a wide window, for columns. */
+  wide?: boolean;
   fullWidth?: boolean;
   /** For a page that is narrower than the rest: keeps the title over it. */
   headerWidth?: number;
@@ -29,14 +35,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({
-  title,
-  actions,
-  footer,
-  fullWidth,
-  headerWidth = size.content,
-  children,
-}: Props): ReactElement {
+export function Screen({ title, actions, footer, wide, fullWidth, headerWidth, children }: Props): ReactElement {
   const themed = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -45,21 +44,25 @@ export function Screen({
   const sides = { paddingLeft: useIsWide() ? 0 : insets.left, paddingRight: insets.right };
   const focus = useScreenFocus();
   const hasFooter = Boolean(footer);
-  const underBars = useMemo(() => ({ top: size.header, bottom: hasFooter ? 0 : bottom }), [hasFooter, bottom]);
+  const maxWidth = wide ? size.wideContent : size.content;
+  const underBars = useMemo(
+    () => ({ top: size.header, bottom: hasFooter ? 0 : bottom, maxWidth }),
+    [hasFooter, bottom, maxWidth],
+  );
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
       <View role="main" {...focus} style={[styles.fill, styles.noRing, sides, { paddingBottom: bottom }]}>
-        <Header title={title} actions={actions} maxWidth={fullWidth ? undefined : headerWidth} />
+        <Header title={title} actions={actions} maxWidth={fullWidth ? undefined : (headerWidth ?? maxWidth)} />
         <OfflineBanner />
         <View style={styles.fill}>
           <UnderBars value={underBars}>{children}</UnderBars>
-          <ToastHost />
         </View>
+        <ToastHost />
         {hasFooter && (
           <View style={themed.footer}>
-            <Column style={[styles.readable, styles.footerContent]}>{footer}</Column>
+            <Column style={[styles.readable, styles.footerContent, { maxWidth }]}>{footer}</Column>
           </View>
         )}
       </View>
@@ -72,15 +75,18 @@ export function useScreenScrolling(): Pick<
   ScrollViewProps,
   'style' | 'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl'
 > {
-  const { top, bottom } = useContext(UnderBars);
+  const { top, bottom, maxWidth } = useContext(UnderBars);
   return useMemo(
     () => ({
       style: { marginTop: -top, marginBottom: -bottom },
-      contentContainerStyle: [styles.readable, { paddingTop: top + space.m, paddingBottom: bottom + space.m }],
+      contentContainerStyle: [
+        styles.readable,
+        { maxWidth, paddingTop: top + space.m, paddingBottom: bottom + space.m },
+      ],
       keyboardShouldPersistTaps: 'handled',
       refreshControl: <PullToRefresh top={top} />,
     }),
-    [top, bottom],
+    [top, bottom, maxWidth],
   );
 }
 
@@ -100,7 +106,7 @@ export function Blocks({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   noRing: { outlineStyle: 'solid', outlineWidth: 0 },
-  readable: { width: '100%', maxWidth: size.content, alignSelf: 'center', paddingHorizontal: space.m },
+  readable: { width: '100%', alignSelf: 'center', paddingHorizontal: space.m },
   footerContent: { paddingVertical: space.s },
   blocks: { gap: space.m - space.xs },
 });

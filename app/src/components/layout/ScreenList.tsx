@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { ColumnHeadings, type ListColumns } from '@/components/Columns';
 import { space } from '@/constants/theme';
 import type { Loadable } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
@@ -16,6 +17,7 @@ interface Props<Row> extends Pick<FlatListProps<Row>, 'extraData' | 'initialNumT
   /** Scrolls away above the rows. */
   header?: ReactNode;
   footer?: ReactNode;
+  columns?: ListColumns | false;
   /** Shown when the list has loaded and has no rows. */
   empty: ReactNode;
   /** What was typed into its search field. With it, no rows means that nothing matches. */
@@ -25,9 +27,10 @@ interface Props<Row> extends Pick<FlatListProps<Row>, 'extraData' | 'initialNumT
 
 /** A screen's long list, drawn as one card and only as far as it is seen. */
 export function ScreenList<Row extends { id: string }>(props: Props<Row>): ReactElement {
-  const { query, rows = [], renderRow, header, footer, empty, search, ...listProps } = props;
+  const { query, rows = [], renderRow, header, footer, columns, empty, search, ...listProps } = props;
   const { t } = useLocale();
   const noRows = search ? <EmptyState icon="search" message={t('common.nothingFound')} /> : <View>{empty}</View>;
+  const headings = columns && rows.length > 0 && <ColumnHeadings {...columns} />;
   return (
     <FlatList
       initialNumToRender={10}
@@ -37,18 +40,21 @@ export function ScreenList<Row extends { id: string }>(props: Props<Row>): React
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item, index }) => (
-        <CardSlice isFirst={index === 0} isLast={index === rows.length - 1}>
+        <CardSlice isFirst={index === 0 && !headings} isLast={index === rows.length - 1}>
           {renderRow(item)}
         </CardSlice>
       )}
       onEndReached={query.loadMore}
       ListHeaderComponent={
-        <View style={!!header && styles.header}>
-          <Blocks>
-            {header}
-            <LoadState query={query} />
-          </Blocks>
-        </View>
+        <>
+          <View style={!!header && styles.header}>
+            <Blocks>
+              {header}
+              <LoadState query={query} />
+            </Blocks>
+          </View>
+          {headings}
+        </>
       }
       ListEmptyComponent={query.data === undefined ? null : noRows}
       ListFooterComponent={footer ? <Blocks>{footer}</Blocks> : null}

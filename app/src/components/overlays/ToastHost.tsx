@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Snackbar } from 'react-native-paper';
 import { radius, size, typeScale } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
@@ -16,7 +16,21 @@ export function ToastHost({ sheetId }: { sheetId?: string }): ReactElement | nul
   const toast = useOverlays((overlays) => (overlays.sheets.at(-1) === sheetId ? overlays.toast : undefined));
   // An Undo from before a sheet opened is not about that sheet, and waits until it has closed.
   const [earlier] = useState(() => sheetId && useOverlays.getState().toast);
-  if (!useIsFocused() || !toast || toast === earlier) return null;
+  const isShown = useIsFocused() && toast !== undefined && toast !== earlier;
+
+  // A toast is about the screen that it came up on, and goes when the user leaves that screen.
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!isShown || sheetId) return undefined;
+    // A save that leads to another screen shows its toast on the way there.
+    const settlesAt = Date.now() + 150;
+    return () => {
+      if (Date.now() > settlesAt && !navigation.isFocused() && useOverlays.getState().toast === toast)
+        showToast(undefined);
+    };
+  }, [isShown, sheetId, navigation, toast]);
+
+  if (!isShown) return null;
 
   const dismiss = (): void => {
     if (useOverlays.getState().toast === toast) showToast(undefined);
@@ -41,6 +55,7 @@ export function ToastHost({ sheetId }: { sheetId?: string }): ReactElement | nul
 }
 
 const useStyles = themedStyles((theme) => ({
-  wrapper: { maxWidth: size.sheet, alignSelf: 'center', paddingBottom: 0 },
+  // It takes its own room under the content, and so covers no row.
+  wrapper: { position: 'relative', maxWidth: size.sheet, alignSelf: 'center', paddingBottom: 0 },
   toast: { borderRadius: radius.m, backgroundColor: theme.grey.solid },
 }));

@@ -38,6 +38,7 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): Re
   if (!account) return <PendingScreen title={t('cash.account')} query={query} />;
   return (
     <Screen
+      wide
       title={account.name}
       actions={
         <>
@@ -50,7 +51,7 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): Re
       footer={
         canEdit &&
         account.active && (
-          <Row>
+          <Row wrap>
             {newMovements.map(({ kind, tone }) => (
               <Button
                 key={kind}
@@ -87,4 +88,4 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): Re
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -17,7 +17,7 @@ import { joinFacts } from '@/utils/join-facts';
 const tiles = { cash: { name: 'wallet', tone: 'green' }, bank: { name: 'business', tone: 'indigo' } } as const;
 
 export function AccountsScreen(): ReactElement {
-  const { t, money } = useLocale();
+  const { t, money } = useLocale().brief;
   const { open, canOpen } = useNavigate();
   const { accounts, ...query } = useAccounts();
   const [isAdding, setIsAdding] = useState(false);

@@ -8,7 +8,7 @@ import { useAccounts } from './useAccounts';
 export function useAccountPicker(
   names: readonly (string | null | undefined)[] = [],
 ): Pick<PickerProps<string | null>, 'options' | 'add'> {
-  const { t, money } = useLocale();
+  const { t, money } = useLocale().brief;
   const accounts = useAccounts().accounts.filter(({ id, active }) => active || names.includes(id));
   return {
     options: accounts.map(({ id, name, type, balance }) => ({

@@ -14,7 +14,7 @@ export interface Amount {
 
 /** A few labelled amounts in equal columns, the last against the right edge. They wrap rather than being cut. */
 export function Amounts({ amounts }: { amounts: Amount[] }): ReactElement {
-  const { money } = useLocale();
+  const { money } = useLocale().brief;
   return (
     <Row wrap>
       {amounts.map(({ label, amount, warns }, index) => {

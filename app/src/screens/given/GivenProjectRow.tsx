@@ -17,7 +17,7 @@ import { StatusBadge } from './StatusBadge';
 
 /** Who does what on which project, how far it is, and what was agreed, paid and is left. */
 export function GivenProjectRow({ project }: { project: GivenProject }): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t } = locale;
   const { open } = useNavigate();
   const { contractor_id, first_jobs, due } = project;

@@ -23,7 +23,7 @@ interface Props {
 
 /** A job in a list. Its status changes in one tap. */
 export function JobRow({ job: listed, withProject, onOpen, onMeasure }: Props): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const canEdit = useCan(assignmentRoutes.update.access);
   const { run, canRun } = useAction();
   // Until the list has reloaded, the last answer holds the version that the next tap must send.

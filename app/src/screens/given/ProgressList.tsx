@@ -12,7 +12,7 @@ import { wordMeasures } from './word-work';
 
 /** A job's progress entries, latest first. `onChanged` hears by how much an edit or a delete changed their sum. */
 export function ProgressList({ job, onChanged }: { job: Assignment; onChanged?(change: Money): void }): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const entries = useAll(call(progressRoutes.list, { query: { assignment_id: job.id } }));
   const [opened, setOpened] = useState<string>();
   return (

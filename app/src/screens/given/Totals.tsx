@@ -13,7 +13,7 @@ interface Props {
 
 /** What the listed work adds up to. Advances stand apart, so that they hide nothing that is owed. */
 export function Totals({ totals: { agreed, paid, owed, paid_ahead }, withAdvances }: Props): ReactElement {
-  const { t, money } = useLocale();
+  const { t, money } = useLocale().brief;
   const caption = joinFacts(
     t('given.agreedAndPaid', { agreed: money(agreed), paid: money(paid) }),
     withAdvances && signOf(paid_ahead) > 0 && `${t('balance.payee.ahead')}\u00a0${money(paid_ahead)}`,

@@ -24,7 +24,7 @@ const searchableFrom = 8;
 
 /** The project's work items to tick, each saying who has it already. */
 export function WorkItemChoices({ assign, projectId }: { assign: AssignForm; projectId: string }): ReactElement {
-  const { t, money, quantity } = useLocale();
+  const { t, money, quantity } = useLocale().brief;
   const { items, ticked, form } = assign;
   const given = useAll(call(assignmentRoutes.list, { query: { taken_project_id: projectId } }));
   const [search, setSearch] = useState('');

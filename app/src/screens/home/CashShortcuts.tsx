@@ -15,7 +15,7 @@ import { wordBalance } from '@/utils/balance';
 
 /** The two things that leave the cash every day. */
 export function CashShortcuts(): ReactElement | null {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t } = locale;
   const canSpend = useCanPay('other_expense');
   const people = useSearch(useAll(useCanPay('staff_payment') && call(staffRoutes.list)).data, nameOf).found;
@@ -27,7 +27,7 @@ export function CashShortcuts(): ReactElement | null {
   if (!canSpend) return null;
 
   return (
-    <Row>
+    <Row wrap>
       <Button
         look="tinted"
         tone="red"
@@ -71,4 +71,4 @@ export function CashShortcuts(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });

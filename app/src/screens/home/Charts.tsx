@@ -25,7 +25,7 @@ function Key({ color, label }: { color: string; label: string }): ReactElement {
 
 /** The legend gives the figures of the chosen month. */
 export function CashChart({ months }: { months: NonNullable<Home['cash_chart']> }): ReactElement {
-  const { t, money, month: monthName } = useLocale();
+  const { t, money, month: monthName } = useLocale().brief;
   const { green, red } = useTheme();
   const [chosen, setChosen] = useState(months.length - 1);
   const figures = months.map(

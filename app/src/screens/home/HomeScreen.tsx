@@ -4,13 +4,16 @@ import { staffRoutes } from '@timesheet/domain/staff/contract';
 import { projectRoutes } from '@timesheet/domain/taken/contract';
 import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Screen, ScreenScroll } from '@/components/layout/Screen';
-import { Loaded } from '@/components/Loaded';
+import { Blocks, Screen, ScreenScroll } from '@/components/layout/Screen';
+import { Column, Row } from '@/components/layout/Stack';
+import { LoadState } from '@/components/Loaded';
 import { useAll, useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
+import { useIsWide } from '@/hooks/useTheme';
 import type { ScreenProps } from '@/navigation/routes';
 import { useDayParam } from '@/navigation/useDayParam';
 import { useNavigate } from '@/navigation/useNavigate';
@@ -42,36 +45,53 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
   const date = useDayParam(route.params?.date);
   const isOfToday = query.data?.timesheet_chart?.at(-1)?.date === today;
 
+  const isWide = useIsWide();
+  const home = query.data;
+  const work = home?.timesheet_chart && home.latest_entries && (
+    <Blocks>
+      <DaysChart days={home.timesheet_chart} />
+      <LatestEntries entries={home.latest_entries} />
+    </Blocks>
+  );
+
   return (
     <Screen
+      wide
       title={t('tabs.home')}
       actions={<IconButton icon="settings-outline" label={t('more.Settings')} onPress={() => open('Settings')} />}
     >
       <ScreenScroll>
-        {canOpen('Crew') && query.data?.has_staff !== false && (
-          <TodayButton progress={isOfToday ? query.data?.crew_today : undefined} />
-        )}
-        {canOpen('Crew') && (
-          <SiteDays date={date} onDate={(next) => navigation.setParams({ date: next < today ? next : undefined })} />
-        )}
-        <MissedDays />
-        <OpeningChecks />
-        <Loaded query={query}>
-          {(home) => (
-            <>
-              <SetupPrompts home={home} />
-              {home.has_accounts && <CashShortcuts />}
-              <SummaryCards home={home} />
-              {home.has_accounts && <OverdrawnAccounts />}
-              {home.cash_chart && <CashChart months={home.cash_chart} />}
-              {home.timesheet_chart && <DaysChart days={home.timesheet_chart} />}
-              {home.latest_entries && <LatestEntries entries={home.latest_entries} />}
-              {!seesAnything && <EmptyState icon="lock-closed-outline" message={t('home.noAccess')} />}
-              {canMark && <CrewCache />}
-            </>
-          )}
-        </Loaded>
+        {isWide && home && <SummaryCards home={home} />}
+        <Row gap="m" style={styles.columns}>
+          <Column grow>
+            <Blocks>
+              {canOpen('Crew') && home?.has_staff !== false && (
+                <TodayButton progress={isOfToday ? home?.crew_today : undefined} />
+              )}
+              {canOpen('Crew') && (
+                <SiteDays
+                  date={date}
+                  onDate={(next) => navigation.setParams({ date: next < today ? next : undefined })}
+                />
+              )}
+              <MissedDays />
+              <OpeningChecks />
+              <LoadState query={query} />
+              {home && <SetupPrompts home={home} />}
+              {home?.has_accounts && <CashShortcuts />}
+              {!isWide && home && <SummaryCards home={home} />}
+              {home?.has_accounts && <OverdrawnAccounts />}
+              {home?.cash_chart && <CashChart months={home.cash_chart} />}
+              {!isWide && work}
+              {home && !seesAnything && <EmptyState icon="lock-closed-outline" message={t('home.noAccess')} />}
+            </Blocks>
+          </Column>
+          {isWide && work && <Column grow>{work}</Column>}
+        </Row>
+        {home && canMark && <CrewCache />}
       </ScreenScroll>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ columns: { alignItems: 'flex-start' } });

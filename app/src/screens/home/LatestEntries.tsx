@@ -10,7 +10,7 @@ import { describeOvertime, describeSites } from '@/utils/describe-mark';
 import { joinFacts } from '@/utils/join-facts';
 
 export function LatestEntries({ entries }: { entries: Entry[] }): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const [opened, setOpened] = useState<Entry>();
   return (
     <>

@@ -8,7 +8,7 @@ import { useAccounts } from '@/screens/cash';
 
 /** The total cash can hide an account that is below zero. */
 export function OverdrawnAccounts(): ReactNode {
-  const { t, money } = useLocale();
+  const { t, money } = useLocale().brief;
   const { open } = useNavigate();
   return useAccounts()
     .accounts.filter(({ balance }) => signOf(balance) < 0)

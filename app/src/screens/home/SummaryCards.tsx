@@ -1,19 +1,20 @@
 import type { Home } from '@timesheet/domain/home/contract';
 import { signOf, type Money } from '@timesheet/domain/money/decimal';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/Icon';
 import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { space } from '@/constants/theme';
+import { mostFontScale, space, typeScale } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
+import { useIsWide } from '@/hooks/useTheme';
 import type { TextKey } from '@/locales';
 import { useNavigate } from '@/navigation/useNavigate';
 
 export function SummaryCards({ home }: { home: Home }): ReactElement {
-  const { t, money } = useLocale();
+  const { t, money } = useLocale().brief;
   const { open } = useNavigate();
   const note = (key: TextKey, amount: Money | null): string[] =>
     amount && signOf(amount) > 0 ? [t(key, { amount: money(amount) })] : [];
@@ -52,14 +53,19 @@ export function SummaryCards({ home }: { home: Home }): ReactElement {
       notes: note('home.paidAhead', home.contractors_paid_ahead),
     },
   ] as const;
-  const hasLongAmount = cards.some(({ amount }) => amount && money(amount).length > 11);
+  const longest = Math.max(...cards.map(({ amount }) => (amount ? money(amount).length : 0)));
+  const variant = longest > 11 ? 'heading' : 'title';
+  // A card takes a whole line rather than break its amount. A digit is about three fifths as wide as the type is tall.
+  const minWidth =
+    longest * typeScale[variant].fontSize * 0.6 * Math.min(useWindowDimensions().fontScale, mostFontScale) + space.l;
+  const flexBasis = useIsWide() ? '22%' : '45%';
 
   return (
     <Row wrap style={styles.cards}>
       {cards.map(
         ({ screen, title, icon, tone, amount, notes }) =>
           amount !== null && (
-            <Touchable key={screen} onPress={() => open(screen)} style={styles.place}>
+            <Touchable key={screen} onPress={() => open(screen)} style={[styles.place, { minWidth, flexBasis }]}>
               <Card style={styles.card}>
                 <Row>
                   <IconTile name={icon} tone={tone} size={28} />
@@ -67,11 +73,7 @@ export function SummaryCards({ home }: { home: Home }): ReactElement {
                     {t(`home.${title}`)}
                   </Text>
                 </Row>
-                <Text
-                  variant={hasLongAmount ? 'heading' : 'title'}
-                  color={signOf(amount) < 0 ? 'orange' : 'text'}
-                  style={styles.amount}
-                >
+                <Text variant={variant} color={signOf(amount) < 0 ? 'orange' : 'text'} style={styles.amount}>
                   {money(amount)}
                 </Text>
                 {notes.map((text) => (
@@ -89,7 +91,7 @@ export function SummaryCards({ home }: { home: Home }): ReactElement {
 
 const styles = StyleSheet.create({
   cards: { alignItems: 'stretch' },
-  place: { flexBasis: '45%', flexGrow: 1 },
+  place: { flexGrow: 1 },
   card: { flexGrow: 1, gap: 2, padding: space.m - space.xs },
   title: { flex: 1 },
   amount: { marginTop: space.xs + 2, lineHeight: 25 },

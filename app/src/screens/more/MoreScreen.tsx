@@ -4,30 +4,15 @@ import { IconTile } from '@/components/Icon';
 import { Screen, ScreenScroll } from '@/components/layout/Screen';
 import { ListRow } from '@/components/ListRow';
 import { useLocale } from '@/hooks/useLocale';
+import { moduleGroups } from '@/navigation/modules';
 import { useNavigate } from '@/navigation/useNavigate';
-
-const groups = [
-  [
-    { name: 'GivenProjects', icon: 'hammer', tone: 'orange' },
-    { name: 'Contractors', icon: 'construct', tone: 'orange' },
-  ],
-  [
-    { name: 'Projects', icon: 'business', tone: 'indigo' },
-    { name: 'Clients', icon: 'briefcase', tone: 'indigo' },
-  ],
-  [
-    { name: 'Notes', icon: 'document-text', tone: 'green' },
-    { name: 'Workbook', icon: 'grid', tone: 'green' },
-    { name: 'History', icon: 'time', tone: 'blue' },
-    { name: 'Members', icon: 'key', tone: 'blue' },
-    { name: 'Settings', icon: 'settings', tone: 'grey' },
-  ],
-] as const;
 
 export function MoreScreen(): ReactElement {
   const { t } = useLocale();
   const { open, canOpen } = useNavigate();
-  const shown = groups.map((group) => group.filter(({ name }) => canOpen(name))).filter((group) => group.length > 0);
+  const shown = moduleGroups
+    .map((group) => group.filter(({ name }) => canOpen(name)))
+    .filter((group) => group.length > 0);
   return (
     <Screen title={t('tabs.more')}>
       <ScreenScroll>

@@ -12,7 +12,7 @@ import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
 
 export function EarlierRuns({ onClose }: { onClose(): void }): ReactElement {
-  const { t, day, money } = useLocale();
+  const { t, day, money } = useLocale().brief;
   const { open } = useNavigate();
   const runs = usePages(call(payRunRoutes.list));
   return (

@@ -31,7 +31,7 @@ function explain({ t, money, day }: Locale, line: PayLine, upTo: Day): string | 
 }
 
 export const PayRow = memo(function PayRow({ line, upTo, problem, change }: Props): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t } = locale;
   const isThis = ({ id }: PayLine): boolean => id === line.id;
   return (

@@ -94,7 +94,7 @@ function Amounts({ rule, onChange }: { rule: PayRule; onChange(rule: PayRule): v
 }
 
 export function PaySettings({ payDay, onPickAccount }: { payDay: PayDay; onPickAccount(): void }): ReactElement {
-  const { t, money } = useLocale();
+  const { t, money } = useLocale().brief;
   const { account } = payDay;
   const name = account?.name ?? t('common.choose');
   const balance = account && money(account.balance);

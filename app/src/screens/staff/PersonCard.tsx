@@ -17,7 +17,7 @@ interface Props {
 
 /** The balance, over the present wage and any that is still to come. */
 export function PersonCard({ person, action, children }: Props): ReactElement {
-  const { t, day, money } = useLocale();
+  const { t, day, money } = useLocale().brief;
   const today = useToday();
   const wages = useWages(person.id).data ?? [];
   const current = wageOn(wages, today);

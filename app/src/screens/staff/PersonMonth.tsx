@@ -39,7 +39,7 @@ export function PersonMonth({ staffId, month, onMonthChange }: Props): ReactElem
 }
 
 function MonthFigures({ totals }: { totals: StaffTotals }): ReactElement {
-  const { t, money, quantity } = useLocale();
+  const { t, money, quantity } = useLocale().brief;
   const days = { label: t('timesheet.month.days'), value: quantity(totals.worked_days) };
   const overtime = { label: t('marks.overtime'), value: t('timesheet.month.hours', { hours: totals.overtime_hours }) };
   const amounts = (['earned', 'paid', 'adjusted'] as const)

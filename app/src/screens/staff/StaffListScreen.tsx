@@ -1,7 +1,7 @@
-import { zero } from '@timesheet/domain/money/decimal';
+import { sum, zero } from '@timesheet/domain/money/decimal';
 import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
 import { useState, type ReactElement } from 'react';
-import { BalanceRow } from '@/components/BalanceRow';
+import { balanceColumns, BalanceRow } from '@/components/BalanceRow';
 import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
@@ -13,6 +13,7 @@ import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { nameOf, useSearch } from '@/hooks/useSearch';
+import { useIsWide } from '@/hooks/useTheme';
 import { useNavigate } from '@/navigation/useNavigate';
 import { usePasteSheet } from '@/screens/paste';
 import { call } from '@/services/api';
@@ -20,7 +21,9 @@ import { joinFacts } from '@/utils/join-facts';
 import { AddPersonSheet } from './AddPersonSheet';
 
 export function StaffListScreen(): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale().brief;
+  const { t, money } = locale;
+  const isWide = useIsWide();
   const { open, canOpen } = useNavigate();
   const query = useAll(call(staffRoutes.list));
   const people = query.data ?? [];
@@ -53,6 +56,7 @@ export function StaffListScreen(): ReactElement {
   );
   return (
     <Screen
+      wide
       title={t('tabs.staff')}
       actions={
         add && (
@@ -80,7 +84,20 @@ export function StaffListScreen(): ReactElement {
         query={query}
         rows={rows}
         header={header}
-        renderRow={(person) => <PersonRow person={person} onPress={() => open('Person', { id: person.id })} />}
+        columns={
+          isWide && {
+            title: t('staff.name'),
+            columns: [
+              { title: t('staff.dailyWage'), total: money(sum(rows.map(({ daily_wage }) => daily_wage ?? zero))) },
+              { title: t('statement.totals.earned'), total: money(sum(rows.map(({ earned }) => earned ?? zero))) },
+              ...balanceColumns(
+                locale,
+                rows.map(({ balance }) => balance ?? zero),
+              ),
+            ],
+          }
+        }
+        renderRow={(person) => <PersonRow {...{ person, isWide }} onPress={() => open('Person', { id: person.id })} />}
         search={search}
         empty={
           <>
@@ -108,14 +125,21 @@ export function StaffListScreen(): ReactElement {
   );
 }
 
-function PersonRow({ person, onPress }: { person: Person; onPress(): void }): ReactElement {
-  const { t, money } = useLocale();
-  const { name, active, daily_wage, balance } = person;
+function PersonRow({ person, isWide, onPress }: { person: Person; isWide: boolean; onPress(): void }): ReactElement {
+  const { t, money } = useLocale().brief;
+  const { name, active, daily_wage, earned, balance } = person;
   const subtitle = joinFacts(
     !active && t('staff.inactive'),
-    daily_wage && t('staff.perDay', { wage: money(daily_wage) }),
+    isWide ? person.phone : daily_wage && t('staff.perDay', { wage: money(daily_wage) }),
   );
   return (
-    <BalanceRow title={name} subtitle={subtitle} balance={balance ?? zero} kind="staff_payment" onPress={onPress} />
+    <BalanceRow
+      title={name}
+      subtitle={subtitle}
+      cells={isWide && [money(daily_wage ?? zero), money(earned ?? zero)]}
+      balance={balance ?? zero}
+      kind="staff_payment"
+      onPress={onPress}
+    />
   );
 }

@@ -3,8 +3,11 @@ import type { Statement, StatementLine } from '@timesheet/domain/statements/cont
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScreenList } from '@/components/layout/ScreenList';
 import type { PagedList } from '@/hooks/useApi';
+import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
+import { useIsWide } from '@/hooks/useTheme';
 import { MovementSheet } from '@/screens/cash';
+import { lineColumns } from './line-columns';
 import { LineRow } from './LineRow';
 import type { Subject } from './subject';
 
@@ -18,11 +21,15 @@ export interface LineListProps {
 interface Props extends LineListProps {
   subject: Subject;
   lines: PagedList<Statement>;
+  /** No filter hides any line of the period. */
+  isWhole?: boolean;
   empty: ReactNode;
 }
 
 /** A statement's lines, newest first, each of which opens the row behind it. */
-export function LineList({ subject, lines, header, empty, renderLineSheet }: Props): ReactElement {
+export function LineList({ subject, lines, isWhole = false, header, empty, renderLineSheet }: Props): ReactElement {
+  const locale = useLocale();
+  const hasColumns = useIsWide();
   const [opened, setOpened] = useState<StatementLine>();
   const canSeeMovements = useCan(movementRoutes.get.access);
   const close = (): void => setOpened(undefined);
@@ -37,8 +44,11 @@ export function LineList({ subject, lines, header, empty, renderLineSheet }: Pro
         query={lines}
         rows={lines.data}
         header={header}
+        columns={hasColumns && lines.firstPage && lineColumns(locale, lines.firstPage, isWhole)}
         empty={empty}
-        renderRow={(line) => <LineRow subject={subject} line={line} onOpen={sheetOf(line) ? setOpened : undefined} />}
+        renderRow={(line) => (
+          <LineRow {...{ subject, line, hasColumns }} onOpen={sheetOf(line) ? setOpened : undefined} />
+        )}
       />
       {opened && sheetOf(opened)}
     </>

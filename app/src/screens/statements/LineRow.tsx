@@ -10,6 +10,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { wordBalance } from '@/utils/balance';
 import { joinFacts } from '@/utils/join-facts';
+import { lineCells } from './line-columns';
 import { paymentKindOf, type Subject } from './subject';
 import { wordLine } from './word-line';
 
@@ -27,10 +28,11 @@ const cashIcons = { in: { name: 'arrow-down', tone: 'green' }, out: { name: 'arr
 interface Props {
   subject: Subject;
   line: StatementLine;
+  hasColumns: boolean;
   onOpen?(line: StatementLine): void;
 }
 
-export const LineRow = memo(function LineRow({ subject, line, onOpen }: Props): ReactElement {
+export const LineRow = memo(function LineRow({ subject, line, hasColumns, onOpen }: Props): ReactElement {
   const locale = useLocale();
   const isThisYear = line.date.slice(0, 4) === useToday().slice(0, 4);
   const { title, detail } = wordLine(locale, subject, line);
@@ -44,6 +46,7 @@ export const LineRow = memo(function LineRow({ subject, line, onOpen }: Props): 
       title={title}
       subtitle={joinFacts(locale.day(line.date, isThisYear ? 'short' : 'full'), detail)}
       value={(isAdded ? '+' : '') + locale.money(line.amount)}
+      cells={hasColumns && lineCells(locale, subject, line)}
       valueColor={!kind && isAdded ? 'green' : 'text'}
       valueNote={balance?.isAhead ? `${balance.word}\n${balance.amount}` : locale.money(line.balance)}
       onPress={onOpen && (() => onOpen(line))}

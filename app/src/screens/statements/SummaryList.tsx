@@ -20,6 +20,7 @@ export function SummaryList({ summary, header, renderLineSheet }: LineListProps 
   return (
     <LineList
       {...{ subject, lines, renderLineSheet }}
+      isWhole={!filters}
       header={
         <>
           {header}

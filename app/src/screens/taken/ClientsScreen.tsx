@@ -16,7 +16,7 @@ import { clientBalances } from './client-balances';
 import { ClientSheet } from './ClientSheet';
 
 export function ClientsScreen(): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t } = locale;
   const { open } = useNavigate();
   const clients = useAll(call(clientRoutes.list));

@@ -17,7 +17,7 @@ import { NewOfferLetterSheet } from './NewOfferLetterSheet';
 import { offerDocument } from './offer-document';
 
 function IssuedLetter({ letter }: { letter: OfferLetter }): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t, day, money } = locale;
   const { company } = useMe();
   const { run, busyWith, canExport } = useExport();

@@ -9,7 +9,7 @@ import { useCanPay } from '@/screens/cash';
 import { joinFacts } from '@/utils/join-facts';
 
 export function ProjectCard({ project, onCollect }: { project: Project; onCollect(): void }): ReactElement {
-  const { t, money, day } = useLocale();
+  const { t, money, day } = useLocale().brief;
   const { client_name, status, start_date } = project;
   const [total, collected, balance] = [project.total ?? zero, project.collected ?? zero, project.balance ?? zero];
   const card = {

@@ -26,7 +26,7 @@ interface Props {
 const textOf = ({ name, client_name }: Project): string => `${name} ${client_name}`;
 
 export function ProjectList({ clientId, header, add }: Props): ReactElement {
-  const { t, money } = useLocale();
+  const { t, money } = useLocale().brief;
   const { open } = useNavigate();
   const projects = useAll(call(projectRoutes.list, { query: { client_id: clientId } }));
   const { search, setSearch, found } = useSearch(projects.data, textOf);

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ListRow';
 import { useLocale } from '@/hooks/useLocale';
 
 export function WorkItemRow({ item, onPress }: { item: WorkItem; onPress?(): void }): ReactElement {
-  const { money, quantity } = useLocale();
+  const { money, quantity } = useLocale().brief;
   const howMuch = `${quantity(item.quantity)} ${item.unit}`.trim();
   return (
     <ListRow

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { dayTones, radius, size } from '@/constants/theme';
+import { dayTones, inkOn, radius, size } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { haptics } from '@/services/haptics';
@@ -49,7 +49,7 @@ const Choice = memo(function Choice({ dayType, isChosen, isTabStop, spelledOut, 
       }}
       style={[useStyles().choice, isChosen && { backgroundColor }]}
     >
-      <Text variant="strong" color={isChosen ? 'onSolid' : 'muted'}>
+      <Text variant="strong" color={isChosen ? inkOn(dayTones[dayType]) : 'muted'}>
         {spelledOut ? t(`timesheet.dayTypes.${dayType}`) : daySymbols[dayType]}
       </Text>
     </Touchable>

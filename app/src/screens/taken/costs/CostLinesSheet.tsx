@@ -21,7 +21,7 @@ interface Props {
 
 /** The days, jobs or movements behind one line of a project's costs. */
 export function CostLinesSheet({ projectId, row: { label, part, category }, onClose }: Props): ReactElement {
-  const { t, day, money } = useLocale();
+  const { t, day, money } = useLocale().brief;
   const { open } = useNavigate();
   const lines = usePages(call(costRoutes.lines, { query: { project_id: projectId, part, category } }));
   const [movementId, setMovementId] = useState<string>();

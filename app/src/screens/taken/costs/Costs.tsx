@@ -16,7 +16,7 @@ import { costRows, type CostRow } from './cost-rows';
 import { CostLinesSheet } from './CostLinesSheet';
 
 function Margin({ costs }: { costs: ProjectCosts }): ReactElement {
-  const { t, money } = useLocale();
+  const { t, money } = useLocale().brief;
   if (costs.margin === null) return <Notice message={t('costs.hidden')} />;
   return (
     <Card>
@@ -49,7 +49,7 @@ interface Props {
 }
 
 export function Costs({ projectId, onOpenContract }: Props): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t, money } = locale;
   const query = useApi(call(costRoutes.list, { query: { project_id: projectId } }));
   const [opened, setOpened] = useState<CostRow>();

@@ -9,7 +9,7 @@ import { Costs } from './Costs';
 
 /** The costs that no project carries. They stand under the margins, which would otherwise flatter. */
 export function UnplacedCosts({ costs }: { costs: ProjectCosts }): ReactElement | null {
-  const { t, money } = useLocale();
+  const { t, money } = useLocale().brief;
   const [isOpen, setIsOpen] = useState(false);
   const total = sum([costs.labour, costs.contractors, costs.expenses].filter((amount) => amount !== null));
   if (costs.margin === null || signOf(total) === 0) return null;

@@ -25,7 +25,7 @@ const Totals = memo(function Totals({
   form,
   ticks,
 }: Pick<Props, 'crew' | 'form'> & { ticks: Ticks }): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const totals = totalsOf(crew, ({ id }) => ticks[id]);
   const people = locale.t('marks.people', { count: totals.written });
   return (

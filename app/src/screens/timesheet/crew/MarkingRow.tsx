@@ -24,7 +24,7 @@ interface Props {
 
 /** One person's controls. Touching any of them ticks the row. */
 export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: Props): ReactElement {
-  const { t, money } = useLocale();
+  const { t, money } = useLocale().brief;
   const mark = tick ?? fullDay;
   const amount = previewAmount(person.daily_wage, mark);
   const set = useCallback((setting: TickChange) => onChange((now = fullDay) => withChange(now, setting)), [onChange]);
@@ -40,7 +40,6 @@ export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: P
     setTouchedTick(next);
     onChange(() => next);
   }
-  const isShort = mark.day_type === 'absent' || mark.day_type === 'half';
   const [wantsNote, setWantsNote] = useState(false);
   const note = tick && (tick.note ?? (wantsNote ? (person.entry?.note ?? '') : undefined));
 
@@ -72,7 +71,9 @@ export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: P
               </View>
             )}
             {!showsOvertime && mark.day_type !== 'absent' && <Addition name="addOvertime" onPress={addOvertime} />}
-            {isShort && note === undefined && <Addition name="addNote" onPress={() => setWantsNote(true)} />}
+            {mark.day_type === 'absent' && note === undefined && (
+              <Addition name="addNote" onPress={() => setWantsNote(true)} />
+            )}
           </View>
         </View>
         <DayTypeControl value={tick?.day_type} onChange={setDayType} />

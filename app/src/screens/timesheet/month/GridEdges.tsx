@@ -44,7 +44,7 @@ export const NameCell = memo(function NameCell({
   row: MonthRow;
   withTotals: boolean;
 }): ReactElement {
-  const { t, money, quantity } = useLocale();
+  const { t, money, quantity } = useLocale().brief;
   const totals = row.earned ? joinFacts(quantity(row.days), money(row.earned)) : t('marks.days', { count: row.days });
   const caption = joinFacts(!row.active && t('timesheet.month.left'), withTotals && totals);
   return (
@@ -60,7 +60,7 @@ export const NameCell = memo(function NameCell({
 });
 
 export const TotalsCell = memo(function TotalsCell({ row }: { row: MonthRow }): ReactElement {
-  const { t, money } = useLocale();
+  const { t, money } = useLocale().brief;
   const days = t('marks.days', { count: row.days });
   const hours = row.overtime_hours > 0 && t('timesheet.month.hours', { hours: row.overtime_hours });
   return (

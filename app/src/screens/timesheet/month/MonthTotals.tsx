@@ -10,7 +10,7 @@ export const MonthTotals = memo(function MonthTotals({
   rows: readonly MonthRow[];
   isForProject: boolean;
 }): ReactElement {
-  const { t, quantity, money } = useLocale();
+  const { t, quantity, money } = useLocale().brief;
   const { days, overtime_hours, earned } = monthTotals(rows);
   const label = t(isForProject ? 'timesheet.month.labourCost' : 'timesheet.month.earned');
   return (

@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { keyProps } from '@/components/keyboard';
 import { Touchable } from '@/components/Touchable';
-import { dayTones, radius, space } from '@/constants/theme';
+import { dayTones, inkOn, radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { faceOf, useCellStyles } from '../month/cell-faces';
@@ -73,7 +73,10 @@ export const PaintRow = memo(function PaintRow(props: Props): ReactElement {
                 cells[face.style],
                 face.hasOvertime && cells.twoLines,
                 !mark && isOpen && styles.empty,
-                tick && { color: theme.onSolid, backgroundColor: theme[dayTones[tick.day_type]].solid },
+                tick && {
+                  color: theme[inkOn(dayTones[tick.day_type])],
+                  backgroundColor: theme[dayTones[tick.day_type]].solid,
+                },
               ]}
             >
               {face.text}

@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function PreviewRow({ row, tick, isClosed, problem, onToggle }: Props): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t, money } = locale;
   const isWritten = tick !== undefined && !willBeSkipped(row, tick);
   const amount = isWritten && previewAmount(row.daily_wage, tick);
