@@ -75,8 +75,10 @@ begin
   execute format('alter table %s enable row level security', target);
   execute format('create policy reading on %s for select using (%s and (%s))', target, mine, readers);
   if editor is not null then
+    -- A default is worked out for each row, so it takes what `begin_request` has looked up. The policy checks it.
     execute format($policies$
-      alter table %1$s alter column company_id set default my_company();
+      alter table %1$s alter column company_id
+        set default coalesce(nullif(current_setting('app.writing_company', true), '')::uuid, my_company());
       create policy adding on %1$s for insert with check (%2$s and (%3$s));
       create policy changing on %1$s for update using (%2$s and (%3$s));
       create policy removing on %1$s for delete using (%2$s and (%3$s));

@@ -11,6 +11,7 @@ import { keyedRequest, onceForKey } from './idempotency';
 import { describeRoute } from './openapi';
 import { handleWithinPageBytes } from './page-bytes';
 import { Refusal } from '../refusal';
+import { planAfreshIfLarge } from '../upkeep/tidy';
 
 function checked(schema: z.ZodType | undefined, input: unknown): unknown {
   if (!schema) return undefined;
@@ -52,9 +53,10 @@ function answerStranger(request: FastifyRequest, { route, handle }: Endpoint, da
 
 function answerMember(request: FastifyRequest, endpoint: Endpoint, admission: Admission): Promise<string> {
   const { route } = endpoint;
-  return admission.transact(request, (db, caller) => {
+  return admission.transact(request, async (db, caller) => {
     if (!allows(caller, route.access)) throw new Refusal('not_permitted');
     const [input, key] = [inputOf(route, request), keyOf(request)];
+    await planAfreshIfLarge(db, request.body);
     const perform = (): Promise<string> =>
       answerOf(route, () => handleWithinPageBytes(endpoint, { ...input, db, caller }));
     return route.method !== 'GET' && key ? onceForKey(db, key, route, input, perform) : perform();
