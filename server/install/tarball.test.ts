@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 import { chromium } from '@playwright/test';
 import { expect, onTestFinished, test } from 'vitest';
@@ -8,14 +8,18 @@ import { App } from '../../e2e/pages/app';
 import { launchOptions } from '../../e2e/support/chromium';
 import { exportAs } from '../../e2e/support/downloads';
 import { apiClient } from '../testing/api-client';
+import { untilBackedUp } from '../testing/inspect';
 import { balancesOf, keepSampleBooks, sampleBalances } from '../testing/sample-books';
 import { newFolder, startServer } from '../testing/server-process';
 
 // Vitest's NODE_ENV would otherwise reach the web build.
-const npm = (...words) => promisify(execFile)('npm', words, { env: { ...process.env, NODE_ENV: undefined } });
+const npm = (words, settings = {}) =>
+  promisify(execFile)('npm', words, { env: { ...process.env, NODE_ENV: undefined, ...settings } });
+// INSTALL_NODE is the folder of another Node, which then installs and runs the package.
+const host = { PATH: [process.env.INSTALL_NODE, process.env.PATH].filter(Boolean).join(delimiter) };
 
 async function pack(folder) {
-  await npm('pack', '--pack-destination', folder);
+  await npm(['pack', '--pack-destination', folder]);
   return join(folder, readdirSync(folder)[0]);
 }
 
@@ -37,21 +41,20 @@ async function problemsInBrowser(origin, owner) {
 
 test("the installed package's command serves the app, keeps the books and has them after a restart", async () => {
   const cwd = newFolder();
-  await npm(
-    'install',
-    '--prefix',
-    cwd,
-    '--no-audit',
-    '--no-fund',
-    process.env.INSTALL_FROM ?? (await pack(newFolder())),
-  );
+  const source = process.env.INSTALL_FROM ?? (await pack(newFolder()));
+  await npm(['install', '--prefix', cwd, '--engine-strict', '--no-audit', '--no-fund', source], host);
   const start = () =>
-    startServer({ DATA_DIR: '' }, { cwd, command: [join(cwd, 'node_modules/.bin/timesheet-project-accounting')] });
+    startServer(
+      { ...host, DATA_DIR: '' },
+      { cwd, command: [join(cwd, 'node_modules/.bin/timesheet-project-accounting')] },
+    );
 
   const server = await start();
   const owner = await keepSampleBooks(server.origin);
   expect(await problemsInBrowser(server.origin, owner)).toEqual([]);
-  expect((await server.stop()).status).toBe(0);
+  await untilBackedUp(owner);
+  // Nothing else is printed, such as a newer Node's warnings.
+  expect(await server.stop()).toEqual({ status: 0, output: `Open ${server.origin}\n` });
 
   expect(existsSync(join(cwd, 'data/database'))).toBe(true);
   expect(await balancesOf(apiClient((await start()).origin, owner.token))).toEqual(sampleBalances);
