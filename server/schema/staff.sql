@@ -41,11 +41,14 @@ create view staff_contacts with (security_barrier) as
 select id, phone, iban from staff
 where company_id = (select my_company()) and ((select can_view('staff')) or id = (select my_staff_id()));
 
-create view staff_rows with (security_invoker) as
-select s.id, s.name, s.start_date, s.active, wage.amount as daily_wage, t.earned, t.balance, c.phone, c.iban, s.seq, s.version
+create view staff_rows with (security_barrier) as
+select s.id, s.name, s.start_date, s.active,
+       case when is_open then (select amount from wage_on(s.company_id, s.id, today.day)) end as daily_wage,
+       case when is_open then t.earned end as earned, case when is_open then t.balance end as balance,
+       case when is_open then s.phone end as phone, case when is_open then s.iban end as iban, s.seq, s.version
 from staff s
-left join staff_totals t on t.company_id = s.company_id and t.staff_id = s.id
-left join lateral (select phone, iban from staff_contacts where id = s.id limit 1) c on true
-cross join (select (select today()) as day) today
-cross join wage_on(s.company_id, s.id, today.day) wage;
+join staff_totals t on t.company_id = s.company_id and t.staff_id = s.id,
+     (select (select today()) as day) today,
+     lateral (select (select can_view('staff')) or s.id = (select my_staff_id()) as is_open) money
+where s.company_id = (select my_company()) and ((select can_view('staff', 'timesheet')) or s.id = (select my_staff_id()));
 grant select on staff_contacts, staff_rows to timesheet_runtime;
