@@ -94,7 +94,9 @@ test('items are typed one after another, with a unit from the chips', async ({ a
 
   await page.keyboard.type('Door');
   await app.control('checkbox', 'piece').click();
-  await app.fill({ Quantity: '2', 'Unit price': '90' });
+  await app.fill({ Quantity: '2' });
+  await app.field('Unit').press('Tab');
+  await page.keyboard.type('90');
   await app.press('Save');
   await expect(app.text('Door was added at ₺180.00.')).toBeVisible();
   await app.press('Close');

@@ -106,7 +106,7 @@ export function Preview<Field extends string, Row>(props: Props<Field, Row>): Re
         samples={list.samples}
         onChange={(columns) => onChoose('columns', { [list.key]: columns })}
       />
-      <Column gap="xs">
+      <Column>
         <Some
           items={[...list.rows].sort((a, b) => rankOf(a) - rankOf(b))}
           render={(row) => (

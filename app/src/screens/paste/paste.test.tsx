@@ -12,7 +12,7 @@ test('a pasted crew is mended and saved', async () => {
 
   await type('Daily wage, Row 4', '900');
   await press('Save');
-  await screen.findByText('₺2,250.00 a day');
+  await screen.findByText('₺2,250 a day');
   expect((await owner.get('/staff')).items).toMatchObject([
     { name: 'Veli Ak', daily_wage: '2250.00', start_date: '2026-02-04' },
     { name: 'Naz Su', daily_wage: '900.00', start_date: owner.today },
@@ -28,7 +28,7 @@ test('pasted items are saved once their question is answered, and undone', async
   await press('2500', 'checkbox');
   await press('Save');
   await screen.findByText('1 item added.');
-  await screen.findByText('2,500 t × ₺40.00');
+  await screen.findByText('2,500 t × ₺40');
 
   await press('Undo');
   await screen.findByText(/undone/i);

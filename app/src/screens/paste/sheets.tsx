@@ -29,13 +29,14 @@ export function PastePeople({ onClose }: { onClose(): void }): ReactElement {
     },
     savedNames: useMemo(() => people?.map(({ name }) => name), [people]),
     factsOf: ({ start_date, opening_balance, phone, iban, active }) =>
-      joinFacts(
-        day(start_date),
+      [
+        joinFacts(day(start_date), !active && t('staff.inactive'), phone),
+        // On a line of its own, where its minus sign cannot be parted from it.
         opening_balance && `${t('adjustmentKinds.opening')} ${money(opening_balance)}`,
-        phone,
         iban && groupIban(iban),
-        !active && t('staff.inactive'),
-      ),
+      ]
+        .filter(Boolean)
+        .join('\n'),
     request: (staff) => call(addPeopleRoute, { body: { staff } }),
   };
   return <PasteSheet target={target} onClose={onClose} />;

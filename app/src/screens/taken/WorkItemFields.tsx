@@ -29,17 +29,19 @@ export function WorkItemFields({ form, autoFocus }: { form: SaveForm<ItemValues>
           <TextField form={form} name="unit" label={t('taken.unit')} />
         </Column>
       </Row>
-      <Row wrap gap="xs" role="group" aria-label={t('taken.usualUnits')}>
-        {['m²', 'm³', 'm', 'kg', 'ton', t('taken.piece')].map((unit) => (
-          <Chip
-            key={unit}
-            label={unit}
-            selected={unit === typedUnit}
-            onPress={() => form.setValue('unit', unit, { shouldDirty: true })}
-          />
-        ))}
-      </Row>
-      <NumberField form={form} name="unit_price" label={t('taken.unitPrice')} />
+      <Column gap="m" style={styles.chipsFirst}>
+        <NumberField form={form} name="unit_price" label={t('taken.unitPrice')} />
+        <Row wrap gap="xs" role="group" aria-label={t('taken.usualUnits')}>
+          {['m²', 'm³', 'm', 'kg', 'ton', t('taken.piece')].map((unit) => (
+            <Chip
+              key={unit}
+              label={unit}
+              selected={unit === typedUnit}
+              onPress={() => form.setValue('unit', unit, { shouldDirty: true })}
+            />
+          ))}
+        </Row>
+      </Column>
       <Row aria-live="polite">
         <Column grow>
           <Text color="muted">{t('taken.lineTotal')}</Text>
@@ -50,4 +52,8 @@ export function WorkItemFields({ form, autoFocus }: { form: SaveForm<ItemValues>
   );
 }
 
-const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  // The chips stand under the unit, and Tab still goes from there straight to the price.
+  chipsFirst: { flexDirection: 'column-reverse' },
+});

@@ -53,7 +53,8 @@ export function recordTables({ t }: Locale, books: Books, period: Period | undef
     return within ? [listTable(name, byDate(within), [[t('common.date'), (row) => row.date, 'day'], ...columns])] : [];
   }
   const people = new Map(books.people?.map(({ id, name }) => [id, name]));
-  const projects = new Map(books.projects?.map((project) => [project.id, project]));
+  const projects = new Map(books.projects?.map(({ id, name }) => [id, name]));
+  const statuses = new Map(books.projects?.map(({ id, status }) => [id, t(`taken.statuses.${status}`)]));
   const notes = books.notes?.map((note) => ({ ...note, date: dayIn(timeZone, new Date(note.created_at)) }));
   const measure: ListColumn<{ quantity: string | null; unit: string | null; unit_price: string | null }>[] = [
     [t('taken.quantity'), (row) => row.quantity, 'number'],
@@ -87,10 +88,12 @@ export function recordTables({ t }: Locale, books: Books, period: Period | undef
       [t('common.status'), (job) => t(`given.status.${job.status}`)],
     ]),
     ...tableOf(t('workbook.parts.items'), books.items, [
-      [t('common.project'), (item) => projects.get(item.project_id)?.name],
+      [t('common.project'), (item) => projects.get(item.project_id)],
       [t('common.description'), (item) => item.description],
       ...measure,
       [t('taken.lineTotal'), (item) => item.total, 'money'],
+      // An offer's items are in no balance.
+      [t('workbook.columns.projectStatus'), (item) => statuses.get(item.project_id)],
     ]),
     ...tableOf(t('workbook.parts.notes'), notes, [
       [t('workbook.columns.about'), (note) => note.linked_name],
