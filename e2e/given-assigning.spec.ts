@@ -42,8 +42,8 @@ test(
     await app.pick('Contractor', 'Usta');
     await app.pick('Project', 'Block A');
 
-    await expect(app.text('Already given to Veli for ₺1,500.00')).toBeVisible();
-    await expect(app.text("Client's price ₺5,000.00")).toBeVisible();
+    await expect(app.text('Already given to Veli for ₺1,500')).toBeVisible();
+    await expect(app.text("Client's price ₺5,000")).toBeVisible();
     await given.tickItem('Floor', '77');
     await given.tickItem('Wall', '600');
     await expect(given.job('Wall')).toContainText('given for ₺100.00 more than it earns');

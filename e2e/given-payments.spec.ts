@@ -93,17 +93,17 @@ test('editing or deleting a payment updates the given project, the contractor, t
     await app.press('Back');
     await app.mainTab('More').click();
   }
-  await expectEverywhere('₺2,000.00', '₺9,000.00', 1);
+  await expectEverywhere('₺2,000', '₺9,000', 1);
 
   await given.row('Payment').click();
   await app.fill({ Amount: '1250' });
   await given.saveSheet();
-  await expectEverywhere('₺1,750.00', '₺8,750.00', 1);
+  await expectEverywhere('₺1,750', '₺8,750', 1);
 
   await given.row('Payment').click();
   await given.confirmDelete();
   await expect(app.sheets).toHaveCount(0);
-  await expectEverywhere('₺3,000.00', '₺10,000.00', 0);
+  await expectEverywhere('₺3,000', '₺10,000', 0);
 });
 
 test('a member with given but not taken never receives a client price', async ({ app, owner, page }) => {

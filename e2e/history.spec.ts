@@ -49,7 +49,7 @@ test('the filter finds one kind, and closed books refuse to put back', async ({ 
 
   await app.pick('Show', 'Payments');
   await expect(history.changes).toHaveText([/Expense deleted/, /Expense added/]);
-  await history.putBack('deleted');
+  await history.askToPutBack('deleted');
   await expect(app.text('The books are closed through')).toBeVisible();
 });
 
@@ -63,7 +63,7 @@ test('a deleted project returns with its items, after the client that it needs',
   await app.page.getByRole('checkbox', { name: 'Deletions' }).click();
   await expect(history.changes).toHaveText([/Client deleted/, /Project deleted.*Wall.*10 m².*₺2,500\.00/]);
 
-  await history.putBack('Project deleted');
+  await history.askToPutBack('Project deleted');
   await expect(app.text('This needs “Deniz Konut”')).toBeVisible();
   await history.putBack('Client deleted');
   await expect(history.changes.first()).toContainText('since put back');

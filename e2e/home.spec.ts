@@ -9,7 +9,7 @@ test('the set-up prompts lead to a first person and account, and then go', async
   await app.fill({ Name: 'Kasa', 'Opening balance': '₺5,000' });
   await app.press('Save');
 
-  await expect(app.button('Total cash ₺5,000.00')).toBeVisible();
+  await expect(app.button('Total cash ₺5,000')).toBeVisible();
   await expect(app.button("Enter today's timesheet 0 of 1 entered")).toBeVisible();
   await expect(app.text('Add your first')).toHaveCount(0);
   expect((await owner.get('/staff')).items[0].daily_wage).toBe('1250.50');

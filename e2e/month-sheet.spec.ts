@@ -45,7 +45,7 @@ test(
     for (const part of [
       app.button('Usta 59, 31 Mar: Full day'),
       app.text('Usta 59'),
-      app.text('₺2,000.00'),
+      app.text('₺2,000'),
       app.text(/^Sun?\s31$/),
     ]) {
       await expect(part).toBeInViewport();
@@ -55,7 +55,7 @@ test(
     expect(await leftOf(app.text(/^Sun?\s31$/))).toBeCloseTo(await leftOf(app.button('Usta 59, 31 Mar: Full day')), -1);
 
     await app.pick('Project', 'Block A');
-    await expect(app.top).toContainText('Labour cost₺2,000.00');
+    await expect(app.top).toContainText('Labour cost₺2,000');
     await expect(app.text('Usta 10')).toBeHidden();
   },
 );

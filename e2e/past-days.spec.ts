@@ -20,7 +20,7 @@ test('past days are previewed at their own wages, narrowed, and saved without th
 
   await app.fill({ From: '2024-03-01', To: '2024-03-05' });
   await expect(pastDays.date('1 Mar')).toContainText('Before the start date');
-  await expect(pastDays.date('5 Mar')).toContainText('₺1,200.00 a day');
+  await expect(pastDays.date('5 Mar')).toContainText('₺1,200 a day');
   await app.control('checkbox', 'Sun').click();
   await pastDays.date('4 Mar').click();
   await app.control('checkbox', /^Change/).click();

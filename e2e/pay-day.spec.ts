@@ -89,7 +89,7 @@ test('changed after a lost reply, it says that the first was saved and leaves no
   await cash.amountFor('Ahmet').fill('600');
   await cash.payAfterReview();
   await expect(app.text('Your earlier attempt was saved.')).toBeVisible();
-  await expect(cash.person('Ahmet')).toHaveAccessibleName(/Owed ₺1,500.00/);
+  await expect(cash.person('Ahmet')).toHaveAccessibleName(/Owed ₺1,500/);
   await expect(app.button('Pay')).toBeDisabled();
   expect(await movementsOf(owner)).toEqual(['out 500.00 Ahmet', 'out 4000.00 Barış']);
 });
@@ -107,7 +107,7 @@ test('a fixed sum goes by bank and the rest in cash, with a list and slips that 
   await app.open(owner, '/pay-day');
   await app.pick('From', 'Bank');
   await app.fill({ 'Owed up to': '2026-10-01' });
-  await expect(cash.person('Barış')).toHaveAccessibleName(/₺1,125.00 is for after 1 Oct/);
+  await expect(cash.person('Barış')).toHaveAccessibleName(/₺1,125 is for after 1 Oct/);
   await app.pick('Amounts', 'Same, up to what is owed');
   await app.fill({ 'Amount each': '2.525,50' });
   await cash.payAfterReview();

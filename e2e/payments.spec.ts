@@ -26,6 +26,7 @@ test('the first account is made on the spot, the last one used is offered, and m
 
   await owner.addAccount({ name: 'Bank' });
   await app.page.reload();
+  await expect(cash.balance).toHaveText('₺3,000');
   await app.press('Pay');
   await expect(app.button('Account: Kasa')).toBeVisible();
   await app.control('radio', 'Came back').click();

@@ -23,7 +23,7 @@ test('a crew is added name by name from the keyboard, and a namesake is pointed 
   await page.keyboard.type('Half-typed');
   await app.press('Close');
   await app.press('Discard');
-  await expect(staff.rows).toHaveText([/^isik Usta.*Settled/, /^Işık₺1,250.50 a day₺300.00Paid ahead/]);
+  await expect(staff.rows).toHaveText([/^isik Usta.*Settled/, /^Işık₺1,250.50 a day₺300Paid ahead/]);
 });
 
 test('the list sorts by alphabet, keeps the inactive apart, and searches everyone', async ({ app, owner }) => {
@@ -34,7 +34,7 @@ test('the list sorts by alphabet, keeps the inactive apart, and searches everyon
   await expect(staff.rows).toHaveText([/^Can/, /^Çelik/, /^Demir/]);
 
   await app.fill({ Search: 'isik' });
-  await expect(staff.rows).toHaveText([/^IŞIKInactive.*₺900.00Owed/]);
+  await expect(staff.rows).toHaveText([/^IŞIKInactive.*₺900Owed/]);
   await app.press('Clear');
   await staff.choose('Inactive (1)');
   await expect(staff.rows).toHaveText([/^IŞIK/]);
@@ -81,7 +81,7 @@ test('a calendar day is added by keyboard, changed and deleted, and the totals f
   await staff.day(`${lastMonth}-10`).press('Tab');
   await page.keyboard.press('Enter');
   await staff.saveAndClose();
-  await expect(staff.figure('Earned')).toHaveText('₺2,500.00');
+  await expect(staff.figure('Earned')).toHaveText('₺2,500');
 
   await day.click();
   await staff.choose(/^Half/);

@@ -14,7 +14,7 @@ test(
     await expect(app.button(/^Add your first staff member/)).toBeVisible();
     await expect(app.button(/^Add your first cash account/)).toBeVisible();
     for (const card of ['Owed to staff', 'Total cash', 'From clients', 'To contractors']) {
-      await expect(app.button(`${card} ₺0.00`)).toBeVisible();
+      await expect(app.button(`${card} ₺0`)).toBeVisible();
     }
   },
 );

@@ -11,12 +11,12 @@ test(
     await crew.open();
     await crew.addOvertime('Ali', '2', 2);
     await crew.mark('Barış', 'Double day');
-    await expect(app.text('₺3,500.00')).toBeVisible();
+    await expect(app.text('₺3,500')).toBeVisible();
     await app.press('Save');
 
     await expect(app.title).toHaveText('Home');
-    await expect(app.button(/Ali.*₺1,500\.00/)).toBeVisible();
-    await expect(app.button(/Barış.*₺2,000\.00/)).toBeVisible();
+    await expect(app.button(/Ali.*₺1,500/)).toBeVisible();
+    await expect(app.button(/Barış.*₺2,000/)).toBeVisible();
     expect(await savedEntries(owner)).toEqual([
       ['Ali', '1500.00'],
       ['Barış', '2000.00'],

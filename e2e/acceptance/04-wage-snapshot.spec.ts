@@ -12,9 +12,9 @@ test('4. A new wage leaves a saved entry at its amount', { tag: '@desktop' }, as
   await app.press('Save');
   await staff.saveAndClose('Keep as saved');
 
-  await expect(app.text('₺1,200.00 a day')).toBeVisible();
+  await expect(app.text('₺1,200 a day')).toBeVisible();
   await expect(staff.balance).toHaveText('₺1,500');
   await staff.day(owner.today).click();
-  await expect(app.text('₺1,500.00')).toBeVisible();
+  await expect(app.text('₺1,500')).toBeVisible();
   expect((await owner.get('/timesheet')).items).toMatchObject([{ wage_snapshot: '1000.00', amount: '1500.00' }]);
 });

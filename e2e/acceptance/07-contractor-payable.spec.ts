@@ -10,7 +10,7 @@ test(
     await owner.assign(await owner.addContractor({ name: 'C' }), '3000');
     await app.open(owner);
     const payables = app.button(/To contractors/);
-    await expect(payables).toContainText('₺3,000.00');
+    await expect(payables).toContainText('₺3,000');
 
     await payables.click();
     await given.row('C ').click();
@@ -18,8 +18,8 @@ test(
     await expect(given.balance).toHaveText('₺2,000');
 
     await app.press('Back');
-    await expect(given.row('C ')).toContainText('₺2,000.00');
+    await expect(given.row('C ')).toContainText('₺2,000');
     await app.press('Back');
-    await expect(payables).toContainText('₺2,000.00');
+    await expect(payables).toContainText('₺2,000');
   },
 );

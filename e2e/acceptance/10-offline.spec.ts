@@ -20,7 +20,7 @@ test(
     await expect(app.button('Save')).toBeDisabled();
 
     await context.setOffline(false);
-    await expect(app.text('₺1,500.00')).toBeVisible();
+    await expect(app.text('₺1,500')).toBeVisible();
     await expect(crew.dayType('Barış', 'Half day')).toBeChecked();
     await app.press('Save');
     await expect(app.text('2 written, 0 skipped.')).toBeVisible();

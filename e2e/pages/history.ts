@@ -8,8 +8,13 @@ export class History {
     return this.app.top.getByRole('article');
   }
 
+  /** One that cannot be put back is refused before any question. */
+  askToPutBack(text) {
+    return this.changes.filter({ hasText: text }).getByRole('button', { name: 'Put back' }).click();
+  }
+
   async putBack(text) {
-    await this.changes.filter({ hasText: text }).getByRole('button', { name: 'Put back' }).click();
+    await this.askToPutBack(text);
     await this.app.page
       .getByRole('dialog', { name: 'Put this back?' })
       .getByRole('button', { name: 'Put back' })

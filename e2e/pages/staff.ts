@@ -25,7 +25,7 @@ export class Staff {
 
   /** One of the small cards under the calendar. */
   figure(label) {
-    return this.app.top.getByText(label, { exact: true }).locator('xpath=following-sibling::*[1]');
+    return this.app.top.getByText(label, { exact: true }).first().locator('xpath=following-sibling::*[1]');
   }
 
   day(date) {

@@ -134,14 +134,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.xs,
     pointerEvents: 'box-none',
   },
+  // Its target is taller than its line, so it keeps to the far end, away from the name.
   addition: {
+    marginLeft: 'auto',
+    alignItems: 'flex-end',
     minWidth: size.touch,
     minHeight: size.touch,
     marginVertical: -14,
-    marginRight: -space.xs,
     justifyContent: 'center',
   },
   label: { lineHeight: size.touch },
