@@ -14,7 +14,7 @@ test("a client's project takes a work item and an offer letter", async () => {
   await type('Quantity', '10');
   await type('Unit price', '250');
   await press('Save');
-  await screen.findByText('10 × ₺250.00');
+  await screen.findByText('10 × ₺250');
 
   await press('Offer letter');
   await press('New offer letter');
@@ -26,7 +26,7 @@ test('the project list shows what was collected', async () => {
   const owner = await signUp();
   await owner.pay(await owner.addAccount(), await owner.addProject(), '400', { kind: 'collection' });
   await openApp(owner, '/projects');
-  expect(await screen.findByText('Collected ₺400.00')).toBeOnTheScreen();
+  expect(await screen.findByText('Collected ₺400')).toBeOnTheScreen();
 });
 
 test('a note is added', async () => {
