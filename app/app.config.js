@@ -28,7 +28,7 @@ module.exports = {
       (name) => `android.permission.${name}`,
     ),
   },
-  web: { output: 'single', favicon: './assets/icon.png' },
+  web: { output: 'single' },
   plugins: [
     'expo-font',
     'expo-localization',

@@ -3,6 +3,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { buildFonts } from './build-fonts.js';
 import { expoEnvironment } from './expo-environment.js';
 import { whenStale } from './when-stale.js';
 
@@ -13,8 +14,17 @@ async function compressAhead(file) {
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
   await writeFile(
     `${file}.br`,
-    await promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    await promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
   );
+}
+
+/** The app waits for its fonts, and would ask for them only once its script has run. */
+async function preloadFonts() {
+  const fonts = (await readdir(join(output, 'assets/dist/fonts'))).map(
+    (name) => `<link rel="preload" as="font" href="/assets/dist/fonts/${name}" crossorigin />`,
+  );
+  const page = join(output, 'index.html');
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${fonts.join('')}</head>`));
 }
 
 /** Keeps all that the build wrote, so that any screen and any export opens offline. It never touches the API. */
@@ -23,7 +33,7 @@ async function writeServiceWorker() {
   const { warnings } = await generateSW({
     globDirectory: output,
     globPatterns: ['**/*'],
-    // By default it would pass over the fonts, which Expo puts under `assets/…node_modules`.
+    // By default it would pass over the libraries' pictures, which Expo puts under `assets/…node_modules`.
     globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: 20_000_000,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
@@ -41,21 +51,23 @@ export function buildWeb() {
   const appFiles = ['src', 'assets', 'public', 'index.ts', 'app.config.js', 'metro.config.js'].map((path) =>
     join('app', path),
   );
-  const inputs = ['package-lock.json', 'scripts/build-web.js', 'domain/src', ...appFiles];
+  const inputs = ['package-lock.json', 'scripts/build-web.js', 'scripts/build-fonts.js', 'domain/src', ...appFiles];
   return whenStale(
     { stamp: join(output, '.built'), inputs, settings: [process.env.BUGSNAG_API_KEY, process.env.BUGSNAG_NOTIFY_URL] },
     async () => {
       console.log('Building the web app. The first time takes a minute or two…');
+      await buildFonts();
       execSync(`npx expo export --platform web --output-dir ../${output}`, {
         cwd: 'app',
         stdio: 'inherit',
         // The built app calls the origin that serves it.
         env: { ...process.env, ...expoEnvironment, API_URL: '' },
       });
+      await preloadFonts();
       await writeServiceWorker();
       const files = await readdir(output, { recursive: true });
       await Promise.all(
-        files.filter((file) => /\.(js|css|html|ttf)$/.test(file)).map((file) => compressAhead(join(output, file))),
+        files.filter((file) => /\.(js|css|html)$/.test(file)).map((file) => compressAhead(join(output, file))),
       );
     },
   );

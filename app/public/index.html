@@ -10,8 +10,25 @@
     <meta name="theme-color" content="#f2f2f7" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#000000" media="(prefers-color-scheme: dark)" />
     <link rel="manifest" href="/manifest.json" />
+    <link rel="icon" href="/icon-48.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
+      /* The web's Inter has only Latin letters. Other scripts would else be drawn in the browser's default serif. */
+      @font-face {
+        font-family: Inter_400Regular;
+        src: local('Roboto'), local('Helvetica Neue'), local('Segoe UI'), local('Liberation Sans');
+        unicode-range: U+100-10FFFF;
+      }
+      @font-face {
+        font-family: Inter_600SemiBold;
+        src: local('Roboto Bold'), local('Helvetica Neue Bold'), local('Segoe UI Bold'), local('Liberation Sans Bold');
+        unicode-range: U+100-10FFFF;
+      }
+      @font-face {
+        font-family: Inter_700Bold;
+        src: local('Roboto Bold'), local('Helvetica Neue Bold'), local('Segoe UI Bold'), local('Liberation Sans Bold');
+        unicode-range: U+100-10FFFF;
+      }
       html,
       body,
       #root {
