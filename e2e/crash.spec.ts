@@ -60,7 +60,7 @@ test('a report carries the two ids and no text, and is sent once', async ({ owne
     { ...ids, unhandled: true },
   ]);
   expect(events[0].exceptions[0].errorClass).toBe('TypeError');
-  expect(events[0].exceptions[0].stacktrace[0].file).toContain('/index-');
+  expect(events[0].exceptions[0].stacktrace[0].file).toContain('/screens-');
   expect(JSON.stringify(events)).not.toMatch(/Ahmet|1250\.50|Yıldız|example\.com|breadcrumbs/);
   expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('bugsnag');
 });

@@ -12,7 +12,7 @@ import { useIsWide, useTheme } from '@/hooks/useTheme';
 import { CrashBoundary } from '@/screens/crash';
 import { hasTabs, reachableScreens } from './reachable';
 import { tabs, type ScreenName } from './routes';
-import { screens } from './screens';
+import { ScreenByName } from './ScreenByName';
 import { TabBar } from './TabBar';
 import { useLinks } from './useLinks';
 
@@ -30,7 +30,7 @@ function ScreenStack({ first }: { first: ScreenName }): ReactElement {
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
     >
       {reachableScreens(useContext(MeContext)).map((name) => (
-        <Stack.Screen key={name} name={name} component={screens[name] as ComponentType} />
+        <Stack.Screen key={name} name={name} component={ScreenByName as ComponentType} />
       ))}
     </Stack.Navigator>
   );

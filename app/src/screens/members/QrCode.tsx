@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 import { encode } from 'uqr';
+import { radius } from '@/constants/theme';
+import { Squares } from './Squares';
 
 const side = 208;
 
@@ -10,11 +11,10 @@ export function QrCode({ text, label }: { text: string; label: string }): ReactE
   const { size, data } = useMemo(() => encode(text, { border: 4, ecc: 'M' }), [text]);
   const squares = data.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : ''))).join('');
   return (
-    <View accessible role="img" aria-label={label} style={{ alignSelf: 'center' }}>
-      <Svg width={side} height={side} viewBox={`0 0 ${size} ${size}`}>
-        <Rect width={size} height={size} rx={2} fill="white" />
-        <Path d={squares} fill="black" />
-      </Svg>
+    <View accessible role="img" aria-label={label} style={styles.paper}>
+      <Squares side={side} count={size} path={squares} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ paper: { alignSelf: 'center', borderRadius: radius.m, backgroundColor: 'white' } });

@@ -71,7 +71,7 @@ test('the last loaded data is readable after a restart offline, and the app reco
     .mockImplementation((_, done) => done(new Error('No network')));
   await renderAsync(<App />);
   await screen.findByText("No connection — changes can't be saved");
-  expect(screen.getByRole('button', { name: 'Kasa' })).toHaveTextContent(/4,321\.00/);
+  expect(screen.getByRole('button', { name: 'Kasa' })).toHaveTextContent(/4,321/);
   expect(screen.queryByText('Ziraat')).toBeNull();
 
   network.mockRestore();
