@@ -79,5 +79,8 @@ begin
   end if;
   return null;
 end $$;
-create trigger book_assignment after insert or update or delete on assignments for each row
+create trigger book_assignment after update or delete on assignments for each row
   execute function private.book_assignment();
+-- New jobs come by the thousand, and need only their dates checked.
+create trigger book_assignments after insert on assignments referencing new table as new_rows
+  for each statement execute function private.guard_dates();

@@ -22,7 +22,7 @@ function insertJobs(db: Queries, { jobs, ...place }: NewJobs): Promise<{ id: str
   const insert = db.all<{ id: string }>(sql`
     insert into assignments (contractor_id, taken_project_id, date, work_item_id, description, agreed_amount,
                              quantity, unit, unit_price, retention_percent, status)
-    select ${place.contractor_id}, ${place.taken_project_id ?? null}, coalesce(${place.date ?? null}, today()),
+    select ${place.contractor_id}, ${place.taken_project_id ?? null}, coalesce(${place.date ?? null}, (select today())),
            work_item_id, description, agreed_amount, quantity, unit, unit_price, coalesce(retention_percent, 0),
            coalesce(status, 'assigned')
     from json_populate_recordset(null::assignments, ${JSON.stringify(jobs)})
