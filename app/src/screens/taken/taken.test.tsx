@@ -19,7 +19,7 @@ test("a client's project takes a work item and an offer letter", async () => {
   await press('Offer letter');
   await press('New offer letter');
   await press('Issue letter');
-  expect(await screen.findByText(`${owner.today.slice(0, 4)}-001 · ₺2,500.00`)).toBeOnTheScreen();
+  expect(await screen.findByText(`${owner.today.slice(0, 4)}-001 · ₺2,500`)).toBeOnTheScreen();
 });
 
 test('the project list shows what was collected', async () => {
