@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { inkOn, radius, size, space, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -41,7 +41,7 @@ export function Button({
       style={[styles.button, isSolid && styles.tall, { backgroundColor }, style]}
     >
       {busy ? (
-        <ActivityIndicator size={18} color={shades[isSolid ? 'tint' : 'text']} />
+        <Spinner aria-hidden color={shades[isSolid ? 'tint' : 'text']} />
       ) : (
         icon && <Icon name={icon} size={18} color={color} />
       )}

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { space } from '@/constants/theme';
 import type { Loadable } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
@@ -8,6 +7,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
+import { Spinner } from './Spinner';
 
 /** What stands in for data that is not there, or warns that the data on screen could not be refreshed. */
 export function LoadState({ query }: { query: Loadable<unknown> }): ReactElement | null {
@@ -30,7 +30,7 @@ export function LoadState({ query }: { query: Loadable<unknown> }): ReactElement
     const message = error.code === 'no_answer' || error.code === 'timeout' ? t('common.notLoaded') : problem(error);
     return <EmptyState icon="alert-circle-outline" tone="red" message={message} action={retry} />;
   }
-  return <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} />;
+  return <Spinner style={styles.spinner} />;
 }
 
 /** Draws its children once the data is there, and the loading, offline or error state until then. */

@@ -10,11 +10,15 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   children?: ReactNode;
 }
 
+// On the web a press would show only after 50 ms, and a quick tap not at all.
+const showsAtOnce = { delayPressIn: 0 };
+
 /** The light base of every control: it has a role, shows that it was pressed, and works by keyboard. */
 export function Touchable({ role = 'button', style, onPress, isTabStop = true, ...props }: Props): ReactElement {
   return (
     <Pressable
       role={role}
+      {...showsAtOnce}
       {...props}
       {...keyProps({ role, onPress, isTabStop, disabled: props.disabled })}
       onPress={() => onPress?.()}

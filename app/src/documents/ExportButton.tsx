@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { IconButton } from '@/components/Button';
 import { IconTile } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
-import { size, space } from '@/constants/theme';
+import { Spinner } from '@/components/Spinner';
+import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { afterDismissal } from '@/services/overlays';
 import { joinFacts } from '@/utils/join-facts';
@@ -47,9 +47,7 @@ export function ExportButton({ build, caption }: Props): ReactElement | null {
     <>
       <View>
         <IconButton tone="orange" icon="share-outline" label={t('documents.export')} onPress={open} />
-        {busyWith && (
-          <ActivityIndicator aria-label={t('common.loading')} size={size.touch} style={StyleSheet.absoluteFill} />
-        )}
+        {busyWith && <Spinner size="large" style={StyleSheet.absoluteFill} />}
       </View>
       {isOpen && (
         <Sheet list title={joinFacts(t('documents.export'), caption)} onClose={() => setIsOpen(false)}>

@@ -1,8 +1,8 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gradient } from '@/components/Gradient';
 import { radius, size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useIsWide, useTheme } from '@/hooks/useTheme';
@@ -38,12 +38,7 @@ export function Header({ title, actions, maxWidth }: Props): ReactElement {
           <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
             {title}
           </Text>
-          <LinearGradient
-            colors={[theme.blue.fill, theme.indigo.fill]}
-            start={[0, 0]}
-            end={[1, 0]}
-            style={styles.line}
-          />
+          <Gradient colors={[theme.blue.fill, theme.indigo.fill]} style={styles.line} />
         </Column>
         {actions}
       </Row>

@@ -1,13 +1,11 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
-import { useLocale } from '@/hooks/useLocale';
+import { Spinner } from '@/components/Spinner';
 import { useRefresh } from '@/hooks/useRefresh';
 
 const pullDistance = 80;
 
 /** Wraps the scroll view. The page itself never scrolls, so the browser's own gesture does not work here. */
 export function PullToRefresh({ children }: { top: number; children?: ReactNode }): ReactElement {
-  const { t } = useLocale();
   const { isRefreshing, refresh } = useRefresh();
   const startY = useRef<number>(undefined);
   return (
@@ -21,12 +19,7 @@ export function PullToRefresh({ children }: { top: number; children?: ReactNode 
       }}
     >
       {children}
-      {isRefreshing && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          style={{ position: 'absolute', alignSelf: 'center', top: 8 }}
-        />
-      )}
+      {isRefreshing && <Spinner style={{ position: 'absolute', alignSelf: 'center', top: 8 }} />}
     </div>
   );
 }

@@ -34,7 +34,8 @@ export function ScreenList<Row extends { id: string }>(props: Props<Row>): React
   return (
     <FlatList
       initialNumToRender={10}
-      windowSize={5}
+      maxToRenderPerBatch={4}
+      windowSize={4}
       {...useScreenScrolling()}
       {...listProps}
       data={rows}

@@ -19,7 +19,7 @@ const tiles = { cash: { name: 'wallet', tone: 'green' }, bank: { name: 'business
 export function AccountsScreen(): ReactElement {
   const { t, money } = useLocale().brief;
   const { open, canOpen } = useNavigate();
-  const { accounts, ...query } = useAccounts();
+  const { accounts, query } = useAccounts();
   const [isAdding, setIsAdding] = useState(false);
   const add = useCan(accountRoutes.create.access) && { label: t('cash.addAccount'), onPress: () => setIsAdding(true) };
 

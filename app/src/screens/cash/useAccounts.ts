@@ -8,9 +8,9 @@ import { userStorage } from '@/services/session';
 const lastUsedKey = 'last-account';
 
 /** Every cash account, in the user's alphabet. */
-export function useAccounts(): Loadable<CashAccount[]> & { accounts: CashAccount[] } {
+export function useAccounts(): { query: Loadable<CashAccount[]>; accounts: CashAccount[] } {
   const query = useAll(call(accountRoutes.list));
-  return { ...query, accounts: useSearch(query.data, nameOf).found };
+  return { query, accounts: useSearch(query.data, nameOf).found };
 }
 
 export const rememberAccount = (id: string): void => void userStorage.setItem(lastUsedKey, id);

@@ -91,6 +91,7 @@ export function GivenProjectsScreen(): ReactElement {
       footer={canAssign && <Button icon="add" label={t('given.assign')} onPress={assign} />}
     >
       <ScreenList
+        initialNumToRender={4}
         query={projects}
         rows={projects.data}
         header={header}

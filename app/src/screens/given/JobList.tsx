@@ -27,6 +27,7 @@ export function JobList({ contractorId, projectId, header }: Props): ReactElemen
   return (
     <>
       <ScreenList
+        initialNumToRender={4}
         query={jobs}
         rows={jobs.data}
         header={header}

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Blocks, Screen, ScreenScroll } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { LoadState } from '@/components/Loaded';
+import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
 import { useAll, useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
@@ -47,7 +48,8 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
 
   const isWide = useIsWide();
   const home = query.data;
-  const work = home?.timesheet_chart && home.latest_entries && (
+  const isDrawn = useAfterFirstDraw();
+  const work = (isWide || isDrawn) && home?.timesheet_chart && home.latest_entries && (
     <Blocks>
       <DaysChart days={home.timesheet_chart} />
       <LatestEntries entries={home.latest_entries} />

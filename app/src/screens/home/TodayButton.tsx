@@ -1,8 +1,8 @@
 import type { Home } from '@timesheet/domain/home/contract';
 import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Gradient } from '@/components/Gradient';
 import { Icon } from '@/components/Icon';
 import { Column } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
@@ -23,7 +23,7 @@ export function TodayButton({ progress }: { progress?: Home['crew_today'] }): Re
   const isDone = !!progress?.people && progress.entered === progress.people;
   return (
     <Touchable onPress={() => open('Crew', { date: today })}>
-      <LinearGradient colors={[theme.blue.solid, theme.indigo.solid]} start={[0, 0]} end={[1, 0]} style={styles.button}>
+      <Gradient colors={[theme.blue.solid, theme.indigo.solid]} style={styles.button}>
         <Column grow gap="none">
           <Text variant="heading" color="onSolid">
             {t(canMark ? 'home.enterToday' : 'home.seeToday')}
@@ -35,7 +35,7 @@ export function TodayButton({ progress }: { progress?: Home['crew_today'] }): Re
           )}
         </Column>
         <Icon name={isDone ? 'checkmark-circle' : 'arrow-forward-circle'} size={32} color="onSolid" />
-      </LinearGradient>
+      </Gradient>
     </Touchable>
   );
 }

@@ -62,6 +62,7 @@ export function PayDayScreen({ route, navigation }: ScreenProps<'PayDay'>): Reac
       footer={<PayFooter payDay={payDay} onPay={review} />}
     >
       <ScreenList
+        initialNumToRender={5}
         query={payDay.query}
         rows={found}
         renderRow={(line) => (

@@ -4,7 +4,6 @@ import { historyRoutes } from '@timesheet/domain/history/contract';
 import { signOf, sum } from '@timesheet/domain/money/decimal';
 import { groupIban } from '@timesheet/domain/staff/iban';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import { Button, IconButton } from '@/components/Button';
 import { Card, RowsCard } from '@/components/Card';
 import { Facts } from '@/components/Facts';
@@ -14,6 +13,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import type { Format } from '@/documents/document';
 import { useExport } from '@/documents/useExport';
@@ -116,10 +116,7 @@ export function PayRunScreen({ route, navigation }: ScreenProps<'PayRun'>): Reac
   );
 
   return (
-    <Screen
-      title={t('payDay.title')}
-      actions={exporter.busyWith && <ActivityIndicator aria-label={t('common.loading')} />}
-    >
+    <Screen title={t('payDay.title')} actions={exporter.busyWith && <Spinner />}>
       <ScreenList
         {...{ query, header }}
         rows={payments}

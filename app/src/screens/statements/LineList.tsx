@@ -41,6 +41,8 @@ export function LineList({ subject, lines, isWhole = false, header, empty, rende
   return (
     <>
       <ScreenList
+        // The cards above them leave room for few on a phone.
+        initialNumToRender={5}
         query={lines}
         rows={lines.data}
         header={header}

@@ -154,5 +154,13 @@ export function CrewForm({ date, isHeldBack, onDate }: Props): ReactElement {
 
 /** Its window is small, because Everyone draws each mounted row again. */
 function CrewList(props: ComponentPropsWithRef<typeof FlatList<CrewListRow>>): ReactElement {
-  return <FlatList initialNumToRender={rowsInView} windowSize={3} {...useScreenScrolling()} {...props} />;
+  return (
+    <FlatList
+      initialNumToRender={rowsInView}
+      maxToRenderPerBatch={3}
+      windowSize={3}
+      {...useScreenScrolling()}
+      {...props}
+    />
+  );
 }

@@ -36,7 +36,7 @@ export function useSite(date: Day): string | null {
   const chosenId = useDrafts(({ drafts }) => (drafts[`crew/${date}`] ?? { projectId: drafts.site ?? null }).projectId);
   const projects = useAll(call(projectRoutes.list));
   // A project that was deleted since it was chosen is let go. One that was just added may not be listed yet.
-  return projects.data?.every(({ id }) => id !== chosenId) && !projects.isLoading ? null : chosenId;
+  return chosenId && projects.data?.every(({ id }) => id !== chosenId) && !projects.isLoading ? null : chosenId;
 }
 
 export function setSite(date: Day, projectId: string | null): void {

@@ -9,19 +9,31 @@ import type { DayColumn } from './grid-layout';
 interface Props {
   row: MonthRow;
   columns: DayColumn[];
+  /** The columns to draw, from `first` up to before `end`. */
+  first: number;
+  end: number;
   width: number;
   onOpen(staffId: string, date: Day): void;
 }
 
 /** One person's days. A cell is a single text node, the cheapest thing that can be pressed. */
-export const DayCells = memo(function DayCells({ row, columns, width, onOpen }: Props): ReactElement {
+export const DayCells = memo(function DayCells({ row, columns, first, end, width, onOpen }: Props): ReactElement {
   const locale = useLocale();
   const styles = useCellStyles();
-  const past = columns.filter(({ isFuture }) => !isFuture);
+  const drawn = columns.slice(first, end).filter(({ isFuture }) => !isFuture);
   return (
-    <View style={[styles.row, { width: width * columns.length, paddingRight: width * (columns.length - past.length) }]}>
-      {past.map(({ date, label }, index) => {
-        const face = faceOf(row.marks[index] ?? '', locale);
+    <View
+      style={[
+        styles.row,
+        {
+          width: width * columns.length,
+          paddingLeft: width * first,
+          paddingRight: width * Math.max(columns.length - first - drawn.length, 0),
+        },
+      ]}
+    >
+      {drawn.map(({ date, label }, index) => {
+        const face = faceOf(row.marks[first + index] ?? '', locale);
         return (
           <Text
             key={date}

@@ -4,6 +4,7 @@ import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { Text } from '@/components/Text';
 import { radius, space } from '@/constants/theme';
+import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
@@ -44,11 +45,13 @@ function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: LayoutRec
   const first = Math.max((topRow ?? 0) - spare, 0);
   const drawn = rows.slice(first, (topRow ?? 0) + Math.ceil(frame.height / rowHeight) + spare);
 
-  function showToday(): void {
-    const x =
-      (columns.findIndex(({ date }) => date === today) + 1) * widths.cell - (frame.width - widths.name - widths.totals);
-    cells.current?.scrollTo({ x: Math.max(x, 0), animated: false });
-  }
+  // It opens with today at the right edge, and the days out of sight follow the first picture.
+  const room = frame.width - widths.name - widths.totals;
+  const x = Math.max((columns.findIndex(({ date }) => date === today) + 1) * widths.cell - room, 0);
+  const days = useAfterFirstDraw()
+    ? { first: 0, end: columns.length }
+    : { first: Math.floor(x / widths.cell), end: Math.ceil((x + room) / widths.cell) };
+  const showToday = (): void => cells.current?.scrollTo({ x, animated: false });
 
   return (
     <>
@@ -96,7 +99,7 @@ function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: LayoutRec
           >
             <View>
               {drawn.map((row) => (
-                <DayCells key={row.id} row={row} columns={columns} width={widths.cell} onOpen={onOpen} />
+                <DayCells key={row.id} row={row} columns={columns} {...days} width={widths.cell} onOpen={onOpen} />
               ))}
             </View>
           </ScrollView>
