@@ -4,6 +4,7 @@ import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
+  type InfiniteData,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -105,4 +106,29 @@ export function usePages<Answer extends Page<unknown>>(request: Call<Answer>): P
       if (result.hasNextPage && !result.isError) void result.fetchNextPage({ cancelRefetch: false });
     },
   });
+}
+
+interface LastLoaded {
+  /** What `useApi` last got for this call. */
+  answer<Answer>(request: Call<Answer>): Answer;
+  /** What `usePages` last got, as one page. */
+  list<Answer extends Page<unknown>>(request: Call<Answer>): Answer;
+}
+
+/** For an export without a connection. Both throw unless the whole answer is on this device. */
+export function useLastLoaded(): LastLoaded {
+  const client = useQueryClient();
+  function read<Data>(key: QueryKey): Data {
+    const state = client.getQueryState<Data>(key);
+    if (!state?.data || (state.error && ApiError.from(state.error).isGone)) throw new ApiError('no_answer');
+    return state.data;
+  }
+  return {
+    answer: (request) => read(keyOf('one', request)),
+    list<Answer extends Page<unknown>>(request: Call<Answer>): Answer {
+      const { pages } = read<InfiniteData<Answer>>(keyOf('pages', request));
+      if (!pages[0] || pages.at(-1)?.next_cursor) throw new ApiError('no_answer');
+      return { ...pages[0], items: pages.flatMap((page) => page.items), next_cursor: null };
+    },
+  };
 }

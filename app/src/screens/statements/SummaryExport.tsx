@@ -1,9 +1,12 @@
+import type { Statement } from '@timesheet/domain/statements/contract';
 import { addsUp } from '@timesheet/domain/statements/rules';
 import type { ReactElement } from 'react';
 import type { Document, Format, Table } from '@/documents/document';
 import { ExportButton } from '@/documents/ExportButton';
+import { useLastLoaded } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
+import { useOnline } from '@/hooks/useOnline';
 import { sendForAllPages } from '@/services/api';
 import { wordPeriod } from '@/utils/periods';
 import { statementDocument } from './statement-document';
@@ -20,14 +23,23 @@ interface Props {
 export function SummaryExport({ summary, appendix }: Props): ReactElement {
   const locale = useLocale();
   const { company } = useMe();
+  const isOnline = useOnline();
+  const lastLoaded = useLastLoaded();
   const { subject, period } = summary;
+  const filters = filtersOf(summary);
+
+  async function readStatement(): Promise<Statement> {
+    if (isOnline) return sendForAllPages(statementCall(subject, { ...period, ...filters }));
+    const shown = lastLoaded.list(statementCall(subject, { order: 'newest', ...period, ...filters }));
+    return { ...shown, items: [...shown.items].reverse() };
+  }
 
   async function build(format: Format): Promise<Document> {
-    const filters = filtersOf(summary);
-    const statement = await sendForAllPages(statementCall(subject, { ...period, ...filters }));
+    const statement = await readStatement();
     // Pages are read one after another, and a save between two of them would put wrong figures on paper.
     if (!filters && !addsUp(statement)) throw new Error('The statement changed while it was read');
     const document = statementDocument(locale, summary, statement, format, company.name);
+    if (!isOnline) return { ...document, opening: locale.t('documents.offline') };
     return { ...document, tables: [...document.tables, ...((await appendix?.()) ?? [])] };
   }
   return <ExportButton build={build} caption={wordPeriod(locale, period)} />;

@@ -4,7 +4,9 @@ import type { Project } from '@timesheet/domain/taken/contract';
 import type { ReactElement } from 'react';
 import type { Document } from '@/documents/document';
 import { ExportButton } from '@/documents/ExportButton';
+import { useLastLoaded } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
+import { useOnline } from '@/hooks/useOnline';
 import { call, send } from '@/services/api';
 import { ApiError } from '@/services/api-error';
 import { joinFacts } from '@/utils/join-facts';
@@ -14,9 +16,12 @@ import { costRows } from './cost-rows';
 export function CostsExport({ project }: { project: Project }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
+  const isOnline = useOnline();
+  const lastLoaded = useLastLoaded();
 
   async function build(): Promise<Document> {
-    const [costs] = (await send(call(costRoutes.list, { query: { project_id: project.id } }))).items;
+    const request = call(costRoutes.list, { query: { project_id: project.id } });
+    const [costs] = (isOnline ? await send(request) : lastLoaded.answer(request)).items;
     if (!costs) throw new ApiError('not_found');
     const all = costRows(locale, costs);
     // Categories stand in for their total, so that the column adds up to the margin.
@@ -26,6 +31,7 @@ export function CostsExport({ project }: { project: Project }): ReactElement {
     return {
       title: t('costs.title'),
       subject: project.name,
+      opening: isOnline ? undefined : t('documents.offline'),
       facts: [
         { label: t('taken.client'), value: project.client_name },
         { label: t('taken.collected'), value: project.collected, type: 'money' },
