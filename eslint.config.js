@@ -90,5 +90,9 @@ export default defineConfig(
   appImports('**', onlyFaces([])),
   appImports('navigation/**', onlyFaces(['crash'])),
   appImports('navigation/screens.ts', onlyFaces(screenFolders.map((folder) => `${folder}/screens`))),
+  appImports(
+    'navigation/ScreenByName.web.tsx',
+    onlyFaces(['auth/screens', 'home/screens', 'more/screens', 'timesheet/crew/CrewScreen']),
+  ),
   screenFolders.flatMap(screenFolderImports),
 );

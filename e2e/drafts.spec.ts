@@ -73,3 +73,15 @@ test('after a lost reply the next date saves, and the first is found to be saved
   await expect(app.text('1 written, 0 skipped.')).toBeVisible();
   expect(await savedEntries(owner)).toHaveLength(2);
 });
+
+test('signing out names a draft first, and then leaves nothing of it', async ({ app, owner, page }) => {
+  await addCrew(owner, 'Ali');
+  await app.open(owner, '/timesheet?date=2024-03-01');
+  await new Crew(app).tick('Everyone');
+  await page.goto('/settings');
+  await app.press(/^Sign out/);
+  await expect(app.text('will be lost: 1 Mar 2024.')).toBeVisible();
+  await app.press('Sign out');
+  await expect(app.field('Password')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Ali');
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  QueryClient,
   skipToken,
   useInfiniteQuery,
   useQuery,
@@ -76,9 +77,18 @@ function useQueryOptions(queryKey: QueryKey): QueryOptions {
   };
 }
 
+/** A record's page opens at once from its row in the list that led to it. */
+function listedRow(client: QueryClient, request: MaybeCall<unknown>): unknown {
+  if (!request || !request.route.path.endsWith('/:id')) return undefined;
+  const list = { route: { ...request.route, path: request.route.path.slice(0, -'/:id'.length) } };
+  return client.getQueryData<{ id: string }[]>(keyOf('all', list))?.find(({ id }) => id === request.id);
+}
+
 export function useApi<Answer>(request: MaybeCall<Answer>): Loadable<Answer> {
   const queryFn = request ? () => together(send(request)) : skipToken;
-  return loadable<Answer>(useQuery({ queryFn, ...useQueryOptions(keyOf('one', request)) }));
+  const client = useQueryClient();
+  const placeholderData = (() => listedRow(client, request)) as () => undefined;
+  return loadable<Answer>(useQuery({ queryFn, placeholderData, ...useQueryOptions(keyOf('one', request)) }));
 }
 
 /** Every row of a list that is searched and sorted on the device: people, accounts, projects. */

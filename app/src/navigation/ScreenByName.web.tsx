@@ -1,4 +1,3 @@
-/* eslint-disable no-restricted-imports -- The part of screens.ts that comes with the first page. */
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { PendingScreen } from '@/components/layout/PendingScreen';

@@ -2,8 +2,7 @@ import type { NavigationContainerProps } from '@react-navigation/native';
 import type { Me } from '@timesheet/domain/members/contract';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useLocale } from '@/hooks/useLocale';
-import { signOut } from '@/services/api';
-import { confirm } from '@/services/overlays';
+import { useSignOut } from '@/hooks/useSignOut';
 import { useSession } from '@/services/session';
 import { dropInvitation, receiveLink, useArrival } from './arrival';
 import { onLink } from './link-events';
@@ -13,13 +12,13 @@ import { places } from './routes';
 function useInvitationWhileSignedIn(me: Me | null): void {
   const { t } = useLocale();
   const invitation = useArrival((arrival) => arrival.invitation);
+  const signOutAfter = useSignOut();
   const askToSignOut = useEffectEvent(async () => {
     if (!me) return;
     const message = t('auth.signedInMessage', { email: me.email });
-    if (await confirm({ title: t('auth.signedInTitle'), message, confirmLabel: t('settings.signOut') }))
-      await signOut();
     // The question also closes when the session turns out to have ended, and Join then opens.
-    else if (useSession.getState().me) dropInvitation();
+    if (!(await signOutAfter({ title: t('auth.signedInTitle'), message })) && useSession.getState().me)
+      dropInvitation();
   });
   useEffect(() => void (invitation && askToSignOut()), [invitation]);
 }

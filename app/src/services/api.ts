@@ -1,10 +1,11 @@
-import { pathOf, type AnswerOf, type Page, type Route, type Sent } from '@timesheet/domain/api/route';
 import { limits } from '@timesheet/domain/api/fields';
+import { pathOf, type AnswerOf, type Page, type Route, type Sent } from '@timesheet/domain/api/route';
 import { authRoutes } from '@timesheet/domain/members/contract';
 import { create } from 'axios';
 import { ApiError } from './api-error';
 import { apiUrl } from './api-url';
 import { probeConnection } from './connection';
+import { discardAllDrafts } from './drafts';
 import { forgetSession, rememberMe, useSession } from './session';
 
 /** A request that has not been sent yet. */
@@ -85,6 +86,7 @@ export async function refreshMe(): Promise<void> {
 export async function signOut(): Promise<void> {
   const { token } = useSession.getState();
   const server = apiUrl();
+  await discardAllDrafts();
   await forgetSession();
   // Offline the server cannot be told, but this device no longer has the token.
   await send(call(authRoutes.signOut), { token, server }).catch(() => undefined);

@@ -2,8 +2,8 @@ import type { Money } from '@timesheet/domain/money/decimal';
 import { readTypedNumber, writeTypedNumber, type NumberKind } from '@timesheet/domain/money/typed-number';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { TextInput } from 'react-native-paper';
-import { typeScale } from '@/constants/theme';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { Chip } from '../Chip';
 import { selectOnFocus } from '../keyboard';
@@ -86,10 +86,16 @@ export function NumberInput(props: NumberInputProps): ReactElement {
         error={Boolean(problem ?? error)}
         style={compact && styles.compact}
         // Inside the box, so that nothing below it moves when the field is left.
-        right={understood && <TextInput.Affix text={understood} textStyle={typeScale.caption} />}
+        affix={
+          !!understood && (
+            <Text variant="caption" color="muted" style={styles.understood}>
+              {understood}
+            </Text>
+          )
+        }
       />
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({ compact: { textAlign: 'right' } });
+const styles = StyleSheet.create({ compact: { textAlign: 'right' }, understood: { paddingRight: space.m } });

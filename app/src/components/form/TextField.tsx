@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { size } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { IconButton } from '../Button';
 import { FieldFrame } from './FieldFrame';
@@ -11,7 +9,7 @@ import { useField, type FieldProps } from './useField';
 const kinds = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
-  lines: { multiline: true, contentStyle: { minHeight: 112 } },
+  lines: { multiline: true, style: { minHeight: 112 } },
   /** One line that wraps and grows. Enter still saves. */
   long: { multiline: true, blurOnSubmit: true },
   phone: { inputMode: 'tel' },
@@ -38,20 +36,18 @@ export function TextField<Values extends FieldValues>({
   const [isShown, setIsShown] = useState(false);
   return (
     <FieldFrame {...frame}>
-      <View>
-        <Input
-          {...kinds[kind]}
-          {...(isSecret && { secureTextEntry: !isShown, contentStyle: styles.beforeButton })}
-          ref={inputRef}
-          aria-label={props.label}
-          value={value}
-          onChangeText={onChange}
-          onSubmitEditing={kind === 'lines' ? undefined : props.form.submit}
-          autoFocus={autoFocus}
-          error={frame.error !== undefined}
-        />
-        {isSecret && (
-          <View style={styles.button}>
+      <Input
+        {...kinds[kind]}
+        secureTextEntry={isSecret && !isShown}
+        ref={inputRef}
+        aria-label={props.label}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={kind === 'lines' ? undefined : props.form.submit}
+        autoFocus={autoFocus}
+        error={frame.error !== undefined}
+        affix={
+          isSecret && (
             <IconButton
               look="plain"
               tone="grey"
@@ -59,14 +55,9 @@ export function TextField<Values extends FieldValues>({
               label={t(isShown ? 'auth.hidePassword' : 'auth.showPassword')}
               onPress={() => setIsShown(!isShown)}
             />
-          </View>
-        )}
-      </View>
+          )
+        }
+      />
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  beforeButton: { paddingRight: size.touch },
-  button: { position: 'absolute', top: 2, right: 2 },
-});

@@ -12,8 +12,7 @@ import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useMe } from '@/hooks/useMe';
-import { signOut } from '@/services/api';
-import { confirm } from '@/services/overlays';
+import { useSignOut } from '@/hooks/useSignOut';
 import { usePreferences } from '@/services/preferences';
 import { BooksSheet } from './BooksSheet';
 import { CompanySettings } from './CompanySettings';
@@ -32,14 +31,7 @@ export function SettingsScreen(): ReactElement {
   const [opened, setOpened] = useState<keyof typeof sheets>();
   const OpenedSheet = opened && sheets[opened];
 
-  async function askToSignOut(): Promise<void> {
-    const question = {
-      title: t('settings.signOutTitle'),
-      message: t('settings.signOutMessage'),
-      confirmLabel: t('settings.signOut'),
-    };
-    if (await confirm(question)) await signOut();
-  }
+  const signOutAfter = useSignOut();
 
   return (
     <Screen title={t('more.Settings')}>
@@ -70,7 +62,7 @@ export function SettingsScreen(): ReactElement {
             title={t('settings.signOut')}
             subtitle={email}
             leading={<IconTile name="log-out" tone="red" />}
-            onPress={askToSignOut}
+            onPress={() => signOutAfter({ title: t('settings.signOutTitle'), message: t('settings.signOutMessage') })}
           />
         </RowsCard>
         <Button

@@ -89,7 +89,7 @@ export function PasteSheet<Field extends string, Row>({ target, onClose }: Props
           value={text}
           onChangeText={(next) => refuses(next) || setText(next)}
           error={!!refusal}
-          contentStyle={styles.box}
+          style={styles.box}
         />
       </FieldFrame>
       {list && (
@@ -102,4 +102,4 @@ export function PasteSheet<Field extends string, Row>({ target, onClose }: Props
   );
 }
 
-const styles = StyleSheet.create({ box: { height: 128, paddingTop: 12, paddingBottom: 12 } });
+const styles = StyleSheet.create({ box: { height: 128 } });

@@ -19,6 +19,7 @@ import { useApi } from '@/hooks/useApi';
 import { useClosedBooks } from '@/hooks/useClosedBooks';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
+import { useOnline } from '@/hooks/useOnline';
 import { useProjectOptions } from '@/hooks/useProjects';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useIsWide } from '@/hooks/useTheme';
@@ -36,6 +37,7 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
   const locale = useLocale();
   const { t } = locale;
   const { open, canOpen } = useNavigate();
+  const isOnline = useOnline();
   const isWide = useIsWide();
   const thisMonth = monthOf(useToday());
   const month = monthField.safeParse(route.params?.month).data ?? thisMonth;
@@ -50,8 +52,16 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
   const openCell = useCallback((staffId: string, date: Day) => setCell({ staffId, date }), [setCell]);
 
   async function buildDocument(format: Format): Promise<Document> {
-    const sheet = await send(call(timesheetRoutes.month, { query: { month, project_id } }));
-    return monthDocument(locale, sheet, format, projects.find(({ value }) => value === project_id)?.label);
+    const projectName = projects.find(({ value }) => value === project_id)?.label;
+    if (!isOnline && query.data && format === 'pdf') {
+      return { ...(await monthDocument(locale, query.data, format, projectName)), opening: t('documents.offline') };
+    }
+    return monthDocument(
+      locale,
+      await send(call(timesheetRoutes.month, { query: { month, project_id } })),
+      format,
+      projectName,
+    );
   }
 
   return (

@@ -1,4 +1,5 @@
 import { daysOf, periodOfMonth, weekdayOf } from '@timesheet/domain/calendar/dates';
+import { sortByName } from '@timesheet/domain/text/search';
 import { timesheetRoutes, type Entry } from '@timesheet/domain/timesheet/contract';
 import {
   moneyColumns,
@@ -8,18 +9,16 @@ import {
   type MonthSheet,
 } from '@timesheet/domain/timesheet/month-sheet';
 import { daySymbols, dayValues, type Mark } from '@timesheet/domain/timesheet/rules';
-import { sortByName } from '@timesheet/domain/text/search';
 import type { Cell, Column, Document, Format, Table, ValueType } from '@/documents/document';
 import { wordCell } from '@/documents/wording';
 import { call, sendForAllPages } from '@/services/api';
-import { wordPeriod } from '@/utils/periods';
+import { shortOvertime } from '@/utils/describe-mark';
 import type { Locale } from '@/utils/locale';
+import { wordPeriod } from '@/utils/periods';
 import { daysTable } from './days-table';
 
-function printedMark({ quantity }: Locale, { day_type, overtime_hours, overtime_rate }: Mark): string {
-  const rate = overtime_rate > 1 ? `×${overtime_rate}` : '';
-  return daySymbols[day_type] + (overtime_hours > 0 ? `\n+${quantity(overtime_hours)}${rate}` : '');
-}
+const printedMark = (locale: Locale, mark: Mark): string =>
+  `${daySymbols[mark.day_type]}\n${shortOvertime(locale, mark)}`.trim();
 
 const dayColumns = ({ month }: MonthSheet): Column[] =>
   daysOf(periodOfMonth(month)).map((date, index) => ({
@@ -45,7 +44,7 @@ function gridOf(
     name,
     columns: [{ title: t('staff.name') }, ...days, ...after.map(([column]) => column)],
     rows: sortByName(sheet.items, (row) => row.name, language).map((row) => [
-      row.name,
+      row.active ? row.name : `${row.name} (${t('timesheet.month.left')})`,
       ...row.marks.map(readMark).map((mark) => (mark ? dayCell(mark) : null)),
       ...after.map(([, cellOf]) => cellOf(row, row.id)),
     ]),

@@ -1,0 +1,26 @@
+import { signOut } from '@/services/api';
+import { drafted, useDrafts } from '@/services/drafts';
+import { confirm, type Question } from '@/services/overlays';
+import { useLocale } from './useLocale';
+
+/** Signs out after a question, which names any days that are not saved. Answers whether it did. */
+export function useSignOut(): (question: Pick<Question, 'title' | 'message'>) => Promise<boolean> {
+  const { t, day, month } = useLocale();
+  return async ({ title, message }) => {
+    const { drafts } = useDrafts.getState();
+    const dates = [
+      ...drafted(drafts, 'crew').map((date) => day(date)),
+      ...drafted(drafts, 'paint').map((name) => month(name)),
+    ];
+    const destructive = dates.length > 0;
+    const warning = destructive && t('settings.signOutDrafts', { dates: dates.join(', ') });
+    const isWanted = await confirm({
+      title,
+      message: [warning, message].filter(Boolean).join('\n\n'),
+      confirmLabel: t('settings.signOut'),
+      destructive,
+    });
+    if (isWanted) await signOut();
+    return isWanted;
+  };
+}
