@@ -9,6 +9,7 @@ export const parts = {
   wages: view('staff'),
   adjustments: view('staff'),
   jobs: view('given'),
+  progress: view('given'),
   items: view('taken'),
   notes: view('notes'),
   months: view('timesheet'),

@@ -2,7 +2,14 @@ import { allows, view, type Access } from '@timesheet/domain/access/permissions'
 import type { Page } from '@timesheet/domain/api/route';
 import { addMonths, monthOf, periodOfMonth, type Day, type Period } from '@timesheet/domain/calendar/dates';
 import { accountRoutes, type CashAccount } from '@timesheet/domain/cash/contract';
-import { assignmentRoutes, contractorRoutes, type Assignment, type Contractor } from '@timesheet/domain/given/contract';
+import {
+  assignmentRoutes,
+  contractorRoutes,
+  progressRoutes,
+  type Assignment,
+  type Contractor,
+  type ProgressEntry,
+} from '@timesheet/domain/given/contract';
 import type { Me } from '@timesheet/domain/members/contract';
 import { noteRoutes, type Note } from '@timesheet/domain/notes/contract';
 import {
@@ -48,6 +55,7 @@ export interface Books {
   wages?: Wage[];
   adjustments?: Adjustment[];
   jobs?: Assignment[];
+  progress?: ProgressEntry[];
   items?: WorkItem[];
   notes?: Note[];
   balances?: ClosingBalances;
@@ -79,18 +87,20 @@ async function readRecords(reading: Reading): Promise<Books> {
   const all = async <Row>(list: Call<Page<Row>>, access: Access = list.route.access): Promise<Row[] | undefined> =>
     allows(me, access) ? (await sendForAllPages(list)).items : undefined;
 
-  const [people, accounts, contractors, projects, clients, wages, adjustments, jobs, items, notes] = await Promise.all([
-    all(call(staffRoutes.list)),
-    all(call(accountRoutes.list)),
-    all(call(contractorRoutes.list)),
-    all(call(projectRoutes.list), view('taken')),
-    all(call(clientRoutes.list)),
-    all(call(wageRoutes.list)),
-    all(call(adjustmentRoutes.list, { query: period })),
-    all(call(assignmentRoutes.list)),
-    all(call(workItemRoutes.list), parts.items),
-    all(call(noteRoutes.list)),
-  ]);
+  const [people, accounts, contractors, projects, clients, wages, adjustments, jobs, progress, items, notes] =
+    await Promise.all([
+      all(call(staffRoutes.list)),
+      all(call(accountRoutes.list)),
+      all(call(contractorRoutes.list)),
+      all(call(projectRoutes.list), view('taken')),
+      all(call(clientRoutes.list)),
+      all(call(wageRoutes.list)),
+      all(call(adjustmentRoutes.list, { query: period })),
+      all(call(assignmentRoutes.list)),
+      all(call(progressRoutes.list, { query: period })),
+      all(call(workItemRoutes.list), parts.items),
+      all(call(noteRoutes.list)),
+    ]);
 
   async function readMonth(days: Period): Promise<Books['months']> {
     const { items: entries } = await sendForAllPages(call(timesheetRoutes.list, { query: days }));
@@ -127,6 +137,7 @@ async function readRecords(reading: Reading): Promise<Books> {
     wages,
     adjustments,
     jobs,
+    progress,
     items,
     notes,
     months,

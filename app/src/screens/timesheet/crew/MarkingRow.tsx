@@ -81,7 +81,7 @@ export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: P
       {showsOvertime && (
         <View style={styles.extra}>
           <Text variant="small" color="muted" style={styles.label}>
-            {t('marks.overtime')}
+            {t('timesheet.crew.addOvertimeShort')}
           </Text>
           <View style={styles.control}>
             <OvertimeControl value={mark} onChange={setOvertime} />
