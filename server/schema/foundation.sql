@@ -5,20 +5,6 @@ create or replace function clock() returns timestamptz language sql stable retur
 create or replace function new_id() returns uuid language sql
 return overlay(gen_random_uuid()::text placing to_hex(date_part('epoch', now())::bigint) from 1)::uuid;
 
--- Search ignores case and accents, and takes İ I ı i as one letter. The letters are spelt out, because `lower` knows
--- only A to Z in a database without a locale.
-create function fold_text(value text) returns text language plpgsql immutable as $$
-begin
-  if octet_length(value) > length(value) then
-    value := replace(regexp_replace(normalize(value, nfd), '[\u0300-\u036f]', '', 'g'), 'ı', 'i');
-  end if;
-  if octet_length(value) > length(value) then
-    value := translate(value, 'ςÆÐØÞĐĦŁŒƏΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩАБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯЄІЈҒҚҢҮҺӘӨ',
-                              'σæðøþđħłœəαβγδεζηθικλμνξοπρστυφχψωабвгдежзиклмнопрстуфхцчшщъыьэюяєіјғқңүһәө');
-  end if;
-  return lower(replace(value, 'I', 'i'));
-end $$;
-
 -- Ends the request with one of the API's error codes. `params` reaches the member, so it never holds hidden money.
 create function refuse(code text, field text default null, params jsonb default null) returns void
 language plpgsql as $$

@@ -2,6 +2,7 @@ import { absolute, type Money } from '@timesheet/domain/money/decimal';
 import { readTypedNumber } from '@timesheet/domain/money/typed-number';
 import { languages } from '@timesheet/domain/text/language';
 import sql, { join, type Sql } from 'sql-template-tag';
+import { hasWords } from '../db/search';
 
 /** Every amount that the text could mean, in either language and without its sign. */
 const amountsIn = (text: string): Money[] =>
@@ -12,19 +13,15 @@ const amountsIn = (text: string): Money[] =>
 
 const isAmount = (text: string): Sql => sql`abs(amount) = any (${amountsIn(text)}::numeric[])`;
 
-function hasWords(words: string[]): Sql {
-  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql`fold_text(concat_ws(' ', description, facts ->> 'party_name', facts ->> 'job'))
-             like all (array(select fold_text(unnest(${patterns}::text[]))))`;
-}
+const lineText = sql`concat_ws(' ', description, facts ->> 'party_name', facts ->> 'job')`;
 
 /** A line that has each word in its text or as its amount. An amount may also have spaces in it: `1 250 TL`. */
 export function matchesSearch(search: string): Sql {
-  const words = search.split(/\s+/);
+  const words = [...new Set(search.split(/\s+/))];
   const numbers = words.filter((word) => amountsIn(word).length > 0);
   const each = [
-    ...numbers.map((number) => sql`(${isAmount(number)} or ${hasWords([number])})`),
-    hasWords(words.filter((word) => !numbers.includes(word))),
+    ...numbers.map((number) => sql`(${isAmount(number)} or ${hasWords(lineText, number)})`),
+    hasWords(lineText, words.filter((word) => !numbers.includes(word)).join(' ')),
   ];
   return sql`(${isAmount(search)} or ${join(each, ' and ')})`;
 }
