@@ -65,7 +65,10 @@ async function saveInBulk(scene, size, step) {
   await pay('for a job each', (index) => forJob(jobs[index]));
   await pay('collections', () => ({ kind: 'collection', direction: 'in', ref_id: project.id }));
   await pay('expenses', () => ({ kind: 'other_expense', project_id: project.id, description: words }));
-  await pay('to one person', () => ({ kind: 'staff_payment', ref_id: person.id }));
+  const onePerson = await pay('a pay day of one', () => ({ kind: 'staff_payment', ref_id: person.id }), {
+    up_to: today,
+  });
+  await step('GET /pay-runs/:id/slips, of one', () => owner.get(`/pay-runs/${onePerson.pay_run_id}/slips`));
   const everyone = await pay('a pay day of everyone', (index) => ({ kind: 'staff_payment', ref_id: crew[index].id }), {
     up_to: today,
   });

@@ -86,3 +86,27 @@ test('a payment dated before its period still gives a slip that adds up', async 
     { brought_forward: '1000.00', amount: '500.00', left: '2500.00' },
   ]);
 });
+
+test('someone who is paid twice in a run gets one slip, with the first payment among its lines', async () => {
+  const owner = await server.signUp();
+  const [person, account] = [await owner.addStaff(), await owner.addAccount()];
+  await owner.mark(person);
+  const payment = {
+    cash_account_id: account.id,
+    kind: 'staff_payment',
+    direction: 'out',
+    ref_id: person.id,
+    date: owner.today,
+  };
+  const movements = ['100', '300'].map((amount) => ({ ...payment, amount }));
+  const { pay_run_id } = await owner.post('/cash-movements/bulk', { movements, up_to: owner.today });
+
+  expect((await owner.get(`/pay-runs/${pay_run_id}/slips`)).items).toMatchObject([
+    {
+      brought_forward: '0.00',
+      lines: [{ amount: '1000.00' }, { amount: '-100.00' }],
+      amount: '300.00',
+      left: '600.00',
+    },
+  ]);
+});
