@@ -17,8 +17,7 @@ create trigger date_account before insert on cash_accounts for each row when (ne
 
 call private.protect('account_totals', $$(select can_view('cash'))$$);
 grant select on account_totals to timesheet_runtime;
-create trigger open_totals after insert on cash_accounts for each row
-  execute function private.open_totals('account_totals', 'cash_account_id');
+call private.keep_totals('cash_accounts', 'account_totals', 'cash_account_id');
 
 -- A payment is its movement: there is no second row to keep in step.
 call private.protect('cash_movements', $$(select can_view('cash'))$$,
@@ -113,12 +112,11 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform case when tg_op = 'INSERT' or old.active then refuse('account_not_empty', 'active')
                else refuse('account_closed', 'opening_balance', jsonb_build_object('name', new.name)) end
-  from account_totals
-  where company_id = new.company_id and cash_account_id = new.id
-    and account_balance(new.opening_balance, money_in, money_out, counted) <> 0;
+  -- A new account has no totals yet.
+  where coalesce((select account_balance(new.opening_balance, money_in, money_out, counted) from account_totals
+                  where company_id = new.company_id and cash_account_id = new.id), new.opening_balance) <> 0;
   return null;
 end $$;
--- Triggers run in the order of their names, and this one reads what `open_totals` adds.
 create trigger stay_empty after insert or update on cash_accounts for each row when (not new.active)
   execute function private.guard_closing();
 

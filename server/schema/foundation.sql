@@ -37,10 +37,16 @@ begin
   $triggers$, target, handler);
 end $$;
 
--- Gives each new row its zeroed totals. Arguments: the totals table and its key column.
 create function private.open_totals() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  execute format('insert into %I (company_id, %I) values ($1, $2)', tg_argv[0], tg_argv[1]) using new.company_id, new.id;
+  execute format('insert into %I (company_id, %I) select company_id, id from new_rows', tg_argv[0], tg_argv[1]);
   return null;
+end $$;
+
+-- Gives each new row its zeroed row in `totals`, whose `key` points at it.
+create procedure private.keep_totals(target regclass, totals text, key text) language plpgsql as $$
+begin
+  execute format('create trigger open_totals after insert on %s referencing new table as new_rows
+                  for each statement execute function private.open_totals(%L, %L)', target, totals, key);
 end $$;

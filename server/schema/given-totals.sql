@@ -3,8 +3,7 @@ call private.protect('given_totals', $$(select can_view('given'))$$);
 call private.protect('job_totals', $$(select can_view('given'))$$);
 call private.protect('given_item_totals', $$(select can_view('given'))$$);
 grant select on contractor_totals, given_totals, job_totals, given_item_totals to timesheet_runtime;
-create trigger open_totals after insert on contractors for each row
-  execute function private.open_totals('contractor_totals', 'contractor_id');
+call private.keep_totals('contractors', 'contractor_totals', 'contractor_id');
 
 -- Shares contractors' money out over their jobs, as it stood at the end of `day`. Answers a row for each job, and one
 -- with no job for what was paid for a project as a whole, or on account.

@@ -5,13 +5,14 @@ create function private.note_opening_balance() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   insert into opening_balances (company_id, staff_id, adjustment_id, given_for)
-  select company_id, id, new.id, new.date from staff
-  where company_id = new.company_id and id = new.staff_id and version = 1 and xmin = pg_current_xact_id()::xid
+  select company_id, staff_id, id, date from new_rows a
+  where kind = 'opening' and (select version = 1 and xmin = pg_current_xact_id()::xid from staff
+                              where company_id = a.company_id and id = a.staff_id)
   on conflict do nothing;
   return null;
 end $$;
-create trigger note_opening_balance after insert on staff_adjustments for each row when (new.kind = 'opening')
-  execute function private.note_opening_balance();
+create trigger note_opening_balance after insert on staff_adjustments referencing new table as new_rows
+  for each statement execute function private.note_opening_balance();
 
 -- It stays ahead of the person's days, as far as the books are open. So does one that was added later at the start date.
 create function private.move_opening_balance() returns trigger

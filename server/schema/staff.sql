@@ -11,8 +11,7 @@ call private.track('staff', readers => '{staff}', editor => 'staff', named_for =
 -- Kept by triggers, so a balance costs the same after ten years, and is right when some of its rows are hidden.
 call private.protect('staff_totals', $$(select can_view('staff')) or staff_id = (select my_staff_id())$$);
 grant select on staff_totals to timesheet_runtime;
-create trigger open_totals after insert on staff for each row
-  execute function private.open_totals('staff_totals', 'staff_id');
+call private.keep_totals('staff', 'staff_totals', 'staff_id');
 
 call private.protect('staff_adjustments', $$(select can_view('staff')) or staff_id = (select my_staff_id())$$,
                      $$(select can_edit('staff'))$$);
@@ -27,15 +26,21 @@ call private.track('staff_adjustments', readers => '{staff}', editor => 'staff',
 call private.undoable('staff', '{create}');
 call private.undoable('staff_adjustments', '{create}', beside => 'staff');
 
+create function private.add_to_adjusted(adjustments staff_adjustments[], sign int) returns void language plpgsql as $$
+begin
+  update staff_totals t set adjusted = t.adjusted + sign * d.effect
+  from (select company_id, staff_id, sum(effect) as effect from unnest(adjustments) group by company_id, staff_id) d
+  where t.company_id = d.company_id and t.staff_id = d.staff_id;
+end $$;
+
 create function private.total_adjustments() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  update staff_totals set adjusted = adjusted - old.effect where company_id = old.company_id and staff_id = old.staff_id;
-  update staff_totals set adjusted = adjusted + new.effect where company_id = new.company_id and staff_id = new.staff_id;
+  if tg_op <> 'INSERT' then perform private.add_to_adjusted(array(select o::staff_adjustments from old_rows o), -1); end if;
+  if tg_op <> 'DELETE' then perform private.add_to_adjusted(array(select n::staff_adjustments from new_rows n), 1); end if;
   return null;
 end $$;
-create trigger total_adjustments after insert or update or delete on staff_adjustments for each row
-  execute function private.total_adjustments();
+call private.after_changes('staff_adjustments', 'total_adjustments');
 
 create view staff_contacts with (security_barrier) as
 select id, phone, iban from staff
@@ -48,7 +53,7 @@ select s.id, s.name, s.start_date, s.active,
        case when is_open then s.phone end as phone, case when is_open then s.iban end as iban, s.seq, s.version
 from staff s
 join staff_totals t on t.company_id = s.company_id and t.staff_id = s.id,
-     (select (select today()) as day) today,
+     (select today() as day offset 0) today, -- As a subquery in its argument, it would keep `wage_on` from being inlined.
      lateral (select (select can_view('staff')) or s.id = (select my_staff_id()) as is_open) money
 where s.company_id = (select my_company()) and ((select can_view('staff', 'timesheet')) or s.id = (select my_staff_id()));
 grant select on staff_contacts, staff_rows to timesheet_runtime;

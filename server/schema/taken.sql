@@ -14,8 +14,7 @@ call private.track('taken_projects', readers => '{taken}', editor => 'taken', na
 
 call private.protect('project_totals', $$(select can_view('taken'))$$);
 grant select on project_totals to timesheet_runtime;
-create trigger open_totals after insert on taken_projects for each row
-  execute function private.open_totals('project_totals', 'project_id');
+call private.keep_totals('taken_projects', 'project_totals', 'project_id');
 
 -- Only active and done projects are receivable; money collected on any other was received ahead.
 create function is_receivable(status text) returns boolean language sql immutable return status in ('active', 'done');

@@ -46,14 +46,16 @@ grant select on wage_rows to timesheet_runtime;
 -- A person who was written by this same request has a new version already.
 create function private.bump_wage_earner() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  changed wages[];
 begin
-  update staff set version = version
-  where company_id = coalesce(new.company_id, old.company_id) and id = coalesce(new.staff_id, old.staff_id)
-    and xmin <> pg_current_xact_id()::xid;
+  if tg_op = 'DELETE' then changed := array(select o::wages from old_rows o);
+  else changed := array(select n::wages from new_rows n); end if;
+  update staff s set version = version from (select distinct company_id, staff_id from unnest(changed)) w
+  where s.company_id = w.company_id and s.id = w.staff_id and s.xmin <> pg_current_xact_id()::xid;
   return null;
 end $$;
-create trigger bump_wage_earner after insert or update or delete on wages for each row
-  execute function private.bump_wage_earner();
+call private.after_changes('wages', 'bump_wage_earner');
 
 call private.undoable('wages', '{create,update}');
 call private.undoable('staff', '{update}', beside => 'wages');
