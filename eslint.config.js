@@ -60,7 +60,7 @@ export default defineConfig(
   {
     files: ['**/*.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
-    rules: { 'no-undef': 'error', 'no-unused-vars': 'error' },
+    rules: { 'no-undef': 'error', 'no-unused-vars': ['error', { ignoreRestSiblings: true }] },
   },
   {
     files: ['**/*.{ts,tsx}'],

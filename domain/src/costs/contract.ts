@@ -54,6 +54,7 @@ export const costRoutes = {
     query: z.object({
       ...paging,
       project_id: project,
+      party_id: id.optional(),
       part: z.enum(Object.keys(costModules) as [CostPart]),
       category: z.enum([...expenseCategories, 'none']).optional(),
     }),

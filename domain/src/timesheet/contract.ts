@@ -104,7 +104,7 @@ const { create: _create, ...singleEntryRoutes } = crudRoutes({
   readers: viewOrOwn('timesheet'),
   writers: edit('timesheet'),
   row: entry,
-  filters: { ...idFilters('staff_id', 'project_id'), ...period },
+  filters: { ...idFilters('staff_id', 'project_id', 'second_project_id'), ...period },
   create: newEntry,
   update: changesTo(markFields),
 });
@@ -120,7 +120,7 @@ export const timesheetRoutes = {
       ...paging,
       limit: pageSize.default(limits.page),
       date: day,
-      ...idFilters('staff_id'),
+      ...idFilters('staff_id', 'usual_project_id'),
       inactive: z.stringbool().default(false).meta({ description: 'Lists all inactive people too' }),
     }),
     response: pageOf(crewMember),

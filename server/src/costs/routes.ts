@@ -20,20 +20,21 @@ const holds = (column: string, value: string | undefined): Sql =>
 const staffName = sql`(select name from staff s where s.id = staff_id) as name`;
 
 // Each branch has its own limit, or every day of the project would be sorted and priced for one page.
-const daysOn = ({ project_id, limit, cursor }: LinesQuery, column: string): Sql => sql`
+const daysOn = ({ project_id, party_id, limit, cursor }: LinesQuery, column: string): Sql => sql`
   select id, date, seq, staff_id as party_id, ${staffName}, coalesce(note, '') as description,
          (select share.amount
           from priced_entries p, entry_shares(p.project_id, p.second_project_id, p.day_type, p.overtime_hours, p.amount) share
           where p.id = e.id and ${holds('share.project_id', project_id)}) as amount
   from (select id, date, seq, staff_id, note from timesheet_entries
-        where ${holds(column, project_id)} and ${cursor ? sql`(date, seq) < (${join(readCursor(cursor, latestDateFirst))})` : sql`true`}
+        where ${holds(column, project_id)} and ${holds('staff_id', party_id)}
+          and ${cursor ? sql`(date, seq) < (${join(readCursor(cursor, latestDateFirst))})` : sql`true`}
         order by date desc, seq desc limit ${limit + 1}) e`;
 
 const bonuses = sql`
   select id, date, seq, staff_id, ${staffName}, description, effect from staff_adjustments where kind <> 'opening'`;
 
 const movements = (kind: string, amount: string, { project_id, category }: LinesQuery): Sql => sql`
-  select id, date, seq, null as party_id, null as name, description, ${raw(amount)} as amount from cash_movements
+  select id, date, seq, null::uuid as party_id, null as name, description, ${raw(amount)} as amount from cash_movements
   where kind = '${raw(kind)}' and ${holds('project_id', project_id)} and ${holds('category', category)}`;
 
 const linesOf: Record<CostPart, (query: LinesQuery) => Sql> = {
@@ -58,6 +59,7 @@ export const costEndpoints: Endpoint[] = [
   ),
   endpoint(costRoutes.lines, async ({ db, caller, query }) => {
     if (!allows(caller, view(costModules[query.part]))) throw new Refusal('not_permitted');
-    return pageOf<CostLine>(db, linesOf[query.part](query), latestDateFirst, query);
+    const lines = sql`select * from (${linesOf[query.part](query)}) lines where ${holds('party_id', query.party_id)}`;
+    return pageOf<CostLine>(db, lines, latestDateFirst, query);
   }),
 ];

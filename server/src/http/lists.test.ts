@@ -34,6 +34,19 @@ test('the crew is filtered by person, and movements by the other account', async
   ]);
 });
 
+test('days, the crew and cost lines are filtered by their sites and parties', async () => {
+  const owner = await server.signUp();
+  const [a, b] = [await owner.addProject(), await owner.addProject()];
+  const [ali, veli] = [await owner.addStaff({ name: 'Ali' }), await owner.addStaff({ name: 'Veli' })];
+  await owner.mark(ali, '2025-09-01', { project_id: a.id, second_project_id: b.id });
+  await owner.mark(veli, '2025-09-01', { project_id: b.id });
+  const names = async (path) => (await owner.get(path)).items.map((row) => row.name ?? row.staff_name);
+
+  expect(await names(`/timesheet?second_project_id=${b.id}`)).toEqual(['Ali']);
+  expect(await names(`/timesheet/crew?date=2025-09-02&usual_project_id=${b.id}`)).toEqual(['Veli']);
+  expect(await names(`/project-costs/lines?project_id=${b.id}&part=labour&party_id=${veli.id}`)).toEqual(['Veli']);
+});
+
 test("a statement's id filters pick lines and keep the true balance", async () => {
   const { owner, ahmet, kasa } = await cashBooks(server);
   const project = await owner.addProject();

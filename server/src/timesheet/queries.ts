@@ -32,16 +32,29 @@ async function withEntries<Row extends BareDay>(
 /** A split day is listed under both of its projects. */
 export function listEntries(
   db: Queries,
-  { limit, cursor, project_id, ...filters }: PageRequest & Partial<Period> & { staff_id?: string; project_id?: string },
+  {
+    limit,
+    cursor,
+    project_id,
+    ...filters
+  }: PageRequest & Partial<Period> & { staff_id?: string; project_id?: string; second_project_id?: string },
 ): Promise<Page<Entry>> {
   const places = project_id ? [{ project_id }, { second_project_id: project_id }] : [{}];
-  const parts = places.map((place) => sql`select * from entry_rows where ${matching({ ...filters, ...place })}`);
+  const parts = places.map(
+    (place) => sql`select * from entry_rows where ${matching({ ...filters })} and ${matching(place)}`,
+  );
   return pageOf(db, parts, latestDateFirst, { limit, cursor });
 }
 
 export async function crewOn(
   db: Queries,
-  { date, staff_id, inactive, ...paging }: PageRequest & { date: Day; staff_id?: string; inactive: boolean },
+  {
+    date,
+    staff_id,
+    usual_project_id,
+    inactive,
+    ...paging
+  }: PageRequest & { date: Day; staff_id?: string; usual_project_id?: string; inactive: boolean },
 ): Promise<Page<CrewMember>> {
   const listed = inactive
     ? sql`true`
@@ -50,7 +63,7 @@ export async function crewOn(
     db,
     sql`select ${personOnDay}, s.active, habit.*
         from ${peopleOn(sql`select ${date}::date`)}, lateral (${habitBefore(date)}) habit
-        where ${listed} and ${matching({ id: staff_id })}`,
+        where ${listed} and ${matching({ id: staff_id, usual_project_id })}`,
     oldestFirst,
     paging,
   );

@@ -19,6 +19,6 @@ test('work is measured on site, and what is due for it is paid', async () => {
   await press('Pay what is due now: ₺72,200.00');
   await screen.findByRole('button', { name: /^Account: Kasa/ });
   await press('Save');
-  await screen.findByText('₺89,300.00');
+  await screen.findByText('₺89,300');
   expect(await owner.get(`/assignments/${job.id}`)).toMatchObject({ paid: '72200.00', due: '0.00' });
 });

@@ -14,14 +14,14 @@ test('a person is added, marked on the calendar, and repriced after a correction
   await press(/^Ahmet/);
   await press(/^Today, .*Not entered/);
   await press('Save');
-  await expectBalance('₺10,000.00');
+  await expectBalance('₺10,000');
 
   await press('Wages');
   await press(/^₺10,000.00 a day/);
   await type('Daily wage', '1000');
   await press('Save');
   await press('Reprice');
-  await expectBalance('₺1,000.00');
+  await expectBalance('₺1,000');
 });
 
 test('a staff viewer lands on their own month', async () => {
@@ -31,7 +31,7 @@ test('a staff viewer lands on their own month', async () => {
   await openApp(await owner.addViewer(person));
 
   expect(await screen.findByRole('button', { name: /^Today, .*Half day/ })).toBeOnTheScreen();
-  await expectBalance('₺500.00');
+  await expectBalance('₺500');
 });
 
 test('a bonus in closed books opens as facts, and says why', async () => {

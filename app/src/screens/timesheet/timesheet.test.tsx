@@ -41,7 +41,7 @@ test("a cell of the month sheet changes that person's day", async () => {
   await press('Double day', 'radio');
   await press('Save');
 
-  await within(grid).findByText('2 · ₺2,000.00');
+  await within(grid).findByText('2 · ₺2,000');
   expect(await amounts(owner)).toEqual(['2000.00']);
 });
 
@@ -67,8 +67,9 @@ test('Set all keeps a half day, and asks what 1.30 means', async () => {
   await owner.addStaff();
   await openApp(owner, '/timesheet');
   // Android lets a tap through to the checkbox only from a view, and not from a text.
-  const name = await screen.findByText('Ahmet');
-  expect(name.parent.parent.parent.parent).toHaveStyle({ pointerEvents: 'none' });
+  let around = (await screen.findByText('Ahmet')).parent;
+  while (around.type !== 'View') around = around.parent;
+  expect(around).toHaveStyle({ pointerEvents: 'none' });
   await press('Half day', 'radio');
   await press('Set all…');
   await type('Overtime hours', '1.30');
