@@ -10,7 +10,7 @@ const project = (name, include, settings) => ({
 export default defineConfig({
   test: {
     projects: [
-      project('embedded', ['domain/src/**/*.test.ts', serverTests]),
+      project('embedded', ['domain/src/**/*.test.ts', 'app/src/**/*.node.test.ts', serverTests]),
       // The server's tests again, on a PostgreSQL server that is started for the run.
       project('postgres', [serverTests], { globalSetup: [buildServer, 'server/testing/postgres-setup.ts'] }),
       // Starts, kills and starves real server processes.

@@ -3,6 +3,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: __dirname,
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['.node.test.ts'],
   globalSetup: '<rootDir>/testing/start-server.js',
   globalTeardown: '<rootDir>/testing/stop-server.js',
   setupFiles: ['<rootDir>/testing/device.js'],

@@ -38,7 +38,7 @@ test('what a client paid before the account was added needs an answer, and then 
   await app.press(/^Collect/);
   await expect(app.button('Account: Kasa')).toBeVisible();
   await new Cash(app).save({ Amount: '3.000.000', Date: addDays(owner.today, -40) });
-  await expect(app.top.getByRole('alert').first()).toBeVisible();
+  await expect(app.top.getByRole('alert').first()).toBeInViewport();
   await app.control('radio', /^Yes/).click();
   await new Cash(app).saveAndClose();
   expect(await owner.get('/home')).toMatchObject({ total_cash: '50000.00', receivables: '2000000.00' });

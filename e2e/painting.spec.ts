@@ -77,3 +77,24 @@ test.describe('by touch', () => {
     await expect(app.text(/4 entries/)).toBeVisible();
   });
 });
+
+test('each painted day keeps the site that it was painted for, also in a draft', async ({ app, owner, page }) => {
+  await addCrew(owner, 'Ali', 'Barış');
+  for (const name of ['Lale', 'Meşe']) await owner.addProject({ name });
+  await app.open(owner, '/timesheet/paint/2024-03');
+  await cell(app, 'Ali', 1).click();
+  await app.pick('Project of the new days', 'Lale');
+  await app.press('Move them all to Lale');
+  await app.pick('Project of the new days', 'Meşe');
+  await app.press('Leave them where they are');
+  await cell(app, 'Barış', 1).click();
+  await page.goto('/timesheet/paint/2024-03');
+  await expect(app.text('Lale: 1 entry · Meşe: 1 entry')).toBeVisible();
+  await app.press('Save');
+  await expect
+    .poll(() => savedEntries(owner, 'staff_name', 'project_name'))
+    .toEqual([
+      ['Ali', 'Lale'],
+      ['Barış', 'Meşe'],
+    ]);
+});

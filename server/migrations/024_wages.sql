@@ -9,6 +9,8 @@ create table opening_balances (
   staff_id uuid not null,
   adjustment_id uuid not null,
   given_for date not null,
+  -- What had been entered earlier when a user last said that the balance includes it. More of that is asked about again.
+  included numeric not null default 0,
   is_checked boolean not null default false,
   told uuid[] not null default '{}',
   primary key (company_id, staff_id),

@@ -36,7 +36,7 @@ create view opening_check_rows with (security_barrier) as
 select a.id, o.staff_id, (select name from staff where company_id = o.company_id and id = o.staff_id) as name,
        a.amount, o.given_for, earlier.amount as earlier, a.seq, a.version
 from opening_balances o,
-     lateral (select sum(amount) as amount
+     lateral (select coalesce(sum(amount), 0) - o.included as amount
               from (select amount from timesheet_entries
                     where company_id = o.company_id and staff_id = o.staff_id and date < o.given_for
                     union all
@@ -52,11 +52,16 @@ where o.company_id = (select my_company()) and (select can_view('staff'))
   and not o.is_checked and (select my_user_id()) <> all (o.told);
 grant select on opening_check_rows to timesheet_runtime;
 
--- Only someone who could have corrected a balance settles the question for everyone.
-create function settle_opening_checks(adjustments uuid[]) returns void
+-- Only someone who could have corrected a balance settles the question for everyone. One that was corrected is known to
+-- include earlier days, so it is asked about again when more of them are entered.
+create function settle_opening_checks(kept uuid[], corrected uuid[]) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  company constant uuid := my_company();
 begin
-  if not can_view('staff') then perform refuse('not_permitted'); end if;
+  if not can_view('staff') or (corrected <> '{}' and not can_edit('staff')) then perform refuse('not_permitted'); end if;
+  with asked as materialized (select staff_id, earlier from opening_check_rows where id = any (corrected))
+  update opening_balances o set included = included + earlier from asked where o.company_id = company and o.staff_id = asked.staff_id;
   update opening_balances set is_checked = can_edit('staff'), told = told || my_user_id()
-  where company_id = (select my_company()) and not is_checked and adjustment_id = any (adjustments);
+  where company_id = company and not is_checked and adjustment_id = any (kept);
 end $$;

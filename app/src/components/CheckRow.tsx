@@ -33,7 +33,7 @@ export function CheckRow({ label, caption, checked, onChange, disabled, grow }: 
     >
       <TickBox checked={checked} />
       <Column grow gap="none">
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={4}>
           {label}
         </Text>
         {!!caption && (

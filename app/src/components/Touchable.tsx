@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { keyProps } from './keyboard';
+import { isStrayTap } from './stray-taps';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -15,13 +16,14 @@ const showsAtOnce = { delayPressIn: 0 };
 
 /** The light base of every control: it has a role, shows that it was pressed, and works by keyboard. */
 export function Touchable({ role = 'button', style, onPress, isTabStop = true, ...props }: Props): ReactElement {
+  const id = useId();
   return (
     <Pressable
       role={role}
       {...showsAtOnce}
       {...props}
       {...keyProps({ role, onPress, isTabStop, disabled: props.disabled })}
-      onPress={() => onPress?.()}
+      onPress={(event) => !isStrayTap(id, event) && onPress?.()}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );

@@ -4,5 +4,6 @@ export const staffErrors = {
   duplicate_person: [400, 'This person appears twice in one save.'],
   total_moved: [409, 'Days or wages have changed since the preview. Check the fresh totals.'],
   wage_moved: [409, 'This wage has changed since it was shown. Check the fresh one.'],
+  question_moved: [409, 'Someone else has answered this, or entered more, since it was shown. Check it again.'],
   invalid_iban: [400, 'This is not a valid IBAN. Check each digit, and start with the country, such as TR.'],
 } as const;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { view } from '../access/permissions';
-import { bulkRows, id, out, signedMoney, version } from '../api/fields';
+import { balance, bulkRows, id, out, signedMoney, version } from '../api/fields';
 import { route } from '../api/route';
 
 const openingCheck = z.object({
@@ -10,7 +10,7 @@ const openingCheck = z.object({
   amount: out.money,
   given_for: out.day,
   earlier: out.money.meta({
-    description: 'What the days, payments and adjustments before `given_for` add to the balance',
+    description: 'What the days, payments and adjustments before `given_for` add to the balance, since any correction',
   }),
   version: out.count,
 });
@@ -27,11 +27,19 @@ export const openingCheckRoutes = {
   answer: route({
     method: 'POST',
     path: '/opening-checks',
-    summary:
-      'Keep or correct opening balances, so that they are not asked about again. A correction needs `staff` edit',
+    summary: 'Keep or correct opening balances, and so close their questions. A correction needs `staff` edit',
     access: view('staff'),
     body: z.strictObject({
-      answers: bulkRows(z.strictObject({ id, amount: signedMoney.optional(), version: version.optional() })),
+      answers: bulkRows(
+        z.strictObject({
+          id,
+          amount: signedMoney.optional(),
+          version: version.optional(),
+          earlier: balance
+            .optional()
+            .meta({ description: 'As it was listed. If it no longer is, the answer gets 409' }),
+        }),
+      ),
     }),
     response: z.object({ corrected: out.count }),
   }),

@@ -6,8 +6,11 @@ import { fullDay, markOf, withDayType, type DayType, type Mark } from './rules';
 /** Each changes only what it names: the day type, the overtime, or whether the day is painted at all. */
 export type Brush = DayType | 'erase' | Pick<Mark, 'overtime_hours' | 'overtime_rate'>;
 
+/** `project_id` is where a new day goes. It is set by `onProject` as soon as the day is painted. */
+export type PaintedDay = Tick & { project_id?: string | null };
+
 /** The unsaved days of one month, by staff id. The name is kept for a person who is deleted meanwhile. */
-export type Paint = Partial<Record<string, { name: string; days: Record<Day, Tick> }>>;
+export type Paint = Partial<Record<string, { name: string; days: Record<Day, PaintedDay> }>>;
 
 export interface PaintedPerson {
   id: string;
@@ -28,12 +31,12 @@ const isSame = (a: Mark, b: Mark): boolean =>
   (a.overtime_hours === 0 || a.overtime_rate === b.overtime_rate);
 
 /** The paint on a cell, unless the day has changed since it was painted. */
-export function tickAt(paint: Paint, { person, date }: PaintCell): Tick | undefined {
+export function tickAt(paint: Paint, { person, date }: PaintCell): PaintedDay | undefined {
   const tick = paint[person.id]?.days[date];
   return tick?.replaces_version === person.entries.get(date)?.version ? tick : undefined;
 }
 
-function brushed(paint: Paint, cell: PaintCell, brush: Brush): Tick | undefined {
+function brushed(paint: Paint, cell: PaintCell, brush: Brush): PaintedDay | undefined {
   if (brush === 'erase') return undefined;
   const saved = cell.person.entries.get(cell.date);
   const shown = tickAt(paint, cell) ?? saved;
@@ -41,12 +44,14 @@ function brushed(paint: Paint, cell: PaintCell, brush: Brush): Tick | undefined 
     typeof brush === 'string'
       ? withDayType(shown ?? fullDay, brush)
       : shown && { ...markOf(shown), ...(shown.day_type !== 'absent' && brush) };
-  return !mark || (saved && isSame(mark, saved)) ? undefined : { ...mark, replaces_version: saved?.version };
+  return !mark || (saved && isSame(mark, saved))
+    ? undefined
+    : { ...mark, replaces_version: saved?.version, project_id: tickAt(paint, cell)?.project_id };
 }
 
 /** A tap, a drag or a key: it paints exactly these cells, saved ones too. */
 export function paintCells(paint: Paint, cells: readonly PaintCell[], brush: Brush): Paint {
-  const changed = new Map<PaintedPerson, Map<Day, Tick>>();
+  const changed = new Map<PaintedPerson, Map<Day, PaintedDay>>();
   for (const cell of cells) {
     const days = changed.get(cell.person) ?? new Map(Object.entries(paint[cell.person.id]?.days ?? {}));
     const tick = brushed(paint, cell, brush);
@@ -62,7 +67,26 @@ export function paintCells(paint: Paint, cells: readonly PaintCell[], brush: Bru
   return Object.fromEntries(people);
 }
 
-const holds = (tick: Tick | undefined, brush: Brush): boolean => tick?.day_type === brush && tick.overtime_hours === 0;
+/** Puts the days that have no place yet on a project, or with `all` every day. People without such days stay the same objects. */
+export function onProject(paint: Paint, project_id: string | null, all = false): Paint {
+  const moves = (day: PaintedDay): boolean => all || day.project_id === undefined;
+  return Object.fromEntries(
+    Object.entries(paint).map(([id, person]) => {
+      const days = Object.entries(person?.days ?? {});
+      if (!person || !days.some(([, day]) => moves(day))) return [id, person];
+      return [
+        id,
+        {
+          ...person,
+          days: Object.fromEntries(days.map(([date, day]) => [date, moves(day) ? { ...day, project_id } : day])),
+        },
+      ];
+    }),
+  );
+}
+
+const holds = (tick: PaintedDay | undefined, brush: Brush): boolean =>
+  tick?.day_type === brush && tick.overtime_hours === 0;
 
 /** A second tap with the same day type takes the first one back. */
 export const tapCell = (paint: Paint, cell: PaintCell, brush: Brush): Paint =>
@@ -106,7 +130,7 @@ export function crewFor(paint: Paint, people: readonly PaintedPerson[], date: Da
 }
 
 /** A painted day as it is saved. One that replaces another keeps that one's projects and note. */
-export const entryOf = ({ person, date }: PaintCell, tick: Tick, project_id: string | null): NewEntry => ({
+export const entryOf = ({ person, date }: PaintCell, { project_id = null, ...tick }: PaintedDay): NewEntry => ({
   staff_id: person.id,
   date,
   ...entryFields(tick, person.entries.get(date), project_id),
@@ -117,7 +141,7 @@ export function sortPaint(
   paint: Paint,
   people: readonly PaintedPerson[],
   openDates: readonly Day[],
-): { painted: (PaintCell & { tick: Tick })[]; leftOut: { name: string; date: Day }[] } {
+): { painted: (PaintCell & { tick: PaintedDay })[]; leftOut: { name: string; date: Day }[] } {
   const byId = new Map(people.map((person) => [person.id, person]));
   const sorted: ReturnType<typeof sortPaint> = { painted: [], leftOut: [] };
   for (const [id, { name, days } = { name: '', days: {} }] of Object.entries(paint)) {

@@ -62,7 +62,20 @@ test('whoever sees an opening balance is asked once whether it includes earlier 
   expect(await asked(viewer)).toEqual([]);
   expect(await asked(owner)).toMatchObject([{ amount: '5000.00', earlier: '1000.00' }]);
 
-  await owner.post('/opening-checks', { answers: [{ id, amount: '4000' }] });
+  await owner.post('/opening-checks', { answers: [{ id }] });
   await enter(owner, '2026-11-30');
-  expect([await asked(owner), (await opening()).amount]).toEqual([[], '4000.00']);
+  expect([await asked(owner), (await opening()).amount]).toEqual([[], '5000.00']);
+  const late = await owner.send('POST', '/opening-checks', { answers: [{ id, amount: '4000', earlier: '1000' }] });
+  expect(late.body.code).toBe('question_moved');
+});
+
+test('an opening balance that includes an earlier advance is asked about again for earlier days', async () => {
+  const { owner, person, enter } = await addedToday({ opening_balance: '22000' });
+  const asked = async () => (await owner.get('/opening-checks')).items;
+  await owner.pay(await owner.addAccount(), person, '5000', { date: '2026-12-15' });
+  const [{ id, earlier }] = await asked();
+  await owner.post('/opening-checks', { answers: [{ id, earlier, amount: '27000' }] });
+  expect(await asked()).toEqual([]);
+  await enter(owner, '2026-12-01', '2026-12-02');
+  expect(await asked()).toMatchObject([{ amount: '27000.00', earlier: '2000.00' }]);
 });

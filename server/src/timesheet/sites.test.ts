@@ -54,6 +54,12 @@ test('each working site has its count, and working days without anyone are named
     { project_name: 'A', entered: 1, waiting: 2 },
     { project_name: 'B', entered: 0, waiting: 1 },
   ]);
+  await owner.mark(people[3], '2025-09-12', { project_id: a.id });
+  expect((await owner.get('/timesheet/sites?date=2025-09-12')).items[1]).toMatchObject({
+    project_name: 'B',
+    entered: 0,
+    waiting: 0,
+  });
   expect((await owner.get('/timesheet/missed-days')).dates).toEqual(['2025-09-10']);
 });
 

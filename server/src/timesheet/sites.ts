@@ -24,9 +24,11 @@ export const sitesOn = (db: Queries, date: Day): Promise<SiteDay[]> =>
       select project_id, 1 as entered, 0 as waiting, true as is_working from day
       union all select second_project_id, 1, 0, true from day where second_project_id is not null
       union all
-      select usual_project_id, 0, 1, usual_project_id is null or last_worked_on >= ${addDays(date, -recentDays)}
-      from staff s, lateral (${habitBefore(date)}) habit
-      where s.active and s.start_date <= ${date} and s.id not in (select staff_id from day)
+      select usual_project_id, 0, is_waiting::int,
+             case when usual_project_id is null then is_waiting else last_worked_on >= ${addDays(date, -recentDays)} end
+      from staff s, lateral (${habitBefore(date)}) habit,
+           lateral (select s.id not in (select staff_id from day) as is_waiting) state
+      where s.active and s.start_date <= ${date}
     )
     select project_id, (select name from taken_projects p where p.id = project_id) as project_name,
            sum(entered)::int as entered, sum(waiting)::int as waiting

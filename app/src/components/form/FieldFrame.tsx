@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
@@ -7,6 +7,7 @@ import { Column } from '../layout/Stack';
 import { Text } from '../Text';
 
 interface Props {
+  ref?: Ref<View>;
   label?: string;
   hint?: string;
   error?: string;
@@ -17,9 +18,9 @@ interface Props {
 }
 
 /** A control with its label above it, and its error or hint below. */
-export function FieldFrame({ label, hint, error, warning, answers, children }: Props): ReactElement {
+export function FieldFrame({ ref, label, hint, error, warning, answers, children }: Props): ReactElement {
   return (
-    <Column gap="xs">
+    <Column ref={ref} gap="xs">
       {!!label && (
         <Text variant="label" color="muted">
           {label}

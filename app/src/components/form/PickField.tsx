@@ -7,6 +7,7 @@ import { PickerSheet, type PickerProps } from '../overlays/PickerSheet';
 import { Touchable } from '../Touchable';
 import { FieldFrame, ValueBox } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
+import { useReveal } from './useReveal';
 
 type Value = string | null;
 type Props<Values extends FieldValues> = FieldProps<Values> & Pick<PickerProps<Value>, 'options' | 'add'>;
@@ -16,10 +17,10 @@ export function PickField<Values extends FieldValues>({ options, add, ...props }
   const { t } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const labelOf = (value: Value): string => options.find((option) => option.value === value)?.label ?? '';
-  const { value, onChange, frame } = useField<Values, Value>(props, labelOf);
+  const { value, onChange, inputRef, frame } = useField<Values, Value>(props, labelOf);
   const text = labelOf(value) || t('common.choose');
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame ref={useReveal(inputRef)} {...frame}>
       <Touchable aria-label={`${props.label}: ${text}`} onPress={() => setIsOpen(true)} style={styles.box}>
         <ValueBox icon="chevron-down" text={text} isEmpty={!labelOf(value)} hasError={frame.error !== undefined} />
       </Touchable>

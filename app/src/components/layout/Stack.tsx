@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/constants/theme';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof space | 'none';
   /** Takes the room that is left, and lets its text shrink to it. */
   grow?: boolean;

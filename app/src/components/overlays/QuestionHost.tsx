@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles } from '@/hooks/useTheme';
@@ -21,7 +21,12 @@ export function QuestionHost({ sheetId }: { sheetId?: string }): ReactElement | 
   const cancel = (): void => question.reply('cancel');
   return (
     <Overlay label={question.title} onClose={cancel}>
-      <Dialog visible dismissable={false} style={styles.dialog}>
+      <Modal
+        visible
+        dismissable={false}
+        overlayAccessibilityLabel={t('common.close')}
+        contentContainerStyle={styles.dialog}
+      >
         <Column gap="m" style={styles.content}>
           <Text variant="title" role="heading" aria-level={2}>
             {question.title}
@@ -44,13 +49,13 @@ export function QuestionHost({ sheetId }: { sheetId?: string }): ReactElement | 
             />
           </Column>
         </Column>
-      </Dialog>
+      </Modal>
     </Overlay>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
   dialog: { width: '88%', maxWidth: 400, alignSelf: 'center', borderRadius: radius.xl, backgroundColor: theme.raised },
-  content: { paddingHorizontal: space.l, paddingBottom: space.m },
+  content: { padding: space.l, paddingBottom: space.m },
   buttons: { flexDirection: 'column-reverse' },
 }));

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RevealContext } from '@/components/form/useReveal';
+import { isStrayTap } from '@/components/stray-taps';
 import { radius, size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
@@ -34,8 +36,11 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
   const isWide = useIsWide();
   const isFocused = useIsFocused();
   const id = useId();
-  // The second half of a double tap must not close what the first half opened.
-  const [settlesAt] = useState(() => Date.now() + 400);
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const reveal = useCallback((field: View) => {
+    if (content.current) field.measureLayout(content.current, (_, y) => scroll.current?.scrollTo({ y: y - space.m }));
+  }, []);
 
   useEffect(() => {
     if (!isFocused) return undefined;
@@ -58,7 +63,7 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={() => Date.now() > settlesAt && onClose()}
+          onResponderRelease={(event) => !isStrayTap(id, event) && onClose()}
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }, isWide && styles.floating]}>
           <Row style={styles.header}>
@@ -73,8 +78,10 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
             {list ? (
               children
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
+              <ScrollView ref={scroll} keyboardShouldPersistTaps="handled">
+                <View ref={content} collapsable={false} style={styles.content}>
+                  <RevealContext value={reveal}>{children}</RevealContext>
+                </View>
               </ScrollView>
             )}
             <ToastHost sheetId={id} />

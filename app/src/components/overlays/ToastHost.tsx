@@ -1,9 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Snackbar } from 'react-native-paper';
-import { radius, size, typeScale } from '@/constants/theme';
+import { Row } from '@/components/layout/Stack';
+import { Touchable } from '@/components/Touchable';
+import { radius, size } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/useTheme';
 import { showToast, useOverlays } from '@/services/overlays';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -11,7 +13,6 @@ import { Text } from '../Text';
 /** Shows the toast if this is the topmost screen or sheet. */
 export function ToastHost({ sheetId }: { sheetId?: string }): ReactElement | null {
   const { t } = useLocale();
-  const theme = useTheme();
   const styles = useStyles();
   const toast = useOverlays((overlays) => (overlays.sheets.at(-1) === sheetId ? overlays.toast : undefined));
   // An Undo from before a sheet opened is not about that sheet, and waits until it has closed.
@@ -32,6 +33,7 @@ export function ToastHost({ sheetId }: { sheetId?: string }): ReactElement | nul
 
   if (!isShown) return null;
 
+  const { action } = toast;
   const dismiss = (): void => {
     if (useOverlays.getState().toast === toast) showToast(undefined);
   };
@@ -42,14 +44,30 @@ export function ToastHost({ sheetId }: { sheetId?: string }): ReactElement | nul
       role="status"
       onDismiss={dismiss}
       duration={toast.action ? 15_000 : 6000}
-      action={toast.action && { ...toast.action, textColor: theme.onSolid, labelStyle: typeScale.strong }}
       icon={() => <Icon name="close" color="onSolid" />}
       iconAccessibilityLabel={t('common.close')}
       onIconPress={dismiss}
       wrapperStyle={styles.wrapper}
       style={styles.toast}
     >
-      <Text color="onSolid">{toast.message}</Text>
+      <Row>
+        <Text color="onSolid" style={styles.message}>
+          {toast.message}
+        </Text>
+        {action && (
+          <Touchable
+            onPress={() => {
+              dismiss();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Text variant="strong" color="onSolid">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
     </Snackbar>
   );
 }
@@ -57,5 +75,7 @@ export function ToastHost({ sheetId }: { sheetId?: string }): ReactElement | nul
 const useStyles = themedStyles((theme) => ({
   // It takes its own room under the content, and so covers no row.
   wrapper: { position: 'relative', maxWidth: size.sheet, alignSelf: 'center', paddingBottom: 0 },
+  message: { flex: 1 },
+  action: { minHeight: size.touch, minWidth: size.touch, marginVertical: -12, justifyContent: 'center' },
   toast: { borderRadius: radius.m, backgroundColor: theme.grey.solid },
 }));

@@ -1,12 +1,14 @@
 import type { CashAccount } from '@timesheet/domain/cash/contract';
 import type { Counting } from '@timesheet/domain/cash/counting';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
 import { CheckRow } from '@/components/CheckRow';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { Segmented } from '@/components/Segmented';
 import { useLocale } from '@/hooks/useLocale';
 
 interface Props {
+  ref?: Ref<View>;
   account: CashAccount;
   counting: Exclude<Counting, 'none'>;
   value: boolean | null;
@@ -16,7 +18,7 @@ interface Props {
 }
 
 /** Whether the opening balance already includes the money. The question has no default, since either can be wrong. */
-export function CountedChoice({ account, counting, value, onChange, error, warning }: Props): ReactElement {
+export function CountedChoice({ ref, account, counting, value, onChange, error, warning }: Props): ReactElement {
   const { t, day, money } = useLocale();
   if (counting === 'offer') {
     return (
@@ -30,10 +32,10 @@ export function CountedChoice({ account, counting, value, onChange, error, warni
       </FieldFrame>
     );
   }
-  const label = t('cash.counted.question');
+  const label = t('cash.counted.question', { name: account.name });
   const opening = { name: account.name, date: day(account.added_on), amount: money(account.opening_balance) };
   return (
-    <FieldFrame {...{ label, error, warning }} hint={t('cash.counted.hint', opening)}>
+    <FieldFrame {...{ ref, label, error, warning }} hint={t('cash.counted.hint', opening)}>
       <Segmented
         label={label}
         segments={(['yes', 'no'] as const).map((answer) => ({ value: answer, label: t(`cash.counted.${answer}`) }))}

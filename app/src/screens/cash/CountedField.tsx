@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useField } from '@/components/form/useField';
+import { useReveal } from '@/components/form/useReveal';
 import { useLocale } from '@/hooks/useLocale';
 import type { SaveForm } from '@/hooks/useSaveForm';
 import { CountedChoice } from './CountedChoice';
@@ -11,7 +12,7 @@ type Props = Pick<ComponentProps<typeof CountedChoice>, 'account' | 'counting' |
 
 export function CountedField({ form, ...choice }: Props): ReactElement {
   const { t } = useLocale();
-  const { onChange, frame } = useField<MovementValues, boolean>(
+  const { onChange, inputRef, frame } = useField<MovementValues, boolean>(
     { form, name: 'already_counted', label: t('cash.counted.label') },
     (isCounted) => t(isCounted ? 'common.yes' : 'common.no'),
   );
@@ -19,5 +20,13 @@ export function CountedField({ form, ...choice }: Props): ReactElement {
     onChange(isCounted);
     form.clearErrors('already_counted');
   }
-  return <CountedChoice {...choice} onChange={answer} error={frame.error} warning={frame.warning} />;
+  return (
+    <CountedChoice
+      ref={useReveal(inputRef)}
+      {...choice}
+      onChange={answer}
+      error={frame.error}
+      warning={frame.warning}
+    />
+  );
 }

@@ -57,7 +57,7 @@ export function usePaymentForm(
       });
       if (isInDoubt(form.saver)) return request;
       if (choices?.[values.direction].works.length && values.work === null)
-        return void form.setError('work', { type: 'required' });
+        return void form.setError('work', { type: 'required' }, { shouldFocus: true });
       const isInvalid = check(movementRoutes.create.body, request.body).fields !== undefined;
       return isInvalid || (await isWanted(values)) ? request : undefined;
     },

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@timesheet/domain/api/errors';
 import type { Day } from '@timesheet/domain/calendar/dates';
 import { excessOf, type PayLine } from '@timesheet/domain/cash/pay-day';
-import { signOf, subtract } from '@timesheet/domain/money/decimal';
+import { greater, signOf, subtract } from '@timesheet/domain/money/decimal';
 import { memo, type ReactElement } from 'react';
 import { AmountRow } from '@/components/AmountRow';
 import { decimalIn } from '@/components/form/NumberInput';
@@ -24,10 +24,12 @@ function explain({ t, money, day }: Locale, line: PayLine, upTo: Day): string | 
   if (!amount || amount === line.balance) return false;
   const excess = excessOf(line, amount);
   if (signOf(excess) > 0) return t('payDay.over', { amount: money(excess) });
-  const rest = money(subtract(line.balance, amount));
-  return amount === line.to_pay
-    ? t('payDay.later', { amount: rest, date: day(upTo, 'short') })
-    : t('payDay.leaves', { amount: rest });
+  const rest = subtract(line.to_pay, amount);
+  const later = subtract(line.balance, greater(line.to_pay, amount));
+  return joinFacts(
+    signOf(later) > 0 && t('payDay.later', { amount: money(later), date: day(upTo, 'short') }),
+    signOf(rest) > 0 && t('payDay.leaves', { amount: money(rest) }),
+  );
 }
 
 export const PayRow = memo(function PayRow({ line, upTo, problem, change }: Props): ReactElement {

@@ -1,11 +1,15 @@
 import { excessOf } from '@timesheet/domain/cash/pay-day';
 import { signOf } from '@timesheet/domain/money/decimal';
+import { staffRoutes } from '@timesheet/domain/staff/contract';
 import type { ReactElement } from 'react';
 import { Facts } from '@/components/Facts';
 import { SaveBar } from '@/components/form/SaveBar';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
+import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
+import { nameOf } from '@/hooks/useSearch';
+import { call } from '@/services/api';
 import type { PayDay } from './usePayDay';
 
 /** The last look before anyone is paid. */
@@ -15,6 +19,10 @@ export function ReviewSheet({ payDay, onClose }: { payDay: PayDay; onClose(): vo
   const overpaid = ticked
     .map((line) => ({ name: line.name, excess: excessOf(line, line.amount) }))
     .filter(({ excess }) => signOf(excess) > 0);
+  const staff = useAll(account?.type === 'bank' && call(staffRoutes.list)).data ?? [];
+  const withoutIban = new Set(staff.flatMap(({ id, iban }) => (iban ? [] : id)));
+  // A firm that keeps no IBANs needs no warning.
+  const lacking = withoutIban.size < staff.length ? ticked.filter(({ id }) => withoutIban.has(id)) : [];
   return (
     <Sheet
       title={t('payDay.review')}
@@ -35,6 +43,9 @@ export function ReviewSheet({ payDay, onClose }: { payDay: PayDay; onClose(): vo
           { label: t('common.total'), value: money(total) },
         ]}
       />
+      {lacking.length > 0 && (
+        <Notice kind="warning" message={`${t('payDay.noIban')}: ${lacking.map(nameOf).join(', ')}`} />
+      )}
       {overpaid.length > 0 && (
         <>
           <Notice kind="warning" message={t('payDay.overpaid', { count: overpaid.length })} />

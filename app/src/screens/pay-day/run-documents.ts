@@ -1,6 +1,6 @@
 import type { Period } from '@timesheet/domain/calendar/dates';
 import type { Slip, Slips, WholePayRun } from '@timesheet/domain/cash/pay-runs';
-import { absolute, add, signOf } from '@timesheet/domain/money/decimal';
+import { absolute, add, signOf, sum } from '@timesheet/domain/money/decimal';
 import { groupIban } from '@timesheet/domain/staff/iban';
 import { sortByName } from '@timesheet/domain/text/search';
 import { workedDays } from '@timesheet/domain/timesheet/rules';
@@ -53,7 +53,7 @@ function slipDocument(locale: Locale, period: Period, slip: Slip): Document {
       line.entry &&
         line.entry.day_type !== 'absent' &&
         t('statement.atWage', { wage: money(line.entry.wage_snapshot) }),
-      line.description,
+      !line.movement && line.description,
     ),
     line.amount,
   ]);
@@ -76,10 +76,15 @@ function slipDocument(locale: Locale, period: Period, slip: Slip): Document {
           signOf(slip.brought_forward) === 0
             ? rows
             : [[null, t('statement.broughtForward'), slip.brought_forward], ...rows],
-        totals: [{ text: t('common.total') }, null, add(slip.left, slip.amount)],
+        totals: [null, t('payDay.owedBefore'), add(slip.left, slip.amount)],
       },
     ],
     figures: [
+      {
+        label: t('payDay.earnedInPeriod'),
+        value: sum(slip.lines.flatMap(({ entry, amount }) => (entry ? amount : []))),
+        type: 'money',
+      },
       { label: t('payDay.paidNow', { date: day(slip.date) }), value: slip.amount, type: 'money' },
       {
         label: t(signOf(slip.left) < 0 ? 'balance.payee.ahead' : 'payDay.left'),

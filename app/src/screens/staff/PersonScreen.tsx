@@ -43,7 +43,7 @@ function PersonPage({ person, state }: { person: Person; state: ReactElement }):
   const card = (
     <>
       {state}
-      <OpeningChecks />
+      <OpeningChecks staffId={id} />
       <PersonCard person={person} action={canPay && <Button label={t('staff.pay')} onPress={() => setSheet('pay')} />}>
         <Row wrap>
           <Chip icon="pricetag-outline" label={t('wages.title')} onPress={() => setSheet('wages')} />

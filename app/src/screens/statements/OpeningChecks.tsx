@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { openingCheckRoutes } from '@timesheet/domain/staff/opening-checks';
+import { openingCheckRoutes, type OpeningCheck } from '@timesheet/domain/staff/opening-checks';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -12,19 +12,23 @@ import { OpeningChecksSheet } from './OpeningChecksSheet';
 
 /** Each question opens by itself once in a run of the app. After that it waits in a notice. */
 const asked = new Set<string>();
+const questionOf = ({ id, version }: OpeningCheck): string => `${id} ${version}`;
 
 /** Asks whether an opening balance already includes what has been entered before it. */
-export function OpeningChecks(): ReactElement | null {
+export function OpeningChecks({ staffId }: { staffId?: string }): ReactElement | null {
   const { t } = useLocale();
-  const checks = useApi(useCan(openingCheckRoutes.list.access) && call(openingCheckRoutes.list)).data?.items;
+  const checks = useApi(useCan(openingCheckRoutes.list.access) && call(openingCheckRoutes.list)).data?.items.filter(
+    (check) => !staffId || check.staff_id === staffId,
+  );
   const [isOpen, setIsOpen] = useState(false);
   const isFree = useOverlays(({ sheets, question }) => sheets.length === 0 && !question);
-  const isDue = useIsFocused() && isFree && checks?.some(({ id }) => !asked.has(id));
+  const isDue = useIsFocused() && isFree && checks?.some((check) => !asked.has(questionOf(check)));
   if (isDue && !isOpen) setIsOpen(true);
+  if (isOpen && checks?.length === 0) setIsOpen(false);
   if (!checks?.length) return null;
 
   function close(): void {
-    for (const { id } of checks ?? []) asked.add(id);
+    for (const check of checks ?? []) asked.add(questionOf(check));
     setIsOpen(false);
   }
 

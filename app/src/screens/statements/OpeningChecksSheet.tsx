@@ -15,6 +15,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useSave';
 import { call } from '@/services/api';
+import { showToast } from '@/services/overlays';
 import { wordBalance } from '@/utils/balance';
 
 type Answer = 'separate' | 'included';
@@ -32,9 +33,13 @@ export function OpeningChecksSheet({ checks, onClose }: { checks: OpeningCheck[]
   function submit(): void {
     const given = shown.map((check) => ({
       id: check.id,
+      earlier: check.earlier,
       ...(answers[check.id] === 'included' && { amount: correctedOf(check), version: check.version }),
     }));
-    void saver.save(call(openingCheckRoutes.answer, { body: { answers: given } }), { onSaved: onClose });
+    void saver.save(call(openingCheckRoutes.answer, { body: { answers: given } }), {
+      onSaved: onClose,
+      onRefused: (error) => error.code === 'question_moved' && showToast({ message: locale.problem(error) }),
+    });
   }
 
   const choice = (label: string, about: OpeningCheck[]): ReactElement => (

@@ -86,6 +86,7 @@ export function recordTables({ t }: Locale, books: Books, period: Period | undef
       [t('common.description'), (job) => job.description],
       ...measure,
       [t('statement.totals.agreed'), (job) => job.agreed_amount, 'money'],
+      [t('given.retentionPercent'), (job) => job.retention_percent || null, 'number'],
       [t('common.status'), (job) => t(`given.status.${job.status}`)],
     ]),
     ...tableOf(t('workbook.parts.progress'), books.progress?.length ? books.progress : undefined, [

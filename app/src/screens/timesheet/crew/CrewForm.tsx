@@ -88,7 +88,7 @@ export function CrewForm({ date, isHeldBack, onDate }: Props): ReactElement {
           <Button
             look="plain"
             tone="orange"
-            label={t('common.discard')}
+            label={t('timesheet.crew.dropDraft')}
             onPress={() => setTicks(date, [], (ticks) => changeTicks({}, crew, (_, { id }) => ticks[id]))}
           />
         </Notice>

@@ -51,7 +51,7 @@ export function EveryoneRow({ date, people, inView, notStarted, isSearching, can
     const question = {
       title: t('common.discardTitle'),
       message: t('timesheet.crew.exceptionsGo'),
-      confirmLabel: t('common.discard'),
+      confirmLabel: t('timesheet.crew.dropDraft'),
       destructive: true,
     };
     if (ticked.some(({ id }) => isException(ticks[id])) && !(await confirm(question))) return;
@@ -76,7 +76,7 @@ export function EveryoneRow({ date, people, inView, notStarted, isSearching, can
                 checked ? setTicks(date, awaiting, (now) => tickAll(now, awaiting)) : void untickAll()
               }
             />
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" align="right" style={styles.left}>
               {left > 0 && status}
             </Text>
           </>
@@ -94,4 +94,8 @@ export function EveryoneRow({ date, people, inView, notStarted, isSearching, can
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 52, paddingLeft: rowEdge }, status: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { minHeight: 52, paddingLeft: rowEdge },
+  status: { flex: 1 },
+  left: { maxWidth: '28%' },
+});

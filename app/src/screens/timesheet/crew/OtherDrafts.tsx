@@ -35,13 +35,18 @@ export function OtherDrafts({ date, onDate }: Props): ReactElement | null {
     date: day(other, 'withWeekday'),
   });
   const discard = async (): Promise<void> => {
-    const question = { title: t('common.discardTitle'), message, confirmLabel: t('common.discard'), destructive: true };
+    const question = {
+      title: t('common.discardTitle'),
+      message,
+      confirmLabel: t('timesheet.crew.dropDraft'),
+      destructive: true,
+    };
     if (await confirm(question)) discardDraft(other);
   };
   return (
     <Notice kind="warning" message={message}>
       <Row gap="none">
-        <Button look="plain" tone="orange" label={t('common.discard')} onPress={discard} />
+        <Button look="plain" tone="orange" label={t('timesheet.crew.dropDraft')} onPress={discard} />
         <Button look="plain" tone="orange" label={t('timesheet.crew.openDraft')} onPress={() => onDate(other)} />
       </Row>
     </Notice>

@@ -1,6 +1,6 @@
 import { id as idField, month as monthField } from '@timesheet/domain/api/fields';
 import { daysOf, monthOf, periodOfMonth, type Month } from '@timesheet/domain/calendar/dates';
-import type { Brush } from '@timesheet/domain/timesheet/painting';
+import { onProject, type Brush } from '@timesheet/domain/timesheet/painting';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
@@ -19,6 +19,7 @@ import { useIsWide } from '@/hooks/useTheme';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
 import { useDrafts } from '@/services/drafts';
+import { afterDismissal, ask } from '@/services/overlays';
 import { joinFacts } from '@/utils/join-facts';
 import { summarise } from '../wording';
 import { Brushes } from './Brushes';
@@ -37,7 +38,7 @@ export function PaintScreen({ route, navigation }: ScreenProps<'Paint'>): ReactE
       key={month}
       month={month}
       projectId={idField.safeParse(route.params.project_id).data ?? null}
-      onProject={(id) => navigation.setParams({ project_id: id ?? undefined })}
+      onChosen={(id) => navigation.setParams({ project_id: id ?? undefined })}
     />
   );
 }
@@ -45,17 +46,17 @@ export function PaintScreen({ route, navigation }: ScreenProps<'Paint'>): ReactE
 interface Props {
   month: Month;
   projectId: string | null;
-  onProject(id: string | null): void;
+  onChosen(id: string | null): void;
 }
 
-function PaintForm({ month, projectId, onProject }: Props): ReactElement {
+function PaintForm({ month, projectId, onChosen }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const isWide = useIsWide();
   const projects = useProjectOptions(t('common.noProject'));
-  const painting = usePainting(month);
-  const form = usePaintSave(painting, projectId, useNavigate().back);
-  const { totals, replacing, leftOut } = form;
+  const painting = usePainting(month, projectId);
+  const form = usePaintSave(painting, useNavigate().back);
+  const { totals, replacing, byProject, leftOut } = form;
   const [brush, setBrush] = useState<Brush>('full');
 
   // A phone shows a week at a time, so that a sideways drag paints and need not scroll.
@@ -85,6 +86,25 @@ function PaintForm({ month, projectId, onProject }: Props): ReactElement {
     </Row>
   );
 
+  const nameOf = (id: string | null): string => projects.find(({ value }) => value === id)?.label ?? '';
+  const places = joinFacts(
+    ...[...byProject].map(([id, count]) => `${nameOf(id)}: ${t('timesheet.pastDays.entries', { count })}`),
+  );
+
+  /** Some paint a site and then the next, and some choose the project last. */
+  async function chooseProject(id: string | null): Promise<void> {
+    const reply =
+      [...byProject.keys()].some((other) => other !== id) &&
+      (await ask({
+        title: t('timesheet.paint.moveTitle'),
+        message: places,
+        confirmLabel: t('timesheet.paint.keepPlaces'),
+        alternativeLabel: t('timesheet.paint.moveAll', { project: nameOf(id) }),
+      }));
+    if (reply === 'alternative') painting.begin()((paint) => onProject(paint, id, true));
+    if (reply !== 'cancel') onChosen(id);
+  }
+
   const { title, caption } = summarise(locale, totals, t('timesheet.pastDays.entries', { count: totals.written }));
   const hint =
     typeof brush === 'object'
@@ -108,9 +128,14 @@ function PaintForm({ month, projectId, onProject }: Props): ReactElement {
           {!!leftOut && (
             <Notice kind="warning" message={leftOut}>
               {totals.written === 0 && (
-                <Button look="plain" tone="orange" label={t('common.discard')} onPress={painting.clear} />
+                <Button look="plain" tone="orange" label={t('timesheet.crew.dropDraft')} onPress={painting.clear} />
               )}
             </Notice>
+          )}
+          {projects.length > 1 && places !== '' && (
+            <Text variant="small" color="muted">
+              {places}
+            </Text>
           )}
           <SaveBar
             form={form}
@@ -127,7 +152,12 @@ function PaintForm({ month, projectId, onProject }: Props): ReactElement {
         <Row wrap>
           <Brushes brush={brush} onChange={setBrush} />
           {projects.length > 1 && (
-            <PickerChip title={t('timesheet.paint.project')} options={projects} value={projectId} onPick={onProject} />
+            <PickerChip
+              title={t('timesheet.paint.project')}
+              options={projects}
+              value={projectId}
+              onPick={(id) => afterDismissal(() => void chooseProject(id))}
+            />
           )}
           <Text variant="small" color="muted" style={styles.hint}>
             {hint}

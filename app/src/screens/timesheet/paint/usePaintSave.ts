@@ -23,6 +23,8 @@ interface PaintSave {
   totals: SaveTotals;
   /** How many saved days the paint changes. */
   replacing: number;
+  /** How many new days go to each project. */
+  byProject: Map<string | null, number>;
   /** Names the painted days that cannot be saved. */
   leftOut: string | false;
 }
@@ -39,7 +41,7 @@ function useWageOf(): (cell: PaintCell) => Money | null {
     person.entries.get(date)?.wage_snapshot ?? wageOn(byPerson.get(person.id) ?? [], date)?.amount ?? null;
 }
 
-export function usePaintSave(painting: Painting, projectId: string | null, onSaved: () => void): PaintSave {
+export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave {
   const locale = useLocale();
   const { t, day } = locale;
   const saver = useSave();
@@ -62,12 +64,19 @@ export function usePaintSave(painting: Painting, projectId: string | null, onSav
     entry: cell.person.entries.get(cell.date) ?? null,
   }));
 
+  const byProject = new Map<string | null, number>();
+  for (const {
+    tick: { project_id = null, replaces_version },
+  } of painted) {
+    if (!replaces_version) byProject.set(project_id, (byProject.get(project_id) ?? 0) + 1);
+  }
+
   async function submit(): Promise<void> {
     const early = painted.filter(({ person, date }) => date < person.start_date);
     const starts = new Map(early.map(({ person }) => [person.id, person.start_date]));
     const request = await requestToSave(
       locale,
-      painted.map((cell) => entryOf(cell, cell.tick, projectId)),
+      painted.map((cell) => entryOf(cell, cell.tick)),
       {
         includes: ({ staff_id, date }) => date < (starts.get(staff_id) ?? ''),
         message: t('timesheet.paint.early', {
@@ -97,6 +106,7 @@ export function usePaintSave(painting: Painting, projectId: string | null, onSav
   return {
     saver,
     leftOut,
+    byProject,
     submit: () => void submit(),
     totals: totalsOf(rows, ({ tick }) => tick),
     replacing: rows.filter(({ entry }) => entry).length,

@@ -1,7 +1,7 @@
 import { daysOf, periodOfMonth, type Day, type Month } from '@timesheet/domain/calendar/dates';
 import { staffRoutes } from '@timesheet/domain/staff/contract';
 import { timesheetRoutes, type Entry } from '@timesheet/domain/timesheet/contract';
-import type { Paint, PaintedPerson } from '@timesheet/domain/timesheet/painting';
+import { onProject, type Paint, type PaintedPerson } from '@timesheet/domain/timesheet/painting';
 import { useCallback, useMemo, useState } from 'react';
 import { useAll, type Loadable } from '@/hooks/useApi';
 import { useMe, useToday } from '@/hooks/useMe';
@@ -25,7 +25,7 @@ export interface Painting {
 }
 
 /** A month's people and saved days, with the paint on them. The paint is a draft, and so outlasts the screen. */
-export function usePainting(month: Month): Painting {
+export function usePainting(month: Month, projectId: string | null): Painting {
   const today = useToday();
   const closedThrough = useMe().company.closed_through ?? '';
   const staff = useAll(call(staffRoutes.list));
@@ -57,8 +57,8 @@ export function usePainting(month: Month): Painting {
   const begin: Painting['begin'] = useCallback(() => {
     const before = useDrafts.getState().drafts[`paint/${month}`] ?? noPaint;
     setSteps((earlier) => [...earlier.slice(-mostSteps), before]);
-    return (change) => store(change(before));
-  }, [month, store]);
+    return (change) => store(onProject(change(before), projectId));
+  }, [month, store, projectId]);
 
   const last = steps.at(-1);
   return {
