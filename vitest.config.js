@@ -9,6 +9,7 @@ const project = (name, include, settings) => ({
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       project('embedded', ['domain/src/**/*.test.ts', 'app/src/**/*.node.test.ts', serverTests]),
       // The server's tests again, on a PostgreSQL server that is started for the run.

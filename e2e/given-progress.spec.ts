@@ -8,7 +8,12 @@ async function scene(owner) {
     owner.addContractor(),
     owner.addProject(),
   ]);
-  const item = await owner.addWorkItem(project, { description: 'Plaster', quantity: '850', unit: 'm²', unit_price: '260' });
+  const item = await owner.addWorkItem(project, {
+    description: 'Plaster',
+    quantity: '850',
+    unit: 'm²',
+    unit_price: '260',
+  });
   const pay = (amount, fields = {}) => owner.pay(kasa, usta, amount, { kind: 'contractor_payment', ...fields });
   return { usta, project, item, pay };
 }
@@ -56,10 +61,15 @@ test('measured work is priced, recorded, paid for and signed', async ({ app, own
   await app.press('Revise the agreed amount to ₺171,000.00');
   await expect(app.text(/900 m² × ₺190.00/).last()).toBeVisible();
   await given.saveSheet();
-  expect((await owner.get('/assignments')).items).toMatchObject([{ agreed_amount: '171000.00', progress: '171000.00' }]);
+  expect((await owner.get('/assignments')).items).toMatchObject([
+    { agreed_amount: '171000.00', progress: '171000.00' },
+  ]);
 });
 
-test("a colleague's measurement is shown before a second is saved, and an entry can be corrected", async ({ app, owner }) => {
+test("a colleague's measurement is shown before a second is saved, and an entry can be corrected", async ({
+  app,
+  owner,
+}) => {
   const given = new Given(app);
   const { usta } = await scene(owner);
   const job = await owner.assign(usta, '10000', { description: 'Roof' });
@@ -68,7 +78,12 @@ test("a colleague's measurement is shown before a second is saved, and an entry 
   await app.press('Progress');
   await app.control('radio', 'Percent').click();
   await app.fill({ 'Work done (%)': '25' });
-  await owner.post('/progress-entries', { assignment_id: job.id, date: owner.today, amount: '2500', description: 'Tiles' });
+  await owner.post('/progress-entries', {
+    assignment_id: job.id,
+    date: owner.today,
+    amount: '2500',
+    description: 'Tiles',
+  });
   await app.press('Save');
   await expect(app.text(/₺2,500.00 is now recorded/)).toBeVisible();
 
@@ -80,7 +95,10 @@ test("a colleague's measurement is shown before a second is saved, and an entry 
   expect((await owner.get(`/assignments/${job.id}`)).progress).toBe('3500.00');
 });
 
-test('work paid on account is settled on its page and on paper, and warns before it changes hands', async ({ app, owner }) => {
+test('work paid on account is settled on its page and on paper, and warns before it changes hands', async ({
+  app,
+  owner,
+}) => {
   const given = new Given(app);
   const { usta, project, item, pay } = await scene(owner);
   await owner.addContractor({ name: 'Volt' });

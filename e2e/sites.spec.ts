@@ -38,6 +38,7 @@ for (const [daysLate, taps] of [
     for (const name of ['Çınar', 'Lale', 'Meşe']) {
       await openSite(app, name);
       await expect(app.button(`Project: ${name}`)).toBeVisible();
+      await expect(app.button('Undo')).toBeHidden();
       await new Crew(app).tick('Everyone');
       await app.press('Save');
       await expect(app.text(`${name}: 2 written`)).toBeVisible();

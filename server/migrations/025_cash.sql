@@ -28,3 +28,6 @@ alter table cash_movements
 create index on cash_movements (company_id, pay_run_id, seq) where pay_run_id is not null;
 
 alter table staff add column phone text, add column iban text;
+
+-- Taking back many new people checks each of them for payments.
+create index on cash_movements (company_id, staff_id) where staff_id is not null;

@@ -41,7 +41,7 @@ export function Button({
       style={[styles.button, isSolid && styles.tall, { backgroundColor }, style]}
     >
       {busy ? (
-        <Spinner aria-hidden color={shades[isSolid ? 'tint' : 'text']} />
+        <Spinner color={shades[isSolid ? 'tint' : 'text']} />
       ) : (
         icon && <Icon name={icon} size={18} color={color} />
       )}

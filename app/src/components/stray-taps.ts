@@ -4,6 +4,8 @@ const doubleTap = { milliseconds: 600, points: 20 };
 
 let last: { control: unknown; at: number; x: number; y: number } | undefined;
 
+export const wasTappedSince = (time: number): boolean => last !== undefined && last.at > time;
+
 /**
  * Whether a tap is the second half of a double tap, and has landed on another control than the first half did: on a
  * toast's Undo, a question's answer or a tab that has come up under the finger.

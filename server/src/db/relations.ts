@@ -34,7 +34,7 @@ export interface Relations {
   note_rows: 'id' | 'body' | 'linked_type' | 'linked_id' | 'linked_name' | 'created_by' | 'created_by_name' | 'created_at' | 'seq' | 'version';
   notes: 'company_id' | 'id' | 'body' | 'staff_id' | 'project_id' | 'contractor_id' | 'linked_type' | 'linked_id' | 'seq' | 'version' | 'created_at' | 'created_by';
   offer_letters: 'company_id' | 'id' | 'project_id' | 'number' | 'date' | 'valid_until' | 'terms' | 'project_name' | 'client' | 'lines' | 'total' | 'seq' | 'created_at';
-  opening_balances: 'company_id' | 'staff_id' | 'adjustment_id' | 'given_for' | 'is_checked' | 'told';
+  opening_balances: 'company_id' | 'staff_id' | 'adjustment_id' | 'given_for' | 'included' | 'is_checked' | 'told';
   opening_check_rows: 'id' | 'staff_id' | 'name' | 'amount' | 'given_for' | 'earlier' | 'seq' | 'version';
   pay_run_rows: 'id' | 'up_to' | 'date' | 'count' | 'total' | 'seq' | 'account_name';
   pay_runs: 'company_id' | 'id' | 'up_to' | 'seq';

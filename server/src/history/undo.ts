@@ -4,6 +4,7 @@ import type { Money } from '@timesheet/domain/money/decimal';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { Refusal } from '../refusal';
+import { planAfreshIfLarge } from '../upkeep/tidy';
 
 type Balance = Pick<BalanceMove, 'type' | 'id' | 'name'> & { balance: Money };
 
@@ -17,8 +18,11 @@ async function readBalances(db: Queries): Promise<Map<string, Balance>> {
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-const undoChange = (db: Queries, change: string): Promise<{ undone: number }> =>
-  db.one(sql`select undo_change(${change}) as undone`);
+async function undoChange(db: Queries, change: string): Promise<{ undone: number }> {
+  const size = sql`select coalesce(sum(row_count), 0)::int as rows from history_parts where change_id = ${change}`;
+  await planAfreshIfLarge(db, (await db.one<{ rows: number }>(size)).rows);
+  return db.one(sql`select undo_change(${change}) as undone`);
+}
 
 /** Really undoes the change and rolls that back, so that the preview and its refusals are those of the undo itself. */
 export async function previewUndo(db: Queries, change: string): Promise<BalanceMove[]> {

@@ -44,6 +44,14 @@ async function answerOf(route: Route, handled: () => Promise<unknown>): Promise<
 
 const keyOf = ({ headers }: FastifyRequest): string | undefined => headers['idempotency-key']?.toString();
 
+const rowsIn = (body: unknown): number =>
+  Math.max(
+    0,
+    ...Object.values(body ?? {})
+      .filter(Array.isArray)
+      .map((rows) => rows.length),
+  );
+
 function answerStranger(request: FastifyRequest, { route, handle }: Endpoint, database: Database): Promise<string> {
   const [input, key] = [inputOf(route, request), keyOf(request)];
   return answerOf(route, () =>
@@ -56,7 +64,7 @@ function answerMember(request: FastifyRequest, endpoint: Endpoint, admission: Ad
   return admission.transact(request, async (db, caller) => {
     if (!allows(caller, route.access)) throw new Refusal('not_permitted');
     const [input, key] = [inputOf(route, request), keyOf(request)];
-    await planAfreshIfLarge(db, request.body);
+    await planAfreshIfLarge(db, rowsIn(request.body));
     const perform = (): Promise<string> =>
       answerOf(route, () => handleWithinPageBytes(endpoint, { ...input, db, caller }));
     return route.method !== 'GET' && key ? onceForKey(db, key, route, input, perform) : perform();

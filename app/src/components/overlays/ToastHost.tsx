@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Snackbar } from 'react-native-paper';
 import { Row } from '@/components/layout/Stack';
+import { wasTappedSince } from '@/components/stray-taps';
 import { Touchable } from '@/components/Touchable';
 import { radius, size } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
@@ -23,11 +24,11 @@ export function ToastHost({ sheetId }: { sheetId?: string }): ReactElement | nul
   const navigation = useNavigation();
   useEffect(() => {
     if (!isShown || sheetId) return undefined;
-    // A save that leads to another screen shows its toast on the way there.
-    const settlesAt = Date.now() + 150;
+    const shownAt = Date.now();
     return () => {
-      if (Date.now() > settlesAt && !navigation.isFocused() && useOverlays.getState().toast === toast)
-        showToast(undefined);
+      // A save that leads on by itself takes its toast along.
+      const hasLeft = !navigation.isFocused() && (wasTappedSince(shownAt) || Date.now() > shownAt + 3000);
+      if (hasLeft && useOverlays.getState().toast === toast) showToast(undefined);
     };
   }, [isShown, sheetId, navigation, toast]);
 
