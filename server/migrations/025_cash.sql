@@ -29,5 +29,6 @@ create index on cash_movements (company_id, pay_run_id, seq) where pay_run_id is
 
 alter table staff add column phone text, add column iban text;
 
--- Taking back many new people checks each of them for payments.
+-- Taking back many new people checks each of them for payments and notes.
 create index on cash_movements (company_id, staff_id) where staff_id is not null;
+create index on notes (company_id, staff_id) where staff_id is not null;

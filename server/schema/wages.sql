@@ -51,8 +51,10 @@ declare
 begin
   if tg_op = 'DELETE' then changed := array(select o::wages from old_rows o);
   else changed := array(select n::wages from new_rows n); end if;
-  update staff s set version = version from (select distinct company_id, staff_id from unnest(changed)) w
-  where s.company_id = w.company_id and s.id = w.staff_id and s.xmin <> pg_current_xact_id()::xid;
+  -- No join, which statistics from a smaller firm would have read every person for each wage.
+  update staff set version = version
+  where company_id = any (array(select distinct company_id from unnest(changed)))
+    and id = any (array(select staff_id from unnest(changed))) and xmin <> pg_current_xact_id()::xid;
   return null;
 end $$;
 call private.after_changes('wages', 'bump_wage_earner');
