@@ -70,7 +70,11 @@ function useQueryOptions(queryKey: QueryKey): QueryOptions {
       { cancelRefetch: false },
     ),
   );
-  useEffect(() => navigation.addListener('focus', () => void catchUp()), [navigation]);
+  // After the frame that shows the screen, which starting its requests would hold up.
+  useEffect(
+    () => navigation.addListener('focus', () => requestAnimationFrame(() => setTimeout(() => void catchUp()))),
+    [navigation],
+  );
   return {
     queryKey,
     enabled: () => navigation.isFocused(),

@@ -1,9 +1,9 @@
 import type { Day, Month } from '@timesheet/domain/calendar/dates';
 import type { MonthRow } from '@timesheet/domain/timesheet/month-sheet';
 import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 import { Text } from '@/components/Text';
-import { radius, space } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
 import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
@@ -19,17 +19,29 @@ interface Props {
   onOpen(staffId: string, date: Day): void;
 }
 
+type Frame = Pick<LayoutRectangle, 'width' | 'height'>;
+
+/** The least that the header, the filters and the totals take. */
+const roomAround = 200;
+
 /** People by days. Only the days scroll sideways, and only the rows in view are drawn. */
 export const MonthGrid = memo(function MonthGrid(props: Props): ReactElement {
-  const [frame, setFrame] = useState<LayoutRectangle>();
+  const window = useWindowDimensions();
+  const margins = useIsWide() ? size.rail + 2 * space.m : 2 * space.s;
+  // Until the card is measured, the window gives its size closely enough to draw.
+  const [measured, setMeasured] = useState<Frame>();
+  const frame = measured ?? { width: window.width - margins, height: window.height - roomAround };
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0 && (layout.width !== frame.width || layout.height > frame.height)) setMeasured(layout);
+  }
   return (
-    <View testID="month-grid" style={useStyles().card} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-      {frame && <MeasuredGrid {...props} frame={frame} />}
+    <View testID="month-grid" style={useStyles().card} onLayout={measure}>
+      <MeasuredGrid {...props} frame={frame} />
     </View>
   );
 });
 
-function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: LayoutRectangle }): ReactElement {
+function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: Frame }): ReactElement {
   const locale = useLocale();
   const styles = useStyles();
   const today = useToday();
