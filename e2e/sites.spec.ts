@@ -80,6 +80,18 @@ test('a day under the wrong site is moved in one step, and back by Undo', async 
   await expect.poll(() => sitesOn(owner, owner.today)).toEqual(['Çınar 1 half Lale', 'Çınar 2 half Lale']);
 });
 
+test('a day that someone else has moved meanwhile is left alone', async ({ app, owner }) => {
+  const sites = await threeSites(owner);
+  const [person] = (await owner.get('/staff')).items;
+  await owner.mark(person, owner.today, { project_id: sites.Lale.id });
+  await app.open(owner);
+  await app.press('Move the day of Lale');
+  await owner.mark(person, owner.today, { project_id: sites.Meşe.id, replaces_version: 1 });
+  await app.press(/^Çınar/);
+  await expect(app.text('Someone else has already moved')).toBeVisible();
+  expect(await sitesOn(owner, owner.today)).toEqual(['Çınar 1 full Meşe']);
+});
+
 test("ticks for one site do not follow Home's link to another", async ({ app, owner }) => {
   await threeSites(owner);
   await app.open(owner);

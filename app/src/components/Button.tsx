@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.m,
   },
   label: { flexShrink: 1 },
-  tall: { minHeight: space.xxl },
+  tall: { minHeight: space.xxl, paddingHorizontal: space.l },
   iconButton: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
 });

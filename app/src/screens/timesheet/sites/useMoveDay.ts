@@ -4,6 +4,7 @@ import { isOnSite, movedEntry } from '@timesheet/domain/timesheet/crew-groups';
 import type { Option } from '@/components/overlays/PickerSheet';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
+import { useRefresh } from '@/hooks/useRefresh';
 import { nameOf } from '@/hooks/useSearch';
 import { call, sendForAllPages } from '@/services/api';
 import { ApiError } from '@/services/api-error';
@@ -14,6 +15,7 @@ import { describeResult, listSome } from '../wording';
 export function useMoveDay(date: Day): (from: string | null, to: Option | undefined) => Promise<void> {
   const locale = useLocale();
   const { t } = locale;
+  const { refresh } = useRefresh();
   const { run, undoAction } = useAction();
 
   return async (from, to) => {
@@ -23,6 +25,10 @@ export function useMoveDay(date: Day): (from: string | null, to: Option | undefi
     );
     if (!crew) return;
     const all = crew.items.filter(({ entry }) => entry && isOnSite(entry, from));
+    if (all.length === 0) {
+      refresh();
+      return showToast({ message: t('timesheet.move.gone') });
+    }
 
     // Two crews were saved under one site.
     const theirs = all.filter(({ usual_project_id }) => usual_project_id === to.value);
