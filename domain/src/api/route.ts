@@ -59,6 +59,9 @@ export interface Page<Row> {
   next_cursor: string | null;
 }
 
+/** The `rowBytes` of a list that holds names and no long text, and so is read in one step. */
+export const shortRows = 8000;
+
 export const pageSize = z.coerce.number<number>().int().min(1).max(limits.page);
 export const paging = { limit: pageSize.default(100), cursor: z.string().max(200, fails('invalid_cursor')).optional() };
 export const period = { from: day.optional(), to: day.optional() };
@@ -91,6 +94,7 @@ interface Resource<Path, Row, Filters, Create, Update> {
   writers: Access;
   row: Row;
   filters: Filters;
+  rowBytes?: number;
   create: Create;
   update: Update;
 }
@@ -98,6 +102,7 @@ interface Resource<Path, Row, Filters, Create, Update> {
 interface Described {
   summary: string;
   access: Access;
+  rowBytes?: number;
 }
 
 export interface CrudRoutes<
@@ -132,7 +137,14 @@ export function crudRoutes<
   const one = `${path}/:id` as const;
   const query = z.object({ ...paging, ...resource.filters }) as z.ZodObject<typeof paging & Filters>;
   return {
-    list: { ...reading, path, summary: `List, each row ${noun}`, query, response: pageOf(response) },
+    list: {
+      ...reading,
+      path,
+      summary: `List, each row ${noun}`,
+      query,
+      response: pageOf(response),
+      rowBytes: resource.rowBytes,
+    },
     get: { ...reading, path: one, summary: `Read ${noun}`, response },
     create: { method: 'POST', path, access, summary: `Add ${noun}`, body: resource.create, response, creates: true },
     update: { method: 'PATCH', path: one, access, summary: `Change ${noun}`, body: resource.update, response },

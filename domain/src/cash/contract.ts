@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { edit, view } from '../access/permissions';
-import { balance, bulkRows, day, fails, description, id, name, out, positiveMoney, signedMoney } from '../api/fields';
-import { changesTo, crudRoutes, idFilters, pageOf, paging, period, route } from '../api/route';
+import { balance, bulkRows, day, description, fails, id, name, out, positiveMoney, signedMoney } from '../api/fields';
+import { changesTo, crudRoutes, idFilters, pageOf, paging, period, route, shortRows } from '../api/route';
 import { accountTypes, directions, expenseCategories, movementKinds } from './rules';
 
 const account = z.object({
@@ -152,5 +152,6 @@ export const payDayRoutes = {
     access: view('staff'),
     query: z.object({ ...paging, up_to: day.optional().meta({ description: 'Today, if left out' }) }),
     response: pageOf(payDayRow),
+    rowBytes: shortRows,
   }),
 };

@@ -15,7 +15,7 @@ import {
   quantity,
   shortText,
 } from '../api/fields';
-import { changesTo, crudRoutes, idFilters, pageOf, paging, period, route } from '../api/route';
+import { changesTo, crudRoutes, idFilters, pageOf, paging, period, route, shortRows } from '../api/route';
 
 const totals = { agreed: out.money, paid: out.money, balance: out.money };
 
@@ -60,6 +60,7 @@ export const contractorRoutes = crudRoutes({
   readers: view('given'),
   writers: edit('given'),
   row: contractor,
+  rowBytes: shortRows,
   filters: {},
   create: z.strictObject(contractorFields),
   update: changesTo(contractorFields),

@@ -13,7 +13,7 @@ import {
   out,
   signedMoney,
 } from '../api/fields';
-import { changesTo, crudRoutes, idFilters, period, route } from '../api/route';
+import { changesTo, crudRoutes, idFilters, period, route, shortRows } from '../api/route';
 import { iban } from './iban';
 
 const person = z.object({
@@ -48,6 +48,7 @@ export const staffRoutes = crudRoutes({
   readers: viewOrOwn('staff', 'timesheet'),
   writers: edit('staff'),
   row: person,
+  rowBytes: shortRows,
   filters: {},
   create: newPerson,
   update: changesTo({ ...personFields, wage_from: day }),
@@ -82,6 +83,7 @@ const { create: _create, ...savedWageRoutes } = crudRoutes({
   readers: viewOrOwn('staff'),
   writers: edit('staff'),
   row: wage,
+  rowBytes: shortRows,
   filters: idFilters('staff_id'),
   create: z.never(),
   update: changesTo({ amount: money }),

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { edit, view, viewOrOwn } from '../access/permissions';
 import { bulkRows, day, fails, id, limits, month, optionalText, out, version } from '../api/fields';
-import { changesTo, crudRoutes, idFilters, pageOf, pageSize, paging, period, route } from '../api/route';
+import { changesTo, crudRoutes, idFilters, pageOf, pageSize, paging, period, route, shortRows } from '../api/route';
 import { lengthInDays } from '../calendar/dates';
 import { monthSheet } from './month-sheet';
 import { dayTypes, isOvertimeAllowed, longestSaveInDays, overtimeRates, sitesOf } from './rules';
@@ -104,6 +104,7 @@ const { create: _create, ...singleEntryRoutes } = crudRoutes({
   readers: viewOrOwn('timesheet'),
   writers: edit('timesheet'),
   row: entry,
+  rowBytes: shortRows,
   filters: { ...idFilters('staff_id', 'project_id', 'second_project_id'), ...period },
   create: newEntry,
   update: changesTo(markFields),
@@ -124,6 +125,7 @@ export const timesheetRoutes = {
       inactive: z.stringbool().default(false).meta({ description: 'Lists all inactive people too' }),
     }),
     response: pageOf(crewMember),
+    rowBytes: shortRows,
   }),
   sites: route({
     method: 'GET',

@@ -13,9 +13,14 @@ export class PastBound extends Error {
   }
 }
 
+interface DataRow {
+  fields: unknown[];
+  length: number;
+}
+
 /** What `pg` calls on a query as the server's messages arrive, which its types leave out. */
 interface Listener extends pg.Submittable {
-  handleDataRow(row: { fields: unknown[] }): void;
+  handleDataRow(row: DataRow): void;
   handlePortalSuspended(connection: pg.Connection): void;
   handleError(error: Error, connection: pg.Connection): void;
 }
@@ -36,9 +41,10 @@ class SteppedQuery extends Query {
     super({ ...config, rows: bound.step }, done);
   }
 
-  override handleDataRow(row: { fields: unknown[] }): void {
+  override handleDataRow(row: DataRow): void {
     if (this.isCut) return;
-    this.bytes += Buffer.byteLength(JSON.stringify(row.fields));
+    // JSON can make a text six times as long, which a page of short rows still has room for.
+    this.bytes += row.length < 500 ? row.length : Buffer.byteLength(JSON.stringify(row.fields));
     this.isCut = !this.bound.allows(this.bytes, this.rowsAllowed + 1);
     if (this.isCut) return;
     this.rowsAllowed++;
