@@ -124,6 +124,12 @@ end $$;
 create trigger guard_later_start before update on staff for each row when (new.start_date > old.start_date)
   execute function private.guard_later_start();
 
+-- The limit makes each use a look-up by key, whatever the statistics say.
+create function private.entry_on(company uuid, person uuid, day date) returns table (id uuid, version int) language sql stable
+begin atomic
+  select e.id, e.version from timesheet_entries e where e.company_id = company and e.staff_id = person and e.date = day limit 1;
+end;
+
 -- Writes one entry for each position in the arrays, and returns the ids of the entries that stood in the way.
 -- An array that is null stands for a column of nulls.
 -- A standing entry is replaced with `overwrite`, or when its version is the one named in `replaced_versions`.
@@ -134,6 +140,7 @@ returns uuid[] language plpgsql security definer set search_path = public, pg_te
 declare
   company constant uuid := my_company();
   author constant uuid := my_user_id();
+  replaced uuid[];
   skipped uuid[];
 begin
   if not can_edit('timesheet') then perform refuse('not_permitted'); end if;
@@ -155,18 +162,30 @@ begin
     where s.company_id = company and s.id = earliest.staff_id and earliest.date < s.start_date;
   end if;
 
+  -- Apart, since an update of no rows would still run every trigger.
+  if overwrite or replaced_versions is not null then
+    with wanted as materialized (
+      select w.*, standing.id as standing_id
+      from unnest(staff_ids, dates, day_types, hours, rates, project_ids, second_project_ids, notes, replaced_versions)
+           w (staff_id, date, day_type, overtime_hours, overtime_rate, project_id, second_project_id, note, version),
+           private.entry_on(company, w.staff_id, w.date) standing
+      where overwrite or standing.version = w.version
+    ), updated as (
+      update timesheet_entries e
+      set day_type = w.day_type, overtime_hours = w.overtime_hours, overtime_rate = w.overtime_rate,
+          project_id = w.project_id, second_project_id = w.second_project_id, note = w.note,
+          created_by = author, written_seq = default
+      from wanted w where e.company_id = company and e.id = w.standing_id
+      returning e.id
+    )
+    select array(select id from updated) into replaced;
+  end if;
+
   with wanted as (
-    select w.*, standing.id as standing_id, overwrite or standing.version is not distinct from w.version as replaces
-    from unnest(staff_ids, dates, day_types, hours, rates, project_ids, second_project_ids, notes, replaced_versions)
-         w (staff_id, date, day_type, overtime_hours, overtime_rate, project_id, second_project_id, note, version)
-    left join lateral (select e.id, e.version from timesheet_entries e
-                       where e.company_id = company and e.staff_id = w.staff_id and e.date = w.date limit 1) standing on true
-  ), replaced as (
-    update timesheet_entries e
-    set day_type = w.day_type, overtime_hours = w.overtime_hours, overtime_rate = w.overtime_rate,
-        project_id = w.project_id, second_project_id = w.second_project_id, note = w.note,
-        created_by = author, written_seq = default
-    from wanted w where w.standing_id is not null and w.replaces and e.company_id = company and e.id = w.standing_id
+    select w.*, standing.id as standing_id
+    from unnest(staff_ids, dates, day_types, hours, rates, project_ids, second_project_ids, notes)
+         w (staff_id, date, day_type, overtime_hours, overtime_rate, project_id, second_project_id, note)
+    left join private.entry_on(company, w.staff_id, w.date) standing on true
   ), added as (
     insert into timesheet_entries (company_id, staff_id, date, day_type, overtime_hours, overtime_rate, project_id,
                                    second_project_id, note, wage_snapshot, created_by)
@@ -175,6 +194,6 @@ begin
     from wanted w, wage_on(company, w.staff_id, w.date) wage
     where w.standing_id is null
   )
-  select array(select standing_id from wanted where standing_id is not null and not replaces) into skipped;
+  select array(select standing_id from wanted where standing_id is not null except select unnest(replaced)) into skipped;
   return skipped;
 end $$;
