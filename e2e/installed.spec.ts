@@ -78,12 +78,7 @@ test('with the server stopped the app opens with its last data, exports it, and 
   expect(await (await page.goto(`${server.origin}/api/health`)).json()).toMatchObject({ status: 'ok' });
 });
 
-test('a new release waits for an open form, is then offered, and else opens at the next launch', async ({
-  app,
-  owner,
-  page,
-  server,
-}) => {
+async function releaseUnderOpenForm({ app, owner, page, server }) {
   await owner.addAccount();
   await app.open(owner, `${server.origin}/cash`);
   await isInstalled(page);
@@ -91,6 +86,15 @@ test('a new release waits for an open form, is then offered, and else opens at t
   await app.fill({ Name: 'Ziraat' });
   release(server, 'second');
   await comeBackTo(page);
+}
+
+test('a new release waits for an open form, is then offered, and else opens at the next launch', async ({
+  app,
+  owner,
+  page,
+  server,
+}) => {
+  await releaseUnderOpenForm({ app, owner, page, server });
   await expect(page.getByText('A new version is ready.')).toHaveCount(0);
   await app.press('Save');
   await expect(app.button(/^Ziraat/)).toBeVisible();
@@ -107,13 +111,7 @@ test('a new release waits for an open form, is then offered, and else opens at t
 });
 
 test("updating one tab leaves another tab's form as it is", async ({ app, owner, page, context, server }) => {
-  await owner.addAccount();
-  await app.open(owner, `${server.origin}/cash`);
-  await isInstalled(page);
-  await app.press('Add account');
-  await app.fill({ Name: 'Ziraat' });
-  release(server, 'second');
-  await comeBackTo(page);
+  await releaseUnderOpenForm({ app, owner, page, server });
 
   const other = new App(await context.newPage());
   await other.page.goto(server.origin);
