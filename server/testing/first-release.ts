@@ -4,7 +4,7 @@ import { join, resolve } from 'node:path';
 import { extract } from 'tar';
 import { bundleServer } from '../../scripts/build-server.js';
 
-export const firstRelease = 'd96919f';
+const firstRelease = 'd96919f';
 
 /** Builds the first release's server in `root`, from git's history and today's packages. Gives its command. */
 export async function buildFirstRelease(root: string): Promise<string[]> {

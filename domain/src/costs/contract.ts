@@ -3,6 +3,7 @@ import { view, type Module } from '../access/permissions';
 import { id, out } from '../api/fields';
 import { pageOf, paging, route } from '../api/route';
 import { expenseCategories } from '../cash/rules';
+import { projectOrNone } from '../given/contract';
 
 /** What stands between a contract and its margin, each with the module that shows it. */
 export const costModules = {
@@ -35,7 +36,7 @@ const line = z.object({
 });
 export type CostLine = z.output<typeof line>;
 
-const project = z.union([z.literal('none'), id]).meta({ description: '`none` for what has no project' });
+const project = projectOrNone.meta({ description: '`none` for what has no project' });
 
 export const costRoutes = {
   list: route({

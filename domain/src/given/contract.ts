@@ -102,10 +102,11 @@ export type Assignment = z.output<typeof assignment>;
 
 /** Stands for "no project" where a project's id is expected in a filter or a URL. */
 export const noProject = 'none';
+export const projectOrNone = z.union([z.literal(noProject), id]);
 
 const placeFilters = {
   ...idFilters('contractor_id'),
-  taken_project_id: z.union([z.literal(noProject), id]).optional(),
+  taken_project_id: projectOrNone.optional(),
 };
 
 const workFilters = {

@@ -1,7 +1,7 @@
 import type { Module } from '../access/permissions';
 
 /**
- * What the API shows of each table, each before those that hang on it. Any of `readers` sees its rows.
+ * What the API shows of each table, in the order that a change lists its parts. Any of `readers` sees its rows.
  * The description itself is the table's `private.track` call in the schema, and a test holds this twin to it.
  */
 export const historyTables = {

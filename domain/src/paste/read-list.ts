@@ -20,7 +20,7 @@ export interface PastedList<Field extends string, Row> {
   questions: Question[];
   rows: PastedRow<Field, Row>[];
   passedOver: { line: Line; role: Exclude<Role, 'entry'> }[];
-  /** Those that its amounts, their headings or a column of their own name. */
+  /** The ones named in its amounts, in their headings or in a currency column. */
   currencies: string[];
   /** How many rows would be saved. */
   count: number;

@@ -42,6 +42,7 @@ function choicesFor(text: string): HoursChoice[] {
 /** Reads hours as a decimal or as a clock shows them, and never guesses or rounds. An empty field is no hours. */
 export function readTypedHours(typed: string): TypedHours {
   const text = typed
+    // Keeps 1 30 from becoming 130 once the spaces go.
     .replace(/(\d)\s+(?=\d)/g, '$1?')
     .replace(/[\s\u200b-\u200f]|^\s*\+/g, '')
     .replace('½', '.5')

@@ -130,10 +130,10 @@ export async function resetPassword(db: Queries, userId: string, passwordHash: s
 
 /** An e-mail has one company at a time. Someone who signed up by mistake may give theirs up while it is empty. */
 async function freeToJoin(db: Queries, userId: string, joining: string, mayDelete = false): Promise<void> {
-  const { company_id } =
-    (await db.first<{ company_id: string }>(sql`
-    select company_id from members where user_id = ${userId} and status = 'active'`)) ?? {};
-  if (!company_id) return;
+  const active = await db.first<{ company_id: string }>(sql`
+    select company_id from members where user_id = ${userId} and status = 'active'`);
+  if (!active) return;
+  const { company_id } = active;
   if (company_id === joining) throw new Refusal('email_taken', { fields: { email: 'member_here' } });
 
   await db.run(sql`select private.lock_company(${company_id})`);
