@@ -1,10 +1,11 @@
 import type { NavigationContainerProps } from '@react-navigation/native';
 import type { Me } from '@timesheet/domain/members/contract';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 import { useLocale } from '@/hooks/useLocale';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useSession } from '@/services/session';
 import { dropInvitation, receiveLink, useArrival } from './arrival';
+import { closeOverlaysOnBack } from './browser-back';
 import { onLink } from './link-events';
 import { linkingFor, type Linking } from './linking';
 import { places } from './routes';
@@ -33,6 +34,8 @@ export function useLinks(me: Me | null): LinkProps {
     return linking.getStateFromPath(invitation && !me ? places.Join.path : path);
   });
   useEffect(() => onLink(receiveLink), []);
+  // A layout effect, so that it hears of a Back before the navigator does.
+  useLayoutEffect(() => closeOverlaysOnBack(), []);
   useInvitationWhileSignedIn(me);
   return {
     linking,
