@@ -1,5 +1,5 @@
 import type { AnswerOf, BodyOf, Only, Route } from '@timesheet/domain/api/route';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { Call } from '@/services/api';
 import type { ApiError } from '@/services/api-error';
@@ -26,8 +26,6 @@ interface RecordFormOptions<Routes extends RecordRoutes, Values, Body> extends S
   row: RowOf<Routes> | undefined;
   valuesOf(row: RowOf<Routes> | undefined): Values;
   bodyOf(values: Values): Only<Body, FieldOf<Routes>>;
-  /** A last question before sending. False keeps the form open. */
-  beforeSave?(values: Values): Promise<boolean>;
 }
 
 export interface RecordForm<Values extends FieldValues, Row> extends SaveForm<Values> {
@@ -72,10 +70,8 @@ export function useRecordForm<Routes extends RecordRoutes, Values extends FieldV
 
   const form: SaveForm<Values> = useSaveForm<Values, Row>({
     defaults: valuesOf(seen),
-    async request(values) {
-      if (options.beforeSave && !(await options.beforeSave(values))) return undefined;
-      return seen ? changeTo(seen, values) : routes.create && { route: routes.create, body: bodyOf(values) };
-    },
+    request: (values) =>
+      seen ? changeTo(seen, values) : routes.create && { route: routes.create, body: bodyOf(values) },
     amend(saved) {
       setSeen(saved);
       return changeTo(saved, form.getValues());
@@ -84,14 +80,22 @@ export function useRecordForm<Routes extends RecordRoutes, Values extends FieldV
     onRefused,
   });
   const deleteRow = useDelete(form.saver);
+  const isDeleted = useRef(false);
 
   return {
     ...form,
     theirs,
     row: seen,
+    hasUnsavedInput: () => !isDeleted.current && form.hasUnsavedInput(),
     async remove(question, onDeleted) {
-      if (routes.remove && seen)
-        await deleteRow(routes.remove, seen, question, { onSaved: () => onDeleted?.(), onRefused });
+      if (!routes.remove || !seen) return;
+      await deleteRow(routes.remove, seen, question, {
+        onSaved() {
+          isDeleted.current = true;
+          return onDeleted?.();
+        },
+        onRefused,
+      });
     },
   };
 }

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
 import type { SaveForm } from '@/hooks/useSaveForm';
 import { Button } from '../Button';
-import { Sheet, type SheetProps } from '../overlays/Sheet';
+import { InSheetContext, Sheet, type SheetProps } from '../overlays/Sheet';
 import { SaveBar } from './SaveBar';
 
 interface Props<Values extends FieldValues> extends Omit<SheetProps, 'footer' | 'list'> {
@@ -19,17 +19,20 @@ export function FormSheet<Values extends FieldValues>({
   form,
   saveLabel,
   onDelete,
+  actions,
   onClose,
   children,
   ...sheet
 }: Props<Values>): ReactElement {
   const { t } = useLocale();
   const mayDiscard = useDiscardGuard(form.hasUnsavedInput, form.saver);
+  // The actions lead to History, and a form inside another sheet would not be there on the way back.
+  const mustStay = useContext(InSheetContext) && form.hasUnsavedInput();
   async function close(): Promise<void> {
     if (await mayDiscard()) onClose();
   }
   return (
-    <Sheet {...sheet} onClose={close} footer={<SaveBar form={form} label={saveLabel} />}>
+    <Sheet {...sheet} actions={!mustStay && actions} onClose={close} footer={<SaveBar form={form} label={saveLabel} />}>
       {children}
       {onDelete && (
         <Button

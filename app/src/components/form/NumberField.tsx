@@ -14,10 +14,8 @@ export function NumberField<Values extends FieldValues>({
   ...props
 }: Props<Values>): ReactElement {
   const locale = useLocale();
-  const { value, onChange, inputRef, frame } = useField<Values, string>(
-    props,
-    kind === 'quantity' ? locale.quantity : locale.money,
-  );
+  const show = kind === 'quantity' ? locale.quantity : locale.money;
+  const { value, onChange, inputRef, frame } = useField<Values, string>(props, (decimal) => decimal && show(decimal));
   return (
     <NumberInput
       {...frame}

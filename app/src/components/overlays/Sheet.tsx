@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, useCallback, useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RevealContext } from '@/components/form/useReveal';
@@ -27,6 +27,9 @@ export interface SheetProps {
   list?: boolean;
   children: ReactNode;
 }
+
+/** Whether there is a sheet around. Its content is dropped while another screen is in front. */
+export const InSheetContext = createContext(false);
 
 /** Open for as long as it is rendered. A sheet that opens over another must be rendered inside it, for iOS. */
 export function Sheet({ title, onClose, actions, footer, list, children }: SheetProps): ReactElement | null {
@@ -75,15 +78,17 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
           </Row>
           <OfflineBanner />
           <View {...focusMark('fields')} style={styles.body}>
-            {list ? (
-              children
-            ) : (
-              <ScrollView ref={scroll} keyboardShouldPersistTaps="handled">
-                <View ref={content} collapsable={false} style={styles.content}>
-                  <RevealContext value={reveal}>{children}</RevealContext>
-                </View>
-              </ScrollView>
-            )}
+            <InSheetContext value>
+              {list ? (
+                children
+              ) : (
+                <ScrollView ref={scroll} keyboardShouldPersistTaps="handled">
+                  <View ref={content} collapsable={false} style={styles.content}>
+                    <RevealContext value={reveal}>{children}</RevealContext>
+                  </View>
+                </ScrollView>
+              )}
+            </InSheetContext>
             <ToastHost sheetId={id} />
           </View>
           {!!footer && (

@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
+import { isInDoubt } from '@/hooks/useHeld';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { HistoryButton } from '@/components/HistoryButton';
@@ -41,7 +42,9 @@ export function ContractorSheet({ contractor, onClose, onDeleted }: Props): Reac
       onDelete={contractor && (() => confirmDelete(form.row ?? contractor))}
     >
       <TextField form={form} name="name" kind="name" label={t('common.name')} autoFocus={!contractor} />
-      {namesake && <Notice kind="warning" message={t('given.sameName', { name: namesake.name })} />}
+      {namesake && !isInDoubt(form.saver) && (
+        <Notice kind="warning" message={t('given.sameName', { name: namesake.name })} />
+      )}
       <TextField form={form} name="trade" label={t('given.trade')} hint={t('given.tradeHint')} />
       <TextField form={form} name="phone" kind="phone" label={t('common.phone')} />
     </FormSheet>
