@@ -49,7 +49,7 @@ export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): 
 
   const [name, opening, closed] = useWatch({ control: form.control, name: ['name', 'opening_balance', 'closed'] });
   const others = useAccounts().accounts.filter(({ id }) => id !== account?.id);
-  const hasNamesake = !isInDoubt(form.saver) && others.some((other) => foldText(other.name) === foldText(name.trim()));
+  const hasNamesake = !isInDoubt(form.saver) && others.some((other) => foldText(other.name) === foldText(name));
   const raisedBy = subtract(decimalIn(opening) ?? zero, account?.opening_balance ?? zero);
   const balance = add(account?.balance ?? zero, raisedBy);
 

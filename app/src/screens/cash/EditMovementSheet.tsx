@@ -12,10 +12,11 @@ import { MovementFields } from './MovementFields';
 import { PartyBalance } from './PartyBalance';
 import { useAccounts } from './useAccounts';
 import { isInDoubt, useHeld } from '@/hooks/useHeld';
-import { usePartyStanding, useWorkOptions } from './useMovementParty';
 import { useCheckedBalance } from './useCheckedBalance';
 import { useCounting } from './useCounting';
 import { useMovementValues } from './useMovementValues';
+import { usePartyStanding } from './usePartyStanding';
+import { useWorkOptions } from './useWorkOptions';
 
 export function EditMovementSheet({ movement, onClose }: { movement: Movement; onClose(): void }): ReactElement {
   const locale = useLocale();

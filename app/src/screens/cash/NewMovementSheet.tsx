@@ -26,16 +26,16 @@ interface Props {
   kind: OwnKind;
   /** Without one, the account that was used last is offered. */
   accountId?: string;
-  projectId?: string;
+
   onClose(): void;
 }
 
 /** A new income, expense or transfer. */
-export function NewMovementSheet({ kind, accountId, projectId, onClose }: Props): ReactElement {
+export function NewMovementSheet({ kind, accountId, onClose }: Props): ReactElement {
   const { t } = useLocale();
   const count = useCounting();
   const form: SaveForm<MovementValues> = useSaveForm({
-    defaults: { ...newValues(kind, useToday(), accountId), project_id: projectId ?? null },
+    defaults: newValues(kind, useToday(), accountId),
     request: (values) => requestFor(count(values).values),
     onSaved() {
       if (!accountId) rememberAccount(form.getValues('cash_account_id'));

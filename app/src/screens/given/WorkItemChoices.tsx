@@ -15,6 +15,7 @@ import { size, space } from '@/constants/theme';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { call } from '@/services/api';
+import { describeQuantity } from '@/utils/describe-quantity';
 import { joinFacts } from '@/utils/join-facts';
 import { OverPriceNotice } from './OverPriceNotice';
 import { TermsFields } from './TermsFields';
@@ -24,7 +25,8 @@ const searchableFrom = 8;
 
 /** The project's work items to tick, each saying who has it already. */
 export function WorkItemChoices({ assign, projectId }: { assign: AssignForm; projectId: string }): ReactElement {
-  const { t, money, quantity } = useLocale().brief;
+  const locale = useLocale().brief;
+  const { t, money } = locale;
   const { items, ticked, form } = assign;
   const given = useAll(call(assignmentRoutes.list, { query: { taken_project_id: projectId } }));
   const [search, setSearch] = useState('');
@@ -39,7 +41,7 @@ export function WorkItemChoices({ assign, projectId }: { assign: AssignForm; pro
       <Column key={item.id} gap="none" style={styles.item}>
         <CheckRow
           label={item.description}
-          caption={joinFacts(`${quantity(item.quantity)} ${item.unit}`.trim(), price)}
+          caption={joinFacts(describeQuantity(locale, item.quantity, item.unit), price)}
           checked={slot !== undefined}
           onChange={(checked) => assign.tick(item, checked)}
         />

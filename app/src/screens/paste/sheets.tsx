@@ -7,6 +7,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { call } from '@/services/api';
+import { describePricing } from '@/utils/describe-quantity';
 import { joinFacts } from '@/utils/join-facts';
 import { PasteSheet } from './PasteSheet';
 import type { Target } from './target';
@@ -43,7 +44,7 @@ export function PastePeople({ onClose }: { onClose(): void }): ReactElement {
 }
 
 export function PasteItems({ projectId, onClose }: { projectId: string; onClose(): void }): ReactElement {
-  const { money, quantity } = useLocale();
+  const locale = useLocale();
   const saved = useAll(call(workItemRoutes.list, { query: { project_id: projectId } })).data;
   const target: Target<ItemField, NewWorkItem> = {
     name: 'items',
@@ -56,7 +57,7 @@ export function PasteItems({ projectId, onClose }: { projectId: string; onClose(
       total: 'taken.lineTotal',
     },
     savedNames: useMemo(() => saved?.map(({ description }) => description), [saved]),
-    factsOf: (item) => `${`${quantity(item.quantity)} ${item.unit}`.trim()} × ${money(item.unit_price)}`,
+    factsOf: (item) => describePricing(locale, item.quantity, item.unit, item.unit_price),
     request: (items) => call(addItemsRoute, { body: { project_id: projectId, items } }),
   };
   return <PasteSheet target={target} onClose={onClose} />;

@@ -31,8 +31,8 @@ export function NewOfferLetterSheet({ project, terms, isFirst, onClose }: Props)
     request: (values) => call(offerLetterRoutes.create, { body: { ...values, project_id: project.id } }),
     async onSaved() {
       const { id, status, version, collected, total } = project;
-      const isInDoubt = isFirst && status === 'active' && signOf(collected ?? zero) === 0;
-      if (isInDoubt) {
+      const mayBeAnOffer = isFirst && status === 'active' && signOf(collected ?? zero) === 0;
+      if (mayBeAnOffer) {
         await run(call(projectRoutes.update, { id, body: { status: 'offer', version } }), {
           question: {
             title: t('offers.stillOfferTitle'),

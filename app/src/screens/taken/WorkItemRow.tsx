@@ -3,16 +3,16 @@ import type { WorkItem } from '@timesheet/domain/taken/contract';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ListRow';
 import { useLocale } from '@/hooks/useLocale';
+import { describePricing } from '@/utils/describe-quantity';
 
 export function WorkItemRow({ item, onPress }: { item: WorkItem; onPress?(): void }): ReactElement {
-  const { money, quantity } = useLocale().brief;
-  const howMuch = `${quantity(item.quantity)} ${item.unit}`.trim();
+  const locale = useLocale().brief;
   return (
     <ListRow
       title={item.description}
-      subtitle={`${howMuch} × ${money(item.unit_price ?? zero)}`}
+      subtitle={describePricing(locale, item.quantity, item.unit, item.unit_price ?? zero)}
       remark={item.contractor_names?.join(', ')}
-      value={money(item.total ?? zero)}
+      value={locale.money(item.total ?? zero)}
       onPress={onPress}
     />
   );

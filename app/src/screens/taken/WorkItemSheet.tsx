@@ -12,6 +12,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { call } from '@/services/api';
+import { describeQuantity } from '@/utils/describe-quantity';
 import { WorkItemFields, type ItemValues } from './WorkItemFields';
 
 interface Props {
@@ -59,13 +60,14 @@ function WorkItemForm({ projectId, item, onClose }: Props & { item: WorkItem }):
 }
 
 function WorkItemFacts({ item }: { item: WorkItem }): ReactElement {
-  const { t, money, quantity } = useLocale();
+  const locale = useLocale();
+  const { t, money } = locale;
   return (
     <>
       <Text variant="strong">{item.description}</Text>
       <Figures
         figures={[
-          { label: t('taken.quantity'), value: `${quantity(item.quantity)} ${item.unit}` },
+          { label: t('taken.quantity'), value: describeQuantity(locale, item.quantity, item.unit) },
           { label: t('taken.unitPrice'), value: money(item.unit_price ?? zero) },
           { label: t('taken.lineTotal'), value: money(item.total ?? zero) },
         ]}
