@@ -1,8 +1,8 @@
 -- The member behind this transaction's token. Looked up afresh by each statement, so a revocation holds at once.
+-- `offset 0` has the session found first. A plain join is sometimes planned as a walk through every company's members.
 create view private.me as
 select m.*, s.token_hash, s.last_used_at
-from private.sessions s
-join members m on m.company_id = s.company_id and m.id = s.member_id
+from private.sessions s, lateral (select * from members where company_id = s.company_id and id = s.member_id offset 0) m
 where s.token_hash = current_setting('app.token_hash', true)
   and s.last_used_at > clock() - interval '30 days'
   and m.status = 'active';

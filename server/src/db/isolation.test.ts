@@ -1,5 +1,7 @@
+import sql from 'sql-template-tag';
 import { beforeAll, expect, test } from 'vitest';
 import { useServer } from '../../testing/use-server';
+import { asMember } from './as-member';
 
 const server = useServer();
 let ours, theirs, theirPerson, theirAccount, theirProject;
@@ -52,4 +54,15 @@ test("another company's rows cannot be changed or deleted", async () => {
   await server.asRuntime(ours.token, `update staff set name = 'x' where id = '${theirPerson.id}'`);
   await server.asRuntime(ours.token, `delete from cash_movements where staff_id = '${theirPerson.id}'`);
   expect(await theirs.get(`/staff/${theirPerson.id}`)).toMatchObject({ name: 'Ahmet', balance: '500.00' });
+});
+
+test("finding the member reads no other company's members", async () => {
+  for (let count = 0; count < 9; count++) await server.signUp();
+  await server.asOwner('analyze');
+  const fetched = sql`select sum(pg_stat_get_xact_tuples_returned(oid))::int as rows from pg_class where relname like 'members%'`;
+  await asMember(server.database, ours.token, 'read', async (db) => {
+    const before = await db.one(fetched);
+    await db.run(sql`select my_modules('view')`);
+    expect((await db.one(fetched)).rows - before.rows).toBe(1);
+  });
 });
