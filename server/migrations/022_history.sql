@@ -59,15 +59,23 @@ from history,
                      (nullif(before ->> account, coalesce(after, before) ->> account), 'cash')) subject (id, needs)
 where subject.id is not null;
 
--- What rows were called when their table joined history, for those that have not changed since.
-create table private.first_names (
+-- What each row that others point at is called, or was when it was deleted.
+create table private.names (
   company_id uuid not null,
   id uuid not null,
   name text not null,
   primary key (company_id, id)
 );
-insert into private.first_names
-select company_id, id, name from clients union all select company_id, id, description from work_items;
+insert into private.names
+select company_id, id, name from staff union all select company_id, id, name from cash_accounts
+union all select company_id, id, name from clients union all select company_id, id, name from taken_projects
+union all select company_id, id, name from contractors union all select company_id, id, description from work_items
+union all select company_id, id, description from assignments;
+insert into private.names
+select company_id, row_id, coalesce(before ->> 'name', before ->> 'description') from history
+where action = 'delete' and entity in ('staff', 'cash_accounts', 'taken_projects', 'contractors', 'assignments')
+order by change_id desc
+on conflict do nothing;
 
 -- The schema folder fills the tables below afresh, through `private.track` and `private.undoable`.
 create table private.tracked_tables (
@@ -81,7 +89,8 @@ create table private.tracked_tables (
   person_column text,
   account_column text,
   -- The longest chain of foreign keys that leads from the table. Shallow tables are restored first.
-  depth int not null
+  depth int not null,
+  name_column text
 );
 
 create table private.tracked_columns (

@@ -22,6 +22,9 @@ async function keepReleasedBooks(place) {
   const [payment] = (await owner.get('/cash-movements?kind=staff_payment')).items;
   const [project] = (await owner.get('/taken-projects')).items;
   await owner.patch(`/taken-projects/${project.id}`, { start_date: '2026-03-01' });
+  const gone = await owner.addContractor({ name: 'Gone' });
+  await owner.delete(`/assignments/${(await owner.assign(gone, '5')).id}`);
+  await owner.delete(`/contractors/${gone.id}`);
   await owner.mark(ahmet, '2026-03-05');
   await owner.delete(`/cash-movements/${payment.id}`);
   const changes = (await owner.get('/history?limit=2')).items.map((change) => change.change_id);
@@ -38,6 +41,7 @@ async function expectHistoryToOpen(owner, [deletion, save]) {
   const payments = await owner.get(`/history/changes?row_id=${items[0].parts[0].rows[0].row_id}`);
   expect(payments.items.map(({ undo }) => undo)).toEqual(['possible', null]);
   expect((await owner.get('/history?entity=taken_projects')).items[0].names).toEqual({ [client.id]: client.name });
+  expect(Object.values((await owner.get('/history?entity=assignments')).items[0].names)).toEqual(['Gone']);
   expect((await owner.get('/notes')).items[0].created_by_name).toBeNull();
 }
 

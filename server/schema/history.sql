@@ -56,41 +56,26 @@ begin
                 from private.tracked_columns where form <> 'hidden' group by entity) tables);
 end $$;
 
--- One side of a change as the API shows it. Money keeps its stored digits.
-create function shown_side(content json, forms jsonb) returns setof jsonb language sql immutable
+-- One side of a change as the API shows it, and the ids in it that have a name. Money keeps its stored digits.
+create function shown_side(content json, forms jsonb) returns table (fields json, links uuid[]) language sql immutable
 begin atomic
-  select jsonb_object_agg(key, case forms ->> key when 'masked' then null when 'decimal' then to_jsonb(value #>> '{}')
-                                                  else value::jsonb end)
-  from json_each(content) where forms ? key;
+  select json_object_agg(key, case form when 'masked' then null when 'decimal' then to_json(value #>> '{}') else value end),
+         array_agg((value #>> '{}')::uuid) filter (where form = 'named')
+  from (select key, value, forms ->> key as form from json_each(content) offset 0) field where form is not null;
 end;
-
--- A name is the last one that history holds for the id, so it outlives its row.
-create function private.name_of(company uuid, wanted uuid) returns text
-language plpgsql stable security definer set search_path = public, pg_temp as $$
-begin
-  return coalesce(
-    (select coalesce(coalesce(after, before) ->> 'name', coalesce(after, before) ->> 'description') from history
-     where company_id = company and row_id between wanted and wanted
-     order by row_id desc, change_id desc, seq desc limit 1),
-    (select f.name from private.first_names f where f.company_id = company and f.id = wanted));
-end $$;
--- The view below calls it with the member's rights. They cannot call it themselves, since they can name nothing in `private`.
-grant execute on function private.name_of to timesheet_runtime;
 
 -- The earlier side is checked by itself, because an edit can turn an expense into someone's payment.
 create view history_rows with (security_barrier) as
 select h.seq::text as id, h.change_id, h.seq, h.at, h.user_id as changed_by,
        (select jsonb_object_agg(user_id, name) from author_names) ->> h.user_id::text as changed_by_name,
-       h.entity, h.row_id, h.action, h.undoes, shown.before, shown.after,
-       (select coalesce(jsonb_strip_nulls(jsonb_object_agg(linked.id, private.name_of(h.company_id, linked.id::uuid))), '{}')
-        from (select distinct field.value as id
-              from (select * from jsonb_each_text(shown.before) union all select * from jsonb_each_text(shown.after)) field
-              where mine.forms ->> field.key = 'named' and field.value is not null) linked) as names
+       h.entity, h.row_id, h.action, h.undoes, earlier.fields as before, later.fields as after,
+       (select coalesce(json_object_agg(n.id, n.name), '{}') from private.names n
+        where n.company_id = h.company_id and n.id = any (earlier.links || later.links)) as names
 from history h,
      -- `offset 0` has these worked out once, rather than wherever they are used.
-     lateral (select (select my_history_columns()) -> h.entity as forms offset 0) mine,
-     lateral (select case when coalesce(h.former_topic, h.topic) = any ((select my_topics())::text[])
-                          then (select * from shown_side(h.before, mine.forms)) end as before,
-                     (select * from shown_side(h.after, mine.forms)) as after offset 0) shown
+     lateral (select (select my_history_columns()) -> h.entity as forms,
+                     case when coalesce(h.former_topic, h.topic) = any ((select my_topics())::text[]) then h.before end as before
+              offset 0) mine,
+     shown_side(mine.before, mine.forms) earlier, shown_side(h.after, mine.forms) later
 where h.company_id = (select my_company()) and array[h.topic] <@ (select my_topics());
 grant select on history_rows to timesheet_runtime;

@@ -26,7 +26,12 @@ declare
   follows constant text := '(select h.change_id from history h
     where h.company_id = w.company_id and h.row_id >= w.id and (h.row_id, h.change_id) < (w.id, change)
     order by h.row_id desc, h.change_id desc limit 1)';
-  recording constant text := $recording$
+  -- A name outlives its row, for the history of the rows that pointed at it.
+  naming constant text := case when tracked.name_column is not null then format($naming$, named as (
+      insert into private.names select company_id, id, after ->> %L from written where after is not null
+      on conflict (company_id, id) do update set name = excluded.name where names.name <> excluded.name
+    )$naming$, tracked.name_column) end;
+  recording constant text := concat($recording$
     with written as (
       select *, nextval('save_order') as seq
       from (%s) w (company_id, id, before, after, topic, person, account, former_topic, former_person, former_account)
@@ -36,14 +41,15 @@ declare
     ), subjects as (
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
-      select company_id, subject.id, topic, change, seq, deed, subject.needs
-      from written, lateral (values (person, null), (account, 'cash'), (former_person, 'staff'), (former_account, 'cash')) subject (id, needs)
-      where subject.id is not null
-    )
+      select company_id, subject, topic, change, seq, deed, needs
+      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
+                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      where subject is not null
+    )$recording$, naming, $recording$
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
     select company_id, change, (array_agg(seq order by seq))[1:2], tg_table_name, topic, deed, count(*)
     from written group by company_id, topic
-  $recording$;
+  $recording$);
   no_former constant text := 'null::text, null::uuid, null::uuid';
 begin
   execute format($function$
@@ -113,7 +119,8 @@ begin
   )
   select target, readers, editor, coalesce(named_for, readers), kind_column, kinds, party_reads,
          (select name from links where points_at = 'staff'), (select name from links where points_at = 'cash_accounts'),
-         (select max(cardinality(path)) from parents)
+         (select max(cardinality(path)) from parents),
+         (select max(name) from links where name in ('name', 'description') and target in (select confrelid from pg_constraint))
   returning * into tracked;
 
   call private.undoable(target, '{delete}');

@@ -91,7 +91,8 @@ end $$;
 create procedure private.name_missing_parent(company uuid, change bigint) language plpgsql as $$
 begin
   perform refuse('put_back_first', null, jsonb_build_object(
-    'name', private.name_of(company, parent.id), 'entity', parent.entity, 'change_id', parent.change_id::text))
+    'name', (select name from private.names where company_id = company and id = parent.id),
+    'entity', parent.entity, 'change_id', parent.change_id::text))
   from (select link.id, t.entity, latest.change_id
         from (select distinct c.points_at, (r.content ->> c.name)::uuid as id
               from private.rows_before(company, change) r join private.tracked_columns c using (entity)

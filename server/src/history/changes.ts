@@ -12,12 +12,10 @@ import {
   wholeChangesBefore,
   type HistoryFilter,
 } from './filters';
-import { rowsAt } from './rows';
+import { wantedRow } from './rows';
 
-interface CountedPart extends Omit<ChangePart, 'rows'> {
-  change_id: string;
-  first_seqs: string[];
-}
+/** One of the first rows of a part, with the part's size and its change's state. */
+type FirstRow = HistoryRow & Pick<ChangePart, 'count'> & Pick<Change, 'undo'>;
 
 async function changesBefore(db: Queries, filter: HistoryFilter, before: string, most: number): Promise<string[]> {
   // The walk steps from each change to the one before, so that a large save costs one step.
@@ -35,51 +33,40 @@ async function changesBefore(db: Queries, filter: HistoryFilter, before: string,
   return found.map(({ change_id }) => change_id);
 }
 
-function partsOf(db: Queries, changeIds: string[], filter: HistoryFilter): Promise<CountedPart[]> {
+/** In the order that they are shown: by change, then by part. */
+function firstRowsOf(db: Queries, changeIds: string[], filter: HistoryFilter): Promise<FirstRow[]> {
   const counted = picksWholeParts(filter)
     ? sql`select entity, action, seq, case when seq = first_seqs[1] then row_count end as row_count
           from (${partsOfChange(filter, sql`change`)}) parts, unnest(first_seqs) seq`
     : sql`select entity, action, seq, 1 as row_count from (${rowsOfChange(filter, sql`change`)}) picked`;
   return db.all(sql`
-    select change as change_id, part.*
-    from unnest(${changeIds}::bigint[]) change,
-         lateral (select entity, action, sum(row_count)::int as count, (array_agg(seq order by seq))[1:2]::text[] as first_seqs
-                  from (${counted}) counted group by entity, action) part
-    order by array_position(${historyEntities}::text[], part.entity), part.action`);
+    select found.*, wanted.count,
+           case when obstacle is null then 'possible' when obstacle = 'already_undone' then 'done' end as undo
+    from (select change as change_id, obstacle, count, unnest(first_seqs) as seq
+          from undo_obstacles(${changeIds}),
+               lateral (select entity, action, sum(row_count)::int as count, (array_agg(seq order by seq))[1:2] as first_seqs
+                        from (${counted}) counted group by entity, action) part
+          order by change desc, array_position(${historyEntities}::text[], entity), action, seq) wanted, ${wantedRow}`);
 }
 
-async function undoStatesOf(db: Queries, changeIds: string[]): Promise<Map<string, Change['undo']>> {
-  const states = await db.all<Pick<Change, 'id' | 'undo'>>(sql`
-    select change as id, case when obstacle is null then 'possible' when obstacle = 'already_undone' then 'done' end as undo
-    from undo_obstacles(${changeIds})`);
-  return new Map(states.map(({ id, undo }) => [id, undo]));
-}
-
-async function firstRowsOf(db: Queries, parts: CountedPart[]): Promise<Map<string, HistoryRow>> {
-  const changeIds = parts.flatMap((part) => part.first_seqs.map(() => part.change_id));
-  const seqs = parts.flatMap((part) => part.first_seqs);
-  const rows = await db.all<HistoryRow>(
-    rowsAt(sql`select * from unnest(${changeIds}::bigint[], ${seqs}::bigint[]) keys (change_id, seq)`),
-  );
-  return new Map(rows.map((row) => [row.id, row]));
+function changesOf(rows: FirstRow[]): Change[] {
+  const changes = new Map<string, Change>();
+  for (const row of rows) {
+    const { change_id: id, entity, action, count, undo } = row;
+    const change = changes.get(id) ?? { ...row, id, parts: [], put_back: null };
+    changes.set(id, change);
+    const part = change.parts.at(-1);
+    if (part?.entity === entity && part.action === action) part.rows.push(row);
+    else change.parts.push({ entity, action, count, rows: [row] });
+    if (action === 'delete') change.put_back = undo;
+  }
+  return [...changes.values()];
 }
 
 export async function listChanges(db: Queries, filter: HistoryFilter, page: PageRequest): Promise<Page<Change>> {
   const [before = endOfHistory] = page.cursor ? readCursor(page.cursor, newestFirst) : [];
   const found = await changesBefore(db, filter, before, page.limit + 1);
   const ids = found.slice(0, page.limit);
-  const counted = await partsOf(db, ids, filter);
-  const rows = await firstRowsOf(db, counted);
-  const undoStates = await undoStatesOf(db, ids);
-
-  const items = ids.flatMap((id): Change[] => {
-    const parts = counted
-      .filter((part) => part.change_id === id)
-      .map((part) => ({ ...part, rows: part.first_seqs.flatMap((seq) => rows.get(seq) ?? []) }));
-    const first = parts[0]?.rows[0];
-    const undo = undoStates.get(id) ?? null;
-    const deletes = parts.some((part) => part.action === 'delete');
-    return first ? [{ ...first, id, parts, undo, put_back: deletes ? undo : null }] : [];
-  });
+  const items = changesOf(await firstRowsOf(db, ids, filter));
   return { items, next_cursor: found.length > page.limit ? (ids.at(-1) ?? null) : null };
 }

@@ -7,10 +7,9 @@ import { endOfHistory, keysBefore, type HistoryFilter } from './filters';
 
 const order: Order = { by: ['change_id', 'seq'], descending: true };
 
-/** The limit makes each key a condition inside the masking view, which a join would read whole. */
-export const rowsAt = (keys: Sql): Sql => sql`
-  select found.* from (${keys}) wanted,
-    lateral (select * from history_rows where change_id = wanted.change_id and seq = wanted.seq limit 1) found`;
+/** The row at each `wanted` key. The limit makes the key a condition inside the view, which a join would read whole. */
+export const wantedRow: Sql = sql`
+  lateral (select * from history_rows where change_id = wanted.change_id and seq = wanted.seq limit 1) found`;
 
 export function listRows(
   db: Queries,
@@ -18,5 +17,6 @@ export function listRows(
   { limit, cursor }: PageRequest,
 ): Promise<Page<HistoryRow>> {
   const [change = endOfHistory, seq = '0'] = cursor ? readCursor(cursor, order) : [];
-  return pageOf(db, rowsAt(keysBefore(filter, [change, seq], limit + 1)), order, { limit });
+  const keys = keysBefore(filter, [change, seq], limit + 1);
+  return pageOf(db, sql`select found.* from (${keys}) wanted, ${wantedRow}`, order, { limit });
 }
