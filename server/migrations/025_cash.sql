@@ -5,6 +5,25 @@ alter table cash_accounts alter column added_on set not null;
 -- What the movements that the opening balance already includes come to.
 alter table account_totals add column counted numeric(20, 2) not null default 0;
 
+-- A cash book's lines, added up by day, kind and direction. `amount` is what they add to the balance.
+create table book_totals (
+  company_id uuid not null references companies on delete cascade,
+  cash_account_id uuid not null,
+  date date not null,
+  kind text not null,
+  direction text not null,
+  lines int not null,
+  amount numeric(20, 2) not null,
+  primary key (company_id, cash_account_id, date, kind, direction)
+) with (fillfactor = 90);
+create index on book_totals (company_id, cash_account_id, kind, date);
+insert into book_totals
+select company_id, cash_account_id, date, kind, direction, count(*), sum(cash_effect) from cash_movements group by 1, 2, 3, 4, 5;
+
+-- In the order of the book, so that a page of one project's lines reads no more than it shows.
+drop index cash_movements_company_id_project_id_idx;
+create index on cash_movements (company_id, project_id, date, seq) where project_id is not null;
+
 -- One pay day. It holds no money: its payments point at it.
 create table pay_runs (
   company_id uuid not null references companies on delete cascade,

@@ -28,7 +28,7 @@ const matrix = {
     ...writtenBy(both(edits('cash'), sees('staff'))),
     only: `kind = 'staff_payment'`,
   },
-  ...each('account_totals cash_account_rows movement_rows movement_parties', { select: sees('cash') }),
+  ...each('account_totals book_totals cash_account_rows movement_rows movement_parties', { select: sees('cash') }),
   opening_balances: {},
   opening_check_rows: { select: sees('staff') },
   staff_contacts: { select: staffMoney },

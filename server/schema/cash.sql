@@ -16,7 +16,8 @@ create trigger date_account before insert on cash_accounts for each row when (ne
   execute function private.date_account();
 
 call private.protect('account_totals', $$(select can_view('cash'))$$);
-grant select on account_totals to timesheet_runtime;
+call private.protect('book_totals', $$(select can_view('cash'))$$);
+grant select on account_totals, book_totals to timesheet_runtime;
 call private.keep_totals('cash_accounts', 'account_totals', 'cash_account_id');
 
 -- A payment is its movement: there is no second row to keep in step.
@@ -158,6 +159,11 @@ begin
                coalesce(sum(cash_effect) filter (where already_counted), 0) as counted
         from unnest(movements) group by company_id, cash_account_id) d
   where t.company_id = d.company_id and t.cash_account_id = d.cash_account_id;
+
+  insert into book_totals as t
+  select company_id, cash_account_id, date, kind, direction, sign * count(*), sign * sum(cash_effect)
+  from unnest(movements) group by company_id, cash_account_id, date, kind, direction
+  on conflict on constraint book_totals_pkey do update set lines = t.lines + excluded.lines, amount = t.amount + excluded.amount;
 
   update staff_totals t set paid = t.paid - sign * d.cash_effect
   from (select company_id, staff_id, sum(cash_effect) as cash_effect from unnest(movements)

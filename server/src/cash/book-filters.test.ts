@@ -1,6 +1,12 @@
+import { addDays } from '@timesheet/domain/calendar/dates';
+import { add } from '@timesheet/domain/money/decimal';
+import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { cashBooks, pathOf, refused } from '../../testing/cash-books';
 import { useServer } from '../../testing/use-server';
+import { asMember } from '../db/as-member';
+import { accountBook } from '../statements/books';
+import { readMatchedTotals, readStatement } from '../statements/statement';
 
 const server = useServer();
 
@@ -50,4 +56,90 @@ test('a category is for an expense and the advance label for a payment, and each
   });
   expect(await owner.send('PATCH', pathOf(cement), { advance: true })).toMatchObject(refused(400, 'not_for_this_kind'));
   expect(await owner.patch(pathOf(cement), { kind: 'other_income' })).toMatchObject({ category: null });
+});
+
+/** Thirty days of ten expenses, with an income on every tenth day. */
+async function busyBook() {
+  const { owner, kasa, bank } = await cashBooks(server);
+  const movements = Array.from({ length: 300 }, (_, n) => ({
+    cash_account_id: kasa.id,
+    date: addDays(owner.today, -(n % 30)),
+    amount: `${n + 1}.25`,
+    ...(n < 30 && n % 10 === 5
+      ? { kind: 'other_income', direction: 'in' }
+      : { kind: 'other_expense', direction: n % 7 ? 'out' : 'in' }),
+  }));
+  const { items } = await owner.post('/cash-movements/bulk', { movements });
+  return { owner, kasa, bank, items };
+}
+
+test('balances and totals agree with the lines under any filter, after edits, a deletion and an undo', async () => {
+  const { owner, kasa, bank, items } = await busyBook();
+  await owner.patch(pathOf(items[0]), { date: addDays(owner.today, -20), direction: 'out', amount: '7' });
+  await owner.patch(pathOf(items[1]), { kind: 'other_income' });
+  await owner.patch(pathOf(items[2]), { cash_account_id: bank.id });
+  for (const movement of items.slice(3, 5)) await owner.delete(pathOf(movement));
+  await owner.post('/history/undo', { change_id: (await owner.get('/history?limit=1')).items[0].change_id });
+
+  const read = (part, query) => owner.get(`/cash-accounts/${kasa.id}/${part}?${new URLSearchParams(query)}`);
+  const whole = (await read('statement', { limit: 1000 })).items;
+  let balance = '20000.00';
+  for (const line of whole) expect(line.balance).toBe((balance = add(balance, line.amount)));
+
+  const [from, to] = [addDays(owner.today, -20), addDays(owner.today, -3)];
+  for (const filter of [{ kind: 'other_income' }, { kind: 'other_income,other_expense', from, to }, { to }]) {
+    const kept = whole.filter(
+      ({ kind, date }) =>
+        (filter.kind ?? kind).includes(kind) && date >= (filter.from ?? '') && date <= (filter.to ?? date),
+    );
+    const sumOf = (amounts) => amounts.reduce((sum, amount) => add(sum, amount.replace('-', '')), '0.00');
+    const amounts = kept.map(({ amount }) => amount);
+    expect(await read('total', filter)).toEqual({
+      count: kept.length,
+      money_in: sumOf(amounts.filter((amount) => amount[0] !== '-')),
+      money_out: sumOf(amounts.filter((amount) => amount[0] === '-')),
+    });
+    for (const [order, lines] of Object.entries({ oldest: kept, newest: kept.toReversed() })) {
+      const first = await read('statement', { ...filter, order, limit: 3 });
+      const second = await read('statement', { ...filter, order, limit: 20, cursor: first.next_cursor });
+      expect([...first.items, ...second.items]).toEqual(lines.slice(0, 23));
+    }
+  }
+});
+
+test("a kind's total reads no movement, and a line far down only those of its own day", async () => {
+  const { owner, kasa } = await busyBook();
+  const fetched = sql`select sum(pg_stat_get_xact_tuples_returned(oid))::int as rows from pg_class where relname like 'cash_movements%'`;
+  const rowsRead = (read) =>
+    asMember(server.database, owner.token, 'read', async (db) => {
+      const before = await db.one(fetched);
+      await read(db, accountBook(kasa.id));
+      return (await db.one(fetched)).rows - before.rows;
+    });
+  await server.asOwner('analyze');
+  const farDown = { order: 'newest', limit: 1, cursor: `${addDays(owner.today, -25)}_0` } as const;
+  expect(await rowsRead((db, book) => readMatchedTotals(db, book, { kind: 'other_expense' }))).toBe(0);
+  expect(await rowsRead((db, book) => readStatement(db, book, farDown))).toBeLessThan(30);
+});
+
+test("search finds each kind of party by name, and a contractor's payment by its job", async () => {
+  const { owner, kasa, ahmet, transfer } = await cashBooks(server);
+  const [site, usta] = [await owner.addProject({ name: 'Çınar' }), await owner.addContractor({ name: 'Şaban' })];
+  const job = await owner.assign(usta, '900', { description: 'Çatı' });
+  await owner.pay(kasa, ahmet, '1');
+  await owner.pay(kasa, site, '2', { kind: 'collection' });
+  await owner.pay(kasa, usta, '3', { kind: 'contractor_payment', assignment_id: job.id });
+  await owner.post('/transfers', transfer);
+  const cashier = await owner.addSubuser({ cash: 'view' });
+
+  const names = { ahmet: 'Ahmet', cinar: 'Çınar', saban: 'Şaban', bank: 'Bank' };
+  for (const [search, party_name] of Object.entries(names)) {
+    const { items } = await cashier.get(`/cash-accounts/${kasa.id}/statement?search=${search}`);
+    expect(items).toMatchObject([{ movement: { party_name } }]);
+  }
+  expect((await cashier.get(`/cash-accounts/${kasa.id}/statement?search=cati`)).items).toEqual([]);
+  expect((await owner.get(`/contractors/${usta.id}/statement?search=cati`)).items).toMatchObject([
+    { kind: 'assignment' },
+    { movement: { job: 'Çatı' } },
+  ]);
 });

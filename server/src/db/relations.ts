@@ -7,6 +7,7 @@ export interface Relations {
   assignment_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'work_item_id' | 'client_price' | 'item_agreed' | 'description' | 'agreed_amount' | 'quantity' | 'unit' | 'unit_price' | 'retention_percent' | 'paid' | 'balance' | 'left_to_pay' | 'progress' | 'done' | 'retention' | 'due' | 'date' | 'status' | 'seq' | 'version';
   assignments: 'company_id' | 'id' | 'contractor_id' | 'taken_project_id' | 'work_item_id' | 'description' | 'agreed_amount' | 'date' | 'status' | 'seq' | 'version' | 'created_at' | 'quantity' | 'unit' | 'unit_price' | 'retention_percent' | 'done_on';
   author_names: 'user_id' | 'name';
+  book_totals: 'company_id' | 'cash_account_id' | 'date' | 'kind' | 'direction' | 'lines' | 'amount';
   cash_account_rows: 'id' | 'name' | 'type' | 'opening_balance' | 'active' | 'added_on' | 'balance' | 'seq' | 'version';
   cash_accounts: 'company_id' | 'id' | 'name' | 'type' | 'opening_balance' | 'seq' | 'version' | 'created_at' | 'active' | 'added_on';
   cash_movements: 'company_id' | 'id' | 'cash_account_id' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'kind' | 'staff_id' | 'contractor_id' | 'project_id' | 'assignment_id' | 'ref_id' | 'transfer_pair_id' | 'description' | 'seq' | 'version' | 'created_at' | 'already_counted' | 'advance' | 'category' | 'pay_run_id';
@@ -52,9 +53,9 @@ export interface Relations {
   staff_contacts: 'id' | 'phone' | 'iban';
   staff_rows: 'id' | 'name' | 'start_date' | 'active' | 'daily_wage' | 'earned' | 'balance' | 'phone' | 'iban' | 'seq' | 'version';
   staff_totals: 'company_id' | 'staff_id' | 'earned' | 'adjusted' | 'paid' | 'balance' | 'full_days' | 'half_days' | 'double_days' | 'absent_days' | 'overtime_hours';
-  statement_lines: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
-  statement_lines_newest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
-  statement_lines_oldest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  statement_lines: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  statement_lines_newest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  statement_lines_oldest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   taken_project_rows: 'id' | 'client_id' | 'client_name' | 'name' | 'status' | 'start_date' | 'total' | 'collected' | 'balance' | 'seq' | 'version';
   taken_projects: 'company_id' | 'id' | 'client_id' | 'name' | 'status' | 'start_date' | 'seq' | 'version' | 'created_at';
   timesheet_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';

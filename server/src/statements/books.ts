@@ -15,6 +15,8 @@ export interface Book<Totals> {
   totals: Record<keyof Totals, Total>;
   /** From the kept totals: `opening`, `balance` and each total over all time. No row if the member has no such subject. */
   kept: Sql;
+  /** For a book with many lines a day: kept sums of them, each with its `date`, `kind`, `amount` and number of `lines`. */
+  days?: Sql;
 }
 
 const amountIf = (condition: Sql): Total => ({ money: sql`case when ${condition} then amount end` });
@@ -47,6 +49,7 @@ export const accountBook = (id: string): Book<AccountTotals> => ({
   kept: sql`
     select a.opening_balance - t.counted as opening, a.balance, t.money_in, t.money_out
     from cash_account_rows a, account_totals t where a.id = ${id} and t.cash_account_id = ${id}`,
+  days: sql`select date, kind, amount, lines from book_totals where cash_account_id = ${id}`,
 });
 
 /** `project` narrows it to one given project, or with `none` to the work that has no project. */

@@ -13,7 +13,7 @@ const amountsIn = (text: string): Money[] =>
 
 const isAmount = (text: string): Sql => sql`abs(amount) = any (${amountsIn(text)}::numeric[])`;
 
-const lineText = sql`concat_ws(' ', description, facts ->> 'party_name', facts ->> 'job')`;
+const lineText = sql`(description || ' ' || coalesce(named, ''))`;
 
 /** A line that has each word in its text or as its amount. An amount may also have spaces in it: `1 250 TL`. */
 export function matchesSearch(search: string): Sql {

@@ -36,6 +36,13 @@ const linesOf = (
     lateral (select * from ${view} where module = '${raw(book.module)}' and subject_id = subject.id
              and ${book.only ?? sql`true`} and ${condition} limit ${most}) line`;
 
+const countedLinesOf = (book: Book<unknown>, condition: Sql): Sql =>
+  sql`select *, 1 as lines from (${linesOf(book, condition)}) line`;
+
+/** Rows that add up to the same as the lines, in as few as the book allows. The condition names only dates and kinds. */
+const summedLinesOf = (book: Book<unknown>, condition: Sql): Sql =>
+  book.days ? sql`select * from (${book.days}) day where ${condition}` : countedLinesOf(book, condition);
+
 /** Works back from the kept totals, so that nothing before the period is read. */
 async function periodFigures<Totals>(
   db: Queries,
@@ -49,7 +56,7 @@ async function periodFigures<Totals>(
   );
   const sums = (dates: Sql): Sql => sql`
     select coalesce(sum(amount), 0) as change, ${join(totals.map(({ name, part }) => sql`coalesce(sum(${part}), 0) as ${name}`))}
-    from (${linesOf(book, dates)}) line`;
+    from (${summedLinesOf(book, dates)}) line`;
 
   const figures = await db.first<Figures<Totals>>(sql`
     with kept as (${book.kept}),
@@ -69,7 +76,7 @@ const keptBy = ({ from, to, kind, category, search, source_id, project_id }: Fil
   join(
     [
       matching({ from, to, source_id, project_id: project_id === 'none' ? undefined : project_id }),
-      kind && sql`kind = any (${kind.split(',')})`,
+      kind && sql`kind in (${join([...new Set(kind.split(','))])})`,
       category && sql`kind = 'other_expense' and facts ->> 'category' = ${category}`,
       search && matchesSearch(search),
     ].filter((condition) => typeof condition === 'object'),
@@ -78,11 +85,13 @@ const keptBy = ({ from, to, kind, category, search, source_id, project_id }: Fil
 
 /** Apart from the page, which would otherwise wait for every line of the period to be read. */
 export async function readMatchedTotals(db: Queries, book: Book<unknown>, filters: Filters): Promise<MatchedTotals> {
+  const { from, to, kind, ...others } = filters;
+  const rowsOf = Object.values(others).some(Boolean) ? countedLinesOf : summedLinesOf;
   const totals = await db.first<MatchedTotals>(sql`
     select matched.* from (${book.kept}) kept, (
-      select count(*)::int as count, coalesce(sum(amount) filter (where amount > 0), 0.00) as money_in,
+      select coalesce(sum(lines), 0)::int as count, coalesce(sum(amount) filter (where amount > 0), 0.00) as money_in,
              coalesce(-sum(amount) filter (where amount < 0), 0.00) as money_out
-      from (${linesOf(book, keptBy(filters))}) line) matched`);
+      from (${rowsOf(book, keptBy(filters))}) line) matched`);
   if (!totals) throw new Refusal('not_found');
   return totals;
 }
@@ -95,12 +104,17 @@ function findLines(db: Queries, book: Book<unknown>, query: StatementQuery): Pro
     keptBy(query),
     ...(cursor ? [sql`(date, seq) ${after} (${join(readCursor(cursor, { by: ['date', 'seq'] }))})`] : []),
   ];
+  // A search passes over many lines, so it works out the facts of only those that it finds.
+  const facts = query.search
+    ? sql`(select facts from statement_lines where module = '${raw(book.module)}' and subject_id = line.subject_id
+           and date = line.date and seq = line.seq and id = line.id limit 1)`
+    : sql`facts`;
   return db.all(sql`
     select id, date, seq, kind, description, amount, source, source_id, project_id,
            (select name from taken_projects p where p.id = line.project_id) as project_name,
-           case source when 'entry' then facts end as entry,
-           case source when 'movement' then facts end as movement,
-           case source when 'work_item' then facts end as work_item
+           case source when 'entry' then ${facts} end as entry,
+           case source when 'movement' then ${facts} end as movement,
+           case source when 'work_item' then ${facts} end as work_item
     from (${linesOf(book, join(conditions, ' and '), view, limit + 1)} order by ${by} limit ${limit + 1}) line
     order by ${by}`);
 }
@@ -110,12 +124,20 @@ async function runningSums(db: Queries, book: Book<unknown>, query: StatementQue
   const last = lines.at(-1);
   if (!last) return [];
   const { by, upTo } = orders[query.order];
-  const throughLast = sql`${matching({ from: query.from, to: query.to })} and (date, seq) ${upTo} (${last.date}, ${last.seq})`;
+  const period = matching({ from: query.from, to: query.to });
+  const dates = sql`select unnest(${[...new Set(lines.map(({ date }) => date))]}::date[])`;
+  // Only a day that has a line on the page needs its own lines read.
+  const amounts = book.days
+    ? sql`select id, date, seq, amount from (${dates}) shown (day), lateral (${linesOf(book, sql`date = shown.day`)}) line
+          union all
+          select null, date, null, sum(amount) from (${book.days}) day
+          where ${period} and date ${upTo} ${last.date} group by date having date not in (${dates})`
+    : linesOf(book, sql`${period} and (date, seq) ${upTo} (${last.date}, ${last.seq})`);
+  // `is true` makes it a look-up in a hash, where a join would compare every line with each on the page.
   const rows = await db.all<{ sum: Money }>(sql`
     select sum from (
-      select id, date, seq, sum(amount) over (order by ${by} rows unbounded preceding)
-      from (${linesOf(book, throughLast)}) line) running
-    where id in (select unnest(${lines.map(({ id }) => id)}::uuid[]))
+      select id, date, seq, sum(amount) over (order by ${by} rows unbounded preceding) from (${amounts}) line) running
+    where (id in (select unnest(${lines.map(({ id }) => id)}::uuid[]))) is true
     order by ${by}`);
   return rows.map(({ sum }) => sum);
 }

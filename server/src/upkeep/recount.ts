@@ -50,6 +50,11 @@ export const storedTotals: Totals[] = [
     ],
   },
   {
+    table: 'book_totals',
+    keys: 'cash_account_id, date, kind, direction',
+    sources: [{ from: 'cash_movements', adds: { lines: '1', amount: 'cash_effect' } }],
+  },
+  {
     table: 'project_totals',
     keys: 'project_id',
     sources: [
