@@ -1,9 +1,9 @@
 -- The one place that reads the time, so that a test database can replace it.
 create or replace function clock() returns timestamptz language sql stable return now();
 
--- Starts with the time, so that new rows land together in an index however large it is.
+-- The time and a count, so that new rows land at one place in an index however large it is. An id is no secret.
 create or replace function new_id() returns uuid language sql
-return overlay(gen_random_uuid()::text placing to_hex(date_part('epoch', now())::bigint) from 1)::uuid;
+return (to_hex(date_part('epoch', now())::bigint) || '000040008000' || lpad(to_hex(nextval('save_order')), 12, '0'))::uuid;
 
 -- Ends the request with one of the API's error codes. `params` reaches the member, so it never holds hidden money.
 create function refuse(code text, field text default null, params jsonb default null) returns void

@@ -135,14 +135,14 @@ call private.after_changes('assignments', 'total_given');
 call private.after_changes('cash_movements', 'total_given');
 call private.after_changes('progress_entries', 'total_given');
 
-create function private.add_to_item_totals(jobs assignments[], sign int) returns void language sql
-begin atomic
+create function private.add_to_item_totals(jobs assignments[], sign int) returns void language plpgsql as $$
+begin
   insert into given_item_totals as t (company_id, work_item_id, agreed)
   select company_id, work_item_id, sign * sum(agreed_amount) from unnest(jobs) job
   where exists (select from work_items w where w.company_id = job.company_id and w.id = job.work_item_id offset 0)
   group by company_id, work_item_id
   on conflict (company_id, work_item_id) do update set agreed = t.agreed + excluded.agreed;
-end;
+end $$;
 
 create function private.total_given_items() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$

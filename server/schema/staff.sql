@@ -48,12 +48,13 @@ where company_id = (select my_company()) and ((select can_view('staff')) or id =
 
 create view staff_rows with (security_barrier) as
 select s.id, s.name, s.start_date, s.active,
-       case when is_open then (select amount from wage_on(s.company_id, s.id, today.day)) end as daily_wage,
+       case when is_open then (select amount from wage_on(s.company_id, s.id, mine.day)) end as daily_wage,
        case when is_open then t.earned end as earned, case when is_open then t.balance end as balance,
        case when is_open then s.phone end as phone, case when is_open then s.iban end as iban, s.seq, s.version
 from staff s
 join staff_totals t on t.company_id = s.company_id and t.staff_id = s.id,
-     (select today() as day offset 0) today, -- As a subquery in its argument, it would keep `wage_on` from being inlined.
-     lateral (select (select can_view('staff')) or s.id = (select my_staff_id()) as is_open) money
+     -- Worked out once. As a subquery in its argument, the day would also keep `wage_on` from being inlined.
+     (select today() as day, can_view('staff') as sees_all, my_staff_id() as own_id offset 0) mine,
+     lateral (select sees_all or s.id = own_id as is_open) money
 where s.company_id = (select my_company()) and ((select can_view('staff', 'timesheet')) or s.id = (select my_staff_id()));
 grant select on staff_contacts, staff_rows to timesheet_runtime;

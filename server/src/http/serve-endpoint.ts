@@ -3,7 +3,7 @@ import { check } from '@timesheet/domain/api/field-errors';
 import { id, limits } from '@timesheet/domain/api/fields';
 import { statusOf, type Route } from '@timesheet/domain/api/route';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type * as z from 'zod';
+import * as z from 'zod';
 import type { Database } from '../db/database';
 import type { Admission } from './admission';
 import type { Endpoint } from './endpoint';
@@ -13,9 +13,17 @@ import { handleWithinPageBytes } from './page-bytes';
 import { Refusal } from '../refusal';
 import { planAfreshIfLarge } from '../upkeep/tidy';
 
+const compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
+/** Compiled at its first use, which keeps the start quick. */
+function compiled(schema: z.ZodType): z.ZodType {
+  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
+  return compiledSchemas.get(schema) as z.ZodType;
+}
+
 function checked(schema: z.ZodType | undefined, input: unknown): unknown {
   if (!schema) return undefined;
-  const result = check(schema, input ?? {});
+  const result = check(compiled(schema), input ?? {});
   if (!result.fields) return result.value;
   const [code = 'invalid_input', ...otherCodes] = new Set(Object.values(result.fields));
   const isVague = otherCodes.length > 0 || code === 'required' || code === 'invalid_value';
@@ -34,7 +42,7 @@ function inputOf(route: Route, request: FastifyRequest): object {
 async function answerOf(route: Route, handled: () => Promise<unknown>): Promise<string> {
   try {
     const answer = await handled();
-    return route.response ? JSON.stringify(route.response.parse(answer)) : '';
+    return route.response ? JSON.stringify(compiled(route.response).parse(answer)) : '';
   } catch (error) {
     if (error instanceof Refusal)
       error.details.current &&= (route.current ?? route.response)?.parse(error.details.current);
