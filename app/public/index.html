@@ -43,11 +43,56 @@
       #root {
         display: flex;
       }
+      /* React Native's defaults, for `components/elements.web.tsx`. Any style overrides a layer.
+         They are not positioned, which would give each a paint layer: the parent of an absolute box says `relative`. */
+      @layer {
+        .view,
+        .text {
+          box-sizing: border-box;
+          margin: 0;
+          padding: 0;
+          border: 0 solid;
+          background: none;
+        }
+        .view {
+          display: flex;
+          flex: none;
+          flex-direction: column;
+          align-content: flex-start;
+          align-items: stretch;
+          min-width: 0;
+          min-height: 0;
+        }
+        .text {
+          text-align: start;
+          white-space: pre-wrap;
+          overflow-wrap: break-word;
+        }
+        .one-line {
+          max-width: 100%;
+          overflow: hidden;
+          white-space: nowrap;
+          text-overflow: ellipsis;
+        }
+        .clamped {
+          display: -webkit-box;
+          max-width: 100%;
+          overflow: clip;
+          -webkit-box-orient: vertical;
+          -webkit-line-clamp: 2;
+        }
+        button:enabled {
+          cursor: pointer;
+          touch-action: manipulation;
+        }
+        [data-pressed] {
+          opacity: 0.6;
+        }
+      }
       /* The navigator hides screens with `display: none`, which throws their layout away. This hides them and keeps it. */
       #root div[style*='display: none'] {
         display: flex !important;
         content-visibility: hidden;
-        pointer-events: none !important;
       }
       /* Keeps a focused control clear of the translucent bars. */
       [tabindex],

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { NumberInput, type NumberInputProps } from '@/components/form/NumberInput';
 import { Row } from '@/components/layout/Stack';
 import { space } from '@/constants/theme';
 import { CheckRow } from './CheckRow';
+import { View } from './elements';
 
 interface Props {
   name: string;

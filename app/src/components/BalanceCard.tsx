@@ -1,10 +1,11 @@
 import type { PaymentKind } from '@timesheet/domain/cash/rules';
 import type { Money } from '@timesheet/domain/money/decimal';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '@/hooks/useLocale';
 import { wordBalance } from '@/utils/balance';
 import { Card } from './Card';
+import { View } from './elements';
 import { Row } from './layout/Stack';
 import { Text } from './Text';
 

@@ -1,7 +1,8 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import { View, type ViewProps } from './elements';
 import { Row } from './layout/Stack';
 import { Text } from './Text';
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column } from '@/components/layout/Stack';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { CardSlice } from './Card';
+import { View } from './elements';
 import { Text, type TextColor } from './Text';
 
 /** The headings of a list's columns in a wide window, with their totals where the whole list has them. */

@@ -1,9 +1,10 @@
 import { daySymbols, type DayType } from '@timesheet/domain/timesheet/rules';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { dayTones, radius } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useTheme } from '@/hooks/useTheme';
+import { View } from './elements';
 import { Text } from './Text';
 
 /** A day type as a mark on its colour, for the start of a row. */

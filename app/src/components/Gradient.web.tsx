@@ -1,4 +1,5 @@
-import { View, type ViewStyle } from 'react-native';
+import { type ViewStyle } from 'react-native';
+import { View } from './elements';
 import type { Gradient as PhoneGradient } from './Gradient';
 
 // The library would measure itself first, which lays the whole page out and draws it again.

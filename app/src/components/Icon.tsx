@@ -1,9 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { textColor, type TextColor } from './Text';
+import { BareText, View } from './elements';
+import { useTextColors, type TextColor } from './Text';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -16,7 +17,12 @@ export function Icon({
   size?: number;
   color?: TextColor;
 }): ReactElement {
-  return <Ionicons name={name} size={size} color={textColor(useTheme(), color)} aria-hidden />;
+  // The font is loaded at launch. The library's component would check that again for each icon.
+  return (
+    <BareText aria-hidden allowFontScaling={false} style={[styles.icon, useTextColors()[color], { fontSize: size }]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </BareText>
+  );
 }
 
 /** An icon on a rounded, tinted square. */
@@ -42,4 +48,7 @@ export function IconTile({
   );
 }
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  icon: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

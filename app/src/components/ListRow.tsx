@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { Cells } from './Columns';
+import { View } from './elements';
 import { Icon } from './Icon';
 import { Column } from './layout/Stack';
 import { Text, type TextColor } from './Text';

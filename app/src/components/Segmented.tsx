@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { inkOn, radius, size, space, type Tone } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { haptics } from '@/services/haptics';
+import { View } from './elements';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { mostFontScale, typeScale, type Theme, type Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { mostFontScale, tones, typeScale } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { BareText, type BareTextProps } from './elements';
 
-export type TextColor = Tone | 'text' | 'muted' | 'onSolid' | 'onBright';
+const textColors = [...tones, 'text', 'muted', 'onSolid', 'onBright'] as const;
+export type TextColor = (typeof textColors)[number];
 
-interface Props extends TextProps {
+interface Props extends BareTextProps {
   variant?: keyof typeof typeScale;
   color?: TextColor;
   align?: 'center' | 'right';
@@ -13,26 +15,28 @@ interface Props extends TextProps {
   tabular?: boolean;
 }
 
-export function textColor(theme: Theme, color: TextColor): string {
-  const shades = theme[color];
-  return typeof shades === 'string' ? shades : shades.text;
-}
-
 export function Text({ variant = 'body', color = 'text', align, tabular, style, ...props }: Props): ReactElement {
-  const theme = useTheme();
   return (
-    <NativeText
+    <BareText
       maxFontSizeMultiplier={mostFontScale}
       {...props}
-      style={[
-        variants[variant],
-        { color: textColor(theme, color), textAlign: align },
-        tabular && styles.tabular,
-        style,
-      ]}
+      style={[variants[variant], useTextColors()[color], align && styles[align], tabular && styles.tabular, style]}
     />
   );
 }
 
+// A browser works out a style from a sheet once, and one that is written in place for each element.
+export const useTextColors = themedStyles((theme) => {
+  const styles = textColors.map((name) => {
+    const shades = theme[name];
+    return [name, { color: typeof shades === 'string' ? shades : shades.text }];
+  });
+  return Object.fromEntries(styles) as Record<TextColor, TextStyle>;
+});
+
 const variants = StyleSheet.create(typeScale);
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

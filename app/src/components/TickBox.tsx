@@ -1,8 +1,9 @@
 import { Checkbox } from 'expo-checkbox';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, size } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { View } from './elements';
 
 /** Only the picture of a checkbox: the row around it is the control. */
 export function TickBox({ checked }: { checked: boolean }): ReactElement {

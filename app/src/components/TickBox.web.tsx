@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { radius, size } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import { View } from './elements';
 import { Icon } from './Icon';
 import type { TickBox as PhoneTickBox } from './TickBox';
 

@@ -1,18 +1,14 @@
-import { useId, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useId, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Pressable, type PressableProps } from './elements';
 import { keyProps } from './keyboard';
 import { isStrayTap } from './stray-taps';
 
-interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
-  style?: StyleProp<ViewStyle>;
+interface Props extends Omit<PressableProps, 'onPress'> {
   onPress?(): void;
   /** Of a group of choices only one is: the arrow keys reach the others. */
   isTabStop?: boolean;
-  children?: ReactNode;
 }
-
-// On the web a press would show only after 50 ms, and a quick tap not at all.
-const showsAtOnce = { delayPressIn: 0 };
 
 /** The light base of every control: it has a role, shows that it was pressed, and works by keyboard. */
 export function Touchable({ role = 'button', style, onPress, isTabStop = true, ...props }: Props): ReactElement {
@@ -20,13 +16,12 @@ export function Touchable({ role = 'button', style, onPress, isTabStop = true, .
   return (
     <Pressable
       role={role}
-      {...showsAtOnce}
       {...props}
-      {...keyProps({ role, onPress, isTabStop, disabled: props.disabled })}
+      {...keyProps({ role, isTabStop })}
       onPress={(event) => !isStrayTap(id, event) && onPress?.()}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={props.disabled ? [style, styles.disabled] : style}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });
+const styles = StyleSheet.create({ disabled: { opacity: 0.4 } });

@@ -3,8 +3,6 @@ import { Platform, type Role, type TextInput, type View } from 'react-native';
 
 interface Control {
   role: Role;
-  onPress?(): void;
-  disabled?: boolean | null;
   isTabStop: boolean;
 }
 

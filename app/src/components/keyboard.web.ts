@@ -4,24 +4,20 @@ import type * as phone from './keyboard';
 
 const arrowSteps: Record<string, number | undefined> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
-function chooseNeighbour(choice: HTMLElement, step: number): void {
-  const choices = [...(choice.parentElement?.children ?? [])] as HTMLElement[];
-  const neighbour = choices.at((choices.indexOf(choice) + step) % choices.length);
+function chooseNeighbour(event: KeyboardEvent<HTMLElement>): void {
+  const step = arrowSteps[event.key];
+  // With Alt, an arrow is the browser's Back or Forward.
+  if (!step || event.altKey || event.metaKey) return;
+  event.preventDefault();
+  const choices = [...(event.currentTarget.parentElement?.children ?? [])] as HTMLElement[];
+  const neighbour = choices.at((choices.indexOf(event.currentTarget) + step) % choices.length);
   neighbour?.focus();
   neighbour?.click();
 }
 
-export const keyProps: typeof phone.keyProps = ({ role, onPress, disabled, isTabStop }) => ({
+export const keyProps: typeof phone.keyProps = ({ role, isTabStop }) => ({
   ...(!isTabStop && { tabIndex: -1 }),
-  onKeyDown(event: KeyboardEvent<HTMLElement>): void {
-    // Only buttons answer to the space bar by themselves. With Alt, an arrow is the browser's Back or Forward.
-    if (role === 'button' || disabled || event.altKey || event.metaKey) return;
-    const step = role === 'radio' || role === 'tab' ? arrowSteps[event.key] : undefined;
-    if (!step && event.key !== ' ') return;
-    event.preventDefault();
-    if (step) chooseNeighbour(event.currentTarget, step);
-    else onPress?.();
-  },
+  ...((role === 'radio' || role === 'tab') && { onKeyDown: chooseNeighbour }),
 });
 
 export const focusMark: typeof phone.focusMark = (mark) => ({ dataSet: { [mark]: '' } });

@@ -1,6 +1,7 @@
 import type { DayType } from '@timesheet/domain/timesheet/rules';
 
-export type Tone = 'blue' | 'indigo' | 'green' | 'orange' | 'red' | 'grey';
+export const tones = ['blue', 'indigo', 'green', 'orange', 'red', 'grey'] as const;
+export type Tone = (typeof tones)[number];
 
 /** One hue in its four uses. `text` reaches 4.5:1 on cards and on `tint`, and `inkOn` reaches it on `solid`. */
 interface Shades {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/Button';
+import { View } from '@/components/elements';
 import { IconTile } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -45,7 +46,7 @@ export function ExportButton({ build, caption }: Props): ReactElement | null {
 
   return (
     <>
-      <View>
+      <View style={styles.underSpinner}>
         <IconButton tone="orange" icon="share-outline" label={t('documents.export')} onPress={open} />
         {busyWith && <Spinner size="large" style={StyleSheet.absoluteFill} />}
       </View>
@@ -68,4 +69,4 @@ export function ExportButton({ build, caption }: Props): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ choices: { paddingBottom: space.m } });
+const styles = StyleSheet.create({ underSpinner: { position: 'relative' }, choices: { paddingBottom: space.m } });

@@ -57,10 +57,10 @@ function loadable<Data>(result: Result<Data>): Loadable<Data> {
 
 interface QueryOptions {
   queryKey: QueryKey;
-  enabled(): boolean;
+  enabled(query: { state: { status: string } }): boolean;
 }
 
-/** Screens out of view stay mounted and load nothing. They catch up when they are shown, without being drawn again for it. */
+/** Screens out of view load only what they have never had. They catch up when they are shown, without being drawn again for it. */
 function useQueryOptions(queryKey: QueryKey): QueryOptions {
   const navigation = useNavigation();
   const client = useQueryClient();
@@ -77,7 +77,7 @@ function useQueryOptions(queryKey: QueryKey): QueryOptions {
   );
   return {
     queryKey,
-    enabled: () => navigation.isFocused(),
+    enabled: ({ state }) => navigation.isFocused() || state.status === 'pending',
   };
 }
 

@@ -21,9 +21,18 @@ function everyMinute(onTick: () => void): () => void {
   return () => clearInterval(timer);
 }
 
+// Each row of a list asks, and looking a time zone up is slow.
+let latest: { asked: string; today: Day } | undefined;
+
+function todayIn(timeZone: string, clockError: number): Day {
+  const asked = `${timeZone} ${clockError} ${Math.floor(Date.now() / 60_000)}`;
+  if (latest?.asked !== asked) latest = { asked, today: addDays(dayIn(timeZone, new Date()), clockError) };
+  return latest.today;
+}
+
 /** Today in the company's time zone. It moves on at midnight, also offline. */
 export function useToday(): Day {
   const timeZone = useMe().company.time_zone;
   const clockError = useSession((session) => session.clockError);
-  return useSyncExternalStore(everyMinute, () => addDays(dayIn(timeZone, new Date()), clockError));
+  return useSyncExternalStore(everyMinute, () => todayIn(timeZone, clockError));
 }

@@ -1,7 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useContext, useMemo, type ComponentType, type ReactElement } from 'react';
+import {
+  startTransition,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { TabBarHeight } from '@/components/layout/Screen';
@@ -36,14 +44,23 @@ function ScreenStack({ first }: { first: ScreenName }): ReactElement {
   );
 }
 
+/** The first screen's own requests and pictures go first. */
+const otherTabsAfter = 1000;
+
 function TabbedScreens(): ReactElement {
   const reachable = reachableScreens(useMe());
   const isWide = useIsWide();
+  // The other tabs are drawn out of sight, in slices that a tap can interrupt, so that they open at once.
+  const [lazy, setLazy] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setLazy(false)), otherTabsAfter);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <TabBarHeight value={isWide ? 0 : size.tabBar}>
       <Tabs.Navigator
         backBehavior="history"
-        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        screenOptions={{ lazy, headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
         tabBar={(props) => <TabBar {...props} />}
       >
         {Object.entries(tabs)

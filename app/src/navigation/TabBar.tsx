@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/components/elements';
 import { Icon } from '@/components/Icon';
 import { Bar } from '@/components/layout/Bar';
 import { Text } from '@/components/Text';

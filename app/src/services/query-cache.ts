@@ -2,6 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+import { shallow } from 'zustand/shallow';
 import { ApiError } from './api-error';
 import { cacheKey, userStorage, useSession, type Session } from './session';
 
@@ -35,43 +36,52 @@ export async function dropWiderAnswers(client: QueryClient): Promise<void> {
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   typeof data === 'object' && data !== null && 'pageParams' in data;
 
+const storable = ({ clientState }: PersistedClient): PersistedClient['clientState']['queries'] =>
+  clientState.queries.filter(({ state }) => !isFromWiderAccess(state));
+
 /** Keeps the most recently loaded answers that fit, and only the first page of a long list. */
-function serializeRecent({ clientState, ...cache }: PersistedClient): string {
+function serializeRecent(cache: PersistedClient): string {
   let room = mostStoredCharacters;
-  const queries = clientState.queries
-    .filter(({ state }) => !isFromWiderAccess(state))
+  const queries = storable(cache)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .flatMap(({ state, ...query }) => {
       const data = isPaged(state.data)
         ? { pages: state.data.pages.slice(0, 1), pageParams: state.data.pageParams.slice(0, 1) }
         : state.data;
-      const length = room > 0 ? JSON.stringify(data).length : Infinity;
-      if (length > room) return [];
-      room -= length;
       // Stored as stale, so that a restart shows it at once and then loads it afresh.
-      return [
-        {
-          ...query,
-          state: { ...state, data, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
-        },
-      ];
+      const stale = { ...state, data, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+      const json = JSON.stringify({ ...query, state: stale });
+      if (json.length > room) return [];
+      room -= json.length;
+      return [json];
     });
-  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+  // Joined as text, so that each answer is written out only once.
+  const state = `{"mutations":[],"queries":[${queries.join()}]}`;
+  return `{"buster":${JSON.stringify(cache.buster)},"timestamp":${cache.timestamp},"clientState":${state}}`;
 }
 
 export function persistenceFor(scope: string): Omit<PersistQueryClientOptions, 'queryClient'> {
   async function setItem(key: string, value: string): Promise<void> {
     if (isCurrentScope(scope)) await userStorage.setItem(key, value);
   }
+  const persister = createAsyncStoragePersister({
+    key: cacheKey,
+    storage: { ...userStorage, setItem },
+    // Data arrives just as a screen is being drawn, and storing it can wait.
+    serialize: (cache) => new Promise((resolve) => setTimeout(() => resolve(serializeRecent(cache)), 700)),
+  });
+  // Most refreshes bring what is stored already, and an answer that has not changed stays the same object.
+  let stored: unknown[] | undefined;
+  function persistClient(cache: PersistedClient): ReturnType<typeof persister.persistClient> {
+    const answers = storable(cache).map(({ state }) => state.data);
+    if (shallow(answers, stored)) return undefined;
+    stored = answers;
+    return persister.persistClient(cache);
+  }
   return {
     buster: scope,
     maxAge: storedFor,
-    persister: createAsyncStoragePersister({
-      key: cacheKey,
-      storage: { ...userStorage, setItem },
-      // Data arrives just as a screen is being drawn, and storing it can wait.
-      serialize: (cache) => new Promise((resolve) => setTimeout(() => resolve(serializeRecent(cache)), 700)),
-    }),
+    persister: { ...persister, persistClient },
     // By default a query is dropped once a refetch fails, which is just when it is needed.
     dehydrateOptions: {
       shouldDehydrateQuery: ({ state }) =>

@@ -1,5 +1,5 @@
 // Keeps the figures of the screen in view fresh, and in step with each other.
-import { focusManager, type QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, type QueryClient } from '@tanstack/react-query';
 
 const refreshInterval = 30_000;
 
@@ -18,6 +18,12 @@ export function together<Answer>(request: Promise<Answer>): Promise<Answer> {
   round.requests.push(request.catch(() => undefined));
   return round.settled.then(() => request);
 }
+
+// By default each answer gets a timer, and so a drawing, of its own.
+const notices: (() => void)[] = [];
+notifyManager.setScheduler((notice) => {
+  if (notices.push(notice) === 1) setTimeout(() => notices.splice(0).forEach((tell) => tell()));
+});
 
 export const refreshScreen = (client: QueryClient, stale?: true): Promise<void> =>
   client.refetchQueries({ type: 'active', stale }, { cancelRefetch: false });

@@ -55,10 +55,19 @@ function createLocale(language: Language, currency: string, timeZone: string): A
     return known.format(new Date(instant));
   }
 
+  // Every row asks for the same few words and dates.
+  const texts = new Map<string, string>();
+  function once(name: string, write: () => string): string {
+    const text = texts.get(name) ?? write();
+    texts.set(name, text);
+    return text;
+  }
+
   const quantity: Locale['quantity'] = (value) => formatQuantity(value, language);
   const day: Locale['day'] = (date, style = 'full') =>
-    format(style, { ...dayStyles[style], timeZone: 'UTC' }, `${date}T00:00:00Z`);
-  const t: Locale['t'] = (key, { count, ...values } = {}) => {
+    once(style + date, () => format(style, { ...dayStyles[style], timeZone: 'UTC' }, `${date}T00:00:00Z`));
+  const t: Locale['t'] = (key, values) => (values ? translate(key, values) : once(key, () => translate(key)));
+  const translate: Locale['t'] = (key, { count, ...values } = {}) => {
     const written = Object.entries({ ...values, n: count }).map(([name, value]) => [
       name,
       typeof value === 'number' ? quantity(value) : value,

@@ -19,7 +19,9 @@ export function matchesSearch(text: string, search: string): boolean {
     .every((word) => folded.includes(word));
 }
 
+const collators: Partial<Record<Language, Intl.Collator>> = {};
+
 export function sortByName<Row>(rows: readonly Row[], nameOf: (row: Row) => string, language: Language): Row[] {
-  const collator = new Intl.Collator(language, { numeric: true });
+  const collator = (collators[language] ??= new Intl.Collator(language, { numeric: true }));
   return [...rows].sort((a, b) => collator.compare(nameOf(a), nameOf(b)));
 }

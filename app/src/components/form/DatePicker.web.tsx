@@ -1,6 +1,6 @@
 import { day } from '@timesheet/domain/api/fields';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/elements';
 import { radius, space, typeScale } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { DatePickerProps } from './DatePicker';
@@ -20,7 +20,7 @@ export function DatePicker({ label, value, onChange, max, style, children }: Dat
   } as const;
 
   return (
-    <View style={[style, hasFocus && ring]}>
+    <View style={[{ position: 'relative' }, style, hasFocus && ring]}>
       {children}
       <input
         type="date"

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { Icon, type IconName } from '../Icon';
-import { Column } from '../layout/Stack';
 import { Text } from '../Text';
 
 interface Props {
@@ -20,7 +19,7 @@ interface Props {
 /** A control with its label above it, and its error or hint below. */
 export function FieldFrame({ ref, label, hint, error, warning, answers, children }: Props): ReactElement {
   return (
-    <Column ref={ref} gap="xs">
+    <View ref={ref} style={useStyles().frame}>
       {!!label && (
         <Text variant="label" color="muted">
           {label}
@@ -38,7 +37,7 @@ export function FieldFrame({ ref, label, hint, error, warning, answers, children
           {warning}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }
 
@@ -63,6 +62,7 @@ export function ValueBox({ text, icon, isEmpty, hasError }: BoxProps): ReactElem
 }
 
 const useStyles = themedStyles((theme) => ({
+  frame: { gap: space.xs },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

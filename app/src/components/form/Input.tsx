@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
+import { View } from '@/components/elements';
 import { focusMark } from '@/components/keyboard';
 import { fonts, mostFontScale, radius, size, space, typeScale } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';

@@ -29,7 +29,7 @@ export function Header({ title, actions, maxWidth }: Props): ReactElement {
     ({ routes: [first] }) => first?.key !== key && !(isInRail && first?.name === 'More'),
   );
   return (
-    <Bar style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
+    <Bar style={{ paddingTop: useSafeAreaInsets().top }}>
       <Row style={[styles.row, { maxWidth }]}>
         {hasBack && (
           <IconButton look="square" icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
@@ -47,7 +47,6 @@ export function Header({ title, actions, maxWidth }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { zIndex: 2 },
   row: { height: size.header, paddingHorizontal: space.m, width: '100%', alignSelf: 'center' },
   afterBack: { marginLeft: space.xs },
   line: { width: 36, height: 3, borderRadius: radius.pill },

@@ -10,7 +10,7 @@ export function PullToRefresh({ children }: { top: number; children?: ReactNode 
   const startY = useRef<number>(undefined);
   return (
     <div
-      style={{ display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 }}
+      style={{ position: 'relative', display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 }}
       onTouchStart={({ currentTarget, touches }) => {
         startY.current = currentTarget.firstElementChild?.scrollTop ? undefined : touches[0]?.clientY;
       }}

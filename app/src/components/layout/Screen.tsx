@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from '@/components/elements';
 import { size, space } from '@/constants/theme';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
 import { useScreenFocus } from '../keyboard';

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { ColumnHeadings, type ListColumns } from '@/components/Columns';
+import { View } from '@/components/elements';
 import { space } from '@/constants/theme';
 import type { Loadable } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
@@ -41,9 +42,7 @@ export function ScreenList<Row extends { id: string }>(props: Props<Row>): React
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item, index }) => (
-        <CardSlice isFirst={index === 0 && !headings} isLast={index === rows.length - 1}>
-          {renderRow(item)}
-        </CardSlice>
+        <Item row={item} render={renderRow} isFirst={index === 0 && !headings} isLast={index === rows.length - 1} />
       )}
       onEndReached={query.loadMore}
       ListHeaderComponent={
@@ -63,6 +62,18 @@ export function ScreenList<Row extends { id: string }>(props: Props<Row>): React
     />
   );
 }
+
+interface ItemProps {
+  row: unknown;
+  render(row: unknown): ReactNode;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** The list asks for all its rows again each time that it adds a few. */
+const Item = memo(function Item({ row, render, isFirst, isLast }: ItemProps): ReactElement {
+  return <CardSlice {...{ isFirst, isLast }}>{render(row)}</CardSlice>;
+});
 
 const styles = StyleSheet.create({
   header: { marginBottom: space.m - space.xs },

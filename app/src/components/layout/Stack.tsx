@@ -1,9 +1,9 @@
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { View, type ViewProps } from '@/components/elements';
 import { space } from '@/constants/theme';
 
 interface Props extends ViewProps {
-  ref?: Ref<View>;
   gap?: keyof typeof space | 'none';
   /** Takes the room that is left, and lets its text shrink to it. */
   grow?: boolean;

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { matchesSearch } from '@timesheet/domain/text/search';
+import { View } from '@/components/elements';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { afterDismissal } from '@/services/overlays';

@@ -11,7 +11,7 @@ import { showToast, useOverlays } from '@/services/overlays';
 import { IconButton } from '../Button';
 import { focusMark } from '../keyboard';
 import { OfflineBanner } from '../layout/OfflineBanner';
-import { Column, Row } from '../layout/Stack';
+import { Row } from '../layout/Stack';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
 import { QuestionHost } from './QuestionHost';
@@ -92,9 +92,9 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
             <ToastHost sheetId={id} />
           </View>
           {!!footer && (
-            <Column {...focusMark('fields')} style={styles.footer}>
+            <View {...focusMark('fields')} style={styles.footer}>
               {footer}
-            </Column>
+            </View>
           )}
         </View>
       </KeyboardAvoidingView>
@@ -120,5 +120,5 @@ const useStyles = themedStyles((theme) => ({
   title: { flex: 1 },
   body: { flexShrink: 1 },
   content: { gap: space.m, padding: space.m, paddingTop: space.s },
-  footer: { padding: space.m, paddingTop: space.s },
+  footer: { gap: space.s, padding: space.m, paddingTop: space.s },
 }));

@@ -1,6 +1,7 @@
 import type { Money } from '@timesheet/domain/money/decimal';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/components/elements';
 import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';

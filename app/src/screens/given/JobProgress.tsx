@@ -1,6 +1,6 @@
 import type { GivenProject } from '@timesheet/domain/given/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/elements';
 import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { radius } from '@/constants/theme';

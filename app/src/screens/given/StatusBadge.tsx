@@ -1,6 +1,7 @@
 import type { AssignmentStatus } from '@timesheet/domain/given/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/components/elements';
 import { Text } from '@/components/Text';
 import { radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { View } from '@/components/elements';
 import { space } from '@/constants/theme';
 
 export interface BarsProps {

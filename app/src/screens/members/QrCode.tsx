@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { encode } from 'uqr';
+import { View } from '@/components/elements';
 import { radius } from '@/constants/theme';
 import { Squares } from './Squares';
 

@@ -1,10 +1,11 @@
 import type { PayLine } from '@timesheet/domain/cash/pay-day';
 import { signOf } from '@timesheet/domain/money/decimal';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CheckRow } from '@/components/CheckRow';
+import { View } from '@/components/elements';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';

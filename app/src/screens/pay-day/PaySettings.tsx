@@ -1,8 +1,9 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import { paysTheSame, payWays, type PayRule } from '@timesheet/domain/cash/pay-day';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RowsCard } from '@/components/Card';
+import { View } from '@/components/elements';
 import { DatePicker } from '@/components/form/DatePicker';
 import { decimalIn, NumberInput } from '@/components/form/NumberInput';
 import { Icon } from '@/components/Icon';

@@ -2,7 +2,7 @@ import type { Day } from '@timesheet/domain/calendar/dates';
 import type { Entry } from '@timesheet/domain/timesheet/contract';
 import { daySymbols } from '@timesheet/domain/timesheet/rules';
 import { createContext, useContext, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/elements';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { dayTones, radius, space } from '@/constants/theme';

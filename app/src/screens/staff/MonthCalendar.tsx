@@ -1,6 +1,6 @@
 import { addDays, addMonths, monthOf, type Day, type Month } from '@timesheet/domain/calendar/dates';
 import type { Entry } from '@timesheet/domain/timesheet/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { Card } from '@/components/Card';
@@ -43,20 +43,25 @@ export function MonthCalendar({ month, onMonthChange, entries, canAdd, onOpen }:
         </Text>
       </PeriodStepper>
       <CalendarContext value={{ today, entries: byDate, canAdd, onOpen }}>
-        <Calendar
-          key={month}
-          current={`${month}-01`}
-          firstDay={1}
-          hideExtraDays
-          customHeader={WeekdayNames}
-          dayComponent={CalendarDay}
-          theme={calendarTheme}
-          style={styles.calendar}
-        />
+        <Weeks key={month} month={month} />
       </CalendarContext>
     </Card>
   );
 }
+
+const Weeks = memo(function Weeks({ month }: { month: Month }): ReactElement {
+  return (
+    <Calendar
+      current={`${month}-01`}
+      firstDay={1}
+      hideExtraDays
+      customHeader={WeekdayNames}
+      dayComponent={CalendarDay}
+      theme={calendarTheme}
+      style={styles.calendar}
+    />
+  );
+});
 
 function WeekdayNames(): ReactElement {
   const { day } = useLocale();

@@ -1,6 +1,6 @@
 import { daySymbols, dayTypes, type DayType } from '@timesheet/domain/timesheet/rules';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/elements';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { dayTones, inkOn, radius, size } from '@/constants/theme';

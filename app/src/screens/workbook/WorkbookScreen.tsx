@@ -1,9 +1,9 @@
 import { allows } from '@timesheet/domain/access/permissions';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { Button } from '@/components/Button';
 import { RowsCard } from '@/components/Card';
+import { View } from '@/components/elements';
 import { Screen, ScreenScroll } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';

@@ -1,10 +1,11 @@
 import { sum, zero } from '@timesheet/domain/money/decimal';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AmountRow } from '@/components/AmountRow';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CheckRow } from '@/components/CheckRow';
+import { View } from '@/components/elements';
 import { EmptyState } from '@/components/EmptyState';
 import { Facts } from '@/components/Facts';
 import { DateInput } from '@/components/form/DateField';

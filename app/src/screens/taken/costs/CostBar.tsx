@@ -1,6 +1,7 @@
 import type { ProjectCosts } from '@timesheet/domain/costs/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/components/elements';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 

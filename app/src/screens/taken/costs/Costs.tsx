@@ -1,7 +1,8 @@
 import { costRoutes, type ProjectCosts } from '@timesheet/domain/costs/contract';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card, RowsCard } from '@/components/Card';
+import { View } from '@/components/elements';
 import { ListRow } from '@/components/ListRow';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';

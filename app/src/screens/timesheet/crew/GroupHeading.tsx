@@ -1,7 +1,7 @@
 import type { CrewMember } from '@timesheet/domain/timesheet/contract';
 import { lacksHalf, type CrewGroup } from '@timesheet/domain/timesheet/crew-groups';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/elements';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';

@@ -2,7 +2,8 @@ import type { PersonDay } from '@timesheet/domain/timesheet/contract';
 import { withChange, type Tick, type TickChange } from '@timesheet/domain/timesheet/crew-draft';
 import { fullDay, previewAmount, type DayType, type Mark } from '@timesheet/domain/timesheet/rules';
 import { memo, useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/components/elements';
 import { Text } from '@/components/Text';
 import { TickBox } from '@/components/TickBox';
 import { Touchable } from '@/components/Touchable';
@@ -119,6 +120,7 @@ const Addition = memo(function Addition({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.xs },
   person: {
+    position: 'relative',
     flex: 1,
     minWidth: 0,
     minHeight: 64,
@@ -138,6 +140,7 @@ const styles = StyleSheet.create({
   },
   // Its target is taller than its line, so it keeps to the far end, away from the name.
   addition: {
+    position: 'relative',
     marginLeft: 'auto',
     alignItems: 'flex-end',
     minWidth: size.touch,

@@ -1,7 +1,7 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import type { MonthRow } from '@timesheet/domain/timesheet/month-sheet';
 import { memo, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { BareText, View } from '@/components/elements';
 import { useLocale } from '@/hooks/useLocale';
 import { faceOf, useCellStyles } from './cell-faces';
 import type { DayColumn } from './grid-layout';
@@ -35,7 +35,7 @@ export const DayCells = memo(function DayCells({ row, columns, first, end, width
       {drawn.map(({ date, label }, index) => {
         const face = faceOf(row.marks[first + index] ?? '', locale);
         return (
-          <Text
+          <BareText
             key={date}
             role="button"
             aria-label={`${row.name}, ${label}: ${face.description}`}
@@ -44,7 +44,7 @@ export const DayCells = memo(function DayCells({ row, columns, first, end, width
             style={face.hasOvertime ? [styles[face.style], styles.twoLines] : styles[face.style]}
           >
             {face.text}
-          </Text>
+          </BareText>
         );
       })}
     </View>

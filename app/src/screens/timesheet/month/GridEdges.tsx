@@ -1,7 +1,7 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import type { MonthRow } from '@timesheet/domain/timesheet/month-sheet';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/elements';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';

@@ -1,10 +1,11 @@
 import { id as idField, month as monthField } from '@timesheet/domain/api/fields';
-import { addMonths, monthOf, periodOfMonth, type Day } from '@timesheet/domain/calendar/dates';
+import { addMonths, monthOf, periodOfMonth, type Day, type Month } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { View } from '@/components/elements';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
@@ -46,8 +47,6 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
 
   const query = useApi(call(timesheetRoutes.month, { query: { month, project_id, balances: 'false' } }));
   const rows = useSearch(query.data?.items, nameOf).found;
-  const isClosed = useClosedBooks(periodOfMonth(month).to) !== undefined;
-  const hasPaint = useDrafts(({ drafts }) => drafts[`paint/${month}`] !== undefined);
   const [cell, setCell] = useState<{ staffId: string; date: Day }>();
   const openCell = useCallback((staffId: string, date: Day) => setCell({ staffId, date }), [setCell]);
 
@@ -70,14 +69,7 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
       title={t('timesheet.month.title')}
       actions={
         <>
-          {canOpen('Paint') && (hasPaint || !isClosed) && (
-            <Chip
-              icon="brush-outline"
-              tone={hasPaint ? 'orange' : 'blue'}
-              label={t(hasPaint ? 'timesheet.paint.resume' : 'timesheet.paint.open')}
-              onPress={() => open('Paint', { month, project_id })}
-            />
-          )}
+          {canOpen('Paint') && <PaintChip month={month} project_id={project_id} />}
           {rows.length > 0 && <ExportButton build={buildDocument} caption={locale.month(month)} />}
         </>
       }
@@ -125,6 +117,22 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
       </Column>
       {cell && <EntrySheet {...cell} projectId={project_id} onClose={() => setCell(undefined)} />}
     </Screen>
+  );
+}
+
+function PaintChip(params: { month: Month; project_id: string | undefined }): ReactElement | null {
+  const { t } = useLocale();
+  const { open } = useNavigate();
+  const isClosed = useClosedBooks(periodOfMonth(params.month).to) !== undefined;
+  const hasPaint = useDrafts(({ drafts }) => drafts[`paint/${params.month}`] !== undefined);
+  if (isClosed && !hasPaint) return null;
+  return (
+    <Chip
+      icon="brush-outline"
+      tone={hasPaint ? 'orange' : 'blue'}
+      label={t(hasPaint ? 'timesheet.paint.resume' : 'timesheet.paint.open')}
+      onPress={() => open('Paint', params)}
+    />
   );
 }
 

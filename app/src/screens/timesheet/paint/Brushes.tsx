@@ -1,7 +1,8 @@
 import type { Brush } from '@timesheet/domain/timesheet/painting';
 import { daySymbols, dayTypes, type DayType } from '@timesheet/domain/timesheet/rules';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { View } from '@/components/elements';
 import { Segmented } from '@/components/Segmented';
 import { dayTones } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
@@ -9,7 +10,12 @@ import { OvertimeControl } from '../OvertimeControl';
 
 const firstOvertime = { overtime_hours: 1, overtime_rate: 1 } as const;
 
-export function Brushes({ brush, onChange }: { brush: Brush; onChange(brush: Brush): void }): ReactElement {
+interface Props {
+  brush: Brush;
+  onChange(brush: Brush): void;
+}
+
+export const Brushes = memo(function Brushes({ brush, onChange }: Props): ReactElement {
   const { t } = useLocale();
   return (
     <>
@@ -46,6 +52,6 @@ export function Brushes({ brush, onChange }: { brush: Brush; onChange(brush: Bru
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ brushes: { flexGrow: 1, flexBasis: 300, maxWidth: 440 } });

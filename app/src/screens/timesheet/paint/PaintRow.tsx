@@ -2,7 +2,8 @@ import type { Day } from '@timesheet/domain/calendar/dates';
 import { writeMark } from '@timesheet/domain/timesheet/month-sheet';
 import { tickAt, type Paint, type PaintedPerson } from '@timesheet/domain/timesheet/painting';
 import { memo, type ReactElement } from 'react';
-import { Text as NativeText, View } from 'react-native';
+import { View } from 'react-native';
+import { BareText } from '@/components/elements';
 import { keyProps } from '@/components/keyboard';
 import { Touchable } from '@/components/Touchable';
 import { dayTones, inkOn, radius, space } from '@/constants/theme';
@@ -57,7 +58,7 @@ export const PaintRow = memo(function PaintRow(props: Props): ReactElement {
             }}
             style={[styles.cell, !isOpen && styles.closed, column === cursorColumn && styles.cursor]}
           >
-            <NativeText
+            <BareText
               role="button"
               {...noTabStop}
               aria-label={[
@@ -80,7 +81,7 @@ export const PaintRow = memo(function PaintRow(props: Props): ReactElement {
               ]}
             >
               {face.text}
-            </NativeText>
+            </BareText>
           </View>
         );
       })}

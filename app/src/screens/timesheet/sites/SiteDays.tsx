@@ -1,8 +1,8 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type SiteDay } from '@timesheet/domain/timesheet/contract';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { RowsCard } from '@/components/Card';
+import { View } from '@/components/elements';
 import { IconTile } from '@/components/Icon';
 import { Column, Row } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
