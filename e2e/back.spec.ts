@@ -66,6 +66,8 @@ test('a screen with input asks too, and Back closes that question', async ({ app
   await page.goBack();
   await expect(app.field('Job')).toHaveValue('Plaster');
   await page.goBack();
+  await expect(app.button('Discard')).toBeVisible();
+  await expect(page).toHaveURL('/assign');
   await app.press('Discard');
   await expect(page).toHaveURL('/given');
   await expect(app.button('Assign work')).toBeVisible();

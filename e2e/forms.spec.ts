@@ -23,15 +23,30 @@ test('a price that someone else has cleared is shown as cleared', async ({ app, 
   await expect(app.text(/^Someone else changed this to/)).toHaveText('Someone else changed this to: –');
 });
 
-test('a contractor whose reply was lost is not their own namesake', async ({ app, owner, page }) => {
-  await app.open(owner, '/contractors');
-  await app.button('Add contractor').first().click();
-  await app.fill({ Name: 'Usta Boya' });
-  await owner.fault({ mode: 'lost-reply', method: 'POST', path: '/contractors' });
-  await app.press('Save');
-  await expect(app.button('Retry')).toBeVisible();
-  await expect(page.getByRole('main').getByText('Usta Boya')).toBeAttached();
-  await expect(app.text(/^There is already a contractor/)).toHaveCount(0);
+for (const [path, add] of [
+  ['/contractors', 'Add contractor'],
+  ['/staff', 'Add staff member'],
+]) {
+  test(`someone added to ${path} with a lost reply is not their own namesake`, async ({ app, owner, page }) => {
+    await app.open(owner, path);
+    await app.button(add).first().click();
+    await app.fill({ Name: 'Usta Boya', ...(path === '/staff' && { 'Daily wage': '1000' }) });
+    await owner.fault({ mode: 'lost-reply', method: 'POST', path });
+    await app.press('Save');
+    await expect(app.button('Retry')).toBeVisible();
+    await expect(page.getByRole('main').getByText('Usta Boya')).toBeAttached();
+    await expect(app.text(/already/)).toHaveCount(0);
+  });
+}
+
+test('Set all asks before a typed note is lost', async ({ app, owner }) => {
+  await owner.addStaff();
+  await app.open(owner, '/timesheet');
+  await app.press('Set all…');
+  await app.fill({ Note: 'Rain' });
+  await app.press('Close');
+  await app.press('Keep editing');
+  await expect(app.field('Note')).toHaveValue('Rain');
 });
 
 test('a sheet over another offers History only while that would lose nothing', async ({ app, owner }) => {

@@ -37,6 +37,16 @@ test('a raise that someone else gave meanwhile is not given twice', async ({ app
   await expect.poll(() => standing(owner)).toEqual(['1100.00 0.00', '1100.00 0.00']);
 });
 
+test('Save waits while the days to reprice are looked up', async ({ app, owner }) => {
+  await addCrew(owner, 'Ali');
+  await app.open(owner, '/raise');
+  await expect(app.field('New wage of Ali')).toBeVisible();
+  await app.fill({ 'Raise in percent': '10' });
+  await owner.fault({ mode: 'timeout', method: 'POST' });
+  await app.press('Save');
+  await expect(app.button('Save')).toBeDisabled();
+});
+
 test('Reprice does not apply a total that its preview did not show', async ({ app, owner }) => {
   const [ali] = await addCrew(owner, 'Ali');
   await owner.mark(ali, '2024-03-14');
@@ -59,6 +69,9 @@ test('days before an opening balance ask once whether it includes them', async (
   await app.press('Move the start date');
   await app.control('radio', 'Yes, correct it').click();
   await expect(app.field('Right opening balance of Ali')).toHaveValue('4,000.00');
+  await app.fill({ 'Right opening balance of Ali': '4000' });
+  await app.press('Close');
+  await app.press('Keep editing');
   await app.press('Save');
   await expect.poll(() => standing(owner)).toEqual(['1000.00 5000.00']);
   await page.reload();

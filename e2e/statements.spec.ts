@@ -154,3 +154,14 @@ test('`staff` alone shows payments, which do not open, and no Export', async ({ 
   await expect(new Summary(app).line('Advance')).toHaveCount(0);
   await expect(app.button('Export')).toHaveCount(0);
 });
+
+test('the total of a search that could not be loaded says so', async ({ app, owner }) => {
+  const account = await owner.addAccount();
+  const income = { kind: 'other_income', direction: 'in', amount: '70', description: 'Scrap' };
+  await owner.post('/cash-movements', { ...income, cash_account_id: account.id, date: owner.today });
+  await app.open(owner, `/cash/${account.id}`);
+  await owner.fault({ mode: '500', path: `/cash-accounts/${account.id}/total` });
+  await app.fill({ Search: 'scrap' });
+  await app.press('Retry');
+  await expect(app.top.getByTestId('totals')).toContainText('70.00');
+});

@@ -5,8 +5,8 @@ import { guardPageExit } from '@/services/page-exit';
 import { useLocale } from './useLocale';
 import type { Saver } from './useSave';
 
-/** Asks before going back or reloading throws input away. Gives the same question for other ways of closing. */
-export function useDiscardGuard(hasUnsavedInput: () => boolean, saver?: Saver): () => Promise<boolean> {
+/** Asks before going back or reloading throws input away. A sheet closes through the function that it gives, which asks too. */
+export function useDiscardGuard(hasUnsavedInput: () => boolean, saver?: Saver): (leave: () => void) => void {
   const { t } = useLocale();
   const navigation = useNavigation();
 
@@ -23,10 +23,10 @@ export function useDiscardGuard(hasUnsavedInput: () => boolean, saver?: Saver): 
       destructive: true,
     });
 
+  const ifDiscarded = (leave: () => void): void => void mayDiscard().then((may) => may && leave());
+
   const isGuarded = needsQuestion();
   useEffect(() => (isGuarded ? guardPageExit() : undefined), [isGuarded]);
-  usePreventRemove(isGuarded, async ({ data }) => {
-    if (await mayDiscard()) navigation.dispatch(data.action);
-  });
-  return mayDiscard;
+  usePreventRemove(isGuarded, ({ data }) => ifDiscarded(() => navigation.dispatch(data.action)));
+  return ifDiscarded;
 }

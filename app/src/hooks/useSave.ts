@@ -33,6 +33,12 @@ export interface Saver {
   clearError(): void;
 }
 
+/** The write may have been made. A refreshed balance might then hold it already, and a preview would count it twice. */
+export const isInDoubt = ({ isSaving, error }: Saver): boolean => isSaving || error?.isIndefinite === true;
+
+/** For the time that a form asks the server something on its way to saving. */
+export const asBusy = (saver: Saver): Saver => ({ ...saver, isSaving: true, canSave: false });
+
 /** One form's writes. None is made twice: after a lost reply, only an answered question adds a second one. */
 export function useSave(): Saver {
   const { t } = useLocale();

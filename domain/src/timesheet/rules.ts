@@ -1,4 +1,4 @@
-import { scale, type Money } from '../money/decimal';
+import { scale, subtract, type Money } from '../money/decimal';
 
 export const dayTypes = ['full', 'half', 'double', 'absent'] as const;
 export const overtimeRates = [1, 2, 3] as const;
@@ -53,6 +53,14 @@ export const sitesOf = ({
   project_id,
   second_project_id: canSplit(day_type) && project_id && project_id !== second_project_id ? second_project_id : null,
 });
+
+/** One project's part of an entry's amount, as in the database's `entry_shares`. The first of two takes the odd kuruş. */
+export function shareOf(entry: Sites & { amount: Money | null }, projectId: string): Money | null {
+  const { amount, project_id, second_project_id } = entry;
+  if (amount === null || second_project_id === null) return amount;
+  const first = scale(amount, 1n, 2n);
+  return project_id === projectId ? first : subtract(amount, first);
+}
 
 /** The live preview of what the database's `entry_amount` will store. */
 export function entryAmount(wage: Money, mark: Mark): Money {

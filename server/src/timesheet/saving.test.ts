@@ -1,5 +1,5 @@
 import { addDays } from '@timesheet/domain/calendar/dates';
-import { dayTypes, entryAmount, overtimeRates, withDayType } from '@timesheet/domain/timesheet/rules';
+import { dayTypes, entryAmount, overtimeRates, shareOf, withDayType } from '@timesheet/domain/timesheet/rules';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { useServer } from '../../testing/use-server';
@@ -52,6 +52,20 @@ test('the preview of an amount is what the database stores', async () => {
   );
   await fc.assert(property, { seed: 1250, numRuns: 25, endOnFailure: true });
 });
+
+test.each(['1000.01', '1000.02', '0.01'])(
+  "each site's share of %s is what the database charges it",
+  async (daily_wage) => {
+    const owner = await server.signUp();
+    const person = await owner.addStaff({ daily_wage });
+    const [first, second] = [await owner.addProject({ name: 'A' }), await owner.addProject({ name: 'B' })];
+    await owner.mark(person, march(1), { project_id: first.id, second_project_id: second.id });
+    const [entry] = await entriesOf(owner, person);
+    const costs = (await owner.get('/project-costs')).items;
+    for (const { id } of [first, second])
+      expect(shareOf(entry, id)).toBe(costs.find(({ project_id }) => project_id === id).labour);
+  },
+);
 
 test.each([
   ['Europe/Istanbul', '2024-09-30T21:30:00Z', '2024-10-01'],

@@ -25,14 +25,16 @@ export function FormSheet<Values extends FieldValues>({
   ...sheet
 }: Props<Values>): ReactElement {
   const { t } = useLocale();
-  const mayDiscard = useDiscardGuard(form.hasUnsavedInput, form.saver);
+  const ifDiscarded = useDiscardGuard(form.hasUnsavedInput, form.saver);
   // The actions lead to History, and a form inside another sheet would not be there on the way back.
   const mustStay = useContext(InSheetContext) && form.hasUnsavedInput();
-  async function close(): Promise<void> {
-    if (await mayDiscard()) onClose();
-  }
   return (
-    <Sheet {...sheet} actions={!mustStay && actions} onClose={close} footer={<SaveBar form={form} label={saveLabel} />}>
+    <Sheet
+      {...sheet}
+      actions={!mustStay && actions}
+      onClose={() => ifDiscarded(onClose)}
+      footer={<SaveBar form={form} label={saveLabel} />}
+    >
       {children}
       {onDelete && (
         <Button

@@ -3,6 +3,7 @@ import type { NewSession } from '@timesheet/domain/members/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { create } from 'zustand';
+import { asBusy } from '@/hooks/useSave';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { dropInvitation } from '@/navigation/arrival';
 import type { Call } from '@/services/api';
@@ -51,7 +52,5 @@ export function useAuthForm<Values extends FieldValues>({ defaults, request, onR
   const typed: string = useWatch({ control: form.control, name: 'server' });
   useEffect(() => useTypedServer.setState({ typed }), [typed]);
 
-  return isChecking
-    ? { ...form, submit: () => undefined, saver: { ...form.saver, isSaving: true, canSave: false } }
-    : form;
+  return isChecking ? { ...form, submit: () => undefined, saver: asBusy(form.saver) } : form;
 }

@@ -3,9 +3,9 @@ import { absolute } from '@timesheet/domain/money/decimal';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
-import type { Saver } from '@/hooks/useSave';
+import { isInDoubt, type Saver } from '@/hooks/useSave';
 import { useAccounts } from './useAccounts';
-import { isInDoubt, useHeld } from '@/hooks/useHeld';
+import { useHeld } from '@/hooks/useHeld';
 
 /** Warns of each account that saving would take below zero, which is allowed. */
 export function BelowZero({ change, saver }: { change: FlowChange; saver: Saver }): ReactElement {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/FormSheet';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm, type RecordForm } from '@/hooks/useRecordForm';
+import { isInDoubt } from '@/hooks/useSave';
 import { showToast } from '@/services/overlays';
 import { describeDeletion, movementTitle } from './describe-movement';
 import { HistoryButton } from '@/components/HistoryButton';
@@ -11,7 +12,7 @@ import { bodyOf, flowOf, savedValues, type MovementValues } from './movement-val
 import { MovementFields } from './MovementFields';
 import { PartyBalance } from './PartyBalance';
 import { useAccounts } from './useAccounts';
-import { isInDoubt, useHeld } from '@/hooks/useHeld';
+import { useHeld } from '@/hooks/useHeld';
 import { useCheckedBalance } from './useCheckedBalance';
 import { useCounting } from './useCounting';
 import { useMovementValues } from './useMovementValues';

@@ -2,13 +2,13 @@ import { movementRoutes } from '@timesheet/domain/cash/contract';
 import type { ReactElement } from 'react';
 import { RecordSheet } from '@/components/form/RecordSheet';
 import { useApi } from '@/hooks/useApi';
+import { useFirstFresh } from '@/hooks/useFirstFresh';
 import { useLocale } from '@/hooks/useLocale';
 import { call } from '@/services/api';
 import { movementTitle } from './describe-movement';
 import { EditMovementSheet } from './EditMovementSheet';
 import { MovementFacts } from './MovementFacts';
 import { useCanPay } from './useCanPay';
-import { useFirstFresh } from '@/hooks/useHeld';
 
 /** Edits or deletes any movement. It only shows one that is in closed books, or that the member may not change. */
 export function MovementSheet({ id, onClose }: { id: string; onClose(): void }): ReactElement {

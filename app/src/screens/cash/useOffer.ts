@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { isInDoubt } from '@/hooks/useHeld';
+import { isInDoubt } from '@/hooks/useSave';
 import type { SaveForm } from '@/hooks/useSaveForm';
 import type { MovementValues } from './movement-values';
 

@@ -4,9 +4,9 @@ import { usualDirection, type Direction, type PaymentKind } from '@timesheet/dom
 import type { Money } from '@timesheet/domain/money/decimal';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { isInDoubt } from '@/hooks/useHeld';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
+import { isInDoubt } from '@/hooks/useSave';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';

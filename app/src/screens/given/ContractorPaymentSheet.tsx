@@ -4,10 +4,10 @@ import { useMemo, type ReactElement } from 'react';
 import { LoadState } from '@/components/Loaded';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useAll } from '@/hooks/useApi';
+import { useFirstFresh } from '@/hooks/useFirstFresh';
 import { useLocale } from '@/hooks/useLocale';
 import { PaymentSheet, type Work, type WorkChoices } from '@/screens/cash';
 import { call } from '@/services/api';
-import { useFirstFresh } from '@/hooks/useHeld';
 import { acrossProjects, dueTogether, paidWorks, projectAndJobs } from './payable-works';
 
 interface Props {

@@ -5,10 +5,10 @@ import { useWatch } from 'react-hook-form';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
-import { isInDoubt } from '@/hooks/useHeld';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { HistoryButton } from '@/components/HistoryButton';
+import { isInDoubt } from '@/hooks/useSave';
 import { useContractors } from './useContractors';
 
 interface Props {

@@ -30,7 +30,7 @@ export function PasteSheet<Field extends string, Row>({ target, onClose }: Props
   const [text, setText] = useState('');
   const [turnedDown, setTurnedDown] = useState<Refusal>();
   const [choices, setChoices] = useState<Choices<Field>>({});
-  const mayDiscard = useDiscardGuard(() => text.trim() !== '', saver);
+  const ifDiscarded = useDiscardGuard(() => text.trim() !== '', saver);
 
   // Typing in a long list does not wait for it to be read again.
   const readText = useDeferredValue(text);
@@ -62,16 +62,12 @@ export function PasteSheet<Field extends string, Row>({ target, onClose }: Props
     });
   }
 
-  async function close(): Promise<void> {
-    if (await mayDiscard()) onClose();
-  }
-
   const total = list?.totals[0]?.total;
   const summary = list && total ? { title: money(total), caption: counted(list.count) } : undefined;
   return (
     <Sheet
       title={t('paste.title')}
-      onClose={close}
+      onClose={() => ifDiscarded(onClose)}
       footer={<SaveBar form={{ saver, submit }} disabled={!toSave} summary={summary} />}
     >
       <FieldFrame

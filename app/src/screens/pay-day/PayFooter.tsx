@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { SaveBar } from '@/components/form/SaveBar';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
-import { isInDoubt } from '@/hooks/useHeld';
+import { isInDoubt } from '@/hooks/useSave';
 import { BelowZero } from '@/screens/cash';
 import type { PayDay } from './usePayDay';
 

@@ -3,7 +3,7 @@ import { payDayRoutes, type PayDayRow } from '@timesheet/domain/cash/contract';
 import { applyRule, fillPayLines, type PayLine, type PayRule } from '@timesheet/domain/cash/pay-day';
 import { useCallback, useState } from 'react';
 import { useAll, type Loadable } from '@/hooks/useApi';
-import { useFirstFresh } from '@/hooks/useHeld';
+import { useFirstFresh } from '@/hooks/useFirstFresh';
 import { call } from '@/services/api';
 
 export interface PayLines {

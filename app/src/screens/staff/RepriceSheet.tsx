@@ -12,7 +12,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
-import { useFirstFresh } from '@/hooks/useHeld';
+import { useFirstFresh } from '@/hooks/useFirstFresh';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useSave';

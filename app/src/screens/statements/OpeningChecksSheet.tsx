@@ -10,10 +10,11 @@ import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
-import { isInDoubt, useHeld } from '@/hooks/useHeld';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useHeld } from '@/hooks/useHeld';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
-import { useSave } from '@/hooks/useSave';
+import { isInDoubt, useSave } from '@/hooks/useSave';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { wordBalance } from '@/utils/balance';
@@ -28,6 +29,7 @@ export function OpeningChecksSheet({ checks, onClose }: { checks: OpeningCheck[]
   const shown = useHeld(checks, isInDoubt(saver));
   const [answers, setAnswers] = useState<Partial<Record<string, Answer>>>({});
   const [typed, setTyped] = useState<Partial<Record<string, string>>>({});
+  const ifDiscarded = useDiscardGuard(() => Object.keys(typed).length > 0, saver);
   const correctedOf = ({ id, amount, earlier }: OpeningCheck): string => typed[id] ?? subtract(amount, earlier);
 
   function submit(): void {
@@ -54,7 +56,7 @@ export function OpeningChecksSheet({ checks, onClose }: { checks: OpeningCheck[]
   return (
     <Sheet
       title={t('openingCheck.title')}
-      onClose={onClose}
+      onClose={() => ifDiscarded(onClose)}
       footer={
         <SaveBar
           form={{ saver, submit }}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/layout/Stack';
+import { LoadState } from '@/components/Loaded';
 import { MoneyLines } from '@/components/MoneyLines';
 import { Text } from '@/components/Text';
 import { useApi } from '@/hooks/useApi';
@@ -44,11 +45,12 @@ export function MatchedTotals({
   query: Partial<Period> & LineFilters;
 }): ReactElement | null {
   const locale = useLocale();
-  const totals = useApi(call(bookRoutes.total, { id, query })).data;
-  if (!totals?.count) return null;
+  const matched = useApi(call(bookRoutes.total, { id, query }));
+  if (matched.error && !matched.data) return <LoadState query={matched} />;
+  if (!matched.data?.count) return null;
   return (
     <Card testID="totals">
-      <MoneyLines figures={matchedFigures(locale, totals)} />
+      <MoneyLines figures={matchedFigures(locale, matched.data)} />
     </Card>
   );
 }

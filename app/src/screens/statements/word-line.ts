@@ -1,6 +1,7 @@
-import { isPaymentKind } from '@timesheet/domain/cash/rules';
+import { isPaymentKind, usualDirection } from '@timesheet/domain/cash/rules';
 import type { StatementLine } from '@timesheet/domain/statements/contract';
 import { describeMark } from '@/utils/describe-mark';
+import { describePricing } from '@/utils/describe-quantity';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 import type { Subject } from './subject';
@@ -31,7 +32,7 @@ export function kindOf(
     default: {
       if (movement?.category) return joinFacts(t(`movementKinds.${kind}`), t(`cash.categories.${movement.category}`));
       if (!isPaymentKind(kind)) return t(`movementKinds.${kind}`);
-      const isReturned = movement?.direction === (kind === 'collection' ? 'out' : 'in');
+      const isReturned = movement && movement.direction !== usualDirection(kind);
       if (isReturned) return t(kind === 'collection' ? 'statement.kinds.refund' : 'statement.kinds.returned');
       if (movement?.advance) return t('cash.advance');
       return t(
@@ -48,10 +49,10 @@ export function wordLine(locale: Locale, subject: Subject, line: StatementLine):
   const project = subject.type !== 'project' && subject.type !== 'given' && line.project_name;
 
   if (item) {
-    const measure = `${locale.quantity(item.quantity)} ${item.unit}`.trim();
+    const pricing = describePricing(locale, item.quantity, item.unit, item.unit_price);
     return {
       title: description,
-      detail: joinFacts(line.kind === 'revision' && kind, `${measure} × ${locale.money(item.unit_price)}`, project),
+      detail: joinFacts(line.kind === 'revision' && kind, pricing, project),
     };
   }
   if (line.source === 'assignment') return { title: description, detail: joinFacts(kind, project) };

@@ -5,7 +5,7 @@ import { raised, type RaiseKind } from '@timesheet/domain/staff/raise';
 import { useState } from 'react';
 import { decimalIn } from '@/components/form/NumberInput';
 import { useAll, type Loadable } from '@/hooks/useApi';
-import { useFirstFresh } from '@/hooks/useHeld';
+import { useFirstFresh } from '@/hooks/useFirstFresh';
 import { useToday } from '@/hooks/useMe';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { call } from '@/services/api';

@@ -2,13 +2,13 @@ import { raiseRoute, type RaiseResult } from '@timesheet/domain/staff/raise';
 import { useState } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
-import { useSave, type Saver } from '@/hooks/useSave';
+import { asBusy, useSave, type Saver } from '@/hooks/useSave';
 import { call, send } from '@/services/api';
 import { ApiError } from '@/services/api-error';
 import { showToast } from '@/services/overlays';
 import type { RaiseLine, RaiseLines } from './useRaiseLines';
 
-export interface RaiseSave {
+interface RaiseSave {
   saver: Saver;
   /** Those whose wage would change. */
   raisedLines: RaiseLine[];
@@ -26,6 +26,7 @@ export function useRaiseSave({ lines, settings: { from }, refill }: RaiseLines):
   const saver = useSave();
   const { undoAction } = useAction();
   const [preview, setPreview] = useState<RaiseResult>();
+  const [isPreviewing, setIsPreviewing] = useState(false);
   const [sent, setSent] = useState<{ ids: string[]; reprice: boolean }>();
   const [isSaved, setIsSaved] = useState(false);
   const raisedLines = lines.filter(({ isTicked, wage, amount }) => isTicked && amount !== wage);
@@ -58,15 +59,19 @@ export function useRaiseSave({ lines, settings: { from }, refill }: RaiseLines):
   function submit(): void {
     // After a lost reply the wages may stand already, and only the same request gets its answer.
     if (sent && saver.error?.isIndefinite) return save(sent.reprice && preview !== undefined);
+    setIsPreviewing(true);
     // A preview that is refused leaves it to the save to say why.
-    void send(call(raiseRoute, { body: { from, wages, reprice: true, preview: true } })).then(
-      (totals) => (totals.changed > 0 ? setPreview(totals) : save(false)),
-      (error: ApiError) => (error.isIndefinite ? showToast({ message: t('common.notLoaded') }) : save(false)),
-    );
+    void send(call(raiseRoute, { body: { from, wages, reprice: true, preview: true } }))
+      .finally(() => setIsPreviewing(false))
+      .then(
+        (totals) => (totals.changed > 0 ? setPreview(totals) : save(false)),
+        (error: ApiError) => (error.isIndefinite ? showToast({ message: t('common.notLoaded') }) : save(false)),
+      );
   }
 
   return {
-    ...{ saver, raisedLines, submit, preview, save, isSaved },
+    saver: isPreviewing ? asBusy(saver) : saver,
+    ...{ raisedLines, submit, preview, save, isSaved },
     closePreview: () => setPreview(undefined),
     problemOf({ id }) {
       const code = saver.error?.fields[`wages.${sent?.ids.indexOf(id)}.amount`];

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/Text';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
 import { MarkFields } from '../MarkFields';
 import { NoteInput } from '../NoteInput';
@@ -19,6 +20,7 @@ interface Props {
 export function SetAllSheet({ count, onApply, onClose }: Props): ReactElement {
   const { t } = useLocale();
   const [setting, setSetting] = useState<TickChange>({});
+  const ifDiscarded = useDiscardGuard(() => Boolean(setting.note));
   const change = (touched: TickChange): void => setSetting({ ...setting, ...touched });
   const canApply =
     Object.keys(setting).length > 0 &&
@@ -26,7 +28,7 @@ export function SetAllSheet({ count, onApply, onClose }: Props): ReactElement {
   return (
     <Sheet
       title={t('timesheet.crew.setAllTitle', { count })}
-      onClose={onClose}
+      onClose={() => ifDiscarded(onClose)}
       footer={<Button label={t('timesheet.crew.apply')} disabled={!canApply} onPress={() => onApply(setting)} />}
     >
       <Text color="muted">{t('timesheet.crew.onlyTouched')}</Text>

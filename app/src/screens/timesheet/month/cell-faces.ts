@@ -7,7 +7,7 @@ import { describeMark, shortOvertime } from '@/utils/describe-mark';
 import type { Locale } from '@/utils/locale';
 import { rowHeight } from './grid-layout';
 
-export interface Face {
+interface Face {
   style: DayType | 'blank';
   text: string;
   hasOvertime: boolean;

@@ -1,16 +1,8 @@
-import { scale, subtract, type Money } from '@timesheet/domain/money/decimal';
 import type { Entry } from '@timesheet/domain/timesheet/contract';
-import { dayValues } from '@timesheet/domain/timesheet/rules';
+import { dayValues, shareOf } from '@timesheet/domain/timesheet/rules';
 import type { Table } from '@/documents/document';
 import { listTable } from '@/documents/list-table';
 import type { Locale } from '@/utils/locale';
-
-/** The first of two projects takes the odd kuruş. */
-function shareOf({ amount, project_id, second_project_id }: Entry, projectId: string): Money | null {
-  if (amount === null || second_project_id === null) return amount;
-  const first = scale(amount, 1n, 2n);
-  return project_id === projectId ? first : subtract(amount, first);
-}
 
 /** A row for each entry, with all that its amount comes from. */
 export function daysTable({ t, language }: Locale, entries: readonly Entry[], projectId?: string | null): Table {

@@ -7,10 +7,10 @@ import { entryOf, sortPaint, type PaintCell } from '@timesheet/domain/timesheet/
 import { useMemo } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useAll } from '@/hooks/useApi';
-import { isInDoubt, useHeld } from '@/hooks/useHeld';
+import { useHeld } from '@/hooks/useHeld';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
-import { useSave, type Saver } from '@/hooks/useSave';
+import { isInDoubt, useSave, type Saver } from '@/hooks/useSave';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { requestToSave } from '../saving';

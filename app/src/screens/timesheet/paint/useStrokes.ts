@@ -17,7 +17,7 @@ import { rowHeight } from '../month/grid-layout';
 import type { Painting } from './usePainting';
 
 /** A cell by its row and its column among those in view. */
-export interface Spot {
+interface Spot {
   row: number;
   column: number;
 }
