@@ -19,7 +19,9 @@ const isInstalled = (page) => page.waitForFunction(() => navigator.serviceWorker
 /** From now on the server has another page, and a service worker that knows it. */
 function release(server, name) {
   server.rewrite = (url, body) => {
-    if (url.startsWith('/index.html')) return String(body).replace('<html', `<html data-release="${name}"`);
+    // A request for the icon can wake the old worker during a switch, and under a debugger it never stops again.
+    if (url.startsWith('/index.html'))
+      return String(body).replace('<html', `<html data-release="${name}"`).replace('/icon-48.png', 'data:,');
     if (url === '/service-worker.js') return String(body).replace(/(url:"index.html",revision:")\w+/, `$1${name}`);
   };
 }

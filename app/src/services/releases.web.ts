@@ -9,18 +9,19 @@ const workers =
 const startAfter = 3000;
 const checkEvery = 60 * 60_000;
 
-function switchTo(waiting: ServiceWorker | null | undefined): void {
+function switchTo(waiting: ServiceWorker | null | undefined, signal?: AbortSignal): void {
   if (!waiting) return location.reload();
-  workers?.addEventListener('controllerchange', () => location.reload());
+  workers?.addEventListener('controllerchange', () => location.reload(), { signal });
   waiting.postMessage({ type: 'SKIP_WAITING' });
 }
 
 export const openNewestRelease: typeof phone.openNewestRelease = async () => {
   const waiting = workers?.controller && (await workers.getRegistration())?.waiting;
   if (!waiting) return;
-  switchTo(waiting);
-  // The reload ends this wait. Should it not come, the old release opens.
-  await new Promise((resolve) => setTimeout(resolve, 2000));
+  // The reload ends this wait. Should it not come, the old release opens, and must not be reloaded while in use.
+  const patience = AbortSignal.timeout(2000);
+  switchTo(waiting, patience);
+  await new Promise((resolve) => patience.addEventListener('abort', resolve));
 };
 
 export const watchReleases: typeof phone.watchReleases = (onReady) => {
