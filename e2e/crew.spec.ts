@@ -193,3 +193,14 @@ for (const [timezoneId, time] of [
     });
   });
 }
+
+test('on a small phone the title is whole, and its actions keep their names', async ({ app, owner, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await owner.mark(await owner.addStaff());
+  await app.open(owner, '/timesheet');
+  const isCut = () => app.title.evaluate(({ scrollWidth, clientWidth }) => scrollWidth > clientWidth);
+  expect(await isCut()).toBe(false);
+  await app.press('Month sheet');
+  await expect(app.button('Paint')).toBeVisible();
+  expect(await isCut()).toBe(false);
+});

@@ -83,6 +83,31 @@ test('a screen that could not be fetched says so, and comes with the connection 
   await expect(app.title).toHaveText('Staff');
 });
 
+test('the crew form is ready behind Home, and opens with its people if the signal has gone', async ({
+  app,
+  owner,
+  page,
+}) => {
+  await owner.addStaff({ name: 'Ahmet' });
+  await app.open(owner);
+  await expect(page.getByRole('checkbox', { name: 'Ahmet', includeHidden: true })).toBeAttached();
+  await expect(app.title).toHaveText('Home');
+  await page.context().setOffline(true);
+  await app.mainTab('Timesheet').click();
+  await expect(app.control('checkbox', 'Ahmet')).toBeVisible();
+});
+
+test('a tab that was drawn ahead catches up when it is opened', async ({ app, owner, page }) => {
+  const person = await owner.addStaff({ name: 'Ahmet', daily_wage: '1000' });
+  await app.open(owner);
+  await expect(page.getByRole('checkbox', { name: 'Ahmet', includeHidden: true })).toBeAttached();
+  await owner.mark(person, owner.today, { day_type: 'double' });
+  // An answer counts as fresh for a second.
+  await page.waitForTimeout(1000);
+  await app.mainTab('Staff').click();
+  await expect(app.button(/^Ahmet.*₺2,000/)).toBeVisible();
+});
+
 test('the small fonts have the Turkish letters, the lira sign and the icons', async ({ app, owner, page }) => {
   await owner.mark(await owner.addStaff({ name: 'Ğğİı Şşçöü' }));
   await app.open(owner);

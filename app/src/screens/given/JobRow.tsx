@@ -77,5 +77,5 @@ export function JobRow({ job: listed, withProject, onOpen, onMeasure }: Props): 
 const styles = StyleSheet.create({
   facts: { paddingHorizontal: space.m, paddingVertical: space.m - space.xs, borderRadius: radius.l, outlineOffset: -2 },
   actions: { marginHorizontal: space.m, marginBottom: space.m - space.xs },
-  status: { flexGrow: 1, flexBasis: 300, maxWidth: 360 },
+  status: { flexGrow: 1, flexShrink: 1, flexBasis: 300, maxWidth: 360 },
 });

@@ -6,8 +6,8 @@ import { useEffect, useEffectEvent, useState, type ComponentPropsWithRef, type R
 import { FlatList } from 'react-native';
 import { Button } from '@/components/Button';
 import { CardSlice } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
+import { HeaderChip } from '@/components/layout/HeaderChip';
 import { Blocks, Screen, useScreenScrolling } from '@/components/layout/Screen';
 import { LoadState } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
@@ -115,8 +115,15 @@ export function CrewForm({ date, isHeldBack, onDate }: Props): ReactElement {
       title={t('timesheet.title')}
       actions={
         <>
-          {canOpen('PastDays') && <Chip label={t('timesheet.pastDays.title')} onPress={() => open('PastDays')} />}
-          <Chip
+          {canOpen('PastDays') && (
+            <HeaderChip
+              icon="calendar-outline"
+              label={t('timesheet.pastDays.title')}
+              onPress={() => open('PastDays')}
+            />
+          )}
+          <HeaderChip
+            icon="apps-outline"
             tone="indigo"
             label={t('timesheet.month.title')}
             onPress={() => open('MonthSheet', { month: monthOf(date) })}

@@ -23,6 +23,9 @@ interface Props {
   onChange: ChangeTick;
 }
 
+/** Beside the day types, such a surname fits on one line only in smaller letters. */
+const longWord = /\S{12}/;
+
 /** One person's controls. Touching any of them ticks the row. */
 export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: Props): ReactElement {
   const { t, money } = useLocale().brief;
@@ -61,7 +64,7 @@ export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: P
             <TickBox checked={tick !== undefined} />
           </Touchable>
           <View style={styles.passive}>
-            <Text variant="strong">{person.name}</Text>
+            <Text variant={longWord.test(person.name) ? 'label' : 'strong'}>{person.name}</Text>
           </View>
           <View style={styles.caption}>
             {!!amount && (

@@ -4,9 +4,9 @@ import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { View } from '@/components/elements';
 import { EmptyState } from '@/components/EmptyState';
+import { HeaderChip } from '@/components/layout/HeaderChip';
 import { Screen } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { LoadState } from '@/components/Loaded';
@@ -127,7 +127,7 @@ function PaintChip(params: { month: Month; project_id: string | undefined }): Re
   const hasPaint = useDrafts(({ drafts }) => drafts[`paint/${params.month}`] !== undefined);
   if (isClosed && !hasPaint) return null;
   return (
-    <Chip
+    <HeaderChip
       icon="brush-outline"
       tone={hasPaint ? 'orange' : 'blue'}
       label={t(hasPaint ? 'timesheet.paint.resume' : 'timesheet.paint.open')}

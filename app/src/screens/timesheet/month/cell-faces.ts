@@ -37,6 +37,7 @@ export const useCellStyles = themedStyles((theme) => {
   const inside = rowHeight - 1 - gap.down * 2;
   const cell: TextStyle = {
     flex: 1,
+    minWidth: 0,
     textAlign: 'center',
     fontFamily: fonts.semibold,
     fontSize: typeScale.label.fontSize,

@@ -54,4 +54,4 @@ export const Brushes = memo(function Brushes({ brush, onChange }: Props): ReactE
   );
 });
 
-const styles = StyleSheet.create({ brushes: { flexGrow: 1, flexBasis: 300, maxWidth: 440 } });
+const styles = StyleSheet.create({ brushes: { flexGrow: 1, flexShrink: 1, flexBasis: 300, maxWidth: 440 } });
