@@ -4,14 +4,23 @@ import { habitPeriod, missedDays, recentDays } from '@timesheet/domain/timesheet
 import sql, { join, type Sql } from 'sql-template-tag';
 import type { Queries } from '../db/database';
 
-/** Where the person `s` has been working before a date. A day on loan moves nobody, and a second day does. */
-export const habitBefore = (date: Day): Sql => sql`
-  select dates[1] as last_worked_on,
-         case when site in (select id from taken_projects where status = 'active') then site end as usual_project_id
-  from (select array_agg(date) as dates, array_agg(project_id) as sites
-        from (select date, project_id from timesheet_entries
-              where staff_id = s.id and date < ${date} and day_type <> 'absent' order by date desc limit 3) latest) worked,
-       lateral (select case when sites[2] = sites[3] then sites[2] else coalesce(sites[1], sites[2], sites[3]) end as site) usual`;
+const daysWorked = (dates: Sql): Sql => sql`
+  (select date, project_id from timesheet_entries where staff_id = s.id and ${dates} and day_type <> 'absent' order by date desc)`;
+
+/**
+ * Where the person `s` has been working before a date. A day on loan moves nobody, and a second day does.
+ * The last week is read apart, since a scan with no lower bound checks a whole index page before its first row.
+ */
+export function habitBefore(date: Day): Sql {
+  const weekAgo = addDays(date, -7);
+  return sql`
+    select dates[1] as last_worked_on,
+           case when site in (select id from taken_projects where status = 'active') then site end as usual_project_id
+    from (select array_agg(date) as dates, array_agg(project_id) as sites
+          from (${daysWorked(sql`date >= ${weekAgo} and date < ${date}`)}
+                union all ${daysWorked(sql`date < ${weekAgo}`)} limit 3) latest) worked,
+         lateral (select case when sites[2] = sites[3] then sites[2] else coalesce(sites[1], sites[2], sites[3]) end as site) usual`;
+}
 
 /** The last row, with no project, has the days entered without one and the people who have no site. */
 export const sitesOn = (db: Queries, date: Day): Promise<SiteDay[]> =>
