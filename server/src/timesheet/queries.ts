@@ -25,7 +25,8 @@ async function withEntries<Row extends BareDay>(
   const standing = new Map(found.map((entry) => [entry.staff_id + entry.date, entry]));
   return days.map((day) => {
     const entry = standing.get(day.staff_id + day.date) ?? null;
-    return { ...day, entry, daily_wage: entry ? entry.wage_snapshot : day.daily_wage };
+    // In place: copying a row from `pg` costs as much as reading it.
+    return Object.assign(day, { entry, daily_wage: entry ? entry.wage_snapshot : day.daily_wage });
   });
 }
 
