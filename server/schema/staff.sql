@@ -46,15 +46,16 @@ create view staff_contacts with (security_barrier) as
 select id, phone, iban from staff
 where company_id = (select my_company()) and ((select can_view('staff')) or id = (select my_staff_id()));
 
+-- A barrier view takes no ORDER BY from outside. With its own, the first rows leave while the rest are worked out.
 create view staff_rows with (security_barrier) as
 select s.id, s.name, s.start_date, s.active,
        case when is_open then (select amount from wage_on(s.company_id, s.id, mine.day)) end as daily_wage,
        case when is_open then t.earned end as earned, case when is_open then t.balance end as balance,
        case when is_open then s.phone end as phone, case when is_open then s.iban end as iban, s.seq, s.version
-from staff s
-join staff_totals t on t.company_id = s.company_id and t.staff_id = s.id,
-     -- Worked out once. As a subquery in its argument, the day would also keep `wage_on` from being inlined.
-     (select today() as day, can_view('staff') as sees_all, my_staff_id() as own_id offset 0) mine,
-     lateral (select sees_all or s.id = own_id as is_open) money
-where s.company_id = (select my_company()) and ((select can_view('staff', 'timesheet')) or s.id = (select my_staff_id()));
+from staff s,
+     lateral (select * from staff_totals where company_id = s.company_id and staff_id = s.id offset 0) t,
+     lateral (select (select can_view('staff')) or s.id = (select my_staff_id()) as is_open, (select today()) as day
+              offset 0) mine -- As a subquery in its argument, the day would keep `wage_on` from being inlined.
+where s.company_id = (select my_company()) and ((select can_view('staff', 'timesheet')) or s.id = (select my_staff_id()))
+order by s.seq;
 grant select on staff_contacts, staff_rows to timesheet_runtime;
