@@ -74,8 +74,8 @@ select h.seq::text as id, h.change_id, h.seq, h.at, h.user_id as changed_by,
 from history h,
      -- `offset 0` has these worked out once, rather than wherever they are used.
      lateral (select (select my_history_columns()) -> h.entity as forms,
-                     case when coalesce(h.former_topic, h.topic) = any ((select my_topics())::text[]) then h.before end as before
-              offset 0) mine,
+                     case when h.former_topic is null or h.former_topic = any ((select my_topics())::text[])
+                          then h.before end as before offset 0) mine,
      shown_side(mine.before, mine.forms) earlier, shown_side(h.after, mine.forms) later
 where h.company_id = (select my_company()) and array[h.topic] <@ (select my_topics());
 grant select on history_rows to timesheet_runtime;

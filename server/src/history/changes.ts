@@ -52,8 +52,8 @@ function firstRowsOf(db: Queries, changeIds: string[], filter: HistoryFilter): P
 function changesOf(rows: FirstRow[]): Change[] {
   const changes = new Map<string, Change>();
   for (const row of rows) {
-    const { change_id: id, entity, action, count, undo } = row;
-    const change = changes.get(id) ?? { ...row, id, parts: [], put_back: null };
+    const { change_id: id, at, changed_by, changed_by_name, undoes, undo, entity, action, count } = row;
+    const change = changes.get(id) ?? { id, at, changed_by, changed_by_name, undoes, undo, put_back: null, parts: [] };
     changes.set(id, change);
     const part = change.parts.at(-1);
     if (part?.entity === entity && part.action === action) part.rows.push(row);
