@@ -20,8 +20,11 @@ language sql stable as $$
                 when a.date > day then 0
                 else a.agreed_amount - (select coalesce(sum(r.amount), 0) from assignment_revisions r
                                         where r.company_id = company and r.assignment_id = a.id and r.date > day) end as agreed,
-           (select coalesce(sum(p.amount), 0) from progress_entries p
-            where p.company_id = company and p.assignment_id = a.id and p.date <= day) as progress,
+           -- Only the job's index gives this order, so no plan reads every job's progress for each.
+           (select coalesce(sum(amount), 0)
+            from (select amount from progress_entries p
+                  where p.company_id = company and p.assignment_id between a.id and a.id and p.date <= day
+                  order by p.assignment_id) measured) as progress,
            0 as paid, 0 as payments
     from unnest(payees) payee,
          lateral (select * from assignments a where a.company_id = company and a.contractor_id = payee offset 0) a

@@ -45,6 +45,17 @@ test("the usual crew leaves out the absent, and passes over one man's Sunday", a
   ]);
 });
 
+test('the usual site comes from the last three days worked, however long ago they were', async () => {
+  const { owner, a, b, people } = await twoSites();
+  await owner.mark(people[0], ['2025-08-01', '2025-08-02', '2025-08-03'], { project_id: b.id });
+  await owner.mark(people[0], ['2025-09-01', '2025-09-02'], { project_id: a.id });
+  await owner.mark(people[0], '2025-09-03', { project_id: b.id });
+  for (const date of ['2025-09-04', '2025-09-09', '2025-09-10', '2025-12-01']) {
+    const { items } = await owner.get(`/timesheet/crew?date=${date}&staff_id=${people[0].id}`);
+    expect(items, date).toMatchObject([{ usual_project_id: a.id, last_worked_on: '2025-09-03' }]);
+  }
+});
+
 test('each working site has its count, and working days without anyone are named', async () => {
   const { owner, a, b, people } = await twoSites();
   for (const [index, person] of people.entries())
