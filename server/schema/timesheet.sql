@@ -132,10 +132,10 @@ end;
 
 -- Writes one entry for each position in the arrays, and returns the ids of the entries that stood in the way.
 -- An array that is null stands for a column of nulls.
--- A standing entry is replaced with `overwrite`, or when its version is the one named in `replaced_versions`.
+-- A standing entry is replaced with `overwrite`, or when it has the version, and any id, that `replaced_…` name.
 create function save_entries(staff_ids uuid[], dates date[], day_types text[], hours numeric[], rates int[],
                              project_ids uuid[], second_project_ids uuid[], notes text[], replaced_versions int[],
-                             overwrite boolean, move_start_date boolean)
+                             replaced_ids uuid[], overwrite boolean, move_start_date boolean)
 returns uuid[] language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   company constant uuid := my_company();
@@ -166,10 +166,11 @@ begin
   if overwrite or replaced_versions is not null then
     with wanted as materialized (
       select w.*, standing.id as standing_id
-      from unnest(staff_ids, dates, day_types, hours, rates, project_ids, second_project_ids, notes, replaced_versions)
-           w (staff_id, date, day_type, overtime_hours, overtime_rate, project_id, second_project_id, note, version),
+      from unnest(staff_ids, dates, day_types, hours, rates, project_ids, second_project_ids, notes,
+                  replaced_versions, replaced_ids)
+           w (staff_id, date, day_type, overtime_hours, overtime_rate, project_id, second_project_id, note, version, id),
            private.entry_on(company, w.staff_id, w.date) standing
-      where overwrite or standing.version = w.version
+      where overwrite or (standing.version = w.version and standing.id = coalesce(w.id, standing.id))
     ), updated as (
       update timesheet_entries e
       set day_type = w.day_type, overtime_hours = w.overtime_hours, overtime_rate = w.overtime_rate,

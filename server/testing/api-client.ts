@@ -10,6 +10,12 @@ export const apiClient = (origin, token?) => ({
   fault: (fault) => sendJson('POST', `${origin}/test/fault`, { token, ...fault }),
 });
 
+export const lastChange = async (member) => (await member.get('/history/changes?limit=1')).items[0];
+
+/** Takes back a save, given its answer, or a change from History. */
+export const undo = (member, change) =>
+  member.send('POST', '/history/undo', { change_id: change.change_id ?? change.id });
+
 export const signIn = async (origin, email) =>
   apiClient(origin, (await apiClient(origin).post('/auth/login', { email, password })).token);
 

@@ -45,6 +45,7 @@ const newEntry = z
     replaces_version: version.optional().meta({
       description: 'Overwrites the standing entry only if it still has this version; else the day is skipped',
     }),
+    replaces_id: id.optional().meta({ description: 'With `replaces_version`: only if it is also still this entry' }),
   })
   .refine(
     (mark) => mark.day_type !== 'absent' || !mark.overtime_hours,

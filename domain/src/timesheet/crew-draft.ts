@@ -1,11 +1,22 @@
 import type { Day } from '../calendar/dates';
 import { sum, type Money } from '../money/decimal';
 import type { Entry, NewEntry, PersonDay } from './contract';
-import { fullDay, markOf, previewAmount, sitesOf, withDayType, workedDays, type Mark, type Sites } from './rules';
+import {
+  fullDay,
+  markOf,
+  previewAmount,
+  replacing,
+  sitesOf,
+  wasMadeOver,
+  withDayType,
+  workedDays,
+  type Mark,
+  type Replacing,
+  type Sites,
+} from './rules';
 
 /** A ticked row of the crew form. It overwrites only the version that the user saw and chose to replace. */
-export interface Tick extends Mark {
-  replaces_version?: number;
+export interface Tick extends Mark, Replacing {
   /** Left out, an overwritten day keeps its own. */
   note?: string;
   /** An overwritten day stays on its own projects, unless it is moved to the form's or shared with it. */
@@ -19,7 +30,7 @@ export type Ticks = Partial<Record<string, Tick>>;
 export const awaitsMark = (person: PersonDay, date: Day): boolean => !person.entry && person.start_date <= date;
 
 export const willBeSkipped = ({ entry }: Pick<PersonDay, 'entry'>, tick: Tick): boolean =>
-  entry !== null && entry.version !== tick.replaces_version;
+  entry !== null && !wasMadeOver(tick, entry);
 
 /** Whether a tick says more than "came to work", and so would take effort to enter again. */
 export const isException = (tick: Tick | undefined): boolean =>
@@ -61,11 +72,11 @@ export const tickOnly = (ticks: Ticks, crew: readonly PersonDay[], date: Day, id
   });
 
 /** A morning on one site and an afternoon on another make one full day, which keeps the overtime of either. */
-export const joinHalves = (tick: Tick, standing: Mark & { version: number }): Tick => ({
+export const joinHalves = (tick: Tick, standing: Mark & Pick<Entry, 'id' | 'version'>): Tick => ({
   ...tick,
   ...markOf(tick.overtime_hours > 0 ? tick : standing),
   day_type: 'full',
-  replaces_version: standing.version,
+  ...replacing(standing),
   place: 'shared',
 });
 
@@ -76,7 +87,7 @@ export function entryFields(
   { place, note, ...tick }: Tick,
   standing: Placed | null | undefined,
   project_id: string | null,
-): Mark & Placed & Pick<Tick, 'replaces_version'> {
+): Mark & Placed & Replacing {
   const sites = standing
     ? {
         ...standing,
@@ -99,7 +110,11 @@ export function standsAsTicked(ticks: Ticks, crew: readonly PersonDay[], project
   return Object.entries(ticks).every(([id, tick]) => {
     if (!tick) return true;
     const entry = standing.get(id);
-    const { replaces_version, ...wanted } = entryFields(tick, tick.replaces_version ? entry : null, project_id);
+    const { replaces_version, replaces_id, ...wanted } = entryFields(
+      tick,
+      tick.replaces_version ? entry : null,
+      project_id,
+    );
     return entry && Object.entries(wanted).every(([field, value]) => entry[field as keyof Entry] === value);
   });
 }

@@ -1,6 +1,6 @@
 import type { Day } from '../calendar/dates';
 import type { CrewMember, Entry, NewEntry, PersonDay } from './contract';
-import { markOf, sitesOf, type Sites } from './rules';
+import { markOf, replacing, sitesOf, type Sites } from './rules';
 
 export const crewGroups = ['own', 'siteless', 'notStarted', 'elsewhere'] as const;
 export type CrewGroup = (typeof crewGroups)[number];
@@ -38,6 +38,6 @@ export const lacksHalf = ({ entry }: PersonDay, site: string | null): boolean =>
 /** The same day with one of its sites changed. */
 export function movedEntry(entry: Entry, from: string | null, to: string | null): NewEntry {
   const sites = { ...entry, ...(entry.project_id === from ? { project_id: to } : { second_project_id: to }) };
-  const { staff_id, date, note, version } = entry;
-  return { staff_id, date, note, ...markOf(entry), ...sitesOf(sites), replaces_version: version };
+  const { staff_id, date, note } = entry;
+  return { staff_id, date, note, ...markOf(entry), ...sitesOf(sites), ...replacing(entry) };
 }

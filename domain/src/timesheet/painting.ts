@@ -1,7 +1,7 @@
 import { weekdayOf, type Day } from '../calendar/dates';
 import type { Entry, NewEntry } from './contract';
 import { entryFields, isException, type Tick } from './crew-draft';
-import { fullDay, markOf, withDayType, type DayType, type Mark } from './rules';
+import { fullDay, markOf, replacing, wasMadeOver, withDayType, type DayType, type Mark } from './rules';
 
 /** Each changes only what it names: the day type, the overtime, or whether the day is painted at all. */
 export type Brush = DayType | 'erase' | Pick<Mark, 'overtime_hours' | 'overtime_rate'>;
@@ -33,7 +33,7 @@ const isSame = (a: Mark, b: Mark): boolean =>
 /** The paint on a cell, unless the day has changed since it was painted. */
 export function tickAt(paint: Paint, { person, date }: PaintCell): PaintedDay | undefined {
   const tick = paint[person.id]?.days[date];
-  return tick?.replaces_version === person.entries.get(date)?.version ? tick : undefined;
+  return tick && wasMadeOver(tick, person.entries.get(date)) ? tick : undefined;
 }
 
 function brushed(paint: Paint, cell: PaintCell, brush: Brush): PaintedDay | undefined {
@@ -46,7 +46,7 @@ function brushed(paint: Paint, cell: PaintCell, brush: Brush): PaintedDay | unde
       : shown && { ...markOf(shown), ...(shown.day_type !== 'absent' && brush) };
   return !mark || (saved && isSame(mark, saved))
     ? undefined
-    : { ...mark, replaces_version: saved?.version, project_id: tickAt(paint, cell)?.project_id };
+    : { ...mark, ...replacing(saved), project_id: tickAt(paint, cell)?.project_id };
 }
 
 /** A tap, a drag or a key: it paints exactly these cells, saved ones too. */

@@ -36,6 +36,20 @@ export const markOf = ({ day_type, overtime_hours, overtime_rate }: Mark): Mark 
 export const withDayType = (mark: Mark, day_type: DayType): Mark =>
   day_type === 'absent' ? { ...fullDay, day_type } : { ...markOf(mark), day_type };
 
+/** Names the saved day that a mark overwrites. The id counts too, since a day that is entered anew starts at version 1. */
+export interface Replacing {
+  replaces_version?: number;
+  replaces_id?: string;
+}
+
+type Saved = { id: string; version: number } | null | undefined;
+
+export const replacing = (saved: Saved): Replacing => ({ replaces_version: saved?.version, replaces_id: saved?.id });
+
+/** Whether a mark was made over this saved day, or over none where there is none. A draft of 0.1.0 has no id. */
+export const wasMadeOver = ({ replaces_version, replaces_id }: Replacing, saved: Saved): boolean =>
+  replaces_version === saved?.version && (replaces_id === undefined || replaces_id === saved?.id);
+
 /** Where a day was worked. A second project takes half of it. */
 export interface Sites {
   project_id: string | null;

@@ -38,7 +38,7 @@ test("a row cannot point at another company's", async () => {
   const mark = (staffId, projectId) =>
     server.asRuntime(
       ours.token,
-      `select save_entries('{${staffId}}', '{2024-01-01}', '{full}', '{0}', '{1}', '{${projectId}}', null, null, null, false, false)`,
+      `select save_entries('{${staffId}}', '{2024-01-01}', '{full}', '{0}', '{1}', '{${projectId}}', null, null, null, null, false, false)`,
     );
 
   await expect(pay(account.id, theirPerson.id)).rejects.toMatchObject({ code: '23503' });

@@ -3,10 +3,10 @@ import { movementKinds } from '@timesheet/domain/cash/rules';
 import { historyTables } from '@timesheet/domain/history/tables';
 import { linkTypes } from '@timesheet/domain/notes/contract';
 import { expect, test } from 'vitest';
+import { lastChange } from '../../testing/api-client';
 import { useServer } from '../../testing/use-server';
 
 const server = useServer();
-const lastChange = async (member) => (await member.get('/history/changes?limit=1')).items[0];
 
 const undescribedColumns = () =>
   server.asOwner(`

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { undo } from '../../testing/api-client';
 import { useServer } from '../../testing/use-server';
 
 const server = useServer();
@@ -8,7 +9,6 @@ const staff = [
   { name: 'Ayşe', daily_wage: '1500.5', start_date: '2021-04-01', opening_balance: '-750.50', active: false },
   { name: 'Zeki', daily_wage: '900', start_date: '2999-01-01', opening_balance: '0' },
 ];
-const undo = (member, { change_id }) => member.send('POST', '/history/undo', { change_id });
 
 test('many people are added in order, each with their own wage and opening balance, and undone as one', async () => {
   const owner = await server.signUp();

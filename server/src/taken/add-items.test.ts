@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { undo } from '../../testing/api-client';
 import { useServer } from '../../testing/use-server';
 
 const server = useServer();
@@ -8,7 +9,6 @@ const items = Array.from({ length: 60 }, (_, index) => ({
   quantity: '1.005',
   unit_price: '100',
 }));
-const undo = (owner, { change_id }) => owner.send('POST', '/history/undo', { change_id });
 
 test("items keep their order, stand at the project's start, and are undone as one", async () => {
   const owner = await server.signUp();

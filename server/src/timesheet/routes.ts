@@ -29,7 +29,8 @@ export const timesheetEndpoints: Endpoint[] = [
     const save = db.one<{ skipped: string[]; change_id: string }>(sql`
       select save_entries(${column('staff_id')}, ${column('date')}, ${column('day_type')}, ${column('overtime_hours', 0)},
                           ${column('overtime_rate', 1)}, ${column('project_id')}, ${rareColumn('second_project_id')},
-                          ${rareColumn('note')}, ${rareColumn('replaces_version')}, ${body.overwrite}, ${body.move_start_date}) as skipped,
+                          ${rareColumn('note')}, ${rareColumn('replaces_version')}, ${rareColumn('replaces_id')},
+                          ${body.overwrite}, ${body.move_start_date}) as skipped,
              current_change() as change_id`);
     // A row with no project must not be taken for one whose project was refused.
     const rows = body.entries.map((entry) => ({ project_id: null, second_project_id: null, ...entry }));

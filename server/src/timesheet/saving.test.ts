@@ -1,7 +1,16 @@
 import { addDays } from '@timesheet/domain/calendar/dates';
-import { dayTypes, entryAmount, overtimeRates, shareOf, withDayType } from '@timesheet/domain/timesheet/rules';
+import {
+  dayTypes,
+  entryAmount,
+  overtimeRates,
+  replacing,
+  shareOf,
+  wasMadeOver,
+  withDayType,
+} from '@timesheet/domain/timesheet/rules';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { undo } from '../../testing/api-client';
 import { useServer } from '../../testing/use-server';
 
 const server = useServer();
@@ -10,7 +19,6 @@ const row = (person, date, fields = {}) => ({ staff_id: person.id, date, day_typ
 const bulk = (api, entries, options = {}) => api.send('POST', '/timesheet/bulk', { entries, ...options });
 const entriesOf = async (api, person) => (await api.get(`/timesheet?staff_id=${person.id}&limit=1000`)).items.reverse();
 const balanceOf = async (api, person) => (await api.get(`/staff/${person.id}`)).balance;
-const undo = (api, { change_id }) => api.send('POST', '/history/undo', { change_id });
 
 test.each([
   ['1250.10', { overtime_hours: 3, overtime_rate: 2 }, '2187.68'],
@@ -51,6 +59,20 @@ test('the preview of an amount is what the database stores', async () => {
     },
   );
   await fc.assert(property, { seed: 1250, numRuns: 25, endOnFailure: true });
+});
+
+test('a day that was undone and entered again is not replaced from a screen that showed the first one', async () => {
+  const owner = await server.signUp();
+  const person = await owner.addStaff();
+  const first = await owner.mark(person, march(1));
+  const [seen] = await entriesOf(owner, person);
+  await undo(owner, first);
+  await owner.mark(person, march(1), { day_type: 'double' });
+  const [standing] = await entriesOf(owner, person);
+  expect(await owner.mark(person, march(1), replacing(seen))).toMatchObject({ written: 0, skipped: 1 });
+  expect(await owner.mark(person, march(1), replacing(standing))).toMatchObject({ written: 1, skipped: 0 });
+  expect([seen, standing].map((entry) => wasMadeOver(replacing(entry), standing))).toEqual([false, true]);
+  expect(wasMadeOver({ replaces_version: 1 }, standing)).toBe(true);
 });
 
 test.each(['1000.01', '1000.02', '0.01'])(

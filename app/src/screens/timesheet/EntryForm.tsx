@@ -6,6 +6,7 @@ import {
   fullDay,
   markOf,
   previewAmount,
+  replacing,
   sitesOf,
   type Mark,
   type Sites,
@@ -73,7 +74,7 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
             ...mark,
             ...sitesOf({ ...mark, ...sites }),
             note,
-            replaces_version: standing?.version,
+            ...replacing(standing),
           },
         ],
         {

@@ -2,7 +2,7 @@ import type { Day } from '@timesheet/domain/calendar/dates';
 import type { CrewMember } from '@timesheet/domain/timesheet/contract';
 import { joinHalves, type Tick } from '@timesheet/domain/timesheet/crew-draft';
 import { lacksHalf } from '@timesheet/domain/timesheet/crew-groups';
-import { fullDay, isOvertimeAllowed, markOf } from '@timesheet/domain/timesheet/rules';
+import { fullDay, isOvertimeAllowed, markOf, replacing } from '@timesheet/domain/timesheet/rules';
 import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { View } from '@/components/elements';
@@ -61,9 +61,7 @@ export const CrewRow = memo(function CrewRow(props: Props): ReactElement {
           onOtherHalf={
             canEdit && entry && lacksHalf(person, site) ? () => setTick(joinHalves(fullDay, entry)) : undefined
           }
-          onOverwrite={
-            canEdit && entry ? () => setTick({ ...markOf(entry), replaces_version: entry.version }) : undefined
-          }
+          onOverwrite={canEdit && entry ? () => setTick({ ...markOf(entry), ...replacing(entry) }) : undefined}
         />
       )}
       {!!remark && (

@@ -1,5 +1,6 @@
 import type { Entry, PersonDay } from '@timesheet/domain/timesheet/contract';
 import { entryFields, joinHalves, willBeSkipped, type Tick } from '@timesheet/domain/timesheet/crew-draft';
+import { replacing } from '@timesheet/domain/timesheet/rules';
 import { isOnSite, lacksHalf } from '@timesheet/domain/timesheet/crew-groups';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -46,7 +47,7 @@ export function OverwriteNote({ person, entry, tick, site, siteName, onChange }:
         <Chip
           tone="orange"
           label={t('timesheet.overwrite')}
-          onPress={() => onChange({ ...tick, replaces_version: entry.version })}
+          onPress={() => onChange({ ...tick, ...replacing(entry) })}
         />
       )}
       {tick.day_type === 'half' && entry.day_type === 'half' && (

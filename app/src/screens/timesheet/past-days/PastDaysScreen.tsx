@@ -2,7 +2,7 @@ import { weekdayOf, type Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type NewEntry, type PersonDay } from '@timesheet/domain/timesheet/contract';
 import { entryFields, totalsOf, type Tick } from '@timesheet/domain/timesheet/crew-draft';
 import { rangeProblem, usualRanges } from '@timesheet/domain/timesheet/past-days';
-import { fullDay } from '@timesheet/domain/timesheet/rules';
+import { fullDay, replacing } from '@timesheet/domain/timesheet/rules';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { EmptyState } from '@/components/EmptyState';
@@ -95,7 +95,7 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
       ? undefined
       : {
           ...mark,
-          replaces_version: overwrite ? row.entry?.version : undefined,
+          ...(overwrite && replacing(row.entry)),
           place: values.project_id ? 'moved' : undefined,
         };
   }
