@@ -6,8 +6,10 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   insert into opening_balances (company_id, staff_id, adjustment_id, given_for)
   select company_id, staff_id, id, date from new_rows a
-  where kind = 'opening' and (select version = 1 and xmin = pg_current_xact_id()::xid from staff
-                              where company_id = a.company_id and id = a.staff_id)
+  -- The same change added the person, or put them back.
+  where kind = 'opening' and (select h.action = 'create' and h.change_id = (select current_change()) from history h
+                              where h.company_id = a.company_id and h.row_id between a.staff_id and a.staff_id
+                              order by h.row_id desc, h.change_id desc, h.seq desc limit 1)
   on conflict do nothing;
   return null;
 end $$;

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { lastChange, undo } from '../../testing/api-client';
 import { useServer } from '../../testing/use-server';
 
 const server = useServer();
@@ -55,9 +56,7 @@ test('whoever sees an opening balance is asked once whether it includes earlier 
   await enter(owner, '2026-12-01');
 
   const [{ id }] = await asked(viewer);
-  expect(
-    (await viewer.send('POST', '/opening-checks', { answers: [{ id, amount: '1' }] })).status,
-  ).toBeGreaterThanOrEqual(403);
+  expect((await viewer.send('POST', '/opening-checks', { answers: [{ id, amount: '1' }] })).status).toBe(403);
   await viewer.post('/opening-checks', { answers: [{ id }] });
   expect(await asked(viewer)).toEqual([]);
   expect(await asked(owner)).toMatchObject([{ amount: '5000.00', earlier: '1000.00' }]);
@@ -78,4 +77,12 @@ test('an opening balance that includes an earlier advance is asked about again f
   expect(await asked()).toEqual([]);
   await enter(owner, '2026-12-01', '2026-12-02');
   expect(await asked()).toMatchObject([{ amount: '27000.00', earlier: '2000.00' }]);
+});
+
+test('someone whose adding was undone and put back is still asked about', async () => {
+  const { owner, enter } = await addedToday({ opening_balance: '5000' });
+  expect((await undo(owner, await lastChange(owner))).status).toBe(200);
+  expect((await undo(owner, await lastChange(owner))).status).toBe(200);
+  await enter(owner, '2026-12-01');
+  expect((await owner.get('/opening-checks')).items).toMatchObject([{ amount: '5000.00', earlier: '1000.00' }]);
 });
