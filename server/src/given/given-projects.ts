@@ -18,17 +18,17 @@ const hasJob = {
 const rowsMatching = ({ job_status, ...filters }: Filters): Sql =>
   sql`select * from given_project_rows where ${matchingWork(filters)} and ${job_status ? hasJob[job_status] : sql`true`}`;
 
-/** Each contractor's rows are netted first, so that one's advance hides no other's claim. */
+/** What is owed and what is paid ahead are added up apart, so that one's advance hides no other's claim. */
 function totalsOf(db: Queries, filters: Filters): Promise<GivenTotals> {
   const { contractor_id, ...narrower } = filters;
-  const byContractor = Object.values(narrower).some(Boolean)
-    ? sql`select sum(agreed) as agreed, sum(paid) as paid, sum(left_to_pay) as owed
-          from (${rowsMatching(filters)}) matched group by contractor_id`
-    : sql`select agreed, paid, greatest(balance, 0.00) as owed from contractor_totals where ${matchingWork({ contractor_id })}`;
+  const rows = Object.values(narrower).some(Boolean)
+    ? rowsMatching(filters)
+    : sql`select agreed, paid, greatest(balance, 0.00) as left_to_pay, greatest(-balance, 0.00) as paid_ahead
+          from contractor_totals where ${matchingWork({ contractor_id })}`;
   return db.one(sql`
-    select coalesce(sum(agreed), 0.00) as agreed, coalesce(sum(paid), 0.00) as paid, coalesce(sum(owed), 0.00) as owed,
-           coalesce(sum(paid - agreed) filter (where paid > agreed), 0.00) as paid_ahead
-    from (${byContractor}) by_contractor`);
+    select coalesce(sum(agreed), 0.00) as agreed, coalesce(sum(paid), 0.00) as paid,
+           coalesce(sum(left_to_pay), 0.00) as owed, coalesce(sum(paid_ahead), 0.00) as paid_ahead
+    from (${rows}) matched`);
 }
 
 export async function listGivenProjects(db: Queries, { limit, cursor, ...filters }: Query): Promise<AnswerOf<List>> {

@@ -86,3 +86,11 @@ test("a job that left its work item can be linked again, and the item's total fo
     item_agreed: '1300.00',
   });
 });
+
+test("a project's excess that covers other work is not paid ahead, also in a filter's totals", async () => {
+  const { owner, usta, site, onSite, pay } = await scene();
+  await onSite('40000');
+  await owner.assign(usta, '60000');
+  await pay('50000', { project_id: site.id });
+  expect((await owner.get(`/given-projects?taken_project_id=${site.id}`)).totals.paid_ahead).toBe('0.00');
+});
