@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { view, viewOrOwn, type Access } from '../access/permissions';
-import { fails, id, out, shortText } from '../api/fields';
+import { fails, out, shortText } from '../api/fields';
 import { idFilters, pageOf, paging, period, route } from '../api/route';
 import { directions, expenseCategories } from '../cash/rules';
-import { projectShare, workDone } from '../given/contract';
+import { projectOrNone, projectShare, workDone } from '../given/contract';
 import { dayTypes, overtimeRates } from '../timesheet/rules';
 import { isLineKind, lineKinds, lineSources } from './rules';
 
@@ -15,7 +15,7 @@ export const statementLine = z.object({
   amount: out.money.meta({ description: 'What the line adds to the balance' }),
   balance: out.money.meta({ description: 'The whole balance after this line, whatever the filters hide' }),
   source: z.enum(lineSources),
-  source_id: out.id.meta({ description: 'The row behind the line; for a revision, its assignment' }),
+  source_id: out.id.meta({ description: 'The row behind the line; for a revision, its assignment or work item' }),
   project_id: out.id.nullable(),
   project_name: out.text.nullable(),
   entry: z
@@ -57,8 +57,7 @@ const filters = {
 const query = z.object(filters);
 const contractorQuery = z.object({
   ...filters,
-  project_id: z
-    .union([z.literal('none'), id])
+  project_id: projectOrNone
     .optional()
     .meta({ description: 'The statement of one given project; `none` for work with no project' }),
 });

@@ -9,13 +9,11 @@ import {
 } from '@timesheet/domain/costs/contract';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { latestDateFirst, oldestFirst, pageOf, readCursor } from '../db/paging';
+import { holds } from '../db/table';
 import { endpoint, type Endpoint } from '../http/endpoint';
 import { Refusal } from '../refusal';
 
 type LinesQuery = Received<typeof costRoutes.lines>['query'];
-
-const holds = (column: string, value: string | undefined): Sql =>
-  value === undefined ? sql`true` : value === 'none' ? sql`${raw(column)} is null` : sql`${raw(column)} = ${value}`;
 
 const staffName = sql`(select name from staff s where s.id = staff_id) as name`;
 

@@ -5,7 +5,7 @@ import { Refusal } from '../refusal';
 import { hashSecret } from '../members/secrets';
 import { inTransaction, type Database, type Mode, type Queries } from './database';
 
-export interface Caller extends Omit<Me, 'company'> {
+export interface Caller extends Omit<Me, 'company' | 'currency_is_fixed'> {
   company_id: string;
 }
 

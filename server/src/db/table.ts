@@ -25,6 +25,10 @@ export function matching(filters: Columns): Sql {
   return join([sql`true`, ...conditions], ' and ');
 }
 
+/** A filter where `none` asks for the rows that have no value, such as those with no project. */
+export const holds = (column: string, value: unknown): Sql =>
+  value === undefined ? sql`true` : value === 'none' ? sql`${raw(column)} is null` : sql`${raw(column)} = ${value}`;
+
 export type RowOf<R> = AnswerOf<R> extends Page<infer Row> ? Row : AnswerOf<R>;
 export type ViewWith<Field> = {
   [Name in keyof Relations]: [Field] extends [Relations[Name]] ? Name : never;

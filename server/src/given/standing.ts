@@ -1,9 +1,8 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
-import { noProject } from '@timesheet/domain/given/contract';
 import type { Standing, StatementQuery } from '@timesheet/domain/statements/contract';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
-import { matching } from '../db/table';
+import { holds } from '../db/table';
 
 /** How a contractor's work, or their work on one project, stood at the end of a statement's period. */
 export function readStanding(
@@ -16,7 +15,6 @@ export function readStanding(
     to && to < today
       ? sql`select * from given_totals_on(${id}, ${to})`
       : sql`select * from given_totals where contractor_id = ${id}`;
-  const inProject = project_id === noProject ? sql`project_id is null` : matching({ project_id });
   return db.one(sql`
     with projects as (${projects})
     select left_to_pay, paid_ahead, done, retention,
@@ -25,5 +23,5 @@ export function readStanding(
     from (select coalesce(sum(agreed), 0)::numeric(30, 2) as agreed, coalesce(sum(left_to_pay), 0)::numeric(30, 2) as left_to_pay,
                  coalesce(sum(paid_ahead), 0)::numeric(30, 2) as paid_ahead, coalesce(sum(done), 0)::numeric(30, 2) as done,
                  coalesce(sum(retention), 0)::numeric(30, 2) as retention
-          from projects where ${inProject}) totals`);
+          from projects where ${holds('project_id', project_id)}) totals`);
 }

@@ -1,6 +1,7 @@
 import type { Module } from '@timesheet/domain/access/permissions';
 import type { AccountTotals, ClientTotals, ContractorTotals, StaffTotals } from '@timesheet/domain/statements/contract';
 import sql, { type Sql } from 'sql-template-tag';
+import { holds } from '../db/table';
 
 /** What one line adds to a total, as SQL over `statement_lines`. A count is answered as a number, money as text. */
 export type Total = { money: Sql } | { count: Sql };
@@ -54,8 +55,7 @@ export const accountBook = (id: string): Book<AccountTotals> => ({
 
 /** `project` narrows it to one given project, or with `none` to the work that has no project. */
 export function contractorBook(id: string, project?: string): Book<ContractorTotals> {
-  const inProject =
-    project === undefined ? sql`true` : project === 'none' ? sql`project_id is null` : sql`project_id = ${project}`;
+  const inProject = holds('project_id', project);
   return {
     module: 'given',
     subjects: sql`select ${id}::uuid`,

@@ -4,6 +4,7 @@ import { groupIban } from '@timesheet/domain/staff/iban';
 import type { Mark } from '@timesheet/domain/timesheet/rules';
 import type { TextKey } from '@/locales';
 import { describeOvertime } from '@/utils/describe-mark';
+import { describeQuantity } from '@/utils/describe-quantity';
 import type { Locale } from '@/utils/locale';
 
 interface Context {
@@ -57,7 +58,7 @@ const fields: Record<FieldName, Field> = {
   total: { label: 'taken.lineTotal', write: money, needsLabel: true },
   quantity: {
     label: 'taken.quantity',
-    write: (value, { locale, side }) => `${locale.quantity(value)} ${side.unit ?? ''}`.trim(),
+    write: (value, { locale, side }) => describeQuantity(locale, value, String(side.unit ?? '')),
   },
   retention_percent: {
     label: 'given.retention',
