@@ -104,3 +104,25 @@ test("a project's export has only what was earned on it, and a foreman's has no 
   const [ofForeman] = readWorkbook(await exportAs(app, 'Excel'));
   expect(rowOf(ofForeman, 'Name').slice(32)).toEqual(['Days', 'OT (h)', 'Overtime rate', 'Signature']);
 });
+
+test('overtime stays inside its cell at every width', async ({ app, owner, page }) => {
+  const [ali] = await addCrew(owner, 'Ali');
+  const overtime = [4, 4.5, 14, 14.5].flatMap((overtime_hours) =>
+    [1, 3].map((overtime_rate) => ({ overtime_hours, overtime_rate })),
+  );
+  for (const [day, fields] of overtime.slice(1).entries()) await owner.mark(ali, `2024-03-0${day + 1}`, fields);
+  for (const path of [march, '/timesheet/paint/2024-03']) {
+    await app.open(owner, path);
+    for (const width of [320, 360, 390, 900, 1280, 1340, 1520, 1920]) {
+      await page.setViewportSize({ width, height: 800 });
+      await expect(app.button(/^Ali, .* h × /)).toHaveCount(7);
+      const spilling = () =>
+        app
+          .button(/^Ali, .* h × /)
+          .evaluateAll((cells) =>
+            cells.filter((cell) => cell.scrollHeight > cell.clientHeight).map((cell) => cell.textContent),
+          );
+      await expect.poll(spilling, `${path} at ${width}`).toEqual([]);
+    }
+  }
+});

@@ -33,7 +33,7 @@ export const DayCells = memo(function DayCells({ row, columns, first, end, width
       ]}
     >
       {drawn.map(({ date, label }, index) => {
-        const face = faceOf(row.marks[first + index] ?? '', locale);
+        const face = faceOf(row.marks[first + index] ?? '', locale, width);
         return (
           <BareText
             key={date}
@@ -41,7 +41,7 @@ export const DayCells = memo(function DayCells({ row, columns, first, end, width
             aria-label={`${row.name}, ${label}: ${face.description}`}
             allowFontScaling={false}
             onPress={() => onOpen(row.id, date)}
-            style={face.hasOvertime ? [styles[face.style], styles.twoLines] : styles[face.style]}
+            style={[styles[face.style], styles[face.lines]]}
           >
             {face.text}
           </BareText>

@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/useMe';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
 import { joinFacts } from '@/utils/join-facts';
 import { DayCells } from './DayCells';
-import { columnsOf, rowHeight, widthsOf } from './grid-layout';
+import { columnsOf, gridWidthIn, rowHeight, widthsOf } from './grid-layout';
 import { DayHeadings, NameCell, TotalsCell } from './GridEdges';
 
 interface Props {
@@ -27,10 +27,9 @@ const roomAround = 200;
 /** People by days. Only the days scroll sideways, and only the rows in view are drawn. */
 export const MonthGrid = memo(function MonthGrid(props: Props): ReactElement {
   const window = useWindowDimensions();
-  const margins = useIsWide() ? size.rail + 2 * space.m : 2 * space.s;
-  // Until the card is measured, the window gives its size closely enough to draw.
+  const width = gridWidthIn(window.width, useIsWide());
   const [measured, setMeasured] = useState<Frame>();
-  const frame = measured ?? { width: window.width - margins, height: window.height - roomAround };
+  const frame = measured ?? { width, height: window.height - roomAround };
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.width > 0 && (layout.width !== frame.width || layout.height > frame.height)) setMeasured(layout);
   }

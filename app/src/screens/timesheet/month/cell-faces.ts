@@ -10,38 +10,43 @@ import { rowHeight } from './grid-layout';
 interface Face {
   style: DayType | 'blank';
   text: string;
-  hasOvertime: boolean;
+  lines: 'oneLine' | 'twoLines' | 'threeLines';
   description: string;
 }
 
 // A month has a handful of different marks and hundreds of cells in view, so each is worded once.
 const faces = new Map<string, Face>();
 
-export function faceOf(code: string, locale: Locale): Face {
-  const known = faces.get(locale.language + code);
+const gap = { across: 1, down: 3 };
+const overtimeLetterWidth = 6;
+
+/** In a narrow cell, the overtime's rate gets a line of its own. */
+export function faceOf(code: string, locale: Locale, cellWidth: number): Face {
+  const letters = Math.floor((cellWidth - gap.across * 2) / overtimeLetterWidth);
+  const key = `${letters}${locale.language}${code}`;
+  const known = faces.get(key);
   if (known) return known;
   const mark = readMark(code);
-  const overtime = mark?.overtime_hours ? `\n${shortOvertime(locale, mark)}` : '';
+  const overtime = mark ? shortOvertime(locale, mark) : '';
+  const fits = overtime.length <= letters;
+  const below = overtime && `\n${fits ? overtime : overtime.replace('×', '\n×')}`;
   const face: Face = {
     style: mark?.day_type ?? 'blank',
-    text: mark ? daySymbols[mark.day_type] + overtime : '',
-    hasOvertime: overtime !== '',
+    text: mark ? daySymbols[mark.day_type] + below : '',
+    lines: !overtime ? 'oneLine' : fits ? 'twoLines' : 'threeLines',
     description: mark ? describeMark(locale, mark) : locale.t('timesheet.notEntered'),
   };
-  faces.set(locale.language + code, face);
+  faces.set(key, face);
   return face;
 }
 
 export const useCellStyles = themedStyles((theme) => {
-  const gap = { across: 1, down: 3 };
   const inside = rowHeight - 1 - gap.down * 2;
   const cell: TextStyle = {
     flex: 1,
     minWidth: 0,
     textAlign: 'center',
     fontFamily: fonts.semibold,
-    fontSize: typeScale.label.fontSize,
-    lineHeight: inside,
     marginHorizontal: gap.across,
     marginVertical: gap.down,
     borderRadius: radius.s,
@@ -58,6 +63,8 @@ export const useCellStyles = themedStyles((theme) => {
     half: marked('half'),
     double: marked('double'),
     absent: marked('absent'),
-    twoLines: { fontSize: 10, letterSpacing: -0.4, lineHeight: inside / 2 },
+    oneLine: { fontSize: typeScale.label.fontSize, lineHeight: inside },
+    twoLines: { fontSize: 10, letterSpacing: -0.6, lineHeight: inside / 2 },
+    threeLines: { fontSize: 9, letterSpacing: -0.9, lineHeight: inside / 3 },
   };
 });

@@ -1,5 +1,5 @@
 import { daysOf, periodOfMonth, weekdayOf, type Day, type Month } from '@timesheet/domain/calendar/dates';
-import { size } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import type { Locale } from '@/utils/locale';
 
 export interface DayColumn {
@@ -11,7 +11,7 @@ export interface DayColumn {
 }
 
 export const rowHeight = size.touch + 2;
-const smallestCell = 24;
+export const smallestCell = 24;
 
 export const columnsOf = (month: Month, today: Day, { day }: Locale): DayColumn[] =>
   daysOf(periodOfMonth(month)).map((date) => ({
@@ -20,6 +20,10 @@ export const columnsOf = (month: Month, today: Day, { day }: Locale): DayColumn[
     isSunday: weekdayOf(date) === 7,
     isFuture: date > today,
   }));
+
+/** Until a grid is measured, the window gives its width closely enough to draw. */
+export const gridWidthIn = (windowWidth: number, isWide: boolean): number =>
+  windowWidth - (isWide ? size.rail + 2 * space.m : 2 * space.s);
 
 /** A wide window shows the whole month with the totals on the right. On a phone they stand under the name. */
 export function widthsOf(

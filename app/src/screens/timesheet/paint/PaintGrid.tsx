@@ -1,14 +1,14 @@
 import { weekdayOf, type Day } from '@timesheet/domain/calendar/dates';
 import type { Brush, PaintedPerson } from '@timesheet/domain/timesheet/painting';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radius, size } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
-import { rowHeight } from '../month/grid-layout';
+import { gridWidthIn, rowHeight, smallestCell } from '../month/grid-layout';
 import { PaintRow } from './PaintRow';
 import type { Painting } from './usePainting';
 import { useStrokes } from './useStrokes';
@@ -22,17 +22,22 @@ interface Props {
   corner: ReactNode;
 }
 
+const wideNameWidth = 160;
+
+export const hasRoomFor = (days: number, windowWidth: number): boolean =>
+  gridWidthIn(windowWidth, true) >= wideNameWidth + days * smallestCell;
+
 export function PaintGrid({ painting, dates, brush, corner }: Props): ReactElement {
   const { t, day, weekday } = useLocale();
   const styles = useStyles();
   const isWide = useIsWide();
   const { people, paint, openDates } = painting;
   const list = useRef<FlatList<PaintedPerson>>(null);
-  const [width, setWidth] = useState(0);
-  const nameWidth = isWide ? 160 : 104;
+  const [width, setWidth] = useState(gridWidthIn(useWindowDimensions().width, isWide));
+  const nameWidth = isWide ? wideNameWidth : 104;
+  const cellWidth = (width - nameWidth) / dates.length;
   const { cursor, actions, fillColumn, gridProps } = useStrokes({
-    ...{ painting, dates, brush },
-    cellWidth: (width - nameWidth) / dates.length,
+    ...{ painting, dates, brush, cellWidth },
     onCursorMoved: ({ row }) => list.current?.scrollToIndex({ index: row, viewPosition: 0.5, animated: false }),
   });
 
@@ -76,7 +81,7 @@ export function PaintGrid({ painting, dates, brush, corner }: Props): ReactEleme
         style={styles.rows}
         renderItem={({ item: person, index: row }) => (
           <PaintRow
-            {...{ person, row, dates, openDates, nameWidth, actions }}
+            {...{ person, row, dates, openDates, nameWidth, cellWidth, actions }}
             painted={paint[person.id]}
             cursorColumn={isWide && cursor?.row === row ? cursor.column : undefined}
           />

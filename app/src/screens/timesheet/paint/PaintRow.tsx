@@ -21,6 +21,7 @@ interface Props {
   dates: Day[];
   openDates: Day[];
   nameWidth: number;
+  cellWidth: number;
   cursorColumn: number | undefined;
   actions: Strokes['actions'];
 }
@@ -29,7 +30,7 @@ const noTabStop = keyProps({ role: 'button', isTabStop: false });
 
 /** Saved days are tinted, and painted ones solid. */
 export const PaintRow = memo(function PaintRow(props: Props): ReactElement {
-  const { person, row, painted, dates, openDates, nameWidth, cursorColumn, actions } = props;
+  const { person, row, painted, dates, openDates, nameWidth, cellWidth, cursorColumn, actions } = props;
   const locale = useLocale();
   const { t, day } = locale;
   const theme = useTheme();
@@ -47,7 +48,7 @@ export const PaintRow = memo(function PaintRow(props: Props): ReactElement {
       {dates.map((date, column) => {
         const tick = tickAt({ [person.id]: painted }, { person, date });
         const mark = tick ?? person.entries.get(date);
-        const face = faceOf(mark ? writeMark(mark) : '', locale);
+        const face = faceOf(mark ? writeMark(mark) : '', locale, cellWidth);
         const isOpen = openDates.includes(date);
         return (
           <View
@@ -72,7 +73,7 @@ export const PaintRow = memo(function PaintRow(props: Props): ReactElement {
               onPress={() => actions.tap({ row, column })}
               style={[
                 cells[face.style],
-                face.hasOvertime && cells.twoLines,
+                cells[face.lines],
                 !mark && isOpen && styles.empty,
                 tick && {
                   color: theme[inkOn(dayTones[tick.day_type])],

@@ -2,7 +2,7 @@ import { id as idField, month as monthField } from '@timesheet/domain/api/fields
 import { daysOf, monthOf, periodOfMonth, type Month } from '@timesheet/domain/calendar/dates';
 import { onProject, type Brush } from '@timesheet/domain/timesheet/painting';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { SaveBar } from '@/components/form/SaveBar';
 import { Screen } from '@/components/layout/Screen';
@@ -23,11 +23,11 @@ import { afterDismissal, ask } from '@/services/overlays';
 import { joinFacts } from '@/utils/join-facts';
 import { summarise } from '../wording';
 import { Brushes } from './Brushes';
-import { PaintGrid } from './PaintGrid';
+import { hasRoomFor, PaintGrid } from './PaintGrid';
 import { usePainting } from './usePainting';
 import { usePaintSave } from './usePaintSave';
 
-const daysOnAPhone = 7;
+const daysAPage = 7;
 
 export function PaintScreen({ route, navigation }: ScreenProps<'Paint'>): ReactElement | null {
   const thisMonth = monthOf(useToday());
@@ -62,26 +62,27 @@ function PaintForm({ month, projectId, onChosen }: Props): ReactElement {
   // A phone shows a week at a time, so that a sideways drag paints and need not scroll.
   const [first, setFirst] = useState(0);
   const days = useMemo(() => daysOf(periodOfMonth(month)), [month]);
-  const last = days.length - daysOnAPhone;
+  const last = days.length - daysAPage;
+  const showsAll = hasRoomFor(days.length, useWindowDimensions().width);
   const dates = useMemo(
-    () => (isWide ? days : days.slice(Math.min(first, last), first + daysOnAPhone)),
-    [days, first, last, isWide],
+    () => (showsAll ? days : days.slice(Math.min(first, last), first + daysAPage)),
+    [days, first, last, showsAll],
   );
-  const pager = !isWide && (
+  const pager = !showsAll && (
     <Row gap="none">
       <IconButton
         look="plain"
         icon="chevron-back"
         label={t('timesheet.paint.earlier')}
         disabled={first === 0}
-        onPress={() => setFirst(first - daysOnAPhone)}
+        onPress={() => setFirst(first - daysAPage)}
       />
       <IconButton
         look="plain"
         icon="chevron-forward"
         label={t('timesheet.paint.later')}
         disabled={first >= last}
-        onPress={() => setFirst(first + daysOnAPhone)}
+        onPress={() => setFirst(first + daysAPage)}
       />
     </Row>
   );
