@@ -60,16 +60,15 @@ export const NameCell = memo(function NameCell({
 });
 
 export const TotalsCell = memo(function TotalsCell({ row }: { row: MonthRow }): ReactElement {
-  const { t, money } = useLocale().brief;
-  const days = t('marks.days', { count: row.days });
+  const { t, money, quantity } = useLocale().brief;
   const hours = row.overtime_hours > 0 && t('timesheet.month.hours', { hours: row.overtime_hours });
   return (
     <View style={useStyles().totals}>
       <Text variant="label" align="right" tabular {...oneLine}>
-        {row.earned ? money(row.earned) : days}
+        {row.earned ? money(row.earned) : t('marks.days', { count: row.days })}
       </Text>
       <Text variant="small" color="muted" align="right" {...oneLine}>
-        {joinFacts(row.earned && days, hours)}
+        {joinFacts(row.earned && quantity(row.days), hours)}
       </Text>
     </View>
   );

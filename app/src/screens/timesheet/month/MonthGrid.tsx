@@ -81,9 +81,14 @@ function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: Frame }):
           <DayHeadings columns={columns} today={today} width={widths.cell} />
         </ScrollView>
         {isWide && (
-          <Text variant="label" color="muted" align="right" style={[styles.corner, { width: widths.totals }]}>
-            {locale.t('common.total')}
-          </Text>
+          <View style={[styles.corner, { width: widths.totals }]}>
+            <Text variant="label" color="muted" align="right">
+              {locale.t('common.total')}
+            </Text>
+            <Text variant="small" color="muted" align="right" numberOfLines={1}>
+              {joinFacts(locale.t('timesheet.month.days'), locale.t('marks.overtime'))}
+            </Text>
+          </View>
         )}
       </View>
       <ScrollView
