@@ -52,7 +52,7 @@ const filters = {
   category: z.enum(expenseCategories).optional(),
   search: shortText
     .optional()
-    .meta({ description: "Words in the description or the other party's name, or an amount" }),
+    .meta({ description: "Words in the description, the other party's name or the project's, or an amount" }),
 };
 const query = z.object(filters);
 const contractorQuery = z.object({

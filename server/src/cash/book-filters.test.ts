@@ -143,3 +143,14 @@ test("search finds each kind of party by name, and a contractor's payment by its
     { movement: { job: 'Çatı' } },
   ]);
 });
+
+test("search finds a line by its project's name", async () => {
+  const { owner, kasa } = await cashBooks(server);
+  const { id: project_id } = await owner.addProject({ name: 'Çınar Villa' });
+  await owner.pay(kasa, undefined, '70', { kind: 'other_expense', description: 'Kum', project_id });
+  await owner.pay(kasa, undefined, '5', { kind: 'other_expense', description: 'Kum' });
+  expect(await owner.get(`/cash-accounts/${kasa.id}/total?search=cinar kum`)).toMatchObject({
+    count: 1,
+    money_out: '70.00',
+  });
+});

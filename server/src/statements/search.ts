@@ -13,7 +13,9 @@ const amountsIn = (text: string): Money[] =>
 
 const isAmount = (text: string): Sql => sql`abs(amount) = any (${amountsIn(text)}::numeric[])`;
 
-const lineText = sql`(description || ' ' || coalesce(named, ''))`;
+const projectName = sql`(select jsonb_object_agg(id, name) from taken_projects) ->> project_id::text`;
+
+const lineText = sql`(description || ' ' || coalesce(named, '') || ' ' || coalesce(${projectName}, ''))`;
 
 /** A line that has each word in its text or as its amount. An amount may also have spaces in it: `1 250 TL`. */
 export function matchesSearch(search: string): Sql {
