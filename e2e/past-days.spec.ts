@@ -56,3 +56,22 @@ test('closed dates are not promised, unticked ones belong to one person, and an 
       ['2024-03-03', 'Block A'],
     ]);
 });
+
+test('Change leaves alone what someone else enters after it was chosen', async ({ app, owner, page }) => {
+  const [ali] = await addCrew(owner, 'Ali');
+  await owner.mark(ali, ['2024-03-01', '2024-03-02']);
+  await page.clock.install();
+  await app.open(owner, '/timesheet/past-days');
+  const pastDays = new PastDays(app);
+  await pastDays.choose('Ali', '2024-03-01', '2024-03-03');
+  await app.control('radio', 'Half day').click();
+  await app.control('checkbox', /^Change/).click();
+  await expect(pastDays.date('2 Mar')).toContainText('₺500');
+
+  await owner.mark(ali, ['2024-03-02', '2024-03-03'], { day_type: 'double', replaces_version: 1 });
+  await page.clock.fastForward(30_000);
+  await expect(pastDays.date('3 Mar')).toContainText('Already entered: Double day');
+  await app.press('Save');
+  await expect(app.text('1 written, 2 skipped.')).toBeVisible();
+  expect((await savedEntries(owner, 'date')).map(([, amount]) => amount)).toEqual(['500.00', '2000.00', '2000.00']);
+});

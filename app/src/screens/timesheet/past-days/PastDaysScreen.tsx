@@ -12,6 +12,7 @@ import { ScreenList } from '@/components/layout/ScreenList';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFirstFresh } from '@/hooks/useFirstFresh';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe, useToday } from '@/hooks/useMe';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
@@ -88,6 +89,10 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
   const rows = (query.data?.items ?? [])
     .filter(({ date }) => weekdays.includes(weekdayOf(date)))
     .map((row) => ({ ...row, id: row.date }));
+  // Change replaces the days as they stood when it was chosen, and not what a later refresh brings.
+  const [seen, seeAgain] = useFirstFresh(query);
+  useEffect(seeAgain, [seeAgain, overwrite, staff_id, from, to]);
+  const seenEntries = new Map(seen?.items.map(({ date, entry }) => [date, entry]));
   const { scrollTo, listProps } = useRowScrolling(rows);
 
   function tickOf(row: PersonDay & { date: Day }): Tick | undefined {
@@ -95,7 +100,7 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
       ? undefined
       : {
           ...mark,
-          ...(overwrite && replacing(row.entry)),
+          ...(overwrite && row.entry && replacing(seenEntries.get(row.date))),
           place: values.project_id ? 'moved' : undefined,
         };
   }
