@@ -32,6 +32,10 @@ export const awaitsMark = (person: PersonDay, date: Day): boolean => !person.ent
 export const willBeSkipped = ({ entry }: Pick<PersonDay, 'entry'>, tick: Tick): boolean =>
   entry !== null && !wasMadeOver(tick, entry);
 
+/** Whether a tick changes a day that has been deleted since. Such a tick is not saved. */
+export const changesDeletedDay = ({ entry }: Pick<PersonDay, 'entry'>, tick: Tick): boolean =>
+  entry === null && tick.replaces_version !== undefined;
+
 /** Whether a tick says more than "came to work", and so would take effort to enter again. */
 export const isException = (tick: Tick | undefined): boolean =>
   tick !== undefined &&
@@ -101,7 +105,8 @@ export function entryFields(
 export const entriesOf = (ticks: Ticks, crew: readonly PersonDay[], date: Day, project_id: string | null): NewEntry[] =>
   crew.flatMap(({ staff_id, entry }) => {
     const tick = ticks[staff_id];
-    return tick ? [{ staff_id, date, ...entryFields(tick, tick.replaces_version ? entry : null, project_id) }] : [];
+    if (!tick || changesDeletedDay({ entry }, tick)) return [];
+    return [{ staff_id, date, ...entryFields(tick, tick.replaces_version ? entry : null, project_id) }];
   });
 
 /** Whether the books already hold all that these ticks say, as they do after a save whose reply was lost. */
@@ -137,8 +142,9 @@ export function totalsOf<Row extends Pick<PersonDay, 'entry' | 'daily_wage'>>(
   let skipped = 0;
   for (const row of rows) {
     const tick = tickOf(row);
-    if (tick && willBeSkipped(row, tick)) skipped++;
-    else if (tick) {
+    if (!tick || changesDeletedDay(row, tick)) continue;
+    if (willBeSkipped(row, tick)) skipped++;
+    else {
       marks.push(tick);
       amounts.push(previewAmount(row.daily_wage, tick));
     }

@@ -1,6 +1,6 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import type { CrewMember } from '@timesheet/domain/timesheet/contract';
-import { joinHalves, type Tick } from '@timesheet/domain/timesheet/crew-draft';
+import { changesDeletedDay, joinHalves, type Tick } from '@timesheet/domain/timesheet/crew-draft';
 import { lacksHalf } from '@timesheet/domain/timesheet/crew-groups';
 import { fullDay, isOvertimeAllowed, markOf, replacing } from '@timesheet/domain/timesheet/rules';
 import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
@@ -12,7 +12,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useDrafts } from '@/services/drafts';
 import { setTicks, ticksOn } from './drafts';
 import { MarkingRow, type ChangeTick } from './MarkingRow';
-import { OverwriteNote } from './OverwriteNote';
+import { DeletedNote, OverwriteNote } from './OverwriteNote';
 import { rowEdge } from './row-edge';
 import { StandingRow } from './StandingRow';
 
@@ -53,6 +53,7 @@ export const CrewRow = memo(function CrewRow(props: Props): ReactElement {
         <>
           <MarkingRow person={person} tick={tick} onChange={changeTick} />
           {tick && entry && <OverwriteNote {...{ person, entry, tick, site, siteName }} onChange={setTick} />}
+          {tick && changesDeletedDay(person, tick) && <DeletedNote tick={tick} onChange={setTick} />}
         </>
       ) : (
         <StandingRow

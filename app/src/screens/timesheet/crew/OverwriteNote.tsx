@@ -1,6 +1,6 @@
 import type { Entry, PersonDay } from '@timesheet/domain/timesheet/contract';
 import { entryFields, joinHalves, willBeSkipped, type Tick } from '@timesheet/domain/timesheet/crew-draft';
-import { replacing } from '@timesheet/domain/timesheet/rules';
+import { markOf, replacing } from '@timesheet/domain/timesheet/rules';
 import { isOnSite, lacksHalf } from '@timesheet/domain/timesheet/crew-groups';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -59,6 +59,23 @@ export function OverwriteNote({ person, entry, tick, site, siteName, onChange }:
       {!isSkipped && site !== null && !isOnSite(saved, site) && (
         <Chip label={t('timesheet.crew.moveHere')} onPress={() => onChange({ ...tick, place: 'moved' })} />
       )}
+    </Row>
+  );
+}
+
+/** Under a row whose day was deleted while it was being changed. */
+export function DeletedNote({ tick, onChange }: Pick<Props, 'tick' | 'onChange'>): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Row wrap style={styles.note}>
+      <Text variant="caption" color="orange" style={styles.text}>
+        {t('timesheet.crew.wasDeleted')}
+      </Text>
+      <Chip
+        tone="orange"
+        label={t('timesheet.crew.enterAnew')}
+        onPress={() => onChange({ ...markOf(tick), note: tick.note })}
+      />
     </Row>
   );
 }
