@@ -1,8 +1,15 @@
 // The browser's Back, which is also Android's back gesture in the installed web app.
+import { Cash } from './pages/cash';
 import { expect, test } from './support/fixtures';
 
+/** Drawing the other tabs rewrites the address once. Only a script is quick enough to be going Back at that moment. */
+async function openSettled(app, owner, path) {
+  await app.open(owner, path);
+  await expect(app.page.locator('[role=main]').nth(4)).toBeAttached();
+}
+
 test('Back closes the topmost sheet, and asks before it drops input @desktop', async ({ app, owner, page }) => {
-  await app.open(owner, '/');
+  await openSettled(app, owner, '/');
   await app.mainTab('Cash').click();
   await app.button('Add account').first().click();
   await app.fill({ Name: 'Kasa' });
@@ -26,7 +33,7 @@ test('on the first page Back closes one sheet at a time, and only then leaves th
   owner,
   page,
 }) => {
-  await app.open(owner, '/projects');
+  await openSettled(app, owner, '/projects');
   await app.button('Add project').first().click();
   await app.press(/^Client:/);
   await expect(app.sheets).toHaveCount(2);
@@ -42,7 +49,7 @@ test('on the first page Back closes one sheet at a time, and only then leaves th
 
 test('a sheet waits behind its History, whichever Back returns to it', async ({ app, owner, page }) => {
   const usta = await owner.addContractor();
-  await app.open(owner, `/contractors/${usta.id}`);
+  await openSettled(app, owner, `/contractors/${usta.id}`);
   await app.press('Edit contractor');
   await app.fill({ Name: 'Usta Boya' });
 
@@ -56,7 +63,7 @@ test('a sheet waits behind its History, whichever Back returns to it', async ({ 
 });
 
 test('a screen with input asks too, and Back closes that question', async ({ app, owner, page }) => {
-  await app.open(owner, '/given');
+  await openSettled(app, owner, '/given');
   await app.press('Assign work');
   await app.fill({ Job: 'Plaster' });
 
@@ -71,4 +78,19 @@ test('a screen with input asks too, and Back closes that question', async ({ app
   await app.press('Discard');
   await expect(page).toHaveURL('/given');
   await expect(app.button('Assign work')).toBeVisible();
+});
+
+test('Back from another tab returns to the screen that was left, with its input', async ({ app, owner, page }) => {
+  await owner.addAccount();
+  await owner.mark(await owner.addStaff());
+  await openSettled(app, owner, '/');
+  await app.mainTab('Staff').click();
+  await app.press('Pay day');
+  await new Cash(app).amountFor('Ahmet').fill('750');
+  await app.mainTab('Home').click();
+  await expect(page).toHaveURL('/');
+
+  await page.goBack();
+  await expect(new Cash(app).amountFor('Ahmet')).toHaveValue(/^750/);
+  await expect(app.sheets).toHaveCount(0);
 });

@@ -59,7 +59,8 @@ function TabbedScreens(): ReactElement {
   return (
     <TabBarHeight value={isWide ? 0 : size.tabBar}>
       <Tabs.Navigator
-        backBehavior="history"
+        // Else a return to a tab would overwrite the browser's entry for the screen that was left.
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
         screenOptions={{ lazy, headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
         tabBar={(props) => <TabBar {...props} />}
       >
