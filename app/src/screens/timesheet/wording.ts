@@ -6,7 +6,6 @@ import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 
 const mostListed = 12;
-const mostDescribed = 3;
 
 /** "Full day · 2 h × 2 · Block A + Block B". */
 export const describeDay = (
@@ -41,7 +40,7 @@ export function describeResult(
       .join(', ') + '.';
   if (skipped === 0) return counts;
   const names = skipped_entries.map((entry) =>
-    skipped > mostDescribed ? nameOf(entry) : `${nameOf(entry)} (${describeEntry(locale, entry)})`,
+    skipped > 1 ? nameOf(entry) : `${nameOf(entry)} (${describeEntry(locale, entry)})`,
   );
   return `${counts} ${locale.t('timesheet.alreadyEntered', { what: listSome(locale, names) })}.`;
 }

@@ -3,7 +3,7 @@ import type { MonthRow } from '@timesheet/domain/timesheet/month-sheet';
 import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 import { Text } from '@/components/Text';
-import { radius, size, space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
