@@ -20,11 +20,10 @@ interface Props {
 export function SetAllSheet({ count, onApply, onClose }: Props): ReactElement {
   const { t } = useLocale();
   const [setting, setSetting] = useState<TickChange>({});
-  const ifDiscarded = useDiscardGuard(() => Boolean(setting.note));
+  const isTouched = Object.keys(setting).length > 0;
+  const ifDiscarded = useDiscardGuard(() => isTouched);
   const change = (touched: TickChange): void => setSetting({ ...setting, ...touched });
-  const canApply =
-    Object.keys(setting).length > 0 &&
-    (setting.day_type === 'absent' || isOvertimeAllowed(setting.overtime_hours ?? 0));
+  const canApply = isTouched && (setting.day_type === 'absent' || isOvertimeAllowed(setting.overtime_hours ?? 0));
   return (
     <Sheet
       title={t('timesheet.crew.setAllTitle', { count })}
