@@ -1,3 +1,4 @@
+import { addCrew, Crew } from './pages/timesheet';
 import { expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 1280, height: 800 } });
@@ -55,4 +56,76 @@ test('reloading the page asks before it drops a filled form', async ({ app, owne
   const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
   await Promise.all([asked, page.evaluate('location.reload()')]);
   await expect(app.field('Name')).toHaveValue('Safe');
+});
+
+test('a date that does not exist is never saved as another', async ({ app, owner, page }) => {
+  const kasa = await owner.addAccount();
+  const fuel = await owner.pay(kasa, undefined, '50', {
+    kind: 'other_expense',
+    description: 'Mazot',
+    date: '2024-02-02',
+  });
+  await app.open(owner, `/cash/${kasa.id}`);
+  await app.press(/Mazot/);
+  await app.field('Date').fill('2024-02-29');
+  await app.field('Date').blur();
+  await app.field('Date').focus();
+  for (const key of ['ArrowRight', 'ArrowRight', 'ArrowDown']) await page.keyboard.press(key);
+
+  await app.press('Save');
+  await expect(app.text('There is no such date')).toBeVisible();
+  await app.press('Keep editing');
+  await expect(app.field('Date')).toBeFocused();
+  await app.press('Save');
+  await app.press('Keep 29 Feb 2024');
+  await expect(app.field('Date')).toHaveValue('2024-02-29');
+  expect(await owner.get(`/cash-movements/${fuel.id}`)).toMatchObject({ date: '2024-02-02' });
+});
+
+test("a held Enter stops at pay day's review", async ({ app, owner, page }) => {
+  await owner.addAccount();
+  await owner.mark(await owner.addStaff());
+  await app.open(owner, '/pay-day');
+  await expect(app.button('Pay')).toBeEnabled();
+  await app.button('Pay').focus();
+  await page.keyboard.down('Enter');
+  await expect(app.sheets).toHaveCount(1);
+  for (let repeat = 0; repeat < 5; repeat++) await page.keyboard.down('Enter');
+  await page.keyboard.up('Enter');
+  await page.keyboard.press('Escape');
+  await expect(app.sheets).toHaveCount(0);
+  expect((await owner.get('/cash-movements')).items).toEqual([]);
+});
+
+test("an arrow only moves along a job's statuses, and Space saves one and keeps the focus", async ({
+  app,
+  owner,
+  page,
+}) => {
+  const usta = await owner.addContractor();
+  const job = await owner.assign(usta, '900');
+  await app.open(owner, `/contractors/${usta.id}`);
+  await app.control('radio', 'Assigned').press('ArrowRight');
+  await page.keyboard.press('ArrowRight');
+  await page.keyboard.press('Space');
+  await expect(app.control('radio', 'Done')).toBeChecked();
+  await expect(app.control('radio', 'Done')).toBeFocused();
+  expect(await owner.get(`/assignments/${job.id}`)).toMatchObject({ status: 'done', version: job.version + 1 });
+});
+
+test('hours are typed straight after + OT', async ({ app, owner, page }) => {
+  await owner.addStaff();
+  await app.open(owner, '/timesheet');
+  await app.button('Add overtime').press('Enter');
+  await page.keyboard.type('2');
+  await expect(new Crew(app).hours('Ahmet')).toHaveValue('2');
+});
+
+test("Enter in a picker's search takes its only match", async ({ app, owner, page }) => {
+  await addCrew(owner, 'Ali', 'Barış', 'Cem', 'Deniz', 'Emre', 'Fuat', 'Gül', 'Hasan');
+  await app.open(owner, '/timesheet/past-days');
+  await app.press(/^Staff member:/);
+  await app.top.getByRole('searchbox').fill('baris');
+  await page.keyboard.press('Enter');
+  await expect(app.button('Staff member: Barış')).toBeVisible();
 });

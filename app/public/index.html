@@ -81,9 +81,14 @@
           -webkit-box-orient: vertical;
           -webkit-line-clamp: 2;
         }
-        button:enabled {
+        button:enabled:not([aria-disabled]) {
           cursor: pointer;
           touch-action: manipulation;
+        }
+        @media (hover: hover) {
+          .pressable:hover:not([aria-disabled]) {
+            background-image: linear-gradient(#8e8e931f, #8e8e931f);
+          }
         }
         [data-pressed] {
           opacity: 0.6;

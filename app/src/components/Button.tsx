@@ -73,7 +73,13 @@ export function IconButton({
   const { tint } = useTheme()[tone];
   const shape = look !== 'plain' && { backgroundColor: tint, borderRadius: look === 'round' ? radius.pill : radius.m };
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={[styles.iconButton, shape]}>
+    <Touchable
+      aria-label={label}
+      tooltip={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.iconButton, shape]}
+    >
       <Icon name={icon} size={22} color={tone} />
     </Touchable>
   );

@@ -10,10 +10,11 @@ import { Row } from './layout/Stack';
 interface Props {
   value: string;
   onChange(value: string): void;
+  onSubmit?(): void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ value, onChange, autoFocus }: Props): ReactElement {
+export function SearchField({ value, onChange, onSubmit, autoFocus }: Props): ReactElement {
   const { t } = useLocale();
   const styles = useStyles();
   const [hasFocus, setHasFocus] = useState(false);
@@ -27,6 +28,7 @@ export function SearchField({ value, onChange, autoFocus }: Props): ReactElement
         placeholderTextColor={useTheme().muted}
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={onSubmit}
         onFocus={() => setHasFocus(true)}
         onBlur={() => setHasFocus(false)}
         autoFocus={autoFocus}

@@ -24,12 +24,14 @@ interface Props<Value> {
   onChange(value: Value): void;
   /** The segments switch between the views of a page. */
   tabs?: boolean;
+  /** A choice is saved without a Save, so it takes Space or Enter as well as an arrow. */
+  savesAtOnce?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function Segmented<Value extends string | number>(props: Props<Value>): ReactElement {
-  const { label, segments, value, onChange, tabs, disabled, style } = props;
+  const { label, segments, value, onChange, tabs, savesAtOnce, disabled, style } = props;
   const theme = useTheme();
   const styles = useStyles();
   const tabStop = segments.find((segment) => segment.value === value) ?? segments[0];
@@ -43,6 +45,7 @@ export function Segmented<Value extends string | number>(props: Props<Value>): R
             {...(tabs ? { role: 'tab', 'aria-selected': isChosen } : { role: 'radio', 'aria-checked': isChosen })}
             aria-label={segment.accessibleName}
             disabled={disabled}
+            savesAtOnce={savesAtOnce}
             isTabStop={segment.value === tabStop?.value}
             onPress={() => {
               haptics.selected();

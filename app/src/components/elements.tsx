@@ -15,6 +15,8 @@ export type BareTextProps = Pick<
 export interface PressableProps extends Omit<ViewProps, 'children'> {
   onPress(event: Native.GestureResponderEvent): void;
   disabled?: boolean;
+  /** Shown under a resting mouse. */
+  tooltip?: string;
   children?: ReactNode;
 }
 

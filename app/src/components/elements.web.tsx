@@ -6,7 +6,7 @@ import type * as phone from './elements';
 
 const resolve = StyleSheet as unknown as (style: unknown) => [classNames: string, inline: CSSProperties | null];
 
-/** What is no attribute. Text can always be selected. */
+/** What is no attribute. */
 const leftOut = new Set([
   'style',
   'numberOfLines',
@@ -15,7 +15,7 @@ const leftOut = new Set([
   'allowFontScaling',
   'maxFontSizeMultiplier',
 ]);
-const renamed: Record<string, string | undefined> = { testID: 'data-testid', onPress: 'onClick' };
+const renamed: Record<string, string | undefined> = { testID: 'data-testid', onPress: 'onClick', tooltip: 'title' };
 
 function attributes(base: string, props: object, style: unknown): Record<string, unknown> {
   const [classNames, inline] = resolve(style);
@@ -39,10 +39,13 @@ export const BareText: typeof phone.BareText = function BareText(props) {
 const showPress = ({ currentTarget, type, button }: PointerEvent): void =>
   void currentTarget.toggleAttribute('data-pressed', type === 'pointerdown' && button === 0);
 
-export const Pressable: typeof phone.Pressable = function Pressable(props) {
+/** Never `disabled` in the browser's sense, which would drop the keyboard's focus while a save is under way. */
+export const Pressable: typeof phone.Pressable = function Pressable({ disabled, onPress, ...props }) {
   return (
     <button
-      tabIndex={props.disabled ? -1 : 0}
+      tabIndex={disabled ? -1 : 0}
+      aria-disabled={disabled || undefined}
+      onClick={disabled ? undefined : (onPress as never)}
       onPointerDown={showPress}
       onPointerUp={showPress}
       onPointerLeave={showPress}

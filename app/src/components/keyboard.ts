@@ -4,12 +4,16 @@ import { Platform, type Role, type TextInput, type View } from 'react-native';
 interface Control {
   role: Role;
   isTabStop: boolean;
+  /** Choosing it writes to the books, so an arrow key only moves to it. */
+  savesAtOnce?: boolean;
 }
 
 // Phones move focus by themselves. The web's versions of these are in keyboard.web.ts.
 
 /** Props that make a control answer to the keys that its role promises. */
 export const keyProps: (control: Control) => object = () => ({});
+
+export const isUsingKeys = (): boolean => false;
 
 /** Props that tell a dialog where its fields are, and which of them starts with focus. */
 export const focusMark: (mark: 'fields' | 'autofocus') => object = () => ({});

@@ -4,21 +4,31 @@ import type * as phone from './keyboard';
 
 const arrowSteps: Record<string, number | undefined> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
-function chooseNeighbour(event: KeyboardEvent<HTMLElement>): void {
+function focusNeighbour(event: KeyboardEvent<HTMLElement>): HTMLElement | undefined {
   const step = arrowSteps[event.key];
   // With Alt, an arrow is the browser's Back or Forward.
-  if (!step || event.altKey || event.metaKey) return;
+  if (!step || event.altKey || event.metaKey) return undefined;
   event.preventDefault();
   const choices = [...(event.currentTarget.parentElement?.children ?? [])] as HTMLElement[];
   const neighbour = choices.at((choices.indexOf(event.currentTarget) + step) % choices.length);
   neighbour?.focus();
-  neighbour?.click();
+  return neighbour;
 }
 
-export const keyProps: typeof phone.keyProps = ({ role, isTabStop }) => ({
+const chooseNeighbour = (event: KeyboardEvent<HTMLElement>): void => focusNeighbour(event)?.click();
+
+/** A held Enter would go on to press whatever takes focus next, such as the Pay of a review. */
+function ignoreHeldEnter(event: KeyboardEvent): void {
+  if (event.repeat && event.key === 'Enter') event.preventDefault();
+}
+
+export const keyProps: typeof phone.keyProps = ({ role, isTabStop, savesAtOnce }) => ({
+  onKeyDownCapture: ignoreHeldEnter,
   ...(!isTabStop && { tabIndex: -1 }),
-  ...((role === 'radio' || role === 'tab') && { onKeyDown: chooseNeighbour }),
+  ...((role === 'radio' || role === 'tab') && { onKeyDown: savesAtOnce ? focusNeighbour : chooseNeighbour }),
 });
+
+export const isUsingKeys: typeof phone.isUsingKeys = () => document.querySelector(':focus-visible') !== null;
 
 export const focusMark: typeof phone.focusMark = (mark) => ({ dataSet: { [mark]: '' } });
 

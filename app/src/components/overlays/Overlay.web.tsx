@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
+import { isUsingKeys } from '../keyboard';
 import type { OverlayProps } from './Overlay';
 
 /** For each open dialog: the control that opened it, then the one that opened that control's dialog, and so on. */
@@ -21,7 +22,9 @@ function giveFocusBack(openers: HTMLElement[]): void {
 /** Touch users get the on-screen keyboard only where a field asks for it. A question starts on its first answer. */
 function focusFirstField(dialog: HTMLElement, byKeyboard: boolean): void {
   const isQuestion = !dialog.querySelector('[data-fields]');
-  const controls = isQuestion ? 'button:enabled' : '[data-fields] :is(input, textarea, [tabindex="0"])';
+  const controls = isQuestion
+    ? 'button:enabled:not([aria-disabled])'
+    : '[data-fields] :is(input, textarea, [tabindex="0"])';
   const first = byKeyboard || isQuestion ? dialog.querySelector<HTMLElement>(controls) : null;
   (dialog.querySelector<HTMLElement>('[data-autofocus]') ?? first)?.focus();
 }
@@ -29,7 +32,7 @@ function focusFirstField(dialog: HTMLElement, byKeyboard: boolean): void {
 /** The web's Modal traps focus, but starts on Close, and loses the opener when a field takes focus by itself. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
   const [openers] = useState(currentOpeners);
-  const [byKeyboard] = useState(() => document.querySelector(':focus-visible') !== null);
+  const [byKeyboard] = useState(isUsingKeys);
   const [dialog, setDialog] = useState<HTMLElement | null>(null);
 
   useEffect(() => {

@@ -43,6 +43,8 @@ export function PickerSheet<Value extends string | null>({
   const { t } = useLocale();
   const [search, setSearch] = useState('');
   const [isAdding, setIsAdding] = useState(false);
+  const found = options.filter((option) => matchesSearch(`${option.label} ${option.detail ?? ''}`, search));
+  const onlyMatch = found.length === 1 && found[0];
 
   function pick(picked: Value): void {
     onPick(picked);
@@ -63,11 +65,11 @@ export function PickerSheet<Value extends string | null>({
     >
       {options.length >= searchableFrom && (
         <View style={styles.search}>
-          <SearchField value={search} onChange={setSearch} />
+          <SearchField value={search} onChange={setSearch} onSubmit={() => onlyMatch && pick(onlyMatch.value)} />
         </View>
       )}
       <FlatList
-        data={options.filter((option) => matchesSearch(`${option.label} ${option.detail ?? ''}`, search))}
+        data={found}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

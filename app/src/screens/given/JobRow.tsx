@@ -49,6 +49,7 @@ export function JobRow({ job: listed, withProject, onOpen, onMeasure }: Props): 
         <Row wrap style={styles.actions}>
           {canEdit && (
             <Segmented
+              savesAtOnce
               label={locale.t('given.statusOf', { name })}
               segments={statusChoices(locale).map((choice) => ({
                 ...choice,

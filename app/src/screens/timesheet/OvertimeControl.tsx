@@ -25,6 +25,7 @@ interface Props {
   value: Overtime;
   /** Gets only the part that was touched. */
   onChange(change: Overtime): void;
+  autoFocus?: boolean;
 }
 
 function wordChoice({ t }: Locale, { hours, clock, isExact }: HoursChoice): string {
@@ -34,7 +35,7 @@ function wordChoice({ t }: Locale, { hours, clock, isExact }: HoursChoice): stri
 }
 
 /** Whole hours by the buttons, parts of an hour by typing, and the rate. It asks when the hours have two readings. */
-export function OvertimeControl({ value, onChange }: Props): ReactElement {
+export function OvertimeControl({ value, onChange, autoFocus }: Props): ReactElement {
   const locale = useLocale();
   const { t, quantity } = locale;
   const styles = useStyles();
@@ -85,6 +86,7 @@ export function OvertimeControl({ value, onChange }: Props): ReactElement {
             aria-label={t('timesheet.overtimeHours')}
             aria-invalid={!isOvertimeAllowed(hours)}
             inputMode="decimal"
+            autoFocus={autoFocus}
             {...selectOnFocus}
             maxLength={12}
             placeholder="–"

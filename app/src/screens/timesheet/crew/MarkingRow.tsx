@@ -4,6 +4,7 @@ import { fullDay, previewAmount, type DayType, type Mark } from '@timesheet/doma
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { View } from '@/components/elements';
+import { isUsingKeys } from '@/components/keyboard';
 import { Text } from '@/components/Text';
 import { TickBox } from '@/components/TickBox';
 import { Touchable } from '@/components/Touchable';
@@ -34,7 +35,11 @@ export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: P
   const set = useCallback((setting: TickChange) => onChange((now = fullDay) => withChange(now, setting)), [onChange]);
   const setDayType = useCallback((day_type: DayType) => set({ day_type }), [set]);
 
-  const addOvertime = useCallback(() => set({ overtime_hours: 1 }), [set]);
+  const [typesHours, setTypesHours] = useState(false);
+  const addOvertime = useCallback(() => {
+    setTypesHours(isUsingKeys());
+    set({ overtime_hours: 1 });
+  }, [set]);
 
   // The hours pass through nothing while they are typed, and their field has to stay.
   const [touchedTick, setTouchedTick] = useState<Mark>();
@@ -88,7 +93,7 @@ export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: P
             {t('timesheet.crew.addOvertimeShort')}
           </Text>
           <View style={styles.control}>
-            <OvertimeControl value={mark} onChange={setOvertime} />
+            <OvertimeControl autoFocus={typesHours} value={mark} onChange={setOvertime} />
           </View>
         </View>
       )}
