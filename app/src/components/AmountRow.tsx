@@ -31,5 +31,5 @@ export function AmountRow({ name, caption, isTicked, onTick, amount }: Props): R
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', minHeight: 64, paddingHorizontal: space.m, paddingVertical: space.s },
-  amount: { width: '42%', minWidth: 132, maxWidth: 180 },
+  amount: { width: '42%', minWidth: 124, maxWidth: 180 },
 });
