@@ -24,7 +24,7 @@ interface Props<Value> {
   onChange(value: Value): void;
   /** The segments switch between the views of a page. */
   tabs?: boolean;
-  /** A choice is saved without a Save, so it takes Space or Enter as well as an arrow. */
+  /** A choice is saved without a Save, so an arrow only moves to it, and Space or Enter chooses. */
   savesAtOnce?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -1,10 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { lastChange } from '../../testing/api-client';
 import { cashBooks, pathOf, refused } from '../../testing/cash-books';
 import { useServer } from '../../testing/use-server';
 import { recount } from '../upkeep/recount';
 
 const server = useServer();
-const lastChange = async (owner) => ({ change_id: (await owner.get('/history/changes?limit=1')).items[0].id });
 beforeEach(() => server.setClock('2027-01-05T21:30Z'));
 
 describe('a movement that the opening balance already includes', () => {
@@ -32,7 +32,7 @@ describe('a movement that the opening balance already includes', () => {
 
     await owner.patch(pathOf(saved), { already_counted: false });
     expect(await book()).toMatchObject({ opening_balance: '20000.00', closing_balance: '12000.00' });
-    await owner.post('/history/undo', await lastChange(owner));
+    await owner.post('/history/undo', { change_id: (await lastChange(owner)).id });
     expect(await cash()).toEqual(['20000.00', '0.00']);
   });
 
@@ -89,7 +89,7 @@ test('only an account at zero is closed, and then nothing changes its balance un
     ['PATCH', path, { opening_balance: '1' }],
     ['DELETE', pathOf(paid)],
     ['POST', '/history/undo', { change_id: filling.change_id }],
-    ['POST', '/history/undo', deletion],
+    ['POST', '/history/undo', { change_id: deletion.id }],
   ]) {
     expect(await owner.send(method, where, body), where).toMatchObject(
       refused(409, 'account_closed', { params: { name: 'Bank' } }),

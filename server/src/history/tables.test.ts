@@ -3,7 +3,7 @@ import { movementKinds } from '@timesheet/domain/cash/rules';
 import { historyTables } from '@timesheet/domain/history/tables';
 import { linkTypes } from '@timesheet/domain/notes/contract';
 import { expect, test } from 'vitest';
-import { lastChange } from '../../testing/api-client';
+import { lastChange, undo } from '../../testing/api-client';
 import { useServer } from '../../testing/use-server';
 
 const server = useServer();
@@ -86,13 +86,12 @@ test('an edit made before a column was added is undone, and the column keeps its
 
 test('adding a person can be undone, and what was built on it since is never taken along', async () => {
   const owner = await server.signUp();
-  const undo = async ({ id }) => (await owner.send('POST', '/history/undo', { change_id: id })).body;
   await owner.addStaff({ opening_balance: '500' });
-  expect(await undo(await lastChange(owner))).toEqual({ undone: 3 });
+  expect((await undo(owner, await lastChange(owner))).body).toEqual({ undone: 3 });
   expect((await owner.get('/staff')).items).toEqual([]);
 
   const person = await owner.addStaff();
   const hiring = await lastChange(owner);
   await owner.patch(`/staff/${person.id}`, { daily_wage: '1200', wage_from: owner.today });
-  expect((await undo(hiring)).code).toBe('changed_since');
+  expect((await undo(owner, hiring)).body.code).toBe('changed_since');
 });
