@@ -22,7 +22,8 @@ interface Props {
 
 /** A job with its agreed amount, its progress, and what was paid for it by name and otherwise. */
 export function JobFacts({ job, whole, withProject, withStatus }: Props): ReactElement {
-  const locale = useLocale();
+  const exact = useLocale();
+  const locale = whole ? exact : exact.brief;
   const { t, money, day } = locale;
   const clientPrice = whole ? job.client_price : null;
   const excess = job.item_agreed && overClientPrice(job.item_agreed, clientPrice);
@@ -43,7 +44,7 @@ export function JobFacts({ job, whole, withProject, withStatus }: Props): ReactE
             {joinFacts(
               withProject && (job.project_name ?? t('common.noProject')),
               day(job.date),
-              wordTerms(locale, job),
+              wordTerms(exact, job),
             )}
           </Text>
         </Column>
