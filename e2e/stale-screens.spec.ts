@@ -1,5 +1,6 @@
 // A write does what its screen showed, and a screen in view keeps up with the books.
 import { Cash, movementsOf } from './pages/cash';
+import { addCrew, savedEntries } from './pages/timesheet';
 import { expect, test } from './support/fixtures';
 
 test('a typed payment is refused after someone else has paid, but not after a new day', async ({ app, owner }) => {
@@ -107,4 +108,19 @@ test('Close the books saves again after a change elsewhere', async ({ app, owner
   await app.press('Close the books');
   await expect(app.sheets).toHaveCount(0);
   expect((await owner.get('/me')).company.closed_through).not.toBeNull();
+});
+
+test('a day that is deleted under its open form comes back only when it is saved again', async ({ app, owner }) => {
+  const [ali] = await addCrew(owner, 'Ali');
+  const { change_id } = await owner.mark(ali, '2024-03-02');
+  await app.open(owner, '/timesheet/month?month=2024-03');
+  await app.press('Ali, 2 Mar: Full day');
+  await app.control('radio', 'Half day').click();
+  await owner.post('/history/undo', { change_id });
+
+  await app.press('Save');
+  await expect(app.text('The entry for 2 Mar 2024 was deleted meanwhile.')).toBeVisible();
+  expect(await savedEntries(owner)).toEqual([]);
+  await app.press('Save');
+  await expect.poll(() => savedEntries(owner)).toEqual([['Ali', '500.00']]);
 });

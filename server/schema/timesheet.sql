@@ -156,6 +156,12 @@ begin
     where id is not null;
   end if;
 
+  if replaced_ids is not null and not overwrite then
+    perform refuse('entry_deleted', 'date', jsonb_build_object('staff_id', w.staff_id, 'date', w.date))
+    from unnest(staff_ids, dates, replaced_ids) w (staff_id, date, id)
+    where w.id is not null and not exists (select from private.entry_on(company, w.staff_id, w.date));
+  end if;
+
   if move_start_date then
     update staff s set start_date = earliest.date
     from (select staff_id, min(date) as date from unnest(staff_ids, dates) wanted (staff_id, date) group by staff_id) earliest

@@ -45,7 +45,10 @@ const newEntry = z
     replaces_version: version.optional().meta({
       description: 'Overwrites the standing entry only if it still has this version; else the day is skipped',
     }),
-    replaces_id: id.optional().meta({ description: 'With `replaces_version`: only if it is also still this entry' }),
+    replaces_id: id.optional().meta({
+      description:
+        'With `replaces_version`: only if it is also still this entry. If the day has none, the save is refused',
+    }),
   })
   .refine(
     (mark) => mark.day_type !== 'absent' || !mark.overtime_hours,

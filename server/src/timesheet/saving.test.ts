@@ -75,6 +75,17 @@ test('a day that was undone and entered again is not replaced from a screen that
   expect(wasMadeOver({ replaces_version: 1 }, standing)).toBe(true);
 });
 
+test('a change to a day that was deleted meanwhile is refused, and does not bring the day back', async () => {
+  const owner = await server.signUp();
+  const person = await owner.addStaff();
+  const first = await owner.mark(person, march(2));
+  const [seen] = await entriesOf(owner, person);
+  await undo(owner, first);
+  const { status, body } = await bulk(owner, [row(person, '2024-03-01'), row(person, seen.date, replacing(seen))]);
+  expect([status, body.fields]).toEqual([409, { 'entries.1.date': 'entry_deleted' }]);
+  expect(await entriesOf(owner, person)).toEqual([]);
+});
+
 test.each(['1000.01', '1000.02', '0.01'])(
   "each site's share of %s is what the database charges it",
   async (daily_wage) => {

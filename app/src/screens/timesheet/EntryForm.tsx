@@ -83,6 +83,7 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
         },
       ),
     onSaved: ({ skipped_entries: [inTheWay] }) => (inTheWay ? showTheirs(inTheWay) : onClose()),
+    onRefused: ({ code }) => code === 'entry_deleted' && setStanding(null),
   });
   const deleteRow = useDelete(form.saver);
   const [mark, firstId, secondId, note] = useWatch({
