@@ -71,6 +71,7 @@ test('Change leaves alone what someone else enters after it was chosen', async (
   await owner.mark(ali, ['2024-03-02', '2024-03-03'], { day_type: 'double', replaces_version: 1 });
   await page.clock.fastForward(30_000);
   await expect(pastDays.date('3 Mar')).toContainText('Already entered: Double day');
+  await expect(app.text('1 date already has an entry, which will be replaced.')).toBeVisible();
   await app.press('Save');
   await expect(app.text('1 written, 2 skipped.')).toBeVisible();
   expect((await savedEntries(owner, 'date')).map(([, amount]) => amount)).toEqual(['500.00', '2000.00', '2000.00']);

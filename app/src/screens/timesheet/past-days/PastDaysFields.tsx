@@ -30,14 +30,15 @@ interface Props {
   values: PastDaysValues;
   /** What is wrong with the range. */
   problem: ErrorCode | undefined;
-  /** How many of the dates already have an entry. */
+  /** How many of the dates already have an entry, and how many of those a save would replace. */
   standing: number;
+  replaced: number;
 }
 
 const dirty = { shouldDirty: true };
 const rangeNames = ['thisWeek', 'thisMonth', 'lastMonth'] as const;
 
-export function PastDaysFields({ form, values, problem, standing }: Props): ReactElement {
+export function PastDaysFields({ form, values, problem, standing, replaced }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const styles = useStyles();
@@ -110,9 +111,11 @@ export function PastDaysFields({ form, values, problem, standing }: Props): Reac
             form={form}
             name="overwrite"
             label={t('timesheet.overwrite')}
-            hint={t(values.overwrite ? 'timesheet.pastDays.standingReplaced' : 'timesheet.pastDays.standingSkipped', {
-              count: standing,
-            })}
+            hint={
+              replaced > 0
+                ? t('timesheet.pastDays.standingReplaced', { count: replaced })
+                : t('timesheet.pastDays.standingSkipped', { count: standing })
+            }
           />
           {values.overwrite && projects.length > 1 && (
             <Text variant="caption" color="muted">

@@ -2,7 +2,7 @@ import { weekdayOf, type Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type NewEntry, type PersonDay } from '@timesheet/domain/timesheet/contract';
 import { entryFields, totalsOf, type Tick } from '@timesheet/domain/timesheet/crew-draft';
 import { rangeProblem, usualRanges } from '@timesheet/domain/timesheet/past-days';
-import { fullDay, replacing } from '@timesheet/domain/timesheet/rules';
+import { fullDay, replacing, wasMadeOver } from '@timesheet/domain/timesheet/rules';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { EmptyState } from '@/components/EmptyState';
@@ -27,7 +27,7 @@ import { PreviewRow } from './PreviewRow';
 import { allWeekdays, toggled, type PastDaysValues } from './values';
 
 export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t } = locale;
   const today = useToday();
   const { undoAction } = useAction();
@@ -123,6 +123,7 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
           <PastDaysFields
             {...{ form, values, problem }}
             standing={rows.filter(({ entry, date }) => entry && !isClosed(date)).length}
+            replaced={rows.filter((row) => row.entry && wasMadeOver(tickOf(row) ?? {}, row.entry)).length}
           />
         }
         empty={
