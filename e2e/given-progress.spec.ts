@@ -34,13 +34,13 @@ test('measured work is priced, recorded, paid for and signed', async ({ app, own
   await pay('70000');
 
   await app.open(owner, `/contractors/${usta.id}`);
-  await expect(given.row('Plaster')).toContainText('850 m² × ₺190.00');
+  await expect(given.row('Plaster')).toContainText('850 m² × ₺190');
   await expect(app.top.getByText(/221,000|Due now/)).toHaveCount(0);
   await app.press('Progress of Plaster');
   await app.fill({ 'Work done (m²)': '400' });
   await given.saveSheet();
   await expect(app.top.getByTestId('work-done')).toHaveText(
-    'Work done in all₺76,000.00Retention₺3,800.00Paid in all₺70,000.00Due now₺2,200.00',
+    'Work done in all₺76,000Retention₺3,800Paid in all₺70,000Due now₺2,200',
   );
   await expect(given.balance).toHaveText('₺91,500');
 
@@ -53,7 +53,7 @@ test('measured work is priced, recorded, paid for and signed', async ({ app, own
   await app.press('Pay');
   await app.press('Pay what is due now: ₺2,200.00');
   await given.saveSheet();
-  await expect(app.top.getByTestId('work-done')).toContainText('Due now₺0.00');
+  await expect(app.top.getByTestId('work-done')).toHaveText(/Due now₺0$/);
 
   await app.press('Progress of Plaster');
   await app.control('radio', 'In total').click();

@@ -57,7 +57,7 @@ test('what another phone paid meanwhile is not paid again, and typed amounts sta
   await expect(cash.amountFor('Ahmet')).toHaveValue('1,500.00');
   await expect(cash.person('Ahmet')).not.toBeChecked();
   await cash.payAfterReview();
-  await expect(app.text('₺3,000.00 paid to 1 person.')).toBeVisible();
+  await expect(app.text('₺3,000 paid to 1 person.')).toBeVisible();
   expect(await movementsOf(owner)).toEqual(['out 1500.00 Ahmet', 'out 1000.00 Barış', 'out 3000.00 Barış']);
 });
 
@@ -117,7 +117,7 @@ test('a fixed sum goes by bank and the rest in cash, with a list and slips that 
   await expect(app.button(/^From: Kasa/)).toBeVisible();
   await app.pick('Amounts', 'Rounded down to 50');
   await cash.payAfterReview();
-  await expect(app.text('₺1,450.00 paid to 1 person.')).toBeVisible();
+  await expect(app.text('₺1,450 paid to 1 person.')).toBeVisible();
 
   await app.open(owner, '/pay-day');
   await app.press('Earlier pay days');
@@ -147,6 +147,6 @@ test("last month's advances, already counted, leave today's cash alone", async (
   await expect(app.button('Pay')).toBeDisabled();
   await app.control('radio', /^Yes/).click();
   await cash.payAfterReview();
-  await expect(app.text('₺8,000.00 paid to 2 people.')).toBeVisible();
+  await expect(app.text('₺8,000 paid to 2 people.')).toBeVisible();
   expect(await owner.get('/home')).toMatchObject({ total_cash: '50000.00', staff_paid_ahead: '8000.00' });
 });

@@ -127,9 +127,9 @@ test('wages are listed, added and removed, and repricing leaves closed days alon
   await app.press('New wage');
   await app.fill({ 'Daily wage': '1300' });
   await app.press('Save');
-  await expect(staff.rows).toHaveText([/1,300.00 a dayCurrent/, /5,000.00 a day2 Sept? 2025 – /, /1,000.00 a day/]);
+  await expect(staff.rows).toHaveText([/1,300 a dayCurrent/, /5,000 a day2 Sept? 2025 – /, /1,000 a day/]);
 
-  await app.press(/^₺5,000.00/);
+  await app.press(/^₺5,000 /);
   await app.press('Delete');
   await expect(app.text('₺1,000.00 will apply in its place')).toBeVisible();
   await app.press('Delete');
@@ -185,7 +185,7 @@ test('view on staff alone gives two tabs and nothing that changes', async ({ app
   await expect(app.top.getByRole('button')).toHaveText([/.?/, /Wages/, /Opening balance/]);
 
   await app.press('Wages');
-  await expect(app.text('₺1,000.00 a day')).toBeVisible();
+  await expect(app.text('₺1,000 a day')).toBeVisible();
   await expect(app.top.getByRole('button')).toHaveAccessibleName('Close');
 });
 

@@ -6,8 +6,9 @@ import { Row } from './layout/Stack';
 import { Text } from './Text';
 
 /** Labelled amounts under each other, which lead to the last one. */
-export function MoneyLines({ figures }: { figures: MoneyFigure[] }): ReactElement {
-  const { money } = useLocale();
+export function MoneyLines({ figures, brief }: { figures: MoneyFigure[]; brief?: boolean }): ReactElement {
+  const locale = useLocale();
+  const { money } = brief ? locale.brief : locale;
   return (
     <>
       {figures.map(({ label, value }, index) => {

@@ -16,7 +16,7 @@ import { JobProgress } from './JobProgress';
 import { WorkAccount } from './WorkAccount';
 
 export function GivenProjectScreen({ route }: ScreenProps<'GivenProject'>): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t } = locale;
   const { open, back } = useNavigate();
   const { contractor_id, project_id } = route.params;

@@ -44,7 +44,7 @@ export function JobFacts({ job, whole, withProject, withStatus }: Props): ReactE
             {joinFacts(
               withProject && (job.project_name ?? t('common.noProject')),
               day(job.date),
-              wordTerms(exact, job),
+              wordTerms(locale, job),
             )}
           </Text>
         </Column>

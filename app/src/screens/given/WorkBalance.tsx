@@ -17,7 +17,7 @@ interface Props {
 
 /** What a contractor is owed, in all or on one project, and once there is progress, how much of it is due now. */
 export function WorkBalance({ work, action, children }: Props): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t, money } = locale;
   const isProject = 'left_to_pay' in work;
   const balance = isProject ? shareOfBalance(work) : work.balance;
@@ -35,7 +35,7 @@ export function WorkBalance({ work, action, children }: Props): ReactElement {
     >
       {!!work.due && (
         <Column gap="xs" testID="work-done">
-          <MoneyLines figures={workFigures(locale, work)} />
+          <MoneyLines brief figures={workFigures(locale, work)} />
         </Column>
       )}
       {children}

@@ -21,13 +21,13 @@ test('a contractor is called, given a work item and paid for it', async () => {
   await press(/^Wall/, 'checkbox');
   await type('Agreed amount', '3000');
   await press('Save');
-  await screen.findByText('Agreed ₺3,000.00 · Paid ₺0.00');
+  await screen.findByText('Agreed ₺3,000 · Paid ₺0');
 
   await press('Pay');
   await press('Pay it all: ₺3,000.00');
   await screen.findByRole('button', { name: /^Account: Kasa/ });
   await press('Save');
-  await screen.findByText('Agreed ₺3,000.00 · Paid ₺3,000.00');
+  await screen.findByText('Agreed ₺3,000 · Paid ₺3,000');
   expect((await owner.get(`/assignments?contractor_id=${usta.id}`)).items).toMatchObject([{ paid: '3000.00' }]);
 });
 

@@ -9,7 +9,7 @@ import type { PayDay } from './usePayDay';
 
 /** The warnings stand here rather than under the list, where a long crew would push them out of sight. */
 export function PayFooter({ payDay, onPay }: { payDay: PayDay; onPay(): void }): ReactElement {
-  const { t, money } = useLocale();
+  const { t, money } = useLocale().brief;
   const { saver, ticked, total, problems, account, isCounted } = payDay;
   const wrongLine = ticked.find(({ id }) => problems.has(id));
   const amountPaths = Object.keys(saver.error?.fields ?? {}).filter((path) => path.endsWith('.amount'));

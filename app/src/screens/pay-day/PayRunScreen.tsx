@@ -32,7 +32,7 @@ import { listDocument, slipsDocument } from './run-documents';
 export function PayRunScreen({ route, navigation }: ScreenProps<'PayRun'>): ReactElement {
   const { id, change_id, account_id } = route.params;
   const locale = useLocale();
-  const { t, money, day } = locale;
+  const { t, money, day } = locale.brief;
   const { canOpen } = useNavigate();
   const action = useAction();
   const exporter = useExport();

@@ -23,7 +23,7 @@ type Step =
 
 /** A person's wages, latest first. Each form takes the list's place, and returns to it. */
 export function WagesSheet({ person, onClose }: { person: Person; onClose(): void }): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t, money } = locale;
   const today = useToday();
   const canEdit = useCan(wageRoutes.update.access);

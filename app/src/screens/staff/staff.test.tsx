@@ -17,7 +17,7 @@ test('a person is added, marked on the calendar, and repriced after a correction
   await expectBalance('₺10,000');
 
   await press('Wages');
-  await press(/^₺10,000.00 a day/);
+  await press(/^₺10,000 a day/);
   await type('Daily wage', '1000');
   await press('Save');
   await press('Reprice');

@@ -29,7 +29,7 @@ import { useRaiseSave } from './useRaiseSave';
 const kinds = ['percent', 'amount'] as const;
 
 export function RaiseScreen({ navigation }: ScreenProps<'Raise'>): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t, money, day } = locale;
   const raise = useRaiseLines();
   const { lines, settings, setSettings, change } = raise;

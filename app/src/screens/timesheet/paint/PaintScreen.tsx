@@ -50,7 +50,7 @@ interface Props {
 }
 
 function PaintForm({ month, projectId, onChosen }: Props): ReactElement {
-  const locale = useLocale();
+  const locale = useLocale().brief;
   const { t } = locale;
   const isWide = useIsWide();
   const projects = useProjectOptions(t('common.noProject'));
