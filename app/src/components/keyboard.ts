@@ -13,6 +13,12 @@ interface Control {
 /** Props that make a control answer to the keys that its role promises. */
 export const keyProps: (control: Control) => object = () => ({});
 
+/** Props for a cell that the arrow keys reach. */
+export const noTabStop: object = {};
+
+/** Puts focus on the first control in a box, or on the chosen one of a group. */
+export const focusWithin: (box: View | null) => void = () => undefined;
+
 export const isUsingKeys = (): boolean => false;
 
 /** Props that tell a dialog where its fields are, and which of them starts with focus. */

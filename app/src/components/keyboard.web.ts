@@ -22,11 +22,16 @@ function ignoreHeldEnter(event: KeyboardEvent): void {
   if (event.repeat && event.key === 'Enter') event.preventDefault();
 }
 
+export const noTabStop = { tabIndex: -1 };
+
 export const keyProps: typeof phone.keyProps = ({ role, isTabStop, savesAtOnce }) => ({
   onKeyDownCapture: ignoreHeldEnter,
-  ...(!isTabStop && { tabIndex: -1 }),
+  ...(!isTabStop && noTabStop),
   ...((role === 'radio' || role === 'tab') && { onKeyDown: savesAtOnce ? focusNeighbour : chooseNeighbour }),
 });
+
+export const focusWithin: typeof phone.focusWithin = (box) =>
+  (box as HTMLElement | null)?.querySelector<HTMLElement>('input, [tabindex="0"], [aria-disabled]')?.focus();
 
 export const isUsingKeys: typeof phone.isUsingKeys = () => document.querySelector(':focus-visible') !== null;
 

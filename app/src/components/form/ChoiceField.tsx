@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { Segmented, type Segment } from '../Segmented';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
+import { useReveal } from './useReveal';
 
 type Choice = string | number;
 
@@ -12,9 +13,9 @@ export function ChoiceField<Values extends FieldValues>({
   ...props
 }: FieldProps<Values> & { choices: readonly Segment<Choice>[] }): ReactElement {
   const labelOf = (value: Choice): string => choices.find((choice) => choice.value === value)?.label ?? '';
-  const { value, onChange, frame } = useField<Values, Choice>(props, labelOf);
+  const { value, onChange, inputRef, frame } = useField<Values, Choice>(props, labelOf);
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame ref={useReveal(inputRef)} {...frame}>
       <Segmented label={props.label} segments={choices} value={value} onChange={onChange} />
     </FieldFrame>
   );

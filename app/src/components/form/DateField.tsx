@@ -1,7 +1,7 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { joinFacts } from '@/utils/join-facts';
@@ -10,8 +10,10 @@ import { Row } from '../layout/Stack';
 import { DatePicker } from './DatePicker';
 import { FieldFrame, ValueBox } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
+import { useReveal } from './useReveal';
 
 interface DateInputProps {
+  ref?: Ref<View>;
   label: string;
   value: Day | null;
   onChange(day: Day): void;
@@ -52,9 +54,14 @@ type Props<Values extends FieldValues> = FieldProps<Values> & { future?: boolean
 
 export function DateField<Values extends FieldValues>({ future, optional, ...props }: Props<Values>): ReactElement {
   const { day } = useLocale();
-  const { value, onChange, frame } = useField<Values, Day | null>(props, (date) => (date ? day(date) : ''));
+  const { value, onChange, inputRef, frame } = useField<Values, Day | null>(props, (date) => (date ? day(date) : ''));
   return (
-    <DateInput {...frame} {...{ value, onChange, future }} onClear={optional ? () => onChange(null) : undefined} />
+    <DateInput
+      ref={useReveal(inputRef)}
+      {...frame}
+      {...{ value, onChange, future }}
+      onClear={optional ? () => onChange(null) : undefined}
+    />
   );
 }
 

@@ -22,7 +22,7 @@ export function CountedChoice({ ref, account, counting, value, onChange, error, 
   const { t, day, money } = useLocale();
   if (counting === 'offer') {
     return (
-      <FieldFrame {...{ error, warning }}>
+      <FieldFrame {...{ ref, error, warning }}>
         <CheckRow
           label={t('cash.counted.label')}
           caption={t('cash.counted.offer')}
