@@ -104,6 +104,16 @@
       input {
         scroll-margin-block: 80px;
       }
+      /* `SkipToFooter` shows over the header, and only while it has focus. */
+      .skip {
+        position: absolute;
+        top: 8px;
+        z-index: 3;
+        align-self: center;
+      }
+      .skip:not(:focus-within) {
+        clip-path: inset(50%);
+      }
       /* A phone's text box grows with its text by itself. */
       textarea {
         field-sizing: content;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { createContext, useContext, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View as NativeView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from '@/components/elements';
 import { size, space } from '@/constants/theme';
@@ -10,6 +10,7 @@ import { ToastHost } from '../overlays/ToastHost';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 import { PullToRefresh } from './PullToRefresh';
+import { SkipToFooter } from './SkipToFooter';
 import { Column } from './Stack';
 
 /** How much of the screen's bottom the tab bar covers, not counting the home bar. */
@@ -45,6 +46,7 @@ export function Screen({ title, actions, footer, wide, fullWidth, headerWidth, c
   const sides = { paddingLeft: useIsWide() ? 0 : insets.left, paddingRight: insets.right };
   const focus = useScreenFocus();
   const hasFooter = Boolean(footer);
+  const footerBox = useRef<NativeView>(null);
   const maxWidth = wide ? size.wideContent : size.content;
   const underBars = useMemo(
     () => ({ top: size.header, bottom: hasFooter ? 0 : bottom, maxWidth }),
@@ -56,15 +58,16 @@ export function Screen({ title, actions, footer, wide, fullWidth, headerWidth, c
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
       <View role="main" {...focus} style={[styles.fill, styles.noRing, sides, { paddingBottom: bottom }]}>
         <Header title={title} actions={actions} maxWidth={fullWidth ? undefined : (headerWidth ?? maxWidth)} />
+        {hasFooter && <SkipToFooter footer={footerBox} />}
         <OfflineBanner />
         <View style={styles.fill}>
           <UnderBars value={underBars}>{children}</UnderBars>
         </View>
         <ToastHost />
         {hasFooter && (
-          <View style={themed.footer}>
+          <NativeView ref={footerBox} style={themed.footer}>
             <Column style={[styles.readable, styles.footerContent, { maxWidth }]}>{footer}</Column>
-          </View>
+          </NativeView>
         )}
       </View>
     </KeyboardAvoidingView>
