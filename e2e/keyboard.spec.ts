@@ -129,3 +129,55 @@ test("Enter in a picker's search takes its only match", async ({ app, owner, pag
   await page.keyboard.press('Enter');
   await expect(app.button('Staff member: Barış')).toBeVisible();
 });
+
+test('the month sheet is one Tab stop, and the arrows reach every cell', async ({ app, owner, page }) => {
+  await addCrew(owner, ...Array.from({ length: 20 }, (_, index) => `Usta ${index + 10}`));
+  await page.setViewportSize({ width: 960, height: 560 });
+  await app.open(owner, '/timesheet/month?month=2024-03');
+  const cell = (person, day) => app.button(`Usta ${person}, ${day} Mar: Not entered`);
+  await expect(cell(10, 31)).toBeAttached();
+  await expect(cell(29, 31)).not.toBeAttached();
+  await app.button('Next month').press('Tab');
+  await expect(cell(10, 1)).toBeFocused();
+
+  for (let day = 1; day <= 31; day++) await page.keyboard.press('ArrowRight');
+  for (let person = 11; person <= 29; person++) {
+    await expect(cell(person, 31)).toBeAttached();
+    await page.keyboard.press('ArrowDown');
+  }
+  await expect(cell(29, 31)).toBeInViewport({ ratio: 0.99 });
+  await page.keyboard.press('Enter');
+  await expect(app.text(/^Usta 29 · .*31 Mar/)).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(cell(29, 31)).toBeFocused();
+
+  await page.keyboard.press('Shift+Tab');
+  await expect(app.button('Next month')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(cell(29, 31)).toBeFocused();
+
+  await page.keyboard.press('Home');
+  await expect(cell(29, 31)).not.toBeAttached();
+  await page.keyboard.press('ArrowDown');
+  await expect(page.locator(':focus')).toHaveAccessibleName(/^Usta 1\d, 1 Mar/);
+});
+
+test("a cash book's buttons are reached without passing its lines, and a refusal focuses the open question", async ({
+  app,
+  owner,
+  page,
+}) => {
+  const kasa = await owner.addAccount({ opening_balance: '500' });
+  await owner.pay(kasa, undefined, '50', { kind: 'other_expense', description: 'Mazot' });
+  await app.open(owner, `/cash/${kasa.id}`);
+  await app.button('Export').press('Tab');
+  await expect(app.button('Go to the buttons at the bottom')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(app.button('Income')).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await app.fill({ Amount: '5', Date: '2024-02-02', Description: 'Hurda' });
+  await page.keyboard.press('Enter');
+  await expect(app.control('radio', 'Yes, already counted')).toBeFocused();
+  await expect(app.control('radio', 'Yes, already counted')).not.toBeChecked();
+});

@@ -2,6 +2,7 @@ import type { Day } from '@timesheet/domain/calendar/dates';
 import type { MonthRow } from '@timesheet/domain/timesheet/month-sheet';
 import { memo, type ReactElement } from 'react';
 import { BareText, View } from '@/components/elements';
+import { noTabStop } from '@/components/keyboard';
 import { useLocale } from '@/hooks/useLocale';
 import { faceOf, useCellStyles } from './cell-faces';
 import type { DayColumn } from './grid-layout';
@@ -38,6 +39,7 @@ export const DayCells = memo(function DayCells({ row, columns, first, end, width
           <BareText
             key={date}
             role="button"
+            {...noTabStop}
             aria-label={`${row.name}, ${label}: ${face.description}`}
             allowFontScaling={false}
             onPress={() => onOpen(row.id, date)}

@@ -12,6 +12,7 @@ import { joinFacts } from '@/utils/join-facts';
 import { DayCells } from './DayCells';
 import { columnsOf, gridWidthIn, rowHeight, widthsOf } from './grid-layout';
 import { DayHeadings, NameCell, TotalsCell } from './GridEdges';
+import { useCellKeys } from './useCellKeys';
 
 interface Props {
   month: Month;
@@ -58,11 +59,13 @@ function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: Frame }):
 
   // It opens with today at the right edge, and the days out of sight follow the first picture.
   const room = frame.width - widths.name - widths.totals;
-  const x = Math.max((columns.findIndex(({ date }) => date === today) + 1) * widths.cell - room, 0);
+  const todayAt = columns.findIndex(({ date }) => date === today);
+  const x = Math.max((todayAt + 1) * widths.cell - room, 0);
   const days = useAfterFirstDraw()
     ? { first: 0, end: columns.length }
     : { first: Math.floor(x / widths.cell), end: Math.ceil((x + room) / widths.cell) };
   const showToday = (): void => cells.current?.scrollTo({ x, animated: false });
+  const keys = useCellKeys({ row: (topRow ?? 0) - first, column: Math.max(todayAt, 0) });
 
   return (
     <>
@@ -113,7 +116,7 @@ function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: Frame }):
               headings.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })
             }
           >
-            <View>
+            <View {...keys}>
               {drawn.map((row) => (
                 <DayCells key={row.id} row={row} columns={columns} {...days} width={widths.cell} onOpen={onOpen} />
               ))}

@@ -13,6 +13,13 @@ export interface DayColumn {
 export const rowHeight = size.touch + 2;
 export const smallestCell = 24;
 
+export const arrowSteps: Partial<Record<string, [rows: number, columns: number]>> = {
+  ArrowUp: [-1, 0],
+  ArrowDown: [1, 0],
+  ArrowLeft: [0, -1],
+  ArrowRight: [0, 1],
+};
+
 export const columnsOf = (month: Month, today: Day, { day }: Locale): DayColumn[] =>
   daysOf(periodOfMonth(month)).map((date) => ({
     date,
