@@ -4,7 +4,7 @@ import { tickAt, type Paint, type PaintedPerson } from '@timesheet/domain/timesh
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BareText } from '@/components/elements';
-import { keyProps } from '@/components/keyboard';
+import { noTabStop } from '@/components/keyboard';
 import { Touchable } from '@/components/Touchable';
 import { dayTones, inkOn, radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
@@ -25,8 +25,6 @@ interface Props {
   cursorColumn: number | undefined;
   actions: Strokes['actions'];
 }
-
-const noTabStop = keyProps({ role: 'button', isTabStop: false });
 
 /** Saved days are tinted, and painted ones solid. */
 export const PaintRow = memo(function PaintRow(props: Props): ReactElement {

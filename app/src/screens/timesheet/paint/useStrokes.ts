@@ -13,7 +13,7 @@ import { isOvertimeAllowed } from '@timesheet/domain/timesheet/rules';
 import { useMemo, useRef, useState, type KeyboardEvent } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 import useStableCallback from 'use-latest-callback';
-import { rowHeight } from '../month/grid-layout';
+import { arrowSteps, rowHeight } from '../month/grid-layout';
 import type { Painting } from './usePainting';
 
 /** A cell by its row and its column among those in view. */
@@ -42,12 +42,6 @@ export interface Strokes {
   gridProps: ViewProps;
 }
 
-const arrows: Partial<Record<string, [number, number]>> = {
-  ArrowUp: [-1, 0],
-  ArrowDown: [1, 0],
-  ArrowLeft: [0, -1],
-  ArrowRight: [0, 1],
-};
 const keyBrushes: Partial<Record<string, Brush>> = {
   1: 'full',
   5: 'half',
@@ -124,11 +118,15 @@ export function useStrokes(options: Options): Strokes {
     return (across > cellWidth / 2 && across > down) || (isMouse && down > rowHeight / 2);
   }
 
-  function onKeyDown(event: KeyboardEvent): void {
+  function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
     const at = cursor ?? { row: 0, column: 0 };
-    const [step, keyBrush] = [arrows[event.key], keyBrushes[event.key]];
-    if ((!step && !keyBrush) || event.altKey || event.metaKey || event.ctrlKey) return;
+    const [step, keyBrush] = [arrowSteps[event.key], keyBrushes[event.key]];
+    const isPress = event.target === event.currentTarget && ['Enter', ' '].includes(event.key);
+    if ((!step && !keyBrush && !isPress) || event.altKey || event.metaKey || event.ctrlKey) return;
     event.preventDefault();
+    if (isPress) return event.repeat ? undefined : tap(at);
+    // Space would else press the cell, name or date that was last clicked, wherever the cursor has gone since.
+    event.currentTarget.focus();
     const next = shifted(at, ...(step ?? [0, keyBrush === 'erase' ? 0 : 1]));
     if (keyBrush) painting.begin()((paint) => paintCells(paint, cellsOf(at), keyBrush));
     else if (event.shiftKey) stroke((paint) => paintCells(paint, cellsOf(at, next), brush));
