@@ -25,7 +25,8 @@ export const call = <R extends Route>(route: R, ...[sent]: SentIfNeeded<R>): Cal
   ...(sent as object | undefined),
 });
 
-const client = create({ timeout: 15_000, transitional: { clarifyTimeoutError: true } });
+// There are no cookies, and looking for an XSRF one would hold up every request in a browser.
+const client = create({ timeout: 15_000, withXSRFToken: false, transitional: { clarifyTimeoutError: true } });
 
 interface SendOptions {
   idempotencyKey?: string;
