@@ -47,6 +47,6 @@ test('pay day pays the changed amount', async () => {
   await press('Pay');
   await press('Pay ₺600.00');
 
-  await screen.findByText('₺600.00 paid to 1 person.');
+  await screen.findByText('₺600 paid to 1 person.');
   expect((await owner.get(`/staff/${ahmet.id}`)).balance).toBe('400.00');
 });

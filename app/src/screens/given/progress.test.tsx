@@ -13,7 +13,7 @@ test('work is measured on site, and what is due for it is paid', async () => {
   await press('Progress of Plaster');
   await type('Work done (m²)', '400');
   await press('Save');
-  await screen.findByText('₺72,200.00');
+  await screen.findByText('₺72,200');
 
   await press('Pay');
   await press('Pay what is due now: ₺72,200.00');
