@@ -1,7 +1,7 @@
 import type { Contractor } from '@timesheet/domain/given/contract';
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/Button';
 import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
@@ -10,7 +10,7 @@ import { showToast } from '@/services/overlays';
 /** The first number in the text, which may also hold a name or a second number. */
 const dialled = (phone: string): string => /\+?[\d(][\d\s().-]*/.exec(phone)?.[0].replace(/[^\d+]/g, '') ?? '';
 
-/** A contractor's trade, and their phone number to tap. */
+/** A contractor's trade, and their phone number to copy or ring. */
 export function ContactFacts({ contractor: { trade, phone } }: { contractor: Contractor }): ReactElement | null {
   const { t } = useLocale();
   const ring = (number: string): void =>
@@ -19,21 +19,20 @@ export function ContactFacts({ contractor: { trade, phone } }: { contractor: Con
   return (
     <Row wrap style={styles.row}>
       {!!trade && (
-        <Text variant="strong" style={styles.trade}>
+        <Text variant="strong" style={styles.shrinks}>
           {trade}
         </Text>
       )}
       {!!phone && (
-        <Chip
-          icon="call"
-          tone="green"
-          label={phone}
-          accessibleName={t('given.call', { phone })}
-          onPress={() => ring(phone)}
-        />
+        <Row style={styles.shrinks}>
+          <Text selectable style={styles.shrinks}>
+            {phone}
+          </Text>
+          <IconButton icon="call" tone="green" label={t('given.call', { phone })} onPress={() => ring(phone)} />
+        </Row>
       )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'space-between' }, trade: { flexShrink: 1 } });
+const styles = StyleSheet.create({ row: { justifyContent: 'space-between' }, shrinks: { flexShrink: 1 } });
