@@ -6,6 +6,7 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryFunctionContext,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -89,7 +90,7 @@ function listedRow(client: QueryClient, request: MaybeCall<unknown>): unknown {
 }
 
 export function useApi<Answer>(request: MaybeCall<Answer>): Loadable<Answer> {
-  const queryFn = request ? () => together(send(request)) : skipToken;
+  const queryFn = request ? (query: QueryFunctionContext) => together(query, () => send(request)) : skipToken;
   const client = useQueryClient();
   const placeholderData = (() => listedRow(client, request)) as () => undefined;
   return loadable<Answer>(useQuery({ queryFn, placeholderData, ...useQueryOptions(keyOf('one', request)) }));
@@ -97,14 +98,16 @@ export function useApi<Answer>(request: MaybeCall<Answer>): Loadable<Answer> {
 
 /** Every row of a list that is searched and sorted on the device: people, accounts, projects. */
 export function useAll<Row>(request: MaybeCall<Page<Row>>): Loadable<Row[]> {
-  const queryFn = request ? async () => (await together(sendForAllPages(request))).items : skipToken;
+  const queryFn = request
+    ? async (query: QueryFunctionContext) => (await together(query, () => sendForAllPages(request))).items
+    : skipToken;
   return loadable<Row[]>(useQuery({ queryFn, ...useQueryOptions(keyOf('all', request)) }));
 }
 
 /** A list that grows with the years, loaded as it is scrolled. */
 export function usePages<Answer extends Page<unknown>>(request: Call<Answer>): PagedList<Answer> {
   const result = useInfiniteQuery({
-    queryFn: ({ pageParam }) => together(send(pageCall(request, pageParam, 50))),
+    queryFn: (query) => together(query, () => send(pageCall(request, query.pageParam, 50))),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next_cursor,
     ...useQueryOptions(keyOf('pages', request)),

@@ -1,20 +1,43 @@
 // Keeps the figures of the screen in view fresh, and in step with each other.
-import { focusManager, notifyManager, type QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, type QueryClient, type QueryFunctionContext } from '@tanstack/react-query';
 
 const refreshInterval = 30_000;
 
-let round: { requests: Promise<unknown>[]; settled: Promise<unknown> } | undefined;
+interface Round {
+  requests: Promise<unknown>[];
+  start(): void;
+  started: Promise<void>;
+  settled: Promise<unknown>;
+}
 
-/** Holds an answer back until the others that were asked for with it have come, so that they are drawn together. */
-export function together<Answer>(request: Promise<Answer>): Promise<Answer> {
-  if (!round) {
-    const requests: Promise<unknown>[] = [];
-    const settled = new Promise((resolve) => setTimeout(resolve)).then(() => {
-      round = undefined;
-      return Promise.all(requests);
-    });
-    round = { requests, settled };
-  }
+let round: Round | undefined;
+
+function openRound(): Round {
+  const requests: Promise<unknown>[] = [];
+  let start!: () => void;
+  const started = new Promise<void>((resolve) => (start = resolve));
+  const settled = new Promise((resolve) => setTimeout(resolve)).then(() => {
+    round = undefined;
+    start();
+    return Promise.all(requests);
+  });
+  return { requests, start, started, settled };
+}
+
+/** For a screen that cannot be drawn from what it has. */
+export const askAtOnce = (): void => round?.start();
+
+/**
+ * Holds an answer back until the others that were asked for with it have come, so that they are drawn together.
+ * Sending takes time too, so a screen that has all its data is drawn before it is refreshed.
+ */
+export function together<Answer>(
+  { client, queryKey }: Pick<QueryFunctionContext, 'client' | 'queryKey'>,
+  ask: () => Promise<Answer>,
+): Promise<Answer> {
+  round ??= openRound();
+  if (client.getQueryData(queryKey) === undefined) askAtOnce();
+  const request = round.started.then(ask);
   round.requests.push(request.catch(() => undefined));
   return round.settled.then(() => request);
 }
