@@ -55,6 +55,27 @@ test("a month's workbook has its days, its movements and the balances at its end
   expect(book['March 2024'][0].slice(32, 41)).toEqual([1, 2, 2, 1000, 1000, 1500, 0, 700, 1800]);
 });
 
+test("a month's workbook reads only its own jobs, and still names the progress on an earlier one", async ({
+  app,
+  owner,
+  page,
+}) => {
+  const [contractor, project] = [await owner.addContractor(), await owner.addProject()];
+  const earlier = await owner.assign(contractor, '3000', { date: '2024-02-02', taken_project_id: project.id });
+  await owner.assign(contractor, '500', { date: '2024-03-02', description: 'Kerb' });
+  await owner.post('/progress-entries', { assignment_id: earlier.id, date: '2024-03-05', amount: '800' });
+  await app.open(await owner.addSubuser({ given: 'view', export: 'view' }), '/workbook');
+  await app.pick('Period', 'Chosen');
+  await app.fill({ From: '2024-03-01', To: '2024-03-31' });
+  const [jobsRead, book] = await Promise.all([page.waitForResponse('**/assignments?*'), makeWorkbook(app)]);
+
+  expect((await jobsRead.json()).items).toHaveLength(1);
+  expect(Object.keys(book)).toEqual(['Contractor balances', 'Given jobs', 'Progress']);
+  expect(book['Contractor balances'][0][1]).toBe(3500);
+  expect(book['Given jobs'].map((row) => row[3])).toEqual(['Kerb']);
+  expect(book.Progress).toEqual([[serialOf('2024-03-05'), 'Usta Sıva', 'Block A', 'Plastering', null, 800]]);
+});
+
 test('it holds only what the member may see', async ({ app, owner }) => {
   await fillBooks(owner);
   await openAllTime(app, await owner.addSubuser({ timesheet: 'view', export: 'view' }));

@@ -152,6 +152,7 @@ export const assignmentRoutes = {
     filters: {
       ...workFilters,
       ...idFilters('work_item_id'),
+      ...period,
       paid: z.literal('true').optional().meta({ description: 'Only jobs that hold money paid for them by name' }),
     },
     create: newJob.safeExtend(placeFields),
@@ -172,6 +173,8 @@ const progressEntry = z.object({
   id: out.id,
   assignment_id: out.id,
   job: out.text.meta({ description: "How the job's description begins" }),
+  contractor_id: out.id,
+  taken_project_id: out.id.nullable(),
   date: out.day,
   amount: out.money.meta({ description: 'The value of the work done since the last entry' }),
   description: out.text,

@@ -44,6 +44,15 @@ test('several jobs are assigned at once, in their order', async () => {
   expect(second).toMatchObject({ taken_project_id: blockA.id, item_agreed: '2200.00' });
 });
 
+test('a period lists the jobs that are dated in it, also on its first and last day', async () => {
+  const { owner, usta } = await scene();
+  for (const date of ['2024-03-31', '2024-02-29', '2024-04-01', '2024-03-01']) await owner.assign(usta, '1', { date });
+  expect((await owner.get('/assignments?from=2024-03-01&to=2024-03-31')).items).toMatchObject([
+    { date: '2024-03-01' },
+    { date: '2024-03-31' },
+  ]);
+});
+
 test('one bad job refuses the whole save and is named', async () => {
   const { owner, usta, blockA, expectRefused } = await scene();
   const foreign = await owner.addWorkItem(await owner.addProject({ name: 'Block B' }));

@@ -1,4 +1,4 @@
-import { allows, view, type Access } from '@timesheet/domain/access/permissions';
+import { allows, type Access } from '@timesheet/domain/access/permissions';
 import type { Page } from '@timesheet/domain/api/route';
 import { addMonths, monthOf, periodOfMonth, type Day, type Period } from '@timesheet/domain/calendar/dates';
 import { accountRoutes, type CashAccount } from '@timesheet/domain/cash/contract';
@@ -92,11 +92,11 @@ async function readRecords(reading: Reading): Promise<Books> {
       all(call(staffRoutes.list)),
       all(call(accountRoutes.list)),
       all(call(contractorRoutes.list)),
-      all(call(projectRoutes.list), view('taken')),
+      all(call(projectRoutes.list)),
       all(call(clientRoutes.list)),
       all(call(wageRoutes.list)),
       all(call(adjustmentRoutes.list, { query: period })),
-      all(call(assignmentRoutes.list)),
+      all(call(assignmentRoutes.list, { query: period })),
       all(call(progressRoutes.list, { query: period })),
       all(call(workItemRoutes.list), parts.items),
       all(call(noteRoutes.list)),

@@ -54,7 +54,7 @@ export function recordTables({ t }: Locale, books: Books, period: Period | undef
   }
   const people = new Map(books.people?.map(({ id, name }) => [id, name]));
   const projects = new Map(books.projects?.map(({ id, name }) => [id, name]));
-  const jobs = new Map(books.jobs?.map((job) => [job.id, job]));
+  const contractors = new Map(books.contractors?.map(({ id, name }) => [id, name]));
   const statuses = new Map(books.projects?.map(({ id, status }) => [id, t(`taken.statuses.${status}`)]));
   const notes = books.notes?.map((note) => ({ ...note, date: dayIn(timeZone, new Date(note.created_at)) }));
   const measure: ListColumn<{ quantity: string | null; unit: string | null; unit_price: string | null }>[] = [
@@ -90,8 +90,8 @@ export function recordTables({ t }: Locale, books: Books, period: Period | undef
       [t('common.status'), (job) => t(`given.status.${job.status}`)],
     ]),
     ...tableOf(t('workbook.parts.progress'), books.progress?.length ? books.progress : undefined, [
-      [t('workbook.columns.contractor'), (entry) => jobs.get(entry.assignment_id)?.contractor_name],
-      [t('common.project'), (entry) => jobs.get(entry.assignment_id)?.project_name],
+      [t('workbook.columns.contractor'), (entry) => contractors.get(entry.contractor_id)],
+      [t('common.project'), (entry) => projects.get(entry.taken_project_id ?? '')],
       [t('given.job'), (entry) => entry.job],
       [t('common.description'), (entry) => entry.description],
       [t('given.workDone'), (entry) => entry.amount, 'money'],
