@@ -5,6 +5,13 @@ call private.protect('given_item_totals', $$(select can_view('given'))$$);
 grant select on contractor_totals, given_totals, job_totals, given_item_totals to timesheet_runtime;
 call private.keep_totals('contractors', 'contractor_totals', 'contractor_id');
 
+-- What counts as done on a job, and what is held back from that. Returns a table so that the planner inlines it.
+create function private.work_done(is_done boolean, agreed numeric, left_to_pay numeric, progress numeric, retention_percent numeric)
+returns table (done numeric, retention numeric) language sql immutable as $$
+  select case when is_done then agreed when progress > 0 then progress else greatest(agreed - left_to_pay, 0) end,
+         case when is_done then 0 else round(progress * retention_percent / 100, 2) end
+$$;
+
 -- Shares contractors' money out over their jobs, as it stood at the end of `day`. Answers a row for each job, and one
 -- with no job for what was paid for a project as a whole, or on account.
 -- Grouping and windows stand in for joins, so that no plan can make it grow faster than the rows that it reads.
@@ -63,10 +70,8 @@ language sql stable as $$
     from pooled
   )
   select contractor_id, project_id, job_id, seq, status, payments, agreed, paid, left_to_pay,
-         least(greatest(-balance - later_excess, 0), excess), progress,
-         case when is_done then agreed when progress > 0 then progress else greatest(agreed - left_to_pay, 0) end,
-         case when is_done then 0 else round(progress * retention_percent / 100, 2) end
-  from shared
+         least(greatest(-balance - later_excess, 0), excess), progress, done, retention
+  from shared, private.work_done(is_done, agreed, left_to_pay, progress, retention_percent)
 $$;
 
 -- Works out all of these contractors' totals afresh, since one payment can change what is left on any of their jobs.
@@ -116,19 +121,15 @@ begin
   where c.company_id = company and c.contractor_id = any (payees);
 end $$;
 
--- For any table whose rows lead to a contractor, by `contractor_id` or through their job.
 create function private.total_given() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-  payee constant text := case tg_table_name when 'progress_entries'
-    then '(select a.contractor_id from assignments a where a.company_id = r.company_id and a.id = r.assignment_id)'
-    else 'contractor_id' end;
   changed constant text := case tg_op when 'INSERT' then 'new_rows' when 'DELETE' then 'old_rows'
                                       else '(table old_rows union all table new_rows)' end;
   touched record;
 begin
-  for touched in execute format('select company_id, array_agg(distinct payee) as payees
-    from (select company_id, %s as payee from %s r) rows where payee is not null group by company_id', payee, changed)
+  for touched in execute format('select company_id, array_agg(distinct contractor_id) as payees
+    from %s rows where contractor_id is not null group by company_id', changed)
   loop
     call private.total_contractors(touched.company_id, touched.payees);
   end loop;
@@ -136,7 +137,41 @@ begin
 end $$;
 call private.after_changes('assignments', 'total_given');
 call private.after_changes('cash_movements', 'total_given');
-call private.after_changes('progress_entries', 'total_given');
+
+-- Progress moves no money, so the shares stand. The job is worked out afresh, and the sums above it follow its change.
+create function private.total_job_progress(company uuid, job uuid) returns void language plpgsql as $$
+declare
+  change record;
+begin
+  select a.contractor_id, a.taken_project_id as project_id, measured.progress - t.progress as progress,
+         work.done - t.done as done, work.retention - t.retention as retention into change
+  from assignments a, job_totals t,
+       (select coalesce(sum(amount), 0) as progress from progress_entries
+        where company_id = company and assignment_id = job) measured,
+       private.work_done(a.status = 'done', a.agreed_amount, t.left_to_pay, measured.progress, a.retention_percent) work
+  where a.company_id = company and a.id = job and t.company_id = company and t.assignment_id = job;
+
+  update job_totals set progress = progress + change.progress, done = done + change.done, retention = retention + change.retention
+  where company_id = company and assignment_id = job;
+  update given_totals set progress = progress + change.progress, done = done + change.done, retention = retention + change.retention
+  where company_id = company and contractor_id = change.contractor_id and project_id is not distinct from change.project_id;
+  update contractor_totals
+  set progress = progress + change.progress, done = done + change.done, retention = retention + change.retention
+  where company_id = company and contractor_id = change.contractor_id;
+end $$;
+
+create function private.total_progress() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if tg_op <> 'DELETE' then
+    perform private.total_job_progress(company_id, assignment_id) from new_rows group by company_id, assignment_id;
+  end if;
+  if tg_op <> 'INSERT' then
+    perform private.total_job_progress(company_id, assignment_id) from old_rows group by company_id, assignment_id;
+  end if;
+  return null;
+end $$;
+call private.after_changes('progress_entries', 'total_progress');
 
 create function private.add_to_item_totals(jobs assignments[], sign int) returns void language plpgsql as $$
 begin

@@ -1,6 +1,10 @@
 import { addDays } from '@timesheet/domain/calendar/dates';
+import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { useServer } from '../../testing/use-server';
+import { asMember } from '../db/as-member';
+import { recount } from '../upkeep/recount';
+import { addProgress } from './progress';
 
 const server = useServer();
 
@@ -129,4 +133,40 @@ test('progress obeys closed books, also through its job, and is never dated afte
   }
   expect((await refusal('POST', '/progress-entries', entry('1', { date: daysAgo(-1) }))).code).toBe('future_date');
   expect((await refusal('POST', '/progress-entries', entry('0'))).fields).toEqual({ amount: 'must_be_positive' });
+});
+
+test("progress that is edited, moved to another contractor's job, deleted and put back keeps every total right", async () => {
+  const { owner, job, measure, pay, contractor, lastChange } = await scene();
+  const other = await owner.assign(await owner.addContractor(), '5000', { retention_percent: 7.35 });
+  const figures = async () => {
+    expect(await recount(server.database)).toEqual([]);
+    const both = [await contractor(), await owner.get(`/contractors/${other.contractor_id}`)];
+    return both.map(({ done, retention }) => `${done} ${retention}`);
+  };
+  await pay('700');
+  const path = `/progress-entries/${(await measure('1000')).id}`;
+  expect(await figures()).toEqual(['1000.00 50.00', '0.00 0.00']);
+  await owner.patch(path, { assignment_id: other.id, amount: '333.33' });
+  expect(await figures()).toEqual(['700.00 0.00', '333.33 24.50']);
+  await owner.delete(path);
+  expect(await figures()).toEqual(['700.00 0.00', '0.00 0.00']);
+  await owner.post('/history/undo', await lastChange());
+  expect(await figures()).toEqual(['700.00 0.00', '333.33 24.50']);
+  await owner.patch(`/assignments/${job.id}`, { status: 'done' });
+  await measure('10');
+  expect(await figures()).toEqual(['161500.00 0.00', '333.33 24.50']);
+});
+
+test("saving progress reads none of the contractor's other jobs", async () => {
+  const { owner, usta, entry } = await scene();
+  const jobs = Array.from({ length: 300 }, () => ({ description: 'Kerb', agreed_amount: '5' }));
+  await owner.post('/assignments/bulk', { contractor_id: usta.id, jobs });
+  await server.asOwner('analyze');
+  const fetched = sql`
+    select sum(pg_stat_get_xact_tuples_returned(oid))::int as rows from pg_class where relname ~ '^(assignments|job_totals)'`;
+  await asMember(server.database, owner.token, 'write', async (db) => {
+    const before = await db.one(fetched);
+    await addProgress(db, entry('1'));
+    expect((await db.one(fetched)).rows - before.rows).toBeLessThan(30);
+  });
 });
