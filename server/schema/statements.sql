@@ -7,12 +7,8 @@ select company_id, id, id as source_id, 'movement' as source, date, seq, kind, d
        -- `cash` shows the other party's name and nothing else about them.
        json_build_object('direction', direction, 'advance', advance, 'category', category, 'already_counted', already_counted,
                          'party_name', case kind when 'transfer' then other_account else party_name end, 'job', null) as for_account,
-       -- The same name for a search, which reads so many lines that it is quicker to gather all the names first.
-       case kind when 'transfer' then other_account else (
-         select jsonb_object_agg(id, name)
-         from (select company_id, id, name from staff union all select company_id, id, name from contractors
-               union all select company_id, id, name from taken_projects) parties
-         where company_id = (select my_company())) ->> ref_id::text end as other_party
+       -- The condition spares a search the look-up on every other line.
+       case kind when 'transfer' then other_account end as other_account
 from (select m.*,
              (select a.description from assignments a where a.company_id = m.company_id and a.id = m.assignment_id) as job,
              (select a.name from cash_movements other
@@ -22,65 +18,65 @@ from (select m.*,
       from private.named_movements m) movements;
 
 -- Every line of every statement. `subject_id` is whose statement it is on, and `amount` what it adds to that balance.
--- `named` is the name among its `facts`, which a search looks through.
+-- For a search, `named` is the job or account that its `facts` name, and `party_id` the party.
 -- A branch says in `stands` what would be its WHERE, since only bare tables can be merged in the order of their indexes.
 create view private.all_lines (module, subject_id, stands, amount, project_id, company_id, id, source_id, source, date,
-                               seq, kind, description, named, day_type, overtime_hours, facts) as
+                               seq, kind, description, named, party_id, day_type, overtime_hours, facts) as
 select 'staff', staff_id, true, amount::numeric, project_id, company_id, id, id, 'entry', date, seq, 'entry', '', null::text,
-       day_type, overtime_hours::numeric,
+       null::uuid, day_type, overtime_hours::numeric,
        json_build_object('day_type', day_type, 'overtime_hours', overtime_hours, 'overtime_rate', overtime_rate,
                          'wage_snapshot', wage_snapshot::text)
 from timesheet_entries
 union all
 select 'staff', staff_id, true, effect, null, company_id, id, id, 'adjustment', date, seq, kind, description,
-       null, null, null, null
+       null, null, null, null, null
 from staff_adjustments
 union all
 select 'staff', ref_id, kind = 'staff_payment', cash_effect, project_id, company_id, id, source_id, source, date, seq,
-       kind, description, job, null, null, for_party
+       kind, description, job, null, null, null, for_party
 from private.movement_lines
 union all
 select 'cash', cash_account_id, true, cash_effect, project_id, company_id, id, source_id, source, date, seq,
-       kind, description, other_party, null, null, for_account
+       kind, description, other_account, ref_id, null, null, for_account
 from private.movement_lines
 union all
 select 'given', ref_id, kind = 'contractor_payment', cash_effect, project_id, company_id, id, source_id, source, date, seq,
-       kind, description, job, null, null, for_party
+       kind, description, job, null, null, null, for_party
 from private.movement_lines
 union all
 select 'given', contractor_id, true,
        agreed_amount - (select coalesce(sum(r.amount), 0) from assignment_revisions r
                         where r.company_id = a.company_id and r.assignment_id = a.id),
-       taken_project_id, company_id, id, id, 'assignment', date, seq, 'assignment', description, null, null, null, null
+       taken_project_id, company_id, id, id, 'assignment', date, seq, 'assignment', description, null, null, null, null, null
 from assignments a
 union all
 select 'given', a.contractor_id, true, r.amount, a.taken_project_id, a.company_id, r.id, a.id, 'assignment',
-       greatest(r.date, a.date), r.seq, 'revision', a.description, null, null, null, null
+       greatest(r.date, a.date), r.seq, 'revision', a.description, null, null, null, null, null
 from assignment_revisions r
 join assignments a on a.company_id = r.company_id and a.id = r.assignment_id
 union all
 select 'taken', ref_id, kind = 'collection', -cash_effect, project_id, company_id, id, source_id, source, date, seq,
-       kind, description, job, null, null, for_party
+       kind, description, job, null, null, null, for_party
 from private.movement_lines
 union all
 select 'taken', w.project_id, is_receivable(p.status),
        w.total - (select coalesce(sum(r.amount), 0) from work_item_revisions r
                   where r.company_id = w.company_id and r.work_item_id = w.id),
-       w.project_id, w.company_id, w.id, w.id, 'work_item', w.date, w.seq, 'work_item', w.description, null, null, null,
+       w.project_id, w.company_id, w.id, w.id, 'work_item', w.date, w.seq, 'work_item', w.description, null, null, null, null,
        coalesce((select r.former from work_item_revisions r where r.company_id = w.company_id and r.work_item_id = w.id
                  order by r.seq limit 1), item_facts(w.quantity, w.unit, w.unit_price))
 from work_items w
 join taken_projects p on p.company_id = w.company_id and p.id = w.project_id
 union all
 select 'taken', w.project_id, is_receivable(p.status), r.amount, w.project_id, w.company_id, r.id, w.id, 'work_item',
-       greatest(r.date, w.date), r.seq, 'revision', w.description, null, null, null, r.revised
+       greatest(r.date, w.date), r.seq, 'revision', w.description, null, null, null, null, r.revised
 from work_item_revisions r
 join work_items w on w.company_id = r.company_id and w.id = r.work_item_id
 join taken_projects p on p.company_id = w.company_id and p.id = w.project_id;
 
 create view private.my_lines as
-select module, subject_id, project_id, id, source_id, source, date, seq, kind, description, named, amount, day_type,
-       overtime_hours, facts
+select module, subject_id, project_id, id, source_id, source, date, seq, kind, description, named, party_id, amount,
+       day_type, overtime_hours, facts
 from private.all_lines
 where stands and company_id = (select my_company())
   and case when module = any ((select my_modules('view'))::text[]) then true
@@ -92,3 +88,21 @@ create view statement_lines_oldest_first with (security_barrier) as select * fro
 create view statement_lines_newest_first with (security_barrier) as
 select * from private.my_lines order by date desc, seq desc;
 grant select on statement_lines, statement_lines_oldest_first, statement_lines_newest_first to timesheet_runtime;
+
+-- The names that a cash book's `party_id` may stand for. `cash` alone shows only those that are on a movement.
+-- A view would be planned anew for each word of a search.
+create function party_names() returns table (id uuid, name text)
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+declare
+  company constant uuid := my_company();
+  modules constant text[] := my_modules('view');
+begin
+  return query
+    select party.id, party.name
+    from (select 'staff' as module, s.company_id, s.id, s.name from staff s
+          union all select 'given', c.company_id, c.id, c.name from contractors c
+          union all select 'taken', p.company_id, p.id, p.name from taken_projects p) party
+    where party.company_id = company and 'cash' = any (modules)
+      and (module = any (modules)
+           or exists (select from cash_movements m where m.company_id = company and m.ref_id = party.id offset 0));
+end $$;

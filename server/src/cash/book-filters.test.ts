@@ -154,3 +154,22 @@ test("search finds a line by its project's name", async () => {
     money_out: '70.00',
   });
 });
+
+test('each word may be in another part of a line, and a name that is not shown on it finds nothing', async () => {
+  const { owner, kasa, ahmet } = await cashBooks(server);
+  const [site, usta] = [await owner.addProject({ name: 'Çınar' }), await owner.addContractor({ name: 'Şaban' })];
+  await owner.addStaff({ name: 'Never paid' });
+  await owner.pay(kasa, ahmet, '40', { description: 'Avans' });
+  await owner.pay(kasa, usta, '40', { kind: 'contractor_payment', project_id: site.id, description: 'Avans' });
+  const cashier = await owner.addSubuser({ cash: 'view' });
+  const count = async (member, search) => (await member.get(`/cash-accounts/${kasa.id}/total?search=${search}`)).count;
+  expect(await count(owner, 'cinar avans 40 saban')).toBe(1);
+  expect(await count(owner, 'ahmet saban')).toBe(0);
+  expect(await count(cashier, 'avans 40 saban')).toBe(1);
+  expect(await count(cashier, 'cinar')).toBe(0);
+
+  const namesFor = ({ token }) => server.asRuntime(token, 'select name from party_names() order by name collate "C"');
+  expect(await namesFor(cashier)).toEqual([{ name: 'Ahmet' }, { name: 'Şaban' }]);
+  expect(await namesFor(await owner.addSubuser({ given: 'view' }))).toEqual([]);
+  expect(await namesFor(await server.signUp())).toEqual([]);
+});

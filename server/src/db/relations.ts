@@ -53,9 +53,9 @@ export interface Relations {
   staff_contacts: 'id' | 'phone' | 'iban';
   staff_rows: 'id' | 'name' | 'start_date' | 'active' | 'daily_wage' | 'earned' | 'balance' | 'phone' | 'iban' | 'seq' | 'version';
   staff_totals: 'company_id' | 'staff_id' | 'earned' | 'adjusted' | 'paid' | 'balance' | 'full_days' | 'half_days' | 'double_days' | 'absent_days' | 'overtime_hours';
-  statement_lines: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
-  statement_lines_newest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
-  statement_lines_oldest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  statement_lines: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  statement_lines_newest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  statement_lines_oldest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   taken_project_rows: 'id' | 'client_id' | 'client_name' | 'name' | 'status' | 'start_date' | 'total' | 'collected' | 'balance' | 'seq' | 'version';
   taken_projects: 'company_id' | 'id' | 'client_id' | 'name' | 'status' | 'start_date' | 'seq' | 'version' | 'created_at';
   timesheet_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';

@@ -13,17 +13,18 @@ const amountsIn = (text: string): Money[] =>
 
 const isAmount = (text: string): Sql => sql`abs(amount) = any (${amountsIn(text)}::numeric[])`;
 
-const projectName = sql`(select jsonb_object_agg(id, name) from taken_projects) ->> project_id::text`;
-
-const lineText = sql`(description || ' ' || coalesce(named, '') || ' ' || coalesce(${projectName}, ''))`;
+/**
+ * Names are matched once, which is quicker than looking up each line's. `is true` drops a line at the first word that it
+ * lacks, where a null would have every other word tried too.
+ */
+const hasWord = (word: string): Sql => sql`(
+  ${isAmount(word)}
+  or party_id in (select id from party_names() where ${hasWords(sql`name`, word)})
+  or project_id in (select id from taken_projects where ${hasWords(sql`name`, word)})
+  or ${hasWords(sql`description`, word)} or ${hasWords(sql`named`, word)}) is true`;
 
 /** A line that has each word in its text or as its amount. An amount may also have spaces in it: `1 250 TL`. */
 export function matchesSearch(search: string): Sql {
   const words = [...new Set(search.split(/\s+/))];
-  const numbers = words.filter((word) => amountsIn(word).length > 0);
-  const each = [
-    ...numbers.map((number) => sql`(${isAmount(number)} or ${hasWords(lineText, number)})`),
-    hasWords(lineText, words.filter((word) => !numbers.includes(word)).join(' ')),
-  ];
-  return sql`(${isAmount(search)} or ${join(each, ' and ')})`;
+  return sql`(${isAmount(search)} or ${join(words.map(hasWord), ' and ')})`;
 }
