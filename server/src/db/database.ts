@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import pg from 'pg';
 import type { Sql } from 'sql-template-tag';
 import { queryWithin, type Bound } from './bounded-query';
+import { holdsTooManyPlans, preparedName } from './prepared';
 import { Turns } from './turns';
 
 export type Mode = 'read' | 'write';
@@ -52,9 +52,8 @@ types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
 
 function queriesOn(client: pg.PoolClient): Queries {
-  // A named statement is planned once a connection; planning through the policies costs more than most queries.
   const send = ({ text, values }: Sql, bound?: Bound): Promise<pg.QueryResult> => {
-    const statement = { name: createHash('sha1').update(text).digest('base64'), text, values };
+    const statement = { name: preparedName(client, text), text, values };
     return bound ? queryWithin(client, statement, bound) : client.query(statement);
   };
   const all = async <Row>(query: Sql, bound?: Bound): Promise<Row[]> => (await send(query, bound)).rows;
@@ -87,7 +86,7 @@ export function databaseOn(config: pg.PoolConfig & { max: number }, afterClose?:
         if (endsConnection(error)) lost.add(client);
         throw lost.has(client) ? new DatabaseUnavailable(error) : error;
       } finally {
-        client.release(lost.has(client));
+        client.release(lost.has(client) || holdsTooManyPlans(client));
       }
     },
     async close() {

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { Duplex } from 'node:stream';
 import { Worker } from 'node:worker_threads';
+import type pg from 'pg';
 import { extract } from 'tar';
 import { paths } from '../paths';
 import {
@@ -53,7 +54,14 @@ export async function startEngine(folder?: string, { readsPages, afterClose }: E
     process.exit(1);
   });
   await once(worker, 'message');
-  const connection = { max: 1, user: 'postgres', ssl: false, stream: () => new WorkerSocket(worker) };
+  const connection = {
+    max: 1,
+    user: 'postgres',
+    ssl: false,
+    stream: () => new WorkerSocket(worker),
+    // The engine's one session outlives a connection.
+    onConnect: (client: pg.ClientBase) => client.query('deallocate all'),
+  };
   const database = databaseOn(connection, async () => {
     worker.postMessage('close');
     await once(worker, 'exit');

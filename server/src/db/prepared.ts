@@ -1,0 +1,19 @@
+// A named statement is planned once a connection; planning through the policies costs more than most queries.
+import { createHash } from 'node:crypto';
+import type pg from 'pg';
+
+/** Twice the SQL of everyday use. A plan takes up to about a kilobyte for each character. */
+const mostCharacters = 200_000;
+
+const prepared = new WeakMap<pg.PoolClient, { names: Set<string>; characters: number }>();
+
+export function preparedName(client: pg.PoolClient, text: string): string {
+  const name = createHash('sha1').update(text).digest('base64');
+  const { names = new Set<string>(), characters = 0 } = prepared.get(client) ?? {};
+  if (!names.has(name)) prepared.set(client, { names: names.add(name), characters: characters + text.length });
+  return name;
+}
+
+/** Filters and searches combine without end, and a connection keeps every plan until it is closed. */
+export const holdsTooManyPlans = (client: pg.PoolClient): boolean =>
+  (prepared.get(client)?.characters ?? 0) > mostCharacters;
