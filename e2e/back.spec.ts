@@ -2,14 +2,8 @@
 import { Cash } from './pages/cash';
 import { expect, test } from './support/fixtures';
 
-/** Drawing the other tabs rewrites the address once. Only a script is quick enough to be going Back at that moment. */
-async function openSettled(app, owner, path) {
-  await app.open(owner, path);
-  await expect(app.page.locator('[role=main]').nth(4)).toBeAttached();
-}
-
 test('Back closes the topmost sheet, and asks before it drops input @desktop', async ({ app, owner, page }) => {
-  await openSettled(app, owner, '/');
+  await app.openSettled(owner, '/');
   await app.mainTab('Cash').click();
   await app.button('Add account').first().click();
   await app.fill({ Name: 'Kasa' });
@@ -33,7 +27,7 @@ test('on the first page Back closes one sheet at a time, and only then leaves th
   owner,
   page,
 }) => {
-  await openSettled(app, owner, '/projects');
+  await app.openSettled(owner, '/projects');
   await app.button('Add project').first().click();
   await app.press(/^Client:/);
   await expect(app.sheets).toHaveCount(2);
@@ -49,7 +43,7 @@ test('on the first page Back closes one sheet at a time, and only then leaves th
 
 test('a sheet waits behind its History, whichever Back returns to it', async ({ app, owner, page }) => {
   const usta = await owner.addContractor();
-  await openSettled(app, owner, `/contractors/${usta.id}`);
+  await app.openSettled(owner, `/contractors/${usta.id}`);
   await app.press('Edit contractor');
   await app.fill({ Name: 'Usta Boya' });
 
@@ -63,7 +57,7 @@ test('a sheet waits behind its History, whichever Back returns to it', async ({ 
 });
 
 test('a screen with input asks too, and Back closes that question', async ({ app, owner, page }) => {
-  await openSettled(app, owner, '/given');
+  await app.openSettled(owner, '/given');
   await app.press('Assign work');
   await app.fill({ Job: 'Plaster' });
 
@@ -83,7 +77,7 @@ test('a screen with input asks too, and Back closes that question', async ({ app
 test('Back from another tab returns to the screen that was left, with its input', async ({ app, owner, page }) => {
   await owner.addAccount();
   await owner.mark(await owner.addStaff());
-  await openSettled(app, owner, '/');
+  await app.openSettled(owner, '/');
   await app.mainTab('Staff').click();
   await app.press('Pay day');
   await new Cash(app).amountFor('Ahmet').fill('750');

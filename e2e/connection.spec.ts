@@ -90,9 +90,10 @@ test('403 says that it is not permitted, and keeps the input', async ({ app, own
 
 test('500 offers Retry, for a list and for a save', async ({ app, owner }) => {
   await owner.addAccount();
-  await owner.fault({ mode: '500', path: '/cash-accounts' });
-  await app.open(owner, '/cash');
+  await owner.fault({ mode: '500', path: '/cash-accounts', times: 99 });
+  await app.openSettled(owner, '/cash');
   await expect(app.text('Something went wrong on the server.')).toBeVisible();
+  await owner.fault({ times: 0 });
   await app.press('Retry');
   await expect(app.button(/^Kasa/)).toBeVisible();
 

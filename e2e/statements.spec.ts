@@ -136,8 +136,7 @@ test("a given project's PDF has that project alone and no client's price; the cl
 
 test('an export that fails says so, and Retry makes the file', async ({ app, owner }) => {
   const kasa = await owner.addAccount();
-  await app.open(owner, `/cash/${kasa.id}`);
-  await expect(new Summary(app).totals).toBeVisible();
+  await app.openSettled(owner, `/cash/${kasa.id}`);
   await owner.fault({ mode: '500', path: `/cash-accounts/${kasa.id}/statement` });
   await app.press('Export');
   await app.press(/^Excel/);
@@ -159,7 +158,7 @@ test('the total of a search that could not be loaded says so', async ({ app, own
   const account = await owner.addAccount();
   const income = { kind: 'other_income', direction: 'in', amount: '70', description: 'Scrap' };
   await owner.post('/cash-movements', { ...income, cash_account_id: account.id, date: owner.today });
-  await app.open(owner, `/cash/${account.id}`);
+  await app.openSettled(owner, `/cash/${account.id}`);
   await owner.fault({ mode: '500', path: `/cash-accounts/${account.id}/total` });
   await app.fill({ Search: 'scrap' });
   await app.press('Retry');

@@ -19,6 +19,13 @@ export class App {
     await expect(this.title).toBeVisible();
   }
 
+  /** Waits until the other tabs have loaded too, which rewrites the address and refreshes the screen in view. */
+  async openSettled(owner, path) {
+    await this.open(owner, path);
+    await expect(this.page.locator('[role=main]').nth(4)).toBeAttached();
+    await expect(this.page.locator('[role=progressbar]')).toHaveCount(0);
+  }
+
   /** The topmost sheet or question, else the screen. */
   get top() {
     return this.page.locator('[role=main], [aria-modal=true]').filter({ visible: true }).last();
