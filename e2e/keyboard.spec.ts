@@ -121,11 +121,16 @@ test('hours are typed straight after + OT', async ({ app, owner, page }) => {
   await expect(new Crew(app).hours('Ahmet')).toHaveValue('2');
 });
 
-test("Enter in a picker's search takes its only match", async ({ app, owner, page }) => {
+test('a picker that is opened by mouse starts in its search, where Enter takes the only match', async ({
+  app,
+  owner,
+  page,
+}) => {
   await addCrew(owner, 'Ali', 'Barış', 'Cem', 'Deniz', 'Emre', 'Fuat', 'Gül', 'Hasan');
   await app.open(owner, '/timesheet/past-days');
   await app.press(/^Staff member:/);
-  await app.top.getByRole('searchbox').fill('baris');
+  await expect(app.top.getByRole('searchbox')).toBeFocused();
+  await page.keyboard.type('baris');
   await page.keyboard.press('Enter');
   await expect(app.button('Staff member: Barış')).toBeVisible();
 });
@@ -157,6 +162,9 @@ test('the month sheet is one Tab stop, and the arrows reach every cell', async (
   await expect(cell(29, 31)).toBeFocused();
 
   await page.keyboard.press('Home');
+  await expect(cell(29, 1)).toBeFocused();
+  await cell(29, 1).hover();
+  await page.mouse.wheel(0, -3000);
   await expect(cell(29, 31)).not.toBeAttached();
   await page.keyboard.press('ArrowDown');
   await expect(page.locator(':focus')).toHaveAccessibleName(/^Usta 1\d, 1 Mar/);

@@ -21,6 +21,9 @@ export const focusWithin: (box: View | null) => void = () => undefined;
 
 export const isUsingKeys = (): boolean => false;
 
+/** Where there is one, focus brings up no keyboard over the screen. */
+export const hasMouse = (): boolean => false;
+
 /** Props that tell a dialog where its fields are, and which of them starts with focus. */
 export const focusMark: (mark: 'fields' | 'autofocus') => object = () => ({});
 

@@ -35,6 +35,8 @@ export const focusWithin: typeof phone.focusWithin = (box) =>
 
 export const isUsingKeys: typeof phone.isUsingKeys = () => document.querySelector(':focus-visible') !== null;
 
+export const hasMouse: typeof phone.hasMouse = () => matchMedia('(pointer: fine)').matches;
+
 export const focusMark: typeof phone.focusMark = (mark) => ({ dataSet: { [mark]: '' } });
 
 // `selectTextOnFocus` selects after a timer, which on a busy page swallows the first digit of 100.

@@ -8,6 +8,7 @@ import { afterDismissal } from '@/services/overlays';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
+import { hasMouse } from '../keyboard';
 import { ListRow } from '../ListRow';
 import { SearchField } from '../SearchField';
 import { Sheet } from './Sheet';
@@ -65,7 +66,12 @@ export function PickerSheet<Value extends string | null>({
     >
       {options.length >= searchableFrom && (
         <View style={styles.search}>
-          <SearchField value={search} onChange={setSearch} onSubmit={() => onlyMatch && pick(onlyMatch.value)} />
+          <SearchField
+            autoFocus={hasMouse()}
+            value={search}
+            onChange={setSearch}
+            onSubmit={() => onlyMatch && pick(onlyMatch.value)}
+          />
         </View>
       )}
       <FlatList

@@ -1,8 +1,10 @@
 // Only the browser's focus moves, so a cell holds nothing for this and an arrow draws nothing again.
-import { useEffect, useRef, type FocusEvent, type KeyboardEvent } from 'react';
+import { useLayoutEffect, useRef, type FocusEvent, type KeyboardEvent } from 'react';
 import { isUsingKeys } from '@/components/keyboard';
 import { arrowSteps } from './grid-layout';
 import type * as phone from './useCellKeys';
+
+const steps: typeof arrowSteps = { ...arrowSteps, Home: [0, -Infinity], End: [0, Infinity] };
 
 function goTo(cell: Element | undefined): void {
   (cell as HTMLElement | undefined)?.focus({ preventScroll: true });
@@ -19,7 +21,7 @@ export const useCellKeys: typeof phone.useCellKeys = (start) => {
   const enter = (grid: Element): void => goTo(last.current ?? grid.children[start.row]?.children[start.column]);
 
   // A row that is scrolled far away is no longer drawn. The grid then keeps its focus, and an arrow starts from the top row.
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isLastGone()) return;
     if (document.activeElement === document.body) ref.current?.focus({ preventScroll: true });
     last.current = null;
@@ -33,13 +35,15 @@ export const useCellKeys: typeof phone.useCellKeys = (start) => {
       else if (isUsingKeys() && !grid.contains(relatedTarget) && !isLastGone()) enter(grid);
     },
     onKeyDown(event: KeyboardEvent<HTMLElement>): void {
-      const [grid, cell, step] = [event.currentTarget, event.target as Element, arrowSteps[event.key]];
+      const [grid, cell, step] = [event.currentTarget, event.target as Element, steps[event.key]];
       // The grid's own stop comes before its cells, so the way back starts from there.
       if (event.key === 'Tab' && event.shiftKey) grid.focus({ preventScroll: true });
       if (!step || event.altKey || event.metaKey) return;
       event.preventDefault();
-      if (cell === grid) enter(grid);
-      else goTo(grid.children[placeOf(cell.parentElement as Element) + step[0]]?.children[placeOf(cell) + step[1]]);
+      if (cell === grid) return enter(grid);
+      const row = cell.parentElement as Element;
+      const column = Math.min(Math.max(placeOf(cell) + step[1], 0), row.children.length - 1);
+      goTo(grid.children[placeOf(row) + step[0]]?.children[column]);
     },
   };
 };
