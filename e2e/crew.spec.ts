@@ -209,7 +209,7 @@ test('a change to a day that is deleted meanwhile waits to be entered anew', asy
   const [ali] = await addCrew(owner, 'Ali');
   const { change_id } = await owner.mark(ali);
   const crew = new Crew(app);
-  await app.open(owner, '/timesheet');
+  await app.openSettled(owner, '/timesheet');
   await crew.pressIn('Ali', 'Change');
   await crew.mark('Ali', 'Half day');
 

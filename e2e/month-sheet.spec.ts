@@ -19,9 +19,9 @@ test('a cell adds, edits and deletes a day, and never overwrites someone else un
   expect(await savedEntries(owner)).toEqual([['Ali', '2000.00']]);
   await app.press('Save');
 
-  await app.press('Ali, 2 Mar: Half day · 1 h × 1');
+  await app.press('Ali, 2 Mar: Double day · 1 h × 1');
   await app.press('Delete');
-  await expect(app.text('Their balance falls by ₺625.00.')).toBeVisible();
+  await expect(app.text('Their balance falls by ₺2,125.00.')).toBeVisible();
   await app.press('Delete');
   await expect(app.button('Ali, 2 Mar: Not entered')).toBeVisible();
 });

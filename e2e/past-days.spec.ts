@@ -24,8 +24,11 @@ test('past days are previewed at their own wages, narrowed, and saved without th
   await app.control('checkbox', 'Sun').click();
   await pastDays.date('4 Mar').click();
   await app.control('checkbox', /^Change/).click();
+  await owner.fault({ mode: 'lost-reply', method: 'POST' });
   await app.press('Save');
   await app.press('Leave them out');
+  await expect(pastDays.date('5 Mar')).toContainText('Already entered');
+  await app.press('Retry');
 
   await expect(app.text('2 written, 0 skipped.')).toBeVisible();
   expect(await savedEntries(owner, 'date')).toEqual([

@@ -1,6 +1,6 @@
 // A write does what its screen showed, and a screen in view keeps up with the books.
 import { Cash, movementsOf } from './pages/cash';
-import { addCrew, savedEntries } from './pages/timesheet';
+import { addCrew, Crew, savedEntries } from './pages/timesheet';
 import { expect, test } from './support/fixtures';
 
 test('a typed payment is refused after someone else has paid, but not after a new day', async ({ app, owner }) => {
@@ -119,8 +119,24 @@ test('a day that is deleted under its open form comes back only when it is saved
   await owner.post('/history/undo', { change_id });
 
   await app.press('Save');
-  await expect(app.text('The entry for 2 Mar 2024 was deleted meanwhile.')).toBeVisible();
+  await expect(app.text('the entry of Ali for 2 Mar 2024 was deleted meanwhile.')).toBeVisible();
   expect(await savedEntries(owner)).toEqual([]);
   await app.press('Save');
   await expect.poll(() => savedEntries(owner)).toEqual([['Ali', '500.00']]);
+});
+
+test('a row that shows as skipped is not written when the day in its way is deleted', async ({ app, owner, page }) => {
+  const [ali] = await addCrew(owner, 'Ali', 'Barış');
+  const crew = new Crew(app);
+  await page.clock.install();
+  await app.openSettled(owner, '/timesheet');
+  await crew.tick('Everyone');
+  const { change_id } = await owner.mark(ali);
+  await page.clock.fastForward(30_000);
+  await expect(crew.row('Ali')).toContainText('Will be skipped');
+
+  await owner.post('/history/undo', { change_id });
+  await app.press('Save');
+  await expect(crew.row('Ali')).toContainText('Nothing was saved');
+  expect(await savedEntries(owner)).toEqual([]);
 });

@@ -157,7 +157,8 @@ begin
   end if;
 
   if replaced_ids is not null and not overwrite then
-    perform refuse('entry_deleted', 'date', jsonb_build_object('staff_id', w.staff_id, 'date', w.date))
+    perform refuse('entry_deleted', 'date', jsonb_build_object('staff_id', w.staff_id, 'date', w.date,
+                   'name', (select s.name from staff s where s.company_id = company and s.id = w.staff_id)))
     from unnest(staff_ids, dates, replaced_ids) w (staff_id, date, id)
     where w.id is not null and not exists (select from private.entry_on(company, w.staff_id, w.date));
   end if;

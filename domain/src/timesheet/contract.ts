@@ -47,7 +47,7 @@ const newEntry = z
     }),
     replaces_id: id.optional().meta({
       description:
-        'With `replaces_version`: only if it is also still this entry. If the day has none, the save is refused',
+        'The entry that the sender saw on this day. No other is overwritten, and if none stands the save is refused',
     }),
   })
   .refine(

@@ -84,6 +84,13 @@ export const joinHalves = (tick: Tick, standing: Mark & Pick<Entry, 'id' | 'vers
   place: 'shared',
 });
 
+/** A tick without the deleted day that it changed. Of two joined halves, that leaves its own. */
+export const enteredAnew = (tick: Tick): Tick => ({
+  ...markOf(tick),
+  note: tick.note,
+  ...(tick.place === 'shared' && tick.day_type === 'full' && { day_type: 'half' }),
+});
+
 type Placed = Sites & Pick<Entry, 'note'>;
 
 /** A tick as it is saved. `standing` is the day that it replaces, and `project_id` the form's project. */
@@ -102,12 +109,15 @@ export function entryFields(
   return { ...tick, ...sitesOf({ ...sites, day_type: tick.day_type }), note: (note ?? standing?.note)?.trim() || null };
 }
 
+/** What a row adds to a save. One that shows as skipped names the day in its way, so that it is not written if that goes. */
+export function entriesOfRow(row: PersonDay, tick: Tick | undefined, date: Day, project_id: string | null): NewEntry[] {
+  if (!tick || changesDeletedDay(row, tick)) return [];
+  const fields = entryFields(tick, tick.replaces_version ? row.entry : null, project_id);
+  return [{ staff_id: row.staff_id, date, ...fields, replaces_id: tick.replaces_id ?? row.entry?.id }];
+}
+
 export const entriesOf = (ticks: Ticks, crew: readonly PersonDay[], date: Day, project_id: string | null): NewEntry[] =>
-  crew.flatMap(({ staff_id, entry }) => {
-    const tick = ticks[staff_id];
-    if (!tick || changesDeletedDay({ entry }, tick)) return [];
-    return [{ staff_id, date, ...entryFields(tick, tick.replaces_version ? entry : null, project_id) }];
-  });
+  crew.flatMap((row) => entriesOfRow(row, ticks[row.staff_id], date, project_id));
 
 /** Whether the books already hold all that these ticks say, as they do after a save whose reply was lost. */
 export function standsAsTicked(ticks: Ticks, crew: readonly PersonDay[], project_id: string | null): boolean {

@@ -5,5 +5,5 @@ export const timesheetErrors = {
   duplicate_day: [400, 'This person and date appear twice in one save.'],
   range_too_long: [400, 'The dates may span at most 366 days.'],
   before_start_date: [400, 'This is before the start date, %{start_date}.'],
-  entry_deleted: [409, 'The entry for %{date} was deleted meanwhile. Check it, and save again.'],
+  entry_deleted: [409, 'Nothing was saved: the entry of %{name} for %{date} was deleted meanwhile.'],
 } as const;

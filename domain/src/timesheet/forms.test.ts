@@ -1,8 +1,18 @@
 import { expect, test } from 'vitest';
-import { entryFields, everyoneOf, joinHalves, tickAll, tickOnly, totalsOf, withChange } from './crew-draft';
+import {
+  enteredAnew,
+  entriesOfRow,
+  entryFields,
+  everyoneOf,
+  joinHalves,
+  tickAll,
+  tickOnly,
+  totalsOf,
+  withChange,
+} from './crew-draft';
 import { groupCrew } from './crew-groups';
 import { rangeProblem, usualRanges } from './past-days';
-import { fullDay } from './rules';
+import { fullDay, mergeMarks } from './rules';
 
 const date = '2024-03-01';
 const half = { ...fullDay, day_type: 'half' };
@@ -26,6 +36,28 @@ test('two half days make a full one that keeps the standing overtime', () => {
     replaces_version: 4,
     place: 'shared',
   });
+});
+
+test('a half that was joined to a day since deleted is entered anew as a half', () => {
+  expect(enteredAnew(joinHalves(half, { ...half, id: 'e', version: 4 }))).toEqual(half);
+});
+
+test('a skipped row names the day in its way, and takes nothing from it', () => {
+  const row = { staff_id: 'a', entry: { id: 'e', version: 2, project_id: 'theirs', note: 'Rain' } };
+  expect(entriesOfRow(row, half, date, 'mine')).toEqual([
+    { ...half, staff_id: 'a', date, project_id: 'mine', second_project_id: null, note: null, replaces_id: 'e' },
+  ]);
+});
+
+test('of two edits of one day, each keeps what it changed, unless an absent day would get overtime', () => {
+  const [absent, longer] = [
+    { ...fullDay, day_type: 'absent' },
+    { ...fullDay, overtime_hours: 2 },
+  ];
+  expect(mergeMarks(fullDay, half, fullDay)).toEqual(half);
+  expect(mergeMarks(fullDay, half, longer)).toEqual({ ...half, overtime_hours: 2 });
+  expect(mergeMarks(fullDay, absent, longer)).toEqual(longer);
+  expect(mergeMarks(fullDay, longer, absent)).toEqual(absent);
 });
 
 test('totals add rounded amounts, leave out what will be skipped, and are never partial', () => {

@@ -36,6 +36,13 @@ export const markOf = ({ day_type, overtime_hours, overtime_rate }: Mark): Mark 
 export const withDayType = (mark: Mark, day_type: DayType): Mark =>
   day_type === 'absent' ? { ...fullDay, day_type } : { ...markOf(mark), day_type };
 
+/** Two edits of one mark: mine where I changed it, else theirs. Mine stands whole if that would give an absent day overtime. */
+export function mergeMarks(before: Mark, theirs: Mark, mine: Mark): Mark {
+  const changed = Object.entries(mine).filter(([name, value]) => value !== before[name as keyof Mark]);
+  const merged = { ...theirs, ...Object.fromEntries(changed) };
+  return merged.day_type === 'absent' && merged.overtime_hours !== 0 ? mine : merged;
+}
+
 /** Names the saved day that a mark overwrites. The id counts too, since a day that is entered anew starts at version 1. */
 export interface Replacing {
   replaces_version?: number;

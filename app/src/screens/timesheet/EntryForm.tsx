@@ -5,6 +5,7 @@ import {
   canSplit,
   fullDay,
   markOf,
+  mergeMarks,
   previewAmount,
   replacing,
   sitesOf,
@@ -28,7 +29,7 @@ import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { describeMark } from '@/utils/describe-mark';
 import { MarkFields } from './MarkFields';
 import { NoteInput } from './NoteInput';
-import { requestToSave } from './saving';
+import { useRequestToSave } from './saving';
 import { describeEntry } from './wording';
 
 interface Props {
@@ -43,6 +44,7 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
   const locale = useLocale();
   const { t, money } = locale;
   const projects = useProjectOptions(t('common.noProject'));
+  const requestToSave = useRequestToSave();
   const [standing, setStanding] = useState(day.entry);
   const theirs = standing !== day.entry && standing;
 
@@ -60,13 +62,15 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
     for (const name of ['project_id', 'second_project_id', 'note'] as const) {
       if (typed[name] === before[name]) form.setValue(name, now[name]);
     }
+    // On a new day, even an untouched mark is the user's choice.
+    if (standing) form.setValue('mark', mergeMarks(before.mark, now.mark, typed.mark));
   }
 
   const form: SaveForm<ReturnType<typeof valuesOf>> = useSaveForm({
     defaults: valuesOf(day.entry),
     request: ({ mark, note, ...sites }) =>
       requestToSave(
-        locale,
+        form.saver,
         [
           {
             staff_id: day.staff_id,

@@ -3,3 +3,4 @@ export { daysTable } from './month/days-table';
 export { monthTable } from './month/month-document';
 export { MissedDays } from './MissedDays';
 export { SiteDays } from './sites/SiteDays';
+export { listSome } from './wording';

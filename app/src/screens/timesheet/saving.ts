@@ -1,4 +1,7 @@
 import { timesheetRoutes, type NewEntry, type SaveResult } from '@timesheet/domain/timesheet/contract';
+import { useRef } from 'react';
+import { useLocale } from '@/hooks/useLocale';
+import { isInDoubt, type Saver } from '@/hooks/useSave';
 import { call, type Call } from '@/services/api';
 import type { ApiError } from '@/services/api-error';
 import { ask } from '@/services/overlays';
@@ -8,12 +11,13 @@ interface EntriesCall extends Call<SaveResult> {
   entries: NewEntry[];
 }
 
-/** The request that saves these entries, after one question about those that lie before a start date. */
-export async function requestToSave(
-  { t }: Locale,
-  wanted: NewEntry[],
-  early: { includes(entry: NewEntry): boolean; message: string },
-): Promise<EntriesCall | undefined> {
+/** The entries that lie before a start date. */
+interface Early {
+  includes(entry: NewEntry): boolean;
+  message: string;
+}
+
+async function askAboutEarly({ t }: Locale, wanted: NewEntry[], early: Early): Promise<EntriesCall | undefined> {
   const others = wanted.filter((entry) => !early.includes(entry));
   const reply =
     others.length < wanted.length &&
@@ -27,6 +31,26 @@ export async function requestToSave(
   const move_start_date = reply === 'confirm';
   const entries = move_start_date ? wanted : others;
   return { ...call(timesheetRoutes.save, { body: { entries, move_start_date } }), entries };
+}
+
+/**
+ * Makes the request that saves these entries, after one question about any early ones. After a lost reply the same
+ * input gives the same request, though the days that it wrote may be showing by then.
+ */
+export function useRequestToSave(): (
+  saver: Saver,
+  wanted: NewEntry[],
+  early: Early,
+) => Promise<EntriesCall | undefined> {
+  const locale = useLocale();
+  const last = useRef<{ input: string; request: EntriesCall }>(undefined);
+  return async (saver, wanted, early) => {
+    const input = JSON.stringify(wanted.map(({ replaces_id, ...entry }) => entry));
+    if (isInDoubt(saver) && last.current?.input === input) return last.current.request;
+    const request = await askAboutEarly(locale, wanted, early);
+    if (request) last.current = { input, request };
+    return request;
+  };
 }
 
 /** The rows that a refusal names, each with what is wrong there. */

@@ -41,7 +41,8 @@ export const CrewRow = memo(function CrewRow(props: Props): ReactElement {
     [date, person, id],
   );
   const setTick = (next: Tick): void => changeTick(() => next);
-  const error = tick && isOvertimeAllowed(tick.overtime_hours) && props.problem;
+  const isDeleted = tick && changesDeletedDay(person, tick);
+  const error = tick && isOvertimeAllowed(tick.overtime_hours) && !isDeleted && props.problem;
   const remark =
     date < person.start_date
       ? t('timesheet.crew.startsOn', { date: day(person.start_date) })
@@ -53,7 +54,7 @@ export const CrewRow = memo(function CrewRow(props: Props): ReactElement {
         <>
           <MarkingRow person={person} tick={tick} onChange={changeTick} />
           {tick && entry && <OverwriteNote {...{ person, entry, tick, site, siteName }} onChange={setTick} />}
-          {tick && changesDeletedDay(person, tick) && <DeletedNote tick={tick} onChange={setTick} />}
+          {isDeleted && <DeletedNote tick={tick} onChange={setTick} />}
         </>
       ) : (
         <StandingRow

@@ -90,7 +90,7 @@ export const MarkingRow = memo(function MarkingRow({ person, tick, onChange }: P
       {showsOvertime && (
         <View style={styles.extra}>
           <Text variant="small" color="muted" style={styles.label}>
-            {t('timesheet.crew.addOvertimeShort')}
+            {t('timesheet.crew.overtimeShort')}
           </Text>
           <View style={styles.control}>
             <OvertimeControl autoFocus={typesHours} value={mark} onChange={setOvertime} />
@@ -157,7 +157,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   label: { lineHeight: size.touch },
-  control: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  control: { flexGrow: 1, flexShrink: 1, flexBasis: 274 },
   extra: {
     flexDirection: 'row',
     flexWrap: 'wrap',

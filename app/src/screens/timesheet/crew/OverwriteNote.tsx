@@ -1,6 +1,6 @@
 import type { Entry, PersonDay } from '@timesheet/domain/timesheet/contract';
-import { entryFields, joinHalves, willBeSkipped, type Tick } from '@timesheet/domain/timesheet/crew-draft';
-import { markOf, replacing } from '@timesheet/domain/timesheet/rules';
+import { enteredAnew, entryFields, joinHalves, willBeSkipped, type Tick } from '@timesheet/domain/timesheet/crew-draft';
+import { replacing } from '@timesheet/domain/timesheet/rules';
 import { isOnSite, lacksHalf } from '@timesheet/domain/timesheet/crew-groups';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -71,11 +71,7 @@ export function DeletedNote({ tick, onChange }: Pick<Props, 'tick' | 'onChange'>
       <Text variant="caption" color="orange" style={styles.text}>
         {t('timesheet.crew.wasDeleted')}
       </Text>
-      <Chip
-        tone="orange"
-        label={t('timesheet.crew.enterAnew')}
-        onPress={() => onChange({ ...markOf(tick), note: tick.note })}
-      />
+      <Chip tone="orange" label={t('timesheet.crew.enterAnew')} onPress={() => onChange(enteredAnew(tick))} />
     </Row>
   );
 }

@@ -1,13 +1,15 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import type { CrewMember } from '@timesheet/domain/timesheet/contract';
-import { awaitsMark, entriesOf } from '@timesheet/domain/timesheet/crew-draft';
+import { awaitsMark, changesDeletedDay, entriesOf } from '@timesheet/domain/timesheet/crew-draft';
 import { groupCrew } from '@timesheet/domain/timesheet/crew-groups';
+import { fullDay } from '@timesheet/domain/timesheet/rules';
 import { useState } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useSave, type Saver } from '@/hooks/useSave';
+import { nameOf } from '@/hooks/useSearch';
 import { showToast } from '@/services/overlays';
-import { refusedRows, requestToSave } from '../saving';
+import { refusedRows, useRequestToSave } from '../saving';
 import { describeResult, listSome } from '../wording';
 import { changeDraft, discardDraft, draftOn } from './drafts';
 
@@ -33,20 +35,18 @@ export function useCrewSave({ date, crew, site, siteName, leftOut, onSaved, onBa
   const locale = useLocale();
   const { t } = locale;
   const saver = useSave();
+  const requestToSave = useRequestToSave();
   const { undoAction } = useAction();
   const [problems, setProblems] = useState<Map<string, string>>();
 
   async function submit(): Promise<void> {
     const ticks = draftOn(date)?.ticks ?? {};
     const early = crew.filter((person) => ticks[person.id] && date < person.start_date);
-    const request = await requestToSave(locale, entriesOf(ticks, crew, date, site), {
+    const request = await requestToSave(saver, entriesOf(ticks, crew, date, site), {
       includes: (entry) => early.some(({ id }) => id === entry.staff_id),
       message: t('timesheet.beforeStart.people', {
         date: locale.day(date),
-        names: listSome(
-          locale,
-          early.map(({ name }) => name),
-        ),
+        names: listSome(locale, early.map(nameOf)),
       }),
     });
     if (!request) return;
@@ -57,6 +57,7 @@ export function useCrewSave({ date, crew, site, siteName, leftOut, onSaved, onBa
           (person) => awaitsMark(person, date) && !ticks[person.id],
         ).length;
         const left = count > 0 && `${t('timesheet.crew.notEntered', { count })}.`;
+        const deleted = crew.filter((person) => changesDeletedDay(person, ticks[person.id] ?? fullDay)).map(nameOf);
         onSaved();
         discardDraft(date);
         showToast({
@@ -65,6 +66,7 @@ export function useCrewSave({ date, crew, site, siteName, leftOut, onSaved, onBa
             describeResult(locale, result, 'savedPeople', (entry) => entry.staff_name),
             left,
             leftOut,
+            deleted.length > 0 && t('timesheet.crew.deletedDays', { names: listSome(locale, deleted) }),
           ]
             .filter(Boolean)
             .join(' '),

@@ -13,7 +13,7 @@ import { useCan } from '@/hooks/useMe';
 import { isInDoubt, useSave, type Saver } from '@/hooks/useSave';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
-import { requestToSave } from '../saving';
+import { useRequestToSave } from '../saving';
 import { describeResult, listSome } from '../wording';
 import type { Painting } from './usePainting';
 
@@ -45,6 +45,7 @@ export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave
   const locale = useLocale();
   const { t, day } = locale;
   const saver = useSave();
+  const requestToSave = useRequestToSave();
   const { undoAction } = useAction();
   const wageOf = useWageOf();
   // After a lost reply the days may stand already, and Retry must still send them.
@@ -75,7 +76,7 @@ export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave
     const early = painted.filter(({ person, date }) => date < person.start_date);
     const starts = new Map(early.map(({ person }) => [person.id, person.start_date]));
     const request = await requestToSave(
-      locale,
+      saver,
       painted.map((cell) => entryOf(cell, cell.tick)),
       {
         includes: ({ staff_id, date }) => date < (starts.get(staff_id) ?? ''),

@@ -1,6 +1,6 @@
 import { weekdayOf, type Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type NewEntry, type PersonDay } from '@timesheet/domain/timesheet/contract';
-import { entryFields, totalsOf, type Tick } from '@timesheet/domain/timesheet/crew-draft';
+import { entriesOfRow, totalsOf, type Tick } from '@timesheet/domain/timesheet/crew-draft';
 import { rangeProblem, usualRanges } from '@timesheet/domain/timesheet/past-days';
 import { fullDay, replacing, wasMadeOver } from '@timesheet/domain/timesheet/rules';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -19,7 +19,7 @@ import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
-import { refusedRows, requestToSave } from '../saving';
+import { refusedRows, useRequestToSave } from '../saving';
 import { useRowScrolling } from '../useRowScrolling';
 import { describeResult, summarise } from '../wording';
 import { PastDaysFields } from './PastDaysFields';
@@ -31,6 +31,7 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
   const { t } = locale;
   const today = useToday();
   const { undoAction } = useAction();
+  const requestToSave = useRequestToSave();
   const sent = useRef<NewEntry[]>([]);
   const [problems, setProblems] = useState<Map<Day, string>>();
 
@@ -47,13 +48,10 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
     async request({ project_id }) {
       const [person] = rows;
       if (!person) return undefined;
-      const entries = rows.flatMap((row) => {
-        const tick = tickOf(row);
-        return tick ? [{ staff_id: row.staff_id, date: row.date, ...entryFields(tick, row.entry, project_id) }] : [];
-      });
+      const entries = rows.flatMap((row) => entriesOfRow(row, tickOf(row), row.date, project_id));
       const includes = ({ date }: NewEntry): boolean => date < person.start_date;
       const facts = { name: person.name, date: locale.day(person.start_date), count: entries.filter(includes).length };
-      const request = await requestToSave(locale, entries, {
+      const request = await requestToSave(form.saver, entries, {
         includes,
         message: t('timesheet.beforeStart.days', facts),
       });
