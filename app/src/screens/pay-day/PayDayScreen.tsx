@@ -14,6 +14,7 @@ import { SearchField } from '@/components/SearchField';
 import { space } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
+import { isInDoubt } from '@/hooks/useSave';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
@@ -51,6 +52,7 @@ export function PayDayScreen({ route, navigation }: ScreenProps<'PayDay'>): Reac
   const everyone = lines.filter(isForEveryone);
 
   function review(): void {
+    if (!isInDoubt(payDay.saver)) payDay.saver.clearError();
     if (!account) setSheet('account');
     else if (payDay.isValid()) setSheet('review');
     else payDay.pay();

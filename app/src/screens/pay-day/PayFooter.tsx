@@ -5,16 +5,24 @@ import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
 import { isInDoubt } from '@/hooks/useSave';
 import { BelowZero } from '@/screens/cash';
+import { listSome } from '@/screens/timesheet';
 import type { PayDay } from './usePayDay';
 
 /** The warnings stand here rather than under the list, where a long crew would push them out of sight. */
 export function PayFooter({ payDay, onPay }: { payDay: PayDay; onPay(): void }): ReactElement {
-  const { t, money } = useLocale().brief;
+  const locale = useLocale().brief;
+  const { t, money } = locale;
   const { saver, ticked, total, problems, account, isCounted } = payDay;
   const wrongLine = ticked.find(({ id }) => problems.has(id));
   const amountPaths = Object.keys(saver.error?.fields ?? {}).filter((path) => path.endsWith('.amount'));
+  const moved = payDay.lines
+    .filter(({ hasMoved }) => hasMoved)
+    .map(({ name, isTicked }) => (isTicked ? name : t('payDay.unticked', { name })));
   return (
     <>
+      {saver.error?.code === 'balance_moved' && moved.length > 0 && (
+        <Notice kind="warning" message={`${t('payDay.changed')}: ${listSome(locale, moved)}`} />
+      )}
       {payDay.isOutdated && !isInDoubt(saver) && !payDay.paid && (
         <Notice message={t('payDay.outdated')}>
           <Button look="plain" label={t('payDay.update')} onPress={payDay.refill} />
