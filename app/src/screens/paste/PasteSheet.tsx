@@ -13,6 +13,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useSave';
 import { showToast } from '@/services/overlays';
+import { joinFacts } from '@/utils/join-facts';
 import { Preview } from './Preview';
 import type { Target } from './target';
 import { usePasteGuard } from './usePasteGuard';
@@ -62,8 +63,9 @@ export function PasteSheet<Field extends string, Row>({ target, onClose }: Props
     });
   }
 
-  const total = list?.totals[0]?.total;
-  const summary = list && total ? { title: money(total), caption: counted(list.count) } : undefined;
+  const [main] = list?.totals ?? [];
+  const summary = list &&
+    main && { title: money(main.total), caption: joinFacts(t(target.labels[main.field]), counted(list.count)) };
   return (
     <Sheet
       title={t('paste.title')}
