@@ -1,3 +1,4 @@
+import { differences } from '@timesheet/domain/api/differences';
 import type { AnswerOf, BodyOf, Only, Route } from '@timesheet/domain/api/route';
 import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -33,11 +34,6 @@ export interface RecordForm<Values extends FieldValues, Row> extends SaveForm<Va
   row: Row | undefined;
   remove(question: DeleteQuestion, onDeleted?: () => void): Promise<void>;
 }
-
-const differences = <Fields extends object>(next: Fields, base: Fields): Partial<Fields> =>
-  Object.fromEntries(
-    Object.entries(next).filter(([name, value]) => value !== Reflect.get(base, name)),
-  ) as Partial<Fields>;
 
 /**
  * Adds, edits or deletes one row. An edit sends only what the user changed, with the version that they saw. If someone else

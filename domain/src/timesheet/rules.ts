@@ -1,3 +1,4 @@
+import { differences } from '../api/differences';
 import { scale, subtract, type Money } from '../money/decimal';
 
 export const dayTypes = ['full', 'half', 'double', 'absent'] as const;
@@ -38,8 +39,7 @@ export const withDayType = (mark: Mark, day_type: DayType): Mark =>
 
 /** Two edits of one mark: mine where I changed it, else theirs. Mine stands whole if that would give an absent day overtime. */
 export function mergeMarks(before: Mark, theirs: Mark, mine: Mark): Mark {
-  const changed = Object.entries(mine).filter(([name, value]) => value !== before[name as keyof Mark]);
-  const merged = { ...theirs, ...Object.fromEntries(changed) };
+  const merged = { ...theirs, ...differences(mine, before) };
   return merged.day_type === 'absent' && merged.overtime_hours !== 0 ? mine : merged;
 }
 
