@@ -205,19 +205,22 @@ test('on a small phone the title is whole, and its actions keep their names', as
   expect(await isCut()).toBe(false);
 });
 
-test('a change to a day that is deleted meanwhile waits to be entered anew', async ({ app, owner }) => {
-  const [ali] = await addCrew(owner, 'Ali');
-  const { change_id } = await owner.mark(ali);
-  const crew = new Crew(app);
-  await app.openSettled(owner, '/timesheet');
-  await crew.pressIn('Ali', 'Change');
-  await crew.mark('Ali', 'Half day');
+for (const finder of ['a refresh', 'Save']) {
+  test(`a change to a day that ${finder} finds deleted waits to be entered anew`, async ({ app, owner, page }) => {
+    const [ali] = await addCrew(owner, 'Ali');
+    const { change_id } = await owner.mark(ali);
+    const crew = new Crew(app);
+    await page.clock.install();
+    await app.openSettled(owner, '/timesheet');
+    await crew.pressIn('Ali', 'Change');
+    await crew.mark('Ali', 'Half day');
 
-  await owner.post('/history/undo', { change_id });
-  await app.press('Save');
-  await expect(crew.row('Ali')).toContainText('This day was deleted meanwhile.');
-  await expect(app.button('Save')).toBeDisabled();
-  await crew.pressIn('Ali', 'Enter anew');
-  await app.press('Save');
-  await expect.poll(() => savedEntries(owner)).toEqual([['Ali', '500.00']]);
-});
+    await owner.post('/history/undo', { change_id });
+    await (finder === 'Save' ? app.press('Save') : page.clock.fastForward(30_000));
+    await expect(crew.row('Ali')).toContainText('This day was deleted meanwhile.');
+    await expect(app.button('Save')).toBeDisabled();
+    await crew.pressIn('Ali', 'Enter anew');
+    await app.press('Save');
+    await expect.poll(() => savedEntries(owner)).toEqual([['Ali', '500.00']]);
+  });
+}

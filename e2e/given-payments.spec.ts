@@ -66,7 +66,7 @@ test('a project with several jobs is paid as a whole from its page', async ({ ap
   await given.saveSheet();
 
   await expect(app.text('Settled')).toBeVisible();
-  await expect(given.row('Usta')).toContainText('All projects: Owed ₺500');
+  await expect(given.row('Usta')).toContainText(/All projects: Owed ₺500(?![\d,.])/);
   expect((await owner.get('/cash-movements')).items).toMatchObject([{ project_id: project.id, assignment_id: null }]);
 });
 

@@ -34,7 +34,7 @@ test('measured work is priced, recorded, paid for and signed', async ({ app, own
   await pay('70000');
 
   await app.open(owner, `/contractors/${usta.id}`);
-  await expect(given.row('Plaster')).toContainText('850 m² × ₺190');
+  await expect(given.row('Plaster')).toContainText(/850 m² × ₺190(?![\d,.])/);
   await expect(app.top.getByText(/221,000|Due now/)).toHaveCount(0);
   await app.press('Progress of Plaster');
   await app.fill({ 'Work done (m²)': '400' });

@@ -46,15 +46,16 @@ test('keys paint and move, and a day that someone else entered meanwhile is name
   const [, baris] = await addCrew(owner, 'Ali', 'Barış');
   await app.open(owner, '/timesheet/paint/2024-03');
   await cell(app, 'Ali', 1).click();
-  for (const key of ['ArrowRight', '5', '2', 'ArrowDown', 'Space']) await page.keyboard.press(key);
+  for (const key of ['ArrowRight', '5', '2', 'ArrowDown', '1', 'Space']) await page.keyboard.press(key);
   await owner.mark(baris, '2024-03-04', { day_type: 'absent' });
   await app.press('Save');
-  await expect(app.text(/3 written, 1 skipped.*Barış 4 Mar/)).toBeVisible();
+  await expect(app.text(/4 written, 1 skipped.*Barış 4 Mar/)).toBeVisible();
   expect((await savedEntries(owner, 'date')).map(([, amount]) => amount)).toEqual([
     '1000.00',
     '500.00',
     '2000.00',
     '0.00',
+    '1000.00',
   ]);
 });
 

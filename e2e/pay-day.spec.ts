@@ -52,6 +52,7 @@ test('what another phone paid meanwhile is not paid again, and typed amounts sta
   await expect(cash.amountFor('Barış')).toHaveValue('4,000.00');
 
   await cash.payAfterReview();
+  await expect(app.text('Check the fresh amount.')).toBeVisible();
   await expect(app.text('Balance changed: Ahmet (not ticked), Barış')).toBeVisible();
   await expect(cash.amountFor('Barış')).toHaveValue('3,000.00');
   await expect(cash.amountFor('Ahmet')).toHaveValue('1,500.00');

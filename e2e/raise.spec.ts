@@ -17,7 +17,7 @@ test('a raise takes one percentage, one typed figure and one Reprice, also over 
   await app.fill({ 'New wage of Barış': '1300' });
   await app.control('checkbox', /^Cem/).click();
   await app.press('Save');
-  await expect(app.top).toContainText(/₺1,000.00.*₺1,125.00/);
+  await expect(app.top).toContainText(/₺1,000(?![\d,.]).*₺1,125(?![\d,.])/);
   await owner.fault({ mode: 'lost-reply', method: 'POST' });
   await app.press('Save and reprice');
   await app.press('Retry');

@@ -137,6 +137,7 @@ test("a given project's PDF has that project alone and no client's price; the cl
 test('an export that fails says so, and Retry makes the file', async ({ app, owner }) => {
   const kasa = await owner.addAccount();
   await app.openSettled(owner, `/cash/${kasa.id}`);
+  await expect(new Summary(app).totals).toBeVisible();
   await owner.fault({ mode: '500', path: `/cash-accounts/${kasa.id}/statement` });
   await app.press('Export');
   await app.press(/^Excel/);
