@@ -1,8 +1,8 @@
-// Writes server/reliability/stored/<version>.dump: the sample books in this release's format. Once released, a file is never rewritten.
+// Writes server/reliability/stored/<version>.dump: the full books in this release's format. Once released, a file is never rewritten.
 import { readFileSync } from 'node:fs';
 import { writeDump } from '../src/backups/dump';
+import { keepFullBooks } from './full-books';
 import { startPostgres } from './postgres';
-import { keepSampleBooks } from './sample-books';
 import { startStandIn } from './stand-in';
 
 const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
@@ -12,7 +12,7 @@ try {
   process.env.TEST_DATABASE_URL = postgres.url;
   const standIn = await startStandIn();
   try {
-    await keepSampleBooks(standIn.origin, { email: 'owner@example.com' });
+    await keepFullBooks(standIn, { email: 'owner@example.com' });
     await writeDump(standIn.database, standIn.database.url, file);
   } finally {
     await standIn.stop();
