@@ -11,7 +11,9 @@ export default defineConfig({
   test: {
     maxWorkers: '100%',
     projects: [
-      project('embedded', ['domain/src/**/*.test.ts', 'app/src/**/*.node.test.ts', serverTests]),
+      project('embedded', ['domain/src/**/*.test.ts', 'app/src/**/*.node.test.ts', serverTests], {
+        globalSetup: [buildServer, 'server/testing/embedded-setup.ts'],
+      }),
       // The server's tests again, on a PostgreSQL server that is started for the run.
       project('postgres', [serverTests], { globalSetup: [buildServer, 'server/testing/postgres-setup.ts'] }),
       // Starts, kills and starves real server processes.

@@ -6,7 +6,7 @@ import { signUp } from '../testing/api-client';
 import { query, untilBackedUp } from '../testing/inspect';
 import { freePort, nobody, startPostgres } from '../testing/postgres';
 import { newFolder, refusal, runCommand, startServer, succeed } from '../testing/server-process';
-import { createServerDatabase } from '../testing/stand-in';
+import { createServerDatabase } from '../testing/databases';
 
 let postgres;
 const as = (url, parts) => ({ DATABASE_URL: Object.assign(new URL(url), parts).href, DATA_DIR: newFolder() });

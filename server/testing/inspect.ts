@@ -5,7 +5,7 @@ import { openDatabase } from '../src/cli/open-database';
 import { closingAfter } from '../src/db/database';
 import { startPostgres } from './postgres';
 import { newFolder } from './server-process';
-import { createServerDatabase } from './stand-in';
+import { createServerDatabase } from './databases';
 
 export const embedded = async () => ({ DATA_DIR: join(newFolder(), 'data') });
 

@@ -39,14 +39,17 @@ class WorkerSocket extends Duplex {
 }
 
 interface EngineOptions {
+  /** The archive that a database in memory starts from. */
+  archive?: string;
   /** Offers the `pageinspect` extension. */
   readsPages?: boolean;
   afterClose?: () => void;
 }
 
 /** Opens the database in `folder`, or a new one in memory. It takes no lock. */
-export async function startEngine(folder?: string, { readsPages, afterClose }: EngineOptions = {}): Promise<Database> {
-  const worker = new Worker(paths.embeddedWorker, { workerData: { folder, readsPages }, execArgv: [] });
+export async function startEngine(folder?: string, options: EngineOptions = {}): Promise<Database> {
+  const { archive = paths.emptyDatabase, readsPages, afterClose } = options;
+  const worker = new Worker(paths.embeddedWorker, { workerData: { folder, archive, readsPages }, execArgv: [] });
   worker.on('message', ({ failure }: { failure?: string }) => {
     if (failure === undefined) return;
     // The engine cannot go on, and the next start recovers every confirmed write from its log.

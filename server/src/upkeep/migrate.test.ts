@@ -2,7 +2,7 @@ import { appendFileSync, cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { newFolder } from '../../testing/server-process';
-import { openEmptyDatabase } from '../../testing/stand-in';
+import { openEmptyDatabase } from '../../testing/databases';
 import { inTransaction } from '../db/database';
 import { paths } from '../paths';
 import { appliedScripts, applyMigrations, compareHistory, migrate } from './migrate';
