@@ -85,6 +85,6 @@ test('Back from another tab returns to the screen that was left, with its input'
   await expect(page).toHaveURL('/');
 
   await page.goBack();
-  await expect(new Cash(app).amountFor('Ahmet')).toHaveValue(/^750/);
+  await expect(new Cash(app).amountFor('Ahmet')).toHaveValue(/^750(\.00)?$/);
   await expect(app.sheets).toHaveCount(0);
 });

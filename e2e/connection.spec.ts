@@ -1,3 +1,4 @@
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { Members, offlineBanner } from './pages/members';
 import { expect, test } from './support/fixtures';
 
@@ -56,7 +57,7 @@ for (const [outage, answer] of Object.entries(outages)) {
 
     await page.reload();
     await expect(app.text(offlineBanner)).toBeVisible();
-    await expect(app.button(/^Kasa.*4,321/)).toBeVisible();
+    await expect(app.button(wholeAmounts(/^Kasa.*4,321/))).toBeVisible();
     await app.mainTab('More').click();
     await app.press('Users and permissions');
     await expect(app.text('This was not loaded before the connection dropped.')).toBeVisible();

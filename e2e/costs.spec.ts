@@ -1,3 +1,4 @@
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { Taken } from './pages/taken';
 import { exportAs, readPdf, readWorkbook } from './support/downloads';
 import { expect, test } from './support/fixtures';
@@ -20,13 +21,13 @@ test(
     });
 
     await app.open(owner, '/projects');
-    await expect(app.button(/^Costs with no project/)).toContainText('₺30,000');
-    await app.press(/^Block A.*Margin so far ₺255,000/);
+    await expect(app.button(/^Costs with no project/)).toContainText(wholeAmounts('₺30,000'));
+    await app.press(wholeAmounts(/^Block A.*Margin so far ₺255,000/));
     await expect(app.button(/^Wall/)).toContainText('Usta Sıva');
     expect(readPdf(await exportAs(app, 'PDF')).text).not.toMatch(/255,000|60,000|Labour/);
 
     await app.control('tab', 'Costs').click();
-    await expect(app.top.getByTestId('margin')).toContainText('₺255,000');
+    await expect(app.top.getByTestId('margin')).toContainText(wholeAmounts('₺255,000'));
     const [{ rows }] = readWorkbook(await exportAs(app, 'Excel'));
     const amounts = rows.slice(rows.findIndex(([label]) => label === 'Contract')).map(([, amount]) => amount);
     expect(amounts.slice(0, 5)).toEqual([500000, -60000, -150000, -35000, 255000]);
@@ -35,9 +36,9 @@ test(
     await app.press(/^Cement/);
     await app.fill({ Amount: '40000' });
     await app.press('Save');
-    await expect(app.button(/^Cement/)).toContainText('₺40,000');
+    await expect(app.button(/^Cement/)).toContainText(wholeAmounts('₺40,000'));
     await app.page.keyboard.press('Escape');
-    await expect(app.top.getByTestId('margin')).toContainText('₺250,000');
+    await expect(app.top.getByTestId('margin')).toContainText(wholeAmounts('₺250,000'));
   },
 );
 
@@ -72,7 +73,7 @@ test('a client with money on both sides shows both, and namesake projects are to
   const offer = await owner.addProject({ client_id: active.client_id, status: 'offer', name: 'Depot' });
   await owner.pay(await owner.addAccount(), offer, '80000', { kind: 'collection' });
   await app.open(owner, '/clients');
-  await expect(app.button(/^Deniz Konut/)).toHaveText(/Received ahead ₺80,000.*₺80,000.*To collect/);
+  await expect(app.button(/^Deniz Konut/)).toHaveText(wholeAmounts(/Received ahead ₺80,000.*₺80,000.*To collect/));
 
   await owner.addProject({ client_id: (await owner.addClient({ name: 'Ege' })).id, start_date: '2026-03-01' });
   await owner.addStaff();

@@ -1,3 +1,4 @@
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { Given } from './pages/given';
 import { expect, test } from './support/fixtures';
 
@@ -42,8 +43,8 @@ test(
     await app.pick('Contractor', 'Usta');
     await app.pick('Project', 'Block A');
 
-    await expect(app.text('Already given to Veli for ₺1,500')).toBeVisible();
-    await expect(app.text("Client's price ₺5,000")).toBeVisible();
+    await expect(app.text(wholeAmounts('Already given to Veli for ₺1,500'))).toBeVisible();
+    await expect(app.text(wholeAmounts("Client's price ₺5,000"))).toBeVisible();
     await given.tickItem('Floor', '77');
     await given.tickItem('Wall', '600');
     await expect(given.job('Wall')).toContainText('given for ₺100.00 more than it earns');

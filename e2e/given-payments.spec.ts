@@ -1,3 +1,4 @@
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { Given } from './pages/given';
 import { exportAs, readPdf, readWorkbook } from './support/downloads';
 import { expect, test } from './support/fixtures';
@@ -66,7 +67,7 @@ test('a project with several jobs is paid as a whole from its page', async ({ ap
   await given.saveSheet();
 
   await expect(app.text('Settled')).toBeVisible();
-  await expect(given.row('Usta')).toContainText(/All projects: Owed ₺500(?![\d,.])/);
+  await expect(given.row('Usta')).toContainText(wholeAmounts('All projects: Owed ₺500'));
   expect((await owner.get('/cash-movements')).items).toMatchObject([{ project_id: project.id, assignment_id: null }]);
 });
 
@@ -83,9 +84,9 @@ test('editing or deleting a payment updates the given project, the contractor, t
 
   async function expectEverywhere(left, cash, movements) {
     await expect(given.balance).toHaveText(left);
-    await expect(given.row('Usta')).toContainText(left);
+    await expect(given.row('Usta')).toContainText(wholeAmounts(left));
     await app.mainTab('Home').click();
-    await expect(app.button(/To contractors/)).toContainText(left);
+    await expect(app.button(/To contractors/)).toContainText(wholeAmounts(left));
     await app.mainTab('Cash').click();
     await given.row('Kasa').click();
     await expect(given.balance).toHaveText(cash);
@@ -155,7 +156,7 @@ test("a contractor's and a given project's summaries are exported without the cl
     await expect(app.sheets).toHaveCount(0);
     const cells = readWorkbook(await exportAs(app, 'Excel')).flatMap(({ rows }) => rows.flat());
 
-    expect(text).toContain(`${closing.toLocaleString('en')}.00`);
+    expect(text).toMatch(wholeAmounts(`${closing.toLocaleString('en')}.00`));
     expect(cells).toContain(closing);
     for (const content of [text, cells.join()]) {
       expect(content).toContain('Usta Sıva');

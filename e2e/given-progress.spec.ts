@@ -1,3 +1,4 @@
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { Given } from './pages/given';
 import { exportAs, readPdf } from './support/downloads';
 import { expect, test } from './support/fixtures';
@@ -28,13 +29,13 @@ test('measured work is priced, recorded, paid for and signed', async ({ app, own
   await app.press('Unit price, retention');
   await expect(app.top.getByLabel("Contractor's unit price")).toHaveValue('');
   await app.fill({ "Contractor's unit price": '190', 'Retention (%)': '5' });
-  await expect(app.top.getByLabel('Agreed amount')).toHaveValue(/^161,500/);
+  await expect(app.top.getByLabel('Agreed amount')).toHaveValue(wholeAmounts(/^161,500/));
   await app.press('Save');
   await expect(app.text('1 job assigned to Usta Sıva.')).toBeVisible();
   await pay('70000');
 
   await app.open(owner, `/contractors/${usta.id}`);
-  await expect(given.row('Plaster')).toContainText(/850 m² × ₺190(?![\d,.])/);
+  await expect(given.row('Plaster')).toContainText(wholeAmounts('850 m² × ₺190'));
   await expect(app.top.getByText(/221,000|Due now/)).toHaveCount(0);
   await app.press('Progress of Plaster');
   await app.fill({ 'Work done (m²)': '400' });

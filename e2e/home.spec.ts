@@ -1,3 +1,4 @@
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { expect, test } from './support/fixtures';
 
 test('the set-up prompts lead to a first person and account, and then go', async ({ app, owner }) => {
@@ -105,7 +106,7 @@ test('a tab that was drawn ahead catches up when it is opened', async ({ app, ow
   // An answer counts as fresh for a second.
   await page.waitForTimeout(1000);
   await app.mainTab('Staff').click();
-  await expect(app.button(/^Ahmet.*₺2,000/)).toBeVisible();
+  await expect(app.button(wholeAmounts(/^Ahmet.*₺2,000/))).toBeVisible();
 });
 
 test('the small fonts have the Turkish letters, the lira sign and the icons', async ({ app, owner, page }) => {

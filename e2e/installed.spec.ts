@@ -1,4 +1,5 @@
 import { startRelay } from '@timesheet/server/testing/relay';
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { App } from './pages/app';
 import { Members, offlineBanner } from './pages/members';
 import { Taken } from './pages/taken';
@@ -60,7 +61,7 @@ test('with the server stopped the app opens with its last data, exports it, and 
   await expect(app.text(offlineBanner)).toBeVisible();
   await expect(app.button(/^Wall/)).toBeVisible();
   await app.press('Offer letter');
-  expect(readPdf(await taken.exportLetter(number, 'PDF')).text).toMatch(/Wall.*4,321\.00/);
+  expect(readPdf(await taken.exportLetter(number, 'PDF')).text).toMatch(wholeAmounts(/Wall.*4,321\.00/));
   expect(readWorkbook(await taken.exportLetter(number, 'Excel')).flatMap(({ rows }) => rows.flat())).toContain(4321);
   await app.press('Close');
   await app.mainTab('More').click();

@@ -1,3 +1,4 @@
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { addCrew, savedEntries } from './pages/timesheet';
 import { exportAs, readPdf, readWorkbook } from './support/downloads';
 import { expect, test } from './support/fixtures';
@@ -45,7 +46,7 @@ test(
     for (const part of [
       app.button('Usta 59, 31 Mar: Full day'),
       app.text('Usta 59'),
-      app.text('₺2,000'),
+      app.text(wholeAmounts('₺2,000')),
       app.text(/^Sun?\s31$/),
     ]) {
       await expect(part).toBeInViewport();
@@ -55,7 +56,7 @@ test(
     expect(await leftOf(app.text(/^Sun?\s31$/))).toBeCloseTo(await leftOf(app.button('Usta 59, 31 Mar: Full day')), -1);
 
     await app.pick('Project', 'Block A');
-    await expect(app.top).toContainText('Labour cost₺2,000');
+    await expect(app.top).toContainText(wholeAmounts('Labour cost₺2,000'));
     await expect(app.text('Usta 10')).toBeHidden();
   },
 );

@@ -1,4 +1,5 @@
 import { daysOf } from '@timesheet/domain/calendar/dates';
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { offlineBanner } from './pages/members';
 import { exportAs, readPdf, readWorkbook } from './support/downloads';
 import { expect, test } from './support/fixtures';
@@ -19,8 +20,8 @@ test('offline, a statement that is loaded whole is exported oldest first, and sa
   await app.open(owner, `/cash/${account.id}`);
   await expect(app.text('Scrap')).toBeVisible();
   await loseServer(app);
-  expect(readPdf(await exportAs(app, 'PDF')).text).toMatch(/Made offline.*Scrap.*Pallets.*4,321\.00/s);
-  expect(JSON.stringify(readWorkbook(await exportAs(app, 'Excel'))[0].rows)).toMatch(/Made offline.*4321/);
+  expect(readPdf(await exportAs(app, 'PDF')).text).toMatch(wholeAmounts(/Made offline.*Scrap.*Pallets.*4,321\.00/s));
+  expect(JSON.stringify(readWorkbook(await exportAs(app, 'Excel'))[0].rows)).toMatch(/Made offline.*\b4321[,\]]/);
 });
 
 test('offline, a statement of which only the newest lines are loaded is refused', async ({ app, owner }) => {
@@ -38,7 +39,7 @@ test("offline, a site's costs are exported", async ({ app, owner }) => {
   const project = await owner.addProject({ status: 'active' });
   await owner.mark(await owner.addStaff({ daily_wage: '777' }), owner.today, { project_id: project.id });
   await app.open(owner, `/projects/${project.id}?tab=costs`);
-  await expect(app.text('₺777').first()).toBeVisible();
+  await expect(app.text(wholeAmounts('₺777')).first()).toBeVisible();
   await loseServer(app);
   expect(readPdf(await exportAs(app, 'PDF')).text).toMatch(/Made offline.*777/s);
 });

@@ -1,3 +1,4 @@
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { addCrew, savedEntries } from './pages/timesheet';
 import { expect, test } from './support/fixtures';
 
@@ -27,7 +28,7 @@ test('a month takes one tap a person and one action an exception, and one Undo t
   await app.control('radio', 'Double day').click();
   await cell(app, 'Ali', 1).click();
   await page.reload();
-  await expect(app.text(/₺50,000/)).toBeVisible();
+  await expect(app.text(wholeAmounts(/₺50,000/))).toBeVisible();
   await app.press('Save');
   await expect(app.text('52 written')).toBeVisible();
   expect((await owner.get('/staff')).items.map(({ balance }) => balance)).toEqual(['27000.00', '23000.00']);

@@ -1,4 +1,5 @@
 import { addDays } from '@timesheet/domain/calendar/dates';
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { addCrew, PastDays, savedEntries } from './pages/timesheet';
 import { expect, test } from './support/fixtures';
 
@@ -69,7 +70,7 @@ test('Change leaves alone what someone else enters after it was chosen', async (
   await pastDays.choose('Ali', '2024-03-01', '2024-03-03');
   await app.control('radio', 'Half day').click();
   await app.control('checkbox', /^Change/).click();
-  await expect(pastDays.date('2 Mar')).toContainText('₺500');
+  await expect(pastDays.date('2 Mar')).toContainText(wholeAmounts('₺500'));
 
   await owner.mark(ali, ['2024-03-02', '2024-03-03'], { day_type: 'double', replaces_version: 1 });
   await page.clock.fastForward(30_000);

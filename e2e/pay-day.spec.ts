@@ -1,4 +1,5 @@
 import { addDays } from '@timesheet/domain/calendar/dates';
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { Cash, movementsOf } from './pages/cash';
 import { downloadFrom, readPdf, readWorkbook } from './support/downloads';
 import { expect, test } from './support/fixtures';
@@ -90,7 +91,7 @@ test('changed after a lost reply, it says that the first was saved and leaves no
   await cash.amountFor('Ahmet').fill('600');
   await cash.payAfterReview();
   await expect(app.text('Your earlier attempt was saved.')).toBeVisible();
-  await expect(cash.person('Ahmet')).toHaveAccessibleName(/Owed ₺1,500/);
+  await expect(cash.person('Ahmet')).toHaveAccessibleName(wholeAmounts(/Owed ₺1,500/));
   await expect(app.button('Pay')).toBeDisabled();
   expect(await movementsOf(owner)).toEqual(['out 500.00 Ahmet', 'out 4000.00 Barış']);
 });

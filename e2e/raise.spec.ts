@@ -1,4 +1,5 @@
 import { addDays } from '@timesheet/domain/calendar/dates';
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { addCrew, Crew } from './pages/timesheet';
 import { expect, test } from './support/fixtures';
 
@@ -17,7 +18,7 @@ test('a raise takes one percentage, one typed figure and one Reprice, also over 
   await app.fill({ 'New wage of Barış': '1300' });
   await app.control('checkbox', /^Cem/).click();
   await app.press('Save');
-  await expect(app.top).toContainText(/₺1,000(?![\d,.]).*₺1,125(?![\d,.])/);
+  await expect(app.top).toContainText(wholeAmounts(/₺1,000.*₺1,125/));
   await owner.fault({ mode: 'lost-reply', method: 'POST' });
   await app.press('Save and reprice');
   await app.press('Retry');
@@ -32,7 +33,7 @@ test('a raise that someone else gave meanwhile is not given twice', async ({ app
   await app.fill({ 'Raise in percent': '10' });
   await owner.patch(`/staff/${ali.id}`, { daily_wage: '1100', wage_from: owner.today });
   await app.press('Save');
-  await expect(app.control('checkbox', /^Ali, ₺1,100/)).not.toBeChecked();
+  await expect(app.control('checkbox', wholeAmounts(/^Ali, ₺1,100/))).not.toBeChecked();
   await app.press('Save');
   await expect.poll(() => standing(owner)).toEqual(['1100.00 0.00', '1100.00 0.00']);
 });

@@ -1,4 +1,5 @@
 import { addDays } from '@timesheet/domain/calendar/dates';
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { addCrew, Crew } from './pages/timesheet';
 import { expect, test } from './support/fixtures';
 
@@ -60,7 +61,7 @@ test('a changed day stays on its site, and the other half of one is worked here'
   await expect(crew.row('Meşe 1')).toBeHidden();
   await app.press(/^On other sites · 4 · 1 with a half day/);
   await crew.pressIn('Çınar 1', 'Other half here');
-  await expect(crew.row('Çınar 1')).toContainText(/₺1,000.*Now: Full day · Çınar \+ Lale/s);
+  await expect(crew.row('Çınar 1')).toContainText(wholeAmounts(/₺1,000.*Now: Full day · Çınar \+ Lale/s));
   await crew.pressIn('Çınar 2', 'Change');
   await crew.mark('Çınar 2', 'Half day');
   await app.press('Save');

@@ -127,7 +127,7 @@ test('wages are listed, added and removed, and repricing leaves closed days alon
   await app.press('New wage');
   await app.fill({ 'Daily wage': '1300' });
   await app.press('Save');
-  await expect(staff.rows).toHaveText([/1,300 a dayCurrent/, /5,000 a day2 Sept? 2025 – /, /1,000 a day/]);
+  await expect(staff.rows).toHaveText([/₺1,300 a dayCurrent/, /₺5,000 a day2 Sept? 2025 – /, /₺1,000 a day/]);
 
   await app.press(/^₺5,000 /);
   await app.press('Delete');

@@ -1,4 +1,5 @@
 import { addDays, daysOf } from '@timesheet/domain/calendar/dates';
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { Summary } from './pages/statements';
 import { downloadFrom } from './support/downloads';
 import { expect, test } from './support/fixtures';
@@ -163,5 +164,5 @@ test('the total of a search that could not be loaded says so', async ({ app, own
   await owner.fault({ mode: '500', path: `/cash-accounts/${account.id}/total` });
   await app.fill({ Search: 'scrap' });
   await app.press('Retry');
-  await expect(app.top.getByTestId('totals')).toContainText('70.00');
+  await expect(app.top.getByTestId('totals')).toContainText(wholeAmounts('70.00'));
 });

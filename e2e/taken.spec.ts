@@ -1,3 +1,4 @@
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { Taken } from './pages/taken';
 import { exportAs, readPdf, readWorkbook, serialOf } from './support/downloads';
 import { expect, test } from './support/fixtures';
@@ -31,7 +32,7 @@ test('a first project is made with its client on the spot, and its items add up'
   await expect(taken.balance).toHaveText('₺600');
 
   await app.press('Back');
-  await expect(app.button(/^Block A/)).toContainText(/Deniz Konut.*₺600.*Collected ₺0/);
+  await expect(app.button(/^Block A/)).toContainText(wholeAmounts(/Deniz Konut.*₺600.*Collected ₺0/));
 });
 
 test('collecting on an offer asks to activate it', async ({ app, owner }) => {
@@ -82,9 +83,9 @@ test("a client's and a project's Summary export their figures", async ({ app, ow
   await owner.pay(await owner.addAccount(), block, '1200', { kind: 'collection' });
 
   await app.open(owner, '/clients');
-  await app.press(/^Deniz Konut.*₺4,500/);
+  await app.press(wholeAmounts(/^Deniz Konut.*₺4,500/));
   await app.control('tab', 'Summary').click();
-  expect(readPdf(await exportAs(app, 'PDF')).text).toContain('4,500.00');
+  expect(readPdf(await exportAs(app, 'PDF')).text).toMatch(wholeAmounts('4,500.00'));
 
   await app.control('tab', 'Projects').click();
   await app.press(/^Block A/);

@@ -1,3 +1,4 @@
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { Staff } from '../pages/staff';
 import { expect, test } from '../support/fixtures';
 
@@ -15,6 +16,6 @@ test('4. A new wage leaves a saved entry at its amount', { tag: '@desktop' }, as
   await expect(app.text('₺1,200 a day')).toBeVisible();
   await expect(staff.balance).toHaveText('₺1,500');
   await staff.day(owner.today).click();
-  await expect(app.text('₺1,500')).toBeVisible();
+  await expect(app.text(wholeAmounts('₺1,500'))).toBeVisible();
   expect((await owner.get('/timesheet')).items).toMatchObject([{ wage_snapshot: '1000.00', amount: '1500.00' }]);
 });

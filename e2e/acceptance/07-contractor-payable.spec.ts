@@ -1,3 +1,4 @@
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { Given } from '../pages/given';
 import { expect, test } from '../support/fixtures';
 
@@ -10,7 +11,7 @@ test(
     await owner.assign(await owner.addContractor({ name: 'C' }), '3000');
     await app.open(owner);
     const payables = app.button(/To contractors/);
-    await expect(payables).toContainText('₺3,000');
+    await expect(payables).toContainText(wholeAmounts('₺3,000'));
 
     await payables.click();
     await given.row('C ').click();
@@ -18,8 +19,8 @@ test(
     await expect(given.balance).toHaveText('₺2,000');
 
     await app.press('Back');
-    await expect(given.row('C ')).toContainText('₺2,000');
+    await expect(given.row('C ')).toContainText(wholeAmounts('₺2,000'));
     await app.press('Back');
-    await expect(payables).toContainText('₺2,000');
+    await expect(payables).toContainText(wholeAmounts('₺2,000'));
   },
 );

@@ -1,3 +1,4 @@
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { addCrew, Crew, savedEntries } from '../pages/timesheet';
 import { expect, test } from '../support/fixtures';
 
@@ -20,7 +21,7 @@ test(
     await expect(app.button('Save')).toBeDisabled();
 
     await context.setOffline(false);
-    await expect(app.text('₺1,500')).toBeVisible();
+    await expect(app.text(wholeAmounts('₺1,500'))).toBeVisible();
     await expect(crew.dayType('Barış', 'Half day')).toBeChecked();
     await app.press('Save');
     await expect(app.text('2 written, 0 skipped.')).toBeVisible();
