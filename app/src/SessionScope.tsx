@@ -1,32 +1,13 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { hiddenModules } from '@timesheet/domain/access/permissions';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { useLocale } from '@/hooks/useLocale';
 import { MeContext } from '@/hooks/useMe';
 import { useUpdateOffer } from '@/hooks/useUpdateOffer';
-import { refreshMe } from '@/services/api';
 import { closeOverlays, showToast } from '@/services/overlays';
-import { createQueryClient, dropWiderAnswers, isCurrentScope, persistenceFor, scopeOf } from '@/services/query-cache';
-import { keepScreenFresh } from '@/services/refreshing';
+import { createQueryClient, isCurrentScope, persistenceFor, scopeOf } from '@/services/query-cache';
+import { keepFresh } from '@/services/refreshing';
 import { followOtherWindows, useSession } from '@/services/session';
-
-const refreshInterval = 60_000;
-
-/** Notices changed permissions, a revocation and a new day while the app is in use. */
-function keepSessionFresh(): () => void {
-  const refresh = (): void => void (focusManager.isFocused() && onlineManager.isOnline() && refreshMe());
-  const timer = setInterval(refresh, refreshInterval);
-  const appState = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
-  const subscriptions = [focusManager.subscribe(refresh), onlineManager.subscribe(refresh), followOtherWindows()];
-  refresh();
-  return () => {
-    clearInterval(timer);
-    appState.remove();
-    for (const unsubscribe of subscriptions) unsubscribe();
-  };
-}
 
 /** Says why tabs and buttons have come or gone. */
 function usePermissionsNotice(): void {
@@ -46,16 +27,10 @@ function usePermissionsNotice(): void {
 function Cache({ scope, children }: { scope: string; children: ReactNode }): ReactElement {
   const [client] = useState(createQueryClient);
   const [persistence] = useState(() => persistenceFor(scope));
-  useEffect(() => keepScreenFresh(client), [client]);
-
   useEffect(() => {
-    const unsubscribe = useSession.subscribe(({ me, narrowedAt }, before) => {
-      if (!isCurrentScope(scope) || me?.permissions === before.me?.permissions) return;
-      // A new permission can reveal amounts that were loaded as hidden.
-      void (narrowedAt === before.narrowedAt ? client.invalidateQueries() : dropWiderAnswers(client));
-    });
+    const stop = keepFresh(client);
     return () => {
-      unsubscribe();
+      stop();
       closeOverlays();
       // Android also unmounts the app when it is left with Back, and clearing then would empty the stored cache.
       if (!isCurrentScope(scope)) client.clear();
@@ -73,7 +48,7 @@ function Cache({ scope, children }: { scope: string; children: ReactNode }): Rea
 export function SessionScope({ children }: { children: ReactNode }): ReactElement {
   const me = useSession((session) => session.me);
   const scope = useSession(scopeOf);
-  useEffect(keepSessionFresh, []);
+  useEffect(() => followOtherWindows(), []);
   usePermissionsNotice();
   useUpdateOffer();
   return (

@@ -77,6 +77,7 @@ export const routeMatrix = {
     anyMember,
     sending(() => ({ current_password: password, new_password: password })),
   ),
+  'GET /revision': row(anyMember),
   'GET /me': row(anyMember),
   'GET /home': row(anyMember),
 

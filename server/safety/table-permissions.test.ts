@@ -60,6 +60,7 @@ const matrix = {
   ...each('history history_rows', { select: seesHistory }),
   history_parts: { select: seesHistory },
   history_subjects: { select: sees('timesheet', 'staff', 'cash') },
+  ...each('private.revisions', {}),
   ...each('private.tracked_tables private.tracked_columns private.undo_rules private.topics private.names', {}),
   ...each(
     'private.users private.sessions private.codes private.me private.answers private.migrations private.backups',

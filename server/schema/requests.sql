@@ -7,7 +7,7 @@ end $$;
 -- Makes this transaction the member's, and says who that is. No row means no valid session.
 create function begin_request(token_hash text, writing boolean)
 returns table (user_id uuid, email text, company_id uuid, role text, staff_id uuid, permissions jsonb, today date,
-               session_is_idle boolean)
+               session_is_idle boolean, revision text)
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform set_config('app.token_hash', token_hash, true);
@@ -21,10 +21,12 @@ begin
   end if;
   return query
     select me.user_id, u.email, me.company_id, me.role, me.staff_id, levels_of(me.role, me.permissions),
-           (clock() at time zone c.time_zone)::date, me.last_used_at < clock() - interval '10 minutes'
+           local_day, me.last_used_at < clock() - interval '10 minutes',
+           left(md5(concat(local_day, (select r.nonce from private.revisions r where r.company_id = c.id))), 16)
     from private.me
     join private.users u on u.id = me.user_id
-    join companies c on c.id = me.company_id;
+    join companies c on c.id = me.company_id,
+         cast(clock() at time zone c.time_zone as date) local_day;
 end $$;
 
 create function recall_answer(key text, request text) returns text

@@ -9,6 +9,7 @@ import { healthEndpoint } from './http/health';
 import { authEndpoints } from './members/auth-routes';
 import { memberEndpoints } from './members/routes';
 import { noteEndpoints } from './notes/routes';
+import { revisionEndpoints } from './revision/routes';
 import { staffEndpoints } from './staff/routes';
 import { statementEndpoints } from './statements/routes';
 import { takenEndpoints } from './taken/routes';
@@ -18,6 +19,7 @@ export const endpoints: Endpoint[] = [
   healthEndpoint,
   ...authEndpoints,
   ...memberEndpoints,
+  ...revisionEndpoints,
   ...homeEndpoints,
   ...staffEndpoints,
   ...timesheetEndpoints,

@@ -11,11 +11,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Page } from '@timesheet/domain/api/route';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react';
 import { pageCall, send, sendForAllPages, type Call } from '@/services/api';
 import { ApiError } from '@/services/api-error';
-import { freshFor } from '@/services/query-cache';
-import { together } from '@/services/refreshing';
+import { onAnswers, refreshWhenDrawn, together } from '@/services/refreshing';
 
 /** Server data for a screen. The last loaded answer stays readable offline and after a failed refresh. */
 export interface Loadable<Data> {
@@ -65,17 +64,10 @@ interface QueryOptions {
 function useQueryOptions(queryKey: QueryKey): QueryOptions {
   const navigation = useNavigation();
   const client = useQueryClient();
-  const catchUp = useEffectEvent(() =>
-    client.refetchQueries(
-      { queryKey, exact: true, predicate: (query) => query.isStaleByTime(freshFor) },
-      { cancelRefetch: false },
-    ),
-  );
-  // After the frame that shows the screen, which starting its requests would hold up.
-  useEffect(
-    () => navigation.addListener('focus', () => requestAnimationFrame(() => setTimeout(() => void catchUp()))),
-    [navigation],
-  );
+  const catchUp = useEffectEvent(() => refreshWhenDrawn(client, queryKey));
+  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
+  // Draws the answers that came together in one pass.
+  useSyncExternalStore(onAnswers, () => client.getQueryData(queryKey));
   return {
     queryKey,
     enabled: ({ state }) => navigation.isFocused() || state.status === 'pending',
@@ -90,7 +82,9 @@ function listedRow(client: QueryClient, request: MaybeCall<unknown>): unknown {
 }
 
 export function useApi<Answer>(request: MaybeCall<Answer>): Loadable<Answer> {
-  const queryFn = request ? (query: QueryFunctionContext) => together(query, () => send(request)) : skipToken;
+  const queryFn = request
+    ? (query: QueryFunctionContext) => together(query, (onRevision) => send(request, { onRevision }))
+    : skipToken;
   const client = useQueryClient();
   const placeholderData = (() => listedRow(client, request)) as () => undefined;
   return loadable<Answer>(useQuery({ queryFn, placeholderData, ...useQueryOptions(keyOf('one', request)) }));
@@ -99,7 +93,8 @@ export function useApi<Answer>(request: MaybeCall<Answer>): Loadable<Answer> {
 /** Every row of a list that is searched and sorted on the device: people, accounts, projects. */
 export function useAll<Row>(request: MaybeCall<Page<Row>>): Loadable<Row[]> {
   const queryFn = request
-    ? async (query: QueryFunctionContext) => (await together(query, () => sendForAllPages(request))).items
+    ? async (query: QueryFunctionContext) =>
+        (await together(query, (onRevision) => sendForAllPages(request, { onRevision }))).items
     : skipToken;
   return loadable<Row[]>(useQuery({ queryFn, ...useQueryOptions(keyOf('all', request)) }));
 }
@@ -107,7 +102,11 @@ export function useAll<Row>(request: MaybeCall<Page<Row>>): Loadable<Row[]> {
 /** A list that grows with the years, loaded as it is scrolled. */
 export function usePages<Answer extends Page<unknown>>(request: Call<Answer>): PagedList<Answer> {
   const result = useInfiniteQuery({
-    queryFn: (query) => together(query, () => send(pageCall(request, query.pageParam, 50))),
+    // A list is as old as its first page.
+    queryFn: (query) =>
+      together(query, (onRevision) =>
+        send(pageCall(request, query.pageParam, 50), query.pageParam ? {} : { onRevision }),
+      ),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next_cursor,
     ...useQueryOptions(keyOf('pages', request)),

@@ -1,6 +1,5 @@
-import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { refreshMe } from '@/services/api';
 import { refreshScreen } from '@/services/refreshing';
 
 /** Loads the screen in view again, because its user asked. */
@@ -11,8 +10,7 @@ export function useRefresh(): { isRefreshing: boolean; refresh(): void } {
     isRefreshing,
     refresh() {
       setIsRefreshing(true);
-      const loading = onlineManager.isOnline() ? [refreshScreen(client), refreshMe()] : [];
-      void Promise.all(loading).then(() => setIsRefreshing(false));
+      void refreshScreen(client).then(() => setIsRefreshing(false));
     },
   };
 }

@@ -1,6 +1,7 @@
 import { limits } from '@timesheet/domain/api/fields';
 import { pathOf, type AnswerOf, type Page, type Route, type Sent } from '@timesheet/domain/api/route';
 import { authRoutes } from '@timesheet/domain/members/contract';
+import { revisionHeader } from '@timesheet/domain/revision/contract';
 import { create } from 'axios';
 import { ApiError } from './api-error';
 import { apiUrl } from './api-url';
@@ -32,15 +33,17 @@ interface SendOptions {
   idempotencyKey?: string;
   token?: string | null;
   server?: string;
+  /** Hears at which revision of the company the answer was read. */
+  onRevision?(revision: string): void;
 }
 
 /** Rejects only with an `ApiError`. */
 export async function send<Answer>(
   { route, id, query, body }: Call<Answer>,
-  { idempotencyKey, token = useSession.getState().token, server = apiUrl() }: SendOptions = {},
+  { idempotencyKey, token = useSession.getState().token, server = apiUrl(), onRevision }: SendOptions = {},
 ): Promise<Answer> {
   try {
-    const { data } = await client.request<Answer>({
+    const { data, headers } = await client.request<Answer>({
       baseURL: server,
       method: route.method,
       url: pathOf(route, { id }),
@@ -50,6 +53,7 @@ export async function send<Answer>(
     });
     // A Wi-Fi network's sign-in page answers every address with 200.
     if (route.response && typeof data !== 'object') throw new ApiError('no_answer');
+    onRevision?.(String(headers[revisionHeader]));
     return data;
   } catch (cause) {
     const error = ApiError.from(cause);
@@ -67,8 +71,11 @@ export const pageCall = <Answer>(list: Call<Answer>, cursor: string | null, limi
 });
 
 /** The first page's answer, with the items of every page. */
-export async function sendForAllPages<Answer extends Page<unknown>>(list: Call<Answer>): Promise<Answer> {
-  const whole = await send(pageCall(list, null, limits.page));
+export async function sendForAllPages<Answer extends Page<unknown>>(
+  list: Call<Answer>,
+  first?: SendOptions,
+): Promise<Answer> {
+  const whole = await send(pageCall(list, null, limits.page), first);
   while (whole.next_cursor) {
     const page = await send(pageCall(list, whole.next_cursor, limits.page));
     whole.items.push(...page.items);
@@ -77,11 +84,14 @@ export async function sendForAllPages<Answer extends Page<unknown>>(list: Call<A
   return whole;
 }
 
-/** Picks up changed permissions and settings. When it fails, the last known ones stay. */
-export async function refreshMe(): Promise<void> {
+/** Picks up changed permissions and settings, and gives their revision. When it fails, the last known ones stay. */
+export async function refreshMe(): Promise<string | undefined> {
   const { token } = useSession.getState();
-  const me = token ? await send(call(authRoutes.me)).catch(() => undefined) : undefined;
+  let revision: string | undefined;
+  const onRevision = (read: string): void => void (revision = read);
+  const me = token ? await send(call(authRoutes.me), { onRevision }).catch(() => undefined) : undefined;
   if (me && token === useSession.getState().token) await rememberMe(me);
+  return revision;
 }
 
 export async function signOut(): Promise<void> {

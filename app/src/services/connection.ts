@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
+import { AppState } from 'react-native';
 import { apiUrl, choosesServer } from './api-url';
 import { useSession } from './session';
 
@@ -29,7 +30,9 @@ export async function probeConnection(): Promise<void> {
   if (!isOnline) nextProbe = setTimeout(probeConnection, probeInterval);
 }
 
+/** Tells TanStack whether the app is in front, and whether it is online. */
 export function watchConnection(): void {
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   // Left on, NetInfo would test the connection against a third party's server.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener(() =>

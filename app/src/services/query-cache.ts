@@ -17,7 +17,18 @@ export const scopeOf = ({ me }: Session): string =>
 export const isCurrentScope = (scope: string): boolean => scopeOf(useSession.getState()) === scope;
 
 export const createQueryClient = (): QueryClient =>
-  new QueryClient({ defaultOptions: { queries: { retry: false, staleTime: freshFor, gcTime: storedFor } } });
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        retry: false,
+        staleTime: freshFor,
+        gcTime: storedFor,
+        // `refreshing.ts` first asks whether anything has changed.
+        refetchOnWindowFocus: false,
+        refetchOnReconnect: false,
+      },
+    },
+  });
 
 const isFromWiderAccess = ({ dataUpdatedAt }: { dataUpdatedAt: number }): boolean =>
   dataUpdatedAt <= useSession.getState().narrowedAt;

@@ -1,70 +1,134 @@
-// Keeps the figures of the screen in view fresh, and in step with each other.
-import { focusManager, notifyManager, type QueryClient, type QueryFunctionContext } from '@tanstack/react-query';
+// Decides when server data is loaded again, and when an answer is drawn. docs/architecture.md has the rules.
+import {
+  focusManager,
+  hashKey,
+  onlineManager,
+  type Query,
+  type QueryClient,
+  type QueryFunctionContext,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { revisionRoutes } from '@timesheet/domain/revision/contract';
+import { call, refreshMe, send } from './api';
+import { ApiError } from './api-error';
+import { dropWiderAnswers, freshFor, isCurrentScope, scopeOf } from './query-cache';
+import { useSession } from './session';
 
-const refreshInterval = 30_000;
+/** Leaves five seconds to load another user's save within half a minute. */
+const checkInterval = 25_000;
+/** How long something that could be drawn waits for an answer. */
+export const longestWait = 500;
 
+/** The company's revision when each query's answer was read. */
+const revisions = new WeakMap<Query, string>();
+
+function reload(client: QueryClient, predicate?: (query: Query) => boolean): Promise<void> {
+  return client.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
+}
+
+/** Requests that overlap in time. Their answers are drawn together. */
 interface Round {
-  requests: Promise<unknown>[];
-  start(): void;
-  started: Promise<void>;
-  settled: Promise<unknown>;
+  unanswered: number;
+  hasCaughtUp: boolean;
+  held: (() => void)[];
+  deadline?: ReturnType<typeof setTimeout>;
 }
 
-let round: Round | undefined;
+let openRound: Round | undefined;
+const drawers = new Set<() => void>();
 
-function openRound(): Round {
-  const requests: Promise<unknown>[] = [];
-  let start!: () => void;
-  const started = new Promise<void>((resolve) => (start = resolve));
-  const settled = new Promise((resolve) => setTimeout(resolve)).then(() => {
-    round = undefined;
-    start();
-    return Promise.all(requests);
-  });
-  return { requests, start, started, settled };
+/** Tells all listeners in one go that answers are in the cache, where TanStack gives each query a timer of its own. */
+export function onAnswers(draw: () => void): () => void {
+  drawers.add(draw);
+  return () => void drawers.delete(draw);
 }
 
-/** For a screen that cannot be drawn from what it has. */
-export const askAtOnce = (): void => round?.start();
+function release(round: Round): void {
+  if (openRound === round) openRound = undefined;
+  clearTimeout(round.deadline);
+  round.deadline = undefined;
+  setTimeout(() => drawers.forEach((draw) => draw()));
+  for (const letGo of round.held.splice(0)) letGo();
+}
 
 /**
- * Holds an answer back until the others that were asked for with it have come, so that they are drawn together.
- * Sending takes time too, so a screen that has all its data is drawn before it is refreshed.
+ * Holds an answer for the others that are on their way, for half a second at most. If it shows that the rest of the screen
+ * is out of date, the rest is asked for and joins them.
  */
-export function together<Answer>(
+export async function together<Answer>(
   { client, queryKey }: Pick<QueryFunctionContext, 'client' | 'queryKey'>,
-  ask: () => Promise<Answer>,
+  ask: (onRevision: (revision: string) => void) => Promise<Answer>,
 ): Promise<Answer> {
-  round ??= openRound();
-  if (client.getQueryData(queryKey) === undefined) askAtOnce();
-  const request = round.started.then(ask);
-  round.requests.push(request.catch(() => undefined));
-  return round.settled.then(() => request);
+  const round = (openRound ??= { unanswered: 0, hasCaughtUp: false, held: [] });
+  const query = client.getQueryCache().get(hashKey(queryKey));
+  function onRevision(revision: string): void {
+    if (query) revisions.set(query, revision);
+    const isBehind = (other: Query): boolean =>
+      other.state.fetchStatus === 'idle' && !other.state.error && (revisions.get(other) ?? revision) !== revision;
+    // Once, or a company that saves faster than it answers would be chased without end.
+    if (round.hasCaughtUp) return;
+    round.hasCaughtUp = client.getQueryCache().findAll({ type: 'active', predicate: isBehind }).length > 0;
+    if (round.hasCaughtUp) void reload(client, isBehind);
+  }
+
+  round.unanswered++;
+  try {
+    return await ask(onRevision);
+  } finally {
+    await new Promise<void>((letGo) => {
+      round.held.push(letGo);
+      if (--round.unanswered === 0) release(round);
+      else round.deadline ??= setTimeout(() => release(round), longestWait);
+    });
+  }
 }
 
-// By default each answer gets a timer, and so a drawing, of its own.
-const notices: (() => void)[] = [];
-notifyManager.setScheduler((notice) => {
-  if (notices.push(notice) === 1) setTimeout(() => notices.splice(0).forEach((tell) => tell()));
-});
+/** For a screen that comes back into view. It is drawn first, since starting a request would hold up that frame. */
+export function refreshWhenDrawn(client: QueryClient, queryKey: QueryKey): void {
+  const filters = { queryKey, exact: true, predicate: (query: Query) => query.isStaleByTime(freshFor) };
+  requestAnimationFrame(() => setTimeout(() => void client.refetchQueries(filters, { cancelRefetch: false })));
+}
 
-export const refreshScreen = (client: QueryClient, stale?: true): Promise<void> =>
-  client.refetchQueries({ type: 'active', stale }, { cancelRefetch: false });
+/** Loads everything in view, changed or not, because the user asked. */
+export async function refreshScreen(client: QueryClient): Promise<void> {
+  if (onlineManager.isOnline()) await Promise.all([reload(client), refreshMe()]);
+}
 
-/** Each half minute, and whenever any part of the screen loads. Gives a way to stop. */
-export function keepScreenFresh(client: QueryClient): () => void {
-  const timer = setInterval(() => void (focusManager.isFocused() && refreshScreen(client)), refreshInterval);
-  let isDue = false;
-  const unsubscribe = client.getQueryCache().subscribe((event) => {
-    if (isDue || event.type !== 'updated' || event.action.type !== 'fetch' || event.action.meta?.fetchMore) return;
-    isDue = true;
-    queueMicrotask(() => {
-      void refreshScreen(client, true);
-      isDue = false;
+const canAsk = (): boolean =>
+  useSession.getState().token !== null && focusManager.isFocused() && onlineManager.isOnline();
+
+/** Asks for the company's revision, and loads what was read at another or has failed. Gives a way to stop. */
+function followRevision(client: QueryClient): () => void {
+  // Permissions, settings and today come with the session.
+  let revisionOfMe = canAsk() ? refreshMe() : undefined;
+
+  async function check(): Promise<void> {
+    const answer = canAsk() && (await send(call(revisionRoutes.get)).catch(() => undefined));
+    if (!answer) return;
+    const hasChanged = answer.revision !== (await revisionOfMe);
+    if (hasChanged) revisionOfMe = refreshMe();
+    await reload(client, (query) => {
+      const { error } = query.state;
+      return error ? hasChanged || !ApiError.from(error).isGone : revisions.get(query) !== answer.revision;
     });
+  }
+
+  const timer = setInterval(check, checkInterval);
+  const stops = [() => clearInterval(timer), focusManager.subscribe(check), onlineManager.subscribe(check)];
+  return () => stops.forEach((stop) => stop());
+}
+
+function followPermissions(client: QueryClient): () => void {
+  const scope = scopeOf(useSession.getState());
+  return useSession.subscribe(({ me, narrowedAt }, before) => {
+    if (!isCurrentScope(scope) || me?.permissions === before.me?.permissions) return;
+    // A new permission can reveal amounts that were loaded as hidden.
+    void (narrowedAt === before.narrowedAt ? client.invalidateQueries() : dropWiderAnswers(client));
   });
-  return () => {
-    clearInterval(timer);
-    unsubscribe();
-  };
+}
+
+/** Keeps the session and the screen in view up with the company. Gives a way to stop. */
+export function keepFresh(client: QueryClient): () => void {
+  const stops = [followRevision(client), followPermissions(client)];
+  return () => stops.forEach((stop) => stop());
 }

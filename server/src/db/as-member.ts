@@ -7,6 +7,8 @@ import { inTransaction, type Database, type Mode, type Queries } from './databas
 
 export interface Caller extends Omit<Me, 'company' | 'currency_is_fixed'> {
   company_id: string;
+  /** Changes with anything in the company, and with each new day. */
+  revision: string;
 }
 
 /** One transaction under the member's policies. Reads see one snapshot; a write holds the company's lock. */

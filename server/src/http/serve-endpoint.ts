@@ -2,7 +2,8 @@ import { allows } from '@timesheet/domain/access/permissions';
 import { check } from '@timesheet/domain/api/field-errors';
 import { id, limits } from '@timesheet/domain/api/fields';
 import { statusOf, type Route } from '@timesheet/domain/api/route';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { revisionHeader } from '@timesheet/domain/revision/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Database } from '../db/database';
 import type { Admission } from './admission';
@@ -67,9 +68,15 @@ function answerStranger(request: FastifyRequest, { route, handle }: Endpoint, da
   );
 }
 
-function answerMember(request: FastifyRequest, endpoint: Endpoint, admission: Admission): Promise<string> {
+function answerMember(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  endpoint: Endpoint,
+  admission: Admission,
+): Promise<string> {
   const { route } = endpoint;
   return admission.transact(request, async (db, caller) => {
+    reply.header(revisionHeader, caller.revision);
     if (!allows(caller, route.access)) throw new Refusal('not_permitted');
     const [input, key] = [inputOf(route, request), keyOf(request)];
     await planAfreshIfLarge(db, rowsIn(request.body));
@@ -99,7 +106,7 @@ export function serveEndpoint(
     handler: async (request, reply) => {
       const answer = await (isPublic
         ? answerStranger(request, endpoint, database)
-        : answerMember(request, endpoint, admission));
+        : answerMember(request, reply, endpoint, admission));
       return reply.code(statusOf(route)).header('cache-control', 'no-store').type('application/json').send(answer);
     },
   });

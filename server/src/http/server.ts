@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import { limits } from '@timesheet/domain/api/fields';
+import { revisionHeader } from '@timesheet/domain/revision/contract';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { Database } from '../db/database';
 import { keepPlansFresh } from '../upkeep/tidy';
@@ -58,7 +59,11 @@ export function buildServer({
   server.register(
     async (api) => {
       // Sessions are bearer tokens, never cookies, so another origin gains nothing by calling.
-      await api.register(cors, { methods: ['GET', 'POST', 'PATCH', 'DELETE'], maxAge: 86_400 });
+      await api.register(cors, {
+        methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+        exposedHeaders: [revisionHeader],
+        maxAge: 86_400,
+      });
       await compressLargeAnswers(api);
       await publishOpenApi(api);
       guardSignIn(api, signUpIsOpen, signUpsADay);

@@ -4,6 +4,7 @@ import { timesheetRoutes, type CrewMember } from '@timesheet/domain/timesheet/co
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useAll, type Loadable } from '@/hooks/useApi';
+import { useIsOverdue } from '@/hooks/useIsOverdue';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
@@ -17,12 +18,13 @@ interface Crew {
   deletedNames: string[];
 }
 
-/** Offline, a date that was never loaded opens from the staff list, without its entries. */
+/** Offline or on a slow link, a date that was never loaded opens from the staff list, without its entries. */
 function useListed(date: Day): Loadable<CrewMember[]> {
   const crew = useAll(call(timesheetRoutes.crew, { query: { date } }));
   const staff = useAll(call(staffRoutes.list)).data;
   const isToday = date === useToday();
   const isOnline = useOnline();
+  const isOverdue = useIsOverdue(!!staff && !crew.data);
   const fromStaff = useMemo(
     () =>
       staff
@@ -38,7 +40,7 @@ function useListed(date: Day): Loadable<CrewMember[]> {
         })),
     [staff, isToday],
   );
-  return crew.data || isOnline ? crew : { ...crew, data: fromStaff };
+  return crew.data || crew.error?.isGone || (isOnline && !isOverdue) ? crew : { ...crew, data: fromStaff };
 }
 
 /** The crew on a date, with anyone in its draft who has left since. */

@@ -1,0 +1,34 @@
+-- Whoever changes a company's rows changes its revision, in the same transaction. `begin_request` reads it.
+create function private.revise() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  changed uuid[];
+  company uuid;
+begin
+  if tg_op = 'DELETE' then
+    changed := array(select distinct company_id from old_rows);
+  else
+    changed := array(select distinct company_id from new_rows);
+  end if;
+  foreach company in array changed loop
+    continue when current_setting('app.revised', true) = company::text;
+    perform set_config('app.revised', company::text, true);
+    insert into private.revisions (company_id) select id from companies where id = company
+    on conflict (company_id) do update set nonce = excluded.nonce;
+  end loop;
+  return null;
+end $$;
+
+-- A new table joins by itself. History only follows the others, and a code's expiry shows in the list of members.
+do $$
+declare
+  target regclass;
+begin
+  for target in
+    select c.oid from pg_class c join pg_attribute a on a.attrelid = c.oid and a.attname = 'company_id'
+    where c.relkind = 'r' and pg_has_role(c.relowner, 'usage')
+      and (c.relnamespace = 'public'::regnamespace and c.relname not like 'history%' or c.oid = 'private.codes'::regclass)
+  loop
+    call private.after_changes(target, 'revise');
+  end loop;
+end $$;
