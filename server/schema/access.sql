@@ -1,5 +1,5 @@
 -- The member behind this transaction's token. Looked up afresh by each statement, so a revocation holds at once.
--- `offset 0` has the session found first. A plain join is sometimes planned as a walk through every company's members.
+-- The session is found first, or a plan may walk through every company's members.
 create view private.me as
 select m.*, s.token_hash, s.last_used_at
 from private.sessions s, lateral (select * from members where company_id = s.company_id and id = s.member_id offset 0) m

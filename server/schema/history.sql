@@ -72,7 +72,6 @@ select h.seq::text as id, h.change_id, h.seq, h.at, h.user_id as changed_by,
        (select coalesce(json_object_agg(n.id, n.name), '{}') from private.names n
         where n.company_id = h.company_id and n.id = any (earlier.links || later.links)) as names
 from history h,
-     -- `offset 0` has these worked out once, rather than wherever they are used.
      lateral (select (select my_history_columns()) -> h.entity as forms,
                      case when h.former_topic is null or h.former_topic = any ((select my_topics())::text[])
                           then h.before end as before offset 0) mine,

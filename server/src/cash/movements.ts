@@ -4,10 +4,11 @@ import { movementRoutes, type Movement, type NewMovement } from '@timesheet/doma
 import { isPaymentKind, type PaymentKind } from '@timesheet/domain/cash/rules';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
+import { insertRows } from '../db/insert-rows';
 import { namingUnknownIds, type Link } from '../db/links';
 import { latestDateFirst } from '../db/paging';
 import { namingRows } from '../db/refusals';
-import { Table, type Columns } from '../db/table';
+import { Table } from '../db/table';
 import { Refusal } from '../refusal';
 import { checkExpectedBalances } from './expected-balances';
 import { payRuns } from './pay-runs';
@@ -17,6 +18,8 @@ type Bulk = Received<typeof movementRoutes.createMany>['body'];
 type Transfer = Received<typeof movementRoutes.transfer>['body'];
 type Party = Pick<NewMovement, 'kind' | 'ref_id' | 'project_id' | 'assignment_id'>;
 type PartyColumns = Record<'staff_id' | 'contractor_id' | 'project_id' | 'assignment_id', string | null>;
+type MovementRow = Omit<NewMovement, 'ref_id' | 'expected_balance' | 'expected_earned'> &
+  Partial<Record<keyof PartyColumns | 'transfer_pair_id' | 'pay_run_id', string | null>>;
 type PathTo = (index: number, field: string) => string;
 
 export interface SavedMovements {
@@ -70,17 +73,8 @@ function checkLabels({ kind, advance, category }: NewMovement, pathTo: (field: s
   if (category && kind !== 'other_expense') throw Refusal.at(pathTo('category'), 'not_for_this_kind');
 }
 
-async function insertMovements(db: Queries, rows: Columns[]): Promise<SavedMovements> {
-  const { ids, change_id } = await db.one<{ ids: string[]; change_id: string }>(sql`
-    with added as (
-      insert into cash_movements (cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id,
-                                  assignment_id, transfer_pair_id, description, already_counted, advance, category, pay_run_id)
-      select cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id,
-             assignment_id, transfer_pair_id, coalesce(description, ''), already_counted is true, advance is true,
-             category, pay_run_id
-      from json_populate_recordset(null::cash_movements, ${JSON.stringify(rows)})
-      returning id)
-    select array_agg(id) as ids, current_change() as change_id from added`);
+async function insertMovements(db: Queries, rows: MovementRow[]): Promise<SavedMovements> {
+  const { ids, change_id } = await insertRows(db, 'cash_movements', rows);
   return { items: await movements.getMany(db, ids), change_id };
 }
 
@@ -88,11 +82,12 @@ async function checkAndInsert(
   db: Queries,
   added: NewMovement[],
   pathTo: PathTo,
-  insert: (rows: Columns[]) => Promise<SavedMovements>,
+  insert: (rows: MovementRow[]) => Promise<SavedMovements>,
 ): Promise<SavedMovements> {
   const rows = added.map((movement, index) => {
     checkLabels(movement, (field) => pathTo(index, field));
-    return { ...movement, ...partyColumns(movement, (field) => pathTo(index, field)) };
+    const { ref_id: _party, expected_balance: _balance, expected_earned: _earned, ...columns } = movement;
+    return { ...columns, ...partyColumns(movement, (field) => pathTo(index, field)) };
   });
   await checkExpectedBalances(db, added, pathTo);
   const links = added.flatMap((movement, index) => linksOf(movement, (field) => pathTo(index, field)));
@@ -129,20 +124,32 @@ export function addTransfer(
   db: Queries,
   { from_account_id, to_account_id, ...transfer }: Transfer,
 ): Promise<SavedMovements> {
-  const leg = { ...transfer, kind: 'transfer', transfer_pair_id: randomUUID() };
-  const legs = [
+  const leg = { ...transfer, kind: 'transfer', transfer_pair_id: randomUUID() } as const;
+  const legs: MovementRow[] = [
     { ...leg, cash_account_id: from_account_id, direction: 'out' },
     { ...leg, cash_account_id: to_account_id, direction: 'in' },
   ];
   return namingUnknownIds(db, accountLinks({ from_account_id, to_account_id }), () => insertMovements(db, legs));
 }
 
+/** What an edit of a transfer may hold. Any other field is refused rather than passed over. */
+const transferFields: string[] = [
+  'kind',
+  'amount',
+  'date',
+  'description',
+  'direction',
+  'cash_account_id',
+  'other_account_id',
+  'version',
+  'expected_balance',
+  'expected_earned',
+] satisfies (keyof Changes)[];
+
 async function changeTransfer(db: Queries, leg: Movement, changes: Changes): Promise<Movement> {
   const next = { ...leg, ...changes };
   if (next.kind !== 'transfer') throw Refusal.at('kind', 'transfer_has_two_legs');
-  const misplaced = (['ref_id', 'project_id', 'assignment_id', 'already_counted', 'advance', 'category'] as const).find(
-    (field) => changes[field],
-  );
+  const [misplaced] = Object.entries(changes).find(([field, value]) => value && !transferFields.includes(field)) ?? [];
   if (misplaced) throw Refusal.at(misplaced, 'not_for_this_kind');
   const { cash_account_id, other_account_id } = changes;
   const update = sql`

@@ -3,7 +3,7 @@ import pg from 'pg';
 import { Refusal } from '../refusal';
 
 /** Why a row cannot be deleted, by the table that points at it. */
-const reasonsInUse: Partial<Record<string, ErrorCode>> = {
+export const reasonsInUse: Partial<Record<string, ErrorCode>> = {
   timesheet_entries: 'has_entries',
   cash_movements: 'has_movements',
   staff_adjustments: 'has_adjustments',
@@ -52,7 +52,8 @@ export function refusalFrom(error: unknown, deleting = false): Refusal | undefin
     case '22003':
       return new Refusal('amount_too_large');
     case '42501':
-      return new Refusal('not_permitted');
+      // Policies tell members apart. Grants are the same for all, so a missing one is the server's own fault.
+      return error.routine?.startsWith('aclcheck_error') ? undefined : new Refusal('not_permitted');
     default:
       return undefined;
   }

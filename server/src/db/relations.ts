@@ -1,4 +1,4 @@
-// Written by `npm run relations`.
+// Written by `npm run schema`.
 
 /** The columns of each table and view. */
 export interface Relations {

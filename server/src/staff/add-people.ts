@@ -1,16 +1,12 @@
 import type { NewPerson } from '@timesheet/domain/staff/contract';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
+import { insertRows, type Inserted } from '../db/insert-rows';
 
 /** Adds people with their first wages and opening balances. Gives their ids in the same order. */
-export async function addPeople(db: Queries, people: NewPerson[]): Promise<{ ids: string[]; change_id: string }> {
-  const added = await db.one<{ ids: string[]; change_id: string }>(sql`
-    with added as (
-      insert into staff (name, start_date, active, phone, iban)
-      select name, start_date, active is not false, phone, iban
-      from json_to_recordset(${JSON.stringify(people)}) as given (name text, start_date date, active boolean, phone text, iban text)
-      returning id, seq)
-    select array_agg(id order by seq) as ids, current_change() as change_id from added`);
+export async function addPeople(db: Queries, people: NewPerson[]): Promise<Inserted> {
+  const rows = people.map(({ daily_wage: _wage, opening_balance: _balance, ...columns }) => columns);
+  const added = await insertRows(db, 'staff', rows);
 
   const given = sql`
     json_to_recordset(${JSON.stringify(people.map((person, index) => ({ ...person, id: added.ids[index] })))})
