@@ -14,6 +14,7 @@ export async function startStandIn({ port = 0, ...options } = {}) {
   return {
     origin,
     database,
+    listener: server.server,
     /** Stops the database's clock at an instant, or lets it run again. */
     setClock: (instant?) =>
       database.connect((db) =>

@@ -24,6 +24,10 @@ export function useServer(options = {}) {
     get database() {
       return standIn.database;
     },
+    /** Node's HTTP server, for a test that waits for a request to arrive or a client to leave. */
+    get listener() {
+      return standIn.listener;
+    },
     signUp: (company?) => signUp(standIn.origin, company),
     client: (token?) => apiClient(standIn.origin, token),
     /** Holds until the end of the test. */
