@@ -2,6 +2,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import pg from 'pg';
 import { create } from 'tar';
@@ -67,6 +68,11 @@ const migratedTemplate = (serverUrl) =>
     return name;
   });
 
+// While a process holds this, V8 gives each of its engines the same optimised code instead of compiling it again.
+let compiledEngine;
+const compileEngine = async () =>
+  WebAssembly.compile(await readFile(createRequire(import.meta.url).resolve('@electric-sql/pglite/pglite.wasm')));
+
 export async function openEmptyDatabase() {
   const serverUrl = process.env.TEST_DATABASE_URL;
   return serverUrl ? openServerDatabase(await createServerDatabase(serverUrl)) : openMemoryDatabase();
@@ -75,6 +81,7 @@ export async function openEmptyDatabase() {
 /** A copy of a database that was migrated once, since migrating takes longer than most files' tests. */
 export async function openMigratedDatabase() {
   const serverUrl = process.env.TEST_DATABASE_URL;
-  if (!serverUrl) return startEngine(undefined, { archive: await migratedArchive() });
-  return openServerDatabase(await createServerDatabase(serverUrl, await migratedTemplate(serverUrl)));
+  if (serverUrl) return openServerDatabase(await createServerDatabase(serverUrl, await migratedTemplate(serverUrl)));
+  await (compiledEngine ??= compileEngine());
+  return startEngine(undefined, { archive: await migratedArchive() });
 }

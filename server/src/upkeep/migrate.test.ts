@@ -16,6 +16,7 @@ beforeEach(async () => {
   const root = newFolder();
   for (const name of ['migrations', 'schema', 'manifest'])
     cpSync(shipped[name], (paths[name] = join(root, name)), { recursive: true });
+  onTestFinished(() => void Object.assign(paths, shipped));
   database = await openEmptyDatabase();
   onTestFinished(() => database.close());
 });
