@@ -1,4 +1,5 @@
 const { cleanupAsync } = require('@testing-library/react-native');
+const http = require('node:http');
 const { format } = require('node:util');
 
 // The cache, the charts and the connection probe leave timers running, as on a phone. They end with the test file:
@@ -11,6 +12,9 @@ globalThis.setTimeout = (...args) => {
   return timer;
 };
 afterAll(() => timers.forEach((timer) => clearTimeout(timer)));
+
+// Each test file loads its own axios, which would add its listeners to the connections that earlier files left open.
+http.globalAgent = new http.Agent(http.globalAgent.options);
 
 const logged = jest.spyOn(console, 'error');
 
