@@ -53,6 +53,15 @@ function screenFolderImports(folder) {
   ];
 }
 
+/** Checks for ₺3,000 that ₺3,000,000 would pass. One that a text is absent may be that wide. */
+const openEndedAmounts = [
+  `CallExpression[callee.property.name=/^(toContain(Text)?|toMatch|getByText|text|line|row)$/] > Literal[value=/₺[\\d,]+$/]`,
+  'Literal[regex.pattern=/^[^|]*(₺\\d+|\\d,\\d{3})(\\.\\*|$)/]',
+].map((selector) => ({
+  selector: `${selector}:not([parent.callee.name='wholeAmounts'], [parent.callee.object.property.name='not'])`,
+  message: 'A longer amount would match too. Wrap this in wholeAmounts().',
+}));
+
 export default defineConfig(
   globalIgnores(['dist', 'data', '**/.expo', '**/test-results']),
   { files: ['app/**'], extends: [expo] },
@@ -82,6 +91,10 @@ export default defineConfig(
         (rule) => [`import/${rule}`, 'off'],
       ),
     ),
+  },
+  {
+    files: ['e2e/**', 'app/src/**/*.test.tsx'],
+    rules: { 'no-restricted-syntax': ['error', ...openEndedAmounts] },
   },
   neverImport('domain/src', ['react', 'react-*', 'node:*', '@timesheet/*', '**/app/**', '**/server/**']),
   neverImport('server/src', theApp),

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { BarChart } from 'react-native-gifted-charts';
 import { openApp, signUp } from '../../../testing/open-app';
 import { press } from '../../../testing/user';
@@ -10,12 +11,12 @@ test('Home shows the cards, both charts and the latest entries, and More leads o
   await owner.pay(account, person, '500');
   await openApp(owner);
 
-  expect(await screen.findByRole('button', { name: 'Owed to staff' })).toHaveTextContent(/₺1,500/);
-  expect(screen.getByRole('button', { name: /Ahmet/ })).toHaveTextContent(/₺2,000/);
+  expect(await screen.findByRole('button', { name: 'Owed to staff' })).toHaveTextContent(wholeAmounts(/₺1,500/));
+  expect(screen.getByRole('button', { name: /Ahmet/ })).toHaveTextContent(wholeAmounts(/₺2,000/));
 
   // A chart starts timers that it never cancels, and they must not outlive the test.
   jest.useFakeTimers();
-  for (const name of [/Out ₺500/, /Last 30 days · 2 days/]) {
+  for (const name of [wholeAmounts(/Out ₺500/), /Last 30 days · 2 days/]) {
     fireEvent(screen.getByRole('img', { name }), 'layout', { nativeEvent: { layout: { width: 300 } } });
   }
   expect(screen.UNSAFE_getAllByType(BarChart).map(({ props }) => props.data.at(-1).value)).toEqual([500, 2]);

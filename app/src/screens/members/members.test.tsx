@@ -5,6 +5,7 @@ import { password } from '@timesheet/server/testing/api-client';
 import Constants from 'expo-constants';
 import * as SecureStore from 'expo-secure-store';
 import { globalAgent } from 'node:http';
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { Share } from 'react-native';
 import { App } from '@/App';
 import { useSession } from '@/services/session';
@@ -71,7 +72,7 @@ test('the last loaded data is readable after a restart offline, and the app reco
     .mockImplementation((_, done) => done(new Error('No network')));
   await renderAsync(<App />);
   await screen.findByText("No connection — changes can't be saved");
-  expect(screen.getByRole('button', { name: 'Kasa' })).toHaveTextContent(/4,321/);
+  expect(screen.getByRole('button', { name: 'Kasa' })).toHaveTextContent(wholeAmounts(/4,321/));
   expect(screen.queryByText('Ziraat')).toBeNull();
 
   network.mockRestore();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { openApp, signUp } from '../../../testing/open-app';
 import { press, type } from '../../../testing/user';
 
@@ -56,7 +57,7 @@ test("a project's Costs tab shows its margin, and opens the days behind it", asy
   await owner.mark(await owner.addStaff(), owner.today, { project_id: project.id });
   await openApp(owner, `/projects/${project.id}?tab=costs`);
 
-  expect(await screen.findByTestId('margin')).toHaveTextContent(/^₺4,000/);
+  expect(await screen.findByTestId('margin')).toHaveTextContent(wholeAmounts(/^₺4,000/));
   await press(/^Labour/);
   expect(await screen.findByRole('button', { name: /^Ahmet/ })).toBeOnTheScreen();
 });
