@@ -11,6 +11,9 @@ create table account_totals (
 );
 alter table account_totals add constraint account_totals_company_id_cash_account_id_fkey FOREIGN KEY (company_id, cash_account_id) REFERENCES cash_accounts(company_id, id) ON DELETE CASCADE;
 alter table account_totals add constraint account_totals_pkey PRIMARY KEY (company_id, cash_account_id);
+CREATE TRIGGER revise_delete AFTER DELETE ON account_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON account_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON account_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table account_totals enable row level security;
 create policy reading on account_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view)));
 grant select on account_totals to timesheet_runtime;
@@ -29,6 +32,9 @@ CREATE INDEX assignment_revisions_company_id_assignment_id_idx ON public.assignm
 CREATE TRIGGER record_assignment_revisions_delete AFTER DELETE ON assignment_revisions REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_assignment_revisions();
 CREATE TRIGGER record_assignment_revisions_insert AFTER INSERT ON assignment_revisions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_assignment_revisions();
 CREATE TRIGGER record_assignment_revisions_update AFTER UPDATE ON assignment_revisions REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_assignment_revisions();
+CREATE TRIGGER revise_delete AFTER DELETE ON assignment_revisions REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON assignment_revisions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON assignment_revisions REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table assignment_revisions enable row level security;
 create policy reading on assignment_revisions for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
 grant select on assignment_revisions to timesheet_runtime;
@@ -77,6 +83,9 @@ CREATE TRIGGER price_assignment BEFORE INSERT OR UPDATE ON assignments FOR EACH 
 CREATE TRIGGER record_assignments_delete AFTER DELETE ON assignments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_assignments();
 CREATE TRIGGER record_assignments_insert AFTER INSERT ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_assignments();
 CREATE TRIGGER record_assignments_update AFTER UPDATE ON assignments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_assignments();
+CREATE TRIGGER revise_delete AFTER DELETE ON assignments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON assignments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER total_given_delete AFTER DELETE ON assignments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_given();
 CREATE TRIGGER total_given_insert AFTER INSERT ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_given();
 CREATE TRIGGER total_given_items_delete AFTER DELETE ON assignments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_given_items();
@@ -105,6 +114,9 @@ create table book_totals (
 alter table book_totals add constraint book_totals_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id) ON DELETE CASCADE;
 alter table book_totals add constraint book_totals_pkey PRIMARY KEY (company_id, cash_account_id, date, kind, direction);
 CREATE INDEX book_totals_company_id_cash_account_id_kind_date_idx ON public.book_totals USING btree (company_id, cash_account_id, kind, date);
+CREATE TRIGGER revise_delete AFTER DELETE ON book_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON book_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON book_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table book_totals enable row level security;
 create policy reading on book_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view)));
 grant select on book_totals to timesheet_runtime;
@@ -131,6 +143,9 @@ CREATE TRIGGER open_totals AFTER INSERT ON cash_accounts REFERENCING NEW TABLE A
 CREATE TRIGGER record_cash_accounts_delete AFTER DELETE ON cash_accounts REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_cash_accounts();
 CREATE TRIGGER record_cash_accounts_insert AFTER INSERT ON cash_accounts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_cash_accounts();
 CREATE TRIGGER record_cash_accounts_update AFTER UPDATE ON cash_accounts REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_cash_accounts();
+CREATE TRIGGER revise_delete AFTER DELETE ON cash_accounts REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON cash_accounts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON cash_accounts REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER stay_empty AFTER INSERT OR UPDATE ON cash_accounts FOR EACH ROW WHEN (NOT new.active) EXECUTE FUNCTION private.guard_closing();
 alter table cash_accounts enable row level security;
 create policy adding on cash_accounts for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('cash'::text) AS can_edit)));
@@ -213,6 +228,9 @@ CREATE TRIGGER place_payment BEFORE INSERT OR UPDATE ON cash_movements FOR EACH 
 CREATE TRIGGER record_cash_movements_delete AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_cash_movements();
 CREATE TRIGGER record_cash_movements_insert AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_cash_movements();
 CREATE TRIGGER record_cash_movements_update AFTER UPDATE ON cash_movements REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_cash_movements();
+CREATE TRIGGER revise_delete AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON cash_movements REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER total_given_delete AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_given();
 CREATE TRIGGER total_given_insert AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_given();
 CREATE TRIGGER total_given_update AFTER UPDATE ON cash_movements REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_given();
@@ -245,6 +263,9 @@ CREATE TRIGGER bump_version BEFORE UPDATE ON clients FOR EACH ROW EXECUTE FUNCTI
 CREATE TRIGGER record_clients_delete AFTER DELETE ON clients REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_clients();
 CREATE TRIGGER record_clients_insert AFTER INSERT ON clients REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_clients();
 CREATE TRIGGER record_clients_update AFTER UPDATE ON clients REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_clients();
+CREATE TRIGGER revise_delete AFTER DELETE ON clients REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON clients REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON clients REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table clients enable row level security;
 create policy adding on clients for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
 create policy changing on clients for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
@@ -275,6 +296,9 @@ CREATE TRIGGER bump_version BEFORE UPDATE ON companies FOR EACH ROW EXECUTE FUNC
 CREATE TRIGGER check_company BEFORE INSERT OR UPDATE ON companies FOR EACH ROW EXECUTE FUNCTION private.check_company();
 CREATE TRIGGER guard_currency BEFORE UPDATE ON companies FOR EACH ROW WHEN (new.currency <> old.currency) EXECUTE FUNCTION private.guard_currency();
 CREATE TRIGGER record_companies_update AFTER UPDATE ON companies REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_companies();
+CREATE TRIGGER revise_delete AFTER DELETE ON companies REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON companies REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON companies REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table companies enable row level security;
 create policy changing on companies for update using (((id = ( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role) = 'owner'::text)));
 create policy reading on companies for select using ((id = ( SELECT my_company() AS my_company)));
@@ -293,6 +317,9 @@ create table contractor_totals (
 );
 alter table contractor_totals add constraint contractor_totals_company_id_contractor_id_fkey FOREIGN KEY (company_id, contractor_id) REFERENCES contractors(company_id, id) ON DELETE CASCADE;
 alter table contractor_totals add constraint contractor_totals_pkey PRIMARY KEY (company_id, contractor_id);
+CREATE TRIGGER revise_delete AFTER DELETE ON contractor_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON contractor_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON contractor_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table contractor_totals enable row level security;
 create policy reading on contractor_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
 grant select on contractor_totals to timesheet_runtime;
@@ -314,6 +341,9 @@ CREATE TRIGGER open_totals AFTER INSERT ON contractors REFERENCING NEW TABLE AS 
 CREATE TRIGGER record_contractors_delete AFTER DELETE ON contractors REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_contractors();
 CREATE TRIGGER record_contractors_insert AFTER INSERT ON contractors REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_contractors();
 CREATE TRIGGER record_contractors_update AFTER UPDATE ON contractors REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_contractors();
+CREATE TRIGGER revise_delete AFTER DELETE ON contractors REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON contractors REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON contractors REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table contractors enable row level security;
 create policy adding on contractors for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('given'::text) AS can_edit)));
 create policy changing on contractors for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('given'::text) AS can_edit)));
@@ -332,6 +362,9 @@ create table cost_totals (
 );
 alter table cost_totals add constraint cost_totals_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id) ON DELETE CASCADE;
 alter table cost_totals add constraint cost_totals_company_id_project_id_part_key UNIQUE NULLS NOT DISTINCT (company_id, project_id, part);
+CREATE TRIGGER revise_delete AFTER DELETE ON cost_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON cost_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON cost_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table cost_totals enable row level security;
 create policy reading on cost_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND
 CASE part
@@ -347,6 +380,9 @@ create table given_item_totals (
 );
 alter table given_item_totals add constraint given_item_totals_company_id_work_item_id_fkey FOREIGN KEY (company_id, work_item_id) REFERENCES work_items(company_id, id) ON DELETE CASCADE;
 alter table given_item_totals add constraint given_item_totals_pkey PRIMARY KEY (company_id, work_item_id);
+CREATE TRIGGER revise_delete AFTER DELETE ON given_item_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON given_item_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON given_item_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table given_item_totals enable row level security;
 create policy reading on given_item_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
 grant select on given_item_totals to timesheet_runtime;
@@ -375,6 +411,9 @@ alter table given_totals add constraint given_totals_pkey PRIMARY KEY (company_i
 CREATE INDEX given_totals_company_id_project_id_seq_idx ON public.given_totals USING btree (company_id, project_id, seq);
 CREATE INDEX given_totals_company_id_seq_idx ON public.given_totals USING btree (company_id, seq);
 CREATE INDEX given_totals_company_id_seq_idx1 ON public.given_totals USING btree (company_id, seq) WHERE (left_to_pay > (0)::numeric);
+CREATE TRIGGER revise_delete AFTER DELETE ON given_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON given_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON given_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table given_totals enable row level security;
 create policy reading on given_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
 grant select on given_totals to timesheet_runtime;
@@ -445,6 +484,9 @@ create table job_totals (
 );
 alter table job_totals add constraint job_totals_company_id_assignment_id_fkey FOREIGN KEY (company_id, assignment_id) REFERENCES assignments(company_id, id) ON DELETE CASCADE;
 alter table job_totals add constraint job_totals_pkey PRIMARY KEY (company_id, assignment_id);
+CREATE TRIGGER revise_delete AFTER DELETE ON job_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON job_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON job_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table job_totals enable row level security;
 create policy reading on job_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
 grant select on job_totals to timesheet_runtime;
@@ -475,6 +517,9 @@ CREATE UNIQUE INDEX "email:email_taken" ON public.members USING btree (user_id) 
 CREATE TRIGGER bump_version BEFORE UPDATE ON members FOR EACH ROW EXECUTE FUNCTION private.bump_version();
 CREATE TRIGGER check_return BEFORE UPDATE ON members FOR EACH ROW WHEN (old.status = 'revoked'::text AND new.status = 'active'::text) EXECUTE FUNCTION private.check_return();
 CREATE TRIGGER end_access AFTER UPDATE ON members FOR EACH ROW WHEN (new.status = 'revoked'::text) EXECUTE FUNCTION private.end_access();
+CREATE TRIGGER revise_delete AFTER DELETE ON members REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON members REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON members REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table members enable row level security;
 create policy adding on members for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role) = 'owner'::text)));
 create policy changing on members for update using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role) = 'owner'::text)));
@@ -518,6 +563,9 @@ CREATE TRIGGER bump_version BEFORE UPDATE ON notes FOR EACH ROW EXECUTE FUNCTION
 CREATE TRIGGER record_notes_delete AFTER DELETE ON notes REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_notes();
 CREATE TRIGGER record_notes_insert AFTER INSERT ON notes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_notes();
 CREATE TRIGGER record_notes_update AFTER UPDATE ON notes REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_notes();
+CREATE TRIGGER revise_delete AFTER DELETE ON notes REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON notes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON notes REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER sign_note BEFORE INSERT ON notes FOR EACH ROW EXECUTE FUNCTION private.sign_note();
 alter table notes enable row level security;
 create policy adding on notes for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('notes'::text) AS can_edit)));
@@ -551,6 +599,9 @@ alter table offer_letters add constraint offer_letters_company_id_project_id_fke
 alter table offer_letters add constraint offer_letters_pkey PRIMARY KEY (company_id, id);
 CREATE INDEX offer_letters_company_id_date_idx ON public.offer_letters USING btree (company_id, date);
 CREATE INDEX offer_letters_company_id_project_id_seq_idx ON public.offer_letters USING btree (company_id, project_id, seq);
+CREATE TRIGGER revise_delete AFTER DELETE ON offer_letters REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON offer_letters REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON offer_letters REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table offer_letters enable row level security;
 create policy adding on offer_letters for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
 create policy changing on offer_letters for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
@@ -571,6 +622,9 @@ create table opening_balances (
 alter table opening_balances add constraint opening_balances_company_id_staff_id_fkey FOREIGN KEY (company_id, staff_id) REFERENCES staff(company_id, id) ON DELETE CASCADE;
 alter table opening_balances add constraint opening_balances_pkey PRIMARY KEY (company_id, staff_id);
 CREATE INDEX opening_balances_company_id_staff_id_idx ON public.opening_balances USING btree (company_id, staff_id) WHERE (NOT is_checked);
+CREATE TRIGGER revise_delete AFTER DELETE ON opening_balances REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON opening_balances REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON opening_balances REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table opening_balances enable row level security;
 create policy reading on opening_balances for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view)));
 
@@ -584,6 +638,9 @@ alter table pay_runs add constraint pay_runs_company_id_fkey FOREIGN KEY (compan
 alter table pay_runs add constraint pay_runs_pkey PRIMARY KEY (company_id, id);
 CREATE INDEX pay_runs_company_id_seq_idx ON public.pay_runs USING btree (company_id, seq);
 CREATE INDEX pay_runs_company_id_up_to_idx ON public.pay_runs USING btree (company_id, up_to);
+CREATE TRIGGER revise_delete AFTER DELETE ON pay_runs REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON pay_runs REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON pay_runs REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table pay_runs enable row level security;
 create policy adding on pay_runs for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT (can_edit('cash'::text) AND can_view(VARIADIC ARRAY['staff'::text])))));
 create policy changing on pay_runs for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT (can_edit('cash'::text) AND can_view(VARIADIC ARRAY['staff'::text])))));
@@ -620,6 +677,9 @@ create table private.codes (
 alter table private.codes add constraint codes_code_hash_key UNIQUE (code_hash);
 alter table private.codes add constraint codes_company_id_member_id_fkey FOREIGN KEY (company_id, member_id) REFERENCES members(company_id, id) ON DELETE CASCADE;
 alter table private.codes add constraint codes_pkey PRIMARY KEY (company_id, member_id);
+CREATE TRIGGER revise_delete AFTER DELETE ON private.codes REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON private.codes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON private.codes REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 
 create table private.migrations (
   name text not null,
@@ -633,6 +693,13 @@ create table private.names (
   name text not null
 );
 alter table private.names add constraint names_pkey PRIMARY KEY (company_id, id);
+
+create table private.revisions (
+  company_id uuid not null,
+  nonce uuid not null default gen_random_uuid()
+);
+alter table private.revisions add constraint revisions_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id) ON DELETE CASCADE;
+alter table private.revisions add constraint revisions_pkey PRIMARY KEY (company_id);
 
 create table private.sessions (
   token_hash text not null,
@@ -710,6 +777,9 @@ CREATE TRIGGER guard_progress AFTER INSERT OR UPDATE ON progress_entries FOR EAC
 CREATE TRIGGER record_progress_entries_delete AFTER DELETE ON progress_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_progress_entries();
 CREATE TRIGGER record_progress_entries_insert AFTER INSERT ON progress_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_progress_entries();
 CREATE TRIGGER record_progress_entries_update AFTER UPDATE ON progress_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_progress_entries();
+CREATE TRIGGER revise_delete AFTER DELETE ON progress_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON progress_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON progress_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER total_progress_delete AFTER DELETE ON progress_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_progress();
 CREATE TRIGGER total_progress_insert AFTER INSERT ON progress_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_progress();
 CREATE TRIGGER total_progress_update AFTER UPDATE ON progress_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_progress();
@@ -731,6 +801,9 @@ create table project_totals (
 );
 alter table project_totals add constraint project_totals_company_id_project_id_fkey FOREIGN KEY (company_id, project_id) REFERENCES taken_projects(company_id, id) ON DELETE CASCADE;
 alter table project_totals add constraint project_totals_pkey PRIMARY KEY (company_id, project_id);
+CREATE TRIGGER revise_delete AFTER DELETE ON project_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON project_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON project_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table project_totals enable row level security;
 create policy reading on project_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['taken'::text]) AS can_view)));
 grant select on project_totals to timesheet_runtime;
@@ -757,6 +830,9 @@ CREATE TRIGGER open_totals AFTER INSERT ON staff REFERENCING NEW TABLE AS new_ro
 CREATE TRIGGER record_staff_delete AFTER DELETE ON staff REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_staff();
 CREATE TRIGGER record_staff_insert AFTER INSERT ON staff REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_staff();
 CREATE TRIGGER record_staff_update AFTER UPDATE ON staff REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_staff();
+CREATE TRIGGER revise_delete AFTER DELETE ON staff REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON staff REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON staff REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table staff enable row level security;
 create policy adding on staff for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
 create policy changing on staff for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
@@ -801,6 +877,9 @@ CREATE TRIGGER note_opening_balance AFTER INSERT ON staff_adjustments REFERENCIN
 CREATE TRIGGER record_staff_adjustments_delete AFTER DELETE ON staff_adjustments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_staff_adjustments();
 CREATE TRIGGER record_staff_adjustments_insert AFTER INSERT ON staff_adjustments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_staff_adjustments();
 CREATE TRIGGER record_staff_adjustments_update AFTER UPDATE ON staff_adjustments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_staff_adjustments();
+CREATE TRIGGER revise_delete AFTER DELETE ON staff_adjustments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON staff_adjustments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON staff_adjustments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER total_adjustments_delete AFTER DELETE ON staff_adjustments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_adjustments();
 CREATE TRIGGER total_adjustments_insert AFTER INSERT ON staff_adjustments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_adjustments();
 CREATE TRIGGER total_adjustments_update AFTER UPDATE ON staff_adjustments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_adjustments();
@@ -829,6 +908,9 @@ create table staff_totals (
 );
 alter table staff_totals add constraint staff_totals_company_id_staff_id_fkey FOREIGN KEY (company_id, staff_id) REFERENCES staff(company_id, id) ON DELETE CASCADE;
 alter table staff_totals add constraint staff_totals_pkey PRIMARY KEY (company_id, staff_id);
+CREATE TRIGGER revise_delete AFTER DELETE ON staff_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON staff_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON staff_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table staff_totals enable row level security;
 create policy reading on staff_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view) OR (staff_id = ( SELECT my_staff_id() AS my_staff_id)))));
 grant select on staff_totals to timesheet_runtime;
@@ -854,6 +936,9 @@ CREATE TRIGGER open_totals AFTER INSERT ON taken_projects REFERENCING NEW TABLE 
 CREATE TRIGGER record_taken_projects_delete AFTER DELETE ON taken_projects REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_taken_projects();
 CREATE TRIGGER record_taken_projects_insert AFTER INSERT ON taken_projects REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_taken_projects();
 CREATE TRIGGER record_taken_projects_update AFTER UPDATE ON taken_projects REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_taken_projects();
+CREATE TRIGGER revise_delete AFTER DELETE ON taken_projects REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON taken_projects REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON taken_projects REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table taken_projects enable row level security;
 create policy adding on taken_projects for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
 create policy changing on taken_projects for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
@@ -909,6 +994,9 @@ CREATE TRIGGER guard_start_dates AFTER INSERT ON timesheet_entries REFERENCING N
 CREATE TRIGGER record_timesheet_entries_delete AFTER DELETE ON timesheet_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_timesheet_entries();
 CREATE TRIGGER record_timesheet_entries_insert AFTER INSERT ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_timesheet_entries();
 CREATE TRIGGER record_timesheet_entries_update AFTER UPDATE ON timesheet_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_timesheet_entries();
+CREATE TRIGGER revise_delete AFTER DELETE ON timesheet_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON timesheet_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER total_entries_delete AFTER DELETE ON timesheet_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_entries();
 CREATE TRIGGER total_entries_insert AFTER INSERT ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_entries();
 CREATE TRIGGER total_entries_update AFTER UPDATE ON timesheet_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_entries();
@@ -943,6 +1031,9 @@ CREATE TRIGGER keep_one_wage AFTER DELETE ON wages FOR EACH ROW WHEN (current_se
 CREATE TRIGGER record_wages_delete AFTER DELETE ON wages REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_wages();
 CREATE TRIGGER record_wages_insert AFTER INSERT ON wages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_wages();
 CREATE TRIGGER record_wages_update AFTER UPDATE ON wages REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_wages();
+CREATE TRIGGER revise_delete AFTER DELETE ON wages REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON wages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON wages REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table wages enable row level security;
 create policy adding on wages for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
 create policy changing on wages for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
@@ -969,6 +1060,9 @@ CREATE INDEX work_item_revisions_company_id_work_item_id_seq_idx ON public.work_
 CREATE TRIGGER record_work_item_revisions_delete AFTER DELETE ON work_item_revisions REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_work_item_revisions();
 CREATE TRIGGER record_work_item_revisions_insert AFTER INSERT ON work_item_revisions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_work_item_revisions();
 CREATE TRIGGER record_work_item_revisions_update AFTER UPDATE ON work_item_revisions REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_work_item_revisions();
+CREATE TRIGGER revise_delete AFTER DELETE ON work_item_revisions REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON work_item_revisions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON work_item_revisions REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table work_item_revisions enable row level security;
 
 create table work_items (
@@ -998,6 +1092,9 @@ CREATE TRIGGER date_work_item BEFORE INSERT ON work_items FOR EACH ROW WHEN (new
 CREATE TRIGGER record_work_items_delete AFTER DELETE ON work_items REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_work_items();
 CREATE TRIGGER record_work_items_insert AFTER INSERT ON work_items REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_work_items();
 CREATE TRIGGER record_work_items_update AFTER UPDATE ON work_items REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_work_items();
+CREATE TRIGGER revise_delete AFTER DELETE ON work_items REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON work_items REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON work_items REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER total_work_items_delete AFTER DELETE ON work_items REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_work_items();
 CREATE TRIGGER total_work_items_insert AFTER INSERT ON work_items REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_work_items();
 CREATE TRIGGER total_work_items_update AFTER UPDATE ON work_items REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_work_items();
@@ -2130,7 +2227,7 @@ BEGIN ATOMIC
 END;
 
 CREATE OR REPLACE FUNCTION public.begin_request(token_hash text, writing boolean)
- RETURNS TABLE(user_id uuid, email text, company_id uuid, role text, staff_id uuid, permissions jsonb, today date, session_is_idle boolean)
+ RETURNS TABLE(user_id uuid, email text, company_id uuid, role text, staff_id uuid, permissions jsonb, today date, session_is_idle boolean, revision text)
  LANGUAGE plpgsql
  SECURITY DEFINER
  SET search_path TO 'public', 'pg_temp'
@@ -2147,10 +2244,12 @@ begin
   end if;
   return query
     select me.user_id, u.email, me.company_id, me.role, me.staff_id, levels_of(me.role, me.permissions),
-           (clock() at time zone c.time_zone)::date, me.last_used_at < clock() - interval '10 minutes'
+           local_day, me.last_used_at < clock() - interval '10 minutes',
+           left(md5(concat(local_day, (select r.nonce from private.revisions r where r.company_id = c.id))), 16)
     from private.me
     join private.users u on u.id = me.user_id
-    join companies c on c.id = me.company_id;
+    join companies c on c.id = me.company_id,
+         cast(clock() at time zone c.time_zone as date) local_day;
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.can_edit(module text)
@@ -4746,6 +4845,30 @@ begin
       step.entity, columns) using company, step.old_rows;
   end loop;
 end $procedure$;
+
+CREATE OR REPLACE FUNCTION private.revise()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  changed uuid[];
+  company uuid;
+begin
+  if tg_op = 'DELETE' then
+    changed := array(select distinct company_id from old_rows);
+  else
+    changed := array(select distinct company_id from new_rows);
+  end if;
+  foreach company in array changed loop
+    continue when current_setting('app.revised', true) = company::text;
+    perform set_config('app.revised', company::text, true);
+    insert into private.revisions (company_id) select id from companies where id = company
+    on conflict (company_id) do update set nonce = excluded.nonce;
+  end loop;
+  return null;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.rows_before(company uuid, change bigint)
  RETURNS TABLE(entity text, row_id uuid, content jsonb, stands boolean)
