@@ -11,6 +11,7 @@ import { GestureRoot } from '@/components/layout/GestureRoot';
 import { QuestionHost } from '@/components/overlays/QuestionHost';
 import { paperTheme } from '@/constants/library-themes';
 import { sweepExportFiles } from '@/documents/deliver';
+import { useFindingOut } from '@/hooks/useListedWrites';
 import { LanguageContext } from '@/hooks/useLocale';
 import { ThemeContext, useChosenTheme } from '@/hooks/useTheme';
 import { readLaunchLink } from '@/navigation/arrival';
@@ -37,6 +38,12 @@ function launch(): Promise<unknown> {
   ]);
 }
 
+/** A component of its own, so that each save draws nothing else again. */
+function FindingOut(): null {
+  useFindingOut();
+  return null;
+}
+
 export function App(): ReactElement | null {
   const theme = useChosenTheme();
   const paperDefaults = usePaperDefaults();
@@ -58,6 +65,7 @@ export function App(): ReactElement | null {
               <SessionScope>
                 <Navigator />
                 <QuestionHost />
+                <FindingOut />
               </SessionScope>
             </LanguageContext>
           </ThemeContext>

@@ -58,6 +58,7 @@ async function freshWage({ owner }) {
 
 export const routeMatrix = {
   'GET /health': row(anyone),
+  'GET /writes': row(anyMember, () => ({ query: { key: 'unused' } })),
   'POST /auth/signup': row(
     anyone,
     sending(() => ({ email: newEmail(), password, company_name: 'A', currency: 'TRY', time_zone: 'Europe/Istanbul' })),

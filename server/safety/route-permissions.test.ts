@@ -87,6 +87,7 @@ test('hidden money comes out neither through a replayed answer nor through an er
     await foreman.send('PATCH', `/timesheet/${standing.id}`, { day_type: 'absent', overtime_hours: 1 }),
   ];
   expect(answers.map(({ body }) => body.code)).toEqual(['already_saved', 'stale_version', 'overtime_on_absent_day']);
+  expect(await foreman.get('/writes?key=k')).toEqual({ saved: true, answer: null });
   expect(scene.leaksTo({ levels: { timesheet: 'edit' } }, answers)).toEqual([]);
 });
 

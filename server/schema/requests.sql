@@ -29,17 +29,13 @@ begin
          cast(clock() at time zone c.time_zone as date) local_day;
 end $$;
 
-create function recall_answer(key text, request text) returns text
+-- The member's first answer to a key. It has no body if it may hold money that they can no longer see.
+create function recall_answer(key text) returns table (request_hash text, body text)
 language plpgsql stable security definer set search_path = public, pg_temp as $$
-declare
-  answer private.answers;
 begin
-  select a.* into answer from private.me join private.answers a using (company_id, user_id) where a.key_hash = key;
-  if not found then return null; end if;
-  if answer.request_hash <> request then perform refuse('key_reused'); end if;
-  -- The answer may hold money that the member can no longer see.
-  if not my_modules('view') @> answer.modules_seen then perform refuse('already_saved'); end if;
-  return answer.body;
+  return query
+    select a.request_hash, case when my_modules('view') @> a.modules_seen then a.body end
+    from private.me join private.answers a using (company_id, user_id) where a.key_hash = key;
 end $$;
 
 create function remember_answer(key text, request text, answer text) returns void

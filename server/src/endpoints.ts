@@ -6,6 +6,7 @@ import { historyEndpoints } from './history/routes';
 import { homeEndpoints } from './home/routes';
 import type { Endpoint } from './http/endpoint';
 import { healthEndpoint } from './http/health';
+import { findWriteEndpoint } from './http/idempotency';
 import { authEndpoints } from './members/auth-routes';
 import { memberEndpoints } from './members/routes';
 import { noteEndpoints } from './notes/routes';
@@ -18,6 +19,7 @@ import { timesheetEndpoints } from './timesheet/routes';
 export const endpoints: Endpoint[] = [
   healthEndpoint,
   ...authEndpoints,
+  findWriteEndpoint,
   ...memberEndpoints,
   ...revisionEndpoints,
   ...homeEndpoints,

@@ -1,6 +1,6 @@
 import { historyRoutes } from '@timesheet/domain/history/contract';
 import { call, type Call } from '@/services/api';
-import { confirm, showToast, type Question, type Toast } from '@/services/overlays';
+import { confirm, showToast, type Question } from '@/services/overlays';
 import { useLocale } from './useLocale';
 import { useSave } from './useSave';
 
@@ -14,39 +14,40 @@ interface ActionOptions<Answer> {
 
 interface Action {
   run<Answer>(request: Call<Answer>, options?: ActionOptions<Answer>): Promise<void>;
-  /** A toast's button that takes a save back. It still works after the screen has closed. */
-  undoAction(changeId: string): Toast['action'];
+  /** A toast for a save, with Undo if it changed anything. The button still works after the screen has closed. */
+  announce(message: string, saved: { change_id?: string | null; written?: number }): void;
   isRunning: boolean;
   canRun: boolean;
 }
 
-/** A write that has no form: a change of status, an undo. A failure shows as a toast. */
+/** A write that has no form: a change of status, an undo. A refusal shows as a toast, and a lost reply in the app's list. */
 export function useAction(): Action {
   const { t, problem } = useLocale();
-  const { save, isSaving, canSave } = useSave();
+  const { save, letGo, isSaving, canSave } = useSave();
 
-  const run: Action['run'] = async (request, { question, ...outcomes } = {}) => {
+  const run: Action['run'] = async (request, { question, onDone, onBalanceMoved } = {}) => {
     if (question && !(await confirm(question))) return;
-    const retry = { label: t('common.retry'), onPress: () => void run(request, outcomes) };
     await save(request, {
       subject: JSON.stringify([request.route.method, request.route.path, request.id, request.query, request.body]),
-      onSaved: outcomes.onDone,
+      onSaved: onDone,
       onRefused: (error) =>
-        error.code === 'balance_moved' && outcomes.onBalanceMoved
-          ? outcomes.onBalanceMoved()
-          : showToast({ message: problem(error), action: error.isIndefinite ? retry : undefined }),
+        error.code === 'balance_moved' && onBalanceMoved ? onBalanceMoved() : showToast({ message: problem(error) }),
     });
+    letGo();
   };
+
+  const undo = (change_id: string): void =>
+    void run(call(historyRoutes.undo, { body: { change_id } }), {
+      onDone: () => showToast({ message: t('common.undone') }),
+    });
 
   return {
     run,
-    undoAction: (change_id) => ({
-      label: t('common.undo'),
-      onPress: () =>
-        void run(call(historyRoutes.undo, { body: { change_id } }), {
-          onDone: () => showToast({ message: t('common.undone') }),
-        }),
-    }),
+    announce: (message, { change_id, written }) =>
+      showToast({
+        message,
+        action: change_id && written !== 0 ? { label: t('common.undo'), onPress: () => undo(change_id) } : undefined,
+      }),
     isRunning: isSaving,
     canRun: canSave,
   };

@@ -1,9 +1,10 @@
-import { differences } from '@timesheet/domain/api/differences';
+import { differences, mergeEdits } from '@timesheet/domain/api/differences';
 import type { AnswerOf, BodyOf, Only, Route } from '@timesheet/domain/api/route';
 import { useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { Call } from '@/services/api';
 import type { ApiError } from '@/services/api-error';
+import type { Request } from '@/services/write';
 import { useDelete, type DeleteQuestion, type SavedRow } from './useDelete';
 import type { SaveOutcomes } from './useSave';
 import { useSaveForm, type SaveForm } from './useSaveForm';
@@ -53,15 +54,14 @@ export function useRecordForm<Routes extends RecordRoutes, Values extends FieldV
     return { route: routes.update, id, body: { ...changes, version } };
   }
 
-  function onRefused(error: ApiError): void {
+  function onRefused(error: ApiError, sent: Request): void {
     if (error.code === 'stale_version') {
       const current = error.current as Row;
-      const mine = differences(form.getValues(), valuesOf(seen));
       setTheirs(differences(valuesOf(current), valuesOf(seen)));
       setSeen(current);
-      form.reset({ ...valuesOf(current), ...mine }, { keepDefaultValues: true });
+      form.reset(mergeEdits(valuesOf(seen), valuesOf(current), form.getValues()), { keepDefaultValues: true });
     }
-    options.onRefused?.(error);
+    options.onRefused?.(error, sent);
   }
 
   const form: SaveForm<Values> = useSaveForm<Values, Row>({

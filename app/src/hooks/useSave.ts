@@ -1,102 +1,145 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { check } from '@timesheet/domain/api/field-errors';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { refreshMe, type Call } from '@/services/api';
 import { ApiError } from '@/services/api-error';
-import { Attempt } from '@/services/attempt';
+import { useDrafts, type Drafts } from '@/services/drafts';
 import { haptics } from '@/services/haptics';
 import { confirm } from '@/services/overlays';
+import { isInDoubt, type Request } from '@/services/write';
+import { earlierWrite, letGo, newKey, submit } from '@/services/writes';
+import { describeWrite } from '@/utils/describe-write';
+import { useFigureHold } from './useHeldFigures';
 import { useLocale } from './useLocale';
 import { useOnline } from './useOnline';
 
 export interface SaveOutcomes<Answer> {
   onSaved?(answer: Answer): unknown;
-  onRefused?(error: ApiError): unknown;
+  /** Not called when no answer came. */
+  onRefused?(error: ApiError, sent: Request): unknown;
 }
 
 export interface SaveOptions<Answer> extends SaveOutcomes<Answer> {
-  /** For a saver that writes several things, such as days: a lost reply about one never touches another. */
+  /** For a saver that writes several things: a lost reply about one never touches another. */
   subject?: string;
-  /** The write that brings what an earlier attempt saved up to date with this one. */
+  /** What the user has entered, where the request is made from more than that. */
+  input?: unknown;
+  /** The draft that is saved, in place of `subject` and `input`. It goes once it is known to be saved. */
+  draft?: keyof Drafts;
+  /** Names the write after its form has closed, where its route does not say enough. */
+  title?: string;
+  /** The write that brings what an earlier try saved up to date with this one. */
   amend?(saved: Answer): Call<Answer>;
 }
 
+/** It may ask the user first, or the server after `showBusy`. Nothing is sent for `undefined`. */
+export type MakeRequest<Answer> = (
+  showBusy: () => void,
+) => Call<Answer> | undefined | Promise<Call<Answer> | undefined>;
+
 export interface Saver {
-  /** Checks the body against the route's contract, sends it, and refreshes what is on screen. */
-  save<Answer>(request: Call<Answer>, options?: SaveOptions<Answer>): Promise<void>;
+  /**
+   * Checks the body against the route's contract, sends it, and refreshes what is on screen. After a lost reply a request
+   * is not made anew for the same input: the stored one goes again.
+   */
+  save<Answer>(request: Call<Answer> | MakeRequest<Answer>, options?: SaveOptions<Answer>): Promise<void>;
   isSaving: boolean;
   /** False offline and while saving. */
   canSave: boolean;
   error: ApiError | undefined;
+  /** The request that the error is about. */
+  sent: Request | undefined;
   /** Sends the failed request again, if it was a delete. A form sends its own input again. */
   retryDelete?(): void;
+  /** Takes a refusal off the screen. An unanswered write stays. */
   clearError(): void;
+  /** Leaves unresolved writes to the app's own list, as closing the form does. */
+  letGo(): void;
 }
 
-/** The write may have been made. A refreshed balance might then hold it already, and a preview would count it twice. */
-export const isInDoubt = ({ isSaving, error }: Saver): boolean => isSaving || error?.isIndefinite === true;
-
-/** For the time that a form asks the server something on its way to saving. */
-export const asBusy = (saver: Saver): Saver => ({ ...saver, isSaving: true, canSave: false });
-
-/** One form's writes. None is made twice: after a lost reply, only an answered question adds a second one. */
+/** One form's view of its writes. None is made twice: after a lost reply, only an answered question adds a second one. */
 export function useSave(): Saver {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const queryClient = useQueryClient();
   const isOnline = useOnline();
+  const holdFigures = useFigureHold();
   const [isSaving, setIsSaving] = useState(false);
-  const [failure, setFailure] = useState<Pick<Saver, 'error' | 'retryDelete'>>();
-  const [attempts] = useState(() => new Map<string, Attempt>());
+  const [failure, setFailure] = useState<Pick<Saver, 'error' | 'sent' | 'retryDelete'>>();
+  const [own] = useState(() => ({ id: newKey(), subjects: new Set<string>(), foundSaved: new Set<string>() }));
   const isUnderWay = useRef(false);
+  useEffect(() => () => own.subjects.forEach(letGo), [own]);
 
-  async function write<Answer>(request: Call<Answer>, { subject = '', amend }: SaveOptions<Answer>): Promise<Answer> {
-    const fields = request.route.body && check(request.route.body, request.body).fields;
-    if (fields) throw new ApiError('invalid_input', { fields });
-    const attempt = attempts.get(subject) ?? new Attempt();
-    attempts.set(subject, attempt);
-    const answer = await attempt.send(request, amend);
-    attempts.delete(subject);
-    return answer;
-  }
-
-  async function isWanted({ route }: Call, subject = ''): Promise<boolean> {
-    if (!attempts.get(subject)?.wasSaved) return true;
+  async function made<Answer>(given: Call<Answer> | MakeRequest<Answer>, subject: string): Promise<Call | undefined> {
+    const request = typeof given === 'function' ? await given(() => setIsSaving(true)) : given;
     const question = { title: t('common.savedTitle'), message: t('common.savedMessage') };
-    if (route.creates && !(await confirm({ ...question, confirmLabel: t('common.saveAnother') }))) return false;
-    attempts.delete(subject);
-    return true;
+    const wouldAddSecond = request?.route.creates && own.foundSaved.has(subject);
+    if (wouldAddSecond && !(await confirm({ ...question, confirmLabel: t('common.saveAnother') }))) return undefined;
+    if (request) own.foundSaved.delete(subject);
+    return request;
   }
 
-  async function save<Answer>(request: Call<Answer>, options: SaveOptions<Answer> = {}): Promise<void> {
+  async function write<Answer>(
+    request: Request,
+    subject: string,
+    input: string,
+    options: SaveOptions<Answer>,
+  ): Promise<Answer> {
+    const schema = (request as Call).route.body;
+    const fields = schema && check(schema, request.body).fields;
+    if (fields) throw new ApiError('invalid_input', { fields });
+    const label = describeWrite(locale, request, options.title);
+    own.subjects.add(subject);
+    try {
+      return await submit<Answer>(request, { subject, input, label, isOfDraft: options.draft !== undefined });
+    } catch (error) {
+      const { code, current } = ApiError.from(error);
+      if (code === 'key_reused' && current && options.amend)
+        return write(options.amend(current as Answer), subject, input, options);
+      if (code === 'key_reused' || code === 'already_saved') own.foundSaved.add(subject);
+      throw error;
+    }
+  }
+
+  async function save<Answer>(
+    given: Call<Answer> | MakeRequest<Answer>,
+    options: SaveOptions<Answer> = {},
+  ): Promise<void> {
     if (isUnderWay.current) return;
     isUnderWay.current = true;
-    let refusal: ApiError | undefined;
+    const { draft, subject: part = '' } = options;
+    const subject = draft ?? `${own.id} ${part}`;
+    const input = JSON.stringify((draft ? useDrafts.getState().drafts[draft] : options.input) ?? null);
+    const earlier = earlierWrite(subject);
+    let [sent, error]: [Request?, ApiError?] = [];
     try {
-      if (!(await isWanted(request, options.subject))) return;
+      const isRepeat = typeof given === 'function' && earlier && isInDoubt(earlier) && earlier.input === input;
+      sent = isRepeat ? earlier : await made(given, subject);
+      if (!sent) return;
       setFailure(undefined);
       setIsSaving(true);
-      const answer = await write(request, options);
+      holdFigures(true);
+      const answer = await write(sent, subject, input, options);
       void queryClient.invalidateQueries();
-      if (request.route.access === 'owner') void refreshMe();
+      if (sent.route.access === 'owner') void refreshMe();
       haptics.saved();
       await options.onSaved?.(answer);
     } catch (cause) {
       if (!(cause instanceof ApiError)) throw cause;
-      refusal = cause;
+      error = cause;
       // A refusal often means that what is on screen is out of date, and a lost reply that it may be.
-      if (refusal.code !== 'invalid_input') void queryClient.invalidateQueries();
+      if (error.code !== 'invalid_input') void queryClient.invalidateQueries();
       // The company's settings come with the session.
-      if (refusal.code === 'stale_version' || refusal.code === 'books_closed') await refreshMe();
+      if (error.code === 'stale_version' || error.code === 'books_closed') await refreshMe();
     } finally {
       isUnderWay.current = false;
       setIsSaving(false);
+      holdFigures([...own.subjects].map((one) => earlierWrite(one)).some((one) => one && isInDoubt(one)));
     }
-    if (!refusal) return;
-    setFailure({
-      error: refusal,
-      retryDelete: request.route.method === 'DELETE' ? () => void save(request, options) : undefined,
-    });
-    options.onRefused?.(refusal);
+    if (!error) return;
+    const retryDelete = sent?.route.method === 'DELETE' ? () => void save(given, options) : undefined;
+    setFailure({ error, sent, retryDelete });
+    if (sent && !error.isIndefinite) options.onRefused?.(error, sent);
   }
 
   return {
@@ -104,7 +147,13 @@ export function useSave(): Saver {
     isSaving,
     canSave: isOnline && !isSaving,
     error: failure?.error,
+    sent: failure?.sent,
     retryDelete: failure?.retryDelete,
-    clearError: () => setFailure(undefined),
+    clearError: () => setFailure((last) => (last?.error?.isIndefinite ? last : undefined)),
+    letGo() {
+      own.subjects.forEach(letGo);
+      holdFigures(false);
+      setFailure(undefined);
+    },
   };
 }

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
-import type { Call } from '@/services/api';
-import { useSave, type SaveOptions, type Saver } from './useSave';
+import { useSave, type MakeRequest, type SaveOptions, type Saver } from './useSave';
 
 /** What the field components, `FormSheet` and `SaveError` take. */
 export interface SaveForm<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -15,10 +14,13 @@ export interface SaveForm<Values extends FieldValues> extends UseFormReturn<Valu
   theirs?: Partial<Values>;
 }
 
-interface SaveFormOptions<Values extends FieldValues, Answer> extends Omit<SaveOptions<Answer>, 'subject'> {
+interface SaveFormOptions<Values extends FieldValues, Answer> extends Omit<
+  SaveOptions<Answer>,
+  'subject' | 'input' | 'draft'
+> {
   defaults: Values;
   /** Name the form's fields as the body's, and each error lands beside its field. Nothing is sent for `undefined`. */
-  request(values: Values): Call<Answer> | undefined | Promise<Call<Answer> | undefined>;
+  request(values: Values, showBusy: () => void): ReturnType<MakeRequest<Answer>>;
 }
 
 /** A form whose rules are its route's contract. A refusal keeps all input. */
@@ -38,20 +40,21 @@ export function useSaveForm<Values extends FieldValues, Answer>(
 
   async function submit(): Promise<void> {
     form.clearErrors();
-    const request = await options.request(form.getValues());
-    if (!request) return;
-    await saver.save(request, {
+    const input = form.getValues();
+    await saver.save((showBusy) => options.request(input, showBusy), {
+      input,
+      title: options.title,
       amend: options.amend,
       onSaved(answer) {
         isSaved.current = true;
         return options.onSaved?.(answer);
       },
-      onRefused(error) {
+      onRefused(error, sent) {
         const shown = [...shownFields].filter((name) => name in error.fields);
         shown.forEach((name, index) =>
           form.setError(name as Path<Values>, { type: error.fields[name] }, { shouldFocus: index === 0 }),
         );
-        options.onRefused?.(error);
+        options.onRefused?.(error, sent);
       },
     });
   }

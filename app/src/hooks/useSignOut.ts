@@ -1,9 +1,10 @@
 import { signOut } from '@/services/api';
 import { drafted, useDrafts } from '@/services/drafts';
 import { confirm, type Question } from '@/services/overlays';
+import { storedWrites } from '@/services/writes';
 import { useLocale } from './useLocale';
 
-/** Signs out after a question, which names any days that are not saved. Answers whether it did. */
+/** Signs out after a question, which names what is not saved. Answers whether it did. */
 export function useSignOut(): (question: Pick<Question, 'title' | 'message'>) => Promise<boolean> {
   const { t, day, month } = useLocale();
   return async ({ title, message }) => {
@@ -11,6 +12,7 @@ export function useSignOut(): (question: Pick<Question, 'title' | 'message'>) =>
     const dates = [
       ...drafted(drafts, 'crew').map((date) => day(date)),
       ...drafted(drafts, 'paint').map((name) => month(name)),
+      ...storedWrites(drafts).flatMap(({ label, state, isOfDraft }) => (isOfDraft || state === 'saved' ? [] : label)),
     ];
     const destructive = dates.length > 0;
     const warning = destructive && t('settings.signOutDrafts', { dates: dates.join(', ') });

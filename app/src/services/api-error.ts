@@ -1,8 +1,8 @@
 import { isErrorCode, type ErrorBody, type ErrorCode, type FieldErrors } from '@timesheet/domain/api/errors';
 import { isAxiosError } from 'axios';
 
-/** The server's codes, and the two ways of getting no answer. */
-export type ProblemCode = ErrorCode | 'timeout' | 'no_answer';
+/** The server's codes, the two ways of getting no answer, and the two reasons not to send a write again. */
+export type ProblemCode = ErrorCode | 'timeout' | 'no_answer' | 'being_sent' | 'too_old_to_tell';
 
 export class ApiError extends Error {
   readonly fields: FieldErrors;
@@ -34,6 +34,6 @@ export class ApiError extends Error {
 
   /** The request may or may not have taken effect, and sending it again is the way to find out. */
   get isIndefinite(): boolean {
-    return ['timeout', 'no_answer', 'server_error', 'database_unavailable'].includes(this.code);
+    return ['timeout', 'no_answer', 'being_sent', 'server_error', 'database_unavailable'].includes(this.code);
   }
 }

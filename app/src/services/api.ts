@@ -8,13 +8,11 @@ import { apiUrl } from './api-url';
 import { probeConnection } from './connection';
 import { discardAllDrafts } from './drafts';
 import { forgetSession, rememberMe, useSession } from './session';
+import type { Request } from './write';
 
 /** A request that has not been sent yet. */
-export interface Call<Answer = unknown> {
+export interface Call<Answer = unknown> extends Request {
   route: Route;
-  id?: string;
-  query?: object;
-  body?: unknown;
   /** Never set: it carries the answer's type. */
   answer?: Answer;
 }
@@ -26,8 +24,10 @@ export const call = <R extends Route>(route: R, ...[sent]: SentIfNeeded<R>): Cal
   ...(sent as object | undefined),
 });
 
+export const requestTimeout = 15_000;
+
 // There are no cookies, and looking for an XSRF one would hold up every request in a browser.
-const client = create({ timeout: 15_000, withXSRFToken: false, transitional: { clarifyTimeoutError: true } });
+const client = create({ timeout: requestTimeout, withXSRFToken: false, transitional: { clarifyTimeoutError: true } });
 
 interface SendOptions {
   idempotencyKey?: string;
@@ -39,11 +39,11 @@ interface SendOptions {
 
 /** Rejects only with an `ApiError`. */
 export async function send<Answer>(
-  { route, id, query, body }: Call<Answer>,
+  { route, id, query, body }: Request & Pick<Call<Answer>, 'answer'>,
   { idempotencyKey, token = useSession.getState().token, server = apiUrl(), onRevision }: SendOptions = {},
 ): Promise<Answer> {
   try {
-    const { data, headers } = await client.request<Answer>({
+    const { data, status, headers } = await client.request<Answer>({
       baseURL: server,
       method: route.method,
       url: pathOf(route, { id }),
@@ -52,7 +52,7 @@ export async function send<Answer>(
       headers: { Authorization: token ? `Bearer ${token}` : undefined, 'Idempotency-Key': idempotencyKey },
     });
     // A Wi-Fi network's sign-in page answers every address with 200.
-    if (route.response && typeof data !== 'object') throw new ApiError('no_answer');
+    if (status !== 204 && typeof data !== 'object') throw new ApiError('no_answer');
     onRevision?.(String(headers[revisionHeader]));
     return data;
   } catch (cause) {

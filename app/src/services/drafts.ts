@@ -1,4 +1,4 @@
-// Days that were marked and not saved yet. They belong to one user, and outlast a sign-in that the server ends.
+// What was entered and is not known to be saved. It belongs to one user, and outlasts a sign-in that the server ends.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Day, Month } from '@timesheet/domain/calendar/dates';
 import type { Ticks } from '@timesheet/domain/timesheet/crew-draft';
@@ -6,20 +6,20 @@ import type { Paint } from '@timesheet/domain/timesheet/painting';
 import { create } from 'zustand';
 import { userStorage, useSession, type Session } from './session';
 import { watchStorage } from './storage-events';
+import type { Write } from './write';
 
 export interface CrewDraft {
   ticks: Ticks;
   projectId: string | null;
   /** By staff id, to name someone who is deleted meanwhile. */
   names?: Record<string, string>;
-  /** A save of it got no answer. */
-  isInDoubt?: boolean;
 }
 
 /** Each is stored under a key of its own, so that two windows never write over each other's dates. */
 export interface Drafts {
   [date: `crew/${Day}`]: CrewDraft | undefined;
   [month: `paint/${Month}`]: Paint | undefined;
+  [key: `write/${string}`]: Write | undefined;
   /** The project last chosen, which a new draft starts with. */
   site?: string | null;
 }
@@ -32,14 +32,36 @@ const prefixOf = ({ me }: Session): string | undefined => (me ? `drafts/${me.com
 const remember = (name: string, value: unknown): void =>
   useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [name]: value } }));
 
-export function setDraft<Name extends keyof Drafts>(name: Name, value: Drafts[Name]): void {
-  const { prefix } = useDrafts.getState();
-  if (!prefix) return;
-  remember(name, value);
-  void (value === undefined
-    ? AsyncStorage.removeItem(prefix + name)
-    : AsyncStorage.setItem(prefix + name, JSON.stringify(value)));
+/** One user's drafts, also after someone else has signed in. */
+export interface Shelf {
+  /** From the storage, where another window's change is seen first. */
+  get<Name extends keyof Drafts>(name: Name): Promise<Drafts[Name]>;
+  set<Name extends keyof Drafts>(name: Name, value: Drafts[Name], options?: { inMemoryOnly: boolean }): Promise<void>;
 }
+
+/** What the storage may not or could not take lasts while the app runs. */
+const inMemory = new Map<string, unknown>();
+
+export function draftShelf(): Shelf {
+  const { prefix } = useDrafts.getState();
+  return {
+    get: async (name) =>
+      prefix &&
+      (inMemory.get(prefix + name) ?? JSON.parse((await AsyncStorage.getItem(prefix + name)) ?? 'null') ?? undefined),
+    async set(name, value, options) {
+      if (!prefix) return;
+      const key = prefix + name;
+      if (prefix === useDrafts.getState().prefix) remember(name, value);
+      inMemory.delete(key);
+      if (value === undefined) await AsyncStorage.removeItem(key);
+      else if (options?.inMemoryOnly) inMemory.set(key, value);
+      else await AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => inMemory.set(key, value));
+    },
+  };
+}
+
+export const setDraft = <Name extends keyof Drafts>(name: Name, value: Drafts[Name]): void =>
+  void draftShelf().set(name, value);
 
 /** The dates or months that have a draft, oldest first. */
 export const drafted = (drafts: Drafts, kind: 'crew' | 'paint'): string[] =>
@@ -52,6 +74,7 @@ const keysUnder = async (prefix: string): Promise<string[]> =>
 
 export async function discardAllDrafts(): Promise<void> {
   const { prefix } = useDrafts.getState();
+  inMemory.clear();
   if (prefix) await AsyncStorage.multiRemove(await keysUnder(prefix));
 }
 

@@ -6,11 +6,13 @@ import { apiUrl, choosesServer, defaultUrl } from './api-url';
 import { askHealth } from './connection';
 import { preferencesKey, usePreferences } from './preferences';
 import { forgetSession } from './session';
+import { useHeldWrites } from './writes';
 
-/** Nothing from one server may reach another, so the token, cache and drafts go before the address changes. */
+/** Nothing from one server may reach another, so the token, cache, drafts and writes go before the address changes. */
 async function moveTo(url: string): Promise<void> {
   const last = usePreferences.getState().server?.url ?? defaultUrl();
   if (last !== url) {
+    useHeldWrites.setState({}, true);
     await forgetSession();
     await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key !== preferencesKey));
   }

@@ -3,3 +3,9 @@ export const differences = <Fields extends object>(next: Fields, base: Fields): 
   Object.fromEntries(
     Object.entries(next).filter(([name, value]) => value !== Reflect.get(base, name)),
   ) as Partial<Fields>;
+
+/** Two edits of one record: mine where I changed it, else theirs. */
+export const mergeEdits = <Fields extends object>(before: Fields, theirs: Fields, mine: Fields): Fields => ({
+  ...theirs,
+  ...differences(mine, before),
+});

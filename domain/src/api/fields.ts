@@ -14,6 +14,8 @@ export const limits = {
   page: 1000,
   pageBytes: 4 * megabyte,
   letterBytes: 2 * megabyte,
+  /** How long the answer to an `Idempotency-Key` is kept. */
+  answerDays: 14,
 } as const;
 
 /** Options for a zod check that fails with this code, and skips the checks after it. */

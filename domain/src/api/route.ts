@@ -49,7 +49,7 @@ export type Received<R extends Route> = IdOf<R> &
   (R extends { query: infer Query extends z.ZodType } ? { query: z.output<Query> } : unknown) &
   (R extends { body: infer Body extends z.ZodType } ? { body: z.output<Body> } : unknown);
 
-export const pathOf = (definition: Route, sent: { id?: string }): string =>
+export const pathOf = (definition: Pick<Route, 'path'>, sent: { id?: string }): string =>
   definition.path.replace(':id', encodeURIComponent(sent.id ?? ''));
 
 export const statusOf = (definition: Route): number => (definition.creates ? 201 : definition.response ? 200 : 204);

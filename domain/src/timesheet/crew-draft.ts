@@ -119,21 +119,6 @@ export function entriesOfRow(row: PersonDay, tick: Tick | undefined, date: Day, 
 export const entriesOf = (ticks: Ticks, crew: readonly PersonDay[], date: Day, project_id: string | null): NewEntry[] =>
   crew.flatMap((row) => entriesOfRow(row, ticks[row.staff_id], date, project_id));
 
-/** Whether the books already hold all that these ticks say, as they do after a save whose reply was lost. */
-export function standsAsTicked(ticks: Ticks, crew: readonly PersonDay[], project_id: string | null): boolean {
-  const standing = new Map(crew.map(({ id, entry }) => [id, entry]));
-  return Object.entries(ticks).every(([id, tick]) => {
-    if (!tick) return true;
-    const entry = standing.get(id);
-    const { replaces_version, replaces_id, ...wanted } = entryFields(
-      tick,
-      tick.replaces_version ? entry : null,
-      project_id,
-    );
-    return entry && Object.entries(wanted).every(([field, value]) => entry[field as keyof Entry] === value);
-  });
-}
-
 export interface SaveTotals {
   written: number;
   skipped: number;

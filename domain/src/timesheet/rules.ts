@@ -1,4 +1,4 @@
-import { differences } from '../api/differences';
+import { mergeEdits } from '../api/differences';
 import { scale, subtract, type Money } from '../money/decimal';
 
 export const dayTypes = ['full', 'half', 'double', 'absent'] as const;
@@ -37,9 +37,9 @@ export const markOf = ({ day_type, overtime_hours, overtime_rate }: Mark): Mark 
 export const withDayType = (mark: Mark, day_type: DayType): Mark =>
   day_type === 'absent' ? { ...fullDay, day_type } : { ...markOf(mark), day_type };
 
-/** Two edits of one mark: mine where I changed it, else theirs. Mine stands whole if that would give an absent day overtime. */
+/** Two edits of one mark. Mine stands whole if merging them would give an absent day overtime. */
 export function mergeMarks(before: Mark, theirs: Mark, mine: Mark): Mark {
-  const merged = { ...theirs, ...differences(mine, before) };
+  const merged = mergeEdits(before, theirs, mine);
   return merged.day_type === 'absent' && merged.overtime_hours !== 0 ? mine : merged;
 }
 

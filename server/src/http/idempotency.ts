@@ -1,10 +1,12 @@
 import { createHmac } from 'node:crypto';
 import { limits } from '@timesheet/domain/api/fields';
 import type { Route } from '@timesheet/domain/api/route';
+import { writeRoutes } from '@timesheet/domain/writes/contract';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { hashSecret } from '../members/secrets';
 import { Refusal } from '../refusal';
+import { endpoint } from './endpoint';
 
 /** Stored in place of an answer that is longer than a page. It is no JSON, so no answer equals it. */
 const notKept = 'not kept';
@@ -23,6 +25,14 @@ export const keyedRequest = (key: string, route: Route, input: object): KeyedReq
     .digest('hex'),
 });
 
+const recall = (db: Queries, keyHash: string): Promise<{ request_hash: string; body: string | null } | undefined> =>
+  db.first(sql`select request_hash, nullif(body, ${notKept}) as body from recall_answer(${keyHash})`);
+
+export const findWriteEndpoint = endpoint(writeRoutes.find, async ({ db, query }) => {
+  const first = await recall(db, hashSecret(query.key));
+  return { saved: first !== undefined, answer: first?.body ? JSON.parse(first.body) : null };
+});
+
 /** Runs a write once for its key, and gives the first answer to every repeat. The company's lock queues repeats. */
 export async function onceForKey(
   db: Queries,
@@ -32,11 +42,12 @@ export async function onceForKey(
   write: () => Promise<string>,
 ): Promise<string> {
   const { keyHash, requestHash } = keyedRequest(key, route, input);
-  const { first } = await db.one<{ first: string | null }>(
-    sql`select recall_answer(${keyHash}, ${requestHash}) as first`,
-  );
-  if (first === notKept) throw new Refusal('already_saved');
-  if (first !== null) return first;
+  const first = await recall(db, keyHash);
+  if (first) {
+    if (first.request_hash !== requestHash) throw new Refusal('key_reused');
+    if (first.body === null) throw new Refusal('already_saved');
+    return first.body;
+  }
 
   const answer = await write();
   const { secrets } = route;

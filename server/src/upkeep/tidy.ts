@@ -1,4 +1,5 @@
 // The embedded engine has no autovacuum and no checkpointer, and a server's autovacuum can be a minute behind.
+import { limits } from '@timesheet/domain/api/fields';
 import type { FastifyInstance } from 'fastify';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Database, Queries } from '../db/database';
@@ -49,7 +50,7 @@ export async function tidy(database: Database): Promise<void> {
   await database.connect((db) =>
     db.script(`
       delete from private.sessions where last_used_at < clock() - interval '30 days';
-      delete from private.answers where created_at < clock() - interval '14 days';
+      delete from private.answers where created_at < clock() - interval '${limits.answerDays} days';
       select pg_stat_force_next_flush()`),
   );
   await catchUpWithGrowth(database);

@@ -12,6 +12,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { PullToRefresh } from './PullToRefresh';
 import { SkipToFooter } from './SkipToFooter';
 import { Column } from './Stack';
+import { UnresolvedWrites } from './UnresolvedWrites';
 
 /** How much of the screen's bottom the tab bar covers, not counting the home bar. */
 export const TabBarHeight = createContext(0);
@@ -60,6 +61,7 @@ export function Screen({ title, actions, footer, wide, fullWidth, headerWidth, c
         <Header title={title} actions={actions} maxWidth={fullWidth ? undefined : (headerWidth ?? maxWidth)} />
         {hasFooter && <SkipToFooter footer={footerBox} />}
         <OfflineBanner />
+        <UnresolvedWrites />
         <View style={styles.fill}>
           <UnderBars value={underBars}>{children}</UnderBars>
         </View>

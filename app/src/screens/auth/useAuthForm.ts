@@ -1,9 +1,8 @@
 import { writeServerAddress } from '@timesheet/domain/members/addresses';
 import type { NewSession } from '@timesheet/domain/members/contract';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { create } from 'zustand';
-import { asBusy } from '@/hooks/useSave';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { dropInvitation } from '@/navigation/arrival';
 import type { Call } from '@/services/api';
@@ -25,15 +24,14 @@ const useTypedServer = create<{ typed?: string }>(() => ({}));
 
 /** A form that begins a session. On a phone it also has the field `server`, which is checked first. */
 export function useAuthForm<Values extends FieldValues>({ defaults, request, onRefused }: Options<Values>): AuthForm {
-  const [isChecking, setIsChecking] = useState(false);
   const sentTo = useRef('');
 
   const form: AuthForm = useSaveForm<FieldValues, NewSession>({
     defaults: { ...defaults, server: useTypedServer.getState().typed ?? writeServerAddress(apiUrl()) },
-    async request({ server, ...values }) {
+    async request({ server, ...values }, showBusy) {
       if (choosesServer) {
-        setIsChecking(true);
-        const problem = await connectTo(server).finally(() => setIsChecking(false));
+        showBusy();
+        const problem = await connectTo(server);
         if (problem) return void form.setError('server', { type: problem }, { shouldFocus: true });
       }
       sentTo.current = apiUrl();
@@ -52,5 +50,5 @@ export function useAuthForm<Values extends FieldValues>({ defaults, request, onR
   const typed: string = useWatch({ control: form.control, name: 'server' });
   useEffect(() => useTypedServer.setState({ typed }), [typed]);
 
-  return isChecking ? { ...form, submit: () => undefined, saver: asBusy(form.saver) } : form;
+  return form;
 }

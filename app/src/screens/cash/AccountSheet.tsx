@@ -13,9 +13,9 @@ import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useApi } from '@/hooks/useApi';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { isInDoubt } from '@/hooks/useSave';
 import { call } from '@/services/api';
 import { HistoryButton } from '@/components/HistoryButton';
 import { useAccounts } from './useAccounts';
@@ -26,7 +26,7 @@ interface Props {
   onDeleted?(): void;
 }
 
-export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): ReactElement {
+function AccountForm({ account, onClose, onDeleted = onClose }: Props): ReactElement {
   const { t, money } = useLocale();
   const form = useRecordForm({
     routes: accountRoutes,
@@ -49,7 +49,7 @@ export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): 
 
   const [name, opening, closed] = useWatch({ control: form.control, name: ['name', 'opening_balance', 'closed'] });
   const others = useAccounts().accounts.filter(({ id }) => id !== account?.id);
-  const hasNamesake = !isInDoubt(form.saver) && others.some((other) => foldText(other.name) === foldText(name));
+  const hasNamesake = others.some((other) => foldText(other.name) === foldText(name));
   const raisedBy = subtract(decimalIn(opening) ?? zero, account?.opening_balance ?? zero);
   const balance = add(account?.balance ?? zero, raisedBy);
 
@@ -96,3 +96,5 @@ export function AccountSheet({ account, onClose, onDeleted = onClose }: Props): 
     </FormSheet>
   );
 }
+
+export const AccountSheet = holdingFigures(AccountForm);

@@ -2,9 +2,9 @@ import { movementRoutes, type Movement } from '@timesheet/domain/cash/contract';
 import { isPaymentKind } from '@timesheet/domain/cash/rules';
 import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/FormSheet';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm, type RecordForm } from '@/hooks/useRecordForm';
-import { isInDoubt } from '@/hooks/useSave';
 import { showToast } from '@/services/overlays';
 import { describeDeletion, movementTitle } from './describe-movement';
 import { HistoryButton } from '@/components/HistoryButton';
@@ -12,14 +12,13 @@ import { bodyOf, flowOf, savedValues, type MovementValues } from './movement-val
 import { MovementFields } from './MovementFields';
 import { PartyBalance } from './PartyBalance';
 import { useAccounts } from './useAccounts';
-import { useHeld } from '@/hooks/useHeld';
 import { useCheckedBalance } from './useCheckedBalance';
 import { useCounting } from './useCounting';
 import { useMovementValues } from './useMovementValues';
 import { usePartyStanding } from './usePartyStanding';
 import { useWorkOptions } from './useWorkOptions';
 
-export function EditMovementSheet({ movement, onClose }: { movement: Movement; onClose(): void }): ReactElement {
+function EditMovementForm({ movement, onClose }: { movement: Movement; onClose(): void }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const { accounts } = useAccounts();
@@ -41,14 +40,13 @@ export function EditMovementSheet({ movement, onClose }: { movement: Movement; o
     onRefused: (error) => checked.onRefused(error, form.row),
     onSaved: () => closeWith(t('common.saved')),
   });
-  const balance = useHeld(party?.balance, isInDoubt(form.saver));
-  const before = useHeld(movement, isInDoubt(form.saver));
+  const balance = party?.balance;
   const after = flowOf(useMovementValues(form));
-  const change = after ? { before, after } : {};
+  const change = after ? { before: movement, after } : {};
 
   const remove = (): Promise<void> =>
     form.remove(
-      { title: t('cash.deleteMovement'), message: describeDeletion(locale, form.row ?? before, accounts, balance) },
+      { title: t('cash.deleteMovement'), message: describeDeletion(locale, form.row ?? movement, accounts, balance) },
       () => closeWith(t('cash.deleted')),
     );
 
@@ -67,3 +65,5 @@ export function EditMovementSheet({ movement, onClose }: { movement: Movement; o
     </FormSheet>
   );
 }
+
+export const EditMovementSheet = holdingFigures(EditMovementForm, 'movement');

@@ -44,10 +44,7 @@ export function MovementFields({ form, saved, change, workOptions = [], autoFocu
       {workOptions.length > 0 && <PickField form={form} name="work" label={t('payment.work')} options={workOptions} />}
       <NumberField form={form} name="amount" label={t('common.amount')} autoFocus={autoFocus} />
       {children}
-      <BelowZero
-        change={{ ...change, after: change.after && { ...change.after, already_counted } }}
-        saver={form.saver}
-      />
+      <BelowZero change={{ ...change, after: change.after && { ...change.after, already_counted } }} />
       {kind === 'transfer' ? (
         <>
           <PickField form={form} name="from_account_id" label={t('cash.fromAccount')} {...accountPicker} />

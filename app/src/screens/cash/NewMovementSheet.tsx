@@ -2,6 +2,7 @@ import { movementRoutes } from '@timesheet/domain/cash/contract';
 import type { MovementKind, PaymentKind } from '@timesheet/domain/cash/rules';
 import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/FormSheet';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
@@ -30,8 +31,7 @@ interface Props {
   onClose(): void;
 }
 
-/** A new income, expense or transfer. */
-export function NewMovementSheet({ kind, accountId, onClose }: Props): ReactElement {
+function NewMovementForm({ kind, accountId, onClose }: Props): ReactElement {
   const { t } = useLocale();
   const count = useCounting();
   const form: SaveForm<MovementValues> = useSaveForm({
@@ -51,3 +51,6 @@ export function NewMovementSheet({ kind, accountId, onClose }: Props): ReactElem
     </FormSheet>
   );
 }
+
+/** A new income, expense or transfer. */
+export const NewMovementSheet = holdingFigures(NewMovementForm);

@@ -1,30 +1,30 @@
+import { payable } from '@timesheet/domain/cash/payable';
 import { usualDirection } from '@timesheet/domain/cash/rules';
-import { greater, lesser, negate, signOf, subtract, zero, type Money } from '@timesheet/domain/money/decimal';
+import { signOf, zero, type Money } from '@timesheet/domain/money/decimal';
 import type { ReactElement } from 'react';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
 import { FormSheet } from '@/components/form/FormSheet';
+import { useHeld } from '@/hooks/useHeld';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
-import { isInDoubt } from '@/hooks/useSave';
 import { flowOf, noParticularWork, workValue } from './movement-values';
 import { MovementFields } from './MovementFields';
 import { PartyBalance } from './PartyBalance';
-import { useHeld } from '@/hooks/useHeld';
 import { useMovementValues } from './useMovementValues';
 import { usePaymentForm, type PaymentProps } from './usePaymentForm';
 import { noChoices, workOptions } from './works';
 
-/** The one payment form: for a person, a contractor, or a collection on a project. */
-export function PaymentSheet(props: PaymentProps): ReactElement {
+function PaymentForm(props: PaymentProps): ReactElement {
   const { kind, party, onClose } = props;
   const locale = useLocale();
   const { t, money } = locale;
   const form = usePaymentForm(props);
   const values = useMovementValues(form);
 
-  const balance = useHeld(party.balance, isInDoubt(form.saver));
-  const { works, meant, dueOnAccount } = useHeld(props.choices?.[values.direction] ?? noChoices, isInDoubt(form.saver));
+  const { balance } = party;
+  const { works, meant, dueOnAccount } = props.choices?.[values.direction] ?? noChoices;
   const listedWork = works.find((work) => workValue(work) === values.work);
   // Work that someone else has just paid off leaves the list, but stays the user's choice.
   const isGone = !listedWork && values.work !== null && values.work !== noParticularWork;
@@ -34,13 +34,12 @@ export function PaymentSheet(props: PaymentProps): ReactElement {
 
   const usual = usualDirection(kind);
   const isBack = values.direction !== usual;
-  const owed = props.expected ?? lesser(balance, work?.balance ?? balance);
-  const all = greater(isBack ? negate(work && signOf(work.balance) < 0 ? work.balance : balance) : owed, zero);
-  const dueForWork = work ? work.due : dueOnAccount;
-  const due = !isBack && dueForWork && party.due ? greater(lesser(lesser(dueForWork, party.due), all), zero) : all;
   const change = { after: flowOf(values) };
-  const beyond = (limit: Money): Money => (change.after && !isBack ? subtract(change.after.amount, limit) : zero);
-  const excess = beyond(all);
+  const { all, due, pastAll, pastDue } = payable({
+    ...{ party, work, dueOnAccount, isBack },
+    expected: props.expected,
+    amount: change.after?.amount,
+  });
   const offer = (label: string, amount: Money): ReactElement => (
     <Chip label={label} onPress={() => form.fillIn({ balance, earned: party.earned }, amount)} />
   );
@@ -60,16 +59,19 @@ export function PaymentSheet(props: PaymentProps): ReactElement {
             {offer(t(`payment.all.${isBack ? 'back' : usual}`, { amount: money(all) }), all)}
           </Row>
         )}
-        {signOf(excess) <= 0 && signOf(beyond(due)) > 0 && (
-          <Notice message={t('given.moreThanDue', { amount: money(beyond(due)) })} />
+        {signOf(pastAll) === 0 && signOf(pastDue) > 0 && (
+          <Notice message={t('given.moreThanDue', { amount: money(pastDue) })} />
         )}
-        {signOf(excess) > 0 && (
+        {signOf(pastAll) > 0 && (
           <Notice
             kind={values.advance ? 'info' : 'warning'}
-            message={t(`payment.tooMuch.${usual}`, { amount: money(excess) })}
+            message={t(`payment.tooMuch.${usual}`, { amount: money(pastAll) })}
           />
         )}
       </MovementFields>
     </FormSheet>
   );
 }
+
+/** The one payment form: for a person, a contractor, or a collection on a project. */
+export const PaymentSheet = holdingFigures(PaymentForm, 'party', 'choices', 'expected');

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { isInDoubt } from '@/hooks/useSave';
 import type { SaveForm } from '@/hooks/useSaveForm';
 import type { MovementValues } from './movement-values';
 
@@ -7,11 +6,10 @@ import type { MovementValues } from './movement-values';
 export function useOffer(
   form: SaveForm<MovementValues>,
   name: 'cash_account_id' | 'work',
-  value: string | undefined,
+  offer: string | undefined,
   occasion?: string,
 ): void {
   const { getValues, register, resetField } = form;
-  const offer = isInDoubt(form.saver) ? undefined : value;
   useEffect(() => {
     if (!offer || getValues(name)) return;
     // The sheet may not have drawn the field yet, and only a registered one can be reset.

@@ -2,11 +2,10 @@ import { check } from '@timesheet/domain/api/field-errors';
 import { movementRoutes } from '@timesheet/domain/cash/contract';
 import { usualDirection, type Direction, type PaymentKind } from '@timesheet/domain/cash/rules';
 import type { Money } from '@timesheet/domain/money/decimal';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
-import { isInDoubt } from '@/hooks/useSave';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
@@ -39,27 +38,19 @@ export function usePaymentForm(
   const { t, money } = useLocale();
   const checked = useCheckedBalance(party);
   const count = useCounting();
-  const isAsking = useRef(false);
-
-  async function isWanted({ direction }: MovementValues): Promise<boolean> {
-    if (!beforeSave || direction !== usualDirection(kind)) return true;
-    // The button is still live while the question is open, and a second tap must not queue a second payment.
-    if (isAsking.current) return false;
-    isAsking.current = true;
-    return beforeSave().finally(() => (isAsking.current = false));
-  }
 
   const form: SaveForm<MovementValues> = useSaveForm({
     defaults: { ...newValues(kind, useToday()), advance: props.advance === true },
+    title: `${t(`movementKinds.${kind}`)}: ${party.name}`,
     async request(values) {
       const request = call(movementRoutes.create, {
         body: { ...bodyOf(count(values).values), ...checked.fieldsFor(values.amount), ref_id: party.id },
       });
-      if (isInDoubt(form.saver)) return request;
       if (choices?.[values.direction].works.length && values.work === null)
         return void form.setError('work', { type: 'required' }, { shouldFocus: true });
       const isInvalid = check(movementRoutes.create.body, request.body).fields !== undefined;
-      return isInvalid || (await isWanted(values)) ? request : undefined;
+      const asksFirst = beforeSave && !isInvalid && values.direction === usualDirection(kind);
+      return !asksFirst || (await beforeSave()) ? request : undefined;
     },
     onSaved({ cash_account_id, direction, amount }) {
       rememberAccount(cash_account_id);

@@ -5,10 +5,10 @@ import { useWatch } from 'react-hook-form';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { HistoryButton } from '@/components/HistoryButton';
-import { isInDoubt } from '@/hooks/useSave';
 import { useContractors } from './useContractors';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
   onDeleted?(): void;
 }
 
-export function ContractorSheet({ contractor, onClose, onDeleted }: Props): ReactElement {
+function ContractorForm({ contractor, onClose, onDeleted }: Props): ReactElement {
   const { t } = useLocale();
   const form = useRecordForm({
     routes: contractorRoutes,
@@ -42,11 +42,11 @@ export function ContractorSheet({ contractor, onClose, onDeleted }: Props): Reac
       onDelete={contractor && (() => confirmDelete(form.row ?? contractor))}
     >
       <TextField form={form} name="name" kind="name" label={t('common.name')} autoFocus={!contractor} />
-      {namesake && !isInDoubt(form.saver) && (
-        <Notice kind="warning" message={t('given.sameName', { name: namesake.name })} />
-      )}
+      {namesake && <Notice kind="warning" message={t('given.sameName', { name: namesake.name })} />}
       <TextField form={form} name="trade" label={t('given.trade')} hint={t('given.tradeHint')} />
       <TextField form={form} name="phone" kind="phone" label={t('common.phone')} />
     </FormSheet>
   );
 }
+
+export const ContractorSheet = holdingFigures(ContractorForm);

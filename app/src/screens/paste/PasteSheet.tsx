@@ -12,7 +12,6 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useSave';
-import { showToast } from '@/services/overlays';
 import { joinFacts } from '@/utils/join-facts';
 import { Preview } from './Preview';
 import type { Target } from './target';
@@ -27,7 +26,7 @@ export function PasteSheet<Field extends string, Row>({ target, onClose }: Props
   const { t, money, language } = useLocale();
   const today = useToday();
   const saver = useSave();
-  const { undoAction } = useAction();
+  const { announce } = useAction();
   const [text, setText] = useState('');
   const [turnedDown, setTurnedDown] = useState<Refusal>();
   const [choices, setChoices] = useState<Choices<Field>>({});
@@ -54,11 +53,12 @@ export function PasteSheet<Field extends string, Row>({ target, onClose }: Props
   usePasteGuard(refuses);
 
   function submit(): void {
-    if (!toSave) return;
-    void saver.save(target.request(toSave), {
+    void saver.save(() => toSave && target.request(toSave), {
+      input: [text, choices],
+      title: counted(toSave?.length ?? 0),
       onSaved({ items, change_id }) {
         onClose();
-        showToast({ message: t('paste.added', { what: counted(items.length) }), action: undoAction(change_id) });
+        announce(t('paste.added', { what: counted(items.length) }), { change_id });
       },
     });
   }

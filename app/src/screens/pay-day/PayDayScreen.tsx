@@ -13,8 +13,8 @@ import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { SearchField } from '@/components/SearchField';
 import { space } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
-import { isInDoubt } from '@/hooks/useSave';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
@@ -32,7 +32,7 @@ const searchableFrom = 12;
 
 const isOwed = ({ to_pay }: PayLine): boolean => signOf(to_pay) > 0;
 
-export function PayDayScreen({ route, navigation }: ScreenProps<'PayDay'>): ReactElement {
+function PayDayForm({ route, navigation }: ScreenProps<'PayDay'>): ReactElement {
   const { t } = useLocale();
   const { open } = useNavigate();
   const payDay = usePayDay(route.params);
@@ -52,7 +52,7 @@ export function PayDayScreen({ route, navigation }: ScreenProps<'PayDay'>): Reac
   const everyone = lines.filter(isForEveryone);
 
   function review(): void {
-    if (!isInDoubt(payDay.saver)) payDay.saver.clearError();
+    payDay.saver.clearError();
     if (!account) setSheet('account');
     else if (payDay.isValid()) setSheet('review');
     else payDay.pay();
@@ -118,5 +118,7 @@ export function PayDayScreen({ route, navigation }: ScreenProps<'PayDay'>): Reac
     </Screen>
   );
 }
+
+export const PayDayScreen = holdingFigures(PayDayForm);
 
 const styles = StyleSheet.create({ everyone: { paddingHorizontal: space.m, marginVertical: -space.s } });

@@ -3,7 +3,6 @@ import { Button } from '@/components/Button';
 import { SaveBar } from '@/components/form/SaveBar';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
-import { isInDoubt } from '@/hooks/useSave';
 import { BelowZero } from '@/screens/cash';
 import { listSome } from '@/screens/timesheet';
 import type { PayDay } from './usePayDay';
@@ -23,13 +22,12 @@ export function PayFooter({ payDay, onPay }: { payDay: PayDay; onPay(): void }):
       {saver.error?.code === 'balance_moved' && moved.length > 0 && (
         <Notice kind="warning" message={`${t('payDay.changed')}: ${listSome(locale, moved)}`} />
       )}
-      {payDay.isOutdated && !isInDoubt(saver) && !payDay.paid && (
+      {payDay.isOutdated && !payDay.paid && (
         <Notice message={t('payDay.outdated')}>
           <Button look="plain" label={t('payDay.update')} onPress={payDay.refill} />
         </Notice>
       )}
       <BelowZero
-        saver={saver}
         change={{
           after: {
             kind: 'staff_payment',

@@ -41,7 +41,7 @@ export interface PayDay extends PayLines {
 }
 
 export function usePayDay({ up_to, other_than }: ScreenParams['PayDay'] = {}): PayDay {
-  const { t, day, language } = useLocale();
+  const { t, day, money, language } = useLocale();
   const today = useToday();
   const payLines = usePayLines(useDayParam(up_to));
   const saver = useSave();
@@ -83,14 +83,15 @@ export function usePayDay({ up_to, other_than }: ScreenParams['PayDay'] = {}): P
   function pay(onRefused?: () => void): void {
     setSent(ticked);
     void saver.save(request(), {
+      title: `${t('payDay.title')} (${money(total)})`,
       onSaved({ change_id, pay_run_id = '' }) {
         // The account for the rest is the exception, and not the one to offer next time.
         if (accountId && !other_than) rememberAccount(accountId);
         setPaid({ id: pay_run_id, change_id, account_id: accountId });
       },
-      onRefused({ code, isIndefinite }) {
+      onRefused({ code }) {
         if (code === 'balance_moved' || code === 'key_reused' || code === 'not_found') payLines.refill();
-        if (!isIndefinite) onRefused?.();
+        onRefused?.();
       },
     });
   }

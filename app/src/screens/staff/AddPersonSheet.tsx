@@ -6,6 +6,7 @@ import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { NumberField } from '@/components/form/NumberField';
 import { Notice } from '@/components/Notice';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useSaveForm } from '@/hooks/useSaveForm';
@@ -13,7 +14,7 @@ import { call } from '@/services/api';
 import { ContactFields } from './ContactFields';
 import { NameField } from './NameField';
 
-export function AddPersonSheet({ onClose }: { onClose(saved?: Person): void }): ReactElement {
+function AddPersonForm({ onClose }: { onClose(saved?: Person): void }): ReactElement {
   const { t, money } = useLocale();
   const [staysOpen, setStaysOpen] = useState(false);
   const [added, setAdded] = useState<Person>();
@@ -61,3 +62,5 @@ export function AddPersonSheet({ onClose }: { onClose(saved?: Person): void }): 
     </FormSheet>
   );
 }
+
+export const AddPersonSheet = holdingFigures(AddPersonForm);

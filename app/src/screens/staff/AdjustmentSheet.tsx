@@ -14,11 +14,10 @@ import { Notice } from '@/components/Notice';
 import { RecordSheet } from '@/components/form/RecordSheet';
 import { Text } from '@/components/Text';
 import { useApi } from '@/hooks/useApi';
-import { useHeld } from '@/hooks/useHeld';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { isInDoubt } from '@/hooks/useSave';
 import { call } from '@/services/api';
 import { wordBalance } from '@/utils/balance';
 import { joinFacts } from '@/utils/join-facts';
@@ -52,7 +51,7 @@ export function AdjustmentSheet({ id, ...props }: Props & { id: string }): React
   );
 }
 
-export function AdjustmentForm({ person, adjustment, onClose }: Props & { adjustment?: Adjustment }): ReactElement {
+function AdjustmentFields({ person, adjustment, onClose }: Props & { adjustment?: Adjustment }): ReactElement {
   const locale = useLocale();
   const { t, day, money } = locale;
   const today = useToday();
@@ -71,7 +70,7 @@ export function AdjustmentForm({ person, adjustment, onClose }: Props & { adjust
   });
   const [kind, typedAmount] = useWatch({ control: form.control, name: ['kind', 'amount'] });
   const amount = decimalIn(typedAmount);
-  const balance = useHeld(person.balance ?? zero, isInDoubt(form.saver));
+  const balance = person.balance ?? zero;
   const without = subtract(balance, form.row ? effectOf(form.row) : zero);
   const after = amount && wordBalance(locale, add(without, effectOf({ kind, amount }))).text;
 
@@ -118,3 +117,5 @@ export function AdjustmentForm({ person, adjustment, onClose }: Props & { adjust
     </FormSheet>
   );
 }
+
+export const AdjustmentForm = holdingFigures(AdjustmentFields, 'person');

@@ -6,7 +6,6 @@ import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
-import { isInDoubt } from '@/hooks/useSave';
 import type { SaveForm } from '@/hooks/useSaveForm';
 import { call } from '@/services/api';
 
@@ -27,7 +26,7 @@ export function NameField<Values extends { name: string }>({ form, staffId }: Pr
   return (
     <>
       <TextField form={form} name={name} kind="name" label={t('staff.name')} autoFocus={!staffId} />
-      {namesake && !isInDoubt(form.saver) && (
+      {namesake && (
         <Notice
           kind="warning"
           message={t(namesake.active ? 'staff.namesake' : 'staff.inactiveNamesake', { name: namesake.name })}

@@ -13,11 +13,11 @@ import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useFirstFresh } from '@/hooks/useFirstFresh';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useSave';
 import { call } from '@/services/api';
-import { showToast } from '@/services/overlays';
 import { wordBalance } from '@/utils/balance';
 import { previewReprice, repricingFacts } from './wages';
 
@@ -29,10 +29,9 @@ interface Props {
   onClose(): void;
 }
 
-/** Shows what the present wages would make of a period's saved days, and applies them. */
-export function RepriceSheet({ person, isOffer, onClose, ...props }: Props): ReactElement {
+function RepriceForm({ person, isOffer, onClose, ...props }: Props): ReactElement {
   const { t, day, money, problem } = useLocale();
-  const { undoAction } = useAction();
+  const { announce } = useAction();
   const saver = useSave();
   const closedThrough = useMe().company.closed_through;
   const [period, setChosenPeriod] = useState(props.period);
@@ -50,11 +49,11 @@ export function RepriceSheet({ person, isOffer, onClose, ...props }: Props): Rea
 
   const submit = (): void =>
     void saver.save(call(wageRoutes.reprice, { id: person.id, body: { ...open, expected_total: totals?.new_total } }), {
-      onRefused: ({ isIndefinite }) => !isIndefinite && retake(),
+      title: `${t('reprice.title')}: ${person.name}`,
+      onRefused: retake,
       onSaved({ changed, old_total, new_total, change_id }) {
-        showToast({
-          message: t('reprice.done', { count: changed, before: money(old_total), after: money(new_total) }),
-          action: change_id ? undoAction(change_id) : undefined,
+        announce(t('reprice.done', { count: changed, before: money(old_total), after: money(new_total) }), {
+          change_id,
         });
         onClose();
       },
@@ -84,6 +83,9 @@ export function RepriceSheet({ person, isOffer, onClose, ...props }: Props): Rea
     </Sheet>
   );
 }
+
+/** Shows what the present wages would make of a period's saved days, and applies them. */
+export const RepriceSheet = holdingFigures(RepriceForm, 'person');
 
 function Preview({ person, totals }: { person: Person; totals: Repricing }): ReactElement {
   const locale = useLocale();

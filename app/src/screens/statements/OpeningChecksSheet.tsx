@@ -11,34 +11,34 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useHeld } from '@/hooks/useHeld';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
-import { isInDoubt, useSave } from '@/hooks/useSave';
+import { useSave } from '@/hooks/useSave';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { wordBalance } from '@/utils/balance';
 
 type Answer = 'separate' | 'included';
 
-export function OpeningChecksSheet({ checks, onClose }: { checks: OpeningCheck[]; onClose(): void }): ReactElement {
+function OpeningChecksForm({ checks, onClose }: { checks: OpeningCheck[]; onClose(): void }): ReactElement {
   const locale = useLocale();
   const { t, money, day } = locale;
   const saver = useSave();
   const canCorrect = useCan(adjustmentRoutes.update.access);
-  const shown = useHeld(checks, isInDoubt(saver));
   const [answers, setAnswers] = useState<Partial<Record<string, Answer>>>({});
   const [typed, setTyped] = useState<Partial<Record<string, string>>>({});
   const ifDiscarded = useDiscardGuard(() => Object.keys(typed).length > 0, saver);
   const correctedOf = ({ id, amount, earlier }: OpeningCheck): string => typed[id] ?? subtract(amount, earlier);
 
   function submit(): void {
-    const given = shown.map((check) => ({
+    const given = checks.map((check) => ({
       id: check.id,
       earlier: check.earlier,
       ...(answers[check.id] === 'included' && { amount: correctedOf(check), version: check.version }),
     }));
     void saver.save(call(openingCheckRoutes.answer, { body: { answers: given } }), {
+      title: t('openingCheck.title'),
       onSaved: onClose,
       onRefused: (error) => error.code === 'question_moved' && showToast({ message: locale.problem(error) }),
     });
@@ -61,16 +61,16 @@ export function OpeningChecksSheet({ checks, onClose }: { checks: OpeningCheck[]
         <SaveBar
           form={{ saver, submit }}
           label={canCorrect ? undefined : t('common.done')}
-          disabled={canCorrect && shown.some(({ id }) => !answers[id])}
+          disabled={canCorrect && checks.some(({ id }) => !answers[id])}
         />
       }
     >
       <Text color="muted">{t('openingCheck.explanation')}</Text>
       {!canCorrect && <Notice message={t('openingCheck.askEditor')} />}
-      {canCorrect && shown.length > 1 && (
-        <FieldFrame label={t('timesheet.crew.everyone')}>{choice(t('timesheet.crew.everyone'), shown)}</FieldFrame>
+      {canCorrect && checks.length > 1 && (
+        <FieldFrame label={t('timesheet.crew.everyone')}>{choice(t('timesheet.crew.everyone'), checks)}</FieldFrame>
       )}
-      {shown.map((check) => (
+      {checks.map((check) => (
         <Column key={check.id} gap="xs">
           <Text variant="strong">{check.name}</Text>
           <Text variant="caption" color="muted">
@@ -96,3 +96,5 @@ export function OpeningChecksSheet({ checks, onClose }: { checks: OpeningCheck[]
     </Sheet>
   );
 }
+
+export const OpeningChecksSheet = holdingFigures(OpeningChecksForm, 'checks');

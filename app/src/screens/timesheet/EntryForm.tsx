@@ -1,3 +1,4 @@
+import { mergeEdits } from '@timesheet/domain/api/differences';
 import type { Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type Entry, type PersonDay } from '@timesheet/domain/timesheet/contract';
 import { withChange } from '@timesheet/domain/timesheet/crew-draft';
@@ -29,7 +30,7 @@ import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { describeMark } from '@/utils/describe-mark';
 import { MarkFields } from './MarkFields';
 import { NoteInput } from './NoteInput';
-import { useRequestToSave } from './saving';
+import { requestToSave } from './saving';
 import { describeEntry } from './wording';
 
 interface Props {
@@ -44,7 +45,6 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
   const locale = useLocale();
   const { t, money } = locale;
   const projects = useProjectOptions(t('common.noProject'));
-  const requestToSave = useRequestToSave();
   const [standing, setStanding] = useState(day.entry);
   const theirs = standing !== day.entry && standing;
 
@@ -59,18 +59,17 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
   function showTheirs(entry: Entry): void {
     setStanding(entry);
     const [before, now, typed] = [valuesOf(standing), valuesOf(entry), form.getValues()];
-    for (const name of ['project_id', 'second_project_id', 'note'] as const) {
-      if (typed[name] === before[name]) form.setValue(name, now[name]);
-    }
     // On a new day, even an untouched mark is the user's choice.
-    if (standing) form.setValue('mark', mergeMarks(before.mark, now.mark, typed.mark));
+    const mark = standing ? mergeMarks(before.mark, now.mark, typed.mark) : typed.mark;
+    form.reset({ ...mergeEdits(before, now, typed), mark }, { keepDefaultValues: true });
   }
 
   const form: SaveForm<ReturnType<typeof valuesOf>> = useSaveForm({
     defaults: valuesOf(day.entry),
+    title: t('timesheet.crew.dayOf', { date: `${day.name}, ${locale.day(date, 'short')}` }),
     request: ({ mark, note, ...sites }) =>
       requestToSave(
-        form.saver,
+        locale,
         [
           {
             staff_id: day.staff_id,

@@ -2,9 +2,9 @@ import { raiseRoute, type RaiseResult } from '@timesheet/domain/staff/raise';
 import { useState } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
-import { asBusy, useSave, type Saver } from '@/hooks/useSave';
-import { call, send } from '@/services/api';
-import { ApiError } from '@/services/api-error';
+import { useSave, type SaveOptions, type Saver } from '@/hooks/useSave';
+import { call, send, type Call } from '@/services/api';
+import type { ApiError } from '@/services/api-error';
 import { showToast } from '@/services/overlays';
 import type { RaiseLine, RaiseLines } from './useRaiseLines';
 
@@ -24,57 +24,45 @@ interface RaiseSave {
 export function useRaiseSave({ lines, settings: { from }, refill }: RaiseLines): RaiseSave {
   const { t, day, problem } = useLocale();
   const saver = useSave();
-  const { undoAction } = useAction();
+  const { announce } = useAction();
   const [preview, setPreview] = useState<RaiseResult>();
-  const [isPreviewing, setIsPreviewing] = useState(false);
-  const [sent, setSent] = useState<{ ids: string[]; reprice: boolean }>();
   const [isSaved, setIsSaved] = useState(false);
   const raisedLines = lines.filter(({ isTicked, wage, amount }) => isTicked && amount !== wage);
   const wages = raisedLines.map(({ id, wage, amount }) => ({ staff_id: id, amount, expected_amount: wage }));
-  const ids = raisedLines.map(({ id }) => id);
 
-  function onRefused({ isIndefinite, code }: ApiError): void {
-    if (isIndefinite) return;
-    setPreview(undefined);
-    if (code !== 'invalid_input') refill();
-  }
+  const request = (reprice: boolean): Call<RaiseResult> =>
+    call(raiseRoute, { body: { from, wages, reprice, expected_total: reprice ? preview?.new_total : undefined } });
 
-  function save(reprice: boolean): void {
-    setSent({ ids, reprice });
-    void saver.save(
-      call(raiseRoute, { body: { from, wages, reprice, expected_total: reprice ? preview?.new_total : undefined } }),
-      {
-        onSaved({ written, change_id }) {
-          setIsSaved(true);
-          showToast({
-            message: t('raise.done', { count: written, date: day(from) }),
-            action: change_id ? undoAction(change_id) : undefined,
-          });
-        },
-        onRefused,
-      },
+  const options: SaveOptions<RaiseResult> = {
+    input: { from, wages },
+    title: t('raise.title'),
+    onSaved({ written, change_id }) {
+      setIsSaved(true);
+      announce(t('raise.done', { count: written, date: day(from) }), { change_id });
+    },
+    onRefused({ code }) {
+      setPreview(undefined);
+      if (code !== 'invalid_input') refill();
+    },
+  };
+
+  function unlessDaysDiffer(showBusy: () => void): Promise<Call<RaiseResult> | undefined> {
+    showBusy();
+    return send(call(raiseRoute, { body: { from, wages, reprice: true, preview: true } })).then(
+      (totals) => (totals.changed > 0 ? void setPreview(totals) : request(false)),
+      // A preview that is refused leaves it to the save to say why.
+      (error: ApiError) => (error.isIndefinite ? void showToast({ message: t('common.notLoaded') }) : request(false)),
     );
   }
 
-  function submit(): void {
-    // After a lost reply the wages may stand already, and only the same request gets its answer.
-    if (sent && saver.error?.isIndefinite) return save(sent.reprice && preview !== undefined);
-    setIsPreviewing(true);
-    // A preview that is refused leaves it to the save to say why.
-    void send(call(raiseRoute, { body: { from, wages, reprice: true, preview: true } }))
-      .finally(() => setIsPreviewing(false))
-      .then(
-        (totals) => (totals.changed > 0 ? setPreview(totals) : save(false)),
-        (error: ApiError) => (error.isIndefinite ? showToast({ message: t('common.notLoaded') }) : save(false)),
-      );
-  }
-
+  const sentWages = (saver.sent?.body as { wages: typeof wages } | undefined)?.wages;
   return {
-    saver: isPreviewing ? asBusy(saver) : saver,
-    ...{ raisedLines, submit, preview, save, isSaved },
+    ...{ saver, raisedLines, preview, isSaved },
+    submit: () => void saver.save(unlessDaysDiffer, options),
+    save: (reprice) => void saver.save(request(reprice), options),
     closePreview: () => setPreview(undefined),
     problemOf({ id }) {
-      const code = saver.error?.fields[`wages.${sent?.ids.indexOf(id)}.amount`];
+      const code = saver.error?.fields[`wages.${sentWages?.findIndex(({ staff_id }) => staff_id === id)}.amount`];
       return code && problem({ code });
     },
   };

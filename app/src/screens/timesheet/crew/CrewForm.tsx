@@ -72,8 +72,8 @@ export function CrewForm({ date, isHeldBack, onDate }: Props): ReactElement {
       scrollTo(staffId);
     },
   });
-  const forgetFailure = useEffectEvent(form.saver.clearError);
-  useEffect(() => forgetFailure(), [date]);
+  const letGo = useEffectEvent(form.saver.letGo);
+  useEffect(() => letGo(), [date]);
 
   const header = (
     <Blocks>
@@ -145,7 +145,7 @@ export function CrewForm({ date, isHeldBack, onDate }: Props): ReactElement {
                 {...{ date, site, siteName, canEdit }}
                 person={row.person}
                 isFarDown={index >= rowsInView}
-                problem={form.problems?.get(row.id)}
+                problem={form.problems.get(row.id)}
                 onOpen={setEditedId}
               />
             ) : (

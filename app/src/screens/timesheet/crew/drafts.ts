@@ -26,11 +26,6 @@ export function setTicks(date: Day, people: readonly PersonDay[], change: (ticks
   setDraft(`crew/${date}`, Object.values(ticks).some(Boolean) ? { ...draft, ticks, names } : undefined);
 }
 
-export function changeDraft(date: Day, changes: Partial<CrewDraft>): void {
-  const draft = draftOn(date);
-  if (draft) setDraft(`crew/${date}`, { ...draft, ...changes });
-}
-
 /** The site that the form's new days go to: its draft's, or else the one chosen last. */
 export function useSite(date: Day): string | null {
   const chosenId = useDrafts(({ drafts }) => (drafts[`crew/${date}`] ?? { projectId: drafts.site ?? null }).projectId);
@@ -41,5 +36,6 @@ export function useSite(date: Day): string | null {
 
 export function setSite(date: Day, projectId: string | null): void {
   setDraft('site', projectId);
-  changeDraft(date, { projectId });
+  const draft = draftOn(date);
+  if (draft) setDraft(`crew/${date}`, { ...draft, projectId });
 }

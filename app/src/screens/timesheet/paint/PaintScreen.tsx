@@ -12,6 +12,7 @@ import { Notice } from '@/components/Notice';
 import { PickerChip } from '@/components/PickerChip';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { useProjectOptions } from '@/hooks/useProjects';
@@ -34,7 +35,7 @@ export function PaintScreen({ route, navigation }: ScreenProps<'Paint'>): ReactE
   const month = monthField.safeParse(route.params.month).data ?? thisMonth;
   if (!useDrafts(({ prefix }) => prefix !== undefined)) return null;
   return (
-    <PaintForm
+    <HeldPaintForm
       key={month}
       month={month}
       projectId={idField.safeParse(route.params.project_id).data ?? null}
@@ -170,5 +171,7 @@ function PaintForm({ month, projectId, onChosen }: Props): ReactElement {
     </Screen>
   );
 }
+
+const HeldPaintForm = holdingFigures(PaintForm);
 
 const styles = StyleSheet.create({ hint: { flexGrow: 1, flexShrink: 1, flexBasis: 180 } });

@@ -7,13 +7,11 @@ import { entryOf, sortPaint, type PaintCell } from '@timesheet/domain/timesheet/
 import { useMemo } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useAll } from '@/hooks/useApi';
-import { useHeld } from '@/hooks/useHeld';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
-import { isInDoubt, useSave, type Saver } from '@/hooks/useSave';
+import { useSave, type Saver } from '@/hooks/useSave';
 import { call } from '@/services/api';
-import { showToast } from '@/services/overlays';
-import { useRequestToSave } from '../saving';
+import { requestToSave } from '../saving';
 import { describeResult, listSome } from '../wording';
 import type { Painting } from './usePainting';
 
@@ -45,12 +43,13 @@ export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave
   const locale = useLocale();
   const { t, day } = locale;
   const saver = useSave();
-  const requestToSave = useRequestToSave();
-  const { undoAction } = useAction();
+  const { announce } = useAction();
   const wageOf = useWageOf();
-  // After a lost reply the days may stand already, and Retry must still send them.
-  const people = useHeld(painting.people, isInDoubt(saver));
-  const { painted, leftOut: lost } = sortPaint(painting.query.data ? painting.paint : {}, people, painting.openDates);
+  const { painted, leftOut: lost } = sortPaint(
+    painting.query.data ? painting.paint : {},
+    painting.people,
+    painting.openDates,
+  );
   const leftOut =
     lost.length > 0 &&
     t('timesheet.paint.leftOut', {
@@ -72,23 +71,24 @@ export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave
     if (!replaces_version) byProject.set(project_id, (byProject.get(project_id) ?? 0) + 1);
   }
 
-  async function submit(): Promise<void> {
+  function submit(): void {
     const early = painted.filter(({ person, date }) => date < person.start_date);
     const starts = new Map(early.map(({ person }) => [person.id, person.start_date]));
-    const request = await requestToSave(
-      saver,
-      painted.map((cell) => entryOf(cell, cell.tick)),
-      {
-        includes: ({ staff_id, date }) => date < (starts.get(staff_id) ?? ''),
-        message: t('timesheet.paint.early', {
-          names: listSome(locale, [...new Set(early.map(({ person }) => person.name))]),
-        }),
-      },
-    );
-    if (!request) return;
-    await saver.save(request, {
+    const request = (): ReturnType<typeof requestToSave> =>
+      requestToSave(
+        locale,
+        painted.map((cell) => entryOf(cell, cell.tick)),
+        {
+          includes: ({ staff_id, date }) => date < (starts.get(staff_id) ?? ''),
+          message: t('timesheet.paint.early', {
+            names: listSome(locale, [...new Set(early.map(({ person }) => person.name))]),
+          }),
+        },
+      );
+    void saver.save(request, {
+      draft: `paint/${painting.month}`,
+      title: t('timesheet.crew.dayOf', { date: locale.month(painting.month) }),
       onSaved(result) {
-        painting.clear();
         onSaved();
         const saved = describeResult(
           locale,
@@ -96,10 +96,7 @@ export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave
           'savedDays',
           (entry) => `${entry.staff_name} ${day(entry.date, 'short')}`,
         );
-        showToast({
-          message: leftOut ? `${saved} ${leftOut}` : saved,
-          action: result.written > 0 ? undoAction(result.change_id) : undefined,
-        });
+        announce(leftOut ? `${saved} ${leftOut}` : saved, result);
       },
     });
   }
@@ -108,7 +105,7 @@ export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave
     saver,
     leftOut,
     byProject,
-    submit: () => void submit(),
+    submit,
     totals: totalsOf(rows, ({ tick }) => tick),
     replacing: rows.filter(({ entry }) => entry).length,
   };

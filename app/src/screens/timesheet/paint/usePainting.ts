@@ -13,6 +13,7 @@ const noPaint: Paint = {};
 const mostSteps = 100;
 
 export interface Painting {
+  month: Month;
   query: Loadable<unknown>;
   people: PaintedPerson[];
   /** The month's days that have come, and that closed books leave open. */
@@ -63,7 +64,7 @@ export function usePainting(month: Month, projectId: string | null): Painting {
   const last = steps.at(-1);
   return {
     query: staff.data ? entries : staff,
-    ...{ people, openDates, paint, begin },
+    ...{ month, people, openDates, paint, begin },
     stepBack:
       last &&
       (() => {

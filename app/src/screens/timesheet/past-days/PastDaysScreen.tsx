@@ -3,7 +3,7 @@ import { timesheetRoutes, type NewEntry, type PersonDay } from '@timesheet/domai
 import { entriesOfRow, totalsOf, type Tick } from '@timesheet/domain/timesheet/crew-draft';
 import { rangeProblem, usualRanges } from '@timesheet/domain/timesheet/past-days';
 import { fullDay, replacing, wasMadeOver } from '@timesheet/domain/timesheet/rules';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { EmptyState } from '@/components/EmptyState';
 import { SaveBar } from '@/components/form/SaveBar';
@@ -15,11 +15,11 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFirstFresh } from '@/hooks/useFirstFresh';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe, useToday } from '@/hooks/useMe';
+import type { Saver } from '@/hooks/useSave';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { call } from '@/services/api';
-import { showToast } from '@/services/overlays';
-import { refusedRows, useRequestToSave } from '../saving';
+import { refusedRows, requestToSave } from '../saving';
 import { useRowScrolling } from '../useRowScrolling';
 import { describeResult, summarise } from '../wording';
 import { PastDaysFields } from './PastDaysFields';
@@ -30,10 +30,14 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
   const locale = useLocale().brief;
   const { t } = locale;
   const today = useToday();
-  const { undoAction } = useAction();
-  const requestToSave = useRequestToSave();
-  const sent = useRef<NewEntry[]>([]);
-  const [problems, setProblems] = useState<Map<Day, string>>();
+  const { announce } = useAction();
+  // The overtime is one field for all the dates, and explains itself.
+  const problemsOf = (failure: Pick<Saver, 'error' | 'sent'>): Map<Day, string> =>
+    new Map(
+      failure.error?.code === 'invalid_input'
+        ? []
+        : refusedRows(locale, failure).map(({ entry, message }) => [entry.date, message]),
+    );
 
   const form: SaveForm<PastDaysValues> = useSaveForm({
     defaults: {
@@ -45,31 +49,25 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
       overwrite: false,
       unticked: [],
     } as PastDaysValues,
-    async request({ project_id }) {
+    request({ project_id }) {
       const [person] = rows;
       if (!person) return undefined;
       const entries = rows.flatMap((row) => entriesOfRow(row, tickOf(row), row.date, project_id));
       const includes = ({ date }: NewEntry): boolean => date < person.start_date;
       const facts = { name: person.name, date: locale.day(person.start_date), count: entries.filter(includes).length };
-      const request = await requestToSave(form.saver, entries, {
-        includes,
-        message: t('timesheet.beforeStart.days', facts),
-      });
-      sent.current = request?.entries ?? [];
-      return request;
+      return requestToSave(locale, entries, { includes, message: t('timesheet.beforeStart.days', facts) });
     },
+    title: t('timesheet.pastDays.title'),
     onSaved(result) {
       navigation.goBack();
-      showToast({
-        message: describeResult(locale, result, 'savedDays', ({ date }) => locale.day(date, 'short')),
-        action: result.written > 0 ? undoAction(result.change_id) : undefined,
-      });
+      announce(
+        describeResult(locale, result, 'savedDays', ({ date }) => locale.day(date, 'short')),
+        result,
+      );
     },
-    onRefused(error) {
-      // The overtime is one field for all the dates, and explains itself.
-      const refused = error.code === 'invalid_input' ? [] : refusedRows(locale, error, sent.current);
-      setProblems(new Map(refused.map(({ entry, message }) => [entry.date, message])));
-      if (refused[0]) scrollTo(refused[0].entry.date);
+    onRefused(error, sent) {
+      const [date] = problemsOf({ error, sent }).keys();
+      if (date) scrollTo(date);
     },
   });
   useDiscardGuard(form.hasUnsavedInput, form.saver);
@@ -105,6 +103,7 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
   const totals = totalsOf(rows, tickOf);
   const summary = summarise(locale, totals, t('timesheet.pastDays.entries', { count: totals.written }));
 
+  const problems = problemsOf(form.saver);
   const toggle = (date: Day): void => form.setValue('unticked', toggled(unticked, date), { shouldDirty: true });
 
   return (
@@ -139,7 +138,7 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
             row={row}
             tick={tickOf(row)}
             isClosed={isClosed(row.date)}
-            problem={form.saver.error && problems?.get(row.date)}
+            problem={problems.get(row.date)}
             onToggle={toggle}
           />
         )}

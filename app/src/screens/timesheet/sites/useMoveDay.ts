@@ -16,7 +16,7 @@ export function useMoveDay(date: Day): (from: string | null, to: Option | undefi
   const locale = useLocale();
   const { t } = locale;
   const { refresh } = useRefresh();
-  const { run, undoAction } = useAction();
+  const { run, announce } = useAction();
 
   return async (from, to) => {
     if (!to) return;
@@ -48,10 +48,7 @@ export function useMoveDay(date: Day): (from: string | null, to: Option | undefi
     );
     await run(call(timesheetRoutes.save, { body: { entries } }), {
       onDone: (result) =>
-        showToast({
-          message: `${to.label}: ${describeResult(locale, result, 'movedPeople', (entry) => entry.staff_name)}`,
-          action: result.written > 0 ? undoAction(result.change_id) : undefined,
-        }),
+        announce(`${to.label}: ${describeResult(locale, result, 'movedPeople', (entry) => entry.staff_name)}`, result),
     });
   };
 }

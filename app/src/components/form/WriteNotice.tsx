@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { useLocale } from '@/hooks/useLocale';
+import { useOnline } from '@/hooks/useOnline';
+import { ApiError } from '@/services/api-error';
+import { confirm, showToast } from '@/services/overlays';
+import type { Write } from '@/services/write';
+import { dismiss, retry } from '@/services/writes';
+import type { Locale } from '@/utils/locale';
+import { Button } from '../Button';
+import { Row } from '../layout/Stack';
+import { Notice } from '../Notice';
+
+const mostNamed = 5;
+
+function describeState({ t, day, problem }: Locale, write: Write): string {
+  const { state, label, wasChanged, skipped = [] } = write;
+  const names = skipped.slice(0, mostNamed).map(({ staff_name, date }) => `${staff_name} ${day(date, 'short')}`);
+  const sentences = [
+    t(`writes.${state}`, { what: label }),
+    state === 'saved' && wasChanged && t('writes.perhapsUnchanged'),
+    names.length > 0 && t('writes.skipped', { count: skipped.length, names: names.join(', ') }),
+    write.problem && problem(write.problem),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** A stored write's state, and what its user can do about it. */
+export function WriteNotice({ write }: { write: Write }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const isOnline = useOnline();
+  const [isBusy, setIsBusy] = useState(false);
+  const message = describeState(locale, write);
+  const isSettled = write.state === 'saved' || write.state === 'unknown';
+  const isWell = write.state === 'saved' && !write.wasChanged && !write.skipped?.length;
+  const tone = isWell ? 'green' : 'orange';
+
+  function act(action: (write: Write) => Promise<void>): void {
+    setIsBusy(true);
+    void action(write)
+      .catch((error) => showToast({ message: locale.problem(ApiError.from(error)) }))
+      .finally(() => setIsBusy(false));
+  }
+
+  async function discard(): Promise<void> {
+    const question = { title: t('common.discardTitle'), message, confirmLabel: t('writes.discard'), destructive: true };
+    if (await confirm(question)) act(dismiss);
+  }
+
+  return (
+    <Notice kind={isWell ? 'success' : 'warning'} message={message}>
+      {isSettled && <Button look="plain" tone={tone} label={t('common.done')} onPress={() => act(dismiss)} />}
+      {!isSettled && write.state !== 'sending' && (
+        <Row gap="none">
+          <Button look="plain" tone={tone} label={t('writes.discard')} disabled={isBusy} onPress={discard} />
+          <Button
+            look="plain"
+            tone={tone}
+            label={t('common.retry')}
+            disabled={isBusy || !isOnline}
+            onPress={() => act(retry)}
+          />
+        </Row>
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,204 @@
+// Every write leaves the app here. It is stored before it is sent, and stays until its user knows what became of it.
+import { limits } from '@timesheet/domain/api/fields';
+import type { SaveResult } from '@timesheet/domain/timesheet/contract';
+import { writeRoutes } from '@timesheet/domain/writes/contract';
+import { getRandomBytes } from 'expo-crypto';
+import { create } from 'zustand';
+import { call, requestTimeout, send } from './api';
+import { ApiError } from './api-error';
+import { draftShelf, useDrafts, type Drafts, type Shelf } from './drafts';
+import { hasSecret, isInDoubt, isSameRequest, nameOf, requestOf, type Intent, type Request, type Write } from './write';
+
+const openedAt = Date.now();
+/** A day short of the server's memory, for a clock that drifts. */
+const answersLast = (limits.answerDays - 1) * 24 * 60 * 60 * 1000;
+
+/** By subject, the writes that an open form of this window answers for. The app lists all the others. */
+export const useHeldWrites = create<Record<string, Write | undefined>>(() => ({}));
+
+const hold = (subject: string, write: Write | undefined): void =>
+  useHeldWrites.setState(({ [subject]: _, ...others }) => (write ? { ...others, [subject]: write } : others), true);
+
+/** Its form has closed, or has moved on to something else. */
+export const letGo = (subject: string): void => hold(subject, undefined);
+
+// Browsers offer `randomUUID` only over HTTPS, and an office network may have none.
+export const newKey = (): string =>
+  Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
+
+/** Some window may still be waiting for its answer. */
+const isUnderWay = ({ state, sentAt }: Write): boolean =>
+  state === 'sending' && Math.abs(Date.now() - sentAt) < requestTimeout + 2000;
+
+const isTooOld = (write: Write): boolean => isInDoubt(write) && Date.now() - write.doubtedSince > answersLast;
+
+const savesItsDraft = (drafts: Drafts, { subject, input }: Write): boolean =>
+  JSON.stringify(drafts[subject as keyof Drafts]) === input;
+
+export const storedWrites = (drafts: Drafts): Write[] =>
+  Object.entries(drafts)
+    .flatMap(([name, write]) => (write && name.startsWith('write/') ? (write as Write) : []))
+    .sort((one, other) => one.sentAt - other.sentAt);
+
+/** What the user is to be told of, oldest first. A write that was sent since this window opened gets its time to be answered. */
+export const listedWrites = (drafts: Drafts, held: Record<string, Write | undefined>): Write[] =>
+  storedWrites(drafts).filter(
+    (write) =>
+      held[write.subject]?.key !== write.key &&
+      !(isUnderWay(write) && write.sentAt > openedAt) &&
+      // A draft that has changed or gone since is the newer word.
+      !(write.state === 'unsaved' && write.isOfDraft && !savesItsDraft(drafts, write)),
+  );
+
+/** The write that a save of this subject would carry on. */
+export const earlierWrite = (subject: string, request?: Request): Write | undefined =>
+  useHeldWrites.getState()[subject] ??
+  storedWrites(useDrafts.getState().drafts).find(
+    (write) =>
+      (isInDoubt(write) || write.state === 'unsaved') &&
+      (write.subject === subject || (request !== undefined && isSameRequest(write, request))),
+  );
+
+const store = (shelf: Shelf, write: Write): Promise<void> =>
+  shelf.set(nameOf(write), write, { inMemoryOnly: hasSecret(write) });
+
+/** Leaves alone a write that was settled, discarded or sent again meanwhile, here or in another window. */
+async function update(shelf: Shelf, write: Write, next: Write): Promise<void> {
+  const stored = await shelf.get(nameOf(write));
+  if (stored?.sentAt === write.sentAt && stored.state !== 'saved') await store(shelf, next);
+}
+
+async function dropDraftOf(shelf: Shelf, write: Write): Promise<void> {
+  const name = write.subject as keyof Drafts;
+  if (write.isOfDraft && JSON.stringify(await shelf.get(name)) === write.input) await shelf.set(name, undefined);
+}
+
+const lookUp = ({ key }: Write): Promise<{ saved: boolean; answer: unknown }> =>
+  send(call(writeRoutes.find, { query: { key } }));
+
+type Outcome =
+  | { state: 'saved'; answer: unknown; error?: ApiError }
+  | { state: 'unsaved' | 'unanswered'; answer?: undefined; error: ApiError };
+
+async function outcomeOf(write: Write, isRepeat: boolean): Promise<Outcome> {
+  try {
+    return { state: 'saved', answer: await send(write, { idempotencyKey: write.key }) };
+  } catch (cause) {
+    const error = ApiError.from(cause);
+    if (error.isIndefinite) return { state: 'unanswered', error };
+    if (!isRepeat) return { state: 'unsaved', error };
+    // A refusal says nothing of the earlier tries: it may be for a lost permission, or for a new release's defaults.
+    return lookUp(write).then(
+      ({ saved, answer }): Outcome => {
+        if (!saved) return { state: 'unsaved', error };
+        if (answer && !write.wasChanged) return { state: 'saved', answer };
+        const code = write.wasChanged ? 'key_reused' : 'already_saved';
+        return { state: 'saved', answer, error: new ApiError(code, { current: answer }) };
+      },
+      (failure: ApiError): Outcome => ({ state: 'unanswered', error: failure }),
+    );
+  }
+}
+
+/** Every try at one write shares its key, so the server makes at most one of them. */
+async function nextTry(shelf: Shelf, intent: Intent, earlier: Write | undefined): Promise<Write> {
+  const stored = earlier && (await shelf.get(nameOf(earlier)));
+  if (stored && isUnderWay(stored)) throw new ApiError('being_sent');
+  if (earlier && isTooOld(earlier)) throw new ApiError('too_old_to_tell');
+  const sentAt = Date.now();
+  const write: Write = {
+    ...intent,
+    key: earlier?.key ?? newKey(),
+    state: 'sending',
+    sentAt,
+    doubtedSince: earlier && isInDoubt(earlier) ? earlier.doubtedSince : sentAt,
+    wasChanged: earlier !== undefined && (earlier.wasChanged || !isSameRequest(earlier, intent)),
+  };
+  await store(shelf, write);
+  return write;
+}
+
+/** What the list says of a write. Of an answer it keeps only who was skipped. */
+function withOutcome(write: Write, { state, answer, error }: Outcome): Write {
+  const skipped = (answer as Partial<SaveResult> | null | undefined)?.skipped_entries;
+  return {
+    ...write,
+    state,
+    problem:
+      error && state === 'unsaved' && error.code !== 'not_signed_in'
+        ? { code: error.code, params: error.params }
+        : undefined,
+    skipped: skipped?.map(({ staff_name, date }) => ({ staff_name, date })),
+  };
+}
+
+/**
+ * Sends a form's write, which the form holds until `letGo`. If an earlier try with other input turns out to be saved, it
+ * rejects with `key_reused`, and that try's answer as `current`.
+ */
+export async function submit<Answer>(request: Request, about: Omit<Intent, keyof Request>): Promise<Answer> {
+  const shelf = draftShelf();
+  const { subject } = about;
+  const earlier = earlierWrite(subject, request);
+  const write = await nextTry(shelf, { ...requestOf(request), ...about }, earlier).catch((error: ApiError) => {
+    if (error.code === 'too_old_to_tell') letGo(subject);
+    throw error;
+  });
+  hold(subject, write);
+  const outcome = await outcomeOf(write, earlier !== undefined);
+  const { state, answer, error } = outcome;
+  const next = withOutcome(write, outcome);
+
+  const isFormOpen = useHeldWrites.getState()[subject] !== undefined && error?.code !== 'not_signed_in';
+  // A try that was given up on may still arrive, so its key stays in use after a refusal.
+  const keepsKey = state === 'unanswered' || (state === 'unsaved' && earlier !== undefined);
+  hold(subject, isFormOpen && keepsKey ? next : undefined);
+  if (!error) await dropDraftOf(shelf, write);
+  if (!error || (isFormOpen && state !== 'unanswered')) await shelf.set(nameOf(write), undefined);
+  else await update(shelf, write, next);
+  if (error) throw error;
+  return answer as Answer;
+}
+
+async function record(shelf: Shelf, write: Write, next: Write): Promise<void> {
+  if (next.state === 'saved' && !write.wasChanged) await dropDraftOf(shelf, write);
+  await update(shelf, write, next);
+}
+
+/** Sends a listed write again, at its user's tap. It stays listed, with what became of it. */
+export async function retry(earlier: Write): Promise<void> {
+  const shelf = draftShelf();
+  const { label, subject, input, isOfDraft } = earlier;
+  // Another window may have discarded it.
+  const stored = await shelf.get(nameOf(earlier));
+  if (stored?.state !== 'unsaved' && stored?.state !== 'unanswered') return;
+  const write = await nextTry(shelf, { ...requestOf(stored), label, subject, input, isOfDraft }, stored);
+  const outcome = await outcomeOf(write, true);
+  await record(shelf, write, { ...withOutcome(write, outcome), wasChanged: write.wasChanged && !!outcome.error });
+}
+
+/** Asks whether a write was made, and writes nothing. Gives its state, which stays as it was without an answer. */
+async function findOut(write: Write): Promise<Write['state']> {
+  const shelf = draftShelf();
+  const found = await lookUp(write).catch(() => undefined);
+  if (!found || (!found.saved && (isUnderWay(write) || !isInDoubt(write)))) return write.state;
+  const next: Write = found.saved
+    ? withOutcome(write, { state: 'saved', answer: found.answer })
+    : { ...write, state: isTooOld(write) ? 'unknown' : 'unsaved' };
+  await record(shelf, write, next);
+  return next.state;
+}
+
+export async function findOutAll(): Promise<void> {
+  const listed = listedWrites(useDrafts.getState().drafts, useHeldWrites.getState());
+  await Promise.all(listed.filter(isInDoubt).map(findOut));
+}
+
+/** Takes a write off the list. One that was not made takes its draft along. */
+export async function dismiss(write: Write): Promise<void> {
+  const shelf = draftShelf();
+  // A request that was slow on its way may have arrived since.
+  if (write.state !== 'saved' && write.state !== 'unknown' && (await findOut(write)) === 'saved') return;
+  if (write.state === 'unsaved') await dropDraftOf(shelf, write);
+  await shelf.set(nameOf(write), undefined);
+}
