@@ -15,6 +15,7 @@ import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react'
 import { pageCall, send, sendForAllPages, type Call } from '@/services/api';
 import { ApiError } from '@/services/api-error';
 import { onAnswers, refreshWhenDrawn, together } from '@/services/refreshing';
+import { useHeldAnswer } from './useHeldFigures';
 
 /** Server data for a screen. The last loaded answer stays readable offline and after a failed refresh. */
 export interface Loadable<Data> {
@@ -41,11 +42,12 @@ type Result<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> 
   refetch(): unknown;
 };
 
-function loadable<Data>(result: Result<Data>): Loadable<Data> {
+function useLoadable<Data>(queryKey: QueryKey, result: Result<Data>): Loadable<Data> {
+  const held = useHeldAnswer<Data>(queryKey);
   const error = result.error && ApiError.from(result.error);
   return {
     // What is gone or no longer permitted must not linger.
-    data: error?.isGone ? undefined : result.data,
+    data: held ?? (error?.isGone ? undefined : result.data),
     error,
     // A getter, so that only the screens that ask are drawn again at each refresh.
     get isLoading() {
@@ -87,7 +89,8 @@ export function useApi<Answer>(request: MaybeCall<Answer>): Loadable<Answer> {
     : skipToken;
   const client = useQueryClient();
   const placeholderData = (() => listedRow(client, request)) as () => undefined;
-  return loadable<Answer>(useQuery({ queryFn, placeholderData, ...useQueryOptions(keyOf('one', request)) }));
+  const key = keyOf('one', request);
+  return useLoadable<Answer>(key, useQuery({ queryFn, placeholderData, ...useQueryOptions(key) }));
 }
 
 /** Every row of a list that is searched and sorted on the device: people, accounts, projects. */
@@ -96,11 +99,13 @@ export function useAll<Row>(request: MaybeCall<Page<Row>>): Loadable<Row[]> {
     ? async (query: QueryFunctionContext) =>
         (await together(query, (onRevision) => sendForAllPages(request, { onRevision }))).items
     : skipToken;
-  return loadable<Row[]>(useQuery({ queryFn, ...useQueryOptions(keyOf('all', request)) }));
+  const key = keyOf('all', request);
+  return useLoadable<Row[]>(key, useQuery({ queryFn, ...useQueryOptions(key) }));
 }
 
 /** A list that grows with the years, loaded as it is scrolled. */
 export function usePages<Answer extends Page<unknown>>(request: Call<Answer>): PagedList<Answer> {
+  const key = keyOf('pages', request);
   const result = useInfiniteQuery({
     // A list is as old as its first page.
     queryFn: (query) =>
@@ -109,14 +114,14 @@ export function usePages<Answer extends Page<unknown>>(request: Call<Answer>): P
       ),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next_cursor,
-    ...useQueryOptions(keyOf('pages', request)),
+    ...useQueryOptions(key),
   });
-  const pages = result.data?.pages;
+  const paged = useLoadable(key, result);
+  const pages = paged.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
-  const paged = loadable(result);
   // Assigned rather than spread, which would read `isLoading`.
   return Object.assign(paged, {
-    data: paged.data && items,
+    data: items,
     firstPage: paged.data?.pages[0],
     loadMore() {
       if (result.hasNextPage && !result.isError) void result.fetchNextPage({ cancelRefetch: false });

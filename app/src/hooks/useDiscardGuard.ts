@@ -16,11 +16,11 @@ export function useDiscardGuard(hasUnsavedInput: () => boolean, saver?: Saver): 
   const mayDiscard = async (): Promise<boolean> =>
     !needsQuestion() ||
     confirm({
-      title: t('common.discardTitle'),
+      title: t(mayBeSaved ? 'writes.closeTitle' : 'common.discardTitle'),
       message: t(mayBeSaved ? 'common.mayBeSaved' : 'common.discardMessage'),
-      confirmLabel: t('common.discard'),
+      confirmLabel: t(mayBeSaved ? 'writes.close' : 'common.discard'),
       cancelLabel: t('common.keepEditing'),
-      destructive: true,
+      destructive: !mayBeSaved,
     });
 
   const ifDiscarded = (leave: () => void): void => void mayDiscard().then((may) => may && leave());

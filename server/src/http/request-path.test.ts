@@ -42,6 +42,14 @@ test('a lost reply was committed, and its retry writes nothing more', async () =
   expect((await owner.get('/cash-accounts')).items).toEqual([(await send()).body]);
 });
 
+test('a key tells its own user whether their write was made, and asking uses nothing up', async () => {
+  const owner = await server.signUp();
+  expect(await owner.get('/writes?key=k')).toEqual({ saved: false, answer: null });
+  const answer = await owner.post('/cash-accounts', kasa, { 'idempotency-key': 'k' });
+  expect(await owner.get('/writes?key=k')).toEqual({ saved: true, answer });
+  expect(await (await owner.addSubuser({ cash: 'edit' })).get('/writes?key=k')).toEqual({ saved: false, answer: null });
+});
+
 test('a repeated delete answers 204 again', async () => {
   const owner = await server.signUp();
   const { id } = await owner.addAccount();

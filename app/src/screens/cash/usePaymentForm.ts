@@ -58,7 +58,7 @@ export function usePaymentForm(
       onClose();
       props.afterSave?.();
     },
-    onRefused: checked.onRefused,
+    onRefused: (error) => checked.onRefused(error),
   });
 
   const direction = useWatch({ control: form.control, name: 'direction' });
