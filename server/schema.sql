@@ -5212,21 +5212,16 @@ AS $function$
          case when is_done then 0 else round(progress * retention_percent / 100, 2) end
 $function$;
 
-CREATE OR REPLACE FUNCTION public.recall_answer(key text, request text)
- RETURNS text
+CREATE OR REPLACE FUNCTION public.recall_answer(key text)
+ RETURNS TABLE(request_hash text, body text)
  LANGUAGE plpgsql
  STABLE SECURITY DEFINER
  SET search_path TO 'public', 'pg_temp'
 AS $function$
-declare
-  answer private.answers;
 begin
-  select a.* into answer from private.me join private.answers a using (company_id, user_id) where a.key_hash = key;
-  if not found then return null; end if;
-  if answer.request_hash <> request then perform refuse('key_reused'); end if;
-  -- The answer may hold money that the member can no longer see.
-  if not my_modules('view') @> answer.modules_seen then perform refuse('already_saved'); end if;
-  return answer.body;
+  return query
+    select a.request_hash, case when my_modules('view') @> a.modules_seen then a.body end
+    from private.me join private.answers a using (company_id, user_id) where a.key_hash = key;
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.refuse(code text, field text DEFAULT NULL::text, params jsonb DEFAULT NULL::jsonb)
