@@ -3,6 +3,6 @@ module.exports = {
   env: {
     // Bundles only the Paper components that are imported.
     production: { plugins: ['react-native-paper/babel'] },
-    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    test: { plugins: ['react-native-paper/babel', '@babel/plugin-transform-dynamic-import'] },
   },
 };
