@@ -1,6 +1,6 @@
 import { addDays } from '@timesheet/domain/calendar/dates';
 import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
-import { addCrew, Crew } from './pages/timesheet';
+import { addCrew, Crew, openSite, sitesOn } from './pages/timesheet';
 import { expect, test } from './support/fixtures';
 
 /** Two people on each of three sites, last entered two days ago. */
@@ -13,19 +13,6 @@ async function threeSites(owner) {
   }
   return sites;
 }
-
-const sitesOn = async (owner, date) =>
-  (await owner.get(`/timesheet?from=${date}&to=${date}`)).items
-    .map(({ staff_name, day_type, project_name, second_project_name }) =>
-      [staff_name, day_type, project_name, second_project_name].filter(Boolean).join(' '),
-    )
-    .sort();
-
-const openSite = (app, name) =>
-  app
-    .control('group', 'Sites')
-    .getByRole('button', { name: new RegExp(`^${name}`) })
-    .click();
 
 for (const [daysLate, taps] of [
   [0, 9],
@@ -73,12 +60,16 @@ test('a day under the wrong site is moved in one step, and back by Undo', async 
   for (const person of (await owner.get('/staff')).items.slice(0, 2))
     await owner.mark(person, owner.today, { project_id: sites.Lale.id, day_type: 'half' });
   await app.open(owner);
+  await openSite(app, 'Lale');
+  await app.mainTab('Home').click();
   await app.press('Move the day of Lale');
   await app.press(/^Çınar/);
   await expect(app.text('Çınar: 2 moved here')).toBeVisible();
   expect(await sitesOn(owner, owner.today)).toEqual(['Çınar 1 half Çınar', 'Çınar 2 half Çınar']);
   await app.press('Undo');
   await expect.poll(() => sitesOn(owner, owner.today)).toEqual(['Çınar 1 half Lale', 'Çınar 2 half Lale']);
+  await app.mainTab('Timesheet').click();
+  await expect(app.button('Project: Çınar')).toBeVisible();
 });
 
 test('a day that someone else has moved meanwhile is left alone', async ({ app, owner }) => {
@@ -100,8 +91,30 @@ test("ticks for one site do not follow Home's link to another", async ({ app, ow
   await new Crew(app).tick('Everyone');
   await app.mainTab('Home').click();
   await openSite(app, 'Meşe');
-  await expect(app.text('on another site, and did not save them')).toBeVisible();
-  await expect(app.button('Project: Lale')).toBeVisible();
+  await expect(app.text('(Lale) was not saved')).toBeVisible();
+  await expect(app.button('Project: Meşe')).toBeVisible();
+  await new Crew(app).tick('Everyone');
+  await app.press('Save');
+  await expect(app.text('1 day waits on this phone.')).toBeVisible();
+  expect(await sitesOn(owner, owner.today)).toEqual(['Meşe 1 full Meşe', 'Meşe 2 full Meşe']);
+});
+
+test('a change of site asks about the ticks that were made for another', async ({ app, owner }) => {
+  await threeSites(owner);
+  await app.open(owner, '/timesheet');
+  const crew = new Crew(app);
+  await crew.tick('Lale 1');
+  await app.pick('Project', 'Çınar');
+  await app.pick('Project', 'Lale');
+  await expect(app.text('Çınar: 1 person')).toBeVisible();
+  await app.press('Move them all to Lale');
+  await crew.tick('Lale 2');
+  await app.pick('Project', 'Meşe');
+  await app.press('Leave them where they are');
+  await crew.tick('Meşe 1');
+  await app.press('Save');
+  await expect(app.text('Lale, Meşe: 3 written')).toBeVisible();
+  expect(await sitesOn(owner, owner.today)).toEqual(['Lale 1 full Lale', 'Lale 2 full Lale', 'Meşe 1 full Meşe']);
 });
 
 test('Home and pay day name a working day on which nobody was entered', async ({ app, owner }) => {

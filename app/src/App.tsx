@@ -21,6 +21,7 @@ import { startCrashReports } from '@/services/crash-reports';
 import { markPageLanguage } from '@/services/page-language';
 import { usePreferences } from '@/services/preferences';
 import { openNewestRelease } from '@/services/releases';
+import { restoreRoster } from '@/services/roster';
 import { settleServer } from '@/services/server';
 import { restoreSession } from '@/services/session';
 import { SessionScope } from './SessionScope';
@@ -31,7 +32,7 @@ function launch(): Promise<unknown> {
   startCrashReports();
   return Promise.allSettled([
     loadFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font }),
-    Promise.resolve(usePreferences.persist.rehydrate()).then(settleServer).then(restoreSession),
+    Promise.resolve(usePreferences.persist.rehydrate()).then(settleServer).then(restoreSession).then(restoreRoster),
     readLaunchLink(),
     openNewestRelease(),
     Promise.resolve().then(sweepExportFiles),

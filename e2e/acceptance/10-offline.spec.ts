@@ -7,9 +7,8 @@ test(
   { tag: '@desktop' },
   async ({ app, owner, context }) => {
     await addCrew(owner, 'Ali', 'Barış');
-    const staffLoaded = app.page.waitForEvent('requestfinished', (request) => request.url().includes('/api/staff?'));
     await app.open(owner);
-    await staffLoaded;
+    await app.page.waitForFunction(() => localStorage['user/roster']);
     await context.setOffline(true);
 
     const crew = new Crew(app);

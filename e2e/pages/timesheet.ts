@@ -76,3 +76,17 @@ export async function addCrew(owner, ...names) {
   for (const name of names) crew.push(await owner.addStaff({ name }));
   return crew;
 }
+
+export const sitesOn = async (owner, date) =>
+  (await owner.get(`/timesheet?from=${date}&to=${date}`)).items
+    .map(({ staff_name, day_type, project_name, second_project_name }) =>
+      [staff_name, day_type, project_name, second_project_name].filter(Boolean).join(' '),
+    )
+    .sort();
+
+/** From Home. */
+export const openSite = (app, name) =>
+  app
+    .control('group', 'Sites')
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .click();

@@ -103,6 +103,16 @@ export function useAll<Row>(request: MaybeCall<Page<Row>>): Loadable<Row[]> {
   return useLoadable<Row[]>(key, useQuery({ queryFn, ...useQueryOptions(key) }));
 }
 
+/** Several whole lists as one answer. None loads nothing. */
+export function useAllOfEach<Row>(requests: Call<Page<Row>>[]): Loadable<Row[][]> {
+  const queryFn = (query: QueryFunctionContext): Promise<Row[][]> =>
+    together(query, (onRevision) =>
+      Promise.all(requests.map(async (request) => (await sendForAllPages(request, { onRevision })).items)),
+    );
+  const key = requests.map((request) => keyOf('each', request));
+  return useLoadable(key, useQuery({ queryFn: requests.length > 0 ? queryFn : skipToken, ...useQueryOptions(key) }));
+}
+
 /** A list that grows with the years, loaded as it is scrolled. */
 export function usePages<Answer extends Page<unknown>>(request: Call<Answer>): PagedList<Answer> {
   const key = keyOf('pages', request);

@@ -6,8 +6,8 @@ import { ApiError } from '@/services/api-error';
 import { useDrafts, type Drafts } from '@/services/drafts';
 import { haptics } from '@/services/haptics';
 import { confirm } from '@/services/overlays';
-import { isInDoubt, type Request } from '@/services/write';
-import { earlierWrite, letGo, newKey, submit } from '@/services/writes';
+import { isInDoubt, type Intent, type Request } from '@/services/write';
+import { earlierWrite, keep, letGo, newKey, submit } from '@/services/writes';
 import { describeWrite } from '@/utils/describe-write';
 import { useFigureHold } from './useHeldFigures';
 import { useLocale } from './useLocale';
@@ -28,6 +28,8 @@ export interface SaveOptions<Answer> extends SaveOutcomes<Answer> {
   draft?: keyof Drafts;
   /** Names the write after its form has closed, where its route does not say enough. */
   title?: string;
+  /** Stores the write for the review of what waits, and does not send it. */
+  onKept?(): void;
   /** The write that brings what an earlier try saved up to date with this one. */
   amend?(saved: Answer): Call<Answer>;
 }
@@ -79,19 +81,29 @@ export function useSave(): Saver {
     return request;
   }
 
+  /** Throws if the body does not pass its contract. A stored request has passed it already. */
+  function aboutOf(
+    request: Request,
+    subject: string,
+    input: string,
+    { title, draft }: Pick<SaveOptions<unknown>, 'title' | 'draft'>,
+  ): Omit<Intent, keyof Request> {
+    const schema = (request as Call).route.body;
+    const fields = schema && check(schema, request.body).fields;
+    if (fields) throw new ApiError('invalid_input', { fields });
+    return { subject, input, label: describeWrite(locale, request, title), isOfDraft: draft !== undefined };
+  }
+
   async function write<Answer>(
     request: Request,
     subject: string,
     input: string,
     options: SaveOptions<Answer>,
   ): Promise<Answer> {
-    const schema = (request as Call).route.body;
-    const fields = schema && check(schema, request.body).fields;
-    if (fields) throw new ApiError('invalid_input', { fields });
-    const label = describeWrite(locale, request, options.title);
+    const about = aboutOf(request, subject, input, options);
     own.subjects.add(subject);
     try {
-      return await submit<Answer>(request, { subject, input, label, isOfDraft: options.draft !== undefined });
+      return await submit<Answer>(request, about);
     } catch (error) {
       const { code, current } = ApiError.from(error);
       if (code === 'key_reused' && current && options.amend)
@@ -117,6 +129,12 @@ export function useSave(): Saver {
       sent = isRepeat ? earlier : await made(given, subject);
       if (!sent) return;
       setFailure(undefined);
+      if (options.onKept) {
+        if (!(await keep(sent, aboutOf(sent, subject, input, options)))) throw new ApiError('not_kept');
+        // The form may go on to another record, which is no second try at this one.
+        own.id = newKey();
+        return options.onKept();
+      }
       setIsSaving(true);
       holdFigures(true);
       const answer = await write(sent, subject, input, options);

@@ -6,6 +6,8 @@ import { useSave, type MakeRequest, type SaveOptions, type Saver } from './useSa
 export interface SaveForm<Values extends FieldValues> extends UseFormReturn<Values> {
   saver: Saver;
   submit(): void;
+  /** For a form with `onKept`: stores it on the device, to be sent from Home's review. */
+  keep?(): void;
   /** Whether closing now would throw input away. */
   hasUnsavedInput(): boolean;
   /** The fields on screen, which show their own errors. */
@@ -38,11 +40,12 @@ export function useSaveForm<Values extends FieldValues, Answer>(
     if (!isDirty) isSaved.current = false;
   }, [isDirty]);
 
-  async function submit(): Promise<void> {
+  async function submit(onKept?: () => void): Promise<void> {
     form.clearErrors();
     const input = form.getValues();
     await saver.save((showBusy) => options.request(input, showBusy), {
       input,
+      onKept,
       title: options.title,
       amend: options.amend,
       onSaved(answer) {
@@ -64,6 +67,13 @@ export function useSaveForm<Values extends FieldValues, Answer>(
     saver,
     shownFields,
     submit: () => void (saver.canSave && submit()),
+    keep:
+      options.onKept &&
+      (() =>
+        void submit(() => {
+          isSaved.current = true;
+          options.onKept?.();
+        })),
     hasUnsavedInput: () => isDirty && !isSaved.current,
   };
 }

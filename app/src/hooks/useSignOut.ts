@@ -1,5 +1,5 @@
 import { signOut } from '@/services/api';
-import { drafted, useDrafts } from '@/services/drafts';
+import { crewDrafts, paintedMonths, useDrafts } from '@/services/drafts';
 import { confirm, type Question } from '@/services/overlays';
 import { storedWrites } from '@/services/writes';
 import { useLocale } from './useLocale';
@@ -10,8 +10,8 @@ export function useSignOut(): (question: Pick<Question, 'title' | 'message'>) =>
   return async ({ title, message }) => {
     const { drafts } = useDrafts.getState();
     const dates = [
-      ...drafted(drafts, 'crew').map((date) => day(date)),
-      ...drafted(drafts, 'paint').map((name) => month(name)),
+      ...new Set(crewDrafts(drafts).map(({ date }) => day(date))),
+      ...paintedMonths(drafts).map((name) => month(name)),
       ...storedWrites(drafts).flatMap(({ label, state, isOfDraft }) => (isOfDraft || state === 'saved' ? [] : label)),
     ];
     const destructive = dates.length > 0;

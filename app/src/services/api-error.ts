@@ -1,8 +1,8 @@
 import { isErrorCode, type ErrorBody, type ErrorCode, type FieldErrors } from '@timesheet/domain/api/errors';
 import { isAxiosError } from 'axios';
 
-/** The server's codes, the two ways of getting no answer, and the two reasons not to send a write again. */
-export type ProblemCode = ErrorCode | 'timeout' | 'no_answer' | 'being_sent' | 'too_old_to_tell';
+/** The server's codes, the two ways of getting no answer, the two reasons not to send a write again, and a full device. */
+export type ProblemCode = ErrorCode | 'timeout' | 'no_answer' | 'being_sent' | 'too_old_to_tell' | 'not_kept';
 
 export class ApiError extends Error {
   readonly fields: FieldErrors;

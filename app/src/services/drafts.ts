@@ -1,26 +1,25 @@
 // What was entered and is not known to be saved. It belongs to one user, and outlasts a sign-in that the server ends.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Day, Month } from '@timesheet/domain/calendar/dates';
-import type { Ticks } from '@timesheet/domain/timesheet/crew-draft';
 import type { Paint } from '@timesheet/domain/timesheet/painting';
+import type { WaitingDay } from '@timesheet/domain/timesheet/waiting-days';
 import { create } from 'zustand';
-import { userStorage, useSession, type Session } from './session';
+import { moveOldDrafts } from './old-drafts';
+import { useSession, type Session } from './session';
 import { watchStorage } from './storage-events';
 import type { Write } from './write';
 
-export interface CrewDraft {
-  ticks: Ticks;
-  projectId: string | null;
+export interface CrewDraft extends WaitingDay {
   /** By staff id, to name someone who is deleted meanwhile. */
-  names?: Record<string, string>;
+  names: Record<string, string>;
 }
 
 /** Each is stored under a key of its own, so that two windows never write over each other's dates. */
 export interface Drafts {
-  [date: `crew/${Day}`]: CrewDraft | undefined;
+  [dateAndSite: `crew/${Day}/${string}`]: CrewDraft | undefined;
   [month: `paint/${Month}`]: Paint | undefined;
   [key: `write/${string}`]: Write | undefined;
-  /** The project last chosen, which a new draft starts with. */
+  /** The site whose form was open last. */
   site?: string | null;
 }
 
@@ -36,7 +35,12 @@ const remember = (name: string, value: unknown): void =>
 export interface Shelf {
   /** From the storage, where another window's change is seen first. */
   get<Name extends keyof Drafts>(name: Name): Promise<Drafts[Name]>;
-  set<Name extends keyof Drafts>(name: Name, value: Drafts[Name], options?: { inMemoryOnly: boolean }): Promise<void>;
+  /** Says whether the value will outlast the app. */
+  set<Name extends keyof Drafts>(
+    name: Name,
+    value: Drafts[Name],
+    options?: { inMemoryOnly: boolean },
+  ): Promise<boolean>;
 }
 
 /** What the storage may not or could not take lasts while the app runs. */
@@ -49,13 +53,14 @@ export function draftShelf(): Shelf {
       prefix &&
       (inMemory.get(prefix + name) ?? JSON.parse((await AsyncStorage.getItem(prefix + name)) ?? 'null') ?? undefined),
     async set(name, value, options) {
-      if (!prefix) return;
+      if (!prefix) return false;
       const key = prefix + name;
       if (prefix === useDrafts.getState().prefix) remember(name, value);
       inMemory.delete(key);
       if (value === undefined) await AsyncStorage.removeItem(key);
       else if (options?.inMemoryOnly) inMemory.set(key, value);
       else await AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => inMemory.set(key, value));
+      return !inMemory.has(key);
     },
   };
 }
@@ -63,11 +68,23 @@ export function draftShelf(): Shelf {
 export const setDraft = <Name extends keyof Drafts>(name: Name, value: Drafts[Name]): void =>
   void draftShelf().set(name, value);
 
-/** The dates or months that have a draft, oldest first. */
-export const drafted = (drafts: Drafts, kind: 'crew' | 'paint'): string[] =>
+/** Oldest first. */
+const namesUnder = (drafts: Drafts, kind: string): string[] =>
   Object.entries(drafts)
-    .flatMap(([name, draft]) => (draft && name.startsWith(`${kind}/`) ? name.slice(kind.length + 1) : []))
+    .flatMap(([name, draft]) => (draft && name.startsWith(`${kind}/`) ? name : []))
     .sort();
+
+export const crewDraftName = ({ date, site }: Pick<CrewDraft, 'date' | 'site'>): `crew/${Day}/${string}` =>
+  `crew/${date}/${site ?? 'none'}`;
+
+export const crewDrafts = (drafts: Drafts): CrewDraft[] =>
+  // A tab of the last release may still write its own kind, which the next launch moves.
+  namesUnder(drafts, 'crew')
+    .map((name) => drafts[name as `crew/${Day}/${string}`] as CrewDraft)
+    .filter(({ date }) => date);
+
+export const paintedMonths = (drafts: Drafts): Month[] =>
+  namesUnder(drafts, 'paint').map((name) => name.slice('paint/'.length));
 
 const keysUnder = async (prefix: string): Promise<string[]> =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
@@ -78,23 +95,10 @@ export async function discardAllDrafts(): Promise<void> {
   if (prefix) await AsyncStorage.multiRemove(await keysUnder(prefix));
 }
 
-/** Version 0.1.0 kept all dates under one key, among what a sign-out wipes. */
-async function moveFirstFormat(prefix: string): Promise<void> {
-  const stored = await userStorage.getItem('crew-drafts');
-  if (!stored) return;
-  const { byDate, projectId } = JSON.parse(stored) as { byDate: Record<Day, CrewDraft>; projectId: string | null };
-  const moved = Object.entries(byDate).map(([date, draft]): [string, string] => [
-    `${prefix}crew/${date}`,
-    JSON.stringify(draft),
-  ]);
-  await AsyncStorage.multiSet([...moved, [`${prefix}site`, JSON.stringify(projectId)]]);
-  await userStorage.removeItem('crew-drafts');
-}
-
 async function read(prefix: string | undefined): Promise<void> {
   useDrafts.setState({ prefix: undefined, drafts: {} });
   if (!prefix) return;
-  await moveFirstFormat(prefix);
+  await moveOldDrafts(prefix, await keysUnder(prefix));
   const stored = await AsyncStorage.multiGet(await keysUnder(prefix));
   const drafts = Object.fromEntries(
     stored.map(([key, value]) => [key.slice(prefix.length), JSON.parse(value ?? 'null')]),

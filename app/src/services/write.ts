@@ -19,12 +19,14 @@ export interface Intent extends Request {
   input: string;
   /** Names it to its user: "Expense (₺750.00, Nails)". */
   label: string;
+  /** It belongs to the review of what waits on the device. */
+  isKept?: boolean;
 }
 
 export interface Write extends Intent {
   key: string;
-  /** `unanswered` may have been made. So may `unknown`, which is too old for the server to tell. */
-  state: 'sending' | 'unanswered' | 'unknown' | 'unsaved' | 'saved';
+  /** `waiting` has never been sent. `unanswered` may have been made. So may `unknown`, which is too old for the server to tell. */
+  state: 'waiting' | 'sending' | 'unanswered' | 'unknown' | 'unsaved' | 'saved';
   sentAt: number;
   /** When the earliest try that may have been made was sent. */
   doubtedSince: number;
@@ -39,6 +41,10 @@ export interface Write extends Intent {
 export const nameOf = ({ key }: Write): `write/${string}` => `write/${key}`;
 
 export const isInDoubt = ({ state }: Write): boolean => state === 'sending' || state === 'unanswered';
+
+/** Saved as it was entered, with nothing left to tell. */
+export const isSettledWell = ({ state, wasChanged, skipped }: Write): boolean =>
+  state === 'saved' && !wasChanged && !skipped?.length;
 
 export const requestOf = ({ route: { method, path, access }, id, query, body }: Request): Request => ({
   route: { method, path, access },

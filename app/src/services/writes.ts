@@ -1,12 +1,14 @@
 // Every write leaves the app here. It is stored before it is sent, and stays until its user knows what became of it.
+import { allows } from '@timesheet/domain/access/permissions';
 import { limits } from '@timesheet/domain/api/fields';
 import type { SaveResult } from '@timesheet/domain/timesheet/contract';
 import { writeRoutes } from '@timesheet/domain/writes/contract';
 import { getRandomBytes } from 'expo-crypto';
 import { create } from 'zustand';
-import { call, requestTimeout, send } from './api';
+import { call, refreshMe, requestTimeout, send } from './api';
 import { ApiError } from './api-error';
-import { draftShelf, useDrafts, type Drafts, type Shelf } from './drafts';
+import { draftShelf, setDraft, useDrafts, type Drafts, type Shelf } from './drafts';
+import { useSession } from './session';
 import { hasSecret, isInDoubt, isSameRequest, nameOf, requestOf, type Intent, type Request, type Write } from './write';
 
 const openedAt = Date.now();
@@ -30,24 +32,25 @@ export const newKey = (): string =>
 const isUnderWay = ({ state, sentAt }: Write): boolean =>
   state === 'sending' && Math.abs(Date.now() - sentAt) < requestTimeout + 2000;
 
+/** It was sent since this window opened, so its sender is most likely still there to hear. */
+const isBeingWatched = (write: Write): boolean => isUnderWay(write) && write.sentAt > openedAt;
+
 const isTooOld = (write: Write): boolean => isInDoubt(write) && Date.now() - write.doubtedSince > answersLast;
 
-const savesItsDraft = (drafts: Drafts, { subject, input }: Write): boolean =>
-  JSON.stringify(drafts[subject as keyof Drafts]) === input;
+/** A draft that has changed or gone since its write was refused is the newer word. */
+const isOutdated = (drafts: Drafts, { state, isOfDraft, subject, input }: Write): boolean =>
+  state === 'unsaved' && isOfDraft && JSON.stringify(drafts[subject as keyof Drafts]) !== input;
 
 export const storedWrites = (drafts: Drafts): Write[] =>
   Object.entries(drafts)
     .flatMap(([name, write]) => (write && name.startsWith('write/') ? (write as Write) : []))
     .sort((one, other) => one.sentAt - other.sentAt);
 
-/** What the user is to be told of, oldest first. A write that was sent since this window opened gets its time to be answered. */
+/** What the user is to be told of, oldest first. */
 export const listedWrites = (drafts: Drafts, held: Record<string, Write | undefined>): Write[] =>
   storedWrites(drafts).filter(
     (write) =>
-      held[write.subject]?.key !== write.key &&
-      !(isUnderWay(write) && write.sentAt > openedAt) &&
-      // A draft that has changed or gone since is the newer word.
-      !(write.state === 'unsaved' && write.isOfDraft && !savesItsDraft(drafts, write)),
+      held[write.subject]?.key !== write.key && (write.isKept || !isBeingWatched(write)) && !isOutdated(drafts, write),
   );
 
 /** The write that a save of this subject would carry on. */
@@ -59,7 +62,7 @@ export const earlierWrite = (subject: string, request?: Request): Write | undefi
       (write.subject === subject || (request !== undefined && isSameRequest(write, request))),
   );
 
-const store = (shelf: Shelf, write: Write): Promise<void> =>
+const store = (shelf: Shelf, write: Write): Promise<boolean> =>
   shelf.set(nameOf(write), write, { inMemoryOnly: hasSecret(write) });
 
 /** Leaves alone a write that was settled, discarded or sent again meanwhile, here or in another window. */
@@ -106,16 +109,15 @@ async function nextTry(shelf: Shelf, intent: Intent, earlier: Write | undefined)
   if (stored && isUnderWay(stored)) throw new ApiError('being_sent');
   if (earlier && isTooOld(earlier)) throw new ApiError('too_old_to_tell');
   const sentAt = Date.now();
-  const write: Write = {
+  return {
     ...intent,
     key: earlier?.key ?? newKey(),
     state: 'sending',
     sentAt,
     doubtedSince: earlier && isInDoubt(earlier) ? earlier.doubtedSince : sentAt,
-    wasChanged: earlier !== undefined && (earlier.wasChanged || !isSameRequest(earlier, intent)),
+    wasChanged:
+      earlier !== undefined && earlier.state !== 'waiting' && (earlier.wasChanged || !isSameRequest(earlier, intent)),
   };
-  await store(shelf, write);
-  return write;
 }
 
 /** What the list says of a write. Of an answer it keeps only who was skipped. */
@@ -145,11 +147,16 @@ export async function submit<Answer>(request: Request, about: Omit<Intent, keyof
     throw error;
   });
   hold(subject, write);
+  await store(shelf, write);
   const outcome = await outcomeOf(write, earlier !== undefined);
   const { state, answer, error } = outcome;
   const next = withOutcome(write, outcome);
 
-  const isFormOpen = useHeldWrites.getState()[subject] !== undefined && error?.code !== 'not_signed_in';
+  if (error?.code === 'not_permitted') await refreshMe();
+  // A form goes with its user's sign-in or permission, and then cannot tell of the refusal.
+  const { me } = useSession.getState();
+  const isShutOut = write.route.access !== 'public' && !(me && allows(me, write.route.access));
+  const isFormOpen = useHeldWrites.getState()[subject] !== undefined && !isShutOut && error?.code !== 'not_signed_in';
   // A try that was given up on may still arrive, so its key stays in use after a refusal.
   const keepsKey = state === 'unanswered' || (state === 'unsaved' && earlier !== undefined);
   hold(subject, isFormOpen && keepsKey ? next : undefined);
@@ -161,20 +168,50 @@ export async function submit<Answer>(request: Request, about: Omit<Intent, keyof
 }
 
 async function record(shelf: Shelf, write: Write, next: Write): Promise<void> {
-  if (next.state === 'saved' && !write.wasChanged) await dropDraftOf(shelf, write);
+  if (next.state === 'saved' && !next.wasChanged) await dropDraftOf(shelf, write);
   await update(shelf, write, next);
 }
 
-/** Sends a listed write again, at its user's tap. It stays listed, with what became of it. */
-export async function retry(earlier: Write): Promise<void> {
+/** Stores a form's write for the review, without sending it. Says whether the device has it. */
+export async function keep(request: Request, about: Omit<Intent, keyof Request>): Promise<boolean> {
   const shelf = draftShelf();
-  const { label, subject, input, isOfDraft } = earlier;
-  // Another window may have discarded it.
-  const stored = await shelf.get(nameOf(earlier));
-  if (stored?.state !== 'unsaved' && stored?.state !== 'unanswered') return;
-  const write = await nextTry(shelf, { ...requestOf(stored), label, subject, input, isOfDraft }, stored);
-  const outcome = await outcomeOf(write, true);
-  await record(shelf, write, { ...withOutcome(write, outcome), wasChanged: write.wasChanged && !!outcome.error });
+  const earlier = earlierWrite(about.subject);
+  const next = await nextTry(shelf, { ...requestOf(request), ...about, isKept: true }, earlier);
+  const write: Write = { ...next, state: earlier ? earlier.state : 'waiting' };
+  if (await store(shelf, write)) {
+    letGo(about.subject);
+    return true;
+  }
+  await shelf.set(nameOf(write), earlier);
+  return false;
+}
+
+/** For a write that no form holds. It stays listed, with what became of it. */
+async function sendListed(intent: Intent, earlier: Write | undefined): Promise<Write> {
+  const shelf = draftShelf();
+  const write = await nextTry(shelf, intent, earlier);
+  await store(shelf, write);
+  const outcome = await outcomeOf(write, earlier !== undefined);
+  const next = { ...withOutcome(write, outcome), wasChanged: write.wasChanged && outcome.error !== undefined };
+  await record(shelf, write, next);
+  return next;
+}
+
+/** Sends a listed write at its user's tap, unless another window has settled or discarded it. */
+export async function retry(listed: Write, body = listed.body): Promise<Write | undefined> {
+  const stored = await draftShelf().get(nameOf(listed));
+  if (!stored || stored.state === 'saved' || stored.state === 'unknown') return undefined;
+  const { label, subject, input, isOfDraft, isKept } = stored;
+  return sendListed({ ...requestOf({ ...stored, body }), label, subject, input, isOfDraft, isKept }, stored);
+}
+
+/** Sends a draft from the review, unless another window has saved or changed it. */
+export async function sendDraft(
+  request: Request,
+  about: Pick<Intent, 'subject' | 'input' | 'label'>,
+): Promise<Write | undefined> {
+  if (JSON.stringify(await draftShelf().get(about.subject as keyof Drafts)) !== about.input) return undefined;
+  return sendListed({ ...requestOf(request), ...about, isOfDraft: true, isKept: true }, earlierWrite(about.subject));
 }
 
 /** Asks whether a write was made, and writes nothing. Gives its state, which stays as it was without an answer. */
@@ -190,15 +227,17 @@ async function findOut(write: Write): Promise<Write['state']> {
 }
 
 export async function findOutAll(): Promise<void> {
-  const listed = listedWrites(useDrafts.getState().drafts, useHeldWrites.getState());
-  await Promise.all(listed.filter(isInDoubt).map(findOut));
+  const { drafts } = useDrafts.getState();
+  for (const write of storedWrites(drafts)) if (isOutdated(drafts, write)) setDraft(nameOf(write), undefined);
+  const listed = listedWrites(drafts, useHeldWrites.getState());
+  await Promise.all(listed.filter((write) => isInDoubt(write) && !isBeingWatched(write)).map(findOut));
 }
 
 /** Takes a write off the list. One that was not made takes its draft along. */
 export async function dismiss(write: Write): Promise<void> {
   const shelf = draftShelf();
   // A request that was slow on its way may have arrived since.
-  if (write.state !== 'saved' && write.state !== 'unknown' && (await findOut(write)) === 'saved') return;
+  if ((isInDoubt(write) || write.state === 'unsaved') && (await findOut(write)) === 'saved') return;
   if (write.state === 'unsaved') await dropDraftOf(shelf, write);
   await shelf.set(nameOf(write), undefined);
 }

@@ -21,6 +21,10 @@ export interface Tick extends Mark, Replacing {
   note?: string;
   /** An overwritten day stays on its own projects, unless it is moved to the form's or shared with it. */
   place?: 'moved' | 'shared';
+  /** The site that it was ticked for, where that is not the form's. */
+  project_id?: string | null;
+  /** Where the other half of a new day was worked. */
+  second_project_id?: string | null;
 }
 
 /** By staff id. */
@@ -39,7 +43,10 @@ export const changesDeletedDay = ({ entry }: Pick<PersonDay, 'entry'>, tick: Tic
 /** Whether a tick says more than "came to work", and so would take effort to enter again. */
 export const isException = (tick: Tick | undefined): boolean =>
   tick !== undefined &&
-  (tick.day_type !== 'full' || tick.overtime_hours !== 0 || tick.replaces_version !== undefined || Boolean(tick.note));
+  (tick.day_type !== 'full' ||
+    tick.overtime_hours !== 0 ||
+    tick.replaces_version !== undefined ||
+    Boolean(tick.note || tick.second_project_id));
 
 export const changeTicks = (
   ticks: Ticks,
@@ -71,7 +78,7 @@ export function withChange(tick: Tick, setting: TickChange): Tick {
 /** Ticks these people and no others, but keeps the exceptions that the user has entered. */
 export const tickOnly = (ticks: Ticks, crew: readonly PersonDay[], date: Day, ids: ReadonlySet<string>): Ticks =>
   changeTicks(ticks, crew, (tick, person) => {
-    if (isException(tick)) return tick;
+    if (isException(tick) || tick?.project_id) return tick;
     return ids.has(person.id) && awaitsMark(person, date) ? fullDay : undefined;
   });
 
@@ -93,19 +100,20 @@ export const enteredAnew = (tick: Tick): Tick => ({
 
 type Placed = Sites & Pick<Entry, 'note'>;
 
-/** A tick as it is saved. `standing` is the day that it replaces, and `project_id` the form's project. */
+/** A tick as it is saved. `standing` is the day that it replaces, and `formSite` the form's project. */
 export function entryFields(
-  { place, note, ...tick }: Tick,
+  { place, note, project_id: own, second_project_id, ...tick }: Tick,
   standing: Placed | null | undefined,
-  project_id: string | null,
+  formSite: string | null,
 ): Mark & Placed & Replacing {
+  const project_id = own === undefined ? formSite : own;
   const sites = standing
     ? {
         ...standing,
         ...(place === 'moved' && { project_id }),
         ...(place === 'shared' && { second_project_id: project_id }),
       }
-    : { project_id };
+    : { project_id, second_project_id };
   return { ...tick, ...sitesOf({ ...sites, day_type: tick.day_type }), note: (note ?? standing?.note)?.trim() || null };
 }
 

@@ -34,7 +34,9 @@ export function SaveError({ saver, shownFields, hasFieldError, onRetry }: Props)
       message={
         error.code === 'stale_version'
           ? `${message} ${t(saver.retryDelete ? 'common.notDeleted' : 'common.saveAgain')}`
-          : message
+          : error.code === 'not_permitted'
+            ? `${t('waiting.refused')} ${message}`
+            : message
       }
     >
       {error.isIndefinite && (

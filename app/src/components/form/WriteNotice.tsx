@@ -3,7 +3,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { ApiError } from '@/services/api-error';
 import { confirm, showToast } from '@/services/overlays';
-import type { Write } from '@/services/write';
+import { isSettledWell, type Write } from '@/services/write';
 import { dismiss, retry } from '@/services/writes';
 import type { Locale } from '@/utils/locale';
 import { Button } from '../Button';
@@ -14,7 +14,11 @@ const mostNamed = 5;
 
 function describeState({ t, day, problem }: Locale, write: Write): string {
   const { state, label, wasChanged, skipped = [] } = write;
-  const names = skipped.slice(0, mostNamed).map(({ staff_name, date }) => `${staff_name} ${day(date, 'short')}`);
+  const names = skipped
+    .slice(0, mostNamed)
+    .map(({ staff_name, date }) =>
+      write.subject.startsWith('crew/') ? staff_name : `${staff_name} ${day(date, 'short')}`,
+    );
   const sentences = [
     t(`writes.${state}`, { what: label }),
     state === 'saved' && wasChanged && t('writes.perhapsUnchanged'),
@@ -22,6 +26,16 @@ function describeState({ t, day, problem }: Locale, write: Write): string {
     write.problem && problem(write.problem),
   ];
   return sentences.filter(Boolean).join(' ');
+}
+
+export async function discardWrite(locale: Locale, write: Write): Promise<void> {
+  const { t } = locale;
+  const question = {
+    title: t('common.discardTitle'),
+    message: describeState(locale, write),
+    confirmLabel: t('writes.discard'),
+  };
+  if (await confirm({ ...question, destructive: true })) await dismiss(write);
 }
 
 /** A stored write's state, and what its user can do about it. */
@@ -32,19 +46,14 @@ export function WriteNotice({ write }: { write: Write }): ReactElement {
   const [isBusy, setIsBusy] = useState(false);
   const message = describeState(locale, write);
   const isSettled = write.state === 'saved' || write.state === 'unknown';
-  const isWell = write.state === 'saved' && !write.wasChanged && !write.skipped?.length;
+  const isWell = isSettledWell(write);
   const tone = isWell ? 'green' : 'orange';
 
-  function act(action: (write: Write) => Promise<void>): void {
+  function act(action: (write: Write) => Promise<unknown>): void {
     setIsBusy(true);
     void action(write)
       .catch((error) => showToast({ message: locale.problem(ApiError.from(error)) }))
       .finally(() => setIsBusy(false));
-  }
-
-  async function discard(): Promise<void> {
-    const question = { title: t('common.discardTitle'), message, confirmLabel: t('writes.discard'), destructive: true };
-    if (await confirm(question)) act(dismiss);
   }
 
   return (
@@ -52,7 +61,13 @@ export function WriteNotice({ write }: { write: Write }): ReactElement {
       {isSettled && <Button look="plain" tone={tone} label={t('common.done')} onPress={() => act(dismiss)} />}
       {!isSettled && write.state !== 'sending' && (
         <Row gap="none">
-          <Button look="plain" tone={tone} label={t('writes.discard')} disabled={isBusy} onPress={discard} />
+          <Button
+            look="plain"
+            tone={tone}
+            label={t('writes.discard')}
+            disabled={isBusy}
+            onPress={() => act((one) => discardWrite(locale, one))}
+          />
           <Button
             look="plain"
             tone={tone}

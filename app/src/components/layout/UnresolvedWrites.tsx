@@ -8,7 +8,7 @@ import { WriteNotice } from '../form/WriteNotice';
 
 /** Says what became of a save whose form never heard, one at a time, on whichever screen is in view. */
 export function UnresolvedWrites(): ReactElement | null {
-  const writes = useListedWrites();
+  const writes = useListedWrites().filter(({ isKept }) => !isKept);
   // One that the server cannot tell about must not hide the others.
   const write = writes.find(({ state }) => state !== 'unanswered') ?? writes[0];
   if (!useIsFocused() || !write) return null;

@@ -1,7 +1,5 @@
 import { view } from '@timesheet/domain/access/permissions';
 import { homeRoutes } from '@timesheet/domain/home/contract';
-import { staffRoutes } from '@timesheet/domain/staff/contract';
-import { projectRoutes } from '@timesheet/domain/taken/contract';
 import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,7 +9,7 @@ import { Blocks, Screen, ScreenScroll } from '@/components/layout/Screen';
 import { Column, Row } from '@/components/layout/Stack';
 import { LoadState } from '@/components/Loaded';
 import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
-import { useAll, useApi } from '@/hooks/useApi';
+import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
 import { useIsWide } from '@/hooks/useTheme';
@@ -19,7 +17,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useDayParam } from '@/navigation/useDayParam';
 import { useNavigate } from '@/navigation/useNavigate';
 import { OpeningChecks } from '@/screens/statements';
-import { MissedDays, SiteDays } from '@/screens/timesheet';
+import { MissedDays, SiteDays, useRosterKeeping, WaitingNotice } from '@/screens/timesheet';
 import { call } from '@/services/api';
 import { CashShortcuts } from './CashShortcuts';
 import { CashChart, DaysChart } from './Charts';
@@ -29,10 +27,9 @@ import { SetupPrompts } from './SetupPrompts';
 import { SummaryCards } from './SummaryCards';
 import { TodayButton } from './TodayButton';
 
-/** Draws nothing. Once Home is on screen, it caches what the crew form needs to open offline. */
-function CrewCache(): null {
-  useAll(call(staffRoutes.list));
-  useAll(call(projectRoutes.list));
+/** Draws nothing. It stores what the crew form needs to open offline. */
+function RosterKeeper(): null {
+  useRosterKeeping();
   return null;
 }
 
@@ -70,6 +67,7 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
               {canOpen('Crew') && home?.has_staff !== false && (
                 <TodayButton progress={isOfToday ? home?.crew_today : undefined} />
               )}
+              <WaitingNotice />
               {canOpen('Crew') && (
                 <SiteDays
                   date={date}
@@ -90,7 +88,7 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
           </Column>
           {isWide && work && <Column grow>{work}</Column>}
         </Row>
-        {home && canMark && <CrewCache />}
+        {canMark && <RosterKeeper />}
       </ScreenScroll>
     </Screen>
   );

@@ -3,4 +3,6 @@ export { daysTable } from './month/days-table';
 export { monthTable } from './month/month-document';
 export { MissedDays } from './MissedDays';
 export { SiteDays } from './sites/SiteDays';
+export { useRosterKeeping } from './crew/useKnownCrew';
+export { WaitingNotice } from './waiting/WaitingNotice';
 export { listSome } from './wording';

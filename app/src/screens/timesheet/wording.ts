@@ -1,6 +1,7 @@
 import type { Entry, SaveResult } from '@timesheet/domain/timesheet/contract';
 import type { SaveTotals } from '@timesheet/domain/timesheet/crew-draft';
 import type { Mark } from '@timesheet/domain/timesheet/rules';
+import type { WaitingDay } from '@timesheet/domain/timesheet/waiting-days';
 import { describeMark, describeSites } from '@/utils/describe-mark';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
@@ -20,6 +21,16 @@ export const describeEntry = (locale: Locale, entry: Entry): string =>
     entry.note,
     entry.created_by_name && locale.t('timesheet.by', { name: entry.created_by_name }),
   );
+
+/** "The timesheet for Tue 5 Jan (Block A)". */
+export function describePlace(
+  { t, day }: Locale,
+  { date, site }: Pick<WaitingDay, 'date' | 'site'>,
+  siteNames: ReadonlyMap<string | null, string>,
+): string {
+  const name = siteNames.get(site);
+  return t('timesheet.crew.dayOf', { date: day(date, 'withWeekday') }) + (name ? ` (${name})` : '');
+}
 
 export function listSome({ t }: Locale, names: readonly string[]): string {
   const listed = names.slice(0, mostListed).join(', ');

@@ -14,7 +14,6 @@ import { Notice } from '@/components/Notice';
 import { useClosedBooks } from '@/hooks/useClosedBooks';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
-import { useProjects } from '@/hooks/useProjects';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useNavigate } from '@/navigation/useNavigate';
 import { EntrySheet } from '../EntrySheet';
@@ -23,26 +22,25 @@ import { CrewFooter } from './CrewFooter';
 import { CrewRow } from './CrewRow';
 import { CrewTools } from './CrewTools';
 import { DateBar } from './DateBar';
-import { setTicks, useSite } from './drafts';
+import { setTicks } from './drafts';
 import { EveryoneRow } from './EveryoneRow';
 import { GroupHeading } from './GroupHeading';
 import { OtherDrafts } from './OtherDrafts';
 import { useCrew } from './useCrew';
 import { useCrewRows, type CrewListRow } from './useCrewRows';
 import { useCrewSave } from './useCrewSave';
+import { usePlace, useSiteNames } from './useSite';
 
 const rowsInView = 7;
 
 interface Props {
   date: Day;
-  /** A link to another site was not followed, because of this date's draft. */
-  isHeldBack: boolean;
   /** Without a date, the form goes back to today. */
   onDate(date?: Day): void;
 }
 
-export function CrewForm({ date, isHeldBack, onDate }: Props): ReactElement {
-  const { t, day } = useLocale();
+export function CrewForm({ date, onDate }: Props): ReactElement {
+  const { t } = useLocale();
   const { open, canOpen } = useNavigate();
   const closedBooks = useClosedBooks(date);
   const mayEdit = useCan(timesheetRoutes.save.access);
@@ -50,19 +48,20 @@ export function CrewForm({ date, isHeldBack, onDate }: Props): ReactElement {
   const canAddStaff = useCan(staffRoutes.create.access);
   const [editedId, setEditedId] = useState<string>();
 
-  const { query, deletedNames } = useCrew(date);
+  const place = usePlace(date);
+  const { site } = place;
+  const siteNames = useSiteNames();
+  const { query, isFromRoster, deletedNames } = useCrew(place);
   const crew = useSearch(query.data, nameOf).found;
   const { search, setSearch, found } = useSearch(crew, nameOf);
-  const site = useSite(date);
-  const siteName = useProjects().find(({ id }) => id === site)?.name ?? null;
-  const { rows, own, notStarted, isUnfolded, toggleFold } = useCrewRows(crew, search ? found : undefined, date, site);
+  const { rows, own, notStarted, isUnfolded, toggleFold } = useCrewRows(crew, search ? found : undefined, place);
   const { scrollTo, listProps } = useRowScrolling(rows);
   const today = useToday();
   const leftOut = deletedNames.length > 0 && t('timesheet.crew.deleted', { names: deletedNames.join(', ') });
 
   const form = useCrewSave({
-    ...{ date, crew, site, siteName, leftOut },
-    onSaved() {
+    ...{ place, crew, siteNames, leftOut },
+    onDone() {
       setSearch('');
       onDate(undefined);
       open('Home', { date: date < today ? date : undefined });
@@ -73,30 +72,27 @@ export function CrewForm({ date, isHeldBack, onDate }: Props): ReactElement {
     },
   });
   const letGo = useEffectEvent(form.saver.letGo);
-  useEffect(() => letGo(), [date]);
+  useEffect(() => letGo(), [place]);
 
   const header = (
     <Blocks>
       <DateBar date={date} onDate={onDate} />
-      {mayEdit && <OtherDrafts date={date} onDate={onDate} />}
+      {mayEdit && <OtherDrafts place={place} onDate={onDate} />}
       {mayEdit && !!closedBooks && <Notice message={closedBooks} />}
-      {isHeldBack && (
-        <Notice kind="warning" message={t('timesheet.crew.otherSiteDraft', { date: day(date, 'withWeekday') })} />
-      )}
       {!!leftOut && (
         <Notice kind="warning" message={leftOut}>
           <Button
             look="plain"
             tone="orange"
             label={t('timesheet.crew.dropDraft')}
-            onPress={() => setTicks(date, [], (ticks) => changeTicks({}, crew, (_, { id }) => ticks[id]))}
+            onPress={() => setTicks(place, [], (ticks) => changeTicks({}, crew, (_, { id }) => ticks[id]))}
           />
         </Notice>
       )}
-      {crew.length > 0 && <CrewTools {...{ date, crew, site, canEdit, search, setSearch }} />}
+      {crew.length > 0 && <CrewTools {...{ place, crew, canEdit, search, setSearch }} />}
       <LoadState query={query} />
       {rows.length > 0 && (
-        <EveryoneRow {...{ date, canEdit, notStarted }} people={own} inView={found} isSearching={search !== ''} />
+        <EveryoneRow {...{ place, canEdit, notStarted }} people={own} inView={found} isSearching={search !== ''} />
       )}
     </Blocks>
   );
@@ -130,7 +126,7 @@ export function CrewForm({ date, isHeldBack, onDate }: Props): ReactElement {
           />
         </>
       }
-      footer={canEdit && crew.length > 0 && <CrewFooter {...{ date, crew, form }} />}
+      footer={canEdit && crew.length > 0 && <CrewFooter {...{ place, crew, form, isFromRoster }} />}
     >
       <CrewList
         {...listProps}
@@ -141,8 +137,8 @@ export function CrewForm({ date, isHeldBack, onDate }: Props): ReactElement {
           <CardSlice isFirst={false} isLast={index === rows.length - 1}>
             {'person' in row ? (
               <CrewRow
-                key={date}
-                {...{ date, site, siteName, canEdit }}
+                key={`${date} ${site}`}
+                {...{ place, siteNames, canEdit }}
                 person={row.person}
                 isFarDown={index >= rowsInView}
                 problem={form.problems.get(row.id)}

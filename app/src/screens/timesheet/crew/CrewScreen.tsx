@@ -2,31 +2,22 @@ import { id } from '@timesheet/domain/api/fields';
 import { useLayoutEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '@/navigation/routes';
 import { useDayParam } from '@/navigation/useDayParam';
-import { setDraft, useDrafts } from '@/services/drafts';
+import { useDrafts } from '@/services/drafts';
 import { CrewForm } from './CrewForm';
+import { chooseSite } from './drafts';
 
 export function CrewScreen({ route, navigation }: ScreenProps<'Crew'>): ReactElement | null {
   const areDraftsRead = useDrafts(({ prefix }) => prefix !== undefined);
   const date = useDayParam(route.params?.date);
 
-  // Ticks that were made for another site must not follow a link to this one.
+  // A link opens its site's own draft, and no ticks follow it.
   const linked = route.params?.project_id;
-  const site = id.safeParse(linked).data ?? null;
-  const isHeldBack = useDrafts(
-    ({ drafts }) => linked !== undefined && (drafts[`crew/${date}`] ?? { projectId: site }).projectId !== site,
-  );
   useLayoutEffect(() => {
-    if (linked === undefined || isHeldBack || !areDraftsRead) return;
-    setDraft('site', site);
+    if (linked === undefined || !areDraftsRead) return;
+    chooseSite(id.safeParse(linked).data ?? null);
     navigation.setParams({ project_id: undefined });
-  }, [linked, site, isHeldBack, areDraftsRead, navigation]);
+  }, [linked, areDraftsRead, navigation]);
 
   if (!areDraftsRead) return null;
-  return (
-    <CrewForm
-      date={date}
-      isHeldBack={isHeldBack}
-      onDate={(next) => navigation.setParams({ date: next, project_id: undefined })}
-    />
-  );
+  return <CrewForm date={date} onDate={(next) => navigation.setParams({ date: next })} />;
 }

@@ -1,4 +1,3 @@
-import type { Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/contract';
 import { tickOnly } from '@timesheet/domain/timesheet/crew-draft';
 import { useState, type ReactElement } from 'react';
@@ -15,22 +14,26 @@ import { useProjectOptions } from '@/hooks/useProjects';
 import { useProjectAdder } from '@/screens/taken';
 import { call } from '@/services/api';
 import { haptics } from '@/services/haptics';
-import { showToast } from '@/services/overlays';
-import { setSite, setTicks } from './drafts';
+import { afterDismissal, showToast } from '@/services/overlays';
+import { setTicks, type Place } from './drafts';
+import { useSiteChange, useSiteNames } from './useSite';
 
 interface Props {
-  date: Day;
+  place: Place;
   crew: readonly PersonDay[];
-  site: string | null;
   canEdit: boolean;
   search: string;
   setSearch(search: string): void;
 }
 
 /** The project, "Same as last time" and the search. */
-export function CrewTools({ date, crew, site, canEdit, search, setSearch }: Props): ReactElement {
+export function CrewTools({ place, crew, canEdit, search, setSearch }: Props): ReactElement {
   const { t, day } = useLocale();
-  const projects = useProjectOptions(t('common.noProject'));
+  const { date, site } = place;
+  const loaded = useProjectOptions(t('common.noProject'));
+  const known = useSiteNames();
+  const projects = loaded.length > 1 ? loaded : [...loaded, ...[...known].map(([value, label]) => ({ value, label }))];
+  const changeSite = useSiteChange(place);
   const add = useProjectAdder();
   const [isSearching, setIsSearching] = useState(false);
   const last = useApi(
@@ -40,7 +43,7 @@ export function CrewTools({ date, crew, site, canEdit, search, setSearch }: Prop
 
   function repeatLastCrew(): void {
     haptics.selected();
-    setTicks(date, crew, (ticks) => tickOnly(ticks, crew, date, new Set(last?.staff_ids)));
+    setTicks(place, crew, (ticks) => tickOnly(ticks, crew, date, new Set(last?.staff_ids)));
     if (last?.date) showToast({ message: t('timesheet.crew.copied', { date: day(last.date, 'withWeekday') }) });
   }
 
@@ -55,7 +58,7 @@ export function CrewTools({ date, crew, site, canEdit, search, setSearch }: Prop
               options={projects}
               value={site}
               add={add}
-              onPick={(id) => setSite(date, id)}
+              onPick={(id) => afterDismissal(() => void changeSite(id))}
             />
           </View>
         )}

@@ -1,4 +1,3 @@
-import type { Day } from '@timesheet/domain/calendar/dates';
 import type { PersonDay } from '@timesheet/domain/timesheet/contract';
 import {
   changeTicks,
@@ -17,13 +16,13 @@ import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { confirm } from '@/services/overlays';
-import { setTicks, useTicks } from './drafts';
+import { setTicks, useTicks, type Place } from './drafts';
 import { rowEdge } from './row-edge';
 import { RowAction } from './RowAction';
 import { SetAllSheet } from './SetAllSheet';
 
 interface Props {
-  date: Day;
+  place: Place;
   /** The site's own crew, or those whom a search found. */
   people: readonly PersonDay[];
   /** With the other groups, whose ticked people Set all also reaches. */
@@ -33,13 +32,14 @@ interface Props {
   canEdit: boolean;
 }
 
-export function EveryoneRow({ date, people, inView, notStarted, isSearching, canEdit }: Props): ReactElement {
+export function EveryoneRow({ place, people, inView, notStarted, isSearching, canEdit }: Props): ReactElement {
   const { t } = useLocale();
-  const ticks = useTicks(date);
+  const ticks = useTicks(place);
   const [isSetting, setIsSetting] = useState(false);
 
-  const awaiting = everyoneOf(people, date);
-  const ticked = inView.filter(({ id }) => ticks[id]);
+  const awaiting = everyoneOf(people, place.date);
+  // Ticks that were left on another site are no part of this site's Everyone.
+  const ticked = inView.filter(({ id }) => ticks[id] && ticks[id].project_id === undefined);
   const left = awaiting.filter(({ id }) => !canEdit || !ticks[id]).length;
   const status =
     left > 0
@@ -55,11 +55,11 @@ export function EveryoneRow({ date, people, inView, notStarted, isSearching, can
       destructive: true,
     };
     if (ticked.some(({ id }) => isException(ticks[id])) && !(await confirm(question))) return;
-    setTicks(date, [], (now) => changeTicks(now, ticked, () => undefined));
+    setTicks(place, [], (now) => changeTicks(now, ticked, () => undefined));
   }
 
   function setAll(setting: TickChange): void {
-    setTicks(date, targets, (now) => changeTicks(now, targets, (tick = fullDay) => withChange(tick, setting)));
+    setTicks(place, targets, (now) => changeTicks(now, targets, (tick = fullDay) => withChange(tick, setting)));
     setIsSetting(false);
   }
 
@@ -73,7 +73,7 @@ export function EveryoneRow({ date, people, inView, notStarted, isSearching, can
               label={t(isSearching ? 'timesheet.crew.everyoneFound' : 'timesheet.crew.everyone')}
               checked={left === 0}
               onChange={(checked) =>
-                checked ? setTicks(date, awaiting, (now) => tickAll(now, awaiting)) : void untickAll()
+                checked ? setTicks(place, awaiting, (now) => tickAll(now, awaiting)) : void untickAll()
               }
             />
             <Text variant="caption" color="muted" align="right" style={styles.left}>

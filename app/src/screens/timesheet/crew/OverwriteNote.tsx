@@ -17,12 +17,12 @@ interface Props {
   entry: Entry;
   tick: Tick;
   site: string | null;
-  siteName: string | null;
+  siteNames: ReadonlyMap<string | null, string>;
   onChange(tick: Tick): void;
 }
 
 /** Under a ticked row whose day already has an entry: which of the two will stand. */
-export function OverwriteNote({ person, entry, tick, site, siteName, onChange }: Props): ReactElement {
+export function OverwriteNote({ person, entry, tick, site, siteNames, onChange }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const isSkipped = willBeSkipped(person, tick);
@@ -30,7 +30,7 @@ export function OverwriteNote({ person, entry, tick, site, siteName, onChange }:
   const names = new Map([
     [entry.project_id, entry.project_name],
     [entry.second_project_id, entry.second_project_name],
-    [site, siteName],
+    ...siteNames,
   ]);
   const becomes = describeDay(locale, {
     ...tick,
@@ -57,8 +57,32 @@ export function OverwriteNote({ person, entry, tick, site, siteName, onChange }:
         />
       )}
       {!isSkipped && site !== null && !isOnSite(saved, site) && (
-        <Chip label={t('timesheet.crew.moveHere')} onPress={() => onChange({ ...tick, place: 'moved' })} />
+        <Chip
+          label={t('timesheet.crew.moveHere')}
+          onPress={() => onChange({ ...tick, place: 'moved', project_id: undefined })}
+        />
       )}
+    </Row>
+  );
+}
+
+/** Under a new day that goes to more than the form's site, or to another. */
+export function SitesNote({ tick, site, siteNames, onChange }: Omit<Props, 'person' | 'entry'>): ReactElement | null {
+  const { t } = useLocale();
+  if (tick.project_id === undefined && !tick.second_project_id) return null;
+  const { project_id, second_project_id } = entryFields(tick, null, site);
+  if (project_id === site && !second_project_id) return null;
+  return (
+    <Row wrap style={styles.note}>
+      <Text variant="caption" color="orange" style={styles.text}>
+        {[siteNames.get(project_id) ?? t('common.noProject'), siteNames.get(second_project_id)]
+          .filter(Boolean)
+          .join(' + ')}
+      </Text>
+      <Chip
+        label={t(project_id === site ? 'timesheet.crew.onlyHere' : 'timesheet.crew.moveHere')}
+        onPress={() => onChange({ ...tick, project_id: undefined, second_project_id: undefined })}
+      />
     </Row>
   );
 }

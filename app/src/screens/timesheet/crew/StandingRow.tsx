@@ -7,21 +7,22 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
+import { joinFacts } from '@/utils/join-facts';
 import { describeDay } from '../wording';
 import { RowAction } from './RowAction';
 
 interface Props {
   person: PersonDay;
+  remark?: string;
+  action?: { label: string; onPress(): void };
   onOpen(): void;
-  onOverwrite?(): void;
-  onOtherHalf?(): void;
 }
 
 /** What stands on a person's day. */
-export function StandingRow({ person: { name, entry }, onOpen, onOverwrite, onOtherHalf }: Props): ReactElement {
+export function StandingRow({ person: { name, entry }, remark, action, onOpen }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const what = entry && describeDay(locale, entry);
+  const what = entry && joinFacts(describeDay(locale, entry), remark);
   const content = (
     <>
       {entry && <DayMark dayType={entry.day_type} />}
@@ -39,11 +40,7 @@ export function StandingRow({ person: { name, entry }, onOpen, onOverwrite, onOt
       <Touchable onPress={onOpen} style={[styles.standing, styles.grow]}>
         {content}
       </Touchable>
-      {onOtherHalf ? (
-        <RowAction label={t('timesheet.crew.otherHalf')} onPress={onOtherHalf} />
-      ) : (
-        onOverwrite && <RowAction label={t('timesheet.overwrite')} onPress={onOverwrite} />
-      )}
+      {action && <RowAction {...action} />}
     </Row>
   );
 }

@@ -1,41 +1,67 @@
-import type { Day } from '@timesheet/domain/calendar/dates';
-import { projectRoutes } from '@timesheet/domain/taken/contract';
 import type { PersonDay } from '@timesheet/domain/timesheet/contract';
 import type { Ticks } from '@timesheet/domain/timesheet/crew-draft';
-import { useAll } from '@/hooks/useApi';
-import { call } from '@/services/api';
-import { setDraft, useDrafts, type CrewDraft, type Drafts } from '@/services/drafts';
+import { useShallow } from 'zustand/react/shallow';
+import { crewDraftName, crewDrafts, setDraft, useDrafts, type CrewDraft, type Drafts } from '@/services/drafts';
+import { askForLastingStorage } from '@/services/lasting-storage';
+import { confirm } from '@/services/overlays';
+import type { Locale } from '@/utils/locale';
+
+/** Which draft: a date and a site. */
+export type Place = Pick<CrewDraft, 'date' | 'site'>;
 
 const noTicks: Ticks = {};
 
-export const ticksOn = (drafts: Drafts, date: Day): Ticks => drafts[`crew/${date}`]?.ticks ?? noTicks;
-export const draftOn = (date: Day): CrewDraft | undefined => useDrafts.getState().drafts[`crew/${date}`];
-export const discardDraft = (date: Day): void => setDraft(`crew/${date}`, undefined);
+export const ticksAt = (drafts: Drafts, place: Place): Ticks => drafts[crewDraftName(place)]?.ticks ?? noTicks;
+export const draftAt = (place: Place): CrewDraft | undefined => useDrafts.getState().drafts[crewDraftName(place)];
+export const discardDraft = (place: Place): void => setDraft(crewDraftName(place), undefined);
 
 /** A tap draws its own row and the totals again, and not the list. */
-export const useTicks = (date: Day): Ticks => useDrafts(({ drafts }) => ticksOn(drafts, date));
+export const useTicks = (place: Place): Ticks => useDrafts(({ drafts }) => ticksAt(drafts, place));
+
+/** The days that wait on this device, oldest first, apart from one. */
+export const useWaitingDays = (except?: Place): CrewDraft[] =>
+  useDrafts(
+    useShallow(({ drafts }) =>
+      crewDrafts(drafts).filter(({ date, site }) => date !== except?.date || site !== except.site),
+    ),
+  );
 
 /** `people` are those whom the change may tick. */
-export function setTicks(date: Day, people: readonly PersonDay[], change: (ticks: Ticks) => Ticks): void {
-  const draft = draftOn(date) ?? { ticks: noTicks, projectId: useDrafts.getState().drafts.site ?? null };
-  const ticks = change(draft.ticks);
+export function setTicks(
+  { date, site }: Place,
+  people: readonly Pick<PersonDay, 'id' | 'name'>[],
+  change: (ticks: Ticks) => Ticks,
+): void {
+  const draft = draftAt({ date, site });
+  if (!draft) askForLastingStorage();
+  const ticks = change(draft?.ticks ?? noTicks);
   const names = {
-    ...draft.names,
+    ...draft?.names,
     ...Object.fromEntries(people.filter(({ id }) => ticks[id]).map(({ id, name }) => [id, name])),
   };
-  setDraft(`crew/${date}`, Object.values(ticks).some(Boolean) ? { ...draft, ticks, names } : undefined);
+  setDraft(
+    crewDraftName({ date, site }),
+    Object.values(ticks).some(Boolean) ? { date, site, ticks, names } : undefined,
+  );
 }
 
-/** The site that the form's new days go to: its draft's, or else the one chosen last. */
-export function useSite(date: Day): string | null {
-  const chosenId = useDrafts(({ drafts }) => (drafts[`crew/${date}`] ?? { projectId: drafts.site ?? null }).projectId);
-  const projects = useAll(call(projectRoutes.list));
-  // A project that was deleted since it was chosen is let go. One that was just added may not be listed yet.
-  return chosenId && projects.data?.every(({ id }) => id !== chosenId) && !projects.isLoading ? null : chosenId;
+/** Takes a date's ticks to another site's form. Those that `stay` are still saved on the site that they were made for. */
+export function carryTicks(from: Place, site: string | null, { stay }: { stay: boolean }): void {
+  const draft = draftAt(from);
+  if (!draft || site === from.site) return;
+  const people = Object.entries(draft.names).map(([id, name]) => ({ id, name }));
+  const carried = Object.entries(draft.ticks).flatMap(([id, tick]) => {
+    if (!tick) return [];
+    const { project_id = from.site } = tick;
+    return [[id, { ...tick, project_id: stay && project_id !== site ? project_id : undefined }]];
+  });
+  setTicks({ ...from, site }, people, (ticks) => ({ ...ticks, ...Object.fromEntries(carried) }));
+  discardDraft(from);
 }
 
-export function setSite(date: Day, projectId: string | null): void {
-  setDraft('site', projectId);
-  const draft = draftOn(date);
-  if (draft) setDraft(`crew/${date}`, { ...draft, projectId });
+export const chooseSite = (site: string | null): void => setDraft('site', site);
+
+export async function discardAfterQuestion({ t }: Locale, place: Place, message: string): Promise<void> {
+  const question = { title: t('common.discardTitle'), message, confirmLabel: t('timesheet.crew.dropDraft') };
+  if (await confirm({ ...question, destructive: true })) discardDraft(place);
 }

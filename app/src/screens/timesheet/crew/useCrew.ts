@@ -1,73 +1,59 @@
-import type { Day } from '@timesheet/domain/calendar/dates';
-import { staffRoutes } from '@timesheet/domain/staff/contract';
-import { timesheetRoutes, type CrewMember } from '@timesheet/domain/timesheet/contract';
+import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
+import { withWaitingDays, type CrewMemberHere } from '@timesheet/domain/timesheet/waiting-days';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useAll, type Loadable } from '@/hooks/useApi';
-import { useIsOverdue } from '@/hooks/useIsOverdue';
 import { useLocale } from '@/hooks/useLocale';
-import { useToday } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
 import { call } from '@/services/api';
 import { useDrafts } from '@/services/drafts';
-import { draftOn, ticksOn } from './drafts';
+import { draftAt, ticksAt, useWaitingDays, type Place } from './drafts';
+import { useKnownCrew } from './useKnownCrew';
+import { useSiteNames } from './useSite';
 
 interface Crew {
-  query: Loadable<CrewMember[]>;
+  query: Loadable<CrewMemberHere[]>;
+  isFromRoster: boolean;
   /** Those in the draft who have been deleted since. */
   deletedNames: string[];
 }
 
-/** Offline or on a slow link, a date that was never loaded opens from the staff list, without its entries. */
-function useListed(date: Day): Loadable<CrewMember[]> {
-  const crew = useAll(call(timesheetRoutes.crew, { query: { date } }));
-  const staff = useAll(call(staffRoutes.list)).data;
-  const isToday = date === useToday();
-  const isOnline = useOnline();
-  const isOverdue = useIsOverdue(!!staff && !crew.data);
-  const fromStaff = useMemo(
-    () =>
-      staff
-        ?.filter(({ active }) => active)
-        .map(({ id, name, start_date, daily_wage, active }) => ({
-          ...{ id, name, start_date, active },
-          staff_id: id,
-          // The list has today's wage, which an earlier date may not share.
-          daily_wage: isToday ? daily_wage : null,
-          entry: null,
-          usual_project_id: null,
-          last_worked_on: null,
-        })),
-    [staff, isToday],
-  );
-  return crew.data || crew.error?.isGone || (isOnline && !isOverdue) ? crew : { ...crew, data: fromStaff };
-}
-
-/** The crew on a date, with anyone in its draft who has left since. */
-export function useCrew(date: Day): Crew {
+/** The crew of a form: with anyone in its draft who has left since, and with the days that wait in other drafts. */
+export function useCrew(place: Place): Crew {
   const { t } = useLocale();
-  const listed = useListed(date);
+  const { date } = place;
+  const { query: listed, isFromRoster } = useKnownCrew(date);
   const people = listed.data;
   const listedIds = useMemo(() => people && new Set(people.map(({ id }) => id)), [people]);
   const unlistedIds = useDrafts(
     useShallow(({ drafts }) =>
-      Object.entries(ticksOn(drafts, date)).flatMap(([id, tick]) => (tick && listedIds?.has(id) === false ? id : [])),
+      Object.entries(ticksAt(drafts, place)).flatMap(([id, tick]) => (tick && listedIds?.has(id) === false ? id : [])),
     ),
   );
   const everyone = useAll(unlistedIds.length > 0 && call(timesheetRoutes.crew, { query: { date, inactive: 'true' } }));
   const all = everyone.data;
-  const data = useMemo(
-    () => all?.filter(({ id }) => listedIds?.has(id) || unlistedIds.includes(id)),
-    [all, listedIds, unlistedIds],
-  );
   const isOnline = useOnline();
-
   // Nothing is saved offline, so there the leavers can wait.
-  if (unlistedIds.length === 0 || (!all && !isOnline)) return { query: listed, deletedNames: [] };
+  const isListedEnough = unlistedIds.length === 0 || (!all && !isOnline);
+
+  const otherDays = useWaitingDays(place);
+  const names = useSiteNames();
+  const data = useMemo(() => {
+    const crew = isListedEnough ? people : all?.filter(({ id }) => listedIds?.has(id) || unlistedIds.includes(id));
+    if (!crew || otherDays.length === 0) return crew;
+    // Someone who is ticked twice, as from two tabs, is this form's.
+    const isOwn = (id: string): boolean => draftAt(place)?.ticks[id] !== undefined;
+    return withWaitingDays(crew, date, otherDays, names).map((person, index) =>
+      person.waitsIn && isOwn(person.id) ? (crew[index] ?? person) : person,
+    );
+  }, [isListedEnough, people, all, listedIds, unlistedIds, otherDays, names, place, date]);
+
+  const source = isListedEnough ? listed : everyone;
   return {
-    query: { ...everyone, data },
+    query: data === source.data ? source : { ...source, data },
+    isFromRoster,
     deletedNames: unlistedIds
       .filter((id) => all?.every((person) => person.id !== id))
-      .map((id) => draftOn(date)?.names?.[id] ?? t('timesheet.pastDays.person')),
+      .map((id) => draftAt(place)?.names[id] ?? t('timesheet.pastDays.person')),
   };
 }

@@ -1,10 +1,9 @@
-import type { Day } from '@timesheet/domain/calendar/dates';
 import type { CrewMember } from '@timesheet/domain/timesheet/contract';
 import { crewGroups, groupCrew, type CrewGroup } from '@timesheet/domain/timesheet/crew-groups';
 import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useDrafts } from '@/services/drafts';
-import { ticksOn } from './drafts';
+import { ticksAt, type Place } from './drafts';
 
 /** A person, or the heading of a group. */
 export type CrewListRow = { id: string; person: CrewMember } | { id: Exclude<CrewGroup, 'own'>; people: CrewMember[] };
@@ -19,18 +18,13 @@ interface CrewRows {
 }
 
 /** The site's own crew first. Other sites' people are folded away, except anyone who is ticked or searched for. */
-export function useCrewRows(
-  crew: CrewMember[],
-  found: CrewMember[] | undefined,
-  date: Day,
-  site: string | null,
-): CrewRows {
-  const [unfoldedFor, setUnfoldedFor] = useState<string>();
-  const place = `${date} ${site}`;
+export function useCrewRows(crew: CrewMember[], found: CrewMember[] | undefined, place: Place): CrewRows {
+  const [unfoldedFor, setUnfoldedFor] = useState<Place>();
+  const { date, site } = place;
   const isUnfolded = unfoldedFor === place;
   const groups = useMemo(() => groupCrew(found ?? crew, date, found ? null : site), [crew, found, date, site]);
   const tickedElsewhere = useDrafts(
-    useShallow(({ drafts }) => groups.elsewhere.filter(({ id }) => ticksOn(drafts, date)[id])),
+    useShallow(({ drafts }) => groups.elsewhere.filter(({ id }) => ticksAt(drafts, place)[id])),
   );
   const rows = useMemo(
     () =>

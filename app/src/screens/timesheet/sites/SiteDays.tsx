@@ -1,5 +1,6 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
-import { timesheetRoutes, type SiteDay } from '@timesheet/domain/timesheet/contract';
+import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
+import { sitesOfCrew, withWaitingDays, type SiteDayHere } from '@timesheet/domain/timesheet/waiting-days';
 import { useState, type ReactElement } from 'react';
 import { RowsCard } from '@/components/Card';
 import { View } from '@/components/elements';
@@ -8,18 +9,26 @@ import { Column, Row } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
 import { LoadState } from '@/components/Loaded';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
-import { useApi } from '@/hooks/useApi';
 import { useClosedBooks } from '@/hooks/useClosedBooks';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
+import { useOnline } from '@/hooks/useOnline';
 import { useProjectOptions } from '@/hooks/useProjects';
 import { useNavigate } from '@/navigation/useNavigate';
-import { call } from '@/services/api';
 import { afterDismissal } from '@/services/overlays';
 import { joinFacts } from '@/utils/join-facts';
 import { DateBar } from '../crew/DateBar';
+import { useWaitingDays } from '../crew/drafts';
 import { RowAction } from '../crew/RowAction';
+import { useKnownCrew } from '../crew/useKnownCrew';
+import { useSiteNames } from '../crew/useSite';
 import { useMoveDay } from './useMoveDay';
+
+const tiles = {
+  open: { name: 'business', tone: 'indigo' },
+  waits: { name: 'time', tone: 'orange' },
+  entered: { name: 'checkmark', tone: 'green' },
+} as const;
 
 interface Props {
   date: Day;
@@ -30,20 +39,27 @@ interface Props {
 export function SiteDays({ date, onDate }: Props): ReactElement | null {
   const { t } = useLocale();
   const { open } = useNavigate();
-  const query = useApi(call(timesheetRoutes.sites, { query: { date } }));
+  const { query } = useKnownCrew(date);
+  const waitingDays = useWaitingDays();
+  const names = useSiteNames();
+  const isOnline = useOnline();
   const closedBooks = useClosedBooks(date);
-  const canMove = useCan(timesheetRoutes.save.access) && !closedBooks;
-  const [moving, setMoving] = useState<SiteDay>();
+  const canMove = useCan(timesheetRoutes.save.access) && !closedBooks && isOnline;
+  const [moving, setMoving] = useState<SiteDayHere>();
   const move = useMoveDay(date);
   const projects = useProjectOptions();
-  const sites = query.data?.items ?? [];
+  const order = [...names.keys(), null];
+  const sites = sitesOfCrew(withWaitingDays(query.data ?? [], date, waitingDays, names), date).sort(
+    (one, other) => order.indexOf(one.project_id) - order.indexOf(other.project_id),
+  );
   const hasSites = sites.some(({ project_id }) => project_id !== null);
   const [wasShown, setWasShown] = useState(false);
   if (hasSites && !wasShown) setWasShown(true);
   if (!wasShown) return null;
 
-  const nameOf = (site: SiteDay): string =>
-    projects.find(({ value }) => value === site.project_id)?.label ?? site.project_name ?? t('common.noProject');
+  const nameOf = ({ project_id }: SiteDayHere): string =>
+    project_id ? (names.get(project_id) ?? '…') : t('common.noProject');
+  const saved = ({ entered, unsent }: SiteDayHere): number => entered - unsent;
   return (
     <View role="group" aria-label={t('timesheet.sites.title')}>
       <RowsCard>
@@ -54,20 +70,18 @@ export function SiteDays({ date, onDate }: Props): ReactElement | null {
             <Column grow>
               <ListRow
                 leading={
-                  <IconTile
-                    name={site.entered > 0 ? 'checkmark' : 'business'}
-                    tone={site.entered > 0 ? 'green' : 'indigo'}
-                  />
+                  <IconTile {...(site.unsent > 0 ? tiles.waits : site.entered > 0 ? tiles.entered : tiles.open)} />
                 }
                 title={nameOf(site)}
                 subtitle={joinFacts(
-                  site.entered > 0 && t('timesheet.sites.entered', { count: site.entered }),
+                  saved(site) > 0 && t('timesheet.sites.entered', { count: saved(site) }),
+                  site.unsent > 0 && t('waiting.people', { count: site.unsent }),
                   site.waiting > 0 && t('timesheet.crew.notEntered', { count: site.waiting }),
                 )}
                 onPress={() => open('Crew', { date, project_id: site.project_id ?? 'none' })}
               />
             </Column>
-            {canMove && site.entered > 0 && projects.some(({ value }) => value !== site.project_id) && (
+            {canMove && saved(site) > 0 && projects.some(({ value }) => value !== site.project_id) && (
               <RowAction
                 label={t('timesheet.move.action')}
                 accessibleName={t('timesheet.move.name', { site: nameOf(site) })}
@@ -79,7 +93,7 @@ export function SiteDays({ date, onDate }: Props): ReactElement | null {
       </RowsCard>
       {moving && (
         <PickerSheet
-          title={t('timesheet.move.title', { count: moving.entered })}
+          title={t('timesheet.move.title', { count: saved(moving) })}
           options={projects.filter(({ value }) => value !== moving.project_id)}
           value={undefined}
           onPick={(id) =>

@@ -8,7 +8,9 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { nameOf } from '@/hooks/useSearch';
 import { call, sendForAllPages } from '@/services/api';
 import { ApiError } from '@/services/api-error';
+import { useDrafts } from '@/services/drafts';
 import { ask, showToast } from '@/services/overlays';
+import { chooseSite } from '../crew/drafts';
 import { describeResult, listSome } from '../wording';
 
 /** Moves the days of one site and date to another site, and changes nothing else about them. */
@@ -47,8 +49,11 @@ export function useMoveDay(date: Day): (from: string | null, to: Option | undefi
       entry ? movedEntry(entry, from, to.value) : [],
     );
     await run(call(timesheetRoutes.save, { body: { entries } }), {
-      onDone: (result) =>
-        announce(`${to.label}: ${describeResult(locale, result, 'movedPeople', (entry) => entry.staff_name)}`, result),
+      onDone(result) {
+        // The wrong site must not be offered for the next day too.
+        if ((useDrafts.getState().drafts.site ?? null) === from) chooseSite(to.value);
+        announce(`${to.label}: ${describeResult(locale, result, 'movedPeople', (entry) => entry.staff_name)}`, result);
+      },
     });
   };
 }

@@ -1,0 +1,44 @@
+import { globalAgent } from 'node:http';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from '@timesheet/domain/calendar/dates';
+import { launch, openApp, signUp } from '../../../testing/open-app';
+import { press } from '../../../testing/user';
+
+test('a foreman marks two sites for five days across restarts, and one review sends them', async () => {
+  const owner = await signUp();
+  const people = [];
+  for (const name of ['Depo', 'Okul']) {
+    const { id } = await owner.addProject({ name });
+    people.push(await owner.addStaff({ name: `Usta ${name}` }));
+    await owner.mark(people.at(-1), addDays(owner.today, -5), { project_id: id });
+  }
+  await openApp(await owner.addSubuser({ timesheet: 'edit' }));
+  await waitFor(async () => expect(await AsyncStorage.getItem('user/roster')).toContain('Usta Okul'));
+  await screen.unmountAsync();
+
+  globalAgent.destroy();
+  const network = jest
+    .spyOn(globalAgent, 'createConnection')
+    .mockImplementation((_, done) => done(new Error('No network')));
+  for (const daysAgo of [4, 3, 2, 1, 0]) {
+    await AsyncStorage.removeItem('user/cache');
+    await launch(`timesheet://?date=${addDays(owner.today, -daysAgo)}`);
+    for (const site of [/^Depo/, /^Okul/]) {
+      await press(site);
+      await press('Everyone', 'checkbox');
+      await press('Keep');
+    }
+    await screen.findByText(`${(5 - daysAgo) * 2} days wait on this phone.`);
+    if (daysAgo > 0) await screen.unmountAsync();
+  }
+
+  await act(async () => network.mockRestore());
+  await owner.mark(people[0], addDays(owner.today, -3), { day_type: 'half' });
+  await press('Review');
+  await press('Save');
+  await screen.findByText(/Usta Depo was already entered/);
+  expect((await owner.get('/staff')).items.map(({ balance }) => balance)).toEqual(['5500.00', '6000.00']);
+  const { items } = await owner.get('/timesheet');
+  expect(items.filter(({ staff_name, project_name }) => staff_name === `Usta ${project_name}`)).toHaveLength(11);
+}, 180_000);
