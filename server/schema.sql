@@ -1756,7 +1756,7 @@ create view private.me as
     m.version,
     m.created_at,
     s.token_hash,
-    s.last_used_at
+    s.last_used_at < (clock() - '00:10:00'::interval) AS session_is_idle
    FROM private.sessions s,
     LATERAL ( SELECT members.company_id,
             members.id,
@@ -2244,8 +2244,7 @@ begin
   end if;
   return query
     select me.user_id, u.email, me.company_id, me.role, me.staff_id, levels_of(me.role, me.permissions),
-           local_day, me.last_used_at < clock() - interval '10 minutes',
-           left(md5(concat(local_day, (select r.nonce from private.revisions r where r.company_id = c.id))), 16)
+           local_day, me.session_is_idle, private.revision_of(c.id, local_day)
     from private.me
     join private.users u on u.id = me.user_id
     join companies c on c.id = me.company_id,
@@ -2995,6 +2994,15 @@ begin
   from private.users u where u.id = who and m.user_id = who;
   delete from private.answers a using members m where m.user_id = who and a.company_id = m.company_id and a.user_id = who;
   update private.users set email = null, password_hash = null where id = who;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.find_revision(token_hash text)
+ RETURNS TABLE(revision text, session_is_idle boolean)
+ LANGUAGE plpgsql
+AS $function$
+begin
+  perform set_config('app.token_hash', token_hash, true);
+  return query select private.revision_of(me.company_id, private.today_of(me.company_id)), me.session_is_idle from private.me;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.guard_accounts(added cash_movements[], removed cash_movements[])
@@ -4868,6 +4876,15 @@ begin
     on conflict (company_id) do update set nonce = excluded.nonce;
   end loop;
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.revision_of(company uuid, day date)
+ RETURNS text
+ LANGUAGE plpgsql
+ STABLE
+AS $function$
+begin
+  return left(md5(concat(day, (select nonce from private.revisions where company_id = company))), 16);
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.rows_before(company uuid, change bigint)

@@ -1,7 +1,7 @@
 -- The member behind this transaction's token. Looked up afresh by each statement, so a revocation holds at once.
 -- The session is found first, or a plan may walk through every company's members.
 create view private.me as
-select m.*, s.token_hash, s.last_used_at
+select m.*, s.token_hash, s.last_used_at < clock() - interval '10 minutes' as session_is_idle
 from private.sessions s, lateral (select * from members where company_id = s.company_id and id = s.member_id offset 0) m
 where s.token_hash = current_setting('app.token_hash', true)
   and s.last_used_at > clock() - interval '30 days'

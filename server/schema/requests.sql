@@ -4,6 +4,12 @@ begin
   perform pg_advisory_xact_lock(hashtextextended(company::text, 0));
 end $$;
 
+-- `revision.sql` keeps the random part.
+create function private.revision_of(company uuid, day date) returns text language plpgsql stable as $$
+begin
+  return left(md5(concat(day, (select nonce from private.revisions where company_id = company))), 16);
+end $$;
+
 -- Makes this transaction the member's, and says who that is. No row means no valid session.
 create function begin_request(token_hash text, writing boolean)
 returns table (user_id uuid, email text, company_id uuid, role text, staff_id uuid, permissions jsonb, today date,
@@ -21,8 +27,7 @@ begin
   end if;
   return query
     select me.user_id, u.email, me.company_id, me.role, me.staff_id, levels_of(me.role, me.permissions),
-           local_day, me.last_used_at < clock() - interval '10 minutes',
-           left(md5(concat(local_day, (select r.nonce from private.revisions r where r.company_id = c.id))), 16)
+           local_day, me.session_is_idle, private.revision_of(c.id, local_day)
     from private.me
     join private.users u on u.id = me.user_id
     join companies c on c.id = me.company_id,

@@ -19,6 +19,14 @@ begin
   return null;
 end $$;
 
+-- The part of `begin_request` that an idle screen needs. No row means no valid session.
+create function private.find_revision(token_hash text) returns table (revision text, session_is_idle boolean)
+language plpgsql as $$
+begin
+  perform set_config('app.token_hash', token_hash, true);
+  return query select private.revision_of(me.company_id, private.today_of(me.company_id)), me.session_is_idle from private.me;
+end $$;
+
 -- A new table joins by itself. History only follows the others, and a code's expiry shows in the list of members.
 do $$
 declare

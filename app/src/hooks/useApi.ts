@@ -11,7 +11,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Page } from '@timesheet/domain/api/route';
-import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { pageCall, send, sendForAllPages, type Call } from '@/services/api';
 import { ApiError } from '@/services/api-error';
 import { onAnswers, refreshWhenDrawn, together } from '@/services/refreshing';
@@ -66,8 +66,7 @@ interface QueryOptions {
 function useQueryOptions(queryKey: QueryKey): QueryOptions {
   const navigation = useNavigation();
   const client = useQueryClient();
-  const catchUp = useEffectEvent(() => refreshWhenDrawn(client, queryKey));
-  useEffect(() => navigation.addListener('focus', () => catchUp()), [navigation]);
+  useEffect(() => navigation.addListener('focus', () => refreshWhenDrawn(client)), [navigation, client]);
   // Draws the answers that came together in one pass.
   useSyncExternalStore(onAnswers, () => client.getQueryData(queryKey));
   return {

@@ -7,7 +7,7 @@ import { ApiError } from './api-error';
 import { cacheKey, userStorage, useSession, type Session } from './session';
 
 const mostStoredCharacters = 1_000_000;
-export const freshFor = 1000;
+const freshFor = 1000;
 const storedFor = 14 * 24 * 60 * 60 * 1000;
 
 /** Changes with the user. A cache from another scope is thrown away. */

@@ -5,7 +5,7 @@ import { staffRoutes } from '@timesheet/domain/staff/contract';
 import { signUp } from '@timesheet/server/testing/api-client';
 import { call, send } from './api';
 import { createQueryClient } from './query-cache';
-import { keepFresh, onAnswers, refreshScreen, together } from './refreshing';
+import { keepFresh, onAnswers, refreshScreen, refreshWhenDrawn, together } from './refreshing';
 import { beginSession, useSession } from './session';
 
 let client;
@@ -123,7 +123,7 @@ describe('against the server', () => {
     await comeBack();
     expect(loads).toEqual(['hidden', 'staff']);
     expect(count('staff')).toBe(1);
-    expect(useSession.getState().me.company.phone).toBe('0224');
+    await until(() => expect(useSession.getState().me.company.phone).toBe('0224'));
   });
 
   test('what has failed is tried again, though nothing has changed since', async () => {
@@ -140,6 +140,23 @@ describe('against the server', () => {
     await client.invalidateQueries();
     await comeBack();
     expect(loads).toEqual(['staff']);
+  });
+
+  test('a screen that is shown again is loaded only if something has changed', async () => {
+    const compared = jest.spyOn(client, 'refetchQueries');
+    refreshWhenDrawn(client);
+    await until(() => expect(compared).toHaveBeenCalledTimes(2));
+    expect(loads).toEqual([]);
+
+    await owner.addStaff();
+    refreshWhenDrawn(client);
+    await until(() => expect(count('staff')).toBe(1));
+  });
+
+  test('when the revision cannot be read, the screen learns that it is not refreshed', async () => {
+    await owner.fault({ mode: '500', times: 99 });
+    await comeBack();
+    expect(client.getQueryState(['staff']).error.code).toBe('server_error');
   });
 
   test('pulling down loads the screen though nothing has changed', async () => {

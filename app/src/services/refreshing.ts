@@ -6,12 +6,11 @@ import {
   type Query,
   type QueryClient,
   type QueryFunctionContext,
-  type QueryKey,
 } from '@tanstack/react-query';
 import { revisionRoutes } from '@timesheet/domain/revision/contract';
 import { call, refreshMe, send } from './api';
 import { ApiError } from './api-error';
-import { dropWiderAnswers, freshFor, isCurrentScope, scopeOf } from './query-cache';
+import { dropWiderAnswers, isCurrentScope, scopeOf } from './query-cache';
 import { useSession } from './session';
 
 /** Leaves five seconds to load another user's save within half a minute. */
@@ -21,6 +20,7 @@ export const longestWait = 500;
 
 /** The company's revision when each query's answer was read. */
 const revisions = new WeakMap<Query, string>();
+let lastSeen: string | undefined;
 
 function reload(client: QueryClient, predicate?: (query: Query) => boolean): Promise<void> {
   return client.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
@@ -62,6 +62,7 @@ export async function together<Answer>(
   const round = (openRound ??= { unanswered: 0, hasCaughtUp: false, held: [] });
   const query = client.getQueryCache().get(hashKey(queryKey));
   function onRevision(revision: string): void {
+    lastSeen = revision;
     if (query) revisions.set(query, revision);
     const isBehind = (other: Query): boolean =>
       other.state.fetchStatus === 'idle' && !other.state.error && (revisions.get(other) ?? revision) !== revision;
@@ -83,12 +84,6 @@ export async function together<Answer>(
   }
 }
 
-/** For a screen that comes back into view. It is drawn first, since starting a request would hold up that frame. */
-export function refreshWhenDrawn(client: QueryClient, queryKey: QueryKey): void {
-  const filters = { queryKey, exact: true, predicate: (query: Query) => query.isStaleByTime(freshFor) };
-  requestAnimationFrame(() => setTimeout(() => void client.refetchQueries(filters, { cancelRefetch: false })));
-}
-
 /** Loads everything in view, changed or not, because the user asked. */
 export async function refreshScreen(client: QueryClient): Promise<void> {
   if (onlineManager.isOnline()) await Promise.all([reload(client), refreshMe()]);
@@ -97,21 +92,43 @@ export async function refreshScreen(client: QueryClient): Promise<void> {
 const canAsk = (): boolean =>
   useSession.getState().token !== null && focusManager.isFocused() && onlineManager.isOnline();
 
-/** Asks for the company's revision, and loads what was read at another or has failed. Gives a way to stop. */
+/** Asks for the company's revision, and loads what in view was read at another or has failed. */
+async function reloadChanged(client: QueryClient, onRevision?: (revision: string) => void): Promise<void> {
+  if (!canAsk()) return;
+  // Without an answer everything is tried, so that the screen says what could not be refreshed.
+  const revision = (await send(call(revisionRoutes.get), { onRevision }).catch(() => undefined))?.revision;
+  const hasChanged = revision !== lastSeen;
+  lastSeen = revision;
+  if (!canAsk()) return;
+  await reload(client, (query) => {
+    const { error } = query.state;
+    return error ? hasChanged || !ApiError.from(error).isGone : revisions.get(query) !== revision;
+  });
+}
+
+let isScreenDue = false;
+
+/** For a screen that comes back into view. It is drawn first, since starting a request would hold up that frame. */
+export function refreshWhenDrawn(client: QueryClient): void {
+  if (isScreenDue) return;
+  isScreenDue = true;
+  requestAnimationFrame(() =>
+    setTimeout(() => {
+      isScreenDue = false;
+      void reload(client, (query) => query.state.isInvalidated || revisions.get(query) !== lastSeen);
+      // Any answer tells the revision too.
+      if (client.isFetching({ type: 'active' }) === 0) void reloadChanged(client);
+    }),
+  );
+}
+
 function followRevision(client: QueryClient): () => void {
   // Permissions, settings and today come with the session.
   let revisionOfMe = canAsk() ? refreshMe() : undefined;
-
-  async function check(): Promise<void> {
-    const answer = canAsk() && (await send(call(revisionRoutes.get)).catch(() => undefined));
-    if (!answer) return;
-    const hasChanged = answer.revision !== (await revisionOfMe);
-    if (hasChanged) revisionOfMe = refreshMe();
-    await reload(client, (query) => {
-      const { error } = query.state;
-      return error ? hasChanged || !ApiError.from(error).isGone : revisions.get(query) !== answer.revision;
+  const check = (): Promise<void> =>
+    reloadChanged(client, async (revision) => {
+      if (revision !== (await revisionOfMe)) revisionOfMe = refreshMe();
     });
-  }
 
   const timer = setInterval(check, checkInterval);
   const stops = [() => clearInterval(timer), focusManager.subscribe(check), onlineManager.subscribe(check)];

@@ -11,6 +11,22 @@ export interface Caller extends Omit<Me, 'company' | 'currency_is_fixed'> {
   revision: string;
 }
 
+const renewSession = (database: Database, tokenHash: string): Promise<number> =>
+  database.connect((db) =>
+    db.run(sql`update private.sessions set last_used_at = clock() where token_hash = ${tokenHash}`),
+  );
+
+/** Every open screen keeps asking this, so it is one statement, without a transaction around it. */
+export async function revisionFor(database: Database, token: string): Promise<string> {
+  const tokenHash = hashSecret(token);
+  const found = await database.connect((db) =>
+    db.first<{ revision: string; session_is_idle: boolean }>(sql`select * from private.find_revision(${tokenHash})`),
+  );
+  if (!found) throw new Refusal('not_signed_in');
+  if (found.session_is_idle) await renewSession(database, tokenHash);
+  return found.revision;
+}
+
 /** One transaction under the member's policies. Reads see one snapshot; a write holds the company's lock. */
 export async function asMember<Result>(
   database: Database,
@@ -33,10 +49,6 @@ export async function asMember<Result>(
        select * from begin_request(${pg.escapeLiteral(tokenHash)}, ${mode === 'write'})`,
     );
   } finally {
-    if (sessionIsIdle) {
-      await database.connect((db) =>
-        db.run(sql`update private.sessions set last_used_at = clock() where token_hash = ${tokenHash}`),
-      );
-    }
+    if (sessionIsIdle) await renewSession(database, tokenHash);
   }
 }

@@ -3,7 +3,7 @@ import { finished } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import sql from 'sql-template-tag';
 import { LruMap } from 'toad-cache';
-import { asMember, type Caller } from '../db/as-member';
+import { asMember, revisionFor, type Caller } from '../db/as-member';
 import type { Database, Mode, Queries } from '../db/database';
 import { Turns } from '../db/turns';
 import { hashSecret } from '../members/secrets';
@@ -51,6 +51,12 @@ export class Admission {
         return work(db, caller);
       }),
     );
+  }
+
+  /** For an admitted request that needs nothing else. */
+  readRevision(request: FastifyRequest): Promise<string> {
+    const { token, company } = this.admitted.get(request) as Session;
+    return this.database.turns.read.run(company, () => revisionFor(this.database, token));
   }
 
   private async sessionOf({ headers }: FastifyRequest): Promise<Session> {

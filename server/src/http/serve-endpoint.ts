@@ -2,7 +2,7 @@ import { allows } from '@timesheet/domain/access/permissions';
 import { check } from '@timesheet/domain/api/field-errors';
 import { id, limits } from '@timesheet/domain/api/fields';
 import { statusOf, type Route } from '@timesheet/domain/api/route';
-import { revisionHeader } from '@timesheet/domain/revision/contract';
+import { revisionHeader, revisionRoutes } from '@timesheet/domain/revision/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Database } from '../db/database';
@@ -68,13 +68,18 @@ function answerStranger(request: FastifyRequest, { route, handle }: Endpoint, da
   );
 }
 
-function answerMember(
+async function answerMember(
   request: FastifyRequest,
   reply: FastifyReply,
   endpoint: Endpoint,
   admission: Admission,
 ): Promise<string> {
   const { route } = endpoint;
+  if (route === revisionRoutes.get) {
+    const revision = await admission.readRevision(request);
+    reply.header(revisionHeader, revision);
+    return answerOf(route, () => endpoint.handle({ caller: { revision } }));
+  }
   return admission.transact(request, async (db, caller) => {
     reply.header(revisionHeader, caller.revision);
     if (!allows(caller, route.access)) throw new Refusal('not_permitted');

@@ -62,6 +62,15 @@ test('a staff viewer gets a bare value, and is refused once revoked', async () =
   expect((await viewer.send('GET', '/revision')).status).toBe(401);
 });
 
+test('asking keeps a session alive, and one that was left for 30 days has ended', async () => {
+  const owner = await server.signUp();
+  async function statusAfter(days) {
+    await server.setClock(new Date(Date.now() + days * 86_400_000).toISOString());
+    return (await owner.send('GET', '/revision')).status;
+  }
+  expect([await statusAfter(20), await statusAfter(40), await statusAfter(71)]).toEqual([200, 200, 401]);
+});
+
 test("a second server knows of the first one's saves, and names the revision on any answer to any origin", async () => {
   const owner = await server.signUp();
   const second = buildServer({ database: server.database });
