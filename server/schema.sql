@@ -131,14 +131,16 @@ create table cash_accounts (
   version integer not null default 1,
   created_at timestamp with time zone not null default clock(),
   active boolean not null default true,
-  added_on date not null
+  added_on date not null,
+  opens_on date
 );
 alter table cash_accounts add constraint cash_accounts_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id);
 alter table cash_accounts add constraint cash_accounts_pkey PRIMARY KEY (company_id, id);
 alter table cash_accounts add constraint cash_accounts_type_check CHECK (type = ANY (ARRAY['cash'::text, 'bank'::text]));
 CREATE TRIGGER bump_version BEFORE UPDATE ON cash_accounts FOR EACH ROW EXECUTE FUNCTION private.bump_version();
 CREATE TRIGGER date_account BEFORE INSERT ON cash_accounts FOR EACH ROW WHEN (new.added_on IS NULL) EXECUTE FUNCTION private.date_account();
-CREATE TRIGGER guard_opening_balance AFTER UPDATE ON cash_accounts FOR EACH ROW WHEN (new.opening_balance <> old.opening_balance) EXECUTE FUNCTION private.guard_opening_balance();
+CREATE TRIGGER guard_opening_balance AFTER DELETE OR UPDATE ON cash_accounts FOR EACH ROW WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.guard_opening_balance();
+CREATE TRIGGER open_account BEFORE INSERT ON cash_accounts FOR EACH ROW EXECUTE FUNCTION private.open_account();
 CREATE TRIGGER open_totals AFTER INSERT ON cash_accounts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.open_totals('account_totals', 'cash_account_id');
 CREATE TRIGGER record_cash_accounts_delete AFTER DELETE ON cash_accounts REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_cash_accounts();
 CREATE TRIGGER record_cash_accounts_insert AFTER INSERT ON cash_accounts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_cash_accounts();
@@ -1027,6 +1029,9 @@ CREATE TRIGGER bump_version BEFORE UPDATE ON wages FOR EACH ROW EXECUTE FUNCTION
 CREATE TRIGGER bump_wage_earner_delete AFTER DELETE ON wages REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.bump_wage_earner();
 CREATE TRIGGER bump_wage_earner_insert AFTER INSERT ON wages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.bump_wage_earner();
 CREATE TRIGGER bump_wage_earner_update AFTER UPDATE ON wages REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.bump_wage_earner();
+CREATE TRIGGER guard_wages_delete AFTER DELETE ON wages REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.guard_wages();
+CREATE TRIGGER guard_wages_insert AFTER INSERT ON wages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_wages();
+CREATE TRIGGER guard_wages_update AFTER UPDATE ON wages REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_wages();
 CREATE TRIGGER keep_one_wage AFTER DELETE ON wages FOR EACH ROW WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.keep_one_wage();
 CREATE TRIGGER record_wages_delete AFTER DELETE ON wages REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_wages();
 CREATE TRIGGER record_wages_insert AFTER INSERT ON wages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_wages();
@@ -1109,6 +1114,18 @@ grant select (company_id, id, project_id, description, unit, quantity, added_on,
 grant update (description, unit, quantity, unit_price, version, date) on work_items to timesheet_runtime;
 
 -- Views
+
+create view account_openings with (security_invoker=true) as
+ SELECT company_id,
+    id,
+    opens_on AS date,
+    seq,
+    opening_balance - (( SELECT t.counted
+           FROM account_totals t
+          WHERE t.company_id = a.company_id AND t.cash_account_id = a.id)) AS amount
+   FROM cash_accounts a
+  WHERE opens_on IS NOT NULL;
+grant select on account_openings to timesheet_runtime;
 
 create view assignment_rows with (security_invoker=true) as
  SELECT a.id,
@@ -1610,6 +1627,26 @@ UNION ALL
     NULL::numeric AS overtime_hours,
     movement_lines.for_account AS facts
    FROM private.movement_lines
+UNION ALL
+ SELECT 'cash'::text AS module,
+    account_openings.id AS subject_id,
+    account_openings.amount <> 0::numeric AS stands,
+    account_openings.amount,
+    NULL::uuid AS project_id,
+    account_openings.company_id,
+    account_openings.id,
+    account_openings.id AS source_id,
+    'account'::text AS source,
+    account_openings.date,
+    account_openings.seq,
+    'opening'::text AS kind,
+    ''::text AS description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    NULL::json AS facts
+   FROM account_openings
 UNION ALL
  SELECT 'given'::text AS module,
     movement_lines.ref_id AS subject_id,
@@ -3027,8 +3064,7 @@ begin
     end if;
     -- It moves the book's opening line, and with it every balance in the closed part.
     if change.counted <> 0 then
-      perform private.require_open(account.company_id, min(date), 'already_counted')
-      from cash_movements where company_id = account.company_id and cash_account_id = account.id;
+      perform private.require_open_account(account, 'already_counted');
     end if;
     if change.moved <> 0 and not account.active then
       perform refuse('account_closed', 'cash_account_id', jsonb_build_object('cash_account_id', account.id, 'name', account.name));
@@ -3117,8 +3153,9 @@ CREATE OR REPLACE FUNCTION private.guard_opening_balance()
  SET search_path TO 'public', 'pg_temp'
 AS $function$
 begin
-  perform private.require_open(new.company_id, min(date), 'opening_balance')
-  from cash_movements where company_id = new.company_id and cash_account_id = new.id;
+  if coalesce(new.opening_balance, 0) <> old.opening_balance then
+    perform private.require_open_account(old, case tg_op when 'UPDATE' then 'opening_balance' end);
+  end if;
   return null;
 end $function$;
 
@@ -3173,6 +3210,27 @@ begin
   where company_id = coalesce(new.company_id, old.company_id)
     and transfer_pair_id = coalesce(new.transfer_pair_id, old.transfer_pair_id)
   having count(*) > 0;
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.guard_wages()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  if tg_op = 'INSERT' then
+    perform private.require_open_wages(array(select n::wages from new_rows n));
+  elsif tg_op = 'DELETE' then
+    perform private.require_open_wages(array(select o::wages from old_rows o));
+  else
+    -- A first wage that only loses or regains its date covers the same days.
+    perform private.require_open_wages(array(
+      select unnest(array[o, n])
+      from (select id, r::wages as o from old_rows r) former full join (select id, r::wages as n from new_rows r) fresh using (id)
+      where (o).amount <> (n).amount or (o).from_date <> (n).from_date));
+  end if;
   return null;
 end $function$;
 
@@ -3343,6 +3401,17 @@ begin
                               order by h.row_id desc, h.change_id desc, h.seq desc limit 1)
   on conflict do nothing;
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.open_account()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  new.opens_on := greatest(new.opens_on, (select closed_through + 1 from companies where id = new.company_id));
+  return new;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.open_totals()
@@ -4820,6 +4889,37 @@ begin
   if day <= closed then
     perform refuse('books_closed', field, jsonb_build_object('date', day, 'closed_through', closed));
   end if;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.require_open_account(account cash_accounts, field text)
+ RETURNS void
+ LANGUAGE plpgsql
+ STABLE
+AS $function$
+begin
+  perform private.require_open(account.company_id, least(
+    coalesce(account.opens_on, (select closed_through from companies where id = account.company_id)),
+    (select min(date) from cash_movements where company_id = account.company_id and cash_account_id = account.id)), field);
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.require_open_wages(changed wages[])
+ RETURNS void
+ LANGUAGE plpgsql
+ STABLE
+AS $function$
+begin
+  perform private.require_open(c.id, c.closed_through, 'from_date')
+  from unnest(changed) w,
+       lateral (select id, closed_through from companies where id = w.company_id and closed_through is not null offset 0) c,
+       lateral (select w.from_date is null or not exists (
+                  select from wages earlier where earlier.company_id = c.id and earlier.staff_id = w.staff_id and earlier.id <> w.id
+                                              and coalesce(earlier.from_date, '-infinity') < w.from_date) as is_first) place
+  where (is_first or w.from_date <= c.closed_through)
+    and (not is_first and private.undoing() is null -- A person is put back with all their wages.
+         or exists (select from timesheet_entries e
+                    where e.company_id = c.id and e.staff_id = w.staff_id and e.date <= c.closed_through offset 0))
+    and exists (select from staff s where s.company_id = c.id and s.id = w.staff_id offset 0)
+  limit 1;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.require_within_agreed(job assignments, code text, field text)

@@ -41,7 +41,7 @@ const withoutDateGuard = {
   pay_runs: 'A cut-off changes no balance. Its payments are guarded',
   staff: 'A start date changes no balance, and may lie ahead',
   taken_projects: 'A start date changes no balance, and may lie ahead',
-  wages: 'A saved day keeps its own wage, and repricing it is guarded',
+  wages: 'May be dated ahead, and the first has no date. `guard_wages` checks closed books',
   work_item_revisions: "Its item's trigger checks the day that it is written for",
   work_items: "Its own trigger checks dates, since an offer's items are not yet in the books",
 };

@@ -223,11 +223,7 @@ export function actionsOn({ ledger, random, write, owner }) {
 
     async changeOpeningBalance() {
       const account = any('account');
-      await update(
-        account,
-        { opening_balance: amount() },
-        closed(...ledger.all('movement', { cash_account_id: account.id }).map(({ date }) => date)),
-      );
+      await update(account, { opening_balance: amount() }, closed('0000'));
     },
 
     async remove() {

@@ -57,15 +57,16 @@ export function dayActions({ ledger, random, write, owner, update, undoable }) {
 
     async changeWage() {
       const [person, wage_from, wage] = [any('person'), pastDay(), BigInt(1 + upTo(300_000))];
-      await write('PATCH', `/staff/${person.id}`, { daily_wage: money(wage), wage_from });
-      ledger.setWage(person, wage_from, wage);
+      const refusal = ledger.locksWage(person, wage_from) && 'books_closed';
+      if (await write('PATCH', `/staff/${person.id}`, { daily_wage: money(wage), wage_from }, refusal))
+        ledger.setWage(person, wage_from, wage);
     },
 
     async raise() {
       const from = chance(30) ? any('person').start_date : pastDay();
       const raised = ledger.all('person').map((person) => [person, BigInt(1 + upTo(300_000))]);
       const wages = raised.map(([{ id }, wage]) => ({ staff_id: id, amount: money(wage) }));
-      await write('POST', '/wages/bulk', { from, wages }, false, { written: wages.length });
+      if (!(await write('POST', '/wages/bulk', { from, wages }, closed(from), { written: wages.length }))) return;
       for (const [person, wage] of raised) ledger.setWage(person, from, wage);
     },
 

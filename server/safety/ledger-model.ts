@@ -59,6 +59,12 @@ export class Ledger {
     wages[from === start_date && !hasChanged ? '' : from] = wage;
   }
 
+  /** Only the first wage of someone with no closed day may be set from a closed date. */
+  locksWage({ id, wages, start_date }, from) {
+    const replacesFirst = from === start_date && !Object.keys(wages).some((date) => date !== '' && date <= from);
+    return this.isClosed(...(replacesFirst ? this.all('entry', { staff_id: id }).map(({ date }) => date) : [from]));
+  }
+
   wageOn({ wages }, date) {
     const dates = Object.keys(wages).sort();
     return wages[dates.findLast((from) => from <= date)];
@@ -107,10 +113,9 @@ export class Ledger {
   barsCounting(pairs) {
     const counted = (row, account) => (row?.already_counted && row.cash_account_id === account.id ? signed(row) : 0n);
     return this.all('account').some((account) => {
-      const dates = this.all('movement', { cash_account_id: account.id }).map(({ date }) => date);
       const moved = total(pairs.map(([before, after]) => counted(after, account) - counted(before, account)));
       const isLate = pairs.some(([, after]) => counted(after, account) !== 0n && after.date > account.added_on);
-      return isLate || (moved !== 0n && this.isClosed(...dates));
+      return isLate || (moved !== 0n && this.closedThrough !== '');
     });
   }
 

@@ -26,6 +26,9 @@ export async function setScene(server) {
   const project = await owner.addProject({ name: 'Hiddensite', client_id: client.id });
   const item = await owner.addWorkItem(project, { unit_price: '9991.41' });
   const account = await owner.addAccount({ name: 'Hiddenbank', opening_balance: '8881.29' });
+  await owner.patch('/company', { closed_through: '2018-12-31' });
+  await owner.addAccount({ opening_balance: '1' });
+  await owner.patch('/company', { closed_through: null });
   const person = await owner.addStaff({
     name: 'Hiddenworker',
     daily_wage: '7771.13',

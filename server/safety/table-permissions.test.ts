@@ -29,6 +29,7 @@ const matrix = {
     only: `kind = 'staff_payment'`,
   },
   ...each('account_totals book_totals cash_account_rows movement_rows movement_parties', { select: sees('cash') }),
+  account_openings: { select: sees('cash') },
   opening_balances: {},
   opening_check_rows: { select: sees('staff') },
   staff_contacts: { select: staffMoney },

@@ -3,7 +3,7 @@ grant select, insert (name, type, opening_balance, active), update (name, type, 
   on cash_accounts to timesheet_runtime;
 call private.keep_versions('cash_accounts');
 call private.track('cash_accounts', readers => '{cash}', editor => 'cash', shown => '{name,type,active}',
-  decimals => '{opening_balance}', hidden => '{added_on}');
+  decimals => '{opening_balance}', hidden => '{added_on,opens_on}');
 
 -- Not a default, since an account that the first release deleted is put back with only its `created_at`.
 create function private.date_account() returns trigger
@@ -94,16 +94,6 @@ create trigger guard_new_transfer after insert on cash_movements for each row
 create trigger guard_old_transfer after update or delete on cash_movements for each row
   when (old.kind = 'transfer') execute function private.guard_transfer();
 
-create function private.guard_opening_balance() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  perform private.require_open(new.company_id, min(date), 'opening_balance')
-  from cash_movements where company_id = new.company_id and cash_account_id = new.id;
-  return null;
-end $$;
-create trigger guard_opening_balance after update on cash_accounts for each row
-  when (new.opening_balance <> old.opening_balance) execute function private.guard_opening_balance();
-
 -- A movement that the opening balance already includes leaves the balance alone.
 create function account_balance(opening numeric, money_in numeric, money_out numeric, counted numeric) returns numeric
 language sql immutable return opening - counted + money_in - money_out;
@@ -141,8 +131,7 @@ begin
     end if;
     -- It moves the book's opening line, and with it every balance in the closed part.
     if change.counted <> 0 then
-      perform private.require_open(account.company_id, min(date), 'already_counted')
-      from cash_movements where company_id = account.company_id and cash_account_id = account.id;
+      perform private.require_open_account(account, 'already_counted');
     end if;
     if change.moved <> 0 and not account.active then
       perform refuse('account_closed', 'cash_account_id', jsonb_build_object('cash_account_id', account.id, 'name', account.name));

@@ -40,6 +40,9 @@ select 'cash', cash_account_id, true, cash_effect, project_id, company_id, id, s
        kind, description, other_account, ref_id, null, null, for_account
 from private.movement_lines
 union all
+select 'cash', id, amount <> 0, amount, null, company_id, id, id, 'account', date, seq, 'opening', '', null, null, null, null, null
+from account_openings
+union all
 select 'given', ref_id, kind = 'contractor_payment', cash_effect, project_id, company_id, id, source_id, source, date, seq,
        kind, description, job, null, null, null, for_party
 from private.movement_lines

@@ -2,7 +2,7 @@ import { movementKinds } from '../cash/rules';
 import { add, type Money } from '../money/decimal';
 import { adjustmentKinds } from '../staff/contract';
 
-export const lineSources = ['entry', 'movement', 'adjustment', 'assignment', 'work_item'] as const;
+export const lineSources = ['entry', 'movement', 'adjustment', 'account', 'assignment', 'work_item'] as const;
 export const lineKinds = [
   'entry',
   ...adjustmentKinds,

@@ -59,6 +59,17 @@ export function refusalFrom(error: unknown, deleting = false): Refusal | undefin
   }
 }
 
+/** Awaits a write. A refusal that names this column points at the request's own field for it. */
+export async function namingField<Result>(column: string, field: string, write: Promise<Result>): Promise<Result> {
+  try {
+    return await write;
+  } catch (error) {
+    const refusal = refusalFrom(error);
+    if (!refusal?.details.fields?.[column]) throw error;
+    throw new Refusal(refusal.code, { ...refusal.details, fields: { [field]: refusal.code } });
+  }
+}
+
 /** Awaits a bulk write. If the database refuses it, points at the rows that hold the values that it named. */
 export async function namingRows<Result>(
   list: string,

@@ -2,6 +2,7 @@
 
 /** The columns of each table and view. */
 export interface Relations {
+  account_openings: 'company_id' | 'id' | 'date' | 'seq' | 'amount';
   account_totals: 'company_id' | 'cash_account_id' | 'money_in' | 'money_out' | 'counted';
   assignment_revisions: 'company_id' | 'id' | 'assignment_id' | 'date' | 'amount' | 'seq';
   assignment_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'work_item_id' | 'client_price' | 'item_agreed' | 'description' | 'agreed_amount' | 'quantity' | 'unit' | 'unit_price' | 'retention_percent' | 'paid' | 'balance' | 'left_to_pay' | 'progress' | 'done' | 'retention' | 'due' | 'date' | 'status' | 'seq' | 'version';
@@ -9,7 +10,7 @@ export interface Relations {
   author_names: 'user_id' | 'name';
   book_totals: 'company_id' | 'cash_account_id' | 'date' | 'kind' | 'direction' | 'lines' | 'amount';
   cash_account_rows: 'id' | 'name' | 'type' | 'opening_balance' | 'active' | 'added_on' | 'balance' | 'seq' | 'version';
-  cash_accounts: 'company_id' | 'id' | 'name' | 'type' | 'opening_balance' | 'seq' | 'version' | 'created_at' | 'active' | 'added_on';
+  cash_accounts: 'company_id' | 'id' | 'name' | 'type' | 'opening_balance' | 'seq' | 'version' | 'created_at' | 'active' | 'added_on' | 'opens_on';
   cash_movements: 'company_id' | 'id' | 'cash_account_id' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'kind' | 'staff_id' | 'contractor_id' | 'project_id' | 'assignment_id' | 'ref_id' | 'transfer_pair_id' | 'description' | 'seq' | 'version' | 'created_at' | 'already_counted' | 'advance' | 'category' | 'pay_run_id';
   client_rows: 'id' | 'name' | 'phone' | 'tax_no' | 'balance' | 'receivable' | 'received_ahead' | 'seq' | 'version';
   clients: 'company_id' | 'id' | 'name' | 'phone' | 'tax_no' | 'seq' | 'version' | 'created_at';

@@ -28,13 +28,13 @@ test('a raise leaves saved days alone unless it is told to reprice, and one Undo
   expect(await state()).toEqual(before);
 });
 
-test('a raise reprices neither closed days nor those of a later wage', async () => {
+test('a raise from the first open day reprices none of the days of a later wage', async () => {
   const { owner, people, raise } = await crew();
   await owner.patch(`/staff/${people[0].id}`, { daily_wage: '9000', wage_from: '2025-09-16' });
-  await owner.patch('/company', { closed_through: '2025-09-15' });
+  await owner.patch('/company', { closed_through: '2025-09-14' });
   expect(await owner.post('/wages/bulk', { ...raise, reprice: true })).toMatchObject({
-    changed: 1,
-    new_total: '2500.00',
+    changed: 3,
+    new_total: '7500.00',
   });
 });
 

@@ -2,6 +2,7 @@ import { addPeopleRoute, staffRoutes, wageRoutes, type Wage } from '@timesheet/d
 import { raiseRoute } from '@timesheet/domain/staff/raise';
 import { defaultWageDate } from '@timesheet/domain/staff/rules';
 import sql from 'sql-template-tag';
+import { namingField } from '../db/refusals';
 import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { Refusal } from '../refusal';
@@ -30,14 +31,11 @@ export const staffEndpoints: Endpoint[] = [
     const person = await staff.update(db, id, changes);
     if (daily_wage === undefined || (daily_wage === person.daily_wage && !wage_from)) return person;
     const standing = await db.all<Wage>(sql`select * from wage_rows where staff_id = ${id}`);
-    await changeWages(
-      db,
-      [{ staff_id: id, amount: daily_wage }],
-      wage_from ?? defaultWageDate(standing, person.start_date, caller.today),
-    );
+    const from = wage_from ?? defaultWageDate(standing, person.start_date, caller.today);
+    await namingField('from_date', 'wage_from', changeWages(db, [{ staff_id: id, amount: daily_wage }], from));
     return staff.get(db, id);
   }),
 
-  endpoint(raiseRoute, ({ db, body }) => raiseWages(db, body)),
+  endpoint(raiseRoute, ({ db, body }) => namingField('from_date', 'from', raiseWages(db, body))),
   endpoint(wageRoutes.reprice, ({ db, id, body }) => reprice(db, id, body)),
 ];

@@ -48,9 +48,13 @@ export const accountBook = (id: string): Book<AccountTotals> => ({
   subjects: sql`select ${id}::uuid`,
   totals: { money_in: { money: sql`greatest(amount, 0)` }, money_out: { money: sql`greatest(-amount, 0)` } },
   kept: sql`
-    select a.opening_balance - t.counted as opening, a.balance, t.money_in, t.money_out
-    from cash_account_rows a, account_totals t where a.id = ${id} and t.cash_account_id = ${id}`,
-  days: sql`select date, kind, amount, lines from book_totals where cash_account_id = ${id}`,
+    select a.opening_balance - t.counted - dated.amount as opening, a.balance,
+           t.money_in + greatest(dated.amount, 0) as money_in, t.money_out + greatest(-dated.amount, 0) as money_out
+    from cash_account_rows a, account_totals t, (select coalesce(sum(amount), 0) as amount from account_openings where id = ${id}) dated
+    where a.id = ${id} and t.cash_account_id = ${id}`,
+  days: sql`
+    select date, kind, amount, lines from book_totals where cash_account_id = ${id}
+    union all select date, 'opening', amount, 1 from account_openings where id = ${id} and amount <> 0`,
 });
 
 /** `project` narrows it to one given project, or with `none` to the work that has no project. */
