@@ -67,7 +67,7 @@ test.describe('installed', () => {
         await expect(app.button(new RegExp(`^${site}.*waiting to be saved`))).toBeVisible();
       }
     }
-    await expect(app.text('10 days wait on this phone.')).toBeVisible();
+    await expect(app.text('5 days wait on this phone.')).toBeVisible();
 
     await owner.mark(people['Depo 1'], dates[1], { project_id: sites.Depo.id, day_type: 'double' });
     await server.start();

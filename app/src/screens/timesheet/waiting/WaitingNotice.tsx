@@ -12,10 +12,11 @@ export function WaitingNotice(): ReactElement {
   const where = t(useIsWide() ? 'waiting.onComputer' : 'waiting.onPhone');
   const waiting = useWaiting();
   const [isOpen, setIsOpen] = useState(false);
-  const [days, kept, results] = [waiting.days.length, waiting.kept.length, waiting.results.length];
-  if (isOpen && days + kept + results === 0) setIsOpen(false);
+  const days = new Set(waiting.days.map(({ date }) => date)).size;
+  const [kept, results] = [waiting.kept.length, waiting.results.length];
+  if (isOpen && Object.values(waiting).every((items) => items.length === 0)) setIsOpen(false);
 
-  const counted = [days > 0 && t('marks.days', { count: days }), kept > 0 && t('waiting.entries', { count: kept })];
+  const counted = [days > 0 && t('waiting.days', { count: days }), kept > 0 && t('waiting.entries', { count: kept })];
   const what = counted.filter(Boolean).join(t('waiting.and'));
   return (
     <>
