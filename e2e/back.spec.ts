@@ -88,3 +88,56 @@ test('Back from another tab returns to the screen that was left, with its input'
   await expect(new Cash(app).amountFor('Ahmet')).toHaveValue(/^750(\.00)?$/);
   await expect(app.sheets).toHaveCount(0);
 });
+
+test('the rail asks before it drops a form, and Back and Forward retrace the pages', async ({ app, owner, page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await app.openSettled(owner, '/');
+  for (const tab of ['Notes', 'Staff', 'Given projects']) await app.mainTab(tab).click();
+  await app.press('Assign work');
+  await app.fill({ Job: 'Plaster' });
+  await app.mainTab('Given projects').click();
+  await app.button('Keep editing').press('Enter');
+  await app.mainTab('Home').click();
+  // The form is in another tab by now, and comes into view with its question.
+  await app.mainTab('Clients').click();
+  await app.button('Keep editing').press('Enter');
+  await expect(app.field('Job')).toHaveValue('Plaster');
+  await app.mainTab('Notes').click();
+  await app.button('Discard').press('Enter');
+  await expect(page).toHaveURL('/notes');
+
+  const seen = ['Home', 'Notes', 'Staff', 'Given projects', 'Assign work', 'Home', 'Assign work', 'Notes'];
+  for (const title of seen.toReversed().slice(1)) {
+    await page.goBack();
+    await expect(app.title).toHaveText(title);
+  }
+  await page.reload();
+  await expect(app.title).toHaveText('Home');
+  for (const title of seen.slice(1)) {
+    await page.goForward();
+    await expect(app.title).toHaveText(title);
+  }
+});
+
+test("a link into another tab asks about that tab's form, and a closed page leaves the trail", async ({
+  app,
+  owner,
+  page,
+}) => {
+  await owner.addAccount();
+  await owner.mark(await owner.addStaff());
+  await app.openSettled(owner, '/pay-day');
+  await new Cash(app).amountFor('Ahmet').fill('750');
+  await app.mainTab('Home').click();
+  await app.press(/^Owed to staff/);
+  await app.press('Discard');
+  await expect(page).toHaveURL('/staff');
+
+  await app.press(/^Ahmet/);
+  await app.press('Back');
+  await expect(page).toHaveURL('/staff');
+  await page.goBack();
+  await expect(app.title).toHaveText('Pay day');
+  await page.goBack();
+  await expect(app.title).toHaveText('Home');
+});

@@ -23,7 +23,7 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-const isWide = (): boolean => Dimensions.get('window').width >= size.wideFrom;
+export const isWide = (): boolean => Dimensions.get('window').width >= size.wideFrom;
 
 function watchWindow(onChange: () => void): () => void {
   const subscription = Dimensions.addEventListener('change', onChange);

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
+  createContext,
   startTransition,
   useContext,
   useEffect,
@@ -18,10 +19,12 @@ import { size } from '@/constants/theme';
 import { MeContext, useMe } from '@/hooks/useMe';
 import { useIsWide, useTheme } from '@/hooks/useTheme';
 import { CrashBoundary } from '@/screens/crash';
+import { appNavigation } from './pages';
 import { hasTabs, reachableScreens } from './reachable';
 import { tabs, type ScreenName } from './routes';
 import { ScreenByName } from './ScreenByName';
 import { TabBar } from './TabBar';
+import { createTrail, type Trail } from './trail';
 import { useLinks } from './useLinks';
 
 // Takes hidden tabs out of the page, and so out of the keyboard's reach.
@@ -29,12 +32,16 @@ if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
+const TrailContext = createContext<Trail | undefined>(undefined);
 
 function ScreenStack({ first }: { first: ScreenName }): ReactElement {
+  const trail = useContext(TrailContext);
   return (
     <Stack.Navigator
       initialRouteName={first}
-      screenOptions={{ headerShown: false }}
+      // From iOS 26 a swipe anywhere would go back, also one that paints days. The edge still does.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      screenListeners={{ beforeRemove: ({ target, data }) => trail?.noteRemoval(target, data.action.type) }}
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
     >
       {reachableScreens(useContext(MeContext)).map((name) => (
@@ -59,8 +66,7 @@ function TabbedScreens(): ReactElement {
   return (
     <TabBarHeight value={isWide ? 0 : size.tabBar}>
       <Tabs.Navigator
-        // Else a return to a tab would overwrite the browser's entry for the screen that was left.
-        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
+        backBehavior="history"
         screenOptions={{ lazy, headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
         tabBar={(props) => <TabBar {...props} />}
       >
@@ -79,9 +85,16 @@ function TabbedScreens(): ReactElement {
 export function Navigator(): ReactElement {
   const me = useContext(MeContext);
   const theme = useTheme();
+  const [trail] = useState(createTrail);
   return (
-    <NavigationContainer theme={useMemo(() => navigationTheme(theme), [theme])} {...useLinks(me)}>
-      {hasTabs(me) ? <TabbedScreens /> : <ScreenStack first={reachableScreens(me)[0]} />}
+    <NavigationContainer
+      ref={appNavigation}
+      theme={useMemo(() => navigationTheme(theme), [theme])}
+      {...useLinks(me, trail)}
+    >
+      <TrailContext value={trail}>
+        {hasTabs(me) ? <TabbedScreens /> : <ScreenStack first={reachableScreens(me)[0]} />}
+      </TrailContext>
     </NavigationContainer>
   );
 }

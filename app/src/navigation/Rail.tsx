@@ -12,6 +12,7 @@ import { useMe } from '@/hooks/useMe';
 import { themedStyles } from '@/hooks/useTheme';
 import { moduleGroups, moduleOf } from './modules';
 import { openTab } from './open-tab';
+import { showPage } from './pages';
 import { reachableScreens } from './reachable';
 import { tabs, type TabName } from './routes';
 
@@ -43,7 +44,7 @@ function Item({ icon, label, isSelected, startsGroup, onPress }: ItemProps): Rea
 
 /** The tabs, and in place of More every module behind it. */
 export function Rail(props: BottomTabBarProps): ReactElement {
-  const { state, navigation, insets } = props;
+  const { state, insets } = props;
   const { t } = useLocale();
   const styles = useStyles();
   const reachable = reachableScreens(useMe());
@@ -84,7 +85,7 @@ export function Rail(props: BottomTabBarProps): ReactElement {
                   isSelected={name === openModule}
                   startsGroup={index === 0}
                   // More stays underneath, for when the window is made narrow again.
-                  onPress={() => navigation.navigate('more', { screen: name, initial: false, pop: true })}
+                  onPress={() => showPage({ tab: 'more', routes: [{ name: 'More' }, { name }] })}
                 />
               )),
           )}

@@ -21,7 +21,8 @@ export const moduleGroups = [
 
 export const modules = moduleGroups.flat();
 
-const sectionOf = (name: ScreenName): string | undefined => places[name].path.split('/')[0];
+const sectionOf = (name: ScreenName): string | undefined =>
+  places[name === 'Assign' ? 'GivenProjects' : name].path.split('/')[0];
 
 /** The module that a screen belongs to by its URL, as a contractor's page does to Contractors. */
 export const moduleOf = (screen: string): ScreenName | undefined =>

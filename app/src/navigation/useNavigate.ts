@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMe } from '@/hooks/useMe';
+import { openFirstScreen } from './pages';
 import { reachableScreens } from './reachable';
-import { tabs, type Navigation, type ScreenName, type ScreenParams } from './routes';
+import { tabs, type Navigation, type ScreenName, type ScreenParams, type TabName } from './routes';
 
 type Destination<Name extends ScreenName> = undefined extends ScreenParams[Name]
   ? [name: Name, params?: ScreenParams[Name]]
@@ -20,8 +21,8 @@ export function useNavigate(): Navigate {
   return {
     open(...[name, params]) {
       const [tab] = Object.entries(tabs).find(([, { first }]) => first === name) ?? [];
-      const payload = tab ? { name: tab, params: { screen: name, params, pop: true } } : { name, params };
-      navigation.dispatch({ type: tab ? 'NAVIGATE' : 'PUSH', payload });
+      if (tab) openFirstScreen(tab as TabName, name, params);
+      else navigation.dispatch(StackActions.push(name, params));
     },
     canOpen: (name) => reachableScreens(me).includes(name),
     back: navigation.goBack,
