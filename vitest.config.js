@@ -20,6 +20,8 @@ export default defineConfig({
       project('postgres', [serverTests], sharingWorkers('server/testing/postgres-setup.ts')),
       // Starts, kills and starves real server processes.
       project('reliability', ['server/reliability/*.test.ts'], { testTimeout: 180_000 }),
+      // The built web app in WebKit and Firefox.
+      project('engines', ['e2e/engines/*.test.ts'], { globalSetup: [buildServer, 'server/testing/embedded-setup.ts'] }),
       // Packs the product, and installs it outside the checkout.
       project('install', ['server/install/*.test.ts'], { globalSetup: [], testTimeout: 900_000 }),
     ],
