@@ -16,7 +16,15 @@ module.exports = {
   version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: identifier, buildNumber: String(buildNumber), supportsTablet: true },
+  ios: {
+    bundleIdentifier: identifier,
+    buildNumber: String(buildNumber),
+    supportsTablet: true,
+    infoPlist: { NSLocalNetworkUsageDescription: "To reach your firm's Timesheet server on the office network." },
+  },
+  locales: {
+    tr: { ios: { NSLocalNetworkUsageDescription: 'Firmanızın ofis ağındaki Timesheet sunucusuna ulaşmak için.' } },
+  },
   android: {
     package: identifier,
     versionCode: buildNumber,

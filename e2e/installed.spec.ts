@@ -81,6 +81,30 @@ test('with the server stopped the app opens with its last data, exports it, and 
   expect(await (await page.goto(`${server.origin}/api/health`)).json()).toMatchObject({ status: 'ok' });
 });
 
+test("on an iPhone's home screen a file is shared, after another tap if it took too long", async ({
+  app,
+  owner,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const refusals = ['NotAllowedError', 'AbortError'];
+    window.shared = [];
+    async function share({ files: [file] }) {
+      window.shared.push(file.name);
+      throw new DOMException('', refusals.shift());
+    }
+    Object.assign(navigator, { standalone: true, canShare: () => true, share });
+  });
+  await app.open(owner, `/cash/${(await owner.addAccount()).id}`);
+  await app.press('Export');
+  await app.press(/^Excel/);
+  await app.press('Share');
+  await expect
+    .poll(() => page.evaluate(() => window.shared))
+    .toEqual(Array(2).fill(expect.stringMatching(/Kasa.*\.xlsx$/)));
+  await expect(page.getByRole('status')).toHaveCount(0);
+});
+
 async function releaseUnderOpenForm({ app, owner, page, server }) {
   await owner.addAccount();
   await app.open(owner, `${server.origin}/cash`);

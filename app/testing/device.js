@@ -11,6 +11,22 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: require('react-native').View,
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+// The preset's dialog never says that it has shown.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useEffectEvent } = require('react');
+  function Modal(props) {
+    const show = useEffectEvent(() => {
+      const title = props['aria-label'];
+      Modal.shown(title);
+      props.onShow?.();
+      return () => void Modal.closed(title);
+    });
+    useEffect(() => (props.visible ? show() : undefined), [props.visible]);
+    return props.visible ? createElement('Modal', props) : null;
+  }
+  Object.assign(Modal, { shown: jest.fn(), closed: jest.fn() });
+  return { __esModule: true, default: Modal };
+});
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 
 jest.mock('expo-constants', () => ({

@@ -27,14 +27,16 @@ beforeAll(() => {
 }, 300_000);
 afterAll(() => rmSync(copy, { recursive: true }));
 
-test('the iOS project has scenes, a launch screen and a build number, and asks for no permission', () => {
+test('the iOS project has scenes, a launch screen and a build number, and asks only for the office network', () => {
   const info = read('ios/Timesheet/Info.plist');
   expect(info).toContain('EXExpoAppSceneDelegate');
   expect(info).toMatch(/UILaunchStoryboardName<\/key>\s*<string>SplashScreen</);
   expect(read('ios/Timesheet/SplashScreen.storyboard')).toContain('SplashScreenLogo');
   expect(info).toMatch(/CFBundleVersion<\/key>\s*<string>1020304</);
   expect(info).toContain('<string>timesheet</string>');
-  expect(info).not.toContain('UsageDescription');
+  expect(info.match(/\w+UsageDescription/g)).toEqual(['NSLocalNetworkUsageDescription']);
+  expect(read('ios/Timesheet/Supporting/tr.lproj/InfoPlist.strings')).toContain('ofis ağındaki');
+  expect(info).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>\s*<key>NSAllowsLocalNetworking<\/key>\s*<true/);
 });
 
 test('the Android project has an adaptive icon, a launch screen and a version code, and asks only for what it uses', () => {
@@ -44,6 +46,7 @@ test('the Android project has an adaptive icon, a launch screen and a version co
     'INTERNET',
     'VIBRATE',
   ]);
+  expect(manifest).not.toContain('usesCleartextTraffic');
   expect(manifest).toContain('android:scheme="timesheet"');
   expect(read('android/app/build.gradle')).toContain('versionCode 1020304');
   expect(read('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain('<adaptive-icon');

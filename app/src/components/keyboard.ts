@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { createContext, useContext, useEffect, useState, type Ref, type RefObject } from 'react';
 import { Platform, type Role, type TextInput, type View } from 'react-native';
 
 interface Control {
@@ -24,8 +24,27 @@ export const isUsingKeys = (): boolean => false;
 /** Where there is one, focus brings up no keyboard over the screen. */
 export const hasMouse = (): boolean => false;
 
+/** Whether the last press was a mouse's, and not a finger's. */
+export const wasMousePress = (): boolean => false;
+
 /** Props that tell a dialog where its fields are, and which of them starts with focus. */
 export const focusMark: (mark: 'fields' | 'autofocus') => object = () => ({});
+
+/** False in a phone's dialog until it has shown. */
+export const HasShownContext = createContext(true);
+
+/**
+ * Props for an input that may start with focus. A phone's own `autoFocus` skips `selectTextOnFocus` on iOS, and on
+ * Android asks for the keyboard while the dialog's window cannot have it yet.
+ */
+export function useAutoFocus(input: RefObject<TextInput | null>, autoFocus: boolean | undefined): object {
+  const [isWanted] = useState(autoFocus);
+  const hasShown = useContext(HasShownContext);
+  useEffect(() => {
+    if (isWanted && hasShown) input.current?.focus();
+  }, [input, isWanted, hasShown]);
+  return {};
+}
 
 /** Props for an input whose text is replaced by what is typed next. */
 export const selectOnFocus: object = Platform.select<object>({

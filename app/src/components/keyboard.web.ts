@@ -37,10 +37,33 @@ export const isUsingKeys: typeof phone.isUsingKeys = () => document.querySelecto
 
 export const hasMouse: typeof phone.hasMouse = () => matchMedia('(pointer: fine)').matches;
 
+// Until 2025 WebKit called every click a mouse's, so the press before it is asked.
+let lastPointer = '';
+document.addEventListener('pointerdown', ({ pointerType }) => (lastPointer = pointerType), { capture: true });
+
+export const wasMousePress: typeof phone.wasMousePress = () => lastPointer === 'mouse';
+
 export const focusMark: typeof phone.focusMark = (mark) => ({ dataSet: { [mark]: '' } });
 
+export const useAutoFocus: typeof phone.useAutoFocus = (_, autoFocus) =>
+  autoFocus ? { autoFocus, ...focusMark('autofocus') } : {};
+
+/** WebKit puts its caret where the mouse or the finger was, after the focus. So this holds until the user's next move. */
+function keepSelected(input: HTMLInputElement): void {
+  const done = new AbortController();
+  const { signal } = done;
+  function selectAgain(): void {
+    if (input.value && input.selectionStart === input.selectionEnd) input.select();
+  }
+  input.select();
+  input.addEventListener('click', selectAgain, { signal });
+  document.addEventListener('selectionchange', selectAgain, { signal });
+  for (const move of ['pointerdown', 'keydown', 'beforeinput', 'input', 'blur'])
+    input.addEventListener(move, () => done.abort(), { signal });
+}
+
 // `selectTextOnFocus` selects after a timer, which on a busy page swallows the first digit of 100.
-export const selectOnFocus = { onFocus: ({ target }: FocusEvent<HTMLInputElement>): void => target.select() };
+export const selectOnFocus = { onFocus: ({ target }: FocusEvent<HTMLInputElement>): void => keepSelected(target) };
 
 export const useScreenFocus: typeof phone.useScreenFocus = () => {
   const screen = useRef<HTMLElement>(null);

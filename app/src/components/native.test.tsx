@@ -1,15 +1,25 @@
 // Each test holds what we do about a fault that was read in a library's native source.
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { appInvitationLink } from '@timesheet/domain/members/addresses';
+import { Linking, Modal, Platform, TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useArrival } from '@/navigation/arrival';
 import { refreshMe } from '@/services/api';
 import { useOverlays } from '@/services/overlays';
 import { rememberMe } from '@/services/session';
-import { openApp, signUp } from '../../testing/open-app';
+import { launch, openApp, signUp } from '../../testing/open-app';
 import { fire, press, type } from '../../testing/user';
 
 const isIos = Platform.OS === 'ios';
+
+const openModals = () => screen.UNSAFE_queryAllByType(Modal).length;
+
+function openLink(url) {
+  const { calls, results } = jest.mocked(Linking.addEventListener).mock;
+  const listening = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
+  return act(async () => listening.forEach(([, listener]) => listener({ url })));
+}
 
 async function openExpense() {
   const owner = await signUp();
@@ -27,6 +37,15 @@ test('an amount is selected as its field takes focus, and on Android never at a 
   await screen.findByText('= ₺1.00');
   expect(Boolean(amount.props.selectTextOnFocus)).toBe(isIos);
   expect(setSelection.mock.calls).toEqual(isIos ? [] : [[0, 10_000]]);
+});
+
+test('a field is focused by a command, and only once its sheet has shown', async () => {
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+  await openExpense();
+  expect((await screen.findByLabelText('Amount')).props.autoFocus).toBeUndefined();
+  await waitFor(() => expect(focus).toHaveBeenCalledTimes(1));
+  expect(focus.mock.contexts[0].props['aria-label']).toBe('Amount');
+  expect(focus.mock.invocationCallOrder[0]).toBeGreaterThan(Modal.shown.mock.invocationCallOrder.at(-1));
 });
 
 test('an open calendar outlasts a redraw, and only its own button picks the day', async () => {
@@ -51,7 +70,6 @@ test('when the session ends under stacked sheets, an iPhone closes them from the
   await type('Amount', '250');
   await press('Close');
   await screen.findByText('Keep editing');
-  const openModals = () => screen.UNSAFE_queryAllByType(Modal).length;
   const seen = [openModals()];
   await owner.fault({ mode: '401', path: '/me' });
 
@@ -65,6 +83,56 @@ test('when the session ends under stacked sheets, an iPhone closes them from the
   );
   expect(seen).toEqual(isIos ? [2, 1, 0] : [2, 0]);
   await waitFor(() => expect(useOverlays.getState().mostLayers).toBe(Infinity));
+});
+
+test('when a screen is left under stacked sheets, an iPhone closes them from the top, and they come back', async () => {
+  const owner = await signUp();
+  const project = await owner.addProject();
+  const cost = { kind: 'other_expense', project_id: project.id, category: 'materials', description: 'Cement' };
+  await owner.pay(await owner.addAccount(), null, '350', cost);
+  await openApp(owner, `/projects/${project.id}?tab=costs`);
+  await press(/^Materials/);
+  await press(/^Cement/);
+  await screen.findByLabelText('Amount');
+  Modal.closed.mockClear();
+
+  await press('History');
+  await waitFor(() => expect(openModals()).toBe(0));
+  // React removes a parent before its child, so the lower one is last only if it went in a later pass.
+  expect(Modal.closed.mock.calls.findIndex(([title]) => title === 'Materials')).toBe(isIos ? 1 : 0);
+  await press('Back');
+  await screen.findByLabelText('Amount');
+  expect(openModals()).toBe(2);
+});
+
+test('only a swipe from the edge leaves Paint', async () => {
+  await openApp(await signUp(), '/timesheet/paint/2024-03');
+  const screens = screen.root.findAll(({ type }) => type === 'RNSScreen');
+  expect(screens.at(-1).props.fullScreenSwipeEnabled).toBe('false');
+});
+
+test('Android does not ask again about an invitation that comes back from Recents, but does when it is tapped', async () => {
+  const link = appInvitationLink({ server: `${process.env.STAND_IN}/api`, code: 'ABCD-1234' });
+  await openApp(await signUp());
+  await screen.unmountAsync();
+  await launch(link);
+  await press('Cancel');
+  await waitFor(() => expect(useArrival.getState().invitation).toBeUndefined());
+  await screen.unmountAsync();
+
+  await launch(link);
+  expect(useOverlays.getState().question !== undefined).toBe(isIos);
+  await openLink(link);
+  await screen.findByRole('button', { name: 'Sign out' });
+});
+
+test('a link that is opened while the app runs asks about a form that it would close', async () => {
+  const owner = await signUp();
+  await openApp(owner, '/assign');
+  await type('Job', 'Plaster');
+  await openLink('timesheet://notes');
+  await press('Discard');
+  await screen.findByRole('heading', { name: 'Notes' });
 });
 
 test('a screen keeps clear of a notch at its side, and opens in a time zone that the phone lacks', async () => {

@@ -38,7 +38,8 @@ async function writeFile(file: File, printable: Printable, format: Format): Prom
   // Android takes the margins from the page's CSS. iOS takes them from here, and newer WebKit would add the CSS ones.
   const html = htmlOf(printable, { setsPage: Platform.OS !== 'ios' });
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await printToFileAsync({ html, width, height, margins });
+  // Android would print at the phone's font size, and the pages are measured for ours.
+  const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
   await new File(uri).move(file);
 }
 

@@ -1,7 +1,8 @@
 // Which firm's server a phone talks to.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ErrorCode } from '@timesheet/domain/api/errors';
-import { readServerAddress } from '@timesheet/domain/members/addresses';
+import { isInOffice, readServerAddress } from '@timesheet/domain/members/addresses';
+import { Platform } from 'react-native';
 import { apiUrl, choosesServer, defaultUrl } from './api-url';
 import { askHealth } from './connection';
 import { preferencesKey, usePreferences } from './preferences';
@@ -26,12 +27,18 @@ export async function settleServer(): Promise<void> {
   await moveTo(apiUrl() || (usePreferences.getState().server?.url ?? ''));
 }
 
+/** An iPhone reaches an office network, also over HTTP, once its user allows that. Elsewhere a release build needs HTTPS. */
+function whySilent(url: string): ErrorCode {
+  if (Platform.OS === 'ios' && isInOffice(url)) return 'server_needs_local_network';
+  return url.startsWith('http:') && !__DEV__ ? 'server_needs_https' : 'server_unreachable';
+}
+
 /** Checks a typed address, and makes it the server. Otherwise gives what is wrong with it. */
 export async function connectTo(typed: string): Promise<ErrorCode | undefined> {
   const url = readServerAddress(typed);
   if (!url) return 'invalid_server';
   const health = await askHealth(url);
-  if (health === 'silent') return url.startsWith('http:') && !__DEV__ ? 'server_needs_https' : 'server_unreachable';
+  if (health === 'silent') return whySilent(url);
   if (health !== 'ok') return health === 'unwell' ? 'database_unavailable' : 'not_our_server';
   await moveTo(url);
   return undefined;

@@ -16,6 +16,8 @@ export function readServerAddress(typed: string): string | undefined {
   return `${protocol}://${host}${isUsualPort ? '' : port}${/^.*\/api(?=\/|$)/.exec(path)?.[0] ?? '/api'}`;
 }
 
+export const isInOffice = (apiUrl: string): boolean => officeHost.test(addressParts.exec(apiUrl)?.[2] ?? '');
+
 /** The shortest text that `readServerAddress` reads back as this URL. */
 export const writeServerAddress = (apiUrl: string): string =>
   [apiUrl.replace(/^https?:\/\/|\/api$/g, ''), apiUrl.replace(/\/api$/, '')].find(

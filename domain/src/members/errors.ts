@@ -42,5 +42,9 @@ export const memberErrors = {
     400,
     'Nothing answers at this address. Check it, and your connection. An installed app needs an address that starts with https.',
   ],
+  server_needs_local_network: [
+    400,
+    "Nothing answers at this address. Check it, allow the app Local Network in the phone's Settings, and try again.",
+  ],
   not_our_server: [400, 'This address answers, but is not a Timesheet server. Ask the owner for the right one.'],
 } as const;

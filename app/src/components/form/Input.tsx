@@ -1,7 +1,7 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { View } from '@/components/elements';
-import { focusMark } from '@/components/keyboard';
+import { useAutoFocus } from '@/components/keyboard';
 import { fonts, mostFontScale, radius, size, space, typeScale } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 
@@ -13,10 +13,12 @@ export interface InputProps extends TextInputProps {
 }
 
 /** The platform's input in an outlined box. A list of people holds one a row, so it is kept light. */
-export function Input({ style, error, affix, onFocus, onBlur, ...props }: InputProps): ReactElement {
+export function Input({ ref, autoFocus, style, error, affix, onFocus, onBlur, ...props }: InputProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
   const [hasFocus, setHasFocus] = useState(false);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
   return (
     <View style={[styles.box, (hasFocus || error) && styles.marked, hasFocus && styles.focused, error && styles.wrong]}>
       <TextInput
@@ -25,7 +27,8 @@ export function Input({ style, error, affix, onFocus, onBlur, ...props }: InputP
         placeholderTextColor={theme.muted}
         // A form that is refused keeps its focus, and its keyboard.
         blurOnSubmit={props.onSubmitEditing && false}
-        {...(props.autoFocus && focusMark('autofocus'))}
+        ref={input}
+        {...useAutoFocus(input, autoFocus)}
         {...props}
         onFocus={(event) => {
           setHasFocus(true);

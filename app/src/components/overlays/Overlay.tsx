@@ -1,6 +1,7 @@
 import { createContext, useContext, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { afterDismissal, useOverlays } from '@/services/overlays';
+import { HasShownContext } from '../keyboard';
 
 export interface OverlayProps {
   label: string;
@@ -14,6 +15,7 @@ let leaving = 0;
 
 function NativeModal({ label, onClose, children }: OverlayProps): ReactElement {
   const [isVisible, setIsVisible] = useState(false);
+  const [hasShown, setHasShown] = useState(false);
   useLayoutEffect(() => {
     // It may be taking another's place, as a form does when its row has loaded.
     const show = (): void => setIsVisible(true);
@@ -32,9 +34,10 @@ function NativeModal({ label, onClose, children }: OverlayProps): ReactElement {
       supportedOrientations={['portrait', 'landscape']}
       visible={isVisible}
       aria-label={label}
+      onShow={() => setHasShown(true)}
       onRequestClose={onClose}
     >
-      {children}
+      <HasShownContext value={hasShown}>{children}</HasShownContext>
     </Modal>
   );
 }
@@ -44,7 +47,9 @@ const LayersBelow = createContext(0);
 /** The layer over the whole app that holds a sheet or a question. */
 export function Overlay(props: OverlayProps): ReactElement | null {
   const layer = useContext(LayersBelow) + 1;
-  if (useOverlays(({ mostLayers }) => layer > mostLayers)) return null;
+  // iOS shows no dialog from one that is still on its way in, as when the user comes back to stacked sheets.
+  const mayShow = useContext(HasShownContext);
+  if (useOverlays(({ mostLayers }) => layer > mostLayers) || !mayShow) return null;
   return (
     <LayersBelow value={layer}>
       <NativeModal {...props} />

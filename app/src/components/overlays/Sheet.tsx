@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createContext, useCallback, useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +15,7 @@ import { Text } from '../Text';
 import { Overlay } from './Overlay';
 import { QuestionHost } from './QuestionHost';
 import { ToastHost } from './ToastHost';
+import { useIsInFront } from './useIsInFront';
 
 export interface SheetProps {
   title: string;
@@ -37,7 +37,7 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const isFocused = useIsFocused();
+  const isInFront = useIsInFront();
   const id = useId();
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -46,17 +46,17 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
   }, []);
 
   useEffect(() => {
-    if (!isFocused) return undefined;
+    if (!isInFront) return undefined;
     useOverlays.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
     return () => useOverlays.setState(({ sheets }) => ({ sheets: sheets.filter((open) => open !== id) }));
-  }, [id, isFocused]);
+  }, [id, isInFront]);
 
   // Shown again after this sheet, an earlier save's message would seem to be about it.
   useEffect(() => {
     if (!useOverlays.getState().toast?.action) showToast(undefined);
   }, []);
 
-  if (!isFocused) return null;
+  if (!isInFront) return null;
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView

@@ -69,7 +69,7 @@ test("a person's Summary goes to the share sheet as a PDF and a workbook, and le
   await exportAs('Excel');
   const [pdf, workbook] = shared;
   expect(pdf.uri).toMatch(/\/Staff statement - -b-A-B--b- -2- usta\.pdf$/);
-  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842, textZoom: 100 }));
   expect(pdf.content).toMatch(Platform.OS === 'ios' ? '@page { margin: 0 }' : /@page { size: .* margin: \d+pt }/);
   expect(pdf.content).not.toContain('<b>');
   expect(pdf.content.match(/Full day · wage ₺1,000\.00/g)).toHaveLength(60);

@@ -1,11 +1,11 @@
 import { isOvertimeAllowed, mostOvertimeHours, overtimeRates, type Mark } from '@timesheet/domain/timesheet/rules';
 import { readTypedHours, type HoursChoice } from '@timesheet/domain/timesheet/typed-hours';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { FieldFrame } from '@/components/form/FieldFrame';
-import { selectOnFocus } from '@/components/keyboard';
+import { selectOnFocus, useAutoFocus } from '@/components/keyboard';
 import { Row } from '@/components/layout/Stack';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
@@ -39,6 +39,7 @@ export function OvertimeControl({ value, onChange, autoFocus }: Props): ReactEle
   const locale = useLocale();
   const { t, quantity } = locale;
   const styles = useStyles();
+  const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState<{ text: string; hours: number; choices?: HoursChoice[] }>();
   const hours = value.overtime_hours ?? 0;
   const current = typed?.hours === hours ? typed : undefined;
@@ -86,7 +87,8 @@ export function OvertimeControl({ value, onChange, autoFocus }: Props): ReactEle
             aria-label={t('timesheet.overtimeHours')}
             aria-invalid={!isOvertimeAllowed(hours)}
             inputMode="decimal"
-            autoFocus={autoFocus}
+            ref={input}
+            {...useAutoFocus(input, autoFocus)}
             {...selectOnFocus}
             maxLength={12}
             placeholder="–"
