@@ -226,6 +226,9 @@ CREATE TRIGGER guard_dates_insert AFTER INSERT ON cash_movements REFERENCING NEW
 CREATE TRIGGER guard_dates_update AFTER UPDATE ON cash_movements REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_dates();
 CREATE TRIGGER guard_new_transfer AFTER INSERT ON cash_movements FOR EACH ROW WHEN (new.kind = 'transfer'::text) EXECUTE FUNCTION private.guard_transfer();
 CREATE TRIGGER guard_old_transfer AFTER DELETE OR UPDATE ON cash_movements FOR EACH ROW WHEN (old.kind = 'transfer'::text) EXECUTE FUNCTION private.guard_transfer();
+CREATE TRIGGER note_paid_cash_movements_delete AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.note_paid_cash_movements();
+CREATE TRIGGER note_paid_cash_movements_insert AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.note_paid_cash_movements();
+CREATE TRIGGER note_paid_cash_movements_update AFTER UPDATE ON cash_movements REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.note_paid_cash_movements();
 CREATE TRIGGER place_payment BEFORE INSERT OR UPDATE ON cash_movements FOR EACH ROW WHEN (new.assignment_id IS NOT NULL) EXECUTE FUNCTION private.place_payment();
 CREATE TRIGGER record_cash_movements_delete AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_cash_movements();
 CREATE TRIGGER record_cash_movements_insert AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_cash_movements();
@@ -239,6 +242,8 @@ CREATE TRIGGER total_given_update AFTER UPDATE ON cash_movements REFERENCING OLD
 CREATE TRIGGER total_movements_delete AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_movements();
 CREATE TRIGGER total_movements_insert AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_movements();
 CREATE TRIGGER total_movements_update AFTER UPDATE ON cash_movements REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_movements();
+CREATE TRIGGER undo_runs AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.undo_runs();
+CREATE TRIGGER write_slips AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.write_slips();
 alter table cash_movements enable row level security;
 create policy adding on cash_movements for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_edit('cash'::text) AS can_edit) AND (ARRAY[party_module(kind)] <@ ( SELECT my_modules('view'::text) AS my_modules)))));
 create policy changing on cash_movements for update using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_edit('cash'::text) AS can_edit) AND (ARRAY[party_module(kind)] <@ ( SELECT my_modules('view'::text) AS my_modules)))));
@@ -440,6 +445,7 @@ alter table history add constraint history_action_check CHECK (action = ANY (ARR
 alter table history add constraint history_pkey PRIMARY KEY (company_id, change_id, seq);
 CREATE INDEX history_following ON public.history USING btree (company_id, follows) WHERE (follows IS NOT NULL);
 CREATE INDEX history_of_row ON public.history USING btree (company_id, row_id, change_id, seq);
+CREATE INDEX history_undoing ON public.history USING btree (company_id, undoes) WHERE (undoes IS NOT NULL);
 alter table history enable row level security;
 create policy reading on history for select using (((company_id = ( SELECT my_company() AS my_company)) AND (ARRAY[topic] <@ ( SELECT my_topics() AS my_topics))));
 grant select (company_id, change_id, seq, at, user_id, entity, row_id, action, undoes, topic) on history to timesheet_runtime;
@@ -634,10 +640,16 @@ create table pay_runs (
   company_id uuid not null default COALESCE((NULLIF(current_setting('app.writing_company'::text, true), ''::text))::uuid, my_company()),
   id uuid not null default new_id(),
   up_to date not null,
-  seq bigint not null default nextval('save_order'::regclass)
+  seq bigint not null default nextval('save_order'::regclass),
+  paid_date date,
+  paid_seq bigint,
+  only_advances boolean,
+  standing_since bigint,
+  undone_on date
 );
 alter table pay_runs add constraint pay_runs_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id) ON DELETE CASCADE;
 alter table pay_runs add constraint pay_runs_pkey PRIMARY KEY (company_id, id);
+CREATE INDEX pay_runs_company_id_paid_date_paid_seq_idx ON public.pay_runs USING btree (company_id, paid_date, paid_seq);
 CREATE INDEX pay_runs_company_id_seq_idx ON public.pay_runs USING btree (company_id, seq);
 CREATE INDEX pay_runs_company_id_up_to_idx ON public.pay_runs USING btree (company_id, up_to);
 CREATE TRIGGER revise_delete AFTER DELETE ON pay_runs REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
@@ -649,7 +661,7 @@ create policy changing on pay_runs for update using (((company_id = ( SELECT my_
 create policy reading on pay_runs for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT (can_view(VARIADIC ARRAY['cash'::text]) AND can_view(VARIADIC ARRAY['staff'::text])))));
 create policy removing on pay_runs for delete using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT (can_edit('cash'::text) AND can_view(VARIADIC ARRAY['staff'::text])))));
 grant insert (up_to) on pay_runs to timesheet_runtime;
-grant select (company_id, id, up_to, seq) on pay_runs to timesheet_runtime;
+grant select (company_id, id, up_to, seq, paid_date, only_advances, standing_since, undone_on) on pay_runs to timesheet_runtime;
 
 create table private.answers (
   company_id uuid not null,
@@ -696,6 +708,23 @@ create table private.names (
 );
 alter table private.names add constraint names_pkey PRIMARY KEY (company_id, id);
 
+create table private.paid_changes (
+  company_id uuid not null,
+  staff_id uuid not null,
+  id uuid not null,
+  source text not null,
+  date date not null,
+  seq bigint not null,
+  kind text not null,
+  description text not null,
+  amount numeric not null,
+  facts text,
+  sign integer not null,
+  written bigint not null,
+  user_id uuid
+);
+CREATE INDEX paid_changes_company_id_staff_id_written_idx ON private.paid_changes USING btree (company_id, staff_id, written);
+
 create table private.revisions (
   company_id uuid not null,
   nonce uuid not null default gen_random_uuid()
@@ -712,6 +741,28 @@ create table private.sessions (
 alter table private.sessions add constraint sessions_company_id_member_id_fkey FOREIGN KEY (company_id, member_id) REFERENCES members(company_id, id) ON DELETE CASCADE;
 alter table private.sessions add constraint sessions_pkey PRIMARY KEY (token_hash);
 CREATE INDEX sessions_company_id_member_id_idx ON private.sessions USING btree (company_id, member_id);
+
+create table private.slips (
+  company_id uuid not null,
+  pay_run_id uuid not null,
+  staff_id uuid not null,
+  name text not null,
+  iban text,
+  payment_id uuid not null,
+  date date not null,
+  seq bigint not null,
+  amount numeric not null,
+  starts_from uuid,
+  from_date date not null,
+  up_to date not null,
+  paid_date date not null,
+  paid_seq bigint not null,
+  left_owed numeric not null,
+  balance numeric,
+  written bigint not null
+);
+alter table private.slips add constraint slips_pkey PRIMARY KEY (company_id, pay_run_id, staff_id);
+CREATE INDEX slips_company_id_staff_id_up_to_seq_idx ON private.slips USING btree (company_id, staff_id, up_to, seq);
 
 create table private.tracked_columns (
   entity text not null,
@@ -876,6 +927,9 @@ CREATE TRIGGER guard_dates_delete AFTER DELETE ON staff_adjustments REFERENCING 
 CREATE TRIGGER guard_dates_insert AFTER INSERT ON staff_adjustments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_dates();
 CREATE TRIGGER guard_dates_update AFTER UPDATE ON staff_adjustments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_dates();
 CREATE TRIGGER note_opening_balance AFTER INSERT ON staff_adjustments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.note_opening_balance();
+CREATE TRIGGER note_paid_staff_adjustments_delete AFTER DELETE ON staff_adjustments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.note_paid_staff_adjustments();
+CREATE TRIGGER note_paid_staff_adjustments_insert AFTER INSERT ON staff_adjustments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.note_paid_staff_adjustments();
+CREATE TRIGGER note_paid_staff_adjustments_update AFTER UPDATE ON staff_adjustments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.note_paid_staff_adjustments();
 CREATE TRIGGER record_staff_adjustments_delete AFTER DELETE ON staff_adjustments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_staff_adjustments();
 CREATE TRIGGER record_staff_adjustments_insert AFTER INSERT ON staff_adjustments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_staff_adjustments();
 CREATE TRIGGER record_staff_adjustments_update AFTER UPDATE ON staff_adjustments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_staff_adjustments();
@@ -993,6 +1047,9 @@ CREATE TRIGGER guard_dates_delete AFTER DELETE ON timesheet_entries REFERENCING 
 CREATE TRIGGER guard_dates_insert AFTER INSERT ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_dates();
 CREATE TRIGGER guard_dates_update AFTER UPDATE ON timesheet_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_dates();
 CREATE TRIGGER guard_start_dates AFTER INSERT ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_start_dates();
+CREATE TRIGGER note_paid_timesheet_entries_delete AFTER DELETE ON timesheet_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.note_paid_timesheet_entries();
+CREATE TRIGGER note_paid_timesheet_entries_insert AFTER INSERT ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.note_paid_timesheet_entries();
+CREATE TRIGGER note_paid_timesheet_entries_update AFTER UPDATE ON timesheet_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.note_paid_timesheet_entries();
 CREATE TRIGGER record_timesheet_entries_delete AFTER DELETE ON timesheet_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_timesheet_entries();
 CREATE TRIGGER record_timesheet_entries_insert AFTER INSERT ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_timesheet_entries();
 CREATE TRIGGER record_timesheet_entries_update AFTER UPDATE ON timesheet_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_timesheet_entries();
@@ -1928,6 +1985,177 @@ create view private.named_movements as
         END AS party_name
    FROM cash_movements m;
 
+create view private.pay_lines as
+ SELECT timesheet_entries.company_id,
+    timesheet_entries.staff_id,
+    timesheet_entries.id,
+    'entry'::text AS source,
+    timesheet_entries.date,
+    timesheet_entries.seq,
+    'entry'::text AS kind,
+    ''::text AS description,
+    timesheet_entries.amount::numeric AS amount,
+    json_build_object('day_type', timesheet_entries.day_type, 'overtime_hours', timesheet_entries.overtime_hours, 'overtime_rate', timesheet_entries.overtime_rate, 'wage_snapshot', timesheet_entries.wage_snapshot::text) AS facts
+   FROM timesheet_entries
+UNION ALL
+ SELECT staff_adjustments.company_id,
+    staff_adjustments.staff_id,
+    staff_adjustments.id,
+    'adjustment'::text AS source,
+    staff_adjustments.date,
+    staff_adjustments.seq,
+    staff_adjustments.kind,
+    staff_adjustments.description,
+    staff_adjustments.effect::numeric AS amount,
+    NULL::json AS facts
+   FROM staff_adjustments
+UNION ALL
+ SELECT cash_movements.company_id,
+    cash_movements.ref_id AS staff_id,
+    cash_movements.id,
+    'movement'::text AS source,
+    cash_movements.date,
+    cash_movements.seq,
+    cash_movements.kind,
+    cash_movements.description,
+    cash_movements.cash_effect::numeric AS amount,
+    json_build_object('direction', cash_movements.direction, 'advance', cash_movements.advance, 'category', NULL::unknown, 'already_counted', NULL::unknown, 'party_name', NULL::unknown, 'job', NULL::unknown) AS facts
+   FROM cash_movements
+  WHERE cash_movements.kind = 'staff_payment'::text;
+
+create view private.pay_mark_rows as
+ SELECT s.id AS staff_id,
+    ( SELECT json_build_object('amount', sum(changes_behind.amount) FILTER (WHERE author.place = 1)::text, 'by', COALESCE(json_agg(DISTINCT named.name) FILTER (WHERE named.name IS NOT NULL), '[]'::json)) AS json_build_object
+           FROM private.changes_behind(s.company_id, s.id, slip.up_to, NULL::date, NULL::bigint, slip.written, private.end_of_day()) changes_behind(id, source, date, seq, kind, description, amount, facts, presence, authors),
+            LATERAL unnest(changes_behind.authors) WITH ORDINALITY author(id, place),
+            LATERAL ( SELECT (( SELECT jsonb_object_agg(author_names.user_id, author_names.name) AS jsonb_object_agg
+                           FROM author_names)) ->> author.id::text AS name) named
+         HAVING count(*) > 0) AS late,
+    ( SELECT json_build_object('amount', second.amount::text, 'date', second.date, 'by', ARRAY( SELECT author_names.name
+                   FROM author_names
+                  WHERE author_names.user_id = ANY (ARRAY[private.author_of(s.company_id, first.id), private.author_of(s.company_id, second.id)])
+                  ORDER BY author_names.name)) AS json_build_object
+           FROM cash_movements second,
+            LATERAL ( SELECT cash_movements.id
+                   FROM cash_movements
+                  WHERE cash_movements.company_id = s.company_id AND cash_movements.ref_id = s.id AND cash_movements.date >= (second.date - 3) AND cash_movements.date <= (second.date + 3) AND cash_movements.advance AND cash_movements.cash_effect = second.cash_effect AND cash_movements.seq < second.seq
+                 OFFSET 0) first
+          WHERE second.company_id = s.company_id AND second.ref_id = s.id AND second.advance AND second.direction = 'out'::text AND second.date > LEAST(slip.up_to, (( SELECT today() AS today)) - 92) AND second.seq > COALESCE(slip.written, 0::bigint) AND private.author_of(s.company_id, first.id) <> private.author_of(s.company_id, second.id)
+          ORDER BY second.date DESC
+         LIMIT 1) AS twin_advance
+   FROM staff s
+     LEFT JOIN LATERAL private.standing_slip(s.company_id, s.id, 'infinity'::date) slip(company_id, pay_run_id, staff_id, name, iban, payment_id, date, seq, amount, starts_from, from_date, up_to, paid_date, paid_seq, left_owed, balance, written) ON true
+  WHERE s.company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view);
+
+create view private.slip_rows as
+ SELECT s.payment_id AS id,
+    s.pay_run_id,
+    s.staff_id,
+    s.name,
+    s.iban,
+    s.date,
+    s.amount,
+    s.from_date AS "from",
+    s.up_to AS "to",
+    start.left_owed AS brought_forward,
+    s.left_owed AS "left",
+    NULLIF(s.balance, s.left_owed) AS balance,
+    s.seq,
+    ( SELECT COALESCE(json_agg(json_build_object('date', line.date, 'kind', line.kind, 'description', "left"(line.description, 200), 'amount', line.amount::text, 'entry',
+                CASE line.source
+                    WHEN 'entry'::text THEN line.facts
+                    ELSE NULL::json
+                END, 'movement',
+                CASE line.source
+                    WHEN 'movement'::text THEN line.facts
+                    ELSE NULL::json
+                END, 'presence', line.presence) ORDER BY line.date, line.seq, line.presence), '[]'::json) AS "coalesce"
+           FROM ( SELECT lines_as_at.id,
+                    lines_as_at.source,
+                    lines_as_at.date,
+                    lines_as_at.seq,
+                    lines_as_at.kind,
+                    lines_as_at.description,
+                    lines_as_at.amount,
+                    lines_as_at.facts,
+                    NULL::integer AS presence
+                   FROM private.lines_as_at(s.company_id, s.staff_id, LEAST(s.from_date, start.paid_date), GREATEST(s.up_to, s.paid_date), s.written) lines_as_at(id, source, date, seq, kind, description, amount, facts)
+                  WHERE
+                        CASE lines_as_at.source
+                            WHEN 'movement'::text THEN ((ROW(lines_as_at.date, lines_as_at.seq) <= ROW(s.paid_date, s.paid_seq))) AND COALESCE((ROW(lines_as_at.date, lines_as_at.seq) > ROW(start.paid_date, start.paid_seq)), lines_as_at.date >= s.from_date)
+                            ELSE lines_as_at.date >= s.from_date AND lines_as_at.date <= s.up_to
+                        END
+                UNION ALL
+                 SELECT changes_behind.id,
+                    changes_behind.source,
+                    changes_behind.date,
+                    changes_behind.seq,
+                    changes_behind.kind,
+                    changes_behind.description,
+                    changes_behind.amount,
+                    changes_behind.facts,
+                        CASE
+                            WHEN changes_behind.source <> 'movement'::text OR changes_behind.presence <> 1 THEN changes_behind.presence
+                            ELSE NULL::integer
+                        END AS "case"
+                   FROM private.changes_behind(s.company_id, s.staff_id, start.up_to, start.paid_date, start.paid_seq, start.written, s.written) changes_behind(id, source, date, seq, kind, description, amount, facts, presence, authors)) line
+          WHERE line.id <> s.payment_id) AS lines,
+    ( SELECT
+                CASE
+                    WHEN min(m.date) IS DISTINCT FROM s.date OR (- sum(m.cash_effect)) IS DISTINCT FROM s.amount THEN json_build_object('date', min(m.date), 'amount', COALESCE(- sum(m.cash_effect), 0.00)::text)
+                    ELSE NULL::json
+                END AS "case"
+           FROM ( SELECT cash_movements.company_id,
+                    cash_movements.id,
+                    cash_movements.cash_account_id,
+                    cash_movements.direction,
+                    cash_movements.amount,
+                    cash_movements.cash_effect,
+                    cash_movements.date,
+                    cash_movements.kind,
+                    cash_movements.staff_id,
+                    cash_movements.contractor_id,
+                    cash_movements.project_id,
+                    cash_movements.assignment_id,
+                    cash_movements.ref_id,
+                    cash_movements.transfer_pair_id,
+                    cash_movements.description,
+                    cash_movements.seq,
+                    cash_movements.version,
+                    cash_movements.created_at,
+                    cash_movements.already_counted,
+                    cash_movements.advance,
+                    cash_movements.category,
+                    cash_movements.pay_run_id
+                   FROM cash_movements
+                  WHERE cash_movements.company_id = s.company_id AND cash_movements.id = s.payment_id
+                 OFFSET 0) m
+          WHERE m.staff_id = s.staff_id) AS payment_now
+   FROM private.slips s
+     LEFT JOIN LATERAL ( SELECT slips.company_id,
+            slips.pay_run_id,
+            slips.staff_id,
+            slips.name,
+            slips.iban,
+            slips.payment_id,
+            slips.date,
+            slips.seq,
+            slips.amount,
+            slips.starts_from,
+            slips.from_date,
+            slips.up_to,
+            slips.paid_date,
+            slips.paid_seq,
+            slips.left_owed,
+            slips.balance,
+            slips.written
+           FROM private.slips
+          WHERE slips.company_id = s.company_id AND slips.pay_run_id = s.starts_from AND slips.staff_id = s.staff_id
+         LIMIT 1) start ON true
+  WHERE s.company_id = (( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view) OR s.staff_id = (( SELECT my_staff_id() AS my_staff_id))) AND ( SELECT r.standing_since IS NOT NULL
+           FROM pay_runs r
+          WHERE r.company_id = s.company_id AND r.id = s.pay_run_id);
+
 create view private.topics as
  SELECT concat_ws(':'::text, tracked_tables.entity, kind.kind) AS topic,
     tracked_tables.entity,
@@ -2032,7 +2260,12 @@ create view run_payment_rows with (security_invoker=true) as
           WHERE c.id = p.staff_id) AS iban,
     date,
     amount,
-    seq
+    seq,
+    cash_account_id,
+    ( SELECT a.name
+           FROM cash_accounts a
+          WHERE a.id = p.cash_account_id) AS account_name,
+    already_counted
    FROM run_payments p;
 grant select on run_payment_rows to timesheet_runtime;
 
@@ -2044,6 +2277,7 @@ create view run_payments with (security_invoker=true) as
     date,
     amount,
     advance,
+    already_counted,
     seq
    FROM cash_movements
   WHERE pay_run_id IS NOT NULL AND kind = 'staff_payment'::text AND direction = 'out'::text AND ( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view);
@@ -2196,9 +2430,8 @@ create view wage_rows with (security_invoker=true) as
     period.from_date,
     others.to_date,
     others.is_first,
-    (EXISTS ( SELECT
-           FROM timesheet_entries e
-          WHERE e.company_id = w.company_id AND e.staff_id = w.staff_id AND e.date >= period.from_date AND e.date <= COALESCE(others.to_date, 'infinity'::date))) AS has_entries,
+    latest.date IS NOT NULL AS has_entries,
+    latest.date AS last_entry,
     period.from_date AS date,
     w.seq,
     w.version
@@ -2212,7 +2445,12 @@ create view wage_rows with (security_invoker=true) as
                 CASE
                     WHEN others.is_first THEN LEAST(s.start_date, others.to_date)
                     ELSE w.from_date
-                END AS from_date) period;
+                END AS from_date) period
+     LEFT JOIN LATERAL ( SELECT e.date
+           FROM timesheet_entries e
+          WHERE e.company_id = w.company_id AND ((ROW(e.staff_id, e.date) <= ROW(w.staff_id, COALESCE(others.to_date, 'infinity'::date)))) AND e.staff_id >= w.staff_id
+          ORDER BY e.staff_id DESC, e.date DESC
+         LIMIT 1) latest ON latest.date >= period.from_date;
 grant select on wage_rows to timesheet_runtime;
 
 create view work_item_rows with (security_invoker=true) as
@@ -2644,6 +2882,21 @@ BEGIN ATOMIC
    GROUP BY part.staff_id;
 END;
 
+CREATE OR REPLACE FUNCTION public.paid_days(first_day date)
+ RETURNS TABLE(staff_id uuid, up_to date)
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  company constant uuid := my_company();
+begin
+  if not can_view('staff', 'timesheet') then return; end if;
+  if not exists (select from pay_runs r where r.company_id = company and r.up_to >= first_day) then return; end if;
+  return query select s.id, slip.up_to from staff s, private.standing_slip(company, s.id, 'infinity') slip
+               where s.company_id = company and slip.up_to >= first_day;
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.party_module(kind text)
  RETURNS text
  LANGUAGE sql
@@ -2670,6 +2923,16 @@ begin
            or exists (select from cash_movements m where m.company_id = company and m.ref_id = party.id offset 0));
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.pay_marks()
+ RETURNS SETOF private.pay_mark_rows
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  return query select * from (select * from private.pay_mark_rows offset 0) marks where late is not null or twin_advance is not null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.add_costs(costs cost_totals[], sign integer)
  RETURNS void
  LANGUAGE plpgsql
@@ -2679,6 +2942,35 @@ begin
   select company_id, project_id, part, sign * sum(amount) from unnest(costs) group by company_id, project_id, part
   on conflict (company_id, project_id, part) do update set amount = t.amount + excluded.amount;
 end $function$;
+
+CREATE OR REPLACE PROCEDURE private.add_slips(IN company uuid, IN run uuid, IN cut_off date)
+ LANGUAGE plpgsql
+AS $procedure$
+declare
+  moment constant bigint := nextval('save_order');
+begin
+  insert into private.slips
+  select company, run, p.staff_id, s.name, s.iban, p.id, p.date, p.seq, p.amount, start.pay_run_id,
+         coalesce(start.up_to + 1, date_trunc('month', cut_off::timestamp)::date), cut_off, counted.date, counted.seq,
+         t.balance - later.uncounted, t.balance - later.after_the_day, moment
+  from (select distinct on (staff_id) staff_id, id, date, seq, amount from cash_movements
+        where company_id = company and pay_run_id = run and kind = 'staff_payment' and direction = 'out'
+        order by staff_id, date desc, seq desc) p
+  left join lateral private.standing_slip(company, p.staff_id, cut_off) start on true,
+  lateral (select name, iban from staff where company_id = company and id = p.staff_id offset 0) s,
+  lateral (select balance from staff_totals where company_id = company and staff_id = p.staff_id offset 0) t,
+  lateral (select greatest(p.date, start.paid_date) as date,
+                  case when start.paid_date > p.date then start.paid_seq else p.seq end as seq) counted,
+  lateral (select coalesce(sum(amount), 0) as uncounted,
+                  coalesce(sum(amount) filter (where date > greatest(counted.date, cut_off)), 0) as after_the_day
+           from (select date, amount from timesheet_entries where company_id = company and staff_id = p.staff_id and date > cut_off
+                 union all
+                 select date, effect from staff_adjustments where company_id = company and staff_id = p.staff_id and date > cut_off
+                 union all
+                 select date, cash_effect from cash_movements
+                 where company_id = company and ref_id = p.staff_id and (date, seq) > (counted.date, counted.seq)) lines) later
+  on conflict do nothing;
+end $procedure$;
 
 CREATE OR REPLACE FUNCTION private.add_to_adjusted(adjustments staff_adjustments[], sign integer)
  RETURNS void
@@ -2765,6 +3057,12 @@ begin
       for each statement execute function private.%2$s();
   $triggers$, target, handler);
 end $procedure$;
+
+CREATE OR REPLACE FUNCTION private.author_of(company uuid, target uuid)
+ RETURNS uuid
+ LANGUAGE sql
+ STABLE
+RETURN (SELECT h.user_id FROM history h WHERE ((h.company_id = author_of.company) AND ((h.row_id >= author_of.target) AND (h.row_id <= author_of.target))) ORDER BY h.row_id, h.change_id, h.seq LIMIT 1);
 
 CREATE OR REPLACE FUNCTION private.book_assignment()
  RETURNS trigger
@@ -2860,6 +3158,42 @@ begin
   where company_id = new.company_id and assignment_id = new.id and project_id is distinct from new.taken_project_id;
   return null;
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.changes_behind(company uuid, person uuid, cut_off date, last_date date, last_seq bigint, since bigint, until bigint)
+ RETURNS TABLE(id uuid, source text, date date, seq bigint, kind text, description text, amount numeric, facts json, presence integer, authors uuid[])
+ LANGUAGE sql
+ STABLE
+BEGIN ATOMIC
+ SELECT changed.id,
+     changed.source,
+     changed.date,
+     changed.seq,
+     changed.kind,
+     changed.description,
+     changed.difference,
+     changed.facts,
+     changed.sum,
+     changed.array_agg
+    FROM ( SELECT DISTINCT ON (paid_changes.id) paid_changes.id,
+             paid_changes.source,
+             paid_changes.date,
+             paid_changes.seq,
+             paid_changes.kind,
+             paid_changes.description,
+             sum(((paid_changes.sign)::numeric * paid_changes.amount)) OVER line AS difference,
+             (paid_changes.facts)::json AS facts,
+             (sum(paid_changes.sign) OVER line)::integer AS sum,
+             array_agg(paid_changes.user_id) OVER line AS array_agg
+            FROM private.paid_changes
+           WHERE ((paid_changes.company_id = changes_behind.company) AND (paid_changes.staff_id = changes_behind.person) AND (paid_changes.written > changes_behind.since) AND (paid_changes.written < changes_behind.until) AND
+                 CASE paid_changes.source
+                     WHEN 'movement'::text THEN (ROW(paid_changes.date, paid_changes.seq) <= ROW(changes_behind.last_date, changes_behind.last_seq))
+                     ELSE (paid_changes.date <= changes_behind.cut_off)
+                 END)
+           WINDOW line AS (PARTITION BY paid_changes.id)
+           ORDER BY paid_changes.id, paid_changes.written DESC, paid_changes.sign DESC) changed
+   WHERE (changed.difference <> (0)::numeric);
+END;
 
 CREATE OR REPLACE FUNCTION private.check_company()
  RETURNS trigger
@@ -2994,6 +3328,12 @@ begin
   delete from private.codes where company_id = new.company_id and member_id = new.id;
   return null;
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.end_of_day()
+ RETURNS bigint
+ LANGUAGE sql
+ IMMUTABLE
+RETURN '9223372036854775807'::bigint;
 
 CREATE OR REPLACE FUNCTION private.entry_on(company uuid, person uuid, day date)
  RETURNS TABLE(id uuid, version integer)
@@ -3343,6 +3683,51 @@ begin
   execute format('create trigger bump_version before update on %s for each row execute function private.bump_version()', target);
 end $procedure$;
 
+CREATE OR REPLACE FUNCTION private.lines_as_at(company uuid, person uuid, first_day date, last_day date, moment bigint)
+ RETURNS TABLE(id uuid, source text, date date, seq bigint, kind text, description text, amount numeric, facts json)
+ LANGUAGE sql
+ STABLE
+BEGIN ATOMIC
+ SELECT pay_lines.id,
+     pay_lines.source,
+     pay_lines.date,
+     pay_lines.seq,
+     pay_lines.kind,
+     pay_lines.description,
+     pay_lines.amount,
+     pay_lines.facts
+    FROM private.pay_lines
+   WHERE ((pay_lines.company_id = lines_as_at.company) AND (pay_lines.staff_id = lines_as_at.person) AND ((pay_lines.date >= lines_as_at.first_day) AND (pay_lines.date <= lines_as_at.last_day)) AND (pay_lines.id <> ALL (ARRAY( SELECT c.id
+            FROM private.paid_changes c
+           WHERE ((c.company_id = lines_as_at.company) AND (c.staff_id = lines_as_at.person) AND (c.written > lines_as_at.moment))))))
+ UNION ALL
+  SELECT first_side.id,
+     first_side.source,
+     first_side.date,
+     first_side.seq,
+     first_side.kind,
+     first_side.description,
+     first_side.amount,
+     (first_side.facts)::json AS facts
+    FROM ( SELECT DISTINCT ON (paid_changes.id) paid_changes.company_id,
+             paid_changes.staff_id,
+             paid_changes.id,
+             paid_changes.source,
+             paid_changes.date,
+             paid_changes.seq,
+             paid_changes.kind,
+             paid_changes.description,
+             paid_changes.amount,
+             paid_changes.facts,
+             paid_changes.sign,
+             paid_changes.written,
+             paid_changes.user_id
+            FROM private.paid_changes
+           WHERE ((paid_changes.company_id = lines_as_at.company) AND (paid_changes.staff_id = lines_as_at.person) AND (paid_changes.written > lines_as_at.moment))
+           ORDER BY paid_changes.id, paid_changes.written, paid_changes.sign) first_side
+   WHERE ((first_side.sign = '-1'::integer) AND ((first_side.date >= lines_as_at.first_day) AND (first_side.date <= lines_as_at.last_day)));
+END;
+
 CREATE OR REPLACE FUNCTION private.lock_company(company uuid)
  RETURNS void
  LANGUAGE plpgsql
@@ -3386,6 +3771,22 @@ begin
         order by t.depth, latest.change_id desc limit 1) parent;
 end $procedure$;
 
+CREATE OR REPLACE PROCEDURE private.name_row_in_the_way(IN company uuid, IN change bigint)
+ LANGUAGE plpgsql
+AS $procedure$
+begin
+  perform refuse('changed_since', null, jsonb_build_object('date', side ->> 'date',
+    'name', coalesce(names ->> coalesce(side ->> 'staff_id', side ->> 'ref_id'), side ->> 'name', left(side ->> 'description', 200))))
+  from row_in_the_way(change), coalesce(after, before) side;
+  perform refuse('changed_since', null, jsonb_build_object('date', e.date,
+    'name', (select name from staff where company_id = company and id = e.staff_id)))
+  from private.rows_before(company, change) r,
+       lateral (select staff_id, date from timesheet_entries
+                where company_id = company and staff_id = (r.content ->> 'staff_id')::uuid and date = (r.content ->> 'date')::date limit 1) e
+  where r.entity = 'timesheet_entries' and not r.stands;
+  perform refuse('changed_since');
+end $procedure$;
+
 CREATE OR REPLACE FUNCTION private.note_opening_balance()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -3402,6 +3803,186 @@ begin
   on conflict do nothing;
   return null;
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.note_paid_cash_movements()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+    declare
+      company uuid;
+      last_date date;
+      last_seq bigint;
+      moment bigint;
+    begin
+      if tg_op = 'DELETE' then company := (select company_id from old_rows limit 1);
+      else company := (select company_id from new_rows limit 1); end if;
+      select paid_date, paid_seq from pay_runs where company_id = company and paid_date is not null
+     order by paid_date desc, paid_seq desc limit 1 into last_date, last_seq;
+      if last_date is null then return null; end if;
+      moment := nextval('save_order');
+      case tg_op when 'INSERT' then insert into private.paid_changes select *, 1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, ref_id as staff_id, id, 'movement' as source, date, seq, kind, description, cash_effect::numeric as amount,
+           json_build_object('direction', direction, 'advance', advance, 'category', null, 'already_counted', null,
+                             'party_name', null, 'job', null) as facts
+    from new_rows where kind = 'staff_payment') line where (date, seq) <= (last_date, last_seq)) sides; when 'DELETE' then insert into private.paid_changes select *, -1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, ref_id as staff_id, id, 'movement' as source, date, seq, kind, description, cash_effect::numeric as amount,
+           json_build_object('direction', direction, 'advance', advance, 'category', null, 'already_counted', null,
+                             'party_name', null, 'job', null) as facts
+    from old_rows where kind = 'staff_payment') line where (date, seq) <= (last_date, last_seq)) sides; else insert into private.paid_changes select *, -1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, ref_id as staff_id, id, 'movement' as source, date, seq, kind, description, cash_effect::numeric as amount,
+           json_build_object('direction', direction, 'advance', advance, 'category', null, 'already_counted', null,
+                             'party_name', null, 'job', null) as facts
+    from old_rows where kind = 'staff_payment') line where (date, seq) <= (last_date, last_seq) except select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, ref_id as staff_id, id, 'movement' as source, date, seq, kind, description, cash_effect::numeric as amount,
+           json_build_object('direction', direction, 'advance', advance, 'category', null, 'already_counted', null,
+                             'party_name', null, 'job', null) as facts
+    from new_rows where kind = 'staff_payment') line where (date, seq) <= (last_date, last_seq)) sides; insert into private.paid_changes select *, 1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, ref_id as staff_id, id, 'movement' as source, date, seq, kind, description, cash_effect::numeric as amount,
+           json_build_object('direction', direction, 'advance', advance, 'category', null, 'already_counted', null,
+                             'party_name', null, 'job', null) as facts
+    from new_rows where kind = 'staff_payment') line where (date, seq) <= (last_date, last_seq) except select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, ref_id as staff_id, id, 'movement' as source, date, seq, kind, description, cash_effect::numeric as amount,
+           json_build_object('direction', direction, 'advance', advance, 'category', null, 'already_counted', null,
+                             'party_name', null, 'job', null) as facts
+    from old_rows where kind = 'staff_payment') line where (date, seq) <= (last_date, last_seq)) sides; end case;
+      return null;
+    end $function$;
+
+CREATE OR REPLACE PROCEDURE private.note_paid_changes(IN target regclass, IN line text, IN last_counted text)
+ LANGUAGE plpgsql
+AS $procedure$
+declare
+  side constant text := format('select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (%s) line where (date, seq) <= (last_date, last_seq)', line);
+  was constant text := format(side, 'old_rows');
+  became constant text := format(side, 'new_rows');
+  noting constant text := 'insert into private.paid_changes select *, %s, moment, (select my_user_id()) from (%s) sides';
+begin
+  execute format($function$
+    create function private.note_paid_%s() returns trigger
+    language plpgsql security definer set search_path = public, pg_temp as $body$
+    declare
+      company uuid;
+      last_date date;
+      last_seq bigint;
+      moment bigint;
+    begin
+      if tg_op = 'DELETE' then company := (select company_id from old_rows limit 1);
+      else company := (select company_id from new_rows limit 1); end if;
+      %s limit 1 into last_date, last_seq;
+      if last_date is null then return null; end if;
+      moment := nextval('save_order');
+      case tg_op when 'INSERT' then %s; when 'DELETE' then %s; else %s; %s; end case;
+      return null;
+    end $body$
+  $function$, target, last_counted, format(noting, 1, became), format(noting, -1, was),
+    format(noting, -1, was || ' except ' || became), format(noting, 1, became || ' except ' || was));
+  call private.after_changes(target, 'note_paid_' || target);
+end $procedure$;
+
+CREATE OR REPLACE FUNCTION private.note_paid_staff_adjustments()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+    declare
+      company uuid;
+      last_date date;
+      last_seq bigint;
+      moment bigint;
+    begin
+      if tg_op = 'DELETE' then company := (select company_id from old_rows limit 1);
+      else company := (select company_id from new_rows limit 1); end if;
+      select up_to, private.end_of_day() from pay_runs where company_id = company order by up_to desc limit 1 into last_date, last_seq;
+      if last_date is null then return null; end if;
+      moment := nextval('save_order');
+      case tg_op when 'INSERT' then insert into private.paid_changes select *, 1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, staff_id, id, 'adjustment' as source, date, seq, kind, description, effect::numeric as amount,
+           null::json as facts
+    from new_rows) line where (date, seq) <= (last_date, last_seq)) sides; when 'DELETE' then insert into private.paid_changes select *, -1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, staff_id, id, 'adjustment' as source, date, seq, kind, description, effect::numeric as amount,
+           null::json as facts
+    from old_rows) line where (date, seq) <= (last_date, last_seq)) sides; else insert into private.paid_changes select *, -1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, staff_id, id, 'adjustment' as source, date, seq, kind, description, effect::numeric as amount,
+           null::json as facts
+    from old_rows) line where (date, seq) <= (last_date, last_seq) except select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, staff_id, id, 'adjustment' as source, date, seq, kind, description, effect::numeric as amount,
+           null::json as facts
+    from new_rows) line where (date, seq) <= (last_date, last_seq)) sides; insert into private.paid_changes select *, 1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, staff_id, id, 'adjustment' as source, date, seq, kind, description, effect::numeric as amount,
+           null::json as facts
+    from new_rows) line where (date, seq) <= (last_date, last_seq) except select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, staff_id, id, 'adjustment' as source, date, seq, kind, description, effect::numeric as amount,
+           null::json as facts
+    from old_rows) line where (date, seq) <= (last_date, last_seq)) sides; end case;
+      return null;
+    end $function$;
+
+CREATE OR REPLACE FUNCTION private.note_paid_timesheet_entries()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+    declare
+      company uuid;
+      last_date date;
+      last_seq bigint;
+      moment bigint;
+    begin
+      if tg_op = 'DELETE' then company := (select company_id from old_rows limit 1);
+      else company := (select company_id from new_rows limit 1); end if;
+      select up_to, private.end_of_day() from pay_runs where company_id = company order by up_to desc limit 1 into last_date, last_seq;
+      if last_date is null then return null; end if;
+      moment := nextval('save_order');
+      case tg_op when 'INSERT' then insert into private.paid_changes select *, 1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, staff_id, id, 'entry' as source, date, seq, 'entry' as kind, '' as description, amount::numeric,
+           json_build_object('day_type', day_type, 'overtime_hours', overtime_hours, 'overtime_rate', overtime_rate,
+                             'wage_snapshot', wage_snapshot::text) as facts
+    from new_rows) line where (date, seq) <= (last_date, last_seq)) sides; when 'DELETE' then insert into private.paid_changes select *, -1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, staff_id, id, 'entry' as source, date, seq, 'entry' as kind, '' as description, amount::numeric,
+           json_build_object('day_type', day_type, 'overtime_hours', overtime_hours, 'overtime_rate', overtime_rate,
+                             'wage_snapshot', wage_snapshot::text) as facts
+    from old_rows) line where (date, seq) <= (last_date, last_seq)) sides; else insert into private.paid_changes select *, -1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, staff_id, id, 'entry' as source, date, seq, 'entry' as kind, '' as description, amount::numeric,
+           json_build_object('day_type', day_type, 'overtime_hours', overtime_hours, 'overtime_rate', overtime_rate,
+                             'wage_snapshot', wage_snapshot::text) as facts
+    from old_rows) line where (date, seq) <= (last_date, last_seq) except select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, staff_id, id, 'entry' as source, date, seq, 'entry' as kind, '' as description, amount::numeric,
+           json_build_object('day_type', day_type, 'overtime_hours', overtime_hours, 'overtime_rate', overtime_rate,
+                             'wage_snapshot', wage_snapshot::text) as facts
+    from new_rows) line where (date, seq) <= (last_date, last_seq)) sides; insert into private.paid_changes select *, 1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, staff_id, id, 'entry' as source, date, seq, 'entry' as kind, '' as description, amount::numeric,
+           json_build_object('day_type', day_type, 'overtime_hours', overtime_hours, 'overtime_rate', overtime_rate,
+                             'wage_snapshot', wage_snapshot::text) as facts
+    from new_rows) line where (date, seq) <= (last_date, last_seq) except select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
+                                from (
+    select company_id, staff_id, id, 'entry' as source, date, seq, 'entry' as kind, '' as description, amount::numeric,
+           json_build_object('day_type', day_type, 'overtime_hours', overtime_hours, 'overtime_rate', overtime_rate,
+                             'wage_snapshot', wage_snapshot::text) as facts
+    from old_rows) line where (date, seq) <= (last_date, last_seq)) sides; end case;
+      return null;
+    end $function$;
 
 CREATE OR REPLACE FUNCTION private.open_account()
  RETURNS trigger
@@ -4846,6 +5427,21 @@ AS $function$
       return null;
     end $function$;
 
+CREATE OR REPLACE PROCEDURE private.refuse_paid_since(IN run pay_runs)
+ LANGUAGE plpgsql
+AS $procedure$
+begin
+  perform refuse('paid_since', null, jsonb_build_object('date', again.date,
+                 'name', (select name from staff where company_id = run.company_id and id = again.staff_id)))
+  from (select m.staff_id, m.date
+        from pay_runs other, lateral (select staff_id, date from cash_movements
+                                      where company_id = other.company_id and pay_run_id = other.id offset 0) m
+        where other.company_id = run.company_id and other.standing_since > private.undoing()
+          and (run.only_advances or not other.only_advances)
+          and m.staff_id = any (array(select staff_id from cash_movements where company_id = run.company_id and pay_run_id = run.id))
+        limit 1) again;
+end $procedure$;
+
 CREATE OR REPLACE PROCEDURE private.remove_added(IN company uuid, IN change bigint)
  LANGUAGE plpgsql
 AS $procedure$
@@ -4987,6 +5583,34 @@ begin
   return left(md5(concat(day, (select nonce from private.revisions where company_id = company))), 16);
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.row_in_the_way(company uuid, change bigint)
+ RETURNS TABLE(change_id bigint, seq bigint)
+ LANGUAGE sql
+ STABLE
+BEGIN ATOMIC
+ SELECT latest.change_id,
+     latest.seq
+    FROM ( SELECT history.row_id
+            FROM history
+           WHERE ((history.company_id = row_in_the_way.company) AND ((history.follows >= row_in_the_way.change) AND (history.follows <= row_in_the_way.change)))
+           ORDER BY history.follows
+          OFFSET 0) later,
+     LATERAL ( SELECT h.after
+            FROM history h
+           WHERE ((h.company_id = row_in_the_way.company) AND (h.row_id >= later.row_id) AND (ROW(h.row_id, h.change_id) <= ROW(later.row_id, row_in_the_way.change)))
+           ORDER BY h.row_id DESC, h.change_id DESC, h.seq DESC
+          LIMIT 1) left_as,
+     LATERAL ( SELECT h.change_id,
+             h.seq,
+             h.after
+            FROM history h
+           WHERE ((h.company_id = row_in_the_way.company) AND ((h.row_id >= later.row_id) AND (h.row_id <= later.row_id)))
+           ORDER BY h.row_id DESC, h.change_id DESC, h.seq DESC
+          LIMIT 1) latest
+   WHERE (private.substance(latest.after) IS DISTINCT FROM private.substance(left_as.after))
+  LIMIT 1;
+END;
+
 CREATE OR REPLACE FUNCTION private.rows_before(company uuid, change bigint)
  RETURNS TABLE(entity text, row_id uuid, content jsonb, stands boolean)
  LANGUAGE sql
@@ -5071,6 +5695,42 @@ begin
   if private.undoing() is null then new.created_by := my_user_id(); end if;
   return new;
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.standing_slip(company uuid, person uuid, before date)
+ RETURNS SETOF private.slips
+ LANGUAGE sql
+ STABLE
+BEGIN ATOMIC
+ SELECT s.company_id,
+     s.pay_run_id,
+     s.staff_id,
+     s.name,
+     s.iban,
+     s.payment_id,
+     s.date,
+     s.seq,
+     s.amount,
+     s.starts_from,
+     s.from_date,
+     s.up_to,
+     s.paid_date,
+     s.paid_seq,
+     s.left_owed,
+     s.balance,
+     s.written
+    FROM private.slips s
+   WHERE ((s.company_id = standing_slip.company) AND (s.staff_id = standing_slip.person) AND (s.up_to < standing_slip.before) AND ( SELECT ((r.standing_since IS NOT NULL) AND (NOT r.only_advances))
+            FROM pay_runs r
+           WHERE ((r.company_id = standing_slip.company) AND (r.id = s.pay_run_id))))
+   ORDER BY s.up_to DESC, s.seq DESC
+  LIMIT 1;
+END;
+
+CREATE OR REPLACE FUNCTION private.substance(content json)
+ RETURNS jsonb
+ LANGUAGE sql
+ IMMUTABLE
+RETURN (jsonb_strip_nulls((content)::jsonb) - '{version,written_seq,created_by}'::text[]);
 
 CREATE OR REPLACE FUNCTION private.today_of(company uuid)
  RETURNS date
@@ -5307,6 +5967,21 @@ begin
   call private.keep_history(tracked);
 end $procedure$;
 
+CREATE OR REPLACE FUNCTION private.undo_runs()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  if private.undoing() is null then return null; end if;
+  update pay_runs r set standing_since = null, undone_on = private.today_of(r.company_id)
+  from (select distinct company_id, pay_run_id from old_rows where pay_run_id is not null) emptied
+  where r.company_id = emptied.company_id and r.id = emptied.pay_run_id
+    and not exists (select from cash_movements where company_id = r.company_id and pay_run_id = r.id);
+  return null;
+end $function$;
+
 CREATE OR REPLACE PROCEDURE private.undoable(IN target regclass, IN actions text[], IN editor text DEFAULT NULL::text, IN changing text DEFAULT NULL::text, IN beside regclass DEFAULT NULL::regclass)
  LANGUAGE sql
 BEGIN ATOMIC
@@ -5328,6 +6003,33 @@ AS $function$
   select case when is_done then agreed when progress > 0 then progress else greatest(agreed - left_to_pay, 0) end,
          case when is_done then 0 else round(progress * retention_percent / 100, 2) end
 $function$;
+
+CREATE OR REPLACE FUNCTION private.write_slips()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  added record;
+  run pay_runs;
+begin
+  for added in
+    select distinct on (company_id, pay_run_id) company_id, pay_run_id, date, seq,
+           bool_and(advance) over (partition by company_id, pay_run_id) as only_advances
+    from new_rows where pay_run_id is not null order by company_id, pay_run_id, date desc, seq desc
+  loop
+    select * into run from pay_runs where company_id = added.company_id and id = added.pay_run_id;
+    run.only_advances := coalesce(run.only_advances, added.only_advances);
+    if run.standing_since is null and private.undoing() is not null then call private.refuse_paid_since(run); end if;
+    update pay_runs
+    set standing_since = coalesce(standing_since, nextval('save_order')), undone_on = null, only_advances = run.only_advances,
+        paid_date = greatest(paid_date, added.date), paid_seq = greatest(paid_seq, added.seq)
+    where company_id = run.company_id and id = run.id;
+    call private.add_slips(run.company_id, run.id, run.up_to);
+  end loop;
+  return null;
+end $function$;
 
 CREATE OR REPLACE FUNCTION public.recall_answer(key text)
  RETURNS TABLE(request_hash text, body text)
@@ -5385,6 +6087,17 @@ begin
       from days where e.company_id = company and e.id = days.id and days.differs and not preview
     )
     select count(*) filter (where differs)::int, coalesce(sum(amount), 0.00), coalesce(sum(new_amount), 0.00) from days;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.row_in_the_way(change bigint)
+ RETURNS SETOF history_rows
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  return query select found.* from private.row_in_the_way(my_company(), change) wanted,
+    lateral (select * from history_rows where change_id = wanted.change_id and seq = wanted.seq limit 1) found;
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.save_entries(staff_ids uuid[], dates date[], day_types text[], hours numeric[], rates integer[], project_ids uuid[], second_project_ids uuid[], notes text[], replaced_versions integer[], replaced_ids uuid[], overwrite boolean, move_start_date boolean)
@@ -5498,6 +6211,29 @@ BEGIN ATOMIC
    WHERE (field.form IS NOT NULL);
 END;
 
+CREATE OR REPLACE FUNCTION public.slips_of_person(person uuid, before bigint, most integer)
+ RETURNS SETOF private.slip_rows
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  return query
+    select slip.* from (select pay_run_id from private.slip_rows where staff_id = person and (before is null or seq < before)
+                        order by seq desc limit most) page,
+         lateral (select * from private.slip_rows where pay_run_id = page.pay_run_id and staff_id = person limit 1) slip;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.slips_of_run(run uuid)
+ RETURNS SETOF private.slip_rows
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  return query select * from private.slip_rows where pay_run_id = run order by seq;
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.today()
  RETURNS date
  LANGUAGE plpgsql
@@ -5516,15 +6252,17 @@ CREATE OR REPLACE FUNCTION public.undo_change(change bigint)
 AS $function$
 declare
   company constant uuid := my_company();
+  refusal constant text := (select obstacle from undo_obstacles(array[change]));
 begin
-  perform refuse(obstacle) from undo_obstacles(array[change]) where obstacle is not null;
+  if refusal = 'changed_since' then call private.name_row_in_the_way(company, change); end if;
+  if refusal is not null then perform refuse(refusal); end if;
   perform set_config('app.undoes', change::text, true);
   call private.remove_added(company, change);
   call private.restore_former(company, change);
   return (select count(*) from history where company_id = company and change_id = change);
 exception when unique_violation or foreign_key_violation then
   call private.name_missing_parent(company, change);
-  perform refuse('changed_since');
+  call private.name_row_in_the_way(company, change);
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.undo_obstacles(changes bigint[])
@@ -5558,8 +6296,9 @@ begin
         when bool_or(coalesce(rule.editor, (select editor from private.tracked_tables t where t.entity = s.entity)) <> all (editable)
                      or array[s.topic, s.former_topic] && barred) then 'not_permitted'
         when bool_or(rule.entity is null) then 'cannot_undo'
-        else (select case when later.undoes = wanted then 'already_undone' else 'changed_since' end from history later
-              where later.company_id = company and later.follows between wanted and wanted order by later.follows limit 1) end
+        when (select true from history later where later.company_id = company and later.undoes between wanted and wanted
+              order by later.undoes limit 1) then 'already_undone'
+        when exists (select from private.row_in_the_way(company, wanted)) then 'changed_since' end
       from sorts s
       left join lateral (select r.entity, r.editor from private.undo_rules r
                          where r.entity = s.entity and s.action = any (r.actions)

@@ -96,3 +96,48 @@ describe.each(Object.keys(releases))('from %s', (version) => {
     await expectToOpen(moved, books);
   });
 });
+
+describe('the slips of 0.2.0', () => {
+  const root = mkdtempSync(join(tmpdir(), 'timesheet-release-'));
+  afterAll(() => rmSync(root, { recursive: true }));
+
+  test('read the same after the upgrade, stay so, and start the next ones', async () => {
+    const place = { DATA_DIR: newFolder() };
+    const command = await buildRelease('0.2.0', root);
+    await launch(place, { command: [...command, 'restore', join(import.meta.dirname, 'stored/0.2.0.dump')] }).ended;
+    const released = await startServer(place, { command });
+    let owner = await signIn(released.origin, 'owner@example.com');
+    const [people, [kasa]] = [(await owner.get('/staff')).items, (await owner.get('/cash-accounts')).items];
+    const payment = { cash_account_id: kasa.id, kind: 'staff_payment', direction: 'out', amount: '100' };
+    const pay = (up_to, date, more = {}) =>
+      owner.post('/cash-movements/bulk', {
+        up_to,
+        movements: people.map(({ id }) => ({ ...payment, ref_id: id, date, ...more })),
+      });
+    const mark = (date) =>
+      owner.post('/timesheet/bulk', { entries: people.map(({ id }) => ({ staff_id: id, date, day_type: 'full' })) });
+    await pay('2026-04-20', '2026-04-20', { advance: true });
+    await pay('2026-04-30', '2026-05-02');
+    await pay('2026-04-30', '2026-05-02');
+    await owner.post('/cash-movements', { ...payment, ref_id: people[0].id, date: '2026-05-02', amount: '7' });
+    await mark('2026-04-21');
+    const runs = (await owner.get('/pay-runs')).items;
+    const readAll = () => Promise.all(runs.map(({ id }) => owner.get(`/pay-runs/${id}/slips`)));
+    const before = await readAll();
+    await untilBackedUp(owner);
+    await released.stop();
+
+    const server = await startServer(place);
+    owner = await signIn(server.origin, 'owner@example.com');
+    expect(before).toHaveLength(5);
+    expect(await readAll()).toMatchObject(before);
+    await mark('2026-04-22');
+    expect(await readAll()).toMatchObject(before);
+    const next = await pay('2026-05-31', '2026-06-01');
+    expect((await owner.get(`/pay-runs/${next.pay_run_id}/slips`)).items[0]).toMatchObject({
+      brought_forward: before[0].items[0].left,
+      lines: [{ amount: '1200.00', late: true }, { amount: '-7.00' }],
+    });
+    await server.stop();
+  });
+});

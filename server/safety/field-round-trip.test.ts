@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import * as z from 'zod';
 import { endpoints } from '../src/endpoints';
 import { useServer } from '../testing/use-server';
-import { fieldSamples, steersTheWrite, storesNoFields } from './field-samples';
+import { changesOtherRows, fieldSamples, steersTheWrite, storesNoFields } from './field-samples';
 
 const server = useServer();
 
@@ -16,12 +16,14 @@ const writes = Object.keys(bodies).filter((route) => !(route in storesNoFields))
 
 const holdsRows = (field) => field.items?.properties !== undefined;
 
+const ownFields = (properties) => Object.entries(properties).filter(([name]) => !(name in changesOtherRows));
+
 const fieldsOf = ({ properties }) =>
-  Object.entries(properties).flatMap(([name, field]) => (holdsRows(field) ? fieldsOf(field.items) : [name]));
+  ownFields(properties).flatMap(([name, field]) => (holdsRows(field) ? fieldsOf(field.items) : [name]));
 
 const bodyOf = ({ properties }, values) =>
   Object.fromEntries(
-    Object.entries(properties).map(([name, field]) => [
+    ownFields(properties).map(([name, field]) => [
       name,
       holdsRows(field) ? [bodyOf(field.items, values)] : values[name],
     ]),

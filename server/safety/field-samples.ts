@@ -6,6 +6,9 @@ export const steersTheWrite = (field) =>
   field.startsWith('expected_') ||
   ['version', 'replaces_version', 'replaces_id', 'overwrite', 'move_start_date', 'reprice', 'preview'].includes(field);
 
+/** Lists inside a row that change other rows, with the test that reads those back. */
+export const changesOtherRows = { later: 'raise.test.ts' };
+
 /** Routes with a body that is no record to read back. */
 export const storesNoFields = {
   'POST /auth/login': 'Credentials',
@@ -14,6 +17,7 @@ export const storesNoFields = {
   'POST /company/delete': 'Credentials',
   'POST /invites/accept': 'Credentials',
   'POST /staff/:id/reprice': 'Names the days to work on',
+  'POST /wages/reprice': 'Names a change',
   'POST /opening-checks': 'Answers a question about saved rows',
   'POST /history/undo': 'Names a change',
   'POST /history/undo/preview': 'Names a change',

@@ -1,7 +1,9 @@
 // What members do, each as a request with the outcome that the model expects of it.
+import { isDeepStrictEqual } from 'node:util';
 import { dayActions } from './ledger-days';
 import { progressOf } from './ledger-given';
 import { cents, itemTotal, money } from './ledger-model';
+import { followRuns, isPaidSince, slipActions } from './ledger-slips';
 
 const paths = {
   progress: '/progress-entries',
@@ -82,7 +84,9 @@ export function actionsOn({ ledger, random, write, owner }) {
     const isGone = ({ assignment_id }) => assignment_id && !ledger.rows.has(assignment_id);
     const isTaken = ({ type, staff_id, date }) => type === 'entry' && ledger.all(type, { staff_id, date }).length > 0;
     return (
-      rows.some(({ id }) => ledger.lastChange.get(id) !== change) ||
+      change.isUndone ||
+      change.some(([before, after]) => !isDeepStrictEqual(ledger.rows.get((before ?? after).id), after)) ||
+      isPaidSince(ledger, restored) ||
       ledger.isClosed(...rows.map(({ date }) => date)) ||
       ledger.barsCounting(change.map(([before, after]) => [after, before])) ||
       restored.some((row) => isGone(row) || isTaken(row) || (row.type === 'progress' && isPastAgreed(row)))
@@ -91,6 +95,7 @@ export function actionsOn({ ledger, random, write, owner }) {
 
   return {
     ...dayActions({ ledger, random, write, owner, update, undoable }),
+    ...slipActions({ ledger, random, write, owner, undoable }),
 
     async adjust() {
       const fields = {
@@ -248,7 +253,11 @@ export function actionsOn({ ledger, random, write, owner }) {
       if (!change || !(await write('POST', '/history/undo', { change_id }, whyNotUndone(change)))) return;
       const followsItsJob = (row) =>
         row?.assignment_id ? { ...row, project_id: ledger.rows.get(row.assignment_id).taken_project_id } : row;
-      ledger.apply(change.map(([before, after]) => [after, followsItsJob(before)]));
+      const undoing = ledger.apply(change.map(([before, after]) => [after, followsItsJob(before)]));
+      change.isUndone = true;
+      followRuns(ledger, undoing);
+      if (!undoing.every(([before, after]) => (before ?? after).run)) return;
+      undoable.push({ change: undoing, change_id: (await owner.get('/history?limit=1')).items[0].change_id });
     },
 
     async closeBooks() {

@@ -67,7 +67,7 @@ export function dayActions({ ledger, random, write, owner, update, undoable }) {
       const raised = ledger.all('person').map((person) => [person, BigInt(1 + upTo(300_000))]);
       const wages = raised.map(([{ id }, wage]) => ({ staff_id: id, amount: money(wage) }));
       if (!(await write('POST', '/wages/bulk', { from, wages }, closed(from), { written: wages.length }))) return;
-      for (const [person, wage] of raised) ledger.setWage(person, from, wage);
+      for (const [person, wage] of raised) ledger.setWage(person, from, wage, true);
     },
 
     async startEarlier() {

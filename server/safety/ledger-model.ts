@@ -20,8 +20,7 @@ export const itemTotal = ({ quantity, unit_price }) => roundHalfUp(cents(quantit
 
 export class Ledger {
   rows = new Map();
-  /** For each row, the last change that touched it. */
-  lastChange = new Map();
+  runs = [];
   closedThrough = '';
   saves = 0;
 
@@ -44,7 +43,6 @@ export class Ledger {
       const { id } = before ?? after;
       if (after) this.rows.set(id, after);
       else this.rows.delete(id);
-      this.lastChange.set(id, change);
     }
     return change;
   }
@@ -54,9 +52,9 @@ export class Ledger {
   }
 
   /** The first wage stands under no date. A change on the start date replaces it, unless there is one by then. */
-  setWage({ wages, start_date }, from, wage) {
+  setWage({ wages, start_date }, from, wage, keepsFirst = false) {
     const hasChanged = Object.keys(wages).some((date) => date !== '' && date <= from);
-    wages[from === start_date && !hasChanged ? '' : from] = wage;
+    wages[from === start_date && !hasChanged && !keepsFirst ? '' : from] = wage;
   }
 
   /** Only the first wage of someone with no closed day may be set from a closed date. */

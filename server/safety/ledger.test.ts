@@ -5,6 +5,7 @@ import { actionsOn } from './ledger-actions';
 import { expectGivenWork } from './ledger-given';
 import { expectCosts } from './ledger-costs';
 import { cents, halfDays, Ledger, money, total } from './ledger-model';
+import { expectSlips } from './ledger-slips';
 
 const server = useServer();
 const seed = Number(process.env.LEDGER_SEED ?? 20_270_106);
@@ -84,6 +85,7 @@ async function expectRecount(owner, ledger, random) {
   await expectGivenWork(owner, ledger);
 
   await expectCosts(owner, ledger);
+  await expectSlips(owner, ledger);
 
   const home = await owner.get('/home');
   expect(home).toMatchObject(ledger.homeCards());

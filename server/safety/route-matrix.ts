@@ -132,6 +132,16 @@ export const routeMatrix = {
     sees('staff'),
     sending(({ adjustment }) => ({ answers: [{ id: adjustment.id }] })),
   ),
+  'POST /wages/reprice': row(
+    edits('staff'),
+    sending(async ({ owner, person, today }) => {
+      const wages = [{ staff_id: person.id, amount: '5' }];
+      const { change_id } = await owner.post('/wages/bulk', { from: today, wages });
+      await owner.post('/history/undo', { change_id });
+      return { change_id, preview: true };
+    }),
+    { namesRow: true },
+  ),
   'POST /staff/:id/reprice': row(edits('staff'), ({ person, today }) => ({
     id: person.id,
     body: { from: today, to: today },
@@ -181,6 +191,13 @@ export const routeMatrix = {
     paysStaff,
     sending((scene) => ({ movements: [payment(scene)] })),
   ),
+  'GET /pay-day/start': row(both(sees('cash'), sees('staff'))),
+  'GET /pay-day/marks': row(sees('staff')),
+  'GET /pay-day/earlier': row(both(sees('cash'), sees('staff')), ({ today, account }) => ({
+    query: { up_to: today, date: today, cash_account_id: account.id },
+  })),
+  'GET /paid-days': row(sees('timesheet', 'staff')),
+  'GET /staff/:id/slips': row(orViewer(sees('staff')), byId('viewed')),
   'GET /pay-runs': row(both(sees('cash'), sees('staff'))),
   'GET /pay-runs/:id': row(both(sees('cash'), sees('staff')), byId('payRun')),
   'GET /pay-runs/:id/slips': row(both(sees('cash'), sees('staff')), byId('payRun')),

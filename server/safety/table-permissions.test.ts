@@ -35,6 +35,7 @@ const matrix = {
   staff_contacts: { select: staffMoney },
   pay_runs: { select: both(sees('cash'), sees('staff')), insert: both(edits('cash'), sees('staff')) },
   ...each('run_payments run_payment_rows pay_run_rows', { select: both(sees('cash'), sees('staff')) }),
+  ...each('private.slips private.paid_changes private.pay_lines private.slip_rows private.pay_mark_rows', {}),
   payments: { select: orViewer(sees('staff', 'given', 'taken')) },
   ...each('contractors assignments progress_entries', { select: sees('given'), ...writtenBy(edits('given')) }),
   ...each('job_totals given_item_totals progress_rows', { select: sees('given') }),

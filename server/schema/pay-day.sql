@@ -10,16 +10,18 @@ begin atomic
 end;
 
 call private.protect('pay_runs', $$(select can_view('cash') and can_view('staff'))$$, $$(select can_edit('cash') and can_view('staff'))$$);
-grant select (company_id, id, up_to, seq), insert (up_to) on pay_runs to timesheet_runtime;
+grant select (company_id, id, up_to, seq, paid_date, only_advances, standing_since, undone_on), insert (up_to)
+  on pay_runs to timesheet_runtime;
 
 -- A payment that was edited into something else has left its run.
 create view run_payments with (security_invoker) as
-select id, pay_run_id, staff_id, cash_account_id, date, amount, advance, seq from cash_movements
+select id, pay_run_id, staff_id, cash_account_id, date, amount, advance, already_counted, seq from cash_movements
 where pay_run_id is not null and kind = 'staff_payment' and direction = 'out' and (select can_view('staff'));
 
 create view run_payment_rows with (security_invoker) as
 select p.id, p.pay_run_id, p.staff_id, (select name from staff s where s.id = p.staff_id) as name,
-       (select iban from staff_contacts c where c.id = p.staff_id) as iban, p.date, p.amount, p.seq
+       (select iban from staff_contacts c where c.id = p.staff_id) as iban, p.date, p.amount, p.seq,
+       p.cash_account_id, (select name from cash_accounts a where a.id = p.cash_account_id) as account_name, p.already_counted
 from run_payments p;
 
 create view pay_run_rows with (security_invoker) as

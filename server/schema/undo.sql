@@ -1,3 +1,29 @@
+-- A row as it matters to Undo: without who wrote it last, and how often.
+create function private.substance(content json) returns jsonb language sql immutable
+return jsonb_strip_nulls(content::jsonb) - '{version,written_seq,created_by}'::text[];
+
+-- The latest change to one of a change's rows that is no longer as the change left it. Only rows that were built on are read.
+create function private.row_in_the_way(company uuid, change bigint) returns table (change_id bigint, seq bigint) language sql stable
+begin atomic
+  select latest.change_id, latest.seq
+  from (select row_id from history where company_id = company and follows between change and change order by follows offset 0) later,
+       lateral (select after from history h
+                where h.company_id = company and h.row_id >= later.row_id and (h.row_id, h.change_id) <= (later.row_id, change)
+                order by h.row_id desc, h.change_id desc, h.seq desc limit 1) left_as,
+       lateral (select h.change_id, h.seq, after from history h
+                where h.company_id = company and h.row_id between later.row_id and later.row_id
+                order by h.row_id desc, h.change_id desc, h.seq desc limit 1) latest
+  where private.substance(latest.after) is distinct from private.substance(left_as.after) limit 1;
+end;
+
+-- The same as a row of history, if the member may see it.
+create function row_in_the_way(change bigint) returns setof history_rows
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return query select found.* from private.row_in_the_way(my_company(), change) wanted,
+    lateral (select * from history_rows where change_id = wanted.change_id and seq = wanted.seq limit 1) found;
+end $$;
+
 -- The error code that stands in the way of this member undoing each change, or null.
 -- Undo needs what making the opposite change by hand would need.
 create function undo_obstacles(changes bigint[]) returns table (change bigint, obstacle text)
@@ -26,8 +52,9 @@ begin
         when bool_or(coalesce(rule.editor, (select editor from private.tracked_tables t where t.entity = s.entity)) <> all (editable)
                      or array[s.topic, s.former_topic] && barred) then 'not_permitted'
         when bool_or(rule.entity is null) then 'cannot_undo'
-        else (select case when later.undoes = wanted then 'already_undone' else 'changed_since' end from history later
-              where later.company_id = company and later.follows between wanted and wanted order by later.follows limit 1) end
+        when (select true from history later where later.company_id = company and later.undoes between wanted and wanted
+              order by later.undoes limit 1) then 'already_undone'
+        when exists (select from private.row_in_the_way(company, wanted)) then 'changed_since' end
       from sorts s
       left join lateral (select r.entity, r.editor from private.undo_rules r
                          where r.entity = s.entity and s.action = any (r.actions)
@@ -104,19 +131,36 @@ begin
         order by t.depth, latest.change_id desc limit 1) parent;
 end $$;
 
+-- Names the row that has changed since, or the day that was entered in place of one that the change deleted.
+create procedure private.name_row_in_the_way(company uuid, change bigint) language plpgsql as $$
+begin
+  perform refuse('changed_since', null, jsonb_build_object('date', side ->> 'date',
+    'name', coalesce(names ->> coalesce(side ->> 'staff_id', side ->> 'ref_id'), side ->> 'name', left(side ->> 'description', 200))))
+  from row_in_the_way(change), coalesce(after, before) side;
+  perform refuse('changed_since', null, jsonb_build_object('date', e.date,
+    'name', (select name from staff where company_id = company and id = e.staff_id)))
+  from private.rows_before(company, change) r,
+       lateral (select staff_id, date from timesheet_entries
+                where company_id = company and staff_id = (r.content ->> 'staff_id')::uuid and date = (r.content ->> 'date')::date limit 1) e
+  where r.entity = 'timesheet_entries' and not r.stands;
+  perform refuse('changed_since');
+end $$;
+
 -- Takes back everything that one request did.
 -- Rows return with their ids, snapshots and places in order, and pass the same triggers as any other write.
 create function undo_change(change bigint) returns int
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   company constant uuid := my_company();
+  refusal constant text := (select obstacle from undo_obstacles(array[change]));
 begin
-  perform refuse(obstacle) from undo_obstacles(array[change]) where obstacle is not null;
+  if refusal = 'changed_since' then call private.name_row_in_the_way(company, change); end if;
+  if refusal is not null then perform refuse(refusal); end if;
   perform set_config('app.undoes', change::text, true);
   call private.remove_added(company, change);
   call private.restore_former(company, change);
   return (select count(*) from history where company_id = company and change_id = change);
 exception when unique_violation or foreign_key_violation then
   call private.name_missing_parent(company, change);
-  perform refuse('changed_since');
+  call private.name_row_in_the_way(company, change);
 end $$;

@@ -29,9 +29,7 @@ create trigger keep_one_wage after delete on wages for each row execute function
 -- Each wage with the days that it covers. The first is shown from the start date, or as its last day if that is earlier.
 create view wage_rows with (security_invoker) as
 select w.id, w.staff_id, w.amount, period.from_date, others.to_date, others.is_first,
-       exists (select from timesheet_entries e
-               where e.company_id = w.company_id and e.staff_id = w.staff_id
-                 and e.date between period.from_date and coalesce(others.to_date, 'infinity')) as has_entries,
+       latest.date is not null as has_entries, latest.date as last_entry,
        period.from_date as date, w.seq, w.version
 from wages w
 join staff s on s.company_id = w.company_id and s.id = w.staff_id
@@ -39,7 +37,11 @@ cross join lateral (
   select w.from_date is null or bool_and(other.from_date is not null and other.from_date >= w.from_date) as is_first,
          min(other.from_date) filter (where other.from_date > coalesce(w.from_date, '-infinity')) - 1 as to_date
   from wages other where other.company_id = w.company_id and other.staff_id = w.staff_id) others
-cross join lateral (select case when is_first then least(s.start_date, others.to_date) else w.from_date end as from_date) period;
+cross join lateral (select case when is_first then least(s.start_date, others.to_date) else w.from_date end as from_date) period
+left join lateral (select e.date from timesheet_entries e
+                   where e.company_id = w.company_id
+                     and (e.staff_id, e.date) <= (w.staff_id, coalesce(others.to_date, 'infinity')) and e.staff_id >= w.staff_id
+                   order by e.staff_id desc, e.date desc limit 1) latest on latest.date >= period.from_date;
 grant select on wage_rows to timesheet_runtime;
 
 -- A person's form shows their wage, so a change of wages must make an open form stale.

@@ -1,5 +1,7 @@
 import { backupEndpoints } from './backups/routes';
+import { payCheckEndpoints } from './cash/pay-checks';
 import { cashEndpoints } from './cash/routes';
+import { slipEndpoints } from './cash/slips';
 import { costEndpoints } from './costs/routes';
 import { givenEndpoints } from './given/routes';
 import { historyEndpoints } from './history/routes';
@@ -26,6 +28,8 @@ export const endpoints: Endpoint[] = [
   ...staffEndpoints,
   ...timesheetEndpoints,
   ...cashEndpoints,
+  ...payCheckEndpoints,
+  ...slipEndpoints,
   ...givenEndpoints,
   ...takenEndpoints,
   ...costEndpoints,

@@ -5,10 +5,13 @@ import { Row } from '@/components/layout/Stack';
 import { space } from '@/constants/theme';
 import { CheckRow } from './CheckRow';
 import { View } from './elements';
+import { Text } from './Text';
 
 interface Props {
   name: string;
   caption: string;
+  /** Stands under the whole row. */
+  warning?: string;
   isTicked: boolean;
   onTick(isTicked: boolean): void;
   /** Left out, the row has no field. */
@@ -16,20 +19,28 @@ interface Props {
 }
 
 /** A person who can be ticked, with a figure that can be typed over. */
-export function AmountRow({ name, caption, isTicked, onTick, amount }: Props): ReactElement {
+export function AmountRow({ name, caption, warning, isTicked, onTick, amount }: Props): ReactElement {
   return (
-    <Row style={styles.row}>
-      <CheckRow grow label={name} caption={caption} checked={isTicked} onChange={onTick} />
-      {amount && (
-        <View style={styles.amount}>
-          <NumberInput compact {...amount} />
-        </View>
+    <>
+      <Row style={styles.row}>
+        <CheckRow grow label={name} caption={caption} checked={isTicked} onChange={onTick} />
+        {amount && (
+          <View style={styles.amount}>
+            <NumberInput compact {...amount} />
+          </View>
+        )}
+      </Row>
+      {!!warning && (
+        <Text variant="caption" color="orange" style={styles.warning}>
+          {warning}
+        </Text>
       )}
-    </Row>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', minHeight: 64, paddingHorizontal: space.m, paddingVertical: space.s },
+  warning: { paddingHorizontal: space.m, paddingBottom: space.s },
   amount: { width: '42%', minWidth: 124, maxWidth: 180 },
 });

@@ -20,8 +20,8 @@ export type ScreenParams = {
   StaffList: undefined;
   Person: Detail;
   /** `other_than` is an account that is not to be offered. */
-  PayDay: Optional<{ up_to: Day; other_than: string }>;
-  PayRun: { id: string; change_id?: string; account_id?: string };
+  PayDay: Optional<{ up_to: Day; date: Day; counted: 'yes'; other_than: string }>;
+  PayRun: { id: string; change_id?: string };
   Raise: undefined;
   Accounts: undefined;
   Account: Detail;

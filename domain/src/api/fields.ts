@@ -45,6 +45,7 @@ export const description = longText
   .optional();
 
 export const id = z.guid().toLowerCase();
+export const changeId = z.string().regex(/^\d{1,18}$/);
 export const version = z
   .int()
   .min(1)

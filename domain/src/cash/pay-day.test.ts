@@ -51,3 +51,9 @@ test('a fixed sum is not offered again to someone who was paid meanwhile', () =>
   const lines = fillPayLines(owing('12000.00', '12000.00'), undefined, rule);
   expect(fillPayLines(owing('7000.00', '13000.00'), lines, rule).map(getsPaid)).toEqual([false, true]);
 });
+
+test.each(['capped', 'advance'] as const)('choosing %s, then the cut-off, then the amount keeps the ticks', (way) => {
+  const chosen = applyRule(fillPayLines([row('9000.00')]), { way });
+  const lines = applyRule(fillPayLines([row('9000.00', '6000.00')], chosen, { way }), { way, each: '4000.00' });
+  expect(lines).toMatchObject([{ isTicked: true, amount: '4000.00' }]);
+});

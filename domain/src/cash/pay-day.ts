@@ -46,7 +46,9 @@ function offerAgain(row: PayDayRow, rule: PayRule, earlier: PayLine | undefined)
   const staysIn = earlier.isTicked && compare(row.balance, earlier.balance) >= 0;
   if (earlier.isAmountTyped) return { ...earlier, ...row, hasMoved, isTicked: staysIn };
   const { isTickChosen } = earlier;
-  if (paysTheSame(rule)) return { ...fresh, hasMoved, isTickChosen, isTicked: staysIn && fresh.amount !== '' };
+  if (rule.way === 'advance') return { ...fresh, hasMoved, isTickChosen, isTicked: staysIn };
+  if (rule.way === 'capped' && signOf(earlier.to_pay) > 0)
+    return { ...fresh, hasMoved, isTickChosen, isTicked: staysIn && fresh.isTicked };
   const staysOut = !earlier.isTicked && (isTickChosen || hasMoved);
   return { ...fresh, hasMoved, isTickChosen, isTicked: fresh.isTicked && !staysOut };
 }

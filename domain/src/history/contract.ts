@@ -1,14 +1,14 @@
 import * as z from 'zod';
 import { edit, view } from '../access/permissions';
-import { balance, bulkRows, id, out } from '../api/fields';
+import { balance, bulkRows, changeId, id, out } from '../api/fields';
 import { idFilters, pageOf, paging, period, route } from '../api/route';
+import { repricing } from '../staff/contract';
 import { historyEntities } from './tables';
 
 export { historyEntities, type HistoryEntity } from './tables';
 
 const entity = z.enum(historyEntities);
 const action = z.enum(['create', 'update', 'delete']);
-const changeId = z.string().regex(/^\d{1,18}$/);
 
 const side = z
   .record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]))
@@ -50,6 +50,9 @@ const change = z.object({
   ...whoAndWhen,
   parts: z.array(changePart),
   undo: undoState.meta({ description: 'For a change that this member may undo: whether that has been done' }),
+  in_the_way: historyRow
+    .optional()
+    .meta({ description: 'Where a row is no longer as this change left it, which rules out Undo: its latest change' }),
   put_back: undoState.meta({ description: 'The same as `undo` for a deletion, and null for any other change' }),
 });
 export type Change = z.output<typeof change>;
@@ -62,6 +65,29 @@ const balanceMove = z.object({
   after: out.money,
 });
 export type BalanceMove = z.output<typeof balanceMove>;
+
+const repeat = z.object({ name: out.text, date: out.day, amount: out.money });
+
+const staleDays = repricing.omit({ change_id: true });
+
+const undoPreview = z.object({
+  items: z.array(balanceMove),
+  repeats: z
+    .array(repeat)
+    .optional()
+    .meta({ description: 'Standing payments and expenses that it would repeat, by party or account' }),
+  to_reprice: staleDays.optional().meta({ description: 'Saved days that it would leave at another wage' }),
+});
+export type UndoPreview = z.output<typeof undoPreview>;
+
+const undone = z.object({
+  undone: out.count,
+  to_reprice: staleDays
+    .extend({ change_id: out.text })
+    .optional()
+    .meta({ description: 'Saved days that are now at another wage. `POST /wages/reprice` takes the `change_id`' }),
+});
+export type Undone = z.output<typeof undone>;
 
 const undoers = edit('timesheet', 'staff', 'cash', 'given', 'taken', 'notes');
 const readers = view('timesheet', 'staff', 'cash', 'given', 'taken', 'notes');
@@ -100,7 +126,7 @@ export const historyRoutes = {
       change_id: changeId,
       expected_balances: bulkRows(z.strictObject({ id, balance })).optional(),
     }),
-    response: z.object({ undone: out.count }),
+    response: undone,
   }),
   previewUndo: route({
     method: 'POST',
@@ -108,6 +134,6 @@ export const historyRoutes = {
     summary: 'List the balances that an undo would change, without changing them',
     access: undoers,
     body: z.strictObject({ change_id: changeId }),
-    response: z.object({ items: z.array(balanceMove) }),
+    response: undoPreview,
   }),
 };

@@ -87,3 +87,7 @@ test('any text gives an exact decimal or a problem', () => {
     { ...seeded, numRuns: 3000 },
   );
 });
+
+test.each(['15', '15%', '%15', ' % 15 ', '15,0 %'])('the percentage %j is fifteen', (text) => {
+  expect(readTypedNumber(text, 'percent', 'tr')).toEqual({ value: '15.000' });
+});

@@ -2,14 +2,14 @@ import type { Language } from '../text/language';
 import { fromUnits, toUnits } from './decimal';
 import { formatDecimal, formatQuantity, separators } from './format';
 
-export type NumberKind = 'money' | 'quantity';
+export type NumberKind = 'money' | 'quantity' | 'percent';
 
 export type TypedNumber =
   | { value: string }
   | { problem: 'required' | 'invalid_number' | 'too_many_decimals' | 'amount_too_large' }
   | { problem: 'ambiguous_number'; readings: string[] };
 
-const places: Record<NumberKind, number> = { money: 2, quantity: 3 };
+const places: Record<NumberKind, number> = { money: 2, quantity: 3, percent: 3 };
 const longestNumber = 40;
 // Spaces, the invisible marks that come along with a paste, and the apostrophe in 1'250.
 const ignored = /[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069]|['’](?=\d{3})/g;
@@ -35,7 +35,7 @@ function withoutDressing(text: string): string {
 export function readTypedNumber(text: string, kind: NumberKind, language: Language): TypedNumber {
   if (text.trim().length > longestNumber)
     return { problem: /[^\d\s.,-]/.test(text) ? 'invalid_number' : 'amount_too_large' };
-  const cleaned = withoutDressing(text);
+  const cleaned = withoutDressing(kind === 'percent' ? text.replace(/^\s*%|%\s*$/, '') : text);
   if (cleaned === '') return { problem: 'required' };
   const [, sign, digits] = /^([-−–+]?)([\d.,]*\d[.,]?)$/.exec(cleaned) ?? [];
   if (digits === undefined) return { problem: 'invalid_number' };
@@ -58,7 +58,7 @@ export function readTypedNumber(text: string, kind: NumberKind, language: Langua
   if (/[.,]/.test(whole) && (!grouped.test(whole) || whole.includes(mark ?? ''))) return { problem: 'invalid_number' };
 
   // A fourth decimal of zero is how a quantity such as 1.2550 is written without doubt.
-  const decimals = kind === 'quantity' ? fraction.replace(/0+$/, '') : fraction;
+  const decimals = kind === 'money' ? fraction : fraction.replace(/0+$/, '');
   return decimals.length > places[kind] ? { problem: 'too_many_decimals' } : { value: decimalOf(whole, decimals) };
 }
 

@@ -3,6 +3,7 @@ import { edit, viewOrOwn } from '../access/permissions';
 import {
   balance,
   bulkRows,
+  changeId,
   day,
   description,
   fails,
@@ -72,6 +73,7 @@ const wage = z.object({
   to_date: out.day.nullable().meta({ description: 'The day before the next change, or null for the last wage' }),
   is_first: z.boolean().meta({ description: 'The first wage also covers every day before `from_date`' }),
   has_entries: z.boolean().meta({ description: 'Whether a timesheet entry lies in its period' }),
+  last_entry: out.day.nullable().meta({ description: 'The date of the latest one' }),
   version: out.count,
 });
 export type Wage = z.output<typeof wage>;
@@ -93,7 +95,7 @@ export const expectedTotal = balance
   .optional()
   .meta({ description: "The preview's `new_total`; another total gets 409" });
 
-const repricing = z.object({
+export const repricing = z.object({
   changed: out.count,
   old_total: out.money,
   new_total: out.money,
@@ -111,6 +113,14 @@ export const wageRoutes = {
     body: z
       .strictObject({ from: day, to: day, preview: z.boolean().default(false), expected_total: expectedTotal })
       .refine(({ from, to }) => from <= to, fails('ends_before_start', 'to')),
+    response: repricing,
+  }),
+  repriceChange: route({
+    method: 'POST',
+    path: '/wages/reprice',
+    summary: 'Reprice the open days that a change of wages covers, or preview the totals',
+    access: edit('staff'),
+    body: z.strictObject({ change_id: changeId, preview: z.boolean().optional(), expected_total: expectedTotal }),
     response: repricing,
   }),
 };

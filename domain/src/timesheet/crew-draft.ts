@@ -40,6 +40,10 @@ export const willBeSkipped = ({ entry }: Pick<PersonDay, 'entry'>, tick: Tick): 
 export const changesDeletedDay = ({ entry }: Pick<PersonDay, 'entry'>, tick: Tick): boolean =>
   entry === null && tick.replaces_version !== undefined;
 
+/** Whether saving a tick adds or changes a day. */
+export const willBeWritten = (row: Pick<PersonDay, 'entry'>, tick: Tick | undefined): boolean =>
+  tick !== undefined && !changesDeletedDay(row, tick) && !willBeSkipped(row, tick);
+
 /** Whether a tick says more than "came to work", and so would take effort to enter again. */
 export const isException = (tick: Tick | undefined): boolean =>
   tick !== undefined &&

@@ -61,23 +61,17 @@ test("a slip holds one person's days since the last cut-off, adds up, and is the
     from: '2026-12-01',
     to: '2026-12-31',
     items: [
-      { name: 'Ahmet', brought_forward: '1000.00', amount: '1500.00', left: '350.00' },
-      { name: 'Barış', brought_forward: '1000.00', left: '500.00' },
+      { name: 'Ahmet', brought_forward: '100.00', amount: '1500.00', left: '350.00' },
+      { name: 'Barış', brought_forward: '0.00', left: '500.00' },
     ],
   });
-  expect(before.items[0].lines.map(({ amount }) => amount)).toEqual([
-    '1000.00',
-    '-900.00',
-    '-300.00',
-    '50.00',
-    '1000.00',
-  ]);
+  expect(before.items[0].lines.map(({ amount }) => amount)).toEqual(['1000.00', '-300.00', '50.00', '1000.00']);
 
   const inCash = await run('2026-12-31', '2027-01-05', ['350']);
   await owner.mark(ahmet, '2027-01-06');
   await owner.pay(kasa, ahmet, '77');
   expect(await slips(byBank)).toEqual(before);
-  expect((await slips(inCash)).items).toMatchObject([{ brought_forward: '1000.00', left: '0.00' }]);
+  expect((await slips(inCash)).items).toMatchObject([{ brought_forward: '100.00', left: '0.00' }]);
 });
 
 test('a payment dated before its period still gives a slip that adds up', async () => {

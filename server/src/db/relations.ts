@@ -39,7 +39,7 @@ export interface Relations {
   opening_balances: 'company_id' | 'staff_id' | 'adjustment_id' | 'given_for' | 'included' | 'is_checked' | 'told';
   opening_check_rows: 'id' | 'staff_id' | 'name' | 'amount' | 'given_for' | 'earlier' | 'seq' | 'version';
   pay_run_rows: 'id' | 'up_to' | 'date' | 'count' | 'total' | 'seq' | 'account_name';
-  pay_runs: 'company_id' | 'id' | 'up_to' | 'seq';
+  pay_runs: 'company_id' | 'id' | 'up_to' | 'seq' | 'paid_date' | 'paid_seq' | 'only_advances' | 'standing_since' | 'undone_on';
   payments: 'id' | 'kind' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'ref_id' | 'project_id' | 'assignment_id' | 'description' | 'seq';
   priced_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';
   priced_work_items: 'company_id' | 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'added_on' | 'seq' | 'version' | 'created_at' | 'date';
@@ -47,8 +47,8 @@ export interface Relations {
   progress_rows: 'id' | 'assignment_id' | 'job' | 'contractor_id' | 'taken_project_id' | 'date' | 'amount' | 'description' | 'seq' | 'version';
   project_cost_rows: 'project_id' | 'contract' | 'other_income' | 'labour' | 'contractors' | 'expenses' | 'categories' | 'margin' | 'seq';
   project_totals: 'company_id' | 'project_id' | 'total' | 'collected';
-  run_payment_rows: 'id' | 'pay_run_id' | 'staff_id' | 'name' | 'iban' | 'date' | 'amount' | 'seq';
-  run_payments: 'id' | 'pay_run_id' | 'staff_id' | 'cash_account_id' | 'date' | 'amount' | 'advance' | 'seq';
+  run_payment_rows: 'id' | 'pay_run_id' | 'staff_id' | 'name' | 'iban' | 'date' | 'amount' | 'seq' | 'cash_account_id' | 'account_name' | 'already_counted';
+  run_payments: 'id' | 'pay_run_id' | 'staff_id' | 'cash_account_id' | 'date' | 'amount' | 'advance' | 'already_counted' | 'seq';
   staff: 'company_id' | 'id' | 'name' | 'start_date' | 'active' | 'seq' | 'version' | 'created_at' | 'phone' | 'iban';
   staff_adjustments: 'company_id' | 'id' | 'staff_id' | 'date' | 'kind' | 'amount' | 'effect' | 'description' | 'seq' | 'version' | 'created_at';
   staff_contacts: 'id' | 'phone' | 'iban';
@@ -60,7 +60,7 @@ export interface Relations {
   taken_project_rows: 'id' | 'client_id' | 'client_name' | 'name' | 'status' | 'start_date' | 'total' | 'collected' | 'balance' | 'seq' | 'version';
   taken_projects: 'company_id' | 'id' | 'client_id' | 'name' | 'status' | 'start_date' | 'seq' | 'version' | 'created_at';
   timesheet_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';
-  wage_rows: 'id' | 'staff_id' | 'amount' | 'from_date' | 'to_date' | 'is_first' | 'has_entries' | 'date' | 'seq' | 'version';
+  wage_rows: 'id' | 'staff_id' | 'amount' | 'from_date' | 'to_date' | 'is_first' | 'has_entries' | 'last_entry' | 'date' | 'seq' | 'version';
   wages: 'company_id' | 'id' | 'staff_id' | 'from_date' | 'amount' | 'seq' | 'version' | 'created_at';
   work_item_revisions: 'company_id' | 'id' | 'work_item_id' | 'date' | 'amount' | 'former' | 'revised' | 'seq';
   work_item_rows: 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'date' | 'contractor_names' | 'seq' | 'version';

@@ -15,7 +15,7 @@ import {
 import { wantedRow } from './rows';
 
 /** One of the first rows of a part, with the part's size and its change's state. */
-type FirstRow = HistoryRow & Pick<ChangePart, 'count'> & Pick<Change, 'undo'>;
+type FirstRow = HistoryRow & Pick<ChangePart, 'count'> & Pick<Change, 'undo'> & { obstacle: string | null };
 
 async function changesBefore(db: Queries, filter: HistoryFilter, before: string, most: number): Promise<string[]> {
   // The walk steps from each change to the one before, so that a large save costs one step.
@@ -40,7 +40,7 @@ function firstRowsOf(db: Queries, changeIds: string[], filter: HistoryFilter): P
           from (${partsOfChange(filter, sql`change`)}) parts, unnest(first_seqs) seq`
     : sql`select entity, action, seq, 1 as row_count from (${rowsOfChange(filter, sql`change`)}) picked`;
   return db.all(sql`
-    select found.*, wanted.count,
+    select found.*, wanted.count, obstacle,
            case when obstacle is null then 'possible' when obstacle = 'already_undone' then 'done' end as undo
     from (select change as change_id, obstacle, count, unnest(first_seqs) as seq
           from undo_obstacles(${changeIds}),
@@ -63,10 +63,22 @@ function changesOf(rows: FirstRow[]): Change[] {
   return [...changes.values()];
 }
 
+/** By the id of the change that each is in the way of. */
+async function rowsInTheWay(db: Queries, rows: FirstRow[]): Promise<Map<string, HistoryRow>> {
+  const blocked = new Set(rows.flatMap(({ obstacle, change_id }) => (obstacle === 'changed_since' ? change_id : [])));
+  if (blocked.size === 0) return new Map();
+  const found = await db.all<HistoryRow & { blocked: string }>(
+    sql`select * from unnest(${[...blocked]}::bigint[]) blocked, row_in_the_way(blocked)`,
+  );
+  return new Map(found.map((row) => [row.blocked, row]));
+}
+
 export async function listChanges(db: Queries, filter: HistoryFilter, page: PageRequest): Promise<Page<Change>> {
   const [before = endOfHistory] = page.cursor ? readCursor(page.cursor, newestFirst) : [];
   const found = await changesBefore(db, filter, before, page.limit + 1);
   const ids = found.slice(0, page.limit);
-  const items = changesOf(await firstRowsOf(db, ids, filter));
+  const rows = await firstRowsOf(db, ids, filter);
+  const inTheWay = await rowsInTheWay(db, rows);
+  const items = changesOf(rows).map((change) => ({ ...change, in_the_way: inTheWay.get(change.id) }));
   return { items, next_cursor: found.length > page.limit ? (ids.at(-1) ?? null) : null };
 }

@@ -20,5 +20,5 @@ export const historyEndpoints: Endpoint[] = [
     listChanges(db, { ...filter, rowIds: row_id ? await withWages(db, row_id) : undefined }, { limit, cursor }),
   ),
   endpoint(historyRoutes.undo, ({ db, body }) => undo(db, body)),
-  endpoint(historyRoutes.previewUndo, async ({ db, body }) => ({ items: await previewUndo(db, body.change_id) })),
+  endpoint(historyRoutes.previewUndo, ({ db, body }) => previewUndo(db, body.change_id)),
 ];

@@ -99,3 +99,30 @@ test('every change says whether this member can undo it, as trying it then shows
   }
   expect((await states(owner)).slice(4, 8)).toEqual(['done', 'done', 'done', 'done']);
 });
+
+test('a save can be undone whenever its rows are as it left them, and otherwise names the one in the way', async () => {
+  const owner = await server.signUp();
+  const foreman = await owner.addSubuser({ timesheet: 'edit' });
+  const person = await owner.addStaff();
+  const save = { id: (await owner.mark(person, ['2024-01-01', '2024-01-02'])).change_id };
+  const shown = async () => (await changesOf(foreman, `change_id=${save.id}`))[0];
+  const params = { name: 'Ahmet', date: '2024-01-02' };
+
+  const edit = await owner.post('/timesheet/bulk', {
+    entries: [{ staff_id: person.id, date: '2024-01-02', day_type: 'half' }],
+    overwrite: true,
+  });
+  expect(await shown()).toMatchObject({
+    undo: null,
+    in_the_way: { change_id: edit.change_id, after: { date: '2024-01-02', day_type: 'half', amount: null } },
+  });
+  expect(await undo(foreman, save)).toMatchObject({ code: 'changed_since', params });
+
+  await undo(owner, { id: edit.change_id });
+  expect((await shown()).undo).toBe('possible');
+  expect(await undo(foreman, save)).toEqual({ undone: 2 });
+  const [removal] = await changesOf(owner);
+  await owner.mark(person, '2024-01-02');
+  expect(await undo(owner, removal)).toMatchObject({ code: 'changed_since', params });
+  expect((await undo(owner, save)).code).toBe('already_undone');
+});

@@ -1,9 +1,10 @@
 import type { Received } from '@timesheet/domain/api/route';
-import type { BalanceMove, historyRoutes } from '@timesheet/domain/history/contract';
+import type { BalanceMove, historyRoutes, Undone, UndoPreview } from '@timesheet/domain/history/contract';
 import type { Money } from '@timesheet/domain/money/decimal';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { Refusal } from '../refusal';
+import { daysLeftBehind } from '../staff/repricing';
 import { planAfreshIfLarge } from '../upkeep/tidy';
 
 type Balance = Pick<BalanceMove, 'type' | 'id' | 'name'> & { balance: Money };
@@ -18,32 +19,52 @@ async function readBalances(db: Queries): Promise<Map<string, Balance>> {
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-async function undoChange(db: Queries, change: string): Promise<{ undone: number }> {
+async function undoChange(db: Queries, change: string): Promise<Undone> {
   const size = sql`select coalesce(sum(row_count), 0)::int as rows from history_parts where change_id = ${change}`;
   await planAfreshIfLarge(db, (await db.one<{ rows: number }>(size)).rows);
-  return db.one(sql`select undo_change(${change}) as undone`);
+  const { undone } = await db.one<Undone>(sql`select undo_change(${change}) as undone`);
+  return { undone, to_reprice: await daysLeftBehind(db) };
 }
 
+/** The standing movements that this request has put back once more. */
+const readRepeats = (db: Queries): Promise<NonNullable<UndoPreview['repeats']>> =>
+  db.all(sql`
+    with restored as materialized (
+      select row_id from history
+      where change_id = (select current_change()) and entity = 'cash_movements' and action = 'create')
+    select coalesce(m.party_name, (select name from cash_accounts where id = m.cash_account_id)) as name, m.date, m.amount
+    from restored, lateral (select * from movement_rows where id = row_id limit 1) m
+    where exists (
+      select from (select * from cash_movements where ref_id = m.ref_id and date = m.date
+                   union all
+                   select * from cash_movements
+                   where m.kind = 'other_expense' and cash_account_id = m.cash_account_id and date = m.date offset 0) other
+      where (other.kind, other.direction, other.amount) = (m.kind, m.direction, m.amount)
+        and other.id not in (select row_id from restored))
+    order by m.seq`);
+
 /** Really undoes the change and rolls that back, so that the preview and its refusals are those of the undo itself. */
-export async function previewUndo(db: Queries, change: string): Promise<BalanceMove[]> {
+export async function previewUndo(db: Queries, change: string): Promise<UndoPreview> {
   const before = await readBalances(db);
   await db.script('savepoint preview');
-  await undoChange(db, change);
+  const { to_reprice } = await undoChange(db, change);
+  const repeats = await readRepeats(db);
   const after = await readBalances(db);
   await db.script('rollback to savepoint preview');
-  return [...new Map([...before, ...after]).values()]
+  const items = [...new Map([...before, ...after]).values()]
     .map(({ type, id, name }) => ({
       ...{ type, id, name },
       before: before.get(id)?.balance ?? '0.00',
       after: after.get(id)?.balance ?? '0.00',
     }))
     .filter((move) => move.before !== move.after);
+  return { items, to_reprice, repeats: repeats.length > 0 ? repeats : undefined };
 }
 
 export async function undo(
   db: Queries,
   { change_id, expected_balances }: Received<typeof historyRoutes.undo>['body'],
-): Promise<{ undone: number }> {
+): Promise<Undone> {
   if (expected_balances) {
     const balances = await readBalances(db);
     if (expected_balances.some(({ id, balance }) => (balances.get(id)?.balance ?? '0.00') !== balance)) {

@@ -8,7 +8,8 @@ import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { Refusal } from '../refusal';
 import { addPeople } from './add-people';
 import { adjustmentEndpoints } from './adjustments';
-import { changeWages, raiseWages, reprice } from './wages';
+import { reprice, repriceChange } from './repricing';
+import { changeWages, raiseWages } from './wages';
 
 const staff = new Table(staffRoutes.list, 'staff', 'staff_rows');
 const wages = new Table(wageRoutes.list, 'wages', 'wage_rows', { by: ['date', 'seq'] });
@@ -38,4 +39,5 @@ export const staffEndpoints: Endpoint[] = [
 
   endpoint(raiseRoute, ({ db, body }) => namingField('from_date', 'from', raiseWages(db, body))),
   endpoint(wageRoutes.reprice, ({ db, id, body }) => reprice(db, id, body)),
+  endpoint(wageRoutes.repriceChange, ({ db, body }) => repriceChange(db, body)),
 ];

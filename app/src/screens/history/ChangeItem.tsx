@@ -9,7 +9,7 @@ import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { joinFacts } from '@/utils/join-facts';
 import { ChangedRow } from './ChangedRow';
-import { describePart, rowCount, undoWording } from './describe-change';
+import { describePart, describeRow, rowCount, undoWording } from './describe-change';
 
 const tiles = {
   create: { name: 'add', tone: 'green' },
@@ -31,7 +31,7 @@ const isCutShort = ({ count, rows }: ChangePart): boolean => count > rows.length
 export function ChangeItem({ change, canUndo, onUndo, onShowAll }: Props): ReactElement {
   const locale = useLocale();
   const { t, instant } = locale;
-  const { parts, undo } = change;
+  const { parts, undo, in_the_way } = change;
   const hasMore = parts.some(isCutShort);
   const total = rowCount(change);
   const wording = undoWording(change);
@@ -51,6 +51,11 @@ export function ChangeItem({ change, canUndo, onUndo, onShowAll }: Props): React
         <Text variant="small" color="muted">
           {joinFacts(change.changed_by_name, instant(change.at), undo === 'done' && t(wording.since))}
         </Text>
+        {in_the_way && (
+          <Text variant="small" color="muted">
+            {t('history.inTheWay', { what: describeRow(locale, in_the_way).subject })}
+          </Text>
+        )}
         {(hasMore || undo === 'possible') && (
           <Row wrap>
             {hasMore && <Chip label={t('history.showAll', { total })} onPress={onShowAll} />}

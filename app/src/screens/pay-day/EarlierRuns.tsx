@@ -25,7 +25,11 @@ export function EarlierRuns({ onClose }: { onClose(): void }): ReactElement {
         renderItem={({ item: run }) => (
           <ListRow
             title={day(run.date)}
-            subtitle={joinFacts(run.account_name, t('payDay.payments', { count: run.count }))}
+            subtitle={joinFacts(
+              t('payDay.upToDate', { date: day(run.up_to) }),
+              run.account_name,
+              t('payDay.payments', { count: run.count }),
+            )}
             value={money(run.total)}
             onPress={() => {
               onClose();

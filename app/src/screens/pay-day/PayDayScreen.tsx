@@ -1,3 +1,4 @@
+import { payCheckRoutes } from '@timesheet/domain/cash/pay-checks';
 import type { PayLine } from '@timesheet/domain/cash/pay-day';
 import { signOf } from '@timesheet/domain/money/decimal';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -12,6 +13,7 @@ import { ScreenList } from '@/components/layout/ScreenList';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { SearchField } from '@/components/SearchField';
 import { space } from '@/constants/theme';
+import { useApi } from '@/hooks/useApi';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
@@ -21,6 +23,7 @@ import { useNavigate } from '@/navigation/useNavigate';
 import { CountedChoice, useAccountPicker } from '@/screens/cash';
 import { OpeningChecks } from '@/screens/statements';
 import { MissedDays } from '@/screens/timesheet';
+import { call } from '@/services/api';
 import { EarlierRuns } from './EarlierRuns';
 import { PayFooter } from './PayFooter';
 import { PayRow } from './PayRow';
@@ -38,6 +41,7 @@ function PayDayForm({ route, navigation }: ScreenProps<'PayDay'>): ReactElement 
   const payDay = usePayDay(route.params);
   const { lines, change, account, counting, isCounted, paid } = payDay;
   const { search, setSearch, found } = useSearch(lines, nameOf);
+  const marks = new Map(useApi(call(payCheckRoutes.marks)).data?.items.map((mark) => [mark.staff_id, mark]));
   const accountPicker = useAccountPicker();
   const [sheet, setSheet] = useState<'account' | 'review' | 'earlier'>();
   const close = (): void => setSheet(undefined);
@@ -69,7 +73,13 @@ function PayDayForm({ route, navigation }: ScreenProps<'PayDay'>): ReactElement 
         query={payDay.query}
         rows={found}
         renderRow={(line) => (
-          <PayRow line={line} upTo={payDay.upTo} problem={payDay.problems.get(line.id)} change={change} />
+          <PayRow
+            line={line}
+            mark={marks.get(line.id)}
+            upTo={payDay.upTo}
+            problem={payDay.problems.get(line.id)}
+            change={change}
+          />
         )}
         header={
           <>

@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@timesheet/domain/api/errors';
 import type { Day } from '@timesheet/domain/calendar/dates';
+import type { PayMark } from '@timesheet/domain/cash/pay-checks';
 import { excessOf, type PayLine } from '@timesheet/domain/cash/pay-day';
 import { greater, signOf, subtract } from '@timesheet/domain/money/decimal';
 import { memo, type ReactElement } from 'react';
@@ -13,6 +14,7 @@ import type { PayLines } from './usePayLines';
 
 interface Props {
   line: PayLine;
+  mark?: PayMark;
   upTo: Day;
   problem?: ErrorCode;
   change: PayLines['change'];
@@ -32,7 +34,19 @@ function explain({ t, money, day }: Locale, line: PayLine, upTo: Day): string | 
   );
 }
 
-export const PayRow = memo(function PayRow({ line, upTo, problem, change }: Props): ReactElement {
+function warn({ t, money, day }: Locale, { late, twin_advance: twin }: PayMark): string {
+  return joinFacts(
+    late &&
+      t('payDay.onPaidDays', {
+        amount: (signOf(late.amount) > 0 ? '+' : '') + money(late.amount),
+        names: late.by.join(', '),
+      }),
+    twin &&
+      t('payDay.twinAdvance', { amount: money(twin.amount), date: day(twin.date, 'short'), names: twin.by.join(', ') }),
+  );
+}
+
+export const PayRow = memo(function PayRow({ line, mark, upTo, problem, change }: Props): ReactElement {
   const locale = useLocale().brief;
   const { t } = locale;
   const isThis = ({ id }: PayLine): boolean => id === line.id;
@@ -45,6 +59,7 @@ export const PayRow = memo(function PayRow({ line, upTo, problem, change }: Prop
         !line.active && t('staff.inactive'),
         line.hasMoved && t('payDay.changed'),
       )}
+      warning={mark && warn(locale, mark)}
       isTicked={line.isTicked}
       onTick={(isTicked) => change(isThis, { isTicked, isTickChosen: true })}
       amount={

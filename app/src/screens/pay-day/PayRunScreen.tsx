@@ -1,6 +1,6 @@
 import { payDayRoutes } from '@timesheet/domain/cash/contract';
 import { payRunRoutes } from '@timesheet/domain/cash/pay-runs';
-import { historyRoutes } from '@timesheet/domain/history/contract';
+import { slipRoutes } from '@timesheet/domain/cash/slips';
 import { signOf, sum } from '@timesheet/domain/money/decimal';
 import { groupIban } from '@timesheet/domain/staff/iban';
 import type { ReactElement } from 'react';
@@ -15,7 +15,6 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
-import type { Format } from '@/documents/document';
 import { useExport } from '@/documents/useExport';
 import { useAction } from '@/hooks/useAction';
 import { useAll, useApi } from '@/hooks/useApi';
@@ -26,11 +25,17 @@ import { useNavigate } from '@/navigation/useNavigate';
 import { OpeningChecks } from '@/screens/statements';
 import { call, send } from '@/services/api';
 import { showToast } from '@/services/overlays';
-import { listDocument, slipsDocument } from './run-documents';
+import { joinFacts } from '@/utils/join-facts';
+import { byAccount, listDocument, slipsDocument } from './run-documents';
+
+const lists = [
+  { name: 'listPdf', icon: 'document-text-outline', tone: 'red', format: 'pdf' },
+  { name: 'listXlsx', icon: 'grid-outline', tone: 'green', format: 'xlsx' },
+] as const;
 
 /** What a pay day paid, and its files. Straight after paying it also offers Undo. */
 export function PayRunScreen({ route, navigation }: ScreenProps<'PayRun'>): ReactElement {
-  const { id, change_id, account_id } = route.params;
+  const { id, change_id } = route.params;
   const locale = useLocale();
   const { t, money, day } = locale.brief;
   const { canOpen } = useNavigate();
@@ -43,28 +48,40 @@ export function PayRunScreen({ route, navigation }: ScreenProps<'PayRun'>): Reac
   if (!run) return <PendingScreen title={t('payDay.title')} query={query} />;
 
   const owed = (rows ?? []).map(({ to_pay }) => to_pay).filter((amount) => signOf(amount) > 0);
-  const list = (format: Format) => () => exporter.run(format, () => listDocument(locale, run, format));
+  const accounts = byAccount(run);
   const slips = (staffId?: string) => () =>
-    exporter.run('pdf', async () => slipsDocument(locale, await send(call(payRunRoutes.slips, { id })), staffId));
+    exporter.run('pdf', async () => slipsDocument(locale, await send(call(slipRoutes.ofRun, { id })), staffId));
   const files = [
-    { name: 'listPdf', icon: 'document-text-outline', tone: 'red', make: list('pdf') },
-    { name: 'listXlsx', icon: 'grid-outline', tone: 'green', make: list('xlsx') },
-    { name: 'slips', icon: 'receipt-outline', tone: 'indigo', make: slips() },
-  ] as const;
+    ...accounts.flatMap((account) =>
+      lists.map(({ format, ...look }) => ({
+        ...look,
+        account,
+        make: () => exporter.run(format, () => listDocument(locale, account, format)),
+      })),
+    ),
+    { name: 'slips', icon: 'receipt-outline', tone: 'indigo', account: undefined, make: slips() } as const,
+  ];
+  const rest = {
+    ...{ up_to: run.up_to, date: run.date, other_than: accounts[0]?.account_id },
+    ...(run.payments.every(({ already_counted }) => already_counted) && ({ counted: 'yes' } as const)),
+  };
 
   const undo = (changeId: string): Promise<void> =>
-    action.run(call(historyRoutes.undo, { body: { change_id: changeId } }), {
-      question: {
-        title: t('payDay.undoTitle'),
-        message: t('payDay.undoMessage', { count: run.count, amount: money(run.total), account: run.account_name }),
-        confirmLabel: t('common.undo'),
-        destructive: true,
+    action.undo(
+      { change_id: changeId },
+      {
+        question: {
+          title: t('payDay.undoTitle'),
+          message: t('payDay.undoMessage', { count: run.count, amount: money(run.total), account: run.account_name }),
+          confirmLabel: t('common.undo'),
+          destructive: true,
+        },
+        onDone() {
+          navigation.goBack();
+          showToast({ message: t('common.undone') });
+        },
       },
-      onDone() {
-        navigation.goBack();
-        showToast({ message: t('common.undone') });
-      },
-    });
+    );
 
   const header = (
     <>
@@ -92,20 +109,16 @@ export function PayRunScreen({ route, navigation }: ScreenProps<'PayRun'>): Reac
       {owed.length > 0 && (
         <Card>
           <Text>{t('payDay.stillOwed', { count: owed.length, amount: money(sum(owed)), date: day(run.up_to) })}</Text>
-          <Button
-            look="tinted"
-            label={t('payDay.rest')}
-            onPress={() => navigation.push('PayDay', { up_to: run.up_to, other_than: account_id })}
-          />
+          <Button look="tinted" label={t('payDay.rest')} onPress={() => navigation.push('PayDay', rest)} />
         </Card>
       )}
       {exporter.canExport && (
         <RowsCard>
-          {files.map(({ name, icon, tone, make }) => (
+          {files.map(({ name, icon, tone, account, make }) => (
             <ListRow
-              key={name}
+              key={name + (account?.account_id ?? '')}
               leading={<IconTile name={icon} tone={tone} />}
-              title={t(`payDay.${name}`)}
+              title={joinFacts(t(`payDay.${name}`), accounts.length > 1 && account?.account_name)}
               subtitle={t(`payDay.${name}Use`)}
               onPress={make}
             />
@@ -121,10 +134,10 @@ export function PayRunScreen({ route, navigation }: ScreenProps<'PayRun'>): Reac
         {...{ query, header }}
         rows={payments}
         empty={null}
-        renderRow={({ staff_id, name, iban, amount }) => (
+        renderRow={({ staff_id, name, iban, amount, account_name }) => (
           <ListRow
             title={name}
-            subtitle={iban ? groupIban(iban) : t('payDay.noIban')}
+            subtitle={joinFacts(accounts.length > 1 && account_name, iban ? groupIban(iban) : t('payDay.noIban'))}
             value={money(amount)}
             trailing={
               exporter.canExport && (

@@ -11,11 +11,13 @@ import { useLocale } from '@/hooks/useLocale';
 import { nameOf } from '@/hooks/useSearch';
 import { call } from '@/services/api';
 import type { PayDay } from './usePayDay';
+import { useRepeats } from './useRepeats';
 
 /** The last look before anyone is paid. */
 export function ReviewSheet({ payDay, onClose }: { payDay: PayDay; onClose(): void }): ReactElement {
   const { t, money, day, quantity } = useLocale();
   const { account, ticked, total, saver } = payDay;
+  const repeats = useRepeats(payDay);
   const overpaid = ticked
     .map((line) => ({ name: line.name, excess: excessOf(line, line.amount) }))
     .filter(({ excess }) => signOf(excess) > 0);
@@ -30,15 +32,20 @@ export function ReviewSheet({ payDay, onClose }: { payDay: PayDay; onClose(): vo
       footer={
         <SaveBar
           form={{ saver, submit: () => payDay.pay(onClose) }}
-          label={t('payDay.payTotal', { amount: money(total) })}
+          label={t(repeats?.length ? 'payDay.payAgain' : 'payDay.payTotal', { amount: money(total) })}
+          disabled={!repeats}
         />
       }
     >
+      {repeats?.map((message) => (
+        <Notice key={message} kind="warning" message={message} />
+      ))}
       <Facts
         facts={[
           { label: t('cash.account'), value: account?.name ?? '' },
           payDay.isCounted === true && { label: t('cash.opening'), value: t('cash.counted.short') },
           { label: t('common.date'), value: day(payDay.date) },
+          { label: t('payDay.upTo'), value: day(payDay.upTo) },
           { label: t('payDay.people'), value: quantity(ticked.length) },
           { label: t('common.total'), value: money(total) },
         ]}

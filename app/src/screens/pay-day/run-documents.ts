@@ -1,21 +1,32 @@
-import type { Period } from '@timesheet/domain/calendar/dates';
-import type { Slip, Slips, WholePayRun } from '@timesheet/domain/cash/pay-runs';
-import { absolute, add, signOf, sum } from '@timesheet/domain/money/decimal';
+import type { RunPayment, WholePayRun } from '@timesheet/domain/cash/pay-runs';
+import type { Slips } from '@timesheet/domain/cash/slips';
+import { sum } from '@timesheet/domain/money/decimal';
 import { groupIban } from '@timesheet/domain/staff/iban';
 import { sortByName } from '@timesheet/domain/text/search';
-import { workedDays } from '@timesheet/domain/timesheet/rules';
-import type { Cell, Document, Format } from '@/documents/document';
+import type { Document, Format } from '@/documents/document';
 import { nameOf } from '@/hooks/useSearch';
-import { kindOf } from '@/screens/statements';
-import { joinFacts } from '@/utils/join-facts';
+import { slipDocument } from '@/screens/staff';
 import type { Locale } from '@/utils/locale';
-import { wordPeriod } from '@/utils/periods';
+
+/** A run as one account paid it. */
+export type AccountRun = WholePayRun & { account_id: string };
+
+/** A payment that has been moved to another account must leave the bank's list. */
+export function byAccount(run: WholePayRun): AccountRun[] {
+  const paidFrom = (id: string): RunPayment[] => run.payments.filter(({ cash_account_id }) => cash_account_id === id);
+  return [...new Map(run.payments.map((payment) => [payment.cash_account_id, payment.account_name]))].map(
+    ([account_id, account_name]) => {
+      const payments = paidFrom(account_id);
+      return { ...run, account_id, account_name, payments, total: sum(payments.map(({ amount }) => amount)) };
+    },
+  );
+}
 
 const byName = <Row extends { name: string }>(rows: Row[], { language }: Locale): Row[] =>
   sortByName(rows, nameOf, language);
 
 /** For the bank, or to be signed as the cash is handed over. */
-export function listDocument(locale: Locale, run: WholePayRun, format: Format): Document {
+export function listDocument(locale: Locale, run: AccountRun, format: Format): Document {
   const { t, day } = locale;
   const isPaper = format === 'pdf';
   return {
@@ -43,59 +54,6 @@ export function listDocument(locale: Locale, run: WholePayRun, format: Format): 
   };
 }
 
-function slipDocument(locale: Locale, period: Period, slip: Slip): Document {
-  const { t, day, money } = locale;
-  const subject = { type: 'staff', id: slip.staff_id, name: slip.name } as const;
-  const rows = slip.lines.map((line): Cell[] => [
-    line.date,
-    joinFacts(
-      kindOf(locale, subject, line),
-      line.entry &&
-        line.entry.day_type !== 'absent' &&
-        t('statement.atWage', { wage: money(line.entry.wage_snapshot) }),
-      !line.movement && line.description,
-    ),
-    line.amount,
-  ]);
-  const days = workedDays(slip.lines.flatMap(({ entry }) => entry ?? []));
-  return {
-    title: t('payDay.slip'),
-    subject: slip.name,
-    facts: [
-      { label: t('statement.period'), value: joinFacts(wordPeriod(locale, period), t('marks.days', { count: days })) },
-    ],
-    tables: [
-      {
-        name: t('payDay.slip'),
-        columns: [
-          { title: t('common.date'), type: 'day' },
-          { title: t('common.description') },
-          { title: t('common.amount'), type: 'money' },
-        ],
-        rows:
-          signOf(slip.brought_forward) === 0
-            ? rows
-            : [[null, t('statement.broughtForward'), slip.brought_forward], ...rows],
-        totals: [null, t('payDay.owedBefore'), add(slip.left, slip.amount)],
-      },
-    ],
-    figures: [
-      {
-        label: t('payDay.earnedInPeriod'),
-        value: sum(slip.lines.flatMap(({ entry, amount }) => (entry ? amount : []))),
-        type: 'money',
-      },
-      { label: t('payDay.paidNow', { date: day(slip.date) }), value: slip.amount, type: 'money' },
-      {
-        label: t(signOf(slip.left) < 0 ? 'balance.payee.ahead' : 'payDay.left'),
-        value: absolute(slip.left),
-        type: 'money',
-      },
-    ],
-    signatures: [slip.name],
-  };
-}
-
 /** A page for each person, or with `staffId` a file for that person alone. */
 export function slipsDocument(locale: Locale, slips: Slips, staffId?: string): Document {
   const items = slips.items.filter((slip) => !staffId || slip.staff_id === staffId);
@@ -104,6 +62,6 @@ export function slipsDocument(locale: Locale, slips: Slips, staffId?: string): D
     title: locale.t(name ? 'payDay.slip' : 'payDay.slips'),
     subject: [name, locale.day(slips.to)].filter(Boolean).join(', '),
     tables: [],
-    parts: byName(items, locale).map((slip) => slipDocument(locale, slips, slip)),
+    parts: byName(items, locale).map((slip) => slipDocument(locale, slip)),
   };
 }

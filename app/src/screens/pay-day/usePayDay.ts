@@ -1,7 +1,6 @@
 import type { ErrorCode } from '@timesheet/domain/api/errors';
 import { check } from '@timesheet/domain/api/field-errors';
 import type { AnswerOf } from '@timesheet/domain/api/route';
-import type { Day } from '@timesheet/domain/calendar/dates';
 import { movementRoutes, type CashAccount } from '@timesheet/domain/cash/contract';
 import { countedBy, countingFor, type Counting } from '@timesheet/domain/cash/counting';
 import { getsPaid, type PayLine } from '@timesheet/domain/cash/pay-day';
@@ -10,20 +9,17 @@ import { sortByName } from '@timesheet/domain/text/search';
 import { useState } from 'react';
 import { decimalIn } from '@/components/form/NumberInput';
 import { useLocale } from '@/hooks/useLocale';
-import { useToday } from '@/hooks/useMe';
 import { useSave, type Saver } from '@/hooks/useSave';
 import { nameOf } from '@/hooks/useSearch';
 import type { ScreenParams } from '@/navigation/routes';
-import { useDayParam } from '@/navigation/useDayParam';
 import { rememberAccount, useAccounts, useOfferedAccount } from '@/screens/cash';
 import { call, type Call } from '@/services/api';
+import { usePayDates, type PayDates } from './usePayDates';
 import { usePayLines, type PayLines } from './usePayLines';
 
-export interface PayDay extends PayLines {
+export interface PayDay extends PayLines, PayDates {
   account: CashAccount | undefined;
   setAccountId(id: string): void;
-  date: Day;
-  setDate(day: Day): void;
   counting: Counting;
   /** Whether the account's opening balance already includes the payments. `null` while that question is open. */
   isCounted: boolean | null;
@@ -40,16 +36,17 @@ export interface PayDay extends PayLines {
   problems: Map<string, ErrorCode>;
 }
 
-export function usePayDay({ up_to, other_than }: ScreenParams['PayDay'] = {}): PayDay {
+export function usePayDay(params: ScreenParams['PayDay'] = {}): PayDay {
+  const { other_than, counted } = params;
   const { t, day, money, language } = useLocale();
-  const today = useToday();
-  const payLines = usePayLines(useDayParam(up_to));
+  const dates = usePayDates(params);
+  const { upTo, date } = dates;
+  const payLines = usePayLines(dates);
   const saver = useSave();
   const offeredAccount = useOfferedAccount(other_than);
   const [accountId = offeredAccount, setAccountId] = useState<string>();
   const account = useAccounts().accounts.find(({ id }) => id === accountId);
-  const [date, setDate] = useState(today);
-  const [answer, setIsCounted] = useState<boolean | null>(null);
+  const [answer, setIsCounted] = useState<boolean | null>(counted ? true : null);
   const counting = account ? countingFor(account, date) : 'none';
   const isCounted = countedBy(counting, answer);
   const [paid, setPaid] = useState<PayDay['paid']>();
@@ -61,7 +58,7 @@ export function usePayDay({ up_to, other_than }: ScreenParams['PayDay'] = {}): P
 
   function request(): Call<AnswerOf<typeof movementRoutes.createMany>> {
     const advance = payLines.rule.way === 'advance';
-    const description = advance ? '' : t('payDay.description', { date: day(payLines.upTo) });
+    const description = advance ? '' : t('payDay.description', { date: day(upTo) });
     const payment = {
       kind: 'staff_payment',
       direction: 'out',
@@ -77,7 +74,7 @@ export function usePayDay({ up_to, other_than }: ScreenParams['PayDay'] = {}): P
       expected_balance: balance,
       already_counted: isCounted === true,
     }));
-    return call(movementRoutes.createMany, { body: { movements, up_to: payLines.upTo } });
+    return call(movementRoutes.createMany, { body: { movements, up_to: upTo } });
   }
 
   function pay(onRefused?: () => void): void {
@@ -87,7 +84,7 @@ export function usePayDay({ up_to, other_than }: ScreenParams['PayDay'] = {}): P
       onSaved({ change_id, pay_run_id = '' }) {
         // The account for the rest is the exception, and not the one to offer next time.
         if (accountId && !other_than) rememberAccount(accountId);
-        setPaid({ id: pay_run_id, change_id, account_id: accountId });
+        setPaid({ id: pay_run_id, change_id });
       },
       onRefused({ code }) {
         if (code === 'balance_moved' || code === 'key_reused' || code === 'not_found') payLines.refill();
@@ -105,7 +102,8 @@ export function usePayDay({ up_to, other_than }: ScreenParams['PayDay'] = {}): P
 
   return {
     ...payLines,
-    ...{ account, setAccountId, date, setDate, counting, isCounted, setIsCounted },
+    ...dates,
+    ...{ account, setAccountId, counting, isCounted, setIsCounted },
     ...{ ticked, total, saver, pay, paid, problems },
     isValid: () => !check(movementRoutes.createMany.body, request().body).fields,
   };

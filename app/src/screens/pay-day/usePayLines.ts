@@ -1,10 +1,10 @@
-import type { Day } from '@timesheet/domain/calendar/dates';
 import { payDayRoutes, type PayDayRow } from '@timesheet/domain/cash/contract';
 import { applyRule, fillPayLines, type PayLine, type PayRule } from '@timesheet/domain/cash/pay-day';
 import { useCallback, useState } from 'react';
 import { useAll, type Loadable } from '@/hooks/useApi';
 import { useFirstFresh } from '@/hooks/useFirstFresh';
 import { call } from '@/services/api';
+import type { PayDates } from './usePayDates';
 
 export interface PayLines {
   /** Its data is there once the lines are filled in for `upTo`. */
@@ -13,8 +13,6 @@ export interface PayLines {
   change(applies: (line: PayLine) => boolean, changes: Partial<PayLine>): void;
   rule: PayRule;
   setRule(rule: PayRule): void;
-  upTo: Day;
-  setUpTo(day: Day): void;
   /** The server has newer figures than the lines. */
   isOutdated: boolean;
   refill(): void;
@@ -23,11 +21,16 @@ export interface PayLines {
 const noLines: PayLine[] = [];
 
 /** Pay day's amounts. A background refresh never changes them: only `refill` and another `upTo` do. */
-export function usePayLines(firstUpTo: Day): PayLines {
-  const [upTo, setUpTo] = useState(firstUpTo);
+export function usePayLines({ upTo, isSettled }: PayDates): PayLines {
   const [rule, setRule] = useState<PayRule>({ way: 'owed' });
   const query = useAll(call(payDayRoutes.list, { query: { up_to: upTo } }));
-  const [rows, refill] = useFirstFresh(query);
+  const [taken, refill] = useFirstFresh(isSettled ? query : { ...query, data: undefined });
+  const [takenUpTo, setTakenUpTo] = useState(upTo);
+  if (takenUpTo !== upTo) {
+    setTakenUpTo(upTo);
+    refill();
+  }
+  const rows = takenUpTo === upTo ? taken : undefined;
   const [filled, setFilled] = useState<{ rows: PayDayRow[]; lines: PayLine[] }>();
   if (rows && rows !== filled?.rows) setFilled({ rows, lines: fillPayLines(rows, filled?.lines, rule) });
 
@@ -47,11 +50,6 @@ export function usePayLines(firstUpTo: Day): PayLines {
     setRule(next) {
       setRule(next);
       setFilled((old) => old && { ...old, lines: applyRule(old.lines, next) });
-    },
-    upTo,
-    setUpTo(day) {
-      setUpTo(day);
-      refill();
     },
     isOutdated: Boolean(rows && query.data && query.data !== rows),
     refill,

@@ -18,6 +18,7 @@ import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
+import { PaidNotice } from '@/screens/timesheet';
 import { call } from '@/services/api';
 import { wordBalance } from '@/utils/balance';
 import { joinFacts } from '@/utils/join-facts';
@@ -68,7 +69,7 @@ function AdjustmentFields({ person, adjustment, onClose }: Props & { adjustment?
     bodyOf: (values) => ({ ...values, staff_id: person.id }),
     onSaved: onClose,
   });
-  const [kind, typedAmount] = useWatch({ control: form.control, name: ['kind', 'amount'] });
+  const [kind, typedAmount, date] = useWatch({ control: form.control, name: ['kind', 'amount', 'date'] });
   const amount = decimalIn(typedAmount);
   const balance = person.balance ?? zero;
   const without = subtract(balance, form.row ? effectOf(form.row) : zero);
@@ -113,6 +114,10 @@ function AdjustmentFields({ person, adjustment, onClose }: Props & { adjustment?
       />
       <DateField form={form} name="date" label={t('common.date')} />
       <TextField form={form} name="description" label={t('common.description')} />
+      <PaidNotice
+        days={[date, adjustment?.date ?? date].map((one) => ({ staff_id: person.id, date: one }))}
+        from={date}
+      />
       {!!after && <Notice message={t('adjustments.balanceAfter', { balance: after })} />}
     </FormSheet>
   );

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/Button';
 import { SectionTitle } from '@/components/Card';
 import { Screen, ScreenScroll } from '@/components/layout/Screen';
+import { Row } from '@/components/layout/Stack';
 import { LoadState } from '@/components/Loaded';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
@@ -14,6 +15,7 @@ import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
 import { PersonCard } from './PersonCard';
 import { PersonMonth } from './PersonMonth';
+import { PersonSlips } from './slips/PersonSlips';
 
 /** A staff viewer's only page. */
 export function MyAccountScreen(): ReactElement {
@@ -30,7 +32,11 @@ export function MyAccountScreen(): ReactElement {
       {person && (
         <>
           <SectionTitle title={joinFacts(person.name, company.name)} />
-          <PersonCard person={person} />
+          <PersonCard person={person}>
+            <Row>
+              <PersonSlips staffId={person.id} />
+            </Row>
+          </PersonCard>
           <PersonMonth staffId={person.id} month={month} onMonthChange={setMonth} />
           <SectionTitle title={t('common.payments')} />
         </>

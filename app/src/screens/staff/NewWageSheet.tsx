@@ -1,6 +1,7 @@
 import type { Period } from '@timesheet/domain/calendar/dates';
-import { staffRoutes, type Person, type Wage } from '@timesheet/domain/staff/contract';
-import { defaultWageDate, periodOfChange } from '@timesheet/domain/staff/rules';
+import type { Person, Wage } from '@timesheet/domain/staff/contract';
+import { raiseRoute } from '@timesheet/domain/staff/raise';
+import { defaultWageDate, periodOfChange, wageOn } from '@timesheet/domain/staff/rules';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateField } from '@/components/form/DateField';
@@ -23,18 +24,25 @@ interface Props {
 export function NewWageSheet({ person, wages, onSaved, onClose }: Props): ReactElement {
   const { t } = useLocale();
   const today = useToday();
-  const [version, setVersion] = useState(person.version);
+  // The save is checked against the wages that the user saw, which no refresh replaces.
+  const [seen, setSeen] = useState<readonly Wage[] | undefined>(wages);
   const form = useSaveForm({
-    defaults: { daily_wage: '', wage_from: defaultWageDate(wages, person.start_date, today) },
-    request: (values) => call(staffRoutes.update, { id: person.id, body: { ...values, version } }),
-    onSaved: (): Promise<void> => onSaved(periodOfChange(wages, form.getValues('wage_from'), today)),
-    onRefused: (error) => error.code === 'stale_version' && setVersion((error.current as Person).version),
+    defaults: { from: defaultWageDate(wages, person.start_date, today), wages: [{ amount: '' }] },
+    title: `${t('wages.add')}: ${person.name}`,
+    request({ from, wages: typed }) {
+      const expected_amount = wageOn(seen ?? wages, from)?.amount;
+      return call(raiseRoute, {
+        body: { from, wages: typed.map(({ amount }) => ({ staff_id: person.id, amount, expected_amount })) },
+      });
+    },
+    onSaved: (): Promise<void> => onSaved(periodOfChange(wages, form.getValues('from'), today)),
+    onRefused: ({ code }) => code === 'wage_moved' && setSeen(undefined),
   });
   return (
     <FormSheet form={form} title={t('wages.add')} onClose={onClose}>
-      <NumberField form={form} name="daily_wage" label={t('staff.dailyWage')} autoFocus />
-      <DateField form={form} name="wage_from" label={t('wages.appliesFrom')} future />
-      <NewWageNotice wages={wages} from={useWatch({ control: form.control, name: 'wage_from' })} />
+      <NumberField form={form} name="wages.0.amount" label={t('staff.dailyWage')} autoFocus />
+      <DateField form={form} name="from" label={t('wages.appliesFrom')} future />
+      <NewWageNotice wages={wages} from={useWatch({ control: form.control, name: 'from' })} />
     </FormSheet>
   );
 }

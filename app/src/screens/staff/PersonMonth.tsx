@@ -1,6 +1,6 @@
 import { periodOfMonth, type Day, type Month } from '@timesheet/domain/calendar/dates';
 import { signOf } from '@timesheet/domain/money/decimal';
-import { statementRoutes, type StaffTotals } from '@timesheet/domain/statements/contract';
+import { statementRoutes, type StaffTotals, type Statement } from '@timesheet/domain/statements/contract';
 import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
 import { useState, type ReactElement } from 'react';
 import { Figures } from '@/components/Card';
@@ -29,7 +29,7 @@ export function PersonMonth({ staffId, month, onMonthChange }: Props): ReactElem
     <>
       <MonthCalendar {...{ month, onMonthChange, canAdd }} entries={entries.data} onOpen={setOpened} />
       {entries.data && !entries.error ? (
-        <Loaded query={statement}>{({ totals }) => <MonthFigures totals={totals} />}</Loaded>
+        <Loaded query={statement}>{(loaded) => <MonthFigures statement={loaded} />}</Loaded>
       ) : (
         <LoadState query={entries} />
       )}
@@ -38,13 +38,19 @@ export function PersonMonth({ staffId, month, onMonthChange }: Props): ReactElem
   );
 }
 
-function MonthFigures({ totals }: { totals: StaffTotals }): ReactElement {
+/** The amounts start from what was brought forward, so that they add up to the last. */
+function MonthFigures({ statement }: { statement: Statement<StaffTotals> }): ReactElement {
   const { t, money, quantity } = useLocale().brief;
+  const { totals, opening_balance, closing_balance } = statement;
   const days = { label: t('timesheet.month.days'), value: quantity(totals.worked_days) };
   const overtime = { label: t('marks.overtime'), value: t('timesheet.month.hours', { hours: totals.overtime_hours }) };
-  const amounts = (['earned', 'paid', 'adjusted'] as const)
-    .filter((name) => name !== 'adjusted' || signOf(totals.adjusted) !== 0)
-    .map((name) => ({ label: t(`statement.totals.${name}`), value: money(totals[name]) }));
+  const amounts = [
+    { label: t('statement.broughtForward'), value: money(opening_balance) },
+    ...(['earned', 'adjusted', 'paid'] as const)
+      .filter((name) => name !== 'adjusted' || signOf(totals.adjusted) !== 0)
+      .map((name) => ({ label: t(`statement.totals.${name}`), value: money(totals[name]) })),
+    { label: t('statement.closing'), value: money(closing_balance) },
+  ];
 
   if (totals.overtime_hours === 0) return <Figures figures={[days, ...amounts]} />;
   return (

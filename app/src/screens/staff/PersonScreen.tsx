@@ -20,6 +20,7 @@ import { EditPersonSheet } from './EditPersonSheet';
 import { PersonCard } from './PersonCard';
 import { PersonTabs } from './PersonTabs';
 import { RepriceSheet } from './RepriceSheet';
+import { PersonSlips } from './slips/PersonSlips';
 import { WagesSheet } from './WagesSheet';
 
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
@@ -47,6 +48,7 @@ function PersonPage({ person, state }: { person: Person; state: ReactElement }):
       <PersonCard person={person} action={canPay && <Button label={t('staff.pay')} onPress={() => setSheet('pay')} />}>
         <Row wrap>
           <Chip icon="pricetag-outline" label={t('wages.title')} onPress={() => setSheet('wages')} />
+          <PersonSlips staffId={id} />
           {isOwner && <Chip icon="key-outline" label={t('members.linkLogin')} onPress={() => setSheet('login')} />}
         </Row>
       </PersonCard>

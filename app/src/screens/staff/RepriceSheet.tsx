@@ -17,6 +17,7 @@ import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useSave';
+import { PaidNotice } from '@/screens/timesheet';
 import { call } from '@/services/api';
 import { wordBalance } from '@/utils/balance';
 import { previewReprice, repricingFacts } from './wages';
@@ -77,6 +78,7 @@ function RepriceForm({ person, isOffer, onClose, ...props }: Props): ReactElemen
         error={period.to < period.from ? problem({ code: 'ends_before_start' }) : undefined}
       />
       {reachesClosedBooks && <Notice kind="warning" message={t('reprice.closed', { date: day(closedThrough) })} />}
+      {canReprice && <PaidNotice days={[{ staff_id: person.id, date: open.from }]} from={open.from} />}
       {hasOpenDays && (
         <Loaded query={{ ...preview, data: totals }}>{(shown) => <Preview person={person} totals={shown} />}</Loaded>
       )}

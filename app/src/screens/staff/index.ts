@@ -1,1 +1,2 @@
 export { AddPersonSheet } from './AddPersonSheet';
+export { slipDocument } from './slips/slip-document';

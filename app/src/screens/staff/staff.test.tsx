@@ -34,6 +34,25 @@ test('a staff viewer lands on their own month', async () => {
   await expectBalance('₺500');
 });
 
+test('a paid day says so, and its slip opens from the person', async () => {
+  const owner = await signUp();
+  const [person, account] = [await owner.addStaff(), await owner.addAccount()];
+  await owner.mark(person);
+  const payment = { cash_account_id: account.id, kind: 'staff_payment', direction: 'out', date: owner.today };
+  await owner.post('/cash-movements/bulk', {
+    up_to: owner.today,
+    movements: [{ ...payment, ref_id: person.id, amount: '700' }],
+  });
+  await openApp(owner, `/staff/${person.id}`);
+
+  await press(/^Today, .*Full day/);
+  expect(await screen.findByText(/^Already paid up to/)).toBeOnTheScreen();
+  await press('Close');
+  await press('Pay slips');
+  await press(/1 day/);
+  expect(await screen.findByText('₺300.00')).toBeOnTheScreen();
+});
+
 test('a bonus in closed books opens as facts, and says why', async () => {
   const owner = await signUp();
   const { id } = await owner.addStaff();

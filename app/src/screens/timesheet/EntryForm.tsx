@@ -28,8 +28,10 @@ import { useLocale } from '@/hooks/useLocale';
 import { useProjectOptions } from '@/hooks/useProjects';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { describeMark } from '@/utils/describe-mark';
+import { EntryAuthors } from './EntryAuthors';
 import { MarkFields } from './MarkFields';
 import { NoteInput } from './NoteInput';
+import { PaidNotice } from './PaidNotice';
 import { requestToSave } from './saving';
 import { describeEntry } from './wording';
 
@@ -130,6 +132,7 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
           message={`${t('common.changedTo', { value: describeEntry(locale, theirs) })}. ${t('common.saveAgain')}`}
         />
       )}
+      <PaidNotice days={[{ staff_id: day.staff_id, date }]} from={date} />
       <MarkFields
         mark={mark}
         onChange={(change) => form.setValue('mark', withChange(mark, change), { shouldDirty: true })}
@@ -154,11 +157,7 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
       <Row>
         <Column grow gap="none">
           {wage !== null && <Text color="muted">{t('staff.perDay', { wage: money(wage) })}</Text>}
-          {!!standing?.created_by_name && (
-            <Text variant="caption" color="muted">
-              {t('timesheet.entry.enteredBy', { name: standing.created_by_name })}
-            </Text>
-          )}
+          {standing && <EntryAuthors entry={standing} />}
         </Column>
         <Text variant="title">{amount && money(amount)}</Text>
       </Row>

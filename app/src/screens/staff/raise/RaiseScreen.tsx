@@ -1,4 +1,5 @@
 import { sum, zero } from '@timesheet/domain/money/decimal';
+import { raisedLater } from '@timesheet/domain/staff/raise';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AmountRow } from '@/components/AmountRow';
@@ -22,8 +23,10 @@ import { space } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
 import type { ScreenProps } from '@/navigation/routes';
+import { PaidNotice } from '@/screens/timesheet';
+import { joinFacts } from '@/utils/join-facts';
 import { repricingFacts } from '../wages';
-import { useRaiseLines } from './useRaiseLines';
+import { useRaiseLines, type RaiseLine } from './useRaiseLines';
 import { useRaiseSave } from './useRaiseSave';
 
 const kinds = ['percent', 'amount'] as const;
@@ -40,6 +43,20 @@ export function RaiseScreen({ navigation }: ScreenProps<'Raise'>): ReactElement 
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
+
+  /** The wage that the raise replaces, and what becomes of later ones. */
+  function otherWages(line: RaiseLine): string {
+    const amount = line.isTicked && decimalIn(line.amount);
+    const rising = amount ? raisedLater(line, amount, settings.kind, decimalIn(settings.by)) : [];
+    return joinFacts(
+      line.hasOwn && t('raise.hasOwn', { wage: money(line.standing) }),
+      ...line.later.map(({ amount: before, from_date }, index) => {
+        const after = rising[index]?.amount ?? before;
+        const wage = after === before ? money(before) : `${money(before)} → ${money(after)}`;
+        return t('staff.perDayFrom', { wage, date: day(from_date) });
+      }),
+    );
+  }
 
   const header = (
     <>
@@ -58,7 +75,7 @@ export function RaiseScreen({ navigation }: ScreenProps<'Raise'>): ReactElement 
         />
         <NumberInput
           key={settings.kind}
-          kind={settings.kind === 'percent' ? 'quantity' : 'money'}
+          kind={settings.kind === 'percent' ? 'percent' : 'money'}
           label={t(settings.kind === 'percent' ? 'raise.byPercent' : 'raise.byAmount')}
           value={settings.by}
           onChange={(by) => setSettings({ by })}
@@ -83,7 +100,7 @@ export function RaiseScreen({ navigation }: ScreenProps<'Raise'>): ReactElement 
   const summary = {
     title: t('marks.people', { count: raisedLines.length }),
     caption: t('raise.perDay', {
-      before: money(sum(raisedLines.map(({ wage }) => wage))),
+      before: money(sum(raisedLines.map(({ base }) => base))),
       after: money(sum(raisedLines.map(({ amount }) => decimalIn(amount) ?? zero))),
     }),
   };
@@ -107,7 +124,12 @@ export function RaiseScreen({ navigation }: ScreenProps<'Raise'>): ReactElement 
         renderRow={(line) => (
           <AmountRow
             name={line.name}
-            caption={t('staff.perDay', { wage: money(line.wage) })}
+            caption={joinFacts(
+              t('staff.perDay', { wage: money(line.base) }),
+              !line.active && t('staff.inactive'),
+              line.start_date > settings.from && t('raise.started', { date: day(line.start_date) }),
+            )}
+            warning={otherWages(line)}
             isTicked={line.isTicked}
             onTick={(isTicked) => change([line.id], { isTicked })}
             amount={
@@ -140,6 +162,10 @@ export function RaiseScreen({ navigation }: ScreenProps<'Raise'>): ReactElement 
         >
           <Text color="muted">{t('raise.savedDays', { date: day(settings.from) })}</Text>
           <Facts facts={repricingFacts(locale, preview)} />
+          <PaidNotice
+            days={raisedLines.map(({ id }) => ({ staff_id: id, date: settings.from }))}
+            from={settings.from}
+          />
         </Sheet>
       )}
     </Screen>

@@ -1,8 +1,7 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
-import type { Money } from '@timesheet/domain/money/decimal';
 import { staffRoutes, wageRoutes, type Wage } from '@timesheet/domain/staff/contract';
-import { raised, type RaiseKind } from '@timesheet/domain/staff/raise';
-import { useState } from 'react';
+import { raised, wagesAround, type RaiseKind, type WagesAround } from '@timesheet/domain/staff/raise';
+import { useMemo, useState } from 'react';
 import { decimalIn } from '@/components/form/NumberInput';
 import { useAll, type Loadable } from '@/hooks/useApi';
 import { useFirstFresh } from '@/hooks/useFirstFresh';
@@ -10,11 +9,11 @@ import { useToday } from '@/hooks/useMe';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { call } from '@/services/api';
 
-export interface RaiseLine {
+export interface RaiseLine extends WagesAround {
   id: string;
   name: string;
-  /** The wage that applies on the raise's date. */
-  wage: Money;
+  active: boolean;
+  start_date: Day;
   amount: string;
   isTicked: boolean;
 }
@@ -36,10 +35,11 @@ export interface RaiseLines {
   refill(): void;
 }
 
-function wagesOn(wages: readonly Wage[] | undefined, day: Day): Map<string, Money> {
-  const covering = (wages ?? []).filter(({ to_date }) => to_date === null || day <= to_date);
-  // They are in date order, so a person's earliest is set last.
-  return new Map(covering.reverse().map(({ staff_id, amount }) => [staff_id, amount]));
+/** Each person's stay in date order. */
+function byPerson(wages: readonly Wage[] = []): Map<string, Wage[]> {
+  const lists = new Map<string, Wage[]>();
+  for (const wage of wages) lists.set(wage.staff_id, [...(lists.get(wage.staff_id) ?? []), wage]);
+  return lists;
 }
 
 /** A raise is worked out from the wages that the form opened with, so a refresh never raises a raise. */
@@ -50,15 +50,19 @@ export function useRaiseLines(): RaiseLines {
   const [firstWages] = useFirstFresh(query);
   const [settings, setSettings] = useState<RaiseSettings>({ from: useToday(), kind: 'percent', by: '' });
   const [changed, setChanged] = useState<Record<string, Partial<RaiseLine>>>({});
-  const [now, atFirst] = [wagesOn(wages, settings.from), wagesOn(firstWages, settings.from)];
+  const [now, atFirst] = useMemo(() => [byPerson(wages), byPerson(firstWages)] as const, [wages, firstWages]);
+  const { from, kind } = settings;
   const by = decimalIn(settings.by);
 
-  const lines = useSearch(staff.data, nameOf).found.flatMap(({ id, name, active }) => {
-    const wage = now.get(id);
-    if (!active || !wage) return [];
-    // Someone else may just have given this very raise.
-    const isTicked = wage === atFirst.get(id);
-    return { id, name, wage, isTicked, amount: by ? (raised(wage, settings.kind, by) ?? '') : wage, ...changed[id] };
+  const lines = useSearch(staff.data, nameOf).found.flatMap(({ id, name, active, start_date }) => {
+    const own = now.get(id) ?? [];
+    const around = wagesAround(own, from);
+    const hasDays = own.some(({ last_entry }) => last_entry !== null && last_entry >= from);
+    if (!around || !(active || hasDays)) return [];
+    // Someone else may just have changed this wage.
+    const isTicked = start_date <= from && around.standing === wagesAround(atFirst.get(id) ?? [], from)?.standing;
+    const amount = by ? (raised(around.base, kind, by) ?? '') : around.standing;
+    return { ...around, id, name, active, start_date, isTicked, amount, ...changed[id] };
   });
 
   return {

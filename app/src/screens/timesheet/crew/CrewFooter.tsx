@@ -1,8 +1,9 @@
 import type { PersonDay } from '@timesheet/domain/timesheet/contract';
-import { totalsOf, type Ticks } from '@timesheet/domain/timesheet/crew-draft';
+import { totalsOf, willBeWritten, type Ticks } from '@timesheet/domain/timesheet/crew-draft';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { SaveBar } from '@/components/form/SaveBar';
 import { useLocale } from '@/hooks/useLocale';
+import { PaidNotice } from '../PaidNotice';
 import { summarise } from '../wording';
 import { useTicks, type Place } from './drafts';
 import type { CrewSave } from './useCrewSave';
@@ -15,28 +16,33 @@ interface Props {
 }
 
 /** The totals follow a tap by a frame, so that the row under the thumb answers first. */
-export function CrewFooter({ place, ...props }: Props): ReactElement {
-  const ticks = useDeferredValue(useTicks(place));
+export function CrewFooter(props: Props): ReactElement {
+  const ticks = useDeferredValue(useTicks(props.place));
   return <Totals {...props} ticks={ticks} />;
 }
 
 const Totals = memo(function Totals({
+  place: { date },
   crew,
   form,
   isFromRoster,
   ticks,
-}: Omit<Props, 'place'> & { ticks: Ticks }): ReactElement {
+}: Props & { ticks: Ticks }): ReactElement {
   const locale = useLocale().brief;
   const totals = totalsOf(crew, ({ id }) => ticks[id]);
   const people = locale.t('marks.people', { count: totals.written });
   // The roster lacks the saved day that such a tick changes.
   const needsBooks = isFromRoster && Object.values(ticks).some((tick) => tick?.replaces_version);
+  const days = crew.flatMap((person) => (willBeWritten(person, ticks[person.id]) ? { staff_id: person.id, date } : []));
   return (
-    <SaveBar
-      form={form}
-      disabled={totals.written + totals.skipped === 0 || needsBooks}
-      isLinkBad={isFromRoster}
-      summary={summarise(locale, totals, people)}
-    />
+    <>
+      <PaidNotice days={days} from={date} />
+      <SaveBar
+        form={form}
+        disabled={totals.written + totals.skipped === 0 || needsBooks}
+        isLinkBad={isFromRoster}
+        summary={summarise(locale, totals, people)}
+      />
+    </>
   );
 });

@@ -22,6 +22,7 @@ import { useNavigate } from '@/navigation/useNavigate';
 import { useDrafts } from '@/services/drafts';
 import { afterDismissal, ask } from '@/services/overlays';
 import { joinFacts } from '@/utils/join-facts';
+import { PaidNotice } from '../PaidNotice';
 import { summarise } from '../wording';
 import { Brushes } from './Brushes';
 import { hasRoomFor, PaintGrid } from './PaintGrid';
@@ -139,6 +140,7 @@ function PaintForm({ month, projectId, onChosen }: Props): ReactElement {
               {places}
             </Text>
           )}
+          <PaidNotice days={form.days} from={`${month}-01`} />
           <SaveBar
             form={form}
             disabled={totals.written === 0}

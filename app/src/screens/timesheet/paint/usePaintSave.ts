@@ -19,6 +19,7 @@ interface PaintSave {
   saver: Saver;
   submit(): void;
   totals: SaveTotals;
+  days: { staff_id: string; date: string }[];
   /** How many saved days the paint changes. */
   replacing: number;
   /** How many new days go to each project. */
@@ -106,6 +107,7 @@ export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave
     leftOut,
     byProject,
     submit,
+    days: painted.map(({ person, date }) => ({ staff_id: person.id, date })),
     totals: totalsOf(rows, ({ tick }) => tick),
     replacing: rows.filter(({ entry }) => entry).length,
   };

@@ -1,6 +1,6 @@
 import { weekdayOf, type Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type NewEntry, type PersonDay } from '@timesheet/domain/timesheet/contract';
-import { entriesOfRow, totalsOf, type Tick } from '@timesheet/domain/timesheet/crew-draft';
+import { entriesOfRow, totalsOf, willBeWritten, type Tick } from '@timesheet/domain/timesheet/crew-draft';
 import { rangeProblem, usualRanges } from '@timesheet/domain/timesheet/past-days';
 import { fullDay, replacing, wasMadeOver } from '@timesheet/domain/timesheet/rules';
 import { useEffect, type ReactElement } from 'react';
@@ -19,6 +19,7 @@ import type { Saver } from '@/hooks/useSave';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { call } from '@/services/api';
+import { PaidNotice } from '../PaidNotice';
 import { refusedRows, requestToSave } from '../saving';
 import { useRowScrolling } from '../useRowScrolling';
 import { describeResult, summarise } from '../wording';
@@ -109,7 +110,12 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
   return (
     <Screen
       title={t('timesheet.pastDays.title')}
-      footer={<SaveBar form={form} summary={summary} disabled={totals.written + totals.skipped === 0} />}
+      footer={
+        <>
+          <PaidNotice days={rows.filter((row) => willBeWritten(row, tickOf(row)))} from={from} />
+          <SaveBar form={form} summary={summary} disabled={totals.written + totals.skipped === 0} />
+        </>
+      }
     >
       <ScreenList
         {...listProps}

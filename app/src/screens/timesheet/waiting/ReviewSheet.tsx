@@ -5,6 +5,7 @@ import { LoadState } from '@/components/Loaded';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useLocale } from '@/hooks/useLocale';
 import { crewDraftName } from '@/services/drafts';
+import { PaidNotice } from '../PaidNotice';
 import { DayItem } from './DayItem';
 import { KeptItem } from './KeptItem';
 import { useReview } from './useReview';
@@ -31,6 +32,7 @@ export function ReviewSheet({ waiting, onClose }: { waiting: Waiting; onClose():
         const lastTry = waiting.triesAtDays.find(({ subject }) => subject === name);
         return <DayItem key={name} {...{ day, lastTry }} isLocked={isSending} onLeave={onClose} />;
       })}
+      {days[0] && <PaidNotice days={days.flatMap(({ plan }) => plan?.entries ?? [])} from={days[0].draft.date} />}
       {waiting.kept.map((write) => (
         <KeptItem key={write.key} write={write} isLocked={isSending} />
       ))}
