@@ -16,7 +16,7 @@ const theApp = ['@timesheet/app*', '**/app/src/**'];
 const theServer = ['@timesheet/server*', '**/server/**'];
 
 /** The screen folders that others use. Each may use only those before it, so there can be no circle. */
-const sharedFolders = ['cash', 'statements', 'notes', 'members', 'paste', 'taken', 'timesheet', 'staff'];
+const sharedFolders = ['cash', 'statements', 'notes', 'paste', 'taken', 'timesheet', 'members', 'staff'];
 const screenFolders = readdirSync(new URL('app/src/screens', import.meta.url), { withFileTypes: true })
   .filter((entry) => entry.isDirectory())
   .map((entry) => entry.name);

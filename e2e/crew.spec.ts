@@ -217,7 +217,7 @@ for (const finder of ['a refresh', 'Save']) {
 
     await owner.post('/history/undo', { change_id });
     await (finder === 'Save' ? app.press('Save') : page.clock.fastForward(30_000));
-    await expect(crew.row('Ali')).toContainText('This day was deleted meanwhile.');
+    await expect(crew.row('Ali')).toContainText(`Meanwhile this day was deleted by ${owner.email}.`);
     await expect(app.button('Save')).toBeDisabled();
     await crew.pressIn('Ali', 'Enter anew');
     await app.press('Save');

@@ -10,7 +10,7 @@ test('someone made inactive since the draft is saved, and someone deleted is nam
   await owner.patch(`/staff/${ali.id}`, { active: false });
   await owner.send('DELETE', `/staff/${baris.id}`);
   await page.reload();
-  await expect(app.text('Left out, because they have been deleted: Barış.')).toBeVisible();
+  await expect(app.text(`Left out, because they have been deleted: Barış (deleted by ${owner.email}).`)).toBeVisible();
   await app.press('Save');
   await expect(app.text(/3 written.*Barış/)).toBeVisible();
   expect((await savedEntries(owner)).map(([name]) => name)).toEqual(['Ali', 'Cem', 'Deniz']);

@@ -16,7 +16,7 @@ test('a cell adds, edits and deletes a day, and never overwrites someone else un
   await app.press('One hour more');
   await owner.mark(ali, '2024-03-02', { day_type: 'double', replaces_version: 1 });
   await app.press('Save');
-  await expect(app.text('Someone else changed this to: Double day')).toBeVisible();
+  await expect(app.text(new RegExp(`this day was (entered|changed) by ${owner.email}: Double day`))).toBeVisible();
   expect(await savedEntries(owner)).toEqual([['Ali', '2000.00']]);
   await app.press('Save');
 

@@ -100,3 +100,30 @@ test('each painted day keeps the site that it was painted for, also in a draft',
       ['Barış', 'Meşe'],
     ]);
 });
+
+test('keys work at once and turn the week, and Paint says what each stroke and answer costs', async ({
+  app,
+  owner,
+  page,
+}) => {
+  const [ali] = await addCrew(owner, 'Mehmet Ali Yıldırım', 'Mehmet Can Yıldırım');
+  await owner.addStaff({ name: 'Zeki', active: false, start_date: '2024-03-30' });
+  const [lale, mese] = [await owner.addProject({ name: 'Lale' }), await owner.addProject({ name: 'Meşe' })];
+  await owner.mark(ali, '2024-03-01', { project_id: lale.id, second_project_id: mese.id });
+  await app.open(owner, '/timesheet/paint/2024-03');
+  for (const name of [/Ali/, /Can/]) await expect(app.text(name)).toBeVisible();
+
+  await page.keyboard.press('Delete');
+  await expect(page.getByText(/^Erase takes back only what you painted/)).toBeVisible();
+  await page.keyboard.type(`5${'1'.repeat(29)}200`);
+  await expect(cell(app, ali.name, 31)).toHaveAccessibleName(/Double day/);
+  await expect(app.text(/lose their second project: Mehmet Ali Yıldırım 1 Mar \(Meşe\)/)).toBeVisible();
+
+  await app.press('Show those who have left (1)');
+  for (const day of [28, 29, 30]) await cell(app, 'Zeki', day).click();
+  await app.press('Save');
+  await expect(app.text(wholeAmounts(/drops 2 days, and saves 32 entries · ₺32,500.00/))).toBeVisible();
+  await app.press('Leave them out');
+  await expect(app.text('32 written, 0 skipped. 2 left out, before the start date.')).toBeVisible();
+  expect((await owner.get('/staff')).items.map(({ balance }) => balance)).toEqual(['31500.00', '0.00', '1000.00']);
+});

@@ -295,13 +295,16 @@ create table companies (
   phone text,
   tax_no text,
   version integer not null default 1,
-  created_at timestamp with time zone not null default clock()
+  created_at timestamp with time zone not null default clock(),
+  working_days integer[] not null default '{1,2,3,4,5,6}'::integer[]
 );
+alter table companies add constraint "working_days:no_working_day" CHECK (working_days <> '{}'::integer[] AND working_days <@ '{1,2,3,4,5,6,7}'::integer[]);
 alter table companies add constraint companies_owner_id_fkey FOREIGN KEY (owner_id) REFERENCES private.users(id);
 alter table companies add constraint companies_pkey PRIMARY KEY (id);
 CREATE TRIGGER bump_version BEFORE UPDATE ON companies FOR EACH ROW EXECUTE FUNCTION private.bump_version();
 CREATE TRIGGER check_company BEFORE INSERT OR UPDATE ON companies FOR EACH ROW EXECUTE FUNCTION private.check_company();
 CREATE TRIGGER guard_currency BEFORE UPDATE ON companies FOR EACH ROW WHEN (new.currency <> old.currency) EXECUTE FUNCTION private.guard_currency();
+CREATE TRIGGER guard_unpriced_days BEFORE UPDATE ON companies FOR EACH ROW WHEN (new.closed_through > COALESCE(old.closed_through, '-infinity'::date)) EXECUTE FUNCTION private.guard_unpriced_days();
 CREATE TRIGGER record_companies_update AFTER UPDATE ON companies REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_companies();
 CREATE TRIGGER revise_delete AFTER DELETE ON companies REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON companies REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
@@ -309,8 +312,8 @@ CREATE TRIGGER revise_update AFTER UPDATE ON companies REFERENCING OLD TABLE AS 
 alter table companies enable row level security;
 create policy changing on companies for update using (((id = ( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role) = 'owner'::text)));
 create policy reading on companies for select using ((id = ( SELECT my_company() AS my_company)));
-grant select (id, company_id, name, owner_id, currency, time_zone, closed_through, address, phone, tax_no, version, created_at) on companies to timesheet_runtime;
-grant update (name, currency, time_zone, closed_through, address, phone, tax_no, version) on companies to timesheet_runtime;
+grant select (id, company_id, name, owner_id, currency, time_zone, closed_through, address, phone, tax_no, version, created_at, working_days) on companies to timesheet_runtime;
+grant update (name, currency, time_zone, closed_through, address, phone, tax_no, version, working_days) on companies to timesheet_runtime;
 
 create table contractor_totals (
   company_id uuid not null,
@@ -871,12 +874,16 @@ create table staff (
   version integer not null default 1,
   created_at timestamp with time zone not null default clock(),
   phone text,
-  iban text
+  iban text,
+  needs_wage boolean not null default false,
+  confirm_wage_from date
 );
 alter table staff add constraint staff_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id);
 alter table staff add constraint staff_pkey PRIMARY KEY (company_id, id);
 CREATE INDEX staff_company_id_seq_idx ON public.staff USING btree (company_id, seq);
+CREATE INDEX staff_with_wage_checks ON public.staff USING btree (company_id, seq) WHERE (needs_wage OR (confirm_wage_from IS NOT NULL));
 CREATE TRIGGER bump_version BEFORE UPDATE ON staff FOR EACH ROW EXECUTE FUNCTION private.bump_version();
+CREATE TRIGGER guard_first_wage BEFORE UPDATE ON staff FOR EACH ROW WHEN (new.needs_wage AND NOT old.needs_wage) EXECUTE FUNCTION private.guard_first_wage();
 CREATE TRIGGER guard_later_start BEFORE UPDATE ON staff FOR EACH ROW WHEN (new.start_date > old.start_date) EXECUTE FUNCTION private.guard_later_start();
 CREATE TRIGGER move_opening_balance AFTER UPDATE ON staff FOR EACH ROW WHEN (new.start_date < old.start_date) EXECUTE FUNCTION private.move_opening_balance();
 CREATE TRIGGER open_totals AFTER INSERT ON staff REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.open_totals('staff_totals', 'staff_id');
@@ -893,8 +900,8 @@ create policy reading on staff for select using (((company_id = ( SELECT my_comp
 create policy removing on staff for delete using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
 grant delete on staff to timesheet_runtime;
 grant insert (name, start_date, active, phone, iban) on staff to timesheet_runtime;
-grant select (company_id, id, name, start_date, active, seq, version, created_at) on staff to timesheet_runtime;
-grant update (name, start_date, active, version, phone, iban) on staff to timesheet_runtime;
+grant select (company_id, id, name, start_date, active, seq, version, created_at, needs_wage, confirm_wage_from) on staff to timesheet_runtime;
+grant update (name, start_date, active, version, phone, iban, confirm_wage_from) on staff to timesheet_runtime;
 
 create table staff_adjustments (
   company_id uuid not null default COALESCE((NULLIF(current_setting('app.writing_company'::text, true), ''::text))::uuid, my_company()),
@@ -1050,6 +1057,7 @@ CREATE TRIGGER guard_start_dates AFTER INSERT ON timesheet_entries REFERENCING N
 CREATE TRIGGER note_paid_timesheet_entries_delete AFTER DELETE ON timesheet_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.note_paid_timesheet_entries();
 CREATE TRIGGER note_paid_timesheet_entries_insert AFTER INSERT ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.note_paid_timesheet_entries();
 CREATE TRIGGER note_paid_timesheet_entries_update AFTER UPDATE ON timesheet_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.note_paid_timesheet_entries();
+CREATE TRIGGER price_returned_days AFTER INSERT ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT WHEN (private.undoing() IS NOT NULL) EXECUTE FUNCTION private.price_returned_days();
 CREATE TRIGGER record_timesheet_entries_delete AFTER DELETE ON timesheet_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_timesheet_entries();
 CREATE TRIGGER record_timesheet_entries_insert AFTER INSERT ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_timesheet_entries();
 CREATE TRIGGER record_timesheet_entries_update AFTER UPDATE ON timesheet_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_timesheet_entries();
@@ -1096,6 +1104,8 @@ CREATE TRIGGER record_wages_update AFTER UPDATE ON wages REFERENCING OLD TABLE A
 CREATE TRIGGER revise_delete AFTER DELETE ON wages REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON wages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON wages REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER take_wages_insert AFTER INSERT ON wages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.take_wages();
+CREATE TRIGGER take_wages_update AFTER UPDATE ON wages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.take_wages();
 alter table wages enable row level security;
 create policy adding on wages for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
 create policy changing on wages for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
@@ -2296,6 +2306,8 @@ create view staff_rows with (security_barrier=true) as
     s.name,
     s.start_date,
     s.active,
+    s.needs_wage,
+    s.confirm_wage_from,
         CASE
             WHEN mine.is_open THEN ( SELECT wage_on.amount
                FROM wage_on(s.company_id, s.id, mine.day) wage_on(amount))
@@ -2489,6 +2501,21 @@ CREATE OR REPLACE FUNCTION public.account_balance(opening numeric, money_in nume
  IMMUTABLE
 RETURN (((opening - counted) + money_in) - money_out);
 
+CREATE OR REPLACE FUNCTION public.add_by_name(person_name text, first_day date)
+ RETURNS uuid
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  added uuid;
+begin
+  if not (can_edit('timesheet') or can_edit('staff')) then perform refuse('not_permitted'); end if;
+  insert into staff (company_id, name, start_date, needs_wage) values (my_company(), person_name, first_day, true)
+  returning id into added;
+  return added;
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.backup_status()
  RETURNS TABLE(last_good_at timestamp with time zone, failed_at timestamp with time zone)
  LANGUAGE sql
@@ -2524,6 +2551,25 @@ begin
     join private.users u on u.id = me.user_id
     join companies c on c.id = me.company_id,
          cast(clock() at time zone c.time_zone as date) local_day;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.bring_back(person uuid)
+ RETURNS void
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  company constant uuid := my_company();
+begin
+  if not can_edit('timesheet') then perform refuse('not_permitted'); end if;
+  update staff
+  set active = true,
+      confirm_wage_from = case when not needs_wage then coalesce(
+        confirm_wage_from,
+        (select date + 1 from timesheet_entries where company_id = company and staff_id = person order by date desc limit 1),
+        start_date) end
+  where company_id = company and id = person and not active;
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.can_edit(module text)
@@ -2734,6 +2780,27 @@ CREATE OR REPLACE FUNCTION public.item_facts(quantity numeric, unit text, unit_p
  LANGUAGE sql
  STABLE
 RETURN json_build_object('quantity', (quantity)::text, 'unit', unit, 'unit_price', (unit_price)::text);
+
+CREATE OR REPLACE FUNCTION public.last_changes(ids uuid[])
+ RETURNS TABLE(id uuid, action text, changed_by_name text, name text)
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  company constant uuid := my_company();
+begin
+  if not can_view('timesheet') then perform refuse('not_permitted'); end if;
+  return query
+    select wanted,
+           case when h.action = 'create' then 'entered' when h.action = 'delete' then 'deleted'
+                when h.before ->> 'wage_snapshot' <> h.after ->> 'wage_snapshot' then 'repriced' else 'changed' end,
+           (select a.name from author_names a where a.user_id = h.user_id), h.before ->> 'name'
+    from unnest(ids) wanted,
+         lateral (select * from history where company_id = company and row_id between wanted and wanted
+                  order by row_id desc, change_id desc, seq desc limit 1) h
+    where h.entity = 'timesheet_entries' or (h.entity = 'staff' and h.action = 'delete');
+end $function$;
 
 CREATE OR REPLACE FUNCTION public.levels_of(role text, permissions jsonb)
  RETURNS jsonb
@@ -3373,6 +3440,12 @@ begin
   update private.users set email = null, password_hash = null where id = who;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.ever_needed_wage(company uuid, person uuid)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+RETURN (EXISTS (SELECT FROM history WHERE ((history.company_id = ever_needed_wage.company) AND (history.row_id = ever_needed_wage.person) AND ((history.after ->> 'needs_wage'::text))::boolean)));
+
 CREATE OR REPLACE FUNCTION private.find_revision(token_hash text)
  RETURNS TABLE(revision text, session_is_idle boolean)
  LANGUAGE plpgsql
@@ -3456,6 +3529,22 @@ begin
     group by company_id;
   end if;
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.guard_first_wage()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  perform refuse('changed_since')
+  where exists (select from wages where company_id = new.company_id and staff_id = new.id)
+     or exists (select from timesheet_entries e
+                where company_id = new.company_id and staff_id = new.id and wage_snapshot <> 0
+                  and not exists (select from history h
+                                  where h.company_id = e.company_id and h.row_id = e.id and h.change_id = private.undoing()));
+  return new;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.guard_later_start()
@@ -3551,6 +3640,20 @@ begin
     and transfer_pair_id = coalesce(new.transfer_pair_id, old.transfer_pair_id)
   having count(*) > 0;
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.guard_unpriced_days()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  perform refuse('needs_wage', 'closed_through', jsonb_build_object('staff_id', s.id, 'name', s.name, 'date', first.date))
+  from staff s,
+       lateral (select date from timesheet_entries where company_id = s.company_id and staff_id = s.id order by date limit 1) first
+  where s.company_id = new.id and s.needs_wage and first.date <= new.closed_through;
+  return new;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.guard_wages()
@@ -3662,7 +3765,8 @@ CREATE OR REPLACE FUNCTION private.keep_one_wage()
 AS $function$
 begin
   if exists (select from staff where company_id = old.company_id and id = old.staff_id)
-     and not exists (select from wages where company_id = old.company_id and staff_id = old.staff_id) then
+     and not exists (select from wages where company_id = old.company_id and staff_id = old.staff_id)
+     and not private.undoes_first_wage(old.company_id, old.staff_id) then
     perform refuse('only_wage');
   end if;
   return null;
@@ -4069,6 +4173,33 @@ begin
     new.done_on := case new.status when 'done' then private.today_of(new.company_id) end;
   end if;
   return new;
+end $function$;
+
+CREATE OR REPLACE PROCEDURE private.price_days(IN company uuid, IN person uuid)
+ LANGUAGE plpgsql
+AS $procedure$
+begin
+  update timesheet_entries e set wage_snapshot = (select amount from wage_on(company, person, e.date))
+  where company_id = company and staff_id = person
+    and case when (select needs_wage from staff where company_id = company and id = person) then wage_snapshot <> 0
+             else wage_snapshot = 0 and (select amount from wage_on(company, person, e.date)) <> 0 end;
+end $procedure$;
+
+CREATE OR REPLACE FUNCTION private.price_returned_days()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  person record;
+begin
+  for person in select distinct company_id, staff_id from new_rows loop
+    if private.ever_needed_wage(person.company_id, person.staff_id) then
+      call private.price_days(person.company_id, person.staff_id);
+    end if;
+  end loop;
+  return null;
 end $function$;
 
 CREATE OR REPLACE PROCEDURE private.protect(IN target regclass, IN readers text, IN editor text DEFAULT NULL::text)
@@ -5732,6 +5863,33 @@ CREATE OR REPLACE FUNCTION private.substance(content json)
  IMMUTABLE
 RETURN (jsonb_strip_nulls((content)::jsonb) - '{version,written_seq,created_by}'::text[]);
 
+CREATE OR REPLACE FUNCTION private.take_wages()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  person record;
+begin
+  if private.undoing() is null then
+    for person in
+      select company_id, id, needs_wage from staff
+      where (needs_wage or confirm_wage_from is not null)
+        and company_id = any (array(select distinct company_id from new_rows)) and id in (select staff_id from new_rows)
+    loop
+      update staff set needs_wage = false, confirm_wage_from = null where company_id = person.company_id and id = person.id;
+      if person.needs_wage then call private.price_days(person.company_id, person.id); end if;
+    end loop;
+  elsif tg_op = 'INSERT' then
+    -- A first wage that is put back also prices the days that were entered while it was gone.
+    for person in select company_id, staff_id from new_rows where private.ever_needed_wage(company_id, staff_id) loop
+      call private.price_days(person.company_id, person.staff_id);
+    end loop;
+  end if;
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.today_of(company uuid)
  RETURNS date
  LANGUAGE plpgsql
@@ -5989,6 +6147,12 @@ BEGIN ATOMIC
    VALUES ((undoable.target)::text, undoable.actions, undoable.editor, undoable.changing, (undoable.beside)::text);
 END;
 
+CREATE OR REPLACE FUNCTION private.undoes_first_wage(company uuid, person uuid)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+RETURN (EXISTS (SELECT FROM history WHERE ((history.company_id = undoes_first_wage.company) AND (history.row_id = undoes_first_wage.person) AND (history.change_id = private.undoing()) AND ((history.before ->> 'needs_wage'::text))::boolean)));
+
 CREATE OR REPLACE FUNCTION private.undoing()
  RETURNS bigint
  LANGUAGE sql
@@ -6114,7 +6278,8 @@ declare
 begin
   if not can_edit('timesheet') then perform refuse('not_permitted'); end if;
 
-  perform refuse('not_found', 'staff_id', jsonb_build_object('staff_id', id))
+  perform refuse('not_found', 'staff_id',
+                 jsonb_build_object('staff_id', id, 'by', (select changed_by_name from last_changes(array[unknown.id]))))
   from (select unnest(staff_ids) except select id from staff where company_id = company) unknown (id);
   perform refuse('not_found', 'project_id', jsonb_build_object('project_id', id))
   from (select unnest(project_ids) except select id from taken_projects where company_id = company) unknown (id)
@@ -6127,6 +6292,7 @@ begin
 
   if replaced_ids is not null and not overwrite then
     perform refuse('entry_deleted', 'date', jsonb_build_object('staff_id', w.staff_id, 'date', w.date,
+                   'by', (select changed_by_name from last_changes(array[w.id])),
                    'name', (select s.name from staff s where s.company_id = company and s.id = w.staff_id)))
     from unnest(staff_ids, dates, replaced_ids) w (staff_id, date, id)
     where w.id is not null and not exists (select from private.entry_on(company, w.staff_id, w.date));
@@ -6321,5 +6487,7 @@ BEGIN ATOMIC
             FROM wages w
            WHERE ((w.company_id = wage_on.company) AND (w.staff_id = wage_on.person))
            ORDER BY w.from_date NULLS FIRST
-          LIMIT 1)) AS "coalesce";
+          LIMIT 1), ( SELECT 0.00
+            FROM staff_totals t
+           WHERE ((t.company_id = wage_on.company) AND (t.staff_id = wage_on.person)))) AS "coalesce";
 END;

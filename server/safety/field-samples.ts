@@ -4,6 +4,7 @@ import { newEmail, password } from '../testing/api-client';
 /** Fields that steer a write, and are not stored. */
 export const steersTheWrite = (field) =>
   field.startsWith('expected_') ||
+  field === 'confirm_wage_from' ||
   ['version', 'replaces_version', 'replaces_id', 'overwrite', 'move_start_date', 'reprice', 'preview'].includes(field);
 
 /** Lists inside a row that change other rows, with the test that reads those back. */
@@ -81,6 +82,15 @@ export const fieldSamples = [
     routes: ['PATCH /company'],
     fields: () => ({ ...company, name, phone, closed_through: date, address: description, tax_no: ['1', '2'] }),
   },
+  {
+    routes: ['PATCH /company'],
+    fields: () => ({
+      working_days: [
+        [1, 2, 3],
+        [6, 7],
+      ],
+    }),
+  },
   { routes: ['POST /invites', 'PATCH /members/:id'], fields: () => ({ role: 'subuser', name, permissions }) },
   {
     routes: ['POST /invites'],
@@ -108,6 +118,11 @@ export const fieldSamples = [
       opening_balance: (await firstOf(owner, `/staff-adjustments?staff_id=${id}`)).amount,
       wage_from: (await owner.get(`/wages?staff_id=${id}`)).items.find((wage) => !wage.is_first)?.from_date,
     }),
+  },
+  {
+    routes: ['POST /staff'],
+    fields: () => ({ name, start_date: date, needs_wage: [true, false], daily_wage: [undefined, '1.00'] }),
+    read: (_, { needs_wage }) => needs_wage && { daily_wage: undefined },
   },
   {
     routes: ['PATCH /wages/:id'],

@@ -104,6 +104,16 @@ export const routeMatrix = {
     create: () => ({ name: 'A', daily_wage: '1', start_date: '2020-01-01' }),
     change: { daily_wage: '2', wage_from: '2021-01-01' },
   }),
+  // What else a foreman may send to these two is in `newcomers.test.ts`.
+  'POST /staff': row(
+    edits('staff', 'timesheet'),
+    sending(({ today }) => ({ name: 'A', start_date: today, needs_wage: true })),
+  ),
+  'PATCH /staff/:id': row(edits('staff', 'timesheet'), async ({ owner }) => ({
+    id: (await owner.addStaff({ active: false })).id,
+    body: { active: true, version: 1 },
+  })),
+  'GET /wage-checks': row(sees('staff')),
   'POST /staff/bulk': row(
     edits('staff'),
     sending(({ today }) => ({ staff: [{ name: 'Pasted', daily_wage: '1', start_date: today, opening_balance: '2' }] })),
@@ -153,6 +163,7 @@ export const routeMatrix = {
   'GET /timesheet/crew': row(sees('timesheet'), ({ today }) => ({ query: { date: today } })),
   'GET /timesheet/sites': row(sees('timesheet'), ({ today }) => ({ query: { date: today } })),
   'GET /timesheet/missed-days': row(sees('timesheet')),
+  'GET /timesheet/last-changes': row(sees('timesheet'), ({ entry }) => ({ query: { ids: entry.id } })),
   'GET /timesheet/last-crew': row(sees('timesheet'), () => ({ query: { before: '2999-01-01' } })),
   'GET /timesheet/days': row(
     orViewer(sees('timesheet', 'staff')),

@@ -1,12 +1,12 @@
 -- The table holds no money, so that `timesheet` alone may read it.
 call private.protect('staff', $$(select can_view('staff', 'timesheet')) or id = (select my_staff_id())$$,
                      $$(select can_edit('staff'))$$);
-grant select (company_id, id, name, start_date, active, seq, version, created_at),
-  insert (name, start_date, active, phone, iban), update (name, start_date, active, phone, iban, version),
+grant select (company_id, id, name, start_date, active, needs_wage, confirm_wage_from, seq, version, created_at),
+  insert (name, start_date, active, phone, iban), update (name, start_date, active, phone, iban, confirm_wage_from, version),
   delete on staff to timesheet_runtime;
 call private.keep_versions('staff');
 call private.track('staff', readers => '{staff}', editor => 'staff', named_for => '{staff,timesheet,cash}',
-  shown => '{name,start_date,active,phone,iban}', masked => '{"phone": "staff", "iban": "staff"}');
+  shown => '{name,start_date,active,phone,iban,needs_wage,confirm_wage_from}', masked => '{"phone": "staff", "iban": "staff"}');
 
 -- Kept by triggers, so a balance costs the same after ten years, and is right when some of its rows are hidden.
 call private.protect('staff_totals', $$(select can_view('staff')) or staff_id = (select my_staff_id())$$);
@@ -48,7 +48,7 @@ where company_id = (select my_company()) and ((select can_view('staff')) or id =
 
 -- A barrier view takes no ORDER BY from outside. With its own, the first rows leave while the rest are worked out.
 create view staff_rows with (security_barrier) as
-select s.id, s.name, s.start_date, s.active,
+select s.id, s.name, s.start_date, s.active, s.needs_wage, s.confirm_wage_from,
        case when is_open then (select amount from wage_on(s.company_id, s.id, mine.day)) end as daily_wage,
        case when is_open then t.earned end as earned, case when is_open then t.balance end as balance,
        case when is_open then s.phone end as phone, case when is_open then s.iban end as iban, s.seq, s.version

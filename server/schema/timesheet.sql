@@ -145,7 +145,8 @@ declare
 begin
   if not can_edit('timesheet') then perform refuse('not_permitted'); end if;
 
-  perform refuse('not_found', 'staff_id', jsonb_build_object('staff_id', id))
+  perform refuse('not_found', 'staff_id',
+                 jsonb_build_object('staff_id', id, 'by', (select changed_by_name from last_changes(array[unknown.id]))))
   from (select unnest(staff_ids) except select id from staff where company_id = company) unknown (id);
   perform refuse('not_found', 'project_id', jsonb_build_object('project_id', id))
   from (select unnest(project_ids) except select id from taken_projects where company_id = company) unknown (id)
@@ -158,6 +159,7 @@ begin
 
   if replaced_ids is not null and not overwrite then
     perform refuse('entry_deleted', 'date', jsonb_build_object('staff_id', w.staff_id, 'date', w.date,
+                   'by', (select changed_by_name from last_changes(array[w.id])),
                    'name', (select s.name from staff s where s.company_id = company and s.id = w.staff_id)))
     from unnest(staff_ids, dates, replaced_ids) w (staff_id, date, id)
     where w.id is not null and not exists (select from private.entry_on(company, w.staff_id, w.date));

@@ -12,14 +12,17 @@ begin atomic
   select coalesce(
     (select w.amount from wages w where w.company_id = company and w.staff_id = person and w.from_date <= day
      order by w.from_date desc nulls last limit 1),
-    (select w.amount from wages w where w.company_id = company and w.staff_id = person order by w.from_date nulls first limit 1));
+    (select w.amount from wages w where w.company_id = company and w.staff_id = person order by w.from_date nulls first limit 1),
+    -- Someone who needs a wage stands at zero, for those who may see their money.
+    (select 0.00 from staff_totals t where t.company_id = company and t.staff_id = person));
 end;
 
 create function private.keep_one_wage() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   if exists (select from staff where company_id = old.company_id and id = old.staff_id)
-     and not exists (select from wages where company_id = old.company_id and staff_id = old.staff_id) then
+     and not exists (select from wages where company_id = old.company_id and staff_id = old.staff_id)
+     and not private.undoes_first_wage(old.company_id, old.staff_id) then
     perform refuse('only_wage');
   end if;
   return null;

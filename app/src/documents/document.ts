@@ -1,4 +1,5 @@
 import type { Me } from '@timesheet/domain/members/contract';
+import type { DaysOfTotal } from '@timesheet/domain/staff/wage-checks';
 import type { Locale } from '@/utils/locale';
 
 export type Format = 'pdf' | 'xlsx';
@@ -17,7 +18,7 @@ export interface Column {
   title: string;
   /** `text` unless given. */
   type?: ValueType;
-  /** On a grey ground in a PDF, such as a Sunday. */
+  /** On a grey ground in a PDF, such as a day off. */
   shaded?: boolean;
 }
 
@@ -47,6 +48,8 @@ export interface Document {
   facts?: Fact[];
   /** A sentence between the facts and the tables. */
   opening?: string;
+  /** The timesheet days in its totals. If some wait for a wage, the export says so. */
+  holdsDays?: DaysOfTotal;
   /** Each is a sheet of a workbook. A PDF fits the columns to the page by itself. */
   tables: Table[];
   /** Under the tables, on the right, the last in bold. */

@@ -6,6 +6,7 @@ import { ApiError } from '@/services/api-error';
 import { showToast } from '@/services/overlays';
 import { deliver } from './deliver';
 import type { Document, Format } from './document';
+import { useUnpricedNote } from './useUnpricedNote';
 
 /** Gives nothing if the user has cancelled. */
 export type BuildDocument = (format: Format) => Promise<Document | undefined> | Document;
@@ -24,6 +25,7 @@ export function useExport(): Exporter {
   const { company } = useMe();
   const today = useToday();
   const [busyWith, setBusyWith] = useState<Format>();
+  const noteUnpriced = useUnpricedNote();
   const isUnderWay = useRef(false);
 
   async function run(format: Format, build: BuildDocument): Promise<void> {
@@ -32,7 +34,7 @@ export function useExport(): Exporter {
     setBusyWith(format);
     try {
       const document = await build(format);
-      if (document) await deliver({ ...document, company, today, locale }, format);
+      if (document) await deliver({ ...(await noteUnpriced(document)), company, today, locale }, format);
     } catch (error) {
       const isRefusal = error instanceof ApiError && !error.isIndefinite;
       showToast({

@@ -14,7 +14,7 @@ export type ScreenParams = {
   Home: Optional<{ date: Day }>;
   /** `project_id` chooses the site, and is `none` for no project. */
   Crew: Optional<{ date: Day; project_id: string }>;
-  PastDays: Optional<{ staff_id: string }>;
+  PastDays: Optional<{ staff_id: string; month: Month }>;
   MonthSheet: Optional<{ month: Month; project_id: string }>;
   Paint: { month: Month; project_id?: string };
   StaffList: undefined;

@@ -92,7 +92,8 @@ function createLocale(language: Language, currency: string, timeZone: string): A
         name,
         /^\d{4}-\d\d-\d\d$/.test(value) ? day(value) : value,
       ]);
-      return t(`errors.${code}`, Object.fromEntries(written));
+      const message = t(`errors.${code}`, Object.fromEntries(written));
+      return params.by ? `${message} ${t('common.deletedBy', { name: params.by })}` : message;
     },
   };
   return { ...locale, brief: { ...locale, money: (amount) => locale.money(amount.replace(/\.00$/, '')) } };

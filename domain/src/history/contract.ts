@@ -11,7 +11,7 @@ const entity = z.enum(historyEntities);
 const action = z.enum(['create', 'update', 'delete']);
 
 const side = z
-  .record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]))
+  .record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.array(z.number()), z.null()]))
   .meta({ description: "The row's fields. Money is a decimal string, or null when the member may not see it" });
 export type HistorySide = z.output<typeof side>;
 

@@ -20,7 +20,10 @@ export const historyTables = {
       'amount',
     ],
   },
-  staff: { readers: ['staff'], fields: ['name', 'start_date', 'active', 'phone', 'iban'] },
+  staff: {
+    readers: ['staff'],
+    fields: ['name', 'start_date', 'active', 'phone', 'iban', 'needs_wage', 'confirm_wage_from'],
+  },
   wages: { readers: ['staff'], fields: ['staff_id', 'from_date', 'amount'] },
   staff_adjustments: { readers: ['staff'], fields: ['staff_id', 'date', 'kind', 'amount', 'description'] },
   cash_accounts: { readers: ['cash'], fields: ['name', 'type', 'opening_balance', 'active'] },
@@ -71,7 +74,7 @@ export const historyTables = {
   notes: { readers: ['notes'], fields: ['body', 'linked_type', 'linked_id'] },
   companies: {
     readers: ['timesheet', 'staff', 'cash', 'given', 'taken'],
-    fields: ['name', 'currency', 'time_zone', 'closed_through', 'address', 'phone', 'tax_no'],
+    fields: ['name', 'currency', 'time_zone', 'closed_through', 'address', 'phone', 'tax_no', 'working_days'],
   },
 } as const satisfies Record<string, { readers: readonly Module[]; fields: readonly string[] }>;
 

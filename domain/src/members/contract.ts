@@ -4,6 +4,7 @@ import { levels, modules, roles, type Level, type Module } from '../access/permi
 import { day, fails, id, name, optionalText, out, shortText } from '../api/fields';
 import { changesTo, idFilters, pageOf, paging, route } from '../api/route';
 import { isTimeZone } from '../calendar/dates';
+import { workingDays } from '../timesheet/working-days';
 
 /** A Turkish keyboard capitalises i as İ, which would otherwise lower-case to two characters. */
 const normalizeEmail = (text: string): string => text.trim().replace(/[İı]/g, 'i').toLowerCase();
@@ -39,6 +40,7 @@ const company = z.object({
   currency: out.text,
   time_zone: out.text,
   closed_through: out.day.nullable(),
+  working_days: z.array(out.count).meta({ description: 'Monday is 1 and Sunday is 7' }),
   address: out.text.nullable(),
   phone: out.text.nullable(),
   tax_no: out.text.nullable(),
@@ -141,6 +143,7 @@ export const companyRoutes = {
       currency,
       time_zone: timeZone,
       closed_through: day.nullable(),
+      working_days: workingDays,
       address: optionalText,
       phone: optionalText,
       tax_no: optionalText,

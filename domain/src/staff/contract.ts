@@ -17,12 +17,16 @@ import {
 import { changesTo, crudRoutes, idFilters, period, route, shortRows } from '../api/route';
 import { iban } from './iban';
 
-const person = z.object({
+export const person = z.object({
   id: out.id,
   name: out.text,
   daily_wage: out.hiddenMoney,
   start_date: out.day,
   active: z.boolean(),
+  needs_wage: z.boolean().meta({ description: 'They were added by name alone, and their days stand at zero' }),
+  confirm_wage_from: out.day.nullable().meta({
+    description: 'For a leaver who was brought back without `staff` edit: the day after their last one before that',
+  }),
   earned: out.hiddenMoney,
   balance: out.hiddenMoney,
   phone: out.text.nullable(),
@@ -43,7 +47,7 @@ const personFields = {
 export const newPerson = z.strictObject({ ...personFields, opening_balance: signedMoney.optional() });
 export type NewPerson = z.output<typeof newPerson>;
 
-export const staffRoutes = crudRoutes({
+const personRoutes = crudRoutes({
   path: '/staff',
   noun: 'a staff member',
   readers: viewOrOwn('staff', 'timesheet'),
@@ -51,9 +55,24 @@ export const staffRoutes = crudRoutes({
   row: person,
   rowBytes: shortRows,
   filters: {},
-  create: newPerson,
-  update: changesTo({ ...personFields, wage_from: day }),
+  create: newPerson.extend({
+    daily_wage: money.optional().meta({ description: 'Required, unless `needs_wage` is true' }),
+    needs_wage: z.boolean().optional(),
+  }),
+  update: changesTo({
+    ...personFields,
+    wage_from: day,
+    confirm_wage_from: z.null().meta({ description: 'Confirms the wage as it stands' }),
+    expected_total: balance.meta({ description: 'What a first wage will make of their days; another total gets 409' }),
+  }),
 });
+
+/** `timesheet` edit may add a person by name alone, and make a leaver active. All else needs `staff` edit. */
+export const staffRoutes = {
+  ...personRoutes,
+  create: { ...personRoutes.create, access: edit('staff', 'timesheet') },
+  update: { ...personRoutes.update, access: edit('staff', 'timesheet') },
+};
 
 export const addPeopleRoute = route({
   method: 'POST',

@@ -101,6 +101,22 @@ const siteDay = z.object({
 });
 export type SiteDay = z.output<typeof siteDay>;
 
+const missingSite = z.object({
+  project_id: out.id,
+  project_name: out.text,
+  dates: z.array(out.day),
+  people: out.count.meta({ description: 'How many of those who usually work there lack one of these days' }),
+});
+export type MissingSite = z.output<typeof missingSite>;
+
+const lastChange = z.object({
+  id: out.id,
+  action: z.enum(['entered', 'changed', 'repriced', 'deleted']),
+  changed_by_name: out.text.nullable(),
+  name: out.text.nullable().meta({ description: "A deleted person's" }),
+});
+export type LastChange = z.output<typeof lastChange>;
+
 // Entries are added only in bulk, so there is no `create`.
 const { create: _create, ...singleEntryRoutes } = crudRoutes({
   path: '/timesheet',
@@ -142,10 +158,27 @@ export const timesheetRoutes = {
   missedDays: route({
     method: 'GET',
     path: '/timesheet/missed-days',
-    summary: 'List the open working days of the last two weeks on which nobody was entered',
+    summary: 'List the open working days on which nobody was entered, and those on which a site is missing',
     access: view('timesheet'),
-    query: z.object({ to: day.optional().meta({ description: 'The last of the two weeks; by default, yesterday' }) }),
-    response: z.object({ dates: z.array(out.day) }),
+    query: z.object({
+      from: day.optional().meta({ description: 'By default the period is two weeks long, and at most 366 days' }),
+      to: day.optional().meta({ description: 'By default, and at the latest, yesterday' }),
+    }),
+    response: z.object({ dates: z.array(out.day), sites: z.array(missingSite) }),
+  }),
+  lastChanges: route({
+    method: 'GET',
+    path: '/timesheet/last-changes',
+    summary: 'Find who last changed some entries, or deleted them or their people',
+    access: view('timesheet'),
+    query: z.object({
+      ids: z
+        .string()
+        .transform((ids) => ids.split(','))
+        .pipe(z.array(id).max(50))
+        .meta({ description: 'Up to 50 ids of entries or people, between commas' }),
+    }),
+    response: z.object({ items: z.array(lastChange) }),
   }),
   lastCrew: route({
     method: 'GET',
@@ -198,6 +231,7 @@ export const timesheetRoutes = {
       written: out.count,
       skipped: out.count,
       skipped_entries: z.array(entry),
+      skipped_changes: z.array(lastChange).optional().meta({ description: 'The last change to each skipped entry' }),
       change_id: out.text.meta({ description: 'Undoes this save' }),
     }),
   }),

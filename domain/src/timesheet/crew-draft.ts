@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/dates';
-import { sum, type Money } from '../money/decimal';
+import { sum, zero, type Money } from '../money/decimal';
 import type { Entry, NewEntry, PersonDay } from './contract';
 import {
   fullDay,
@@ -52,16 +52,16 @@ export const isException = (tick: Tick | undefined): boolean =>
     tick.replaces_version !== undefined ||
     Boolean(tick.note || tick.second_project_id));
 
-export const changeTicks = (
+export const changeTicks = <Person extends Pick<PersonDay, 'id'>>(
   ticks: Ticks,
-  people: readonly PersonDay[],
-  change: (tick: Tick | undefined, person: PersonDay) => Tick | undefined,
+  people: readonly Person[],
+  change: (tick: Tick | undefined, person: Person) => Tick | undefined,
 ): Ticks => ({
   ...ticks,
   ...Object.fromEntries(people.map((person) => [person.id, change(ticks[person.id], person)])),
 });
 
-export const tickAll = (ticks: Ticks, people: readonly PersonDay[]): Ticks =>
+export const tickAll = (ticks: Ticks, people: readonly Pick<PersonDay, 'id'>[]): Ticks =>
   changeTicks(ticks, people, (tick) => tick ?? fullDay);
 
 /** Who Everyone stands for. It passes by those who had not started, unless nobody had. */
@@ -137,6 +137,8 @@ export interface SaveTotals {
   days: number;
   /** Nothing while any wage is hidden or any row cannot be priced. */
   amount: Money | null;
+  /** How many of the written days have a wage of zero, if any do. */
+  unpriced?: number;
 }
 
 /** What saving these days would write. */
@@ -147,15 +149,23 @@ export function totalsOf<Row extends Pick<PersonDay, 'entry' | 'daily_wage'>>(
   const marks: Mark[] = [];
   const amounts: (Money | null)[] = [];
   let skipped = 0;
+  let unpriced: number | undefined;
   for (const row of rows) {
     const tick = tickOf(row);
     if (!tick || changesDeletedDay(row, tick)) continue;
     if (willBeSkipped(row, tick)) skipped++;
     else {
       marks.push(tick);
+      if (row.daily_wage === zero) unpriced = (unpriced ?? 0) + 1;
       amounts.push(previewAmount(row.daily_wage, tick));
     }
   }
   const isPriced = rows.some((row) => row.daily_wage !== null) && !amounts.includes(null);
-  return { written: marks.length, skipped, days: workedDays(marks), amount: isPriced ? sum(amounts as Money[]) : null };
+  return {
+    written: marks.length,
+    skipped,
+    days: workedDays(marks),
+    amount: isPriced ? sum(amounts as Money[]) : null,
+    unpriced,
+  };
 }

@@ -69,6 +69,7 @@ test('totals add rounded amounts, leave out what will be skipped, and are never 
 test('a week starts on Monday, also when today is Sunday', () => {
   expect(usualRanges('2024-03-03')).toEqual({
     thisWeek: { from: '2024-02-26', to: '2024-03-03' },
+    lastWeek: { from: '2024-02-19', to: '2024-02-25' },
     thisMonth: { from: '2024-03-01', to: '2024-03-03' },
     lastMonth: { from: '2024-02-01', to: '2024-02-29' },
   });

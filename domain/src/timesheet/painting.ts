@@ -1,7 +1,8 @@
-import { weekdayOf, type Day } from '../calendar/dates';
+import type { Day } from '../calendar/dates';
 import type { Entry, NewEntry } from './contract';
 import { entryFields, isException, type Tick } from './crew-draft';
-import { fullDay, markOf, replacing, wasMadeOver, withDayType, type DayType, type Mark } from './rules';
+import { canSplit, fullDay, markOf, replacing, wasMadeOver, withDayType, type DayType, type Mark } from './rules';
+import { fallsOn, type Weekdays } from './working-days';
 
 /** Each changes only what it names: the day type, the overtime, or whether the day is painted at all. */
 export type Brush = DayType | 'erase' | Pick<Mark, 'overtime_hours' | 'overtime_rate'>;
@@ -110,13 +111,13 @@ export function fillCells(paint: Paint, cells: readonly PaintCell[], brush: Brus
 }
 
 /**
- * A person's Mondays to Saturdays, from their start date if that is among the dates. Someone who was added later gets
+ * A person's working days, from their start date if that is among the dates. Someone who was added later gets
  * them all, since their start date is then usually just the day that they were typed in.
  */
-export function workingDaysOf(person: PaintedPerson, dates: readonly Day[]): PaintCell[] {
+export function workingDaysOf(person: PaintedPerson, dates: readonly Day[], working: Weekdays): PaintCell[] {
   const started = dates.filter((date) => date >= person.start_date);
   return (started.length > 0 ? started : dates)
-    .filter((date) => weekdayOf(date) !== 7)
+    .filter((date) => fallsOn(working, date))
     .map((date) => ({ person, date }));
 }
 
@@ -136,12 +137,24 @@ export const entryOf = ({ person, date }: PaintCell, { project_id = null, ...tic
   ...entryFields(tick, person.entries.get(date), project_id),
 });
 
+/** Whether a painted day takes a saved one off its second project, which only a whole day can have. */
+export const dropsSecondProject = ({ person, date }: PaintCell, { day_type }: PaintedDay): boolean =>
+  Boolean(person.entries.get(date)?.second_project_id) && !canSplit(day_type);
+
+/** A painted day that cannot be saved. `changed_id` is the entry or person that changed, and is missing in closed books. */
+export interface LeftOutDay {
+  name: string;
+  date: Day;
+  cause: 'closed' | 'changed' | 'deleted' | 'personDeleted';
+  changed_id?: string;
+}
+
 /** Parts the paint into what a save writes, and what it cannot: a changed day, closed books or a deleted person. */
 export function sortPaint(
   paint: Paint,
   people: readonly PaintedPerson[],
   openDates: readonly Day[],
-): { painted: (PaintCell & { tick: PaintedDay })[]; leftOut: { name: string; date: Day }[] } {
+): { painted: (PaintCell & { tick: PaintedDay })[]; leftOut: LeftOutDay[] } {
   const byId = new Map(people.map((person) => [person.id, person]));
   const sorted: ReturnType<typeof sortPaint> = { painted: [], leftOut: [] };
   for (const [id, { name, days } = { name: '', days: {} }] of Object.entries(paint)) {
@@ -151,7 +164,13 @@ export function sortPaint(
       const tick = person && openDates.includes(date) && tickAt(paint, { person, date });
       if (tick) sorted.painted.push({ person, date, tick });
       // A day that already stands as it was painted is not lost.
-      else if (!saved || !isSame(saved, wanted)) sorted.leftOut.push({ name, date });
+      else if (!saved || !isSame(saved, wanted)) {
+        const cause = !person ? 'personDeleted' : !openDates.includes(date) ? 'closed' : saved ? 'changed' : 'deleted';
+        const changed_id = { personDeleted: id, closed: undefined, changed: saved?.id, deleted: wanted.replaces_id }[
+          cause
+        ];
+        sorted.leftOut.push({ name, date, cause, changed_id });
+      }
     }
   }
   return sorted;

@@ -1,24 +1,36 @@
-import { addDays, daysOf, weekdayOf, type Day, type Period } from '../calendar/dates';
+import * as z from 'zod';
+import { fails } from '../api/fields';
+import { addDays, daysOf, lengthInDays, weekdayOf, type Day, type Period } from '../calendar/dates';
+
+/** Monday is 1. */
+export type Weekdays = readonly number[];
+
+export const allWeekdays = [1, 2, 3, 4, 5, 6, 7];
+export const mondayToSaturday = [1, 2, 3, 4, 5, 6];
+
+export const workingDays = z
+  .array(z.literal(allWeekdays))
+  .min(1, fails('no_working_day'))
+  .overwrite((days) => allWeekdays.filter((weekday) => days.includes(weekday)))
+  .meta({ description: 'Weekdays, from 1 (Monday) to 7' });
+
+export const fallsOn = (weekdays: Weekdays, day: Day): boolean => weekdays.includes(weekdayOf(day));
 
 /** How far back a day counts as recent: a missed one is named, and a site worked on then is still being worked on. */
 export const recentDays = 14;
 
-/** The weeks from which the firm's working days are learnt. */
-export const habitPeriod = (to: Day): Period => ({ from: addDays(to, -41), to });
+/** A few days were picked one by one, and a week or more as a whole. */
+export const weekdaysFor = (period: Period, working: Weekdays): Weekdays =>
+  lengthInDays(period) > 6 ? working : allWeekdays;
 
-/**
- * The recent working days on which nobody was entered. `entered` holds the days of `habitPeriod` that have an entry.
- * Monday to Friday are working days. Saturday is unless most other Saturdays are empty, and Sunday only if none is.
- */
-export function missedDays(entered: readonly Day[], to: Day): Day[] {
-  const [from] = [...entered].sort();
-  if (!from) return [];
-  const days = daysOf({ from, to });
-  function isWorkingDay(day: Day): boolean {
-    const weekday = weekdayOf(day);
-    const others = days.filter((other) => other !== day && weekdayOf(other) === weekday);
-    const lead = others.reduce((count, other) => count + (entered.includes(other) ? 1 : -1), 0);
-    return weekday < 6 || (weekday === 6 ? lead >= 0 : lead > 1 && lead === others.length);
+/** Parts dates in order into runs that only days off interrupt. */
+export function runsOf(dates: readonly Day[], working: Weekdays): Period[] {
+  const runs: Period[] = [];
+  for (const date of dates) {
+    const last = runs.at(-1);
+    const between = last && daysOf({ from: addDays(last.to, 1), to: addDays(date, -1) });
+    if (last && !between?.some((day) => fallsOn(working, day))) last.to = date;
+    else runs.push({ from: date, to: date });
   }
-  return days.slice(-recentDays).filter((day) => !entered.includes(day) && isWorkingDay(day));
+  return runs;
 }

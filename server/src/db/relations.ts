@@ -14,7 +14,7 @@ export interface Relations {
   cash_movements: 'company_id' | 'id' | 'cash_account_id' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'kind' | 'staff_id' | 'contractor_id' | 'project_id' | 'assignment_id' | 'ref_id' | 'transfer_pair_id' | 'description' | 'seq' | 'version' | 'created_at' | 'already_counted' | 'advance' | 'category' | 'pay_run_id';
   client_rows: 'id' | 'name' | 'phone' | 'tax_no' | 'balance' | 'receivable' | 'received_ahead' | 'seq' | 'version';
   clients: 'company_id' | 'id' | 'name' | 'phone' | 'tax_no' | 'seq' | 'version' | 'created_at';
-  companies: 'id' | 'company_id' | 'name' | 'owner_id' | 'currency' | 'time_zone' | 'closed_through' | 'address' | 'phone' | 'tax_no' | 'version' | 'created_at';
+  companies: 'id' | 'company_id' | 'name' | 'owner_id' | 'currency' | 'time_zone' | 'closed_through' | 'address' | 'phone' | 'tax_no' | 'version' | 'created_at' | 'working_days';
   contractor_rows: 'id' | 'name' | 'trade' | 'phone' | 'agreed' | 'paid' | 'balance' | 'done' | 'retention' | 'due' | 'seq' | 'version';
   contractor_totals: 'company_id' | 'contractor_id' | 'agreed' | 'paid' | 'balance' | 'progress' | 'done' | 'retention';
   contractors: 'company_id' | 'id' | 'name' | 'trade' | 'phone' | 'seq' | 'version' | 'created_at';
@@ -49,10 +49,10 @@ export interface Relations {
   project_totals: 'company_id' | 'project_id' | 'total' | 'collected';
   run_payment_rows: 'id' | 'pay_run_id' | 'staff_id' | 'name' | 'iban' | 'date' | 'amount' | 'seq' | 'cash_account_id' | 'account_name' | 'already_counted';
   run_payments: 'id' | 'pay_run_id' | 'staff_id' | 'cash_account_id' | 'date' | 'amount' | 'advance' | 'already_counted' | 'seq';
-  staff: 'company_id' | 'id' | 'name' | 'start_date' | 'active' | 'seq' | 'version' | 'created_at' | 'phone' | 'iban';
+  staff: 'company_id' | 'id' | 'name' | 'start_date' | 'active' | 'seq' | 'version' | 'created_at' | 'phone' | 'iban' | 'needs_wage' | 'confirm_wage_from';
   staff_adjustments: 'company_id' | 'id' | 'staff_id' | 'date' | 'kind' | 'amount' | 'effect' | 'description' | 'seq' | 'version' | 'created_at';
   staff_contacts: 'id' | 'phone' | 'iban';
-  staff_rows: 'id' | 'name' | 'start_date' | 'active' | 'daily_wage' | 'earned' | 'balance' | 'phone' | 'iban' | 'seq' | 'version';
+  staff_rows: 'id' | 'name' | 'start_date' | 'active' | 'needs_wage' | 'confirm_wage_from' | 'daily_wage' | 'earned' | 'balance' | 'phone' | 'iban' | 'seq' | 'version';
   staff_totals: 'company_id' | 'staff_id' | 'earned' | 'adjusted' | 'paid' | 'balance' | 'full_days' | 'half_days' | 'double_days' | 'absent_days' | 'overtime_hours';
   statement_lines: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   statement_lines_newest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';

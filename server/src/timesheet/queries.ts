@@ -1,6 +1,12 @@
 import type { Page } from '@timesheet/domain/api/route';
 import type { Day, Period } from '@timesheet/domain/calendar/dates';
-import { timesheetRoutes, type CrewMember, type Entry, type PersonDay } from '@timesheet/domain/timesheet/contract';
+import {
+  timesheetRoutes,
+  type CrewMember,
+  type Entry,
+  type LastChange,
+  type PersonDay,
+} from '@timesheet/domain/timesheet/contract';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { latestDateFirst, oldestFirst, pageOf, type PageRequest } from '../db/paging';
@@ -82,3 +88,6 @@ export async function daysOfPerson(
   if (days.length === 0) throw new Refusal('not_found');
   return withEntries(db, days, query);
 }
+
+export const lastChanges = (db: Queries, ids: string[]): Promise<LastChange[]> =>
+  db.all(sql`select * from last_changes(${ids})`);

@@ -1,11 +1,11 @@
-import { addDays } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type NewEntry } from '@timesheet/domain/timesheet/contract';
 import sql from 'sql-template-tag';
 import { namingRows } from '../db/refusals';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
+import { missedDays } from './missed-days';
 import { readMonthSheet } from './month-sheet';
-import { crewOn, daysOfPerson, entries, listEntries } from './queries';
-import { lastCrew, missedDaysUpTo, sitesOn } from './sites';
+import { crewOn, daysOfPerson, entries, lastChanges, listEntries } from './queries';
+import { lastCrew, sitesOn } from './sites';
 
 const { list, ...otherRoutes } = timesheetRoutes;
 
@@ -13,9 +13,8 @@ export const timesheetEndpoints: Endpoint[] = [
   ...crudEndpoints(entries, otherRoutes),
   endpoint(list, ({ db, query }) => listEntries(db, query)),
   endpoint(timesheetRoutes.sites, async ({ db, query }) => ({ items: await sitesOn(db, query.date) })),
-  endpoint(timesheetRoutes.missedDays, async ({ db, query, caller }) => ({
-    dates: await missedDaysUpTo(db, query.to && query.to < caller.today ? query.to : addDays(caller.today, -1)),
-  })),
+  endpoint(timesheetRoutes.missedDays, ({ db, query, caller }) => missedDays(db, query, caller.today)),
+  endpoint(timesheetRoutes.lastChanges, async ({ db, query }) => ({ items: await lastChanges(db, query.ids) })),
   endpoint(timesheetRoutes.crew, ({ db, query }) => crewOn(db, query)),
   endpoint(timesheetRoutes.month, ({ db, query }) => readMonthSheet(db, query)),
   endpoint(timesheetRoutes.lastCrew, ({ db, query }) => lastCrew(db, query)),
@@ -39,6 +38,7 @@ export const timesheetEndpoints: Endpoint[] = [
       written: body.entries.length - skipped.length,
       skipped: skipped.length,
       skipped_entries: skipped.length > 0 ? await entries.getMany(db, skipped) : [],
+      skipped_changes: skipped.length > 0 ? await lastChanges(db, skipped) : undefined,
       change_id,
     };
   }),

@@ -1,14 +1,18 @@
 import { addDays, type Day } from '@timesheet/domain/calendar/dates';
 import type { SiteDay } from '@timesheet/domain/timesheet/contract';
-import { habitPeriod, missedDays, recentDays } from '@timesheet/domain/timesheet/working-days';
+import { recentDays } from '@timesheet/domain/timesheet/working-days';
 import sql, { join, type Sql } from 'sql-template-tag';
 import type { Queries } from '../db/database';
 
-const daysWorked = (dates: Sql): Sql => sql`
+/** The days of the person `s`, latest first. */
+export const daysWorked = (dates: Sql): Sql => sql`
   (select date, project_id from timesheet_entries where staff_id = s.id and ${dates} and day_type <> 'absent' order by date desc)`;
 
+/** From the `sites` of someone's last three days, latest first. A day on loan moves nobody, and a second day does. */
+export const usualSite = sql`case when sites[2] = sites[3] then sites[2] else coalesce(sites[1], sites[2], sites[3]) end`;
+
 /**
- * Where the person `s` has been working before a date. A day on loan moves nobody, and a second day does.
+ * Where the person `s` has been working before a date.
  * The last week is read apart, since a scan with no lower bound checks a whole index page before its first row.
  */
 export function habitBefore(date: Day): Sql {
@@ -19,7 +23,7 @@ export function habitBefore(date: Day): Sql {
     from (select array_agg(date) as dates, array_agg(project_id) as sites
           from (${daysWorked(sql`date >= ${weekAgo} and date < ${date}`)}
                 union all ${daysWorked(sql`date < ${weekAgo}`)} limit 3) latest) worked,
-         lateral (select case when sites[2] = sites[3] then sites[2] else coalesce(sites[1], sites[2], sites[3]) end as site) usual`;
+         lateral (select ${usualSite} as site) usual`;
 }
 
 /** The last row, with no project, has the days entered without one and the people who have no site. */
@@ -68,18 +72,4 @@ export async function lastCrew(
   const sizes = crews.map(({ staff_ids }) => staff_ids.length).sort((a, b) => a - b);
   const middle = sizes[Math.floor(sizes.length / 2)] ?? 0;
   return crews.find(({ staff_ids }) => staff_ids.length * 2 >= middle) ?? { date: null, staff_ids: [] };
-}
-
-export async function missedDaysUpTo(db: Queries, to: Day): Promise<Day[]> {
-  const { from } = habitPeriod(to);
-  const entered = await db.all<{ date: Day }>(sql`
-    select date from (select ${from}::date + generate_series(0, ${to}::date - ${from}::date)) day (date)
-    where (select true from timesheet_entries e where e.date = day.date limit 1)`);
-  const { closed_through, has_crew } = await db.one<{ closed_through: Day | null; has_crew: boolean }>(
-    sql`select closed_through, exists (select from staff where active) as has_crew from companies`,
-  );
-  return missedDays(
-    entered.map(({ date }) => date),
-    to,
-  ).filter((date) => has_crew && date > (closed_through ?? ''));
 }

@@ -30,7 +30,7 @@ export function describeRow(locale: Locale, row: HistoryRow): DescribedRow {
   // Two people or accounts may share a name, so a changed id counts even when it reads the same.
   const differences = compared.flatMap((field) => {
     const [before, after] = [valueOf(field, row.before), valueOf(field, row.after)];
-    const differs = before !== after || (before !== '' && row.before?.[field] !== row.after?.[field]);
+    const differs = before !== after || (before !== '' && String(row.before?.[field]) !== String(row.after?.[field]));
     return differs ? [{ label: labelOf(field), before: before || '–', after: after || '–' }] : [];
   });
 

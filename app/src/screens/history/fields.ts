@@ -6,6 +6,7 @@ import type { TextKey } from '@/locales';
 import { describeOvertime } from '@/utils/describe-mark';
 import { describeQuantity } from '@/utils/describe-quantity';
 import type { Locale } from '@/utils/locale';
+import { wordWeekdays } from '@/utils/weekdays';
 
 interface Context {
   locale: Locale;
@@ -70,6 +71,12 @@ const fields: Record<FieldName, Field> = {
   start_date: { label: 'taken.startDate', write: day, needsLabel: true },
   from_date: { label: 'history.fields.appliesFrom', write: day, needsLabel: true },
   closed_through: { label: 'history.fields.closedThrough', write: day },
+  working_days: {
+    label: 'settings.company.workingDays',
+    write: (value, { locale }) => wordWeekdays(locale, value.split(',').map(Number)),
+  },
+  needs_wage: { label: 'staff.dailyWage', write: flag('wageCheck.needsWage') },
+  confirm_wage_from: { label: 'wageCheck.confirmFrom', write: day },
   staff_id: { label: 'notes.types.staff', write: name },
   contractor_id: { label: 'notes.types.contractor', write: name },
   client_id: { label: 'taken.client', write: name },
@@ -129,7 +136,7 @@ const layouts: { [Entity in HistoryEntity]: Layout<Entity> } = {
     subject: ['staff_id', 'date'],
     details: ['day_type', 'overtime_hours', 'project_id', 'second_project_id', 'amount', 'note'],
   },
-  staff: { subject: ['name'], details: ['start_date'] },
+  staff: { subject: ['name'], details: ['start_date', 'needs_wage'] },
   wages: { subject: ['staff_id'], details: ['amount', 'from_date'] },
   staff_adjustments: { subject: ['staff_id', 'date'], details: ['kind', 'amount', 'description'] },
   cash_accounts: { subject: ['name'], details: ['type', 'opening_balance'] },

@@ -16,6 +16,7 @@ import { useIsWide } from '@/hooks/useTheme';
 import type { ScreenProps } from '@/navigation/routes';
 import { useDayParam } from '@/navigation/useDayParam';
 import { useNavigate } from '@/navigation/useNavigate';
+import { WageChecks } from '@/screens/staff';
 import { OpeningChecks } from '@/screens/statements';
 import { MissedDays, SiteDays, useRosterKeeping, WaitingNotice } from '@/screens/timesheet';
 import { call } from '@/services/api';
@@ -75,6 +76,7 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
                 />
               )}
               <MissedDays />
+              <WageChecks />
               <OpeningChecks />
               <LoadState query={query} />
               {home && <SetupPrompts home={home} />}

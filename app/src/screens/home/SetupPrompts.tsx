@@ -1,7 +1,7 @@
+import { edit } from '@timesheet/domain/access/permissions';
 import { addDays } from '@timesheet/domain/calendar/dates';
 import { accountRoutes } from '@timesheet/domain/cash/contract';
 import type { Home } from '@timesheet/domain/home/contract';
-import { staffRoutes } from '@timesheet/domain/staff/contract';
 import { projectRoutes } from '@timesheet/domain/taken/contract';
 import { useState, type ReactElement } from 'react';
 import { RowsCard } from '@/components/Card';
@@ -18,7 +18,7 @@ export function SetupPrompts({ home }: { home: Home }): ReactElement {
   const [adding, setAdding] = useState<'person' | 'account' | 'site'>();
   // Sites are optional, so a firm that works without them is not asked for ever.
   const isMovingIn = useMe().company.created_at >= addDays(useToday(), -30);
-  const needsStaff = useCan(staffRoutes.create.access) && !home.has_staff;
+  const needsStaff = useCan(edit('staff')) && !home.has_staff;
   const needsAccount = useCan(accountRoutes.create.access) && !home.has_accounts;
   const needsSite = useCan(projectRoutes.create.access) && !home.has_projects && isMovingIn;
   const close = (): void => setAdding(undefined);

@@ -10,12 +10,14 @@ import { Touchable } from '@/components/Touchable';
 import { mostFontScale, space, typeScale } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useIsWide } from '@/hooks/useTheme';
+import { useUnpriced } from '@/hooks/useWageChecks';
 import type { TextKey } from '@/locales';
 import { useNavigate } from '@/navigation/useNavigate';
 
 export function SummaryCards({ home }: { home: Home }): ReactElement {
   const { t, money } = useLocale().brief;
   const { open } = useNavigate();
+  const hasUnpriced = useUnpriced({}) !== undefined;
   const note = (key: TextKey, amount: Money | null): string[] =>
     amount && signOf(amount) > 0 ? [t(key, { amount: money(amount) })] : [];
 
@@ -26,7 +28,7 @@ export function SummaryCards({ home }: { home: Home }): ReactElement {
       icon: 'people',
       tone: 'blue',
       amount: home.staff_owed,
-      notes: note('home.paidAhead', home.staff_paid_ahead),
+      notes: [...note('home.paidAhead', home.staff_paid_ahead), ...(hasUnpriced ? [t('wageCheck.without')] : [])],
     },
     {
       screen: 'Accounts',

@@ -11,6 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe, useToday } from '@/hooks/useMe';
 import { useSaveForm } from '@/hooks/useSaveForm';
+import { TimesheetGaps } from '@/screens/timesheet';
 import { call } from '@/services/api';
 
 /** Closes the books through a date, which starts as the end of last month, or reopens them. */
@@ -43,6 +44,7 @@ export function BooksSheet({ onClose }: { onClose(): void }): ReactElement {
       {closedThrough && chosen < closedThrough && (
         <Notice kind="warning" message={t('settings.books.reopensFrom', { date: day(addDays(chosen, 1)) })} />
       )}
+      {chosen > (closedThrough ?? '') && <TimesheetGaps to={chosen} />}
       <Text color="muted">{t('settings.books.explanation')}</Text>
       {closedThrough && (
         <Button

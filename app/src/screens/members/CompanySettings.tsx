@@ -8,9 +8,11 @@ import { Notice } from '@/components/Notice';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
+import { useWorkingDays } from '@/hooks/useWorkingDays';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
+import { wordWeekdays } from '@/utils/weekdays';
 
 const overdueAfter = 2 * 24 * 60 * 60 * 1000;
 
@@ -21,10 +23,15 @@ function backupProblem({ t, instant }: Locale, { last_good_at, failed_at }: Back
 }
 
 /** The owner's part of Settings. */
-export function CompanySettings({ onOpen }: { onOpen(sheet: 'company' | 'books'): void }): ReactElement {
+export function CompanySettings({
+  onOpen,
+}: {
+  onOpen(sheet: 'company' | 'workingDays' | 'books'): void;
+}): ReactElement {
   const locale = useLocale();
   const { t, day, instant } = locale;
   const { name, time_zone, currency, closed_through } = useMe().company;
+  const workingDays = useWorkingDays();
   const backup = useApi(call(backupRoutes.status));
   const lastGood = backup.data?.last_good_at;
   const problem = backup.data && backupProblem(locale, backup.data);
@@ -37,6 +44,12 @@ export function CompanySettings({ onOpen }: { onOpen(sheet: 'company' | 'books')
           subtitle={joinFacts(name, currency, time_zone)}
           leading={<IconTile name="business" tone="indigo" />}
           onPress={() => onOpen('company')}
+        />
+        <ListRow
+          title={t('settings.company.workingDays')}
+          subtitle={wordWeekdays(locale, workingDays)}
+          leading={<IconTile name="calendar" tone="blue" />}
+          onPress={() => onOpen('workingDays')}
         />
         <ListRow
           title={t('settings.books.title')}

@@ -19,9 +19,16 @@ import { CompanySettings } from './CompanySettings';
 import { CompanySheet } from './CompanySheet';
 import { DeleteSheet } from './DeleteSheet';
 import { PasswordSheet } from './PasswordSheet';
+import { WorkingDaysSheet } from './WorkingDaysSheet';
 
 const themes = ['automatic', 'light', 'dark'] as const;
-const sheets = { company: CompanySheet, books: BooksSheet, password: PasswordSheet, delete: DeleteSheet };
+const sheets = {
+  company: CompanySheet,
+  workingDays: WorkingDaysSheet,
+  books: BooksSheet,
+  password: PasswordSheet,
+  delete: DeleteSheet,
+};
 
 export function SettingsScreen(): ReactElement {
   const { t } = useLocale();

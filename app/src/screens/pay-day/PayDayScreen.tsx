@@ -21,6 +21,7 @@ import { nameOf, useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
 import { CountedChoice, useAccountPicker } from '@/screens/cash';
+import { WageChecks } from '@/screens/staff';
 import { OpeningChecks } from '@/screens/statements';
 import { MissedDays } from '@/screens/timesheet';
 import { call } from '@/services/api';
@@ -89,6 +90,7 @@ function PayDayForm({ route, navigation }: ScreenProps<'PayDay'>): ReactElement 
                 <CountedChoice {...{ account, counting }} value={isCounted} onChange={payDay.setIsCounted} />
               </Card>
             )}
+            <WageChecks />
             <OpeningChecks />
             <MissedDays to={payDay.upTo} />
             {lines.length >= searchableFrom && <SearchField value={search} onChange={setSearch} />}

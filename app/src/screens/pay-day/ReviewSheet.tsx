@@ -10,6 +10,7 @@ import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { nameOf } from '@/hooks/useSearch';
 import { call } from '@/services/api';
+import { PeriodGaps } from './PeriodGaps';
 import type { PayDay } from './usePayDay';
 import { useRepeats } from './useRepeats';
 
@@ -50,6 +51,7 @@ export function ReviewSheet({ payDay, onClose }: { payDay: PayDay; onClose(): vo
           { label: t('common.total'), value: money(total) },
         ]}
       />
+      {payDay.rule.way !== 'advance' && <PeriodGaps upTo={payDay.upTo} />}
       {lacking.length > 0 && (
         <Notice kind="warning" message={`${t('payDay.noIban')}: ${lacking.map(nameOf).join(', ')}`} />
       )}

@@ -87,7 +87,7 @@ export function EditPersonSheet({ person, onSaved, onDeleted, onClose }: Props):
       onClose={onClose}
     >
       <NameField form={form} staffId={person.id} />
-      <NumberField form={form} name="daily_wage" label={t('staff.dailyWage')} />
+      {!person.needs_wage && <NumberField form={form} name="daily_wage" label={t('staff.dailyWage')} />}
       {wageDate && current && (
         <ChoiceField
           form={form}

@@ -32,7 +32,9 @@ export function PersonCard({ person, action, children }: Props): ReactElement {
     !person.active && t('staff.inactive'),
     current
       ? current !== coming && dated('perDaySince', current)
-      : t('staff.perDay', { wage: money(person.daily_wage ?? zero) }),
+      : person.needs_wage
+        ? t('wageCheck.needsWage')
+        : t('staff.perDay', { wage: money(person.daily_wage ?? zero) }),
   );
   const contacts = joinFacts(person.phone, person.iban && groupIban(person.iban));
   const caption = [present, coming && dated('perDayFrom', coming), contacts].filter(Boolean).join('\n');

@@ -1,3 +1,4 @@
+import { edit } from '@timesheet/domain/access/permissions';
 import type { Period } from '@timesheet/domain/calendar/dates';
 import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
 import { useState, type ReactElement } from 'react';
@@ -21,6 +22,7 @@ import { PersonCard } from './PersonCard';
 import { PersonTabs } from './PersonTabs';
 import { RepriceSheet } from './RepriceSheet';
 import { PersonSlips } from './slips/PersonSlips';
+import { WageChecks } from './wage-checks/WageChecks';
 import { WagesSheet } from './WagesSheet';
 
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
@@ -35,7 +37,7 @@ function PersonPage({ person, state }: { person: Person; state: ReactElement }):
   const { back } = useNavigate();
   const { id, name, balance } = person;
   const summary = useSummary({ type: 'staff', id, name });
-  const canEdit = useCan(staffRoutes.update.access);
+  const canEdit = useCan(edit('staff'));
   const canPay = useCanPay('staff_payment');
   const isOwner = useCan('owner');
   const [sheet, setSheet] = useState<'edit' | 'pay' | 'wages' | 'login' | { reprice: Period }>();
@@ -44,10 +46,13 @@ function PersonPage({ person, state }: { person: Person; state: ReactElement }):
   const card = (
     <>
       {state}
+      <WageChecks staffId={id} />
       <OpeningChecks staffId={id} />
       <PersonCard person={person} action={canPay && <Button label={t('staff.pay')} onPress={() => setSheet('pay')} />}>
         <Row wrap>
-          <Chip icon="pricetag-outline" label={t('wages.title')} onPress={() => setSheet('wages')} />
+          {!person.needs_wage && (
+            <Chip icon="pricetag-outline" label={t('wages.title')} onPress={() => setSheet('wages')} />
+          )}
           <PersonSlips staffId={id} />
           {isOwner && <Chip icon="key-outline" label={t('members.linkLogin')} onPress={() => setSheet('login')} />}
         </Row>

@@ -62,7 +62,7 @@ export function PersonTabs({ person, summary, card }: Props): ReactElement {
               look="tinted"
               icon="calendar-outline"
               label={t('staff.pastDays')}
-              onPress={() => open('PastDays', { staff_id: person.id })}
+              onPress={() => open('PastDays', { staff_id: person.id, month })}
             />
           )}
         </ScreenScroll>

@@ -1,3 +1,4 @@
+import { edit } from '@timesheet/domain/access/permissions';
 import { sum, zero } from '@timesheet/domain/money/decimal';
 import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
 import { useState, type ReactElement } from 'react';
@@ -19,6 +20,7 @@ import { usePasteSheet } from '@/screens/paste';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
 import { AddPersonSheet } from './AddPersonSheet';
+import { WageChecks } from './wage-checks/WageChecks';
 
 export function StaffListScreen(): ReactElement {
   const locale = useLocale().brief;
@@ -30,7 +32,7 @@ export function StaffListScreen(): ReactElement {
   const { search, setSearch, found } = useSearch(query.data, nameOf);
   const [group, setGroup] = useState<'active' | 'inactive'>('active');
   const [isAdding, setIsAdding] = useState(false);
-  const add = useCan(staffRoutes.create.access) && { label: t('staff.add'), onPress: () => setIsAdding(true) };
+  const add = useCan(edit('staff')) && { label: t('staff.add'), onPress: () => setIsAdding(true) };
   const paste = usePasteSheet();
 
   // A search looks through everyone, since who has left is often what the searcher does not know.
@@ -40,6 +42,7 @@ export function StaffListScreen(): ReactElement {
 
   const header = people.length > 0 && (
     <>
+      <WageChecks />
       <SearchField value={search} onChange={setSearch} />
       {hasGroups && (
         <Segmented<typeof group>
@@ -130,7 +133,8 @@ function PersonRow({ person, isWide, onPress }: { person: Person; isWide: boolea
   const { name, active, daily_wage, earned, balance } = person;
   const subtitle = joinFacts(
     !active && t('staff.inactive'),
-    isWide ? person.phone : daily_wage && t('staff.perDay', { wage: money(daily_wage) }),
+    person.needs_wage && t('wageCheck.needsWage'),
+    isWide ? person.phone : !person.needs_wage && daily_wage && t('staff.perDay', { wage: money(daily_wage) }),
   );
   return (
     <BalanceRow

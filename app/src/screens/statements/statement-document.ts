@@ -114,6 +114,7 @@ export function statementDocument(
   return {
     title: t(`statement.titles.${subject.type}`),
     subject: subject.name,
+    holdsDays: staffTotals && { staff_id: subject.id, to: period?.to },
     facts: [
       { label: t('statement.period'), value: wordPeriod(locale, period) },
       ...dayFacts,

@@ -10,6 +10,7 @@ import { SearchField } from '@/components/SearchField';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useSearch } from '@/hooks/useSearch';
+import { describeUnpriced, useWageChecks } from '@/hooks/useWageChecks';
 import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
@@ -26,12 +27,15 @@ interface Props {
 const textOf = ({ name, client_name }: Project): string => `${name} ${client_name}`;
 
 export function ProjectList({ clientId, header, add }: Props): ReactElement {
-  const { t, money } = useLocale().brief;
+  const locale = useLocale().brief;
+  const { t, money } = locale;
   const { open } = useNavigate();
   const projects = useAll(call(projectRoutes.list, { query: { client_id: clientId } }));
   const { search, setSearch, found } = useSearch(projects.data, textOf);
   const costs = new Map(useAll(call(costRoutes.list)).data?.map((row) => [row.project_id, row]));
   const unplaced = !clientId && !search && costs.get(null);
+
+  const checks = useWageChecks().data?.items ?? [];
 
   function wordMargin(id: string): string | undefined {
     const margin = costs.get(id)?.margin;
@@ -48,7 +52,7 @@ export function ProjectList({ clientId, header, add }: Props): ReactElement {
         <ListRow
           title={name}
           subtitle={joinFacts(status !== 'active' && t(`taken.statuses.${status}`), !clientId && client_name)}
-          remark={wordMargin(id)}
+          remark={joinFacts(wordMargin(id), describeUnpriced(locale, checks, { project_id: id }))}
           value={money(total ?? zero)}
           valueNote={t('taken.collectedAmount', { amount: money(collected ?? zero) })}
           onPress={() => open('Project', { id })}

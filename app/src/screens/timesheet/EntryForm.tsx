@@ -21,19 +21,19 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
 import { HistoryButton } from '@/components/HistoryButton';
 import { Column, Row } from '@/components/layout/Stack';
-import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useDelete } from '@/hooks/useDelete';
 import { useLocale } from '@/hooks/useLocale';
 import { useProjectOptions } from '@/hooks/useProjects';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { describeMark } from '@/utils/describe-mark';
+import { Collision } from './Collision';
 import { EntryAuthors } from './EntryAuthors';
 import { MarkFields } from './MarkFields';
 import { NoteInput } from './NoteInput';
 import { PaidNotice } from './PaidNotice';
 import { requestToSave } from './saving';
-import { describeEntry } from './wording';
+import { describeWage } from './wording';
 
 interface Props {
   title: string;
@@ -126,12 +126,7 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
       onDelete={standing !== null && remove}
       actions={standing && <HistoryButton rowId={standing.id} />}
     >
-      {theirs && (
-        <Notice
-          kind="warning"
-          message={`${t('common.changedTo', { value: describeEntry(locale, theirs) })}. ${t('common.saveAgain')}`}
-        />
-      )}
+      {theirs && <Collision entry={theirs} />}
       <PaidNotice days={[{ staff_id: day.staff_id, date }]} from={date} />
       <MarkFields
         mark={mark}
@@ -156,7 +151,7 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
       </FieldFrame>
       <Row>
         <Column grow gap="none">
-          {wage !== null && <Text color="muted">{t('staff.perDay', { wage: money(wage) })}</Text>}
+          {wage !== null && <Text color="muted">{describeWage(locale, wage)}</Text>}
           {standing && <EntryAuthors entry={standing} />}
         </Column>
         <Text variant="title">{amount && money(amount)}</Text>

@@ -1,4 +1,5 @@
-import type { Entry, SaveResult } from '@timesheet/domain/timesheet/contract';
+import { zero, type Money } from '@timesheet/domain/money/decimal';
+import type { Entry, LastChange, SaveResult } from '@timesheet/domain/timesheet/contract';
 import type { SaveTotals } from '@timesheet/domain/timesheet/crew-draft';
 import type { Mark } from '@timesheet/domain/timesheet/rules';
 import type { WaitingDay } from '@timesheet/domain/timesheet/waiting-days';
@@ -6,7 +7,7 @@ import { describeMark, describeSites } from '@/utils/describe-mark';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 
-const mostListed = 12;
+export const mostListed = 12;
 
 /** "Full day · 2 h × 2 · Block A + Block B". */
 export const describeDay = (
@@ -32,9 +33,18 @@ export function describePlace(
   return t('timesheet.crew.dayOf', { date: day(date, 'withWeekday') }) + (name ? ` (${name})` : '');
 }
 
-export function listSome({ t }: Locale, names: readonly string[]): string {
+export const describeWage = ({ t, money }: Locale, wage: Money): string =>
+  wage === zero ? t('wageCheck.needsWage') : t('staff.perDay', { wage: money(wage) });
+
+/** "repriced by Ayşe". */
+export const describeChange = (
+  { t }: Locale,
+  { action, changed_by_name }: Pick<LastChange, 'action' | 'changed_by_name'>,
+): string => t(`timesheet.collision.${action}`, { by: changed_by_name ?? t('timesheet.collision.someone') });
+
+export function listSome({ t }: Locale, names: readonly string[], count = names.length): string {
   const listed = names.slice(0, mostListed).join(', ');
-  return names.length > mostListed ? t('timesheet.andMore', { listed, count: names.length - mostListed }) : listed;
+  return count > mostListed ? t('timesheet.andMore', { listed, count: count - mostListed }) : listed;
 }
 
 /** "22 written, 1 skipped. Already entered: Ahmet (Half day · Block B)." */
@@ -44,22 +54,28 @@ export function describeResult(
   saved: 'savedPeople' | 'savedDays' | 'movedPeople',
   nameOf: (skipped: Entry) => string,
 ): string {
-  const { written, skipped, skipped_entries } = result;
+  const { written, skipped, skipped_entries, skipped_changes } = result;
   const counts =
     [locale.t(`timesheet.${saved}`, { count: written }), locale.t('timesheet.wereSkipped', { count: skipped })]
       .filter(Boolean)
       .join(', ') + '.';
   if (skipped === 0) return counts;
-  const names = skipped_entries.map((entry) =>
-    skipped > 1 ? nameOf(entry) : `${nameOf(entry)} (${describeEntry(locale, entry)})`,
-  );
-  return `${counts} ${locale.t('timesheet.alreadyEntered', { what: listSome(locale, names) })}.`;
+  const names = skipped_entries.slice(0, mostListed).map((entry) => {
+    const change = skipped_changes?.find(({ id }) => id === entry.id);
+    const what =
+      change && change.action !== 'entered'
+        ? joinFacts(describeDay(locale, entry), entry.note, describeChange(locale, change))
+        : describeEntry(locale, entry);
+    return `${nameOf(entry)} (${what})`;
+  });
+  return `${counts} ${locale.t('timesheet.alreadyEntered', { what: listSome(locale, names, skipped) })}.`;
 }
 
 /** For the bar beside Save. `rows` is how many are written, in words, and leads when there is no amount. */
 export function summarise({ t, money }: Locale, totals: SaveTotals, rows: string): { title: string; caption: string } {
   const rest = joinFacts(
     t('marks.days', { count: totals.days }),
+    !!totals.unpriced && t('wageCheck.atZero', { count: totals.unpriced }),
     totals.skipped > 0 && t('timesheet.skipping', { count: totals.skipped }),
   );
   return totals.amount

@@ -21,6 +21,7 @@ export async function monthEndDocument(reading: Reading & { locale: Locale }): P
   return {
     title: me.company.name,
     subject: wordPeriod(locale, period),
+    holdsDays: { to: period?.to },
     tables: [
       ...(allows(me, parts.days) ? [daysTable(locale, entries)] : []),
       ...(books.accounts ? [movementsTable(locale, books)] : []),

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { UnpricedDays } from '@/components/UnpricedDays';
 import { radius, space } from '@/constants/theme';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
@@ -59,6 +60,7 @@ export function Costs({ projectId, onOpenContract }: Props): ReactElement {
       {(costs) => (
         <>
           {onOpenContract && <Margin costs={costs} />}
+          <UnpricedDays project_id={projectId} />
           <RowsCard>
             {onOpenContract && (
               <ListRow title={t('costs.contract')} value={money(costs.contract)} onPress={onOpenContract} />

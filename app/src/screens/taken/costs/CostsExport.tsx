@@ -31,6 +31,7 @@ export function CostsExport({ project }: { project: Project }): ReactElement {
     return {
       title: t('costs.title'),
       subject: project.name,
+      holdsDays: { project_id: project.id },
       opening: isOnline ? undefined : t('documents.offline'),
       facts: [
         { label: t('taken.client'), value: project.client_name },

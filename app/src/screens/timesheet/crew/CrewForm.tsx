@@ -1,7 +1,7 @@
+import { edit } from '@timesheet/domain/access/permissions';
 import { monthOf, type Day } from '@timesheet/domain/calendar/dates';
-import { staffRoutes } from '@timesheet/domain/staff/contract';
 import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
-import { changeTicks } from '@timesheet/domain/timesheet/crew-draft';
+import { changeTicks, tickAll } from '@timesheet/domain/timesheet/crew-draft';
 import { useEffect, useEffectEvent, useState, type ComponentPropsWithRef, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '@/components/Button';
@@ -16,6 +16,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useNavigate } from '@/navigation/useNavigate';
+import { AddByName } from '../AddByName';
 import { EntrySheet } from '../EntrySheet';
 import { useRowScrolling } from '../useRowScrolling';
 import { CrewFooter } from './CrewFooter';
@@ -45,7 +46,7 @@ export function CrewForm({ date, onDate }: Props): ReactElement {
   const closedBooks = useClosedBooks(date);
   const mayEdit = useCan(timesheetRoutes.save.access);
   const canEdit = mayEdit && !closedBooks;
-  const canAddStaff = useCan(staffRoutes.create.access);
+  const canAddStaff = useCan(edit('staff'));
   const [editedId, setEditedId] = useState<string>();
 
   const place = usePlace(date);
@@ -96,6 +97,15 @@ export function CrewForm({ date, onDate }: Props): ReactElement {
       )}
     </Blocks>
   );
+  const adding = canEdit && search.trim() !== '' && (
+    <AddByName
+      {...{ search, date, found }}
+      onPick={(person) => {
+        setTicks(place, [person], (ticks) => tickAll(ticks, [person]));
+        setSearch(person.name);
+      }}
+    />
+  );
   const empty = search ? (
     <EmptyState icon="search" message={t('common.nothingFound')} />
   ) : (
@@ -132,7 +142,8 @@ export function CrewForm({ date, onDate }: Props): ReactElement {
         {...listProps}
         data={rows}
         ListHeaderComponent={header}
-        ListEmptyComponent={query.data && empty}
+        ListEmptyComponent={adding ? null : query.data && empty}
+        ListFooterComponent={adding || null}
         renderItem={({ item: row, index }) => (
           <CardSlice isFirst={false} isLast={index === rows.length - 1}>
             {'person' in row ? (

@@ -9,6 +9,7 @@ import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
+import { useLastChanges } from '../useLastChanges';
 import { describeDay, describeEntry } from '../wording';
 import { rowEdge } from './row-edge';
 
@@ -90,10 +91,11 @@ export function SitesNote({ tick, site, siteNames, onChange }: Omit<Props, 'pers
 /** Under a row whose day was deleted while it was being changed. */
 export function DeletedNote({ tick, onChange }: Pick<Props, 'tick' | 'onChange'>): ReactElement {
   const { t } = useLocale();
+  const by = useLastChanges([tick.replaces_id]).get(tick.replaces_id ?? '')?.changed_by_name;
   return (
     <Row wrap style={styles.note}>
       <Text variant="caption" color="orange" style={styles.text}>
-        {t('timesheet.crew.wasDeleted')}
+        {t('timesheet.crew.wasDeleted', { by: by ?? t('timesheet.collision.someone') })}
       </Text>
       <Chip tone="orange" label={t('timesheet.crew.enterAnew')} onPress={() => onChange(enteredAnew(tick))} />
     </Row>

@@ -7,6 +7,8 @@ import { useLocale } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { call } from '@/services/api';
 import { useDrafts } from '@/services/drafts';
+import { useLastChanges } from '../useLastChanges';
+import { describeChange } from '../wording';
 import { draftAt, ticksAt, useWaitingDays, type Place } from './drafts';
 import { useKnownCrew } from './useKnownCrew';
 import { useSiteNames } from './useSite';
@@ -20,7 +22,8 @@ interface Crew {
 
 /** The crew of a form: with anyone in its draft who has left since, and with the days that wait in other drafts. */
 export function useCrew(place: Place): Crew {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { date } = place;
   const { query: listed, isFromRoster } = useKnownCrew(date);
   const people = listed.data;
@@ -48,12 +51,15 @@ export function useCrew(place: Place): Crew {
     );
   }, [isListedEnough, people, all, listedIds, unlistedIds, otherDays, names, place, date]);
 
+  const deletedIds = unlistedIds.filter((id) => all?.every((person) => person.id !== id));
+  const deletions = useLastChanges(deletedIds);
   const source = isListedEnough ? listed : everyone;
   return {
     query: data === source.data ? source : { ...source, data },
     isFromRoster,
-    deletedNames: unlistedIds
-      .filter((id) => all?.every((person) => person.id !== id))
-      .map((id) => draftAt(place)?.names[id] ?? t('timesheet.pastDays.person')),
+    deletedNames: deletedIds.map((id) => {
+      const [name, deletion] = [draftAt(place)?.names[id] ?? t('timesheet.pastDays.person'), deletions.get(id)];
+      return deletion ? `${name} (${describeChange(locale, deletion)})` : name;
+    }),
   };
 }

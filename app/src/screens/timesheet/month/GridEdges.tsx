@@ -1,11 +1,13 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import type { MonthRow } from '@timesheet/domain/timesheet/month-sheet';
+import { fallsOn } from '@timesheet/domain/timesheet/working-days';
 import { memo, type ReactElement } from 'react';
 import { View } from '@/components/elements';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles } from '@/hooks/useTheme';
+import { useWorkingDays } from '@/hooks/useWorkingDays';
 import { joinFacts } from '@/utils/join-facts';
 import { rowHeight, type DayColumn } from './grid-layout';
 import { GridName } from './GridName';
@@ -22,13 +24,14 @@ export const DayHeadings = memo(function DayHeadings({
   width: number;
 }): ReactElement[] {
   const { weekday } = useLocale();
+  const workingDays = useWorkingDays();
   const styles = useStyles();
-  return columns.map(({ date, isSunday }, index) => (
+  return columns.map(({ date }, index) => (
     <Text
       key={date}
       variant="small"
       align="center"
-      color={date === today ? 'blue' : isSunday ? 'red' : 'muted'}
+      color={date === today ? 'blue' : fallsOn(workingDays, date) ? 'muted' : 'red'}
       maxFontSizeMultiplier={1.2}
       style={[styles.heading, date === today && styles.today, { width }]}
     >
@@ -39,9 +42,11 @@ export const DayHeadings = memo(function DayHeadings({
 
 export const NameCell = memo(function NameCell({
   row,
+  shown,
   withTotals,
 }: {
   row: MonthRow;
+  shown: string | undefined;
   withTotals: boolean;
 }): ReactElement {
   const { t, money, quantity } = useLocale().brief;
@@ -49,7 +54,7 @@ export const NameCell = memo(function NameCell({
   const caption = joinFacts(!row.active && t('timesheet.month.left'), withTotals && totals);
   return (
     <View style={useStyles().name}>
-      <GridName person={row} />
+      <GridName person={row} shown={shown} />
       {caption !== '' && (
         <Text variant="small" color="muted" {...oneLine}>
           {caption}

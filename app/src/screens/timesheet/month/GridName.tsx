@@ -1,30 +1,44 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row } from '@/components/layout/Stack';
+import { shortNames } from '@timesheet/domain/timesheet/short-names';
+import { useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { View } from '@/components/elements';
 import { Text } from '@/components/Text';
+import { typeScale } from '@/constants/theme';
+import { widthOf } from '@/documents/text-width';
 
-const fitsUpTo = 14;
+const mostFontScale = 1.2;
+/** The app's semibold is this much wider than the fonts of a document. */
+const boldness = 1.06;
 
-/** One line that gives way in the middle, since people who share a first name differ at the end. */
-export function GridName({ person: { name, active } }: { person: { name: string; active: boolean } }): ReactElement {
-  const text = {
-    variant: 'label',
-    color: active ? 'text' : 'muted',
-    numberOfLines: 1,
-    maxFontSizeMultiplier: 1.2,
-  } as const;
-  if (name.length <= fitsUpTo) return <Text {...text}>{name}</Text>;
-  const cut = Math.max(name.lastIndexOf(' '), name.length - 9);
-  return (
-    <Row gap="none" accessible aria-label={name} role="group">
-      <Text {...text} style={styles.start}>
-        {name.slice(0, cut)}
-      </Text>
-      <Text {...text} style={styles.end}>
-        {name.slice(cut).replaceAll(' ', '\u00a0')}
-      </Text>
-    </Row>
+/** What each name is shown as, in a column with this much room for text. */
+export function useShortNames(people: readonly { name: string }[], width: number): Map<string, string> {
+  const em = typeScale.label.fontSize * Math.min(useWindowDimensions().fontScale, mostFontScale) * boldness;
+  return useMemo(
+    () =>
+      shortNames(
+        people.map(({ name }) => name),
+        (text) => widthOf(text) * em <= width,
+      ),
+    [people, em, width],
   );
 }
 
-const styles = StyleSheet.create({ start: { flexShrink: 1 }, end: { flexShrink: 0 } });
+interface Props {
+  person: { name: string; active: boolean };
+  shown: string | undefined;
+}
+
+export function GridName({ person: { name, active }, shown = name }: Props): ReactElement {
+  const text = (
+    <Text variant="label" color={active ? 'text' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={mostFontScale}>
+      {shown}
+    </Text>
+  );
+  return shown === name ? (
+    text
+  ) : (
+    <View accessible aria-label={name} role="group">
+      {text}
+    </View>
+  );
+}

@@ -12,6 +12,7 @@ import { joinFacts } from '@/utils/join-facts';
 import { DayCells } from './DayCells';
 import { columnsOf, gridWidthIn, rowHeight, widthsOf } from './grid-layout';
 import { DayHeadings, NameCell, TotalsCell } from './GridEdges';
+import { useShortNames } from './GridName';
 import { useCellKeys } from './useCellKeys';
 
 interface Props {
@@ -50,6 +51,7 @@ function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: Frame }):
   const cells = useRef<ScrollView>(null);
   const columns = useMemo(() => columnsOf(month, today, locale), [month, today, locale]);
   const widths = widthsOf(frame.width, columns.length, isWide);
+  const names = useShortNames(rows, widths.name - space.m);
 
   // Rows beyond the edges are drawn only once scrolling begins, so that the first picture comes sooner.
   const [topRow, setTopRow] = useState<number>();
@@ -103,7 +105,7 @@ function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: Frame }):
         >
           <View style={{ width: widths.name }}>
             {drawn.map((row) => (
-              <NameCell key={row.id} row={row} withTotals={!isWide} />
+              <NameCell key={row.id} row={row} shown={names.get(row.name)} withTotals={!isWide} />
             ))}
           </View>
           <ScrollView

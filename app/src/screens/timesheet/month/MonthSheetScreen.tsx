@@ -13,6 +13,7 @@ import { LoadState } from '@/components/Loaded';
 import { PeriodStepper } from '@/components/PeriodStepper';
 import { PickerChip } from '@/components/PickerChip';
 import { Text } from '@/components/Text';
+import { UnpricedDays } from '@/components/UnpricedDays';
 import { space } from '@/constants/theme';
 import type { Document, Format } from '@/documents/document';
 import { ExportButton } from '@/documents/ExportButton';
@@ -24,6 +25,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { useProjectOptions } from '@/hooks/useProjects';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useIsWide } from '@/hooks/useTheme';
+import { useWorkingDays } from '@/hooks/useWorkingDays';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
 import { OpeningChecks } from '@/screens/statements';
@@ -39,6 +41,7 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
   const { t } = locale;
   const { open, canOpen } = useNavigate();
   const isOnline = useOnline();
+  const workingDays = useWorkingDays();
   const isWide = useIsWide();
   const thisMonth = monthOf(useToday());
   const month = monthField.safeParse(route.params?.month).data ?? thisMonth;
@@ -53,12 +56,16 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
   async function buildDocument(format: Format): Promise<Document> {
     const projectName = projects.find(({ value }) => value === project_id)?.label;
     if (!isOnline && query.data && format === 'pdf') {
-      return { ...(await monthDocument(locale, query.data, format, projectName)), opening: t('documents.offline') };
+      return {
+        ...(await monthDocument(locale, query.data, format, workingDays, projectName)),
+        opening: t('documents.offline'),
+      };
     }
     return monthDocument(
       locale,
       await send(call(timesheetRoutes.month, { query: { month, project_id } })),
       format,
+      workingDays,
       projectName,
     );
   }
@@ -99,6 +106,7 @@ export function MonthSheetScreen({ route, navigation }: ScreenProps<'MonthSheet'
             </View>
           )}
         </Row>
+        <UnpricedDays {...periodOfMonth(month)} project_id={project_id} />
         <OpeningChecks />
         <LoadState query={query} />
         {rows.length > 0 && (

@@ -1,4 +1,4 @@
-import { daysOf, periodOfMonth, weekdayOf, type Day, type Month } from '@timesheet/domain/calendar/dates';
+import { daysOf, periodOfMonth, type Day, type Month } from '@timesheet/domain/calendar/dates';
 import { size, space } from '@/constants/theme';
 import type { Locale } from '@/utils/locale';
 
@@ -6,7 +6,6 @@ export interface DayColumn {
   date: Day;
   /** "6 Jan" */
   label: string;
-  isSunday: boolean;
   isFuture: boolean;
 }
 
@@ -24,7 +23,6 @@ export const columnsOf = (month: Month, today: Day, { day }: Locale): DayColumn[
   daysOf(periodOfMonth(month)).map((date) => ({
     date,
     label: day(date, 'short'),
-    isSunday: weekdayOf(date) === 7,
     isFuture: date > today,
   }));
 

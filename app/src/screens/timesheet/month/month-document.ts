@@ -1,4 +1,4 @@
-import { daysOf, periodOfMonth, weekdayOf } from '@timesheet/domain/calendar/dates';
+import { daysOf, periodOfMonth } from '@timesheet/domain/calendar/dates';
 import { sortByName } from '@timesheet/domain/text/search';
 import { timesheetRoutes, type Entry } from '@timesheet/domain/timesheet/contract';
 import {
@@ -9,6 +9,7 @@ import {
   type MonthSheet,
 } from '@timesheet/domain/timesheet/month-sheet';
 import { daySymbols, dayValues, type Mark } from '@timesheet/domain/timesheet/rules';
+import { allWeekdays, fallsOn, type Weekdays } from '@timesheet/domain/timesheet/working-days';
 import type { Cell, Column, Document, Format, Table, ValueType } from '@/documents/document';
 import { wordCell } from '@/documents/wording';
 import { call, sendForAllPages } from '@/services/api';
@@ -20,11 +21,11 @@ import { daysTable } from './days-table';
 const printedMark = (locale: Locale, mark: Mark): string =>
   `${daySymbols[mark.day_type]}\n${shortOvertime(locale, mark)}`.trim();
 
-const dayColumns = ({ month }: MonthSheet): Column[] =>
+const dayColumns = ({ month }: MonthSheet, workingDays: Weekdays): Column[] =>
   daysOf(periodOfMonth(month)).map((date, index) => ({
     title: String(index + 1),
     type: 'narrow',
-    shaded: weekdayOf(date) === 7,
+    shaded: !fallsOn(workingDays, date),
   }));
 
 /** A column after the days. The total row is of nobody. */
@@ -36,9 +37,10 @@ function gridOf(
   name: string,
   dayCell: (mark: Mark) => Cell,
   after: Figure[],
+  workingDays: Weekdays = allWeekdays,
 ): Table {
   const { t, language } = locale;
-  const days = dayColumns(sheet);
+  const days = dayColumns(sheet, workingDays);
   const totals = monthTotals(sheet.items);
   return {
     name,
@@ -119,6 +121,7 @@ export async function monthDocument(
   locale: Locale,
   sheet: MonthSheet,
   format: Format,
+  workingDays: Weekdays,
   projectName?: string,
 ): Promise<Document> {
   const { t } = locale;
@@ -127,10 +130,13 @@ export async function monthDocument(
     title,
     subject: [locale.month(sheet.month), projectName].filter(Boolean).join(', '),
     landscape: true,
+    holdsDays: sheet.project_id
+      ? { ...periodOfMonth(sheet.month), project_id: sheet.project_id }
+      : { to: periodOfMonth(sheet.month).to },
     facts: [{ label: t('statement.period'), value: wordPeriod(locale, periodOfMonth(sheet.month)) }],
     tables:
       format === 'pdf'
-        ? [gridOf(locale, sheet, title, (mark) => printedMark(locale, mark), figuresOf(locale, sheet))]
+        ? [gridOf(locale, sheet, title, (mark) => printedMark(locale, mark), figuresOf(locale, sheet), workingDays)]
         : await workbookTables(locale, sheet),
     paragraphs: [{ text: t(format === 'pdf' ? 'timesheet.month.key' : 'timesheet.month.formula') }],
   };

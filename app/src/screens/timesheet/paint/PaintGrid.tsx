@@ -1,33 +1,32 @@
-import { weekdayOf, type Day } from '@timesheet/domain/calendar/dates';
 import type { Brush, PaintedPerson } from '@timesheet/domain/timesheet/painting';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { fallsOn } from '@timesheet/domain/timesheet/working-days';
+import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
+import { Button, IconButton } from '@/components/Button';
+import { hasMouse } from '@/components/keyboard';
 import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { radius, size } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
-import { gridWidthIn, rowHeight, smallestCell } from '../month/grid-layout';
+import { useWorkingDays } from '@/hooks/useWorkingDays';
+import { gridWidthIn, rowHeight } from '../month/grid-layout';
+import { useShortNames } from '../month/GridName';
 import { PaintRow } from './PaintRow';
 import type { Painting } from './usePainting';
 import { useStrokes } from './useStrokes';
+import { useWeeks, wideNameWidth } from './useWeeks';
 
 interface Props {
   painting: Painting;
-  /** The days in view. */
-  dates: Day[];
   brush: Brush;
-  /** Stands in the corner, over the names. */
-  corner: ReactNode;
 }
 
-const wideNameWidth = 160;
-
-export const hasRoomFor = (days: number, windowWidth: number): boolean =>
-  gridWidthIn(windowWidth, true) >= wideNameWidth + days * smallestCell;
-
-export function PaintGrid({ painting, dates, brush, corner }: Props): ReactElement {
+export function PaintGrid({ painting, brush }: Props): ReactElement {
+  const weeks = useWeeks(painting.month);
+  const { dates, pager } = weeks;
+  const workingDays = useWorkingDays();
   const { t, day, weekday } = useLocale();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -35,10 +34,13 @@ export function PaintGrid({ painting, dates, brush, corner }: Props): ReactEleme
   const list = useRef<FlatList<PaintedPerson>>(null);
   const [width, setWidth] = useState(gridWidthIn(useWindowDimensions().width, isWide));
   const nameWidth = isWide ? wideNameWidth : 104;
+  const names = useShortNames(people, nameWidth - space.s);
+  const hiddenLeavers = painting.everyone.length - people.length;
+  const showsCursor = isWide || hasMouse();
   const cellWidth = (width - nameWidth) / dates.length;
   const { cursor, actions, fillColumn, gridProps } = useStrokes({
-    ...{ painting, dates, brush, cellWidth },
-    onCursorMoved: ({ row }) => list.current?.scrollToIndex({ index: row, viewPosition: 0.5, animated: false }),
+    ...{ painting, weeks, brush, cellWidth },
+    onRowReached: (row) => list.current?.scrollToIndex({ index: row, viewPosition: 0.5, animated: false }),
   });
 
   return (
@@ -51,7 +53,22 @@ export function PaintGrid({ painting, dates, brush, corner }: Props): ReactEleme
       style={styles.card}
     >
       <Row gap="none" style={styles.headings}>
-        <View style={{ width: nameWidth }}>{corner}</View>
+        <View style={{ width: nameWidth }}>
+          {pager && (
+            <Row gap="none">
+              {(['earlier', 'later'] as const).map((way) => (
+                <IconButton
+                  key={way}
+                  look="plain"
+                  icon={way === 'earlier' ? 'chevron-back' : 'chevron-forward'}
+                  label={t(`timesheet.paint.${way}`)}
+                  disabled={!pager[way]}
+                  onPress={() => pager[way]?.()}
+                />
+              ))}
+            </Row>
+          )}
+        </View>
         {dates.map((date) => (
           <Touchable
             key={date}
@@ -63,7 +80,7 @@ export function PaintGrid({ painting, dates, brush, corner }: Props): ReactEleme
             <Text
               variant="small"
               align="center"
-              color={weekdayOf(date) === 7 ? 'red' : 'blue'}
+              color={fallsOn(workingDays, date) ? 'blue' : 'red'}
               maxFontSizeMultiplier={1.2}
             >
               {`${weekday(date)}\n${Number(date.slice(8))}`}
@@ -79,11 +96,21 @@ export function PaintGrid({ painting, dates, brush, corner }: Props): ReactEleme
         showsVerticalScrollIndicator={false}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         style={styles.rows}
+        ListFooterComponent={
+          hiddenLeavers > 0 ? (
+            <Button
+              look="plain"
+              label={t('timesheet.paint.showLeavers', { count: hiddenLeavers })}
+              onPress={painting.showLeavers}
+            />
+          ) : null
+        }
         renderItem={({ item: person, index: row }) => (
           <PaintRow
             {...{ person, row, dates, openDates, nameWidth, cellWidth, actions }}
             painted={paint[person.id]}
-            cursorColumn={isWide && cursor?.row === row ? cursor.column : undefined}
+            shownName={names.get(person.name)}
+            cursorDate={showsCursor && cursor.row === row ? cursor.date : undefined}
           />
         )}
       />

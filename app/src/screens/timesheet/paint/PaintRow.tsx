@@ -15,6 +15,7 @@ import type { Strokes } from './useStrokes';
 
 interface Props {
   person: PaintedPerson;
+  shownName: string | undefined;
   row: number;
   /** This person's paint alone, so that other rows' strokes pass this one by. */
   painted: Paint[string];
@@ -22,13 +23,13 @@ interface Props {
   openDates: Day[];
   nameWidth: number;
   cellWidth: number;
-  cursorColumn: number | undefined;
+  cursorDate: Day | undefined;
   actions: Strokes['actions'];
 }
 
 /** Saved days are tinted, and painted ones solid. */
 export const PaintRow = memo(function PaintRow(props: Props): ReactElement {
-  const { person, row, painted, dates, openDates, nameWidth, cellWidth, cursorColumn, actions } = props;
+  const { person, shownName, row, painted, dates, openDates, nameWidth, cellWidth, cursorDate, actions } = props;
   const locale = useLocale();
   const { t, day } = locale;
   const theme = useTheme();
@@ -41,9 +42,9 @@ export const PaintRow = memo(function PaintRow(props: Props): ReactElement {
         onPress={() => actions.fillRow(row)}
         style={[styles.name, { width: nameWidth }]}
       >
-        <GridName person={person} />
+        <GridName person={person} shown={shownName} />
       </Touchable>
-      {dates.map((date, column) => {
+      {dates.map((date) => {
         const tick = tickAt({ [person.id]: painted }, { person, date });
         const mark = tick ?? person.entries.get(date);
         const face = faceOf(mark ? writeMark(mark) : '', locale, cellWidth);
@@ -52,10 +53,10 @@ export const PaintRow = memo(function PaintRow(props: Props): ReactElement {
           <View
             key={date}
             onStartShouldSetResponderCapture={(event) => {
-              actions.touch({ row, column }, event);
+              actions.touch({ row, date }, event);
               return false;
             }}
-            style={[styles.cell, !isOpen && styles.closed, column === cursorColumn && styles.cursor]}
+            style={[styles.cell, !isOpen && styles.closed, date === cursorDate && styles.cursor]}
           >
             <BareText
               role="button"
@@ -68,7 +69,7 @@ export const PaintRow = memo(function PaintRow(props: Props): ReactElement {
                 .join(', ')}
               disabled={!isOpen}
               allowFontScaling={false}
-              onPress={() => actions.tap({ row, column })}
+              onPress={() => actions.tap({ row, date })}
               style={[
                 cells[face.style],
                 cells[face.lines],

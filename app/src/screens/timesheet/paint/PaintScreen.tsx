@@ -1,8 +1,8 @@
 import { id as idField, month as monthField } from '@timesheet/domain/api/fields';
-import { daysOf, monthOf, periodOfMonth, type Month } from '@timesheet/domain/calendar/dates';
+import { monthOf, type Month } from '@timesheet/domain/calendar/dates';
 import { onProject, type Brush } from '@timesheet/domain/timesheet/painting';
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { SaveBar } from '@/components/form/SaveBar';
 import { Screen } from '@/components/layout/Screen';
@@ -25,11 +25,9 @@ import { joinFacts } from '@/utils/join-facts';
 import { PaidNotice } from '../PaidNotice';
 import { summarise } from '../wording';
 import { Brushes } from './Brushes';
-import { hasRoomFor, PaintGrid } from './PaintGrid';
+import { PaintGrid } from './PaintGrid';
 import { usePainting } from './usePainting';
 import { usePaintSave } from './usePaintSave';
-
-const daysAPage = 7;
 
 export function PaintScreen({ route, navigation }: ScreenProps<'Paint'>): ReactElement | null {
   const thisMonth = monthOf(useToday());
@@ -58,36 +56,8 @@ function PaintForm({ month, projectId, onChosen }: Props): ReactElement {
   const projects = useProjectOptions(t('common.noProject'));
   const painting = usePainting(month, projectId);
   const form = usePaintSave(painting, useNavigate().back);
-  const { totals, replacing, byProject, leftOut } = form;
+  const { totals, replacing, byProject, leftOut, unsplit } = form;
   const [brush, setBrush] = useState<Brush>('full');
-
-  // A phone shows a week at a time, so that a sideways drag paints and need not scroll.
-  const [first, setFirst] = useState(0);
-  const days = useMemo(() => daysOf(periodOfMonth(month)), [month]);
-  const last = days.length - daysAPage;
-  const showsAll = hasRoomFor(days.length, useWindowDimensions().width);
-  const dates = useMemo(
-    () => (showsAll ? days : days.slice(Math.min(first, last), first + daysAPage)),
-    [days, first, last, showsAll],
-  );
-  const pager = !showsAll && (
-    <Row gap="none">
-      <IconButton
-        look="plain"
-        icon="chevron-back"
-        label={t('timesheet.paint.earlier')}
-        disabled={first === 0}
-        onPress={() => setFirst(first - daysAPage)}
-      />
-      <IconButton
-        look="plain"
-        icon="chevron-forward"
-        label={t('timesheet.paint.later')}
-        disabled={first >= last}
-        onPress={() => setFirst(first + daysAPage)}
-      />
-    </Row>
-  );
 
   const nameOf = (id: string | null): string => projects.find(({ value }) => value === id)?.label ?? '';
   const places = joinFacts(
@@ -112,7 +82,12 @@ function PaintForm({ month, projectId, onChosen }: Props): ReactElement {
   const hint =
     typeof brush === 'object'
       ? t('timesheet.paint.overtimeHint')
-      : [t('timesheet.paint.hint'), isWide && t('timesheet.paint.keys')].filter(Boolean).join(' ');
+      : [
+          t(brush === 'erase' ? 'timesheet.paint.savedStays' : 'timesheet.paint.hint'),
+          isWide && t('timesheet.paint.keys'),
+        ]
+          .filter(Boolean)
+          .join(' ');
 
   return (
     <Screen
@@ -135,6 +110,7 @@ function PaintForm({ month, projectId, onChosen }: Props): ReactElement {
               )}
             </Notice>
           )}
+          {!!unsplit && <Notice kind="warning" message={unsplit} />}
           {projects.length > 1 && places !== '' && (
             <Text variant="small" color="muted">
               {places}
@@ -168,7 +144,7 @@ function PaintForm({ month, projectId, onChosen }: Props): ReactElement {
           </Text>
         </Row>
         <LoadState query={painting.query} />
-        {painting.query.data !== undefined && <PaintGrid {...{ painting, dates, brush }} corner={pager} />}
+        {painting.query.data !== undefined && <PaintGrid {...{ painting, brush }} />}
       </Column>
     </Screen>
   );

@@ -1,9 +1,15 @@
 import { view } from '@timesheet/domain/access/permissions';
-import type { Money } from '@timesheet/domain/money/decimal';
+import { zero, type Money } from '@timesheet/domain/money/decimal';
 import { wageRoutes, type Wage } from '@timesheet/domain/staff/contract';
 import { wageOn } from '@timesheet/domain/staff/rules';
 import { totalsOf, type SaveTotals } from '@timesheet/domain/timesheet/crew-draft';
-import { entryOf, sortPaint, type PaintCell } from '@timesheet/domain/timesheet/painting';
+import {
+  dropsSecondProject,
+  entryOf,
+  sortPaint,
+  type LeftOutDay,
+  type PaintCell,
+} from '@timesheet/domain/timesheet/painting';
 import { useMemo } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useAll } from '@/hooks/useApi';
@@ -11,8 +17,9 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useSave, type Saver } from '@/hooks/useSave';
 import { call } from '@/services/api';
-import { requestToSave } from '../saving';
-import { describeResult, listSome } from '../wording';
+import { describeDropped, requestToSave } from '../saving';
+import { useLastChanges } from '../useLastChanges';
+import { describeChange, describeResult, listSome, mostListed } from '../wording';
 import type { Painting } from './usePainting';
 
 interface PaintSave {
@@ -26,6 +33,8 @@ interface PaintSave {
   byProject: Map<string | null, number>;
   /** Names the painted days that cannot be saved. */
   leftOut: string | false;
+  /** Names the split days that the paint takes off their second project. */
+  unsplit: string | false;
 }
 
 /** The wage that a painted day will be paid at, for those who may see wages. */
@@ -37,7 +46,9 @@ function useWageOf(): (cell: PaintCell) => Money | null {
     return own;
   }, [wages]);
   return ({ person, date }) =>
-    person.entries.get(date)?.wage_snapshot ?? wageOn(byPerson.get(person.id) ?? [], date)?.amount ?? null;
+    person.entries.get(date)?.wage_snapshot ??
+    wageOn(byPerson.get(person.id) ?? [], date)?.amount ??
+    (wages ? zero : null);
 }
 
 export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave {
@@ -48,19 +59,29 @@ export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave
   const wageOf = useWageOf();
   const { painted, leftOut: lost } = sortPaint(
     painting.query.data ? painting.paint : {},
-    painting.people,
+    painting.everyone,
     painting.openDates,
   );
+  const changes = useLastChanges(lost.map(({ changed_id }) => changed_id));
+  function describeLost({ name, date, cause, changed_id }: LeftOutDay): string {
+    const change = changes.get(changed_id ?? '');
+    const why =
+      cause === 'closed'
+        ? t('timesheet.pastDays.closed')
+        : describeChange(locale, change ?? { action: cause === 'changed' ? cause : 'deleted', changed_by_name: null });
+    return `${name} ${day(date, 'short')} (${cause === 'personDeleted' ? t('timesheet.collision.person', { name, change: why }) : why})`;
+  }
   const leftOut =
     lost.length > 0 &&
-    t('timesheet.paint.leftOut', {
-      days: listSome(
-        locale,
-        lost.map(({ name, date }) => `${name} ${day(date, 'short')}`),
-      ),
-    });
+    t('timesheet.paint.leftOut', { days: listSome(locale, lost.slice(0, mostListed).map(describeLost), lost.length) });
+  const halved = painted
+    .filter((cell) => dropsSecondProject(cell, cell.tick))
+    .map(
+      ({ person, date }) => `${person.name} ${day(date, 'short')} (${person.entries.get(date)?.second_project_name})`,
+    );
   const rows = painted.map((cell) => ({
     tick: cell.tick,
+    isEarly: cell.date < cell.person.start_date,
     daily_wage: wageOf(cell),
     entry: cell.person.entries.get(cell.date) ?? null,
   }));
@@ -81,6 +102,7 @@ export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave
         painted.map((cell) => entryOf(cell, cell.tick)),
         {
           includes: ({ staff_id, date }) => date < (starts.get(staff_id) ?? ''),
+          rest: totalsOf(rows, ({ tick, isEarly }) => (isEarly ? undefined : tick)),
           message: t('timesheet.paint.early', {
             names: listSome(locale, [...new Set(early.map(({ person }) => person.name))]),
           }),
@@ -91,12 +113,9 @@ export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave
       title: t('timesheet.crew.dayOf', { date: locale.month(painting.month) }),
       onSaved(result) {
         onSaved();
-        const saved = describeResult(
-          locale,
-          result,
-          'savedDays',
-          (entry) => `${entry.staff_name} ${day(entry.date, 'short')}`,
-        );
+        const saved =
+          describeResult(locale, result, 'savedDays', (entry) => `${entry.staff_name} ${day(entry.date, 'short')}`) +
+          describeDropped(locale, painted.length, result);
         announce(leftOut ? `${saved} ${leftOut}` : saved, result);
       },
     });
@@ -105,6 +124,7 @@ export function usePaintSave(painting: Painting, onSaved: () => void): PaintSave
   return {
     saver,
     leftOut,
+    unsplit: halved.length > 0 && t('timesheet.paint.unsplit', { days: listSome(locale, halved) }),
     byProject,
     submit,
     days: painted.map(({ person, date }) => ({ staff_id: person.id, date })),

@@ -15,7 +15,10 @@ const mostSteps = 100;
 export interface Painting {
   month: Month;
   query: Loadable<unknown>;
+  everyone: PaintedPerson[];
+  /** Those who have a row. A leaver with no day in the month gets one, at the end, after `showLeavers`. */
   people: PaintedPerson[];
+  showLeavers(): void;
   /** The month's days that have come, and that closed books leave open. */
   openDates: Day[];
   paint: Paint;
@@ -33,19 +36,22 @@ export function usePainting(month: Month, projectId: string | null): Painting {
   const entries = useAll(call(timesheetRoutes.list, { query: periodOfMonth(month) }));
   const paint = useDrafts(({ drafts }) => drafts[`paint/${month}`]) ?? noPaint;
   const [paintAtFirst] = useState(paint);
+  const [showsLeavers, setShowsLeavers] = useState(false);
   const [steps, setSteps] = useState<Paint[]>([]);
 
   const sorted = useSearch(staff.data, nameOf).found;
   const saved = entries.data;
-  const people = useMemo(() => {
+  const { everyone, people } = useMemo(() => {
     const days = new Map(sorted.map(({ id }) => [id, new Map<Day, Entry>()]));
     for (const entry of saved ?? []) days.get(entry.staff_id)?.set(entry.date, entry);
-    return saved
-      ? sorted
-          .map((person) => ({ ...person, entries: days.get(person.id) ?? new Map<Day, Entry>() }))
-          .filter(({ id, active, entries: own }) => active || own.size > 0 || id in paintAtFirst)
+    const everyone = saved
+      ? sorted.map((person) => ({ ...person, entries: days.get(person.id) ?? new Map<Day, Entry>() }))
       : [];
-  }, [sorted, saved, paintAtFirst]);
+    const isInMonth = ({ id, active, entries: own }: PaintedPerson): boolean =>
+      active || own.size > 0 || id in paintAtFirst;
+    const leavers = everyone.filter((person) => !isInMonth(person));
+    return { everyone, people: [...everyone.filter(isInMonth), ...(showsLeavers ? leavers : [])] };
+  }, [sorted, saved, paintAtFirst, showsLeavers]);
   const openDates = useMemo(
     () => daysOf(periodOfMonth(month)).filter((date) => date > closedThrough && date <= today),
     [month, closedThrough, today],
@@ -64,7 +70,8 @@ export function usePainting(month: Month, projectId: string | null): Painting {
   const last = steps.at(-1);
   return {
     query: staff.data ? entries : staff,
-    ...{ month, people, openDates, paint, begin },
+    ...{ month, everyone, people, openDates, paint, begin },
+    showLeavers: () => setShowsLeavers(true),
     stepBack:
       last &&
       (() => {

@@ -4,34 +4,41 @@ import {
   fillCells,
   paintCells,
   tapCell,
+  tickAt,
   workingDaysOf,
   type Brush,
   type Paint,
   type PaintCell,
 } from '@timesheet/domain/timesheet/painting';
 import { isOvertimeAllowed } from '@timesheet/domain/timesheet/rules';
-import { useMemo, useRef, useState, type KeyboardEvent } from 'react';
-import type { GestureResponderEvent, ViewProps } from 'react-native';
+import { useMemo, useRef, useState, type Ref } from 'react';
+import type { GestureResponderEvent, View, ViewProps } from 'react-native';
 import useStableCallback from 'use-latest-callback';
+import { useLocale } from '@/hooks/useLocale';
+import { useWorkingDays } from '@/hooks/useWorkingDays';
+import { showToast } from '@/services/overlays';
 import { arrowSteps, rowHeight } from '../month/grid-layout';
 import type { Painting } from './usePainting';
+import { useScreenKeys } from './useScreenKeys';
+import type { Weeks } from './useWeeks';
 
-/** A cell by its row and its column among those in view. */
 interface Spot {
   row: number;
-  column: number;
+  date: Day;
 }
+
+type Cursor = Spot & { isPastEnd?: boolean };
 
 interface Options {
   painting: Painting;
-  dates: Day[];
+  weeks: Weeks;
   brush: Brush;
   cellWidth: number;
-  onCursorMoved(spot: Spot): void;
+  onRowReached(row: number): void;
 }
 
 export interface Strokes {
-  cursor: Spot | undefined;
+  cursor: Spot;
   /** These never change, so that a stroke draws only the rows that it paints. */
   actions: {
     touch(spot: Spot, event: GestureResponderEvent): void;
@@ -39,7 +46,7 @@ export interface Strokes {
     fillRow(row: number): void;
   };
   fillColumn(date: Day): void;
-  gridProps: ViewProps;
+  gridProps: ViewProps & { ref: Ref<View> };
 }
 
 const keyBrushes: Partial<Record<string, Brush>> = {
@@ -56,30 +63,45 @@ const between = <Item>(items: readonly Item[], a: number, b: number): Item[] =>
 
 /** Turns taps, drags and keys into paint. A finger paints sideways, since up and down is for scrolling. */
 export function useStrokes(options: Options): Strokes {
-  const { painting, dates, brush, cellWidth } = options;
+  const { painting, weeks, brush, cellWidth } = options;
+  const { days, dates } = weeks;
+  const { t } = useLocale();
+  const workingDays = useWorkingDays();
   const { people, openDates } = painting;
-  const [cursor, setCursor] = useState<Spot>();
+  const [moved, setCursor] = useState<Cursor>();
+  // Keys work only on what is in view, also after the week was turned by hand.
+  const firstInView = dates.find((date) => openDates.includes(date)) ?? dates[0] ?? '';
+  const cursor: Cursor = moved && dates.includes(moved.date) ? moved : { row: moved?.row ?? 0, date: firstInView };
   const drag = useRef<{ from: Spot; x: number; y: number; to?: Spot; apply?: ReturnType<Painting['begin']> }>(
     undefined,
   );
 
   const cellsOf = (a: Spot, b = a): PaintCell[] =>
     between(people, a.row, b.row).flatMap((person) =>
-      between(dates, a.column, b.column).flatMap((date) => (openDates.includes(date) ? { person, date } : [])),
+      between(days, days.indexOf(a.date), days.indexOf(b.date)).flatMap((date) =>
+        openDates.includes(date) ? { person, date } : [],
+      ),
     );
   const stroke = (change: (paint: Paint) => Paint): void => {
     if (typeof brush === 'string' || isOvertimeAllowed(brush.overtime_hours)) painting.begin()(change);
   };
-  const shifted = ({ row, column }: Spot, rows: number, columns: number): Spot => ({
+  const shifted = ({ row, date }: Spot, rows: number, columns: number, among: Day[]): Spot => ({
     row: within(row + rows, people.length),
-    column: within(column + columns, dates.length),
+    date: among[within(among.indexOf(date) + columns, among.length)] ?? date,
   });
+
+  function explainErasing(used: Brush, cells: PaintCell[]): void {
+    const isOnlySaved = (cell: PaintCell): boolean =>
+      cell.person.entries.has(cell.date) && !tickAt(painting.paint, cell);
+    if (used === 'erase' && cells.some(isOnlySaved)) showToast({ message: t('timesheet.paint.savedStays') });
+  }
 
   const tap = useStableCallback((spot: Spot) => {
     const [cell] = cellsOf(spot);
     // A browser ends a drag that returns to its first cell with a click.
     if (!cell || drag.current?.apply) return;
-    setCursor(spot);
+    setCursor({ row: spot.row, date: spot.date });
+    explainErasing(brush, [cell]);
     stroke((paint) => tapCell(paint, cell, brush));
   });
   const fillRow = useStableCallback((row: number) => {
@@ -88,7 +110,9 @@ export function useStrokes(options: Options): Strokes {
       stroke((paint) =>
         fillCells(
           paint,
-          brush === 'erase' ? openDates.map((date) => ({ person, date })) : workingDaysOf(person, openDates),
+          brush === 'erase'
+            ? openDates.map((date) => ({ person, date }))
+            : workingDaysOf(person, openDates, workingDays),
           brush,
         ),
       );
@@ -105,8 +129,9 @@ export function useStrokes(options: Options): Strokes {
       start.from,
       Math.round((nativeEvent.pageY - start.y) / rowHeight),
       Math.round((nativeEvent.pageX - start.x) / cellWidth),
+      dates,
     );
-    if (to.row === start.to?.row && to.column === start.to.column) return;
+    if (to.row === start.to?.row && to.date === start.to.date) return;
     drag.current = { ...start, to, apply: start.apply ?? painting.begin() };
     drag.current.apply?.((paint) => paintCells(paint, cellsOf(start.from, to), brush));
   }
@@ -118,21 +143,29 @@ export function useStrokes(options: Options): Strokes {
     return (across > cellWidth / 2 && across > down) || (isMouse && down > rowHeight / 2);
   }
 
-  function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
-    const at = cursor ?? { row: 0, column: 0 };
-    const [step, keyBrush] = [arrowSteps[event.key], keyBrushes[event.key]];
-    const isPress = event.target === event.currentTarget && ['Enter', ' '].includes(event.key);
-    if ((!step && !keyBrush && !isPress) || event.altKey || event.metaKey || event.ctrlKey) return;
-    event.preventDefault();
-    if (isPress) return event.repeat ? undefined : tap(at);
-    // Space would else press the cell, name or date that was last clicked, wherever the cursor has gone since.
-    event.currentTarget.focus();
-    const next = shifted(at, ...(step ?? [0, keyBrush === 'erase' ? 0 : 1]));
-    if (keyBrush) painting.begin()((paint) => paintCells(paint, cellsOf(at), keyBrush));
-    else if (event.shiftKey) stroke((paint) => paintCells(paint, cellsOf(at, next), brush));
-    setCursor(next);
-    options.onCursorMoved(next);
-  }
+  const grid = useRef<View>(null);
+  useScreenKeys(grid, (press, isOnGrid) => {
+    const [step, keyBrush] = [arrowSteps[press.key], keyBrushes[press.key]];
+    const isPress = isOnGrid && ['Enter', ' '].includes(press.key);
+    if ((!step && !keyBrush && !isPress) || press.altKey || press.metaKey || press.ctrlKey || !people[cursor.row])
+      return false;
+    if (isPress) {
+      if (!press.repeat) tap(cursor);
+      return true;
+    }
+    const isMark = keyBrush !== undefined && keyBrush !== 'erase';
+    // One key too many must not land on the row's last day.
+    if (isMark && cursor.isPastEnd) return true;
+    const next = shifted(cursor, ...(step ?? [0, isMark ? 1 : 0]), days);
+    if (keyBrush) {
+      explainErasing(keyBrush, cellsOf(cursor));
+      painting.begin()((paint) => paintCells(paint, cellsOf(cursor), keyBrush));
+    } else if (press.shiftKey) stroke((paint) => paintCells(paint, cellsOf(cursor, next), brush));
+    setCursor({ ...next, isPastEnd: isMark && next.date === cursor.date });
+    weeks.show(next.date);
+    options.onRowReached(next.row);
+    return true;
+  });
 
   const endDrag = (): void => void setTimeout(() => (drag.current = undefined));
   return {
@@ -153,7 +186,7 @@ export function useStrokes(options: Options): Strokes {
       onResponderRelease: endDrag,
       onResponderTerminate: endDrag,
       tabIndex: 0,
-      ...{ onKeyDown },
+      ref: grid,
     },
   };
 }

@@ -1,19 +1,20 @@
 import type { ErrorCode } from '@timesheet/domain/api/errors';
-import { addDays, type Period } from '@timesheet/domain/calendar/dates';
+import type { Period } from '@timesheet/domain/calendar/dates';
 import { staffRoutes } from '@timesheet/domain/staff/contract';
 import { withChange } from '@timesheet/domain/timesheet/crew-draft';
 import { usualRanges } from '@timesheet/domain/timesheet/past-days';
+import type { Weekdays } from '@timesheet/domain/timesheet/working-days';
 import type { ReactElement } from 'react';
 import { Card, SectionTitle } from '@/components/Card';
 import { CheckField } from '@/components/form/CheckField';
 import { DateField } from '@/components/form/DateField';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { PickField } from '@/components/form/PickField';
+import { WeekdaysInput } from '@/components/form/WeekdaysInput';
 import { Column, Row } from '@/components/layout/Stack';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { radius, size, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
@@ -23,11 +24,12 @@ import { nameOf, useSearch } from '@/hooks/useSearch';
 import { themedStyles } from '@/hooks/useTheme';
 import { call } from '@/services/api';
 import { MarkFields } from '../MarkFields';
-import { allWeekdays, toggled, type PastDaysValues } from './values';
+import type { PastDaysValues } from './values';
 
 interface Props {
   form: SaveForm<PastDaysValues>;
   values: PastDaysValues;
+  weekdays: Weekdays;
   /** What is wrong with the range. */
   problem: ErrorCode | undefined;
   /** How many of the dates already have an entry, and how many of those a save would replace. */
@@ -36,9 +38,9 @@ interface Props {
 }
 
 const dirty = { shouldDirty: true };
-const rangeNames = ['thisWeek', 'thisMonth', 'lastMonth'] as const;
+const rangeNames = ['thisWeek', 'lastWeek', 'thisMonth', 'lastMonth'] as const;
 
-export function PastDaysFields({ form, values, problem, standing, replaced }: Props): ReactElement {
+export function PastDaysFields({ form, values, weekdays, problem, standing, replaced }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const styles = useStyles();
@@ -77,24 +79,7 @@ export function PastDaysFields({ form, values, problem, standing, replaced }: Pr
           </Row>
         </FieldFrame>
         <FieldFrame label={t('timesheet.pastDays.weekdays')}>
-          <Row gap="none" style={styles.weekdays}>
-            {allWeekdays.map((weekday) => {
-              const isTicked = values.weekdays.includes(weekday);
-              return (
-                <Touchable
-                  key={weekday}
-                  role="checkbox"
-                  aria-checked={isTicked}
-                  onPress={() => form.setValue('weekdays', toggled(values.weekdays, weekday), dirty)}
-                  style={[styles.weekday, isTicked && styles.ticked]}
-                >
-                  <Text variant="label" color={isTicked ? 'onSolid' : 'muted'} numberOfLines={1}>
-                    {locale.day(addDays(ranges.thisWeek.from, weekday - 1), 'weekday')}
-                  </Text>
-                </Touchable>
-              );
-            })}
-          </Row>
+          <WeekdaysInput value={weekdays} onChange={(ticked) => form.setValue('weekdays', ticked, dirty)} />
         </FieldFrame>
         <MarkFields
           mark={values.mark}
@@ -131,17 +116,5 @@ export function PastDaysFields({ form, values, problem, standing, replaced }: Pr
 const useStyles = themedStyles((theme) => ({
   card: { gap: space.m - space.xs },
   date: { flexGrow: 1, flexBasis: 220 },
-  weekdays: { marginHorizontal: -space.s + 2 },
-  weekday: {
-    flex: 1,
-    minHeight: size.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.m,
-    borderWidth: 2,
-    borderColor: theme.card,
-    backgroundColor: theme.track,
-  },
-  ticked: { backgroundColor: theme.blue.solid },
   warning: { paddingVertical: space.s, backgroundColor: theme.orange.tint },
 }));

@@ -1,8 +1,10 @@
-import { weekdayOf, type Day } from '@timesheet/domain/calendar/dates';
+import { month as monthField } from '@timesheet/domain/api/fields';
+import type { Day } from '@timesheet/domain/calendar/dates';
 import { timesheetRoutes, type NewEntry, type PersonDay } from '@timesheet/domain/timesheet/contract';
 import { entriesOfRow, totalsOf, willBeWritten, type Tick } from '@timesheet/domain/timesheet/crew-draft';
-import { rangeProblem, usualRanges } from '@timesheet/domain/timesheet/past-days';
+import { monthSoFar, rangeProblem, usualRanges } from '@timesheet/domain/timesheet/past-days';
 import { fullDay, replacing, wasMadeOver } from '@timesheet/domain/timesheet/rules';
+import { fallsOn, weekdaysFor } from '@timesheet/domain/timesheet/working-days';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { EmptyState } from '@/components/EmptyState';
@@ -17,20 +19,23 @@ import { useLocale } from '@/hooks/useLocale';
 import { useMe, useToday } from '@/hooks/useMe';
 import type { Saver } from '@/hooks/useSave';
 import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
+import { useWorkingDays } from '@/hooks/useWorkingDays';
 import type { ScreenProps } from '@/navigation/routes';
 import { call } from '@/services/api';
 import { PaidNotice } from '../PaidNotice';
-import { refusedRows, requestToSave } from '../saving';
+import { describeDropped, refusedRows, requestToSave } from '../saving';
+import { useLastChanges } from '../useLastChanges';
 import { useRowScrolling } from '../useRowScrolling';
-import { describeResult, summarise } from '../wording';
+import { describeChange, describeResult, summarise } from '../wording';
 import { PastDaysFields } from './PastDaysFields';
 import { PreviewRow } from './PreviewRow';
-import { allWeekdays, toggled, type PastDaysValues } from './values';
+import { toggled, type PastDaysValues } from './values';
 
 export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): ReactElement {
   const locale = useLocale().brief;
   const { t } = locale;
   const today = useToday();
+  const month = monthField.safeParse(route.params?.month).data;
   const { announce } = useAction();
   // The overtime is one field for all the dates, and explains itself.
   const problemsOf = (failure: Pick<Saver, 'error' | 'sent'>): Map<Day, string> =>
@@ -43,8 +48,8 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
   const form: SaveForm<PastDaysValues> = useSaveForm({
     defaults: {
       staff_id: route.params?.staff_id ?? null,
-      ...usualRanges(today).thisWeek,
-      weekdays: allWeekdays,
+      ...(month ? monthSoFar(month, today) : usualRanges(today).thisWeek),
+      weekdays: null,
       mark: fullDay,
       project_id: null,
       overwrite: false,
@@ -56,13 +61,15 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
       const entries = rows.flatMap((row) => entriesOfRow(row, tickOf(row), row.date, project_id));
       const includes = ({ date }: NewEntry): boolean => date < person.start_date;
       const facts = { name: person.name, date: locale.day(person.start_date), count: entries.filter(includes).length };
-      return requestToSave(locale, entries, { includes, message: t('timesheet.beforeStart.days', facts) });
+      const rest = totalsOf(rows, (row) => (row.date < person.start_date ? undefined : tickOf(row)));
+      return requestToSave(locale, entries, { includes, rest, message: t('timesheet.beforeStart.days', facts) });
     },
     title: t('timesheet.pastDays.title'),
     onSaved(result) {
       navigation.goBack();
       announce(
-        describeResult(locale, result, 'savedDays', ({ date }) => locale.day(date, 'short')),
+        describeResult(locale, result, 'savedDays', ({ date }) => locale.day(date, 'short')) +
+          describeDropped(locale, totals.written + totals.skipped, result),
         result,
       );
     },
@@ -74,7 +81,9 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
   useDiscardGuard(form.hasUnsavedInput, form.saver);
 
   const values = useWatch({ control: form.control }) as PastDaysValues;
-  const { staff_id, from, to, weekdays, mark, overwrite, unticked } = values;
+  const { staff_id, from, to, mark, overwrite, unticked } = values;
+  const workingDays = useWorkingDays();
+  const weekdays = values.weekdays ?? weekdaysFor(values, workingDays);
   const closedThrough = useMe().company.closed_through ?? '';
   const isClosed = (date: Day): boolean => date <= closedThrough;
   const { setValue } = form;
@@ -83,8 +92,9 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
   const problem = rangeProblem(values, today);
   const wanted = staff_id !== null && !problem && call(timesheetRoutes.days, { query: { staff_id, from, to } });
   const query = useApi(wanted);
+  const deletion = useLastChanges([query.error?.code === 'not_found' && staff_id]).get(staff_id ?? '');
   const rows = (query.data?.items ?? [])
-    .filter(({ date }) => weekdays.includes(weekdayOf(date)))
+    .filter(({ date }) => fallsOn(weekdays, date))
     .map((row) => ({ ...row, id: row.date }));
   // Change replaces the days as they stood when it was chosen, and not what a later refresh brings.
   const [seen, seeAgain] = useFirstFresh(query);
@@ -120,11 +130,11 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
       <ScreenList
         {...listProps}
         // Until there is something to preview, nothing is loading.
-        query={wanted ? query : { ...query, data: [] }}
+        query={wanted && !deletion ? query : { ...query, data: [] }}
         rows={rows}
         header={
           <PastDaysFields
-            {...{ form, values, problem }}
+            {...{ form, values, weekdays, problem }}
             standing={rows.filter(({ entry, date }) => entry && !isClosed(date)).length}
             replaced={rows.filter((row) => row.entry && wasMadeOver(tickOf(row) ?? {}, row.entry)).length}
           />
@@ -133,9 +143,14 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
           <EmptyState
             icon="calendar-outline"
             message={
-              problem
-                ? locale.problem({ code: problem })
-                : t(staff_id ? 'timesheet.pastDays.noDates' : 'timesheet.pastDays.choosePerson')
+              deletion
+                ? t('timesheet.collision.person', {
+                    name: deletion.name ?? '',
+                    change: describeChange(locale, deletion),
+                  })
+                : problem
+                  ? locale.problem({ code: problem })
+                  : t(staff_id ? 'timesheet.pastDays.noDates' : 'timesheet.pastDays.choosePerson')
             }
           />
         }

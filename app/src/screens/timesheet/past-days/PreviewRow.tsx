@@ -10,7 +10,7 @@ import { TickBox } from '@/components/TickBox';
 import { Touchable } from '@/components/Touchable';
 import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
-import { describeEntry } from '../wording';
+import { describeEntry, describeWage } from '../wording';
 
 interface Props {
   row: PersonDay & { date: Day };
@@ -44,7 +44,7 @@ export function PreviewRow({ row, tick, isClosed, problem, onToggle }: Props): R
         <Text variant="strong">{locale.day(row.date, 'withWeekday')}</Text>
         {!!row.daily_wage && (
           <Text variant="caption" color="muted">
-            {t('staff.perDay', { wage: money(row.daily_wage) })}
+            {describeWage(locale, row.daily_wage)}
           </Text>
         )}
         {!!(problem ?? flag) && (

@@ -3,15 +3,13 @@ import type { Mark } from '@timesheet/domain/timesheet/rules';
 
 export interface PastDaysValues extends Period {
   staff_id: string | null;
-  /** Monday is 1. */
-  weekdays: number[];
+  /** Until the user ticks their own, they follow the period. */
+  weekdays: number[] | null;
   mark: Mark;
   project_id: string | null;
   overwrite: boolean;
   unticked: Day[];
 }
-
-export const allWeekdays = [1, 2, 3, 4, 5, 6, 7];
 
 export const toggled = <Item>(items: readonly Item[], item: Item): Item[] =>
   items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
