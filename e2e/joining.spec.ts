@@ -70,7 +70,7 @@ test('someone who signed up by mistake is asked before signing out, and before t
 test('Sign up takes the name and currency, and Retry works after a lost reply', async ({ app, page, baseURL }) => {
   const email = newEmail();
   await page.goto('/sign-up');
-  await app.control('radio', 'EUR').click();
+  await app.pick('Currency', 'EUR');
   await app.fill({ 'Company name': 'Kaya Yapı', 'Your name': 'Kemal', 'E-mail': email, Password: password });
   await loseReplyTo(page, '/auth/signup');
   await app.field('Password').press('Enter');

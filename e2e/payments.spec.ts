@@ -1,3 +1,4 @@
+import { addDays } from '@timesheet/domain/calendar/dates';
 import { Cash, movementsOf } from './pages/cash';
 import { expect, test } from './support/fixtures';
 
@@ -106,7 +107,7 @@ test("a contractor's form asks for the work, offers the lesser balance, and keep
   const [kasa, usta] = [await owner.addAccount({ opening_balance: '9000' }), await owner.addContractor()];
   const walls = await owner.assign(usta, '3000', { description: 'Walls' });
   await owner.assign(usta, '1000', { description: 'Roof' });
-  await owner.pay(kasa, usta, '1500', { kind: 'contractor_payment' });
+  await owner.pay(kasa, usta, '1500', { kind: 'contractor_payment', date: addDays(owner.today, -1) });
   await app.open(owner, `/contractors/${usta.id}`);
   await app.press('Pay');
   await cash.save({ Amount: '1200' });

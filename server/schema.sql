@@ -15,7 +15,7 @@ CREATE TRIGGER revise_delete AFTER DELETE ON account_totals REFERENCING OLD TABL
 CREATE TRIGGER revise_insert AFTER INSERT ON account_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON account_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 alter table account_totals enable row level security;
-create policy reading on account_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view)));
+create policy reading on account_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view) OR (cash_account_id = ( SELECT my_box() AS my_box)))));
 grant select on account_totals to timesheet_runtime;
 
 create table assignment_revisions (
@@ -140,6 +140,7 @@ alter table cash_accounts add constraint cash_accounts_type_check CHECK (type = 
 CREATE TRIGGER bump_version BEFORE UPDATE ON cash_accounts FOR EACH ROW EXECUTE FUNCTION private.bump_version();
 CREATE TRIGGER date_account BEFORE INSERT ON cash_accounts FOR EACH ROW WHEN (new.added_on IS NULL) EXECUTE FUNCTION private.date_account();
 CREATE TRIGGER guard_opening_balance AFTER DELETE OR UPDATE ON cash_accounts FOR EACH ROW WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.guard_opening_balance();
+CREATE TRIGGER hold_first_count AFTER UPDATE ON cash_accounts FOR EACH ROW WHEN (new.opening_balance <> old.opening_balance) EXECUTE FUNCTION private.hold_first_count();
 CREATE TRIGGER open_account BEFORE INSERT ON cash_accounts FOR EACH ROW EXECUTE FUNCTION private.open_account();
 CREATE TRIGGER open_totals AFTER INSERT ON cash_accounts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.open_totals('account_totals', 'cash_account_id');
 CREATE TRIGGER record_cash_accounts_delete AFTER DELETE ON cash_accounts REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_cash_accounts();
@@ -152,12 +153,50 @@ CREATE TRIGGER stay_empty AFTER INSERT OR UPDATE ON cash_accounts FOR EACH ROW W
 alter table cash_accounts enable row level security;
 create policy adding on cash_accounts for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('cash'::text) AS can_edit)));
 create policy changing on cash_accounts for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('cash'::text) AS can_edit)));
-create policy reading on cash_accounts for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view)));
+create policy reading on cash_accounts for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view) OR (id = ( SELECT my_box() AS my_box)))));
 create policy removing on cash_accounts for delete using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('cash'::text) AS can_edit)));
 grant delete on cash_accounts to timesheet_runtime;
 grant select on cash_accounts to timesheet_runtime;
 grant insert (name, type, opening_balance, active) on cash_accounts to timesheet_runtime;
 grant update (name, type, opening_balance, version, active) on cash_accounts to timesheet_runtime;
+
+create table cash_counts (
+  company_id uuid not null default COALESCE((NULLIF(current_setting('app.writing_company'::text, true), ''::text))::uuid, my_company()),
+  id uuid not null default new_id(),
+  cash_account_id uuid not null,
+  date date not null,
+  balance numeric(12,2) not null,
+  first_difference numeric(20,2) not null,
+  place bigint not null,
+  created_by uuid,
+  seq bigint not null,
+  version integer not null default 1,
+  created_at timestamp with time zone not null default clock()
+);
+alter table cash_counts add constraint cash_counts_company_id_cash_account_id_date_key UNIQUE (company_id, cash_account_id, date);
+alter table cash_counts add constraint cash_counts_company_id_cash_account_id_fkey FOREIGN KEY (company_id, cash_account_id) REFERENCES cash_accounts(company_id, id);
+alter table cash_counts add constraint cash_counts_pkey PRIMARY KEY (company_id, id);
+CREATE TRIGGER bump_version BEFORE UPDATE ON cash_counts FOR EACH ROW EXECUTE FUNCTION private.bump_version();
+CREATE TRIGGER guard_dates_delete AFTER DELETE ON cash_counts REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.guard_dates();
+CREATE TRIGGER guard_dates_insert AFTER INSERT ON cash_counts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_dates();
+CREATE TRIGGER guard_dates_update AFTER UPDATE ON cash_counts REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_dates();
+CREATE TRIGGER keep_count AFTER INSERT OR DELETE OR UPDATE ON cash_counts FOR EACH ROW WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.keep_count();
+CREATE TRIGGER place_count BEFORE INSERT OR UPDATE ON cash_counts FOR EACH ROW EXECUTE FUNCTION private.place_count();
+CREATE TRIGGER record_cash_counts_delete AFTER DELETE ON cash_counts REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_cash_counts();
+CREATE TRIGGER record_cash_counts_insert AFTER INSERT ON cash_counts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_cash_counts();
+CREATE TRIGGER record_cash_counts_update AFTER UPDATE ON cash_counts REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_cash_counts();
+CREATE TRIGGER revise_delete AFTER DELETE ON cash_counts REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON cash_counts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON cash_counts REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+alter table cash_counts enable row level security;
+create policy adding on cash_counts for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('cash'::text) AS can_edit)));
+create policy changing on cash_counts for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('cash'::text) AS can_edit)));
+create policy reading on cash_counts for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view) OR (cash_account_id = ( SELECT my_box() AS my_box)))));
+create policy removing on cash_counts for delete using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('cash'::text) AS can_edit)));
+grant delete on cash_counts to timesheet_runtime;
+grant select on cash_counts to timesheet_runtime;
+grant insert (cash_account_id, date, balance) on cash_counts to timesheet_runtime;
+grant update (balance, version) on cash_counts to timesheet_runtime;
 
 create table cash_movements (
   company_id uuid not null default COALESCE((NULLIF(current_setting('app.writing_company'::text, true), ''::text))::uuid, my_company()),
@@ -189,10 +228,13 @@ END) stored,
   already_counted boolean not null default false,
   advance boolean not null default false,
   category text,
-  pay_run_id uuid
+  pay_run_id uuid,
+  created_by uuid default COALESCE((NULLIF(current_setting('app.writing_user'::text, true), ''::text))::uuid, my_user_id()),
+  first_change bigint default COALESCE((NULLIF(current_setting('app.change_id'::text, true), ''::text))::bigint, current_change()),
+  before_count boolean not null default false,
+  early_seq bigint
 );
 alter table cash_movements add constraint "advance:not_for_this_kind" CHECK (NOT advance OR (kind = ANY (ARRAY['staff_payment'::text, 'contractor_payment'::text, 'collection'::text])));
-alter table cash_movements add constraint "already_counted:not_for_this_kind" CHECK (NOT already_counted OR kind <> 'transfer'::text);
 alter table cash_movements add constraint "assignment_id:not_for_this_kind" CHECK (assignment_id IS NULL OR kind = 'contractor_payment'::text);
 alter table cash_movements add constraint "category:not_for_this_kind" CHECK (category IS NULL OR kind = 'other_expense'::text);
 alter table cash_movements add constraint "kind:transfer_has_two_legs" CHECK ((kind = 'transfer'::text) = (transfer_pair_id IS NOT NULL));
@@ -209,6 +251,7 @@ alter table cash_movements add constraint cash_movements_direction_check CHECK (
 alter table cash_movements add constraint cash_movements_kind_check CHECK (kind = ANY (ARRAY['staff_payment'::text, 'collection'::text, 'contractor_payment'::text, 'other_income'::text, 'other_expense'::text, 'transfer'::text]));
 alter table cash_movements add constraint cash_movements_pkey PRIMARY KEY (company_id, id);
 CREATE INDEX cash_movements_company_id_assignment_id_idx ON public.cash_movements USING btree (company_id, assignment_id) WHERE (assignment_id IS NOT NULL);
+CREATE INDEX cash_movements_company_id_cash_account_id_date_early_seq_idx ON public.cash_movements USING btree (company_id, cash_account_id, date, early_seq) WHERE (early_seq IS NOT NULL);
 CREATE INDEX cash_movements_company_id_cash_account_id_date_seq_idx ON public.cash_movements USING btree (company_id, cash_account_id, date, seq);
 CREATE INDEX cash_movements_company_id_date_seq_idx ON public.cash_movements USING btree (company_id, date, seq);
 CREATE INDEX cash_movements_company_id_pay_run_id_seq_idx ON public.cash_movements USING btree (company_id, pay_run_id, seq) WHERE (pay_run_id IS NOT NULL);
@@ -221,6 +264,8 @@ CREATE TRIGGER bump_version BEFORE UPDATE ON cash_movements FOR EACH ROW EXECUTE
 CREATE TRIGGER cost_cash_movements_delete AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.cost_cash_movements();
 CREATE TRIGGER cost_cash_movements_insert AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.cost_cash_movements();
 CREATE TRIGGER cost_cash_movements_update AFTER UPDATE ON cash_movements REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.cost_cash_movements();
+CREATE TRIGGER guard_counted_delete AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.guard_counted();
+CREATE TRIGGER guard_counted_update AFTER UPDATE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_counted();
 CREATE TRIGGER guard_dates_delete AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.guard_dates();
 CREATE TRIGGER guard_dates_insert AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_dates();
 CREATE TRIGGER guard_dates_update AFTER UPDATE ON cash_movements REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_dates();
@@ -229,6 +274,8 @@ CREATE TRIGGER guard_old_transfer AFTER DELETE OR UPDATE ON cash_movements FOR E
 CREATE TRIGGER note_paid_cash_movements_delete AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.note_paid_cash_movements();
 CREATE TRIGGER note_paid_cash_movements_insert AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.note_paid_cash_movements();
 CREATE TRIGGER note_paid_cash_movements_update AFTER UPDATE ON cash_movements REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.note_paid_cash_movements();
+CREATE TRIGGER place_new_movement BEFORE INSERT ON cash_movements FOR EACH ROW WHEN (new.before_count OR new.already_counted) EXECUTE FUNCTION private.place_movement();
+CREATE TRIGGER place_old_movement BEFORE UPDATE ON cash_movements FOR EACH ROW WHEN (new.before_count OR new.already_counted OR old.early_seq IS NOT NULL) EXECUTE FUNCTION private.place_movement();
 CREATE TRIGGER place_payment BEFORE INSERT OR UPDATE ON cash_movements FOR EACH ROW WHEN (new.assignment_id IS NOT NULL) EXECUTE FUNCTION private.place_payment();
 CREATE TRIGGER record_cash_movements_delete AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_cash_movements();
 CREATE TRIGGER record_cash_movements_insert AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_cash_movements();
@@ -245,14 +292,14 @@ CREATE TRIGGER total_movements_update AFTER UPDATE ON cash_movements REFERENCING
 CREATE TRIGGER undo_runs AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.undo_runs();
 CREATE TRIGGER write_slips AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.write_slips();
 alter table cash_movements enable row level security;
-create policy adding on cash_movements for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_edit('cash'::text) AS can_edit) AND (ARRAY[party_module(kind)] <@ ( SELECT my_modules('view'::text) AS my_modules)))));
-create policy changing on cash_movements for update using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_edit('cash'::text) AS can_edit) AND (ARRAY[party_module(kind)] <@ ( SELECT my_modules('view'::text) AS my_modules)))));
-create policy reading on cash_movements for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view)));
-create policy removing on cash_movements for delete using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_edit('cash'::text) AS can_edit) AND (ARRAY[party_module(kind)] <@ ( SELECT my_modules('view'::text) AS my_modules)))));
+create policy adding on cash_movements for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ((( SELECT can_edit('cash'::text) AS can_edit) AND (ARRAY[party_module(kind)] <@ ( SELECT my_modules('view'::text) AS my_modules))) OR ((cash_account_id = ( SELECT my_box() AS my_box)) AND (created_by = ( SELECT my_user_id() AS my_user_id)) AND is_petty(kind, advance) AND (NOT already_counted) AND ((staff_id IS NULL) OR ( SELECT can_view(VARIADIC ARRAY['timesheet'::text, 'staff'::text]) AS can_view)) AND ((project_id IS NULL) OR ( SELECT can_view(VARIADIC ARRAY['timesheet'::text, 'taken'::text, 'given'::text]) AS can_view))))));
+create policy changing on cash_movements for update using (((company_id = ( SELECT my_company() AS my_company)) AND ((( SELECT can_edit('cash'::text) AS can_edit) AND (ARRAY[party_module(kind)] <@ ( SELECT my_modules('view'::text) AS my_modules))) OR ((cash_account_id = ( SELECT my_box() AS my_box)) AND (created_by = ( SELECT my_user_id() AS my_user_id)) AND is_petty(kind, advance) AND (NOT already_counted) AND ((staff_id IS NULL) OR ( SELECT can_view(VARIADIC ARRAY['timesheet'::text, 'staff'::text]) AS can_view)) AND ((project_id IS NULL) OR ( SELECT can_view(VARIADIC ARRAY['timesheet'::text, 'taken'::text, 'given'::text]) AS can_view))))));
+create policy reading on cash_movements for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view) OR ((cash_account_id = ( SELECT my_box() AS my_box)) AND shown_to_holder(kind, advance)))));
+create policy removing on cash_movements for delete using (((company_id = ( SELECT my_company() AS my_company)) AND ((( SELECT can_edit('cash'::text) AS can_edit) AND (ARRAY[party_module(kind)] <@ ( SELECT my_modules('view'::text) AS my_modules))) OR ((cash_account_id = ( SELECT my_box() AS my_box)) AND (created_by = ( SELECT my_user_id() AS my_user_id)) AND is_petty(kind, advance) AND (NOT already_counted) AND ((staff_id IS NULL) OR ( SELECT can_view(VARIADIC ARRAY['timesheet'::text, 'staff'::text]) AS can_view)) AND ((project_id IS NULL) OR ( SELECT can_view(VARIADIC ARRAY['timesheet'::text, 'taken'::text, 'given'::text]) AS can_view))))));
 grant delete on cash_movements to timesheet_runtime;
 grant select on cash_movements to timesheet_runtime;
-grant insert (cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id, assignment_id, transfer_pair_id, description, already_counted, advance, category, pay_run_id) on cash_movements to timesheet_runtime;
-grant update (cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id, assignment_id, description, version, already_counted, advance, category) on cash_movements to timesheet_runtime;
+grant insert (cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id, assignment_id, transfer_pair_id, description, already_counted, advance, category, pay_run_id, before_count) on cash_movements to timesheet_runtime;
+grant update (cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id, assignment_id, description, version, already_counted, advance, category, before_count) on cash_movements to timesheet_runtime;
 
 create table clients (
   company_id uuid not null default COALESCE((NULLIF(current_setting('app.writing_company'::text, true), ''::text))::uuid, my_company()),
@@ -382,6 +429,55 @@ CASE part
     ELSE ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view)
 END));
 grant select (company_id, project_id, part, amount) on cost_totals to timesheet_runtime;
+
+create table count_changes (
+  company_id uuid not null,
+  cash_account_id uuid not null,
+  count_seq bigint not null,
+  seq bigint not null default nextval('save_order'::regclass),
+  at timestamp with time zone not null default clock(),
+  user_id uuid,
+  action text not null,
+  kind text not null,
+  row_id uuid not null,
+  date date,
+  amount numeric(20,2) not null
+);
+alter table count_changes add constraint count_changes_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id) ON DELETE CASCADE;
+alter table count_changes add constraint count_changes_pkey PRIMARY KEY (company_id, count_seq, seq);
+CREATE TRIGGER revise_delete AFTER DELETE ON count_changes REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON count_changes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON count_changes REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER shift_differences AFTER INSERT ON count_changes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.shift_differences();
+alter table count_changes enable row level security;
+create policy reading on count_changes for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view)));
+grant select on count_changes to timesheet_runtime;
+
+create table count_totals (
+  company_id uuid not null,
+  id uuid not null,
+  cash_account_id uuid not null,
+  date date not null,
+  place bigint not null,
+  count_seq bigint not null,
+  difference numeric(20,2) not null
+);
+alter table count_totals add constraint count_totals_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id) ON DELETE CASCADE;
+alter table count_totals add constraint count_totals_company_id_id_key UNIQUE (company_id, id);
+alter table count_totals add constraint count_totals_pkey PRIMARY KEY (company_id, cash_account_id, date, place);
+CREATE TRIGGER cost_count_totals_delete AFTER DELETE ON count_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.cost_count_totals();
+CREATE TRIGGER cost_count_totals_insert AFTER INSERT ON count_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.cost_count_totals();
+CREATE TRIGGER cost_count_totals_update AFTER UPDATE ON count_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.cost_count_totals();
+CREATE TRIGGER guard_difference AFTER UPDATE ON count_totals FOR EACH ROW WHEN (new.difference <> old.difference) EXECUTE FUNCTION private.guard_difference();
+CREATE TRIGGER revise_delete AFTER DELETE ON count_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON count_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON count_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER total_differences_delete AFTER DELETE ON count_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_differences();
+CREATE TRIGGER total_differences_insert AFTER INSERT ON count_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_differences();
+CREATE TRIGGER total_differences_update AFTER UPDATE ON count_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_differences();
+alter table count_totals enable row level security;
+create policy reading on count_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view) OR (cash_account_id = ( SELECT my_box() AS my_box)))));
+grant select on count_totals to timesheet_runtime;
 
 create table given_item_totals (
   company_id uuid not null,
@@ -513,11 +609,14 @@ create table members (
   status text not null default 'invited'::text,
   seq bigint not null default nextval('save_order'::regclass),
   version integer not null default 1,
-  created_at timestamp with time zone not null default clock()
+  created_at timestamp with time zone not null default clock(),
+  cash_account_id uuid
 );
+alter table members add constraint "cash_account_id:cannot_hold" CHECK (cash_account_id IS NULL OR role = 'subuser'::text AND (permissions ->> 'cash'::text) IS DISTINCT FROM 'edit'::text);
 alter table members add constraint "staff_id:has_login" CHECK (role <> 'staff_viewer'::text OR status = 'revoked'::text OR staff_id IS NOT NULL);
 alter table members add constraint "status:invite_not_accepted" CHECK (status <> 'active'::text OR user_id IS NOT NULL);
 alter table members add constraint "status:owner_is_fixed" CHECK (role <> 'owner'::text OR status = 'active'::text);
+alter table members add constraint members_company_id_cash_account_id_fkey FOREIGN KEY (company_id, cash_account_id) REFERENCES cash_accounts(company_id, id) ON DELETE SET NULL (cash_account_id);
 alter table members add constraint members_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id) ON DELETE CASCADE;
 alter table members add constraint members_company_id_staff_id_fkey FOREIGN KEY (company_id, staff_id) REFERENCES staff(company_id, id) ON DELETE SET NULL (staff_id);
 alter table members add constraint members_pkey PRIMARY KEY (company_id, id);
@@ -538,8 +637,8 @@ create policy one_owner on members for insert with check ((role <> 'owner'::text
 create policy reading on members for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role) = 'owner'::text)));
 create policy removing on members for delete using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role) = 'owner'::text)));
 grant select on members to timesheet_runtime;
-grant insert (name, role, staff_id, permissions) on members to timesheet_runtime;
-grant update (name, permissions, status, version) on members to timesheet_runtime;
+grant insert (name, role, staff_id, permissions, cash_account_id) on members to timesheet_runtime;
+grant update (name, permissions, status, version, cash_account_id) on members to timesheet_runtime;
 
 create table notes (
   company_id uuid not null default COALESCE((NULLIF(current_setting('app.writing_company'::text, true), ''::text))::uuid, my_company()),
@@ -626,9 +725,10 @@ create table opening_balances (
   staff_id uuid not null,
   adjustment_id uuid not null,
   given_for date not null,
-  included numeric not null default 0,
+  included_earned numeric not null default 0,
   is_checked boolean not null default false,
-  told uuid[] not null default '{}'::uuid[]
+  told uuid[] not null default '{}'::uuid[],
+  included_paid numeric not null default 0
 );
 alter table opening_balances add constraint opening_balances_company_id_staff_id_fkey FOREIGN KEY (company_id, staff_id) REFERENCES staff(company_id, id) ON DELETE CASCADE;
 alter table opening_balances add constraint opening_balances_pkey PRIMARY KEY (company_id, staff_id);
@@ -1182,6 +1282,15 @@ grant update (description, unit, quantity, unit_price, version, date) on work_it
 
 -- Views
 
+create view account_holders with (security_barrier=true) as
+ SELECT m.cash_account_id,
+    COALESCE(m.name, u.email, ''::text) AS name,
+    m.seq
+   FROM members m
+     LEFT JOIN private.users u ON u.id = m.user_id
+  WHERE m.company_id = (( SELECT my_company() AS my_company)) AND m.status <> 'revoked'::text AND m.cash_account_id IS NOT NULL AND (( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view) OR m.cash_account_id = (( SELECT my_box() AS my_box)));
+grant select on account_holders to timesheet_runtime;
+
 create view account_openings with (security_invoker=true) as
  SELECT company_id,
     id,
@@ -1248,7 +1357,7 @@ create view author_names with (security_barrier=true) as
     COALESCE(max(m.name), max(u.email)) AS name
    FROM members m
      JOIN private.users u ON u.id = m.user_id
-  WHERE m.company_id = (( SELECT my_company() AS my_company)) AND m.role <> 'staff_viewer'::text AND (( SELECT my_modules('view'::text) AS my_modules)) <> '{}'::text[]
+  WHERE m.company_id = (( SELECT my_company() AS my_company)) AND m.role <> 'staff_viewer'::text AND ((( SELECT my_modules('view'::text) AS my_modules)) <> '{}'::text[] OR (( SELECT my_box() AS my_box)) IS NOT NULL)
   GROUP BY m.user_id;
 grant select on author_names to timesheet_runtime;
 
@@ -1260,11 +1369,39 @@ create view cash_account_rows with (security_invoker=true) as
     a.active,
     a.added_on,
     account_balance(a.opening_balance, t.money_in, t.money_out, t.counted) AS balance,
+    t.counted AS already_counted,
+    ( SELECT string_agg(h.name, ', '::text ORDER BY h.seq) AS string_agg
+           FROM account_holders h
+          WHERE h.cash_account_id = a.id) AS holder_name,
+    ( SELECT json_build_object('date', c.date, 'place', c.place, 'at_day_end', c.place = day_end(), 'difference', c.difference::text) AS json_build_object
+           FROM count_totals c
+          WHERE c.cash_account_id = a.id
+          ORDER BY c.date DESC
+         LIMIT 1) AS last_count,
     a.seq,
     a.version
    FROM cash_accounts a
      JOIN account_totals t ON t.company_id = a.company_id AND t.cash_account_id = a.id;
 grant select on cash_account_rows to timesheet_runtime;
+
+create view cash_count_rows with (security_invoker=true) as
+ SELECT id,
+    cash_account_id,
+    date,
+    balance,
+    ( SELECT t.difference
+           FROM count_totals t
+          WHERE t.id = c.id) AS difference,
+    first_difference,
+    place::double precision AS place,
+    place = day_end() AS at_day_end,
+    created_by,
+    (( SELECT my_authors() AS my_authors)) ->> created_by::text AS created_by_name,
+    created_at,
+    seq,
+    version
+   FROM cash_counts c;
+grant select on cash_count_rows to timesheet_runtime;
 
 create view client_rows with (security_invoker=true) as
  SELECT c.id,
@@ -1303,6 +1440,19 @@ create view contractor_rows with (security_invoker=true) as
    FROM contractors c
      JOIN contractor_totals t ON t.company_id = c.company_id AND t.contractor_id = c.id;
 grant select on contractor_rows to timesheet_runtime;
+
+create view count_change_rows with (security_invoker=true) as
+ SELECT count_seq,
+    seq,
+    at,
+    (( SELECT my_authors() AS my_authors)) ->> user_id::text AS changed_by_name,
+    action,
+    kind,
+    row_id,
+    date,
+    amount
+   FROM count_changes;
+grant select on count_change_rows to timesheet_runtime;
 
 create view entry_rows with (security_invoker=true) as
  SELECT id,
@@ -1440,6 +1590,7 @@ create view member_rows with (security_invoker=true) as
     levels_of(m.role, m.permissions) AS permissions,
     m.status,
     l.code_expires_at,
+    m.cash_account_id,
     m.seq,
     m.version
    FROM members m
@@ -1451,7 +1602,7 @@ create view movement_parties with (security_barrier=true) as
  SELECT id,
     party_name AS name
    FROM private.named_movements
-  WHERE company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view);
+  WHERE company_id = (( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view) OR cash_account_id = (( SELECT my_box() AS my_box)) AND is_petty(kind, advance) AND ( SELECT can_view(VARIADIC ARRAY['timesheet'::text, 'staff'::text]) AS can_view));
 grant select on movement_parties to timesheet_runtime;
 
 create view movement_rows with (security_invoker=true) as
@@ -1478,6 +1629,14 @@ create view movement_rows with (security_invoker=true) as
     already_counted,
     advance,
     category,
+    before_count,
+    COALESCE(early_seq, seq)::double precision AS place,
+    kind = 'transfer'::text AND (EXISTS ( SELECT
+           FROM cash_movements other
+          WHERE other.transfer_pair_id = m.transfer_pair_id AND other.id <> m.id AND other.already_counted
+         OFFSET 0)) AS other_counted,
+    created_by,
+    (( SELECT my_authors() AS my_authors)) ->> created_by::text AS created_by_name,
     seq,
     version
    FROM cash_movements m;
@@ -1513,10 +1672,13 @@ create view opening_check_rows with (security_barrier=true) as
     a.amount,
     o.given_for,
     earlier.amount AS earlier,
+    earlier.earned,
+    earlier.paid,
     a.seq,
     a.version
    FROM opening_balances o,
-    LATERAL ( SELECT COALESCE(sum(lines.amount), 0::numeric) - o.included AS amount
+    LATERAL ( SELECT GREATEST(sum(GREATEST(lines.amount, 0::numeric)) - o.included_earned, 0.00) AS earned,
+            GREATEST(sum(GREATEST(- lines.amount, 0::numeric)) - o.included_paid, 0.00) AS paid
            FROM ( SELECT timesheet_entries.amount
                    FROM timesheet_entries
                   WHERE timesheet_entries.company_id = o.company_id AND timesheet_entries.staff_id = o.staff_id AND timesheet_entries.date < o.given_for
@@ -1527,7 +1689,11 @@ create view opening_check_rows with (security_barrier=true) as
                 UNION ALL
                  SELECT cash_movements.cash_effect
                    FROM cash_movements
-                  WHERE cash_movements.company_id = o.company_id AND cash_movements.ref_id = o.staff_id AND cash_movements.date < o.given_for) lines) earlier,
+                  WHERE cash_movements.company_id = o.company_id AND cash_movements.ref_id = o.staff_id AND cash_movements.date < o.given_for) lines
+         OFFSET 0) sides,
+    LATERAL ( SELECT sides.earned,
+            sides.paid,
+            sides.earned - sides.paid AS amount) earlier,
     LATERAL ( SELECT staff_adjustments.id,
             staff_adjustments.amount,
             staff_adjustments.seq,
@@ -1676,8 +1842,128 @@ UNION ALL
    FROM private.movement_lines
 UNION ALL
  SELECT 'cash'::text AS module,
-    movement_lines.cash_account_id AS subject_id,
+    count_lines.cash_account_id AS subject_id,
     true AS stands,
+    count_lines.difference AS amount,
+    NULL::uuid AS project_id,
+    count_lines.company_id,
+    count_lines.id,
+    count_lines.id AS source_id,
+    'count'::text AS source,
+    count_lines.date,
+    count_lines.place AS seq,
+    'count'::text AS kind,
+    ''::text AS description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    count_lines.facts
+   FROM private.count_lines
+UNION ALL
+ SELECT 'cash'::text AS module,
+    movement_lines.cash_account_id AS subject_id,
+    movement_lines.early_seq IS NOT NULL AS stands,
+    movement_lines.cash_effect AS amount,
+    movement_lines.project_id,
+    movement_lines.company_id,
+    movement_lines.id,
+    movement_lines.source_id,
+    movement_lines.source,
+    movement_lines.date,
+    movement_lines.early_seq AS seq,
+    movement_lines.kind,
+    movement_lines.description,
+    movement_lines.other_account AS named,
+    movement_lines.ref_id AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    movement_lines.for_account AS facts
+   FROM private.movement_lines
+UNION ALL
+ SELECT 'held'::text AS module,
+    count_lines.cash_account_id AS subject_id,
+    true AS stands,
+    count_lines.difference AS amount,
+    NULL::uuid AS project_id,
+    count_lines.company_id,
+    count_lines.id,
+    count_lines.id AS source_id,
+    'count'::text AS source,
+    count_lines.date,
+    count_lines.place AS seq,
+    'count'::text AS kind,
+    ''::text AS description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    count_lines.facts
+   FROM private.count_lines
+UNION ALL
+ SELECT 'held'::text AS module,
+    account_openings.id AS subject_id,
+    account_openings.amount <> 0::numeric AS stands,
+    account_openings.amount,
+    NULL::uuid AS project_id,
+    account_openings.company_id,
+    account_openings.id,
+    account_openings.id AS source_id,
+    'account'::text AS source,
+    account_openings.date,
+    account_openings.seq,
+    'opening'::text AS kind,
+    ''::text AS description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    NULL::json AS facts
+   FROM account_openings
+UNION ALL
+ SELECT 'held'::text AS module,
+    held_lines.cash_account_id AS subject_id,
+    held_lines.early_seq IS NOT NULL AND held_lines.stands AS stands,
+    held_lines.amount,
+    held_lines.project_id,
+    held_lines.company_id,
+    held_lines.id,
+    held_lines.id AS source_id,
+    'movement'::text AS source,
+    held_lines.date,
+    held_lines.early_seq AS seq,
+    held_lines.kind,
+    held_lines.description,
+    held_lines.other_account AS named,
+    held_lines.party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    held_lines.facts
+   FROM private.held_lines
+UNION ALL
+ SELECT 'held'::text AS module,
+    held_lines.cash_account_id AS subject_id,
+    held_lines.early_seq IS NULL AND held_lines.stands AS stands,
+    held_lines.amount,
+    held_lines.project_id,
+    held_lines.company_id,
+    held_lines.id,
+    held_lines.id AS source_id,
+    'movement'::text AS source,
+    held_lines.date,
+    held_lines.seq,
+    held_lines.kind,
+    held_lines.description,
+    held_lines.other_account AS named,
+    held_lines.party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    held_lines.facts
+   FROM private.held_lines
+UNION ALL
+ SELECT 'cash'::text AS module,
+    movement_lines.cash_account_id AS subject_id,
+    movement_lines.early_seq IS NULL AS stands,
     movement_lines.cash_effect AS amount,
     movement_lines.project_id,
     movement_lines.company_id,
@@ -1847,6 +2133,60 @@ UNION ALL
      JOIN work_items w ON w.company_id = r.company_id AND w.id = r.work_item_id
      JOIN taken_projects p ON p.company_id = w.company_id AND p.id = w.project_id;
 
+create view private.count_lines as
+ SELECT company_id,
+    id,
+    cash_account_id,
+    date,
+    place,
+    count_seq,
+    difference,
+    ( SELECT json_build_object('balance', c.balance::text, 'created_by_name', (( SELECT my_authors() AS my_authors)) ->> c.created_by::text) AS json_build_object
+           FROM cash_counts c
+          WHERE c.company_id = t.company_id AND c.id = t.id) AS facts
+   FROM count_totals t;
+
+create view private.held_lines as
+ SELECT company_id,
+    cash_account_id,
+    id,
+    date,
+    seq,
+    early_seq,
+    kind,
+    shown_to_holder(kind, advance) OR NOT (EXISTS ( SELECT
+           FROM cash_movements o
+          WHERE o.company_id = m.company_id AND o.cash_account_id = m.cash_account_id AND o.date = m.date AND o.seq < m.seq AND o.first_change = m.first_change AND o.direction = m.direction AND NOT shown_to_holder(o.kind, o.advance) AND (o.early_seq IS NULL) = (m.early_seq IS NULL))) AS stands,
+        CASE
+            WHEN shown_to_holder(kind, advance) OR first_change IS NULL THEN cash_effect
+            ELSE ( SELECT sum(o.cash_effect) AS sum
+               FROM cash_movements o
+              WHERE o.company_id = m.company_id AND o.cash_account_id = m.cash_account_id AND o.date = m.date AND o.seq >= m.seq AND o.first_change = m.first_change AND o.direction = m.direction AND NOT shown_to_holder(o.kind, o.advance) AND (o.early_seq IS NULL) = (m.early_seq IS NULL))
+        END AS amount,
+        CASE
+            WHEN shown_to_holder(kind, advance) THEN description
+            ELSE ''::text
+        END AS description,
+        CASE
+            WHEN shown_to_holder(kind, advance) THEN project_id
+            ELSE NULL::uuid
+        END AS project_id,
+        CASE
+            WHEN shown_to_holder(kind, advance) THEN ref_id
+            ELSE NULL::uuid
+        END AS party_id,
+        CASE kind
+            WHEN 'transfer'::text THEN other_account
+            ELSE NULL::text
+        END AS other_account,
+    json_build_object('direction', direction, 'advance', advance AND shown_to_holder(kind, advance), 'category', category, 'already_counted', already_counted, 'job', NULL::unknown, 'withheld', NOT shown_to_holder(kind, advance), 'party_name',
+        CASE
+            WHEN kind = 'transfer'::text THEN other_account
+            WHEN shown_to_holder(kind, advance) AND ( SELECT can_view(VARIADIC ARRAY['timesheet'::text, 'staff'::text]) AS can_view) THEN party_name
+            ELSE NULL::text
+        END, 'created_by_name', (( SELECT my_authors() AS my_authors)) ->> created_by::text) AS facts
+   FROM private.named_movements m;
+
 create view private.me as
  SELECT m.company_id,
     m.id,
@@ -1859,6 +2199,7 @@ create view private.me as
     m.seq,
     m.version,
     m.created_at,
+    m.cash_account_id,
     s.token_hash,
     s.last_used_at < (clock() - '00:10:00'::interval) AS session_is_idle
    FROM private.sessions s,
@@ -1872,7 +2213,8 @@ create view private.me as
             members.status,
             members.seq,
             members.version,
-            members.created_at
+            members.created_at,
+            members.cash_account_id
            FROM members
           WHERE members.company_id = s.company_id AND members.id = s.member_id
          OFFSET 0) m
@@ -1892,12 +2234,13 @@ create view private.movement_lines as
     ref_id,
     project_id,
     job,
+    early_seq,
     json_build_object('direction', direction, 'advance', advance, 'category', NULL::unknown, 'already_counted', NULL::unknown, 'party_name', NULL::unknown, 'job', job) AS for_party,
     json_build_object('direction', direction, 'advance', advance, 'category', category, 'already_counted', already_counted, 'party_name',
         CASE kind
             WHEN 'transfer'::text THEN other_account
             ELSE party_name
-        END, 'job', NULL::unknown) AS for_account,
+        END, 'job', NULL::unknown, 'created_by_name', (( SELECT my_authors() AS my_authors)) ->> created_by::text) AS for_account,
         CASE kind
             WHEN 'transfer'::text THEN other_account
             ELSE NULL::text
@@ -1924,14 +2267,15 @@ create view private.movement_lines as
             m.advance,
             m.category,
             m.pay_run_id,
+            m.created_by,
+            m.first_change,
+            m.before_count,
+            m.early_seq,
             m.party_name,
+            m.other_account,
             ( SELECT a.description
                    FROM assignments a
-                  WHERE a.company_id = m.company_id AND a.id = m.assignment_id) AS job,
-            ( SELECT a.name
-                   FROM cash_movements other
-                     JOIN cash_accounts a ON a.company_id = other.company_id AND a.id = other.cash_account_id
-                  WHERE other.company_id = m.company_id AND other.transfer_pair_id = m.transfer_pair_id AND other.id <> m.id) AS other_account
+                  WHERE a.company_id = m.company_id AND a.id = m.assignment_id) AS job
            FROM private.named_movements m) movements;
 
 create view private.my_lines as
@@ -1955,6 +2299,7 @@ create view private.my_lines as
   WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND
         CASE
             WHEN module = ANY ((( SELECT my_modules('view'::text) AS my_modules))::text[]) THEN true
+            WHEN module = 'held'::text THEN subject_id = (( SELECT my_box() AS my_box))
             ELSE module = 'staff'::text AND subject_id = (( SELECT my_staff_id() AS my_staff_id))
         END;
 
@@ -1981,6 +2326,10 @@ create view private.named_movements as
     advance,
     category,
     pay_run_id,
+    created_by,
+    first_change,
+    before_count,
+    early_seq,
         CASE kind
             WHEN 'staff_payment'::text THEN ( SELECT staff.name
                FROM staff
@@ -1992,7 +2341,11 @@ create view private.named_movements as
                FROM taken_projects
               WHERE taken_projects.company_id = m.company_id AND taken_projects.id = m.ref_id)
             ELSE NULL::text
-        END AS party_name
+        END AS party_name,
+    ( SELECT a.name
+           FROM cash_movements other
+             JOIN cash_accounts a ON a.company_id = other.company_id AND a.id = other.cash_account_id
+          WHERE other.company_id = m.company_id AND other.transfer_pair_id = m.transfer_pair_id AND other.id <> m.id) AS other_account
    FROM cash_movements m;
 
 create view private.pay_lines as
@@ -2136,7 +2489,11 @@ create view private.slip_rows as
                     cash_movements.already_counted,
                     cash_movements.advance,
                     cash_movements.category,
-                    cash_movements.pay_run_id
+                    cash_movements.pay_run_id,
+                    cash_movements.created_by,
+                    cash_movements.first_change,
+                    cash_movements.before_count,
+                    cash_movements.early_seq
                    FROM cash_movements
                   WHERE cash_movements.company_id = s.company_id AND cash_movements.id = s.payment_id
                  OFFSET 0) m
@@ -2529,7 +2886,7 @@ BEGIN ATOMIC
 END;
 
 CREATE OR REPLACE FUNCTION public.begin_request(token_hash text, writing boolean)
- RETURNS TABLE(user_id uuid, email text, company_id uuid, role text, staff_id uuid, permissions jsonb, today date, session_is_idle boolean, revision text)
+ RETURNS TABLE(user_id uuid, email text, company_id uuid, role text, staff_id uuid, permissions jsonb, today date, cash_account_id uuid, session_is_idle boolean, revision text)
  LANGUAGE plpgsql
  SECURITY DEFINER
  SET search_path TO 'public', 'pg_temp'
@@ -2542,11 +2899,12 @@ begin
           set_config('enable_bitmapscan', 'off', true), set_config('enable_material', 'off', true),
           set_config('max_parallel_workers_per_gather', '0', true);
   if writing then
-    perform private.lock_company(company), set_config('app.writing_company', company::text, true) from my_company() company;
+    perform private.lock_company(company), set_config('app.writing_company', company::text, true),
+            set_config('app.writing_user', my_user_id()::text, true) from my_company() company;
   end if;
   return query
     select me.user_id, u.email, me.company_id, me.role, me.staff_id, levels_of(me.role, me.permissions),
-           local_day, me.session_is_idle, private.revision_of(c.id, local_day)
+           local_day, me.cash_account_id, me.session_is_idle, private.revision_of(c.id, local_day)
     from private.me
     join private.users u on u.id = me.user_id
     join companies c on c.id = me.company_id,
@@ -2620,6 +2978,7 @@ begin
                  union all select from staff_adjustments where company_id = company
                  union all select from cash_accounts where company_id = company and opening_balance <> 0
                  union all select from cash_movements where company_id = company
+                 union all select from cash_counts where company_id = company and balance <> 0
                  union all select from assignments where company_id = company
                  union all select from work_items where company_id = company and unit_price <> 0
                  union all select from offer_letters where company_id = company);
@@ -2633,6 +2992,12 @@ begin
   return coalesce(nullif(current_setting('app.change_id', true), ''),
                   set_config('app.change_id', nextval('save_order')::text, true));
 end $function$;
+
+CREATE OR REPLACE FUNCTION public.day_end()
+ RETURNS bigint
+ LANGUAGE sql
+ IMMUTABLE
+RETURN '1000000000000000'::bigint;
 
 CREATE OR REPLACE FUNCTION public.day_value(day_type text)
  RETURNS numeric
@@ -2749,6 +3114,82 @@ AS $function$
   from private.share_payments(my_company(), array[contractor], day) where (select can_view('given')) group by project_id
 $function$;
 
+CREATE OR REPLACE FUNCTION public.held_changes(ceiling bigint, most integer, of_row uuid)
+ RETURNS SETOF bigint
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  company constant uuid := my_company();
+  box constant uuid := my_box();
+begin
+  if box is null then return; end if;
+  if of_row is not null then
+    return query select distinct change_id from history
+                 where company_id = company and row_id = of_row and change_id < ceiling order by change_id desc limit most;
+    return;
+  end if;
+  return query
+    select distinct latest.change_id from private.topics t, lateral (
+      select distinct change_id from history_subjects
+      where company_id = company and subject_id = box and topic = t.topic and change_id < ceiling
+      order by change_id desc limit most) latest
+    where t.entity = 'cash_movements' order by latest.change_id desc limit most;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.held_history(change bigint)
+ RETURNS SETOF history_rows
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  company constant uuid := my_company();
+  box constant uuid := my_box();
+  authors constant jsonb := my_authors();
+  seen constant text[] := my_topics();
+  forms constant jsonb := my_history_columns() -> 'cash_movements' || jsonb_build_object(
+    'cash_account_id', 'named', 'already_counted', 'plain', 'before_count', 'plain',
+    'ref_id', case when can_view('timesheet', 'staff') then 'named' else 'plain' end);
+begin
+  return query
+    with sides as (
+      select h.seq, h.at, h.user_id, h.row_id, h.action, h.undoes, side.*,
+             shown_to_holder(content ->> 'kind', (content ->> 'advance')::boolean is true) as is_shown
+      from history h, lateral (values (-1, h.before), (1, h.after)) side (sign, content)
+      where h.company_id = company and h.change_id = change and h.entity = 'cash_movements' and h.topic <> all (seen)
+        and content ->> 'cash_account_id' = box::text
+    ), shown as (
+      select seq, at, user_id, row_id, action, undoes,
+             (array_agg(content) filter (where sign = -1))[1] as before, (array_agg(content) filter (where sign = 1))[1] as after
+      from sides where is_shown group by seq, at, user_id, row_id, action, undoes
+    ), summed as (
+      select min(seq) as seq, at, user_id, (array_agg(row_id order by seq))[1] as row_id, action, undoes,
+             min(content ->> 'date') as date, min(content ->> 'kind') as kind,
+             sum(case action when 'update' then sign else 1 end * (content ->> 'cash_effect')::numeric) as effect
+      from sides where not is_shown and seq not in (select seq from shown) group by at, user_id, action, undoes
+    ), listed as (
+      select * from shown
+      union all
+      select seq, at, user_id, row_id, action, undoes, case when action = 'delete' then content end, case when action <> 'delete' then content end
+      from summed, json_build_object('cash_account_id', box, 'date', date, 'kind', kind, 'amount', abs(effect),
+                                     'direction', case when effect > 0 then 'in' else 'out' end) content
+      where effect <> 0
+    )
+    select h.seq::text, change, h.seq, h.at, h.user_id, authors ->> h.user_id::text, 'cash_movements', h.row_id, h.action, h.undoes,
+           earlier.fields, later.fields,
+           (select coalesce(json_object_agg(n.id, n.name), '{}') from private.names n
+            where n.company_id = company and n.id = any (earlier.links || later.links))
+    from listed h, shown_side(h.before, forms) earlier, shown_side(h.after, forms) later;
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.is_petty(kind text, advance boolean)
+ RETURNS boolean
+ LANGUAGE sql
+ IMMUTABLE
+RETURN ((kind = 'other_expense'::text) OR ((kind = 'staff_payment'::text) AND advance));
+
 CREATE OR REPLACE FUNCTION public.is_receivable(status text)
  RETURNS boolean
  LANGUAGE sql
@@ -2824,6 +3265,25 @@ BEGIN ATOMIC
          END AS "case"
     FROM unnest('{timesheet,staff,taken,given,cash,notes,export}'::text[]) name(name);
 END;
+
+CREATE OR REPLACE FUNCTION public.my_authors()
+ RETURNS jsonb
+ LANGUAGE plpgsql
+ STABLE
+AS $function$
+begin
+  return (select jsonb_object_agg(user_id, name) from author_names);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.my_box()
+ RETURNS uuid
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  return (select cash_account_id from private.me);
+end $function$;
 
 CREATE OR REPLACE FUNCTION public.my_company()
  RETURNS uuid
@@ -2985,9 +3445,11 @@ begin
     from (select 'staff' as module, s.company_id, s.id, s.name from staff s
           union all select 'given', c.company_id, c.id, c.name from contractors c
           union all select 'taken', p.company_id, p.id, p.name from taken_projects p) party
-    where party.company_id = company and 'cash' = any (modules)
-      and (module = any (modules)
-           or exists (select from cash_movements m where m.company_id = company and m.ref_id = party.id offset 0));
+    where party.company_id = company
+      and case when 'cash' = any (modules)
+               then module = any (modules)
+                    or exists (select from cash_movements m where m.company_id = company and m.ref_id = party.id offset 0)
+               else module = 'staff' and modules && '{timesheet,staff}' end;
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.pay_marks()
@@ -3008,6 +3470,22 @@ begin
   insert into cost_totals as t
   select company_id, project_id, part, sign * sum(amount) from unnest(costs) group by company_id, project_id, part
   on conflict (company_id, project_id, part) do update set amount = t.amount + excluded.amount;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.add_differences(counts count_totals[], sign integer)
+ RETURNS void
+ LANGUAGE plpgsql
+AS $function$
+begin
+  update account_totals t set money_in = t.money_in + sign * d.money_in, money_out = t.money_out + sign * d.money_out
+  from (select company_id, cash_account_id, sum(greatest(difference, 0)) as money_in, sum(greatest(-difference, 0)) as money_out
+        from unnest(counts) group by company_id, cash_account_id) d
+  where t.company_id = d.company_id and t.cash_account_id = d.cash_account_id;
+
+  insert into book_totals as t
+  select company_id, cash_account_id, date, 'count', case when difference < 0 then 'out' else 'in' end, sign, sign * difference
+  from unnest(counts)
+  on conflict on constraint book_totals_pkey do update set lines = t.lines + excluded.lines, amount = t.amount + excluded.amount;
 end $function$;
 
 CREATE OR REPLACE PROCEDURE private.add_slips(IN company uuid, IN run uuid, IN cut_off date)
@@ -3130,6 +3608,12 @@ CREATE OR REPLACE FUNCTION private.author_of(company uuid, target uuid)
  LANGUAGE sql
  STABLE
 RETURN (SELECT h.user_id FROM history h WHERE ((h.company_id = author_of.company) AND ((h.row_id >= author_of.target) AND (h.row_id <= author_of.target))) ORDER BY h.row_id, h.change_id, h.seq LIMIT 1);
+
+CREATE OR REPLACE FUNCTION private.balance_of(company uuid, account uuid)
+ RETURNS numeric
+ LANGUAGE sql
+ STABLE
+RETURN (SELECT account_balance(a.opening_balance, t.money_in, t.money_out, t.counted) AS account_balance FROM cash_accounts a, account_totals t WHERE ((a.company_id = balance_of.company) AND (a.id = balance_of.account) AND (t.company_id = balance_of.company) AND (t.cash_account_id = balance_of.account)));
 
 CREATE OR REPLACE FUNCTION private.book_assignment()
  RETURNS trigger
@@ -3310,6 +3794,24 @@ AS $function$
       return null;
     end $function$;
 
+CREATE OR REPLACE FUNCTION private.cost_count_totals()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+    begin
+      if tg_op <> 'INSERT' then perform private.add_costs(array(with changed as not materialized (table old_rows)
+                             select cost::cost_totals from (
+  select company_id, null::uuid, case when difference < 0 then 'expenses' else 'other_income' end, abs(difference)
+  from changed where difference <> 0) cost), -1); end if;
+      if tg_op <> 'DELETE' then perform private.add_costs(array(with changed as not materialized (table new_rows)
+                             select cost::cost_totals from (
+  select company_id, null::uuid, case when difference < 0 then 'expenses' else 'other_income' end, abs(difference)
+  from changed where difference <> 0) cost), 1); end if;
+      return null;
+    end $function$;
+
 CREATE OR REPLACE FUNCTION private.cost_staff_adjustments()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -3346,6 +3848,24 @@ AS $function$
       return null;
     end $function$;
 
+CREATE OR REPLACE FUNCTION private.count_after(company uuid, account uuid, day date, spot bigint)
+ RETURNS SETOF count_totals
+ LANGUAGE sql
+ STABLE
+BEGIN ATOMIC
+ SELECT c.company_id,
+     c.id,
+     c.cash_account_id,
+     c.date,
+     c.place,
+     c.count_seq,
+     c.difference
+    FROM count_totals c
+   WHERE ((c.company_id = count_after.company) AND (c.cash_account_id = count_after.account) AND (ROW(c.date, c.place) > ROW(count_after.day, count_after.spot)))
+   ORDER BY c.date, c.place
+  LIMIT 1;
+END;
+
 CREATE OR REPLACE FUNCTION private.date_account()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -3373,6 +3893,26 @@ begin
                           and coalesce(first_added, today) >= today and p.start_date < today
                           and p.start_date > coalesce(c.closed_through, '-infinity')), today);
   return new;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.difference_of(counted cash_counts)
+ RETURNS numeric
+ LANGUAGE plpgsql
+AS $function$
+declare
+  later count_totals;
+begin
+  select * into later from private.count_after(counted.company_id, counted.cash_account_id, counted.date, day_end());
+  return counted.balance
+    - coalesce((select balance - later.difference from cash_counts where company_id = later.company_id and id = later.id),
+               private.balance_of(counted.company_id, counted.cash_account_id))
+    + coalesce((select sum(cash_effect) from cash_movements
+                where company_id = counted.company_id and cash_account_id = counted.cash_account_id and not already_counted
+                  and date between counted.date and coalesce(later.date, 'infinity')
+                  and (date, coalesce(early_seq, seq)) > (counted.date, counted.place)
+                  and (later.id is null or (date, coalesce(early_seq, seq)) < (later.date, later.place))), 0)
+    + coalesce((select difference from count_totals
+                where company_id = counted.company_id and cash_account_id = counted.cash_account_id and date = counted.date), 0);
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.drop_second_project()
@@ -3464,8 +4004,7 @@ declare
   account cash_accounts;
 begin
   for change in
-    select company_id, cash_account_id, sum(sign * cash_effect) filter (where not already_counted) as moved,
-           sum(sign * cash_effect) filter (where already_counted) as counted,
+    select company_id, cash_account_id, sum(sign * cash_effect) filter (where already_counted) as counted,
            max(date) filter (where already_counted and sign = 1) as last_counted
     from (select *, 1 as sign from unnest(added) union all select *, -1 from unnest(removed)) movements
     group by company_id, cash_account_id
@@ -3479,7 +4018,7 @@ begin
     if change.counted <> 0 then
       perform private.require_open_account(account, 'already_counted');
     end if;
-    if change.moved <> 0 and not account.active then
+    if not account.active and private.balance_of(account.company_id, account.id) <> 0 then
       perform refuse('account_closed', 'cash_account_id', jsonb_build_object('cash_account_id', account.id, 'name', account.name));
     end if;
   end loop;
@@ -3497,6 +4036,22 @@ begin
   -- A new account has no totals yet.
   where coalesce((select account_balance(new.opening_balance, money_in, money_out, counted) from account_totals
                   where company_id = new.company_id and cash_account_id = new.id), new.opening_balance) <> 0;
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.guard_counted()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  box constant uuid := my_box();
+begin
+  if box is null then return null; end if;
+  perform refuse('stands_before_count', null, jsonb_build_object('date', c.date))
+  from old_rows o, private.count_after(o.company_id, box, o.date, coalesce(o.early_seq, o.seq)) c
+  where o.cash_account_id = box and is_petty(o.kind, o.advance);
   return null;
 end $function$;
 
@@ -3528,6 +4083,17 @@ begin
     from (select company_id, id, date from new_rows except select company_id, id, date from old_rows) moved
     group by company_id;
   end if;
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.guard_difference()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  perform private.require_open(new.company_id, new.date, null);
   return null;
 end $function$;
 
@@ -3677,6 +4243,61 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.hold_counts(added cash_movements[], removed cash_movements[])
+ RETURNS void
+ LANGUAGE plpgsql
+AS $function$
+begin
+  if not exists (select from (select distinct company_id, cash_account_id from unnest(added || removed)) a
+                 where exists (select from count_totals c
+                               where c.company_id = a.company_id and c.cash_account_id = a.cash_account_id offset 0)) then
+    return;
+  end if;
+  insert into count_changes (company_id, cash_account_id, count_seq, user_id, action, kind, row_id, date, amount)
+  select m.company_id, m.cash_account_id, c.count_seq, (select my_user_id()),
+         case when removed is null then 'create' when added is null then 'delete' else 'update' end,
+         (array_agg(m.kind order by sign desc))[1], m.id, (array_agg(m.date order by sign desc))[1], -sum(sign * cash_effect)
+  from (select *, 1 as sign from unnest(added) union all select *, -1 from unnest(removed)) m,
+       private.count_after(m.company_id, m.cash_account_id, m.date, coalesce(m.early_seq, m.seq)) c
+  where not already_counted
+  group by m.company_id, m.cash_account_id, c.count_seq, m.id having sum(sign * cash_effect) <> 0
+  order by min(m.seq);
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.hold_first_count()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  insert into count_changes (company_id, cash_account_id, count_seq, user_id, action, kind, row_id, amount)
+  select company_id, cash_account_id, count_seq, my_user_id(), 'update', 'opening', new.id, old.opening_balance - new.opening_balance
+  from private.count_after(new.company_id, new.id, '-infinity', 0);
+  return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.is_holders_change(company uuid, change bigint)
+ RETURNS boolean
+ LANGUAGE plpgsql
+ STABLE
+AS $function$
+declare
+  box constant uuid := my_box();
+  holder constant uuid := my_user_id();
+begin
+  if box is null then return false; end if;
+  return not exists (
+    select from history h, unnest(array[h.before, h.after]) content
+    where h.company_id = company and h.change_id = change and content is not null
+      and (h.entity = 'cash_movements' and h.user_id = holder and content ->> 'created_by' = holder::text
+           and content ->> 'cash_account_id' = box::text and content ->> 'already_counted' = 'false'
+           and is_petty(content ->> 'kind', content ->> 'advance' = 'true')
+           and not exists (select from private.count_after(company, box, (h.after ->> 'date')::date,
+                                                           coalesce(h.after ->> 'early_seq', h.after ->> 'seq')::bigint))
+          ) is not true);
+end $function$;
+
 CREATE OR REPLACE PROCEDURE private.keep_costs(IN target regclass, IN costs text)
  LANGUAGE plpgsql
 AS $procedure$
@@ -3695,6 +4316,51 @@ begin
   $function$, target, format(adding, 'old_rows', costs, -1), format(adding, 'new_rows', costs, 1));
   call private.after_changes(target, 'cost_' || target);
 end $procedure$;
+
+CREATE OR REPLACE FUNCTION private.keep_count()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  counted constant cash_counts := case tg_op when 'DELETE' then old else new end;
+  account cash_accounts;
+  former numeric;
+  found_now numeric := 0;
+  explained numeric;
+begin
+  select * into account from cash_accounts where company_id = counted.company_id and id = counted.cash_account_id;
+  if tg_op <> 'DELETE' then
+    if new.date < greatest(account.added_on, account.opens_on) then
+      perform refuse('count_before_account', 'date', jsonb_build_object('added_on', greatest(account.added_on, account.opens_on)));
+    end if;
+    found_now := private.difference_of(new);
+  end if;
+  delete from count_totals t where company_id = counted.company_id and id = counted.id returning t.difference into former;
+
+  if tg_op <> 'DELETE' then
+    -- One that is put back may find that the book has changed while it was gone.
+    select new.first_difference + coalesce(sum(amount), 0) into explained from count_changes
+    where company_id = new.company_id and count_seq = new.seq;
+    insert into count_totals values (new.company_id, new.id, new.cash_account_id, new.date, new.place, new.seq, explained);
+    insert into count_changes (company_id, cash_account_id, count_seq, user_id, action, kind, row_id, date, amount)
+    select new.company_id, new.cash_account_id, new.seq, my_user_id(), 'update', 'count', new.id, new.date, found_now - explained
+    where found_now <> explained;
+  end if;
+
+  insert into count_changes (company_id, cash_account_id, count_seq, user_id, action, kind, row_id, date, amount)
+  select company_id, cash_account_id, count_seq, my_user_id(), case tg_op when 'INSERT' then 'create' else lower(tg_op) end,
+         'count', counted.id, counted.date, amount
+  from private.count_after(counted.company_id, counted.cash_account_id, counted.date, day_end()),
+       (values (coalesce(former, 0) - found_now)) shift (amount)
+  where amount <> 0;
+
+  if not account.active and private.balance_of(account.company_id, account.id) <> 0 then
+    perform refuse('account_closed', 'balance', jsonb_build_object('name', account.name));
+  end if;
+  return null;
+end $function$;
 
 CREATE OR REPLACE PROCEDURE private.keep_history(IN tracked private.tracked_tables)
  LANGUAGE plpgsql
@@ -3899,7 +4565,10 @@ CREATE OR REPLACE FUNCTION private.note_opening_balance()
 AS $function$
 begin
   insert into opening_balances (company_id, staff_id, adjustment_id, given_for)
-  select company_id, staff_id, id, date from new_rows a
+  select company_id, staff_id, id,
+         greatest(date, (select (s.created_at at time zone c.time_zone)::date from staff s, companies c
+                         where s.company_id = a.company_id and s.id = a.staff_id and c.id = a.company_id))
+  from new_rows a
   -- The same change added the person, or put them back.
   where kind = 'opening' and (select h.action = 'create' and h.change_id = (select current_change()) from history h
                               where h.company_id = a.company_id and h.row_id between a.staff_id and a.staff_id
@@ -4128,6 +4797,54 @@ begin
   else
     perform refuse('item_of_other_project', 'work_item_id', jsonb_build_object('work_item_id', new.work_item_id));
   end if;
+  return new;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.place_count()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  if private.undoing() is not null then return new; end if;
+  new.seq := (select max(nextval('save_order')) from generate_series(0, private.room_before_count()));
+  new.place := case when new.date < private.today_of(new.company_id) then day_end() else new.seq end;
+  new.first_difference := coalesce(private.difference_of(new), 0); -- An unknown account is refused by the key.
+  new.created_by := my_user_id();
+  new.created_at := clock();
+  return new;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.place_movement()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  count_place bigint;
+  taken bigint[];
+begin
+  if (new.cash_account_id, new.date, new.before_count, new.already_counted)
+     = (old.cash_account_id, old.date, old.before_count, old.already_counted) then
+    return new;
+  end if;
+  select place into count_place from count_totals
+  where company_id = new.company_id and cash_account_id = new.cash_account_id and date = new.date and place < new.seq
+    and (new.before_count or new.already_counted);
+  if count_place is null and (private.undoing() is null or new.early_seq is null) then
+    new.early_seq := null;
+    return new;
+  end if;
+  taken := array(select early_seq from cash_movements
+                 where company_id = new.company_id and cash_account_id = new.cash_account_id and date = new.date
+                   and early_seq is not null and id <> new.id);
+  -- One that comes back keeps its place, unless another has taken it.
+  if private.undoing() is not null and new.early_seq is not null and new.early_seq <> all (taken) then return new; end if;
+  new.early_seq := (select greatest(max(seq) + 1, count_place - private.room_before_count()) from unnest(taken) seq
+                    where seq < count_place);
+  if new.early_seq = count_place then perform refuse('too_many_before_count'); end if;
   return new;
 end $function$;
 
@@ -4469,6 +5186,85 @@ AS $function$
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
       on conflict (company_id, id) do update set name = excluded.name where names.name <> excluded.name
+    )
+    insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
+    select company_id, change, (array_agg(seq order by seq))[1:2], tg_table_name, topic, deed, count(*)
+    from written group by company_id, topic
+  ; end case;
+      return null;
+    end $function$;
+
+CREATE OR REPLACE FUNCTION private.record_cash_counts()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+    declare
+      change constant bigint := current_change();
+      author constant uuid := my_user_id();
+      undone constant bigint := private.undoing();
+      deed constant text := case tg_op when 'INSERT' then 'create' else lower(tg_op) end;
+    begin
+      case tg_op when 'INSERT' then
+    with written as (
+      select *, nextval('save_order') as seq
+      from (select company_id, id, null::json, content, topic, person, account, null::text, null::uuid, null::uuid from (select company_id, id, to_json(r) as content, concat_ws(':', 'cash_counts', null) as topic, null::uuid as person, cash_account_id::uuid as account from new_rows r) n) w (company_id, id, before, after, topic, person, account, former_topic, former_person, former_account)
+    ), added as (
+      insert into history (company_id, change_id, seq, user_id, undoes, entity, row_id, action, before, after, topic, former_topic, follows)
+      select company_id, change, seq, author, undone, tg_table_name, id, deed, before, after, topic, former_topic, undone from written w
+    ), subjects as (
+      -- A payment that an edit moves to another person or account stands in the history of both.
+      insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
+      select company_id, subject, topic, change, seq, deed, needs
+      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
+                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      where subject is not null
+    )
+    insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
+    select company_id, change, (array_agg(seq order by seq))[1:2], tg_table_name, topic, deed, count(*)
+    from written group by company_id, topic
+  ; when 'DELETE' then
+    with written as (
+      select *, nextval('save_order') as seq
+      from (select company_id, id, content, null::json, topic, person, account, null::text, null::uuid, null::uuid from (select company_id, id, to_json(r) as content, concat_ws(':', 'cash_counts', null) as topic, null::uuid as person, cash_account_id::uuid as account from old_rows r) o) w (company_id, id, before, after, topic, person, account, former_topic, former_person, former_account)
+    ), added as (
+      insert into history (company_id, change_id, seq, user_id, undoes, entity, row_id, action, before, after, topic, former_topic, follows)
+      select company_id, change, seq, author, undone, tg_table_name, id, deed, before, after, topic, former_topic, (select h.change_id from history h
+    where h.company_id = w.company_id and h.row_id >= w.id and (h.row_id, h.change_id) < (w.id, change)
+    order by h.row_id desc, h.change_id desc limit 1) from written w
+    ), subjects as (
+      -- A payment that an edit moves to another person or account stands in the history of both.
+      insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
+      select company_id, subject, topic, change, seq, deed, needs
+      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
+                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      where subject is not null
+    )
+    insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
+    select company_id, change, (array_agg(seq order by seq))[1:2], tg_table_name, topic, deed, count(*)
+    from written group by company_id, topic
+  ; else
+    with written as (
+      select *, nextval('save_order') as seq
+      from (
+      select * from (
+        select company_id, id, o.content as before, n.content as after, n.topic, n.person, n.account,
+               nullif(o.topic, n.topic), nullif(o.person, n.person), nullif(o.account, n.account)
+        from (select company_id, id, to_json(r) as content, concat_ws(':', 'cash_counts', null) as topic, null::uuid as person, cash_account_id::uuid as account from old_rows r) o full join (select company_id, id, to_json(r) as content, concat_ws(':', 'cash_counts', null) as topic, null::uuid as person, cash_account_id::uuid as account from new_rows r) n using (company_id, id) offset 0) pairs
+      where before::jsonb - 'version' <> after::jsonb - 'version') w (company_id, id, before, after, topic, person, account, former_topic, former_person, former_account)
+    ), added as (
+      insert into history (company_id, change_id, seq, user_id, undoes, entity, row_id, action, before, after, topic, former_topic, follows)
+      select company_id, change, seq, author, undone, tg_table_name, id, deed, before, after, topic, former_topic, (select h.change_id from history h
+    where h.company_id = w.company_id and h.row_id >= w.id and (h.row_id, h.change_id) < (w.id, change)
+    order by h.row_id desc, h.change_id desc limit 1) from written w
+    ), subjects as (
+      -- A payment that an edit moves to another person or account stands in the history of both.
+      insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
+      select company_id, subject, topic, change, seq, deed, needs
+      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
+                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
     select company_id, change, (array_agg(seq order by seq))[1:2], tg_table_name, topic, deed, count(*)
@@ -5649,6 +6445,22 @@ begin
   limit 1;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.require_same_currency(company uuid, change bigint)
+ RETURNS void
+ LANGUAGE plpgsql
+AS $function$
+declare
+  former constant text := (select before ->> 'currency' from history where company_id = company and row_id = company
+                           and change_id > change order by change_id, seq limit 1);
+begin
+  if former <> (select currency from companies where id = company) then
+    perform refuse('currency_changed', null, jsonb_build_object('currency', former))
+    from history h join private.tracked_columns c using (entity)
+    where h.company_id = company and h.change_id = change and c.form = 'decimal' and c.name <> 'quantity'
+      and (h.before ->> c.name)::numeric <> 0;
+  end if;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.require_within_agreed(job assignments, code text, field text)
  RETURNS void
  LANGUAGE plpgsql
@@ -5713,6 +6525,12 @@ AS $function$
 begin
   return left(md5(concat(day, (select nonce from private.revisions where company_id = company))), 16);
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.room_before_count()
+ RETURNS integer
+ LANGUAGE sql
+ IMMUTABLE
+RETURN 1000;
 
 CREATE OR REPLACE FUNCTION private.row_in_the_way(company uuid, change bigint)
  RETURNS TABLE(change_id bigint, seq bigint)
@@ -5815,6 +6633,21 @@ AS $function$
          least(greatest(-balance - later_excess, 0), excess), progress, done, retention
   from shared, private.work_done(is_done, agreed, left_to_pay, progress, retention_percent)
 $function$;
+
+CREATE OR REPLACE FUNCTION private.shift_differences()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  if not exists (select from new_rows) then return null; end if;
+  update count_totals t set difference = t.difference + shift.amount
+  from (select company_id, cash_account_id, count_seq, sum(amount) as amount from new_rows
+        group by company_id, cash_account_id, count_seq) shift
+  where t.company_id = shift.company_id and t.cash_account_id = shift.cash_account_id and t.count_seq = shift.count_seq;
+  return null;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.sign_note()
  RETURNS trigger
@@ -5959,6 +6792,18 @@ begin
   where c.company_id = company and c.contractor_id = any (payees);
 end $procedure$;
 
+CREATE OR REPLACE FUNCTION private.total_differences()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  if tg_op <> 'INSERT' then perform private.add_differences(array(select o::count_totals from old_rows o), -1); end if;
+  if tg_op <> 'DELETE' then perform private.add_differences(array(select n::count_totals from new_rows n), 1); end if;
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.total_entries()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -6052,6 +6897,7 @@ begin
     removed := array(select o::cash_movements from old_rows o);
     perform private.add_to_cash_totals(removed, -1);
   end if;
+  perform private.hold_counts(added, removed);
   perform private.guard_accounts(added, removed);
   return null;
 end $function$;
@@ -6351,8 +7197,9 @@ declare
   company constant uuid := my_company();
 begin
   if not can_view('staff') or (corrected <> '{}' and not can_edit('staff')) then perform refuse('not_permitted'); end if;
-  with asked as materialized (select staff_id, earlier from opening_check_rows where id = any (corrected))
-  update opening_balances o set included = included + earlier from asked where o.company_id = company and o.staff_id = asked.staff_id;
+  with asked as materialized (select staff_id, earned, paid from opening_check_rows where id = any (corrected))
+  update opening_balances o set included_earned = included_earned + earned, included_paid = included_paid + paid
+  from asked where o.company_id = company and o.staff_id = asked.staff_id;
   update opening_balances set is_checked = can_edit('staff'), told = told || my_user_id()
   where company_id = company and not is_checked and adjustment_id = any (kept);
 end $function$;
@@ -6376,6 +7223,12 @@ BEGIN ATOMIC
           OFFSET 0) field
    WHERE (field.form IS NOT NULL);
 END;
+
+CREATE OR REPLACE FUNCTION public.shown_to_holder(kind text, advance boolean)
+ RETURNS boolean
+ LANGUAGE sql
+ IMMUTABLE
+RETURN (is_petty(kind, advance) OR (kind = ANY (ARRAY['other_income'::text, 'transfer'::text])));
 
 CREATE OR REPLACE FUNCTION public.slips_of_person(person uuid, before bigint, most integer)
  RETURNS SETOF private.slip_rows
@@ -6422,6 +7275,7 @@ declare
 begin
   if refusal = 'changed_since' then call private.name_row_in_the_way(company, change); end if;
   if refusal is not null then perform refuse(refusal); end if;
+  perform private.require_same_currency(company, change);
   perform set_config('app.undoes', change::text, true);
   call private.remove_added(company, change);
   call private.restore_former(company, change);
@@ -6460,7 +7314,8 @@ begin
       select case
         when count(*) = 0 then 'not_found'
         when bool_or(coalesce(rule.editor, (select editor from private.tracked_tables t where t.entity = s.entity)) <> all (editable)
-                     or array[s.topic, s.former_topic] && barred) then 'not_permitted'
+                     or array[s.topic, s.former_topic] && barred)
+             and not private.is_holders_change(company, wanted) then 'not_permitted'
         when bool_or(rule.entity is null) then 'cannot_undo'
         when (select true from history later where later.company_id = company and later.undoes between wanted and wanted
               order by later.undoes limit 1) then 'already_undone'

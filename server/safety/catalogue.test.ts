@@ -15,6 +15,7 @@ const derived = {
     'book_totals',
     'contractor_totals',
     'cost_totals',
+    'count_totals',
     'given_item_totals',
     'given_totals',
     'job_totals',
@@ -22,6 +23,7 @@ const derived = {
     'staff_totals',
   ),
   ...all('History itself', 'history', 'history_parts', 'history_subjects'),
+  count_changes: 'Triggers note here what has changed behind a count',
   opening_balances: 'Triggers note here which day an opening balance was given for',
 };
 

@@ -42,7 +42,7 @@ async function save(owner, route, values, id?) {
 /** Sends one side of a sample in a new company, and gives the fields whose two values differ. */
 async function expectToComeBack(route, { routes, fields, add, read }, side) {
   const owner = await server.signUp();
-  const both = await fields(owner);
+  const both = await fields(owner, server);
   const [values, others] = [sideOf(both, side), sideOf(both, 1 - side)];
   const row = route.includes(':id') && (await (add ? add(owner, others) : save(owner, routes[0], others)));
   const names = fieldsOf(bodies[route]).filter((name) => name in values);

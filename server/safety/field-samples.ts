@@ -5,6 +5,7 @@ import { newEmail, password } from '../testing/api-client';
 export const steersTheWrite = (field) =>
   field.startsWith('expected_') ||
   field === 'confirm_wage_from' ||
+  field === 'kept_at' ||
   ['version', 'replaces_version', 'replaces_id', 'overwrite', 'move_start_date', 'reprice', 'preview'].includes(field);
 
 /** Lists inside a row that change other rows, with the test that reads those back. */
@@ -93,6 +94,10 @@ export const fieldSamples = [
   },
   { routes: ['POST /invites', 'PATCH /members/:id'], fields: () => ({ role: 'subuser', name, permissions }) },
   {
+    routes: ['POST /invites', 'PATCH /members/:id'],
+    fields: async (owner) => ({ role: 'subuser', cash_account_id: await accounts(owner) }),
+  },
+  {
     routes: ['POST /invites'],
     fields: async (owner) => ({ role: ['subuser', 'staff_viewer'], staff_id: [null, (await owner.addStaff()).id] }),
   },
@@ -175,6 +180,7 @@ export const fieldSamples = [
       ref_id: [(await owner.addStaff()).id, (await owner.addProject()).id],
       already_counted: [true, false],
       advance: [true, false],
+      before_count: [true, false],
     }),
   },
   {
@@ -208,9 +214,26 @@ export const fieldSamples = [
     routes: ['POST /transfers', 'PATCH /cash-movements/:id'],
     async fields(owner) {
       const [leg, others] = [await movement(owner), await accounts(owner)];
-      return { ...leg, other_account_id: others, from_account_id: leg.cash_account_id, to_account_id: others };
+      return {
+        ...leg,
+        other_account_id: others,
+        from_account_id: leg.cash_account_id,
+        to_account_id: others,
+        already_counted: [true, false],
+        before_count: [true, false],
+      };
     },
     read: (_, leg) => ({ from_account_id: leg.cash_account_id, to_account_id: leg.other_account_id }),
+  },
+  {
+    routes: ['POST /cash-counts'],
+    async fields(owner, server) {
+      const cash_account_id = await accounts(owner);
+      await server.asOwner(
+        `update cash_accounts set added_on = '2020-01-01' where id in ('${cash_account_id.join("', '")}')`,
+      );
+      return { cash_account_id, date, balance: ['10.50', '-3.00'] };
+    },
   },
 
   { routes: crud('/contractors'), fields: () => ({ name, trade: description, phone }) },

@@ -1,5 +1,6 @@
 // What members do, each as a request with the outcome that the model expects of it.
 import { isDeepStrictEqual } from 'node:util';
+import { cashActions } from './ledger-cash';
 import { dayActions } from './ledger-days';
 import { progressOf } from './ledger-given';
 import { cents, itemTotal, money } from './ledger-model';
@@ -16,7 +17,7 @@ const paths = {
   account: '/cash-accounts',
 };
 
-export function actionsOn({ ledger, random, write, owner }) {
+export function actionsOn({ ledger, random, write, owner, holder }) {
   const { pick, chance, upTo, amount, pastDay } = random;
   const any = (type, matching?) => pick(ledger.all(type, matching));
   const closed = (...dates) => ledger.isClosed(...dates) && 'books_closed';
@@ -82,7 +83,8 @@ export function actionsOn({ ledger, random, write, owner }) {
     const rows = change.flat().filter(Boolean);
     const restored = change.filter(([, after]) => !after).map(([before]) => before);
     const isGone = ({ assignment_id }) => assignment_id && !ledger.rows.has(assignment_id);
-    const isTaken = ({ type, staff_id, date }) => type === 'entry' && ledger.all(type, { staff_id, date }).length > 0;
+    const isTaken = ({ type, staff_id, cash_account_id, date }) =>
+      ['entry', 'count'].includes(type) && ledger.all(type, { staff_id, cash_account_id, date }).length > 0;
     return (
       change.isUndone ||
       change.some(([before, after]) => !isDeepStrictEqual(ledger.rows.get((before ?? after).id), after)) ||
@@ -96,6 +98,7 @@ export function actionsOn({ ledger, random, write, owner }) {
   return {
     ...dayActions({ ledger, random, write, owner, update, undoable }),
     ...slipActions({ ledger, random, write, owner, undoable }),
+    ...cashActions({ ledger, random, write, owner, holder, undoable }),
 
     async adjust() {
       const fields = {

@@ -19,10 +19,10 @@ function costsOf(ledger, { id, status }) {
   const moved = (kind) => total(ledger.all('movement', { kind, project_id: id }).map(signed));
   const parts = {
     contract: ['active', 'done'].includes(status) ? total(ledger.all('item', { project_id: id }).map(itemTotal)) : 0n,
-    other_income: moved('other_income'),
+    other_income: moved('other_income') + (id ? 0n : ledger.foundByCounts(1n)),
     labour: total(ledger.all('entry').map((entry) => shareOf(entry, id))) + (id ? 0n : bonusesOf(ledger)),
     contractors: total(ledger.all('job', { taken_project_id: id }).map((job) => cents(job.agreed_amount))),
-    expenses: -moved('other_expense'),
+    expenses: -moved('other_expense') + (id ? 0n : ledger.foundByCounts(-1n)),
   };
   const margin = parts.contract + parts.other_income - parts.labour - parts.contractors - parts.expenses;
   return Object.fromEntries(Object.entries({ ...parts, margin }).map(([part, amount]) => [part, money(amount)]));

@@ -38,13 +38,56 @@ export class Ledger {
 
   /** Applies `[before, after]` pairs as one change, and returns it for a later undo. */
   apply(pairs) {
-    const change = pairs.map(([before, after]) => [before, after && { order: ++this.saves, ...after }]);
+    const save = this.saves;
+    const change = pairs.map(([before, after]) => [before, after && { order: ++this.saves, save, ...after }]);
     for (const [before, after] of change) {
+      if (after?.type === 'movement') this.place(before, after);
       const { id } = before ?? after;
       if (after) this.rows.set(id, after);
       else this.rows.delete(id);
     }
     return change;
+  }
+
+  /** One that is said to be before an earlier count of its day goes last among those. One that comes back keeps its place. */
+  place(before, row) {
+    if (before && before.kind !== row.kind) row.advance = false;
+    const placing = ['cash_account_id', 'date', 'before_count', 'already_counted'];
+    if (before && placing.every((field) => (before[field] || false) === (row[field] || false))) return;
+    const sameDay = { cash_account_id: row.cash_account_id, date: row.date };
+    const taken = this.all('movement', sameDay).flatMap(({ id, early }) => (id !== row.id && early ? early : []));
+    if (!before && row.early && !taken.includes(row.early)) return;
+    const count = this.all('count', sameDay).find(({ atEnd, order }) => !atEnd && order < row.order);
+    row.early =
+      count && (row.before_count || row.already_counted)
+        ? Math.max(count.order - 0.5, ...taken.filter((early) => early < count.order).map((early) => early + 1 / 1024))
+        : undefined;
+  }
+
+  isBefore(row, count) {
+    return (
+      row.date < count.date || (row.date === count.date && (count.atEnd || (row.early ?? row.order) < count.order))
+    );
+  }
+
+  /** Each count's line: what it found, less all that the book held before it. */
+  differencesOf(account) {
+    const movements = this.all('movement', { cash_account_id: account.id }).filter((row) => !row.already_counted);
+    let found = 0n;
+    return this.all('count', { cash_account_id: account.id })
+      .sort((a, b) => a.date.localeCompare(b.date))
+      .map((count) => {
+        const moved = total(movements.filter((row) => this.isBefore(row, count)).map(signed));
+        const amount = cents(count.balance) - cents(account.opening_balance) - moved - found;
+        found += amount;
+        return { id: count.id, date: count.date, order: count.atEnd ? Number.MAX_VALUE : count.order, amount };
+      });
+  }
+
+  /** What counts found over, or with a `sign` of -1n short, in a month or ever. */
+  foundByCounts(sign, month = '') {
+    const lines = this.all('account').flatMap((account) => this.differencesOf(account));
+    return total(lines.map(({ date, amount }) => (date.startsWith(month) && amount * sign > 0n ? amount * sign : 0n)));
   }
 
   get firstOpenDay() {
@@ -76,7 +119,14 @@ export class Ledger {
         at(row, party.type === 'project' ? -signed(row) : signed(row)),
       );
     const lines = {
-      account: () => this.all('movement', { cash_account_id: party.id }).map((row) => at(row, signed(row))),
+      account: () => [
+        ...this.all('movement', { cash_account_id: party.id }).map((row) => ({
+          ...at(row, signed(row)),
+          id: row.id,
+          order: row.early ?? row.order,
+        })),
+        ...this.differencesOf(party),
+      ],
       person: () => [
         ...this.all('entry', { staff_id: party.id }).map((row) => at(row, earned(row))),
         ...this.all('adjustment', { staff_id: party.id }).map((row) =>

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { recount } from '../src/upkeep/recount';
 import { useServer } from '../testing/use-server';
 import { actionsOn } from './ledger-actions';
+import { expectCounts, holdersLines } from './ledger-cash';
 import { expectGivenWork } from './ledger-given';
 import { expectCosts } from './ledger-costs';
 import { cents, halfDays, Ledger, money, total } from './ledger-model';
@@ -9,7 +11,7 @@ import { expectSlips } from './ledger-slips';
 
 const server = useServer();
 const seed = Number(process.env.LEDGER_SEED ?? 20_270_106);
-const [rounds, actionsPerRound] = [12, 200];
+const [rounds, actionsPerRound] = [12, 240];
 
 const dayAt = (offset) => new Date(Date.UTC(2026, 8, 20 + offset)).toISOString().slice(0, 10);
 const lists = {
@@ -86,6 +88,7 @@ async function expectRecount(owner, ledger, random) {
 
   await expectCosts(owner, ledger);
   await expectSlips(owner, ledger);
+  await expectCounts(owner, ledger);
 
   const home = await owner.get('/home');
   expect(home).toMatchObject(ledger.homeCards());
@@ -96,7 +99,7 @@ async function expectRecount(owner, ledger, random) {
           .all('movement', { direction })
           .filter((row) => !row.pair && row.date.startsWith(month))
           .map((row) => cents(row.amount)),
-      ),
+      ) + ledger.foundByCounts(direction === 'in' ? 1n : -1n, month),
     );
   const worked = (date) =>
     ledger.all('entry', { date }).reduce((days, { day_type }) => days + halfDays[day_type] / 2, 0);
@@ -114,14 +117,16 @@ test(
     await server.setClock(`${dayAt(0)}T09:00Z`);
     const [owner, ledger, random] = [await server.signUp(), new Ledger(dayAt(0)), randomFrom(() => round * 2)];
     await addParties(owner, ledger);
+    const [box] = ledger.all('account');
+    const holder = await owner.addHolder(box);
     const outcomes = { keys: 0, saved: 0, refused: 0, undone: 0 };
 
     /** `refusal` is the code that the model expects, or true for any conflict. */
-    async function write(method, path, body, refusal, answered = {}) {
+    async function write(method, path, body, refusal, answered = {}, member = owner) {
       const headers = { 'idempotency-key': `key-${outcomes.keys++}` };
-      const answer = await owner.send(method, path, body, headers);
+      const answer = await member.send(method, path, body, headers);
       const request = `${method} ${path} ${JSON.stringify(body)} → ${JSON.stringify(answer.body)}`;
-      if (random.chance(15)) expect(await owner.send(method, path, body, headers), request).toEqual(answer);
+      if (random.chance(15)) expect(await member.send(method, path, body, headers), request).toEqual(answer);
       expect(answer.status >= 400, request).toBe(Boolean(refusal));
       outcomes[refusal ? 'refused' : path === '/history/undo' ? 'undone' : 'saved']++;
       if (typeof refusal === 'string') expect(answer.body.code, request).toBe(refusal);
@@ -131,15 +136,19 @@ test(
       return answer.body ?? true;
     }
 
-    const actions = actionsOn({ ledger, random, write, owner });
+    const actions = actionsOn({ ledger, random, write, owner, holder });
     const common = [actions.markDays, actions.pay, actions.remove, actions.undo];
+    const onSite = [actions.spendOnSite, actions.mendOnSite, actions.count];
     for (; round < rounds; round++) {
       ledger.today = dayAt(round * 2);
       await server.setClock(`${ledger.today}T09:00Z`);
       for (let step = 0; step < actionsPerRound; step++)
-        await random.pick([...Object.values(actions), ...common, ...common])();
+        await random.pick([...Object.values(actions), ...common, ...common, ...onSite])();
       await expectRecount(owner, ledger, random);
+      expect((await readStatement(holder, box)).lines).toEqual(holdersLines(ledger, ledger.rows.get(box.id)));
     }
+    expect(await recount(server.database)).toEqual([]);
+    expect(ledger.all('count').length).toBeGreaterThan(10);
     expect(outcomes.saved).toBeGreaterThan(1200);
     expect(outcomes.refused).toBeGreaterThan(100);
     expect(outcomes.undone).toBeGreaterThan(80);

@@ -1,6 +1,6 @@
 // Every route: who may call it, and a request that succeeds for them. Written apart from the contracts on purpose.
 import { newEmail, password } from '../testing/api-client';
-import { anyMember, both, edits, orViewer, ownerOnly, sees, seesHistory } from './scene';
+import { anyMember, both, edits, orHolder, orViewer, ownerOnly, sees, seesHistory } from './scene';
 
 export const anyone = () => true;
 
@@ -32,6 +32,12 @@ const payment = ({ account, person, today }) => ({
 });
 const job = { description: 'Roof', agreed_amount: '1' };
 const paysStaff = both(edits('cash'), sees('staff'));
+const seesBox = orHolder(sees('cash'));
+const newCount = async ({ owner, today }) => ({
+  cash_account_id: (await owner.addAccount()).id,
+  date: today,
+  balance: '1',
+});
 
 function crud(path, name, { readers, writers, create, change }) {
   const fresh = async (scene) => (await scene.owner.post(path, await create(scene))).id;
@@ -198,6 +204,17 @@ export const routeMatrix = {
     create: payment,
     change: { amount: '2' },
   }),
+  // A holder gets through to their own box alone, which `holders.test.ts` tries from every side.
+  'GET /cash-accounts': row(seesBox),
+  'GET /cash-accounts/:id': row(seesBox, byId('box')),
+  'GET /cash-movements': row(seesBox),
+  'GET /cash-movements/:id': row(seesBox, byId('petty')),
+  'GET /cash-counts': row(seesBox),
+  'GET /cash-counts/:id': row(seesBox, byId('count')),
+  'POST /cash-counts': row(edits('cash'), sending(newCount)),
+  'DELETE /cash-counts/:id': row(edits('cash'), async (scene) => ({
+    id: (await scene.owner.post('/cash-counts', await newCount(scene))).id,
+  })),
   'POST /cash-movements/bulk': row(
     paysStaff,
     sending((scene) => ({ movements: [payment(scene)] })),
@@ -212,7 +229,7 @@ export const routeMatrix = {
   'GET /pay-runs': row(both(sees('cash'), sees('staff'))),
   'GET /pay-runs/:id': row(both(sees('cash'), sees('staff')), byId('payRun')),
   'GET /pay-runs/:id/slips': row(both(sees('cash'), sees('staff')), byId('payRun')),
-  'GET /cash-accounts/:id/total': row(sees('cash'), byId('account')),
+  'GET /cash-accounts/:id/total': row(seesBox, byId('box')),
   'POST /transfers': row(
     edits('cash'),
     sending(async ({ owner, account, today }) => ({
@@ -286,7 +303,7 @@ export const routeMatrix = {
 
   'GET /closing-balances': row(sees('staff', 'given', 'taken', 'cash'), ({ today }) => ({ query: { date: today } })),
   'GET /staff/:id/statement': row(orViewer(sees('staff')), byId('viewed')),
-  'GET /cash-accounts/:id/statement': row(sees('cash'), byId('account')),
+  'GET /cash-accounts/:id/statement': row(seesBox, byId('box')),
   'GET /contractors/:id/statement': row(sees('given'), byId('contractor')),
   'GET /clients/:id/statement': row(sees('taken'), byId('client')),
   'GET /taken-projects/:id/statement': row(sees('taken'), byId('project')),
@@ -296,8 +313,8 @@ export const routeMatrix = {
     query: { project_id: project.id, part: 'labour' },
   })),
 
-  'GET /history': row(seesHistory),
-  'GET /history/changes': row(seesHistory),
+  'GET /history': row(orHolder(seesHistory)),
+  'GET /history/changes': row(orHolder(seesHistory)),
   ...Object.fromEntries(
     ['POST /history/undo', 'POST /history/undo/preview'].map((route) => [
       route,

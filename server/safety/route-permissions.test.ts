@@ -39,7 +39,8 @@ test.each(routes)('%s', async (route) => {
   const before = await fingerprint();
   for (const who of cast.filter((who) => !succeeds(who))) {
     const { status, body } = await sendSample(who.api, route, request);
-    expect(status, who.name).toBe(who.isStranger ? 404 : who.levels ? 403 : 401);
+    const isHidden = who.isStranger || (who.isHolder && /^(PATCH|DELETE) \/cash-movements/.test(route));
+    expect(status, who.name).toBe(isHidden ? 404 : who.levels ? 403 : 401);
     expect(scene.leaksTo(who, body), who.name).toEqual([]);
   }
   expect(await fingerprint()).toEqual(before);

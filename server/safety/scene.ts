@@ -14,6 +14,7 @@ export const both =
   (who) =>
     rules.every((rule) => rule(who));
 export const orViewer = (rule) => (who) => who.isViewer === true || rule(who);
+export const orHolder = (rule) => (who) => who.isHolder === true || rule(who);
 export const anyMember = (who) => who.levels !== undefined;
 export const ownerOnly = (who) => who.isOwner === true;
 export const nobody = () => false;
@@ -61,7 +62,26 @@ export async function setScene(server) {
   for (const [linked_type, { id }] of Object.entries({ staff: person, project, contractor })) {
     await post('/notes', { body: `Hidden${linked_type}note`, linked_type, linked_id: id });
   }
+  // A held box, from which the office has paid wages, behind a count.
+  const box = await owner.addAccount({ name: 'Box' });
+  const petty = await owner.pay(box, viewed, '7', { advance: true });
+  const count = await post('/cash-counts', { cash_account_id: box.id, date: today, balance: '9000' });
+  const boxWage = (amount) => ({
+    ...payment,
+    cash_account_id: box.id,
+    ref_id: movedIn.id,
+    amount,
+    description: 'Hiddenwage',
+  });
+  await post('/cash-movements/bulk', {
+    movements: ['2341.53', '2451.59'].map((amount) => ({ ...boxWage(amount), before_count: true })),
+  });
+  await post('/cash-counts', { cash_account_id: account.id, date: today, balance: '6541.61' });
+  await post('/invites', { role: 'subuser', cash_account_id: box.id });
   const rows = {
+    box,
+    petty,
+    count,
     client,
     project,
     item,
@@ -88,6 +108,10 @@ export async function setScene(server) {
     8881.09: sees('staff'),
     6661.17: orViewer(sees('staff')),
     3331.23: sees('staff', 'cash'),
+    2341.53: sees('staff', 'cash'),
+    2451.59: sees('staff', 'cash'),
+    Hiddenwage: sees('staff', 'cash'),
+    6541.61: sees('cash'),
     Hiddenbank: sees('cash'),
     [account.id]: sees('cash'),
     8881.29: sees('cash'),
@@ -106,7 +130,7 @@ export async function setScene(server) {
     Hiddenstaffnote: both(sees('notes'), sees('staff')),
     Hiddenprojectnote: both(sees('notes'), sees('taken')),
     Hiddencontractornote: both(sees('notes'), sees('given')),
-    [owner.email]: sees(...modules),
+    [owner.email]: orHolder(sees(...modules)),
   };
   return {
     ...rows,
@@ -120,7 +144,7 @@ export async function setScene(server) {
 }
 
 /** Everyone in the matrix. `levels` is set for the company's active members. */
-export async function castOf(server, { owner, viewed }) {
+export async function castOf(server, { owner, viewed, box }) {
   const everything = Object.fromEntries(modules.map((module) => [module, 'edit']));
   const revoked = await owner.addSubuser(everything);
   await owner.patch(`/members/${revoked.member.id}`, { status: 'revoked' });
@@ -137,6 +161,13 @@ export async function castOf(server, { owner, viewed }) {
     { name: 'the owner', api: owner, levels: everything, isOwner: true },
   ];
   for (const levels of grants) cast.push({ name: JSON.stringify(levels), api: await owner.addSubuser(levels), levels });
+  for (const levels of [{}, { timesheet: 'edit' }])
+    cast.push({
+      name: `a holder with ${JSON.stringify(levels)}`,
+      api: await owner.addHolder(box, levels),
+      levels,
+      isHolder: true,
+    });
   return cast;
 }
 

@@ -3,7 +3,19 @@ import { modules } from '@timesheet/domain/access/permissions';
 import { beforeAll, expect, test } from 'vitest';
 import { hashSecret } from '../src/members/secrets';
 import { useServer } from '../testing/use-server';
-import { anyMember, both, castOf, edits, nobody, orViewer, ownerOnly, sees, seesHistory, setScene } from './scene';
+import {
+  anyMember,
+  both,
+  castOf,
+  edits,
+  nobody,
+  orHolder,
+  orViewer,
+  ownerOnly,
+  sees,
+  seesHistory,
+  setScene,
+} from './scene';
 
 const staffMoney = orViewer(sees('staff'));
 const names = orViewer(sees('staff', 'timesheet'));
@@ -16,20 +28,24 @@ const matrix = {
   companies: { select: anyMember, update: ownerOnly },
   members: { select: ownerOnly, insert: ownerOnly, update: ownerOnly },
   ...each('member_rows member_logins', { select: ownerOnly }),
-  author_names: { select: sees(...modules) },
+  author_names: { select: orHolder(sees(...modules)) },
   staff: { select: names, ...writtenBy(edits('staff')) },
   ...each('staff_rows entry_rows', { select: names }),
   ...each('wages staff_adjustments', { select: staffMoney, ...writtenBy(edits('staff')) }),
   ...each('staff_totals priced_entries', { select: staffMoney }),
   timesheet_entries: { select: names, update: edits('timesheet'), delete: edits('timesheet') },
-  cash_accounts: { select: sees('cash'), ...writtenBy(edits('cash')) },
+  ...each('cash_accounts cash_counts', { select: orHolder(sees('cash')), ...writtenBy(edits('cash')) }),
   cash_movements: {
-    select: sees('cash'),
+    select: orHolder(sees('cash')),
     ...writtenBy(both(edits('cash'), sees('staff'))),
     only: `kind = 'staff_payment'`,
   },
-  ...each('account_totals book_totals cash_account_rows movement_rows movement_parties', { select: sees('cash') }),
-  account_openings: { select: sees('cash') },
+  ...each('account_totals account_holders cash_account_rows movement_rows count_totals cash_count_rows', {
+    select: orHolder(sees('cash')),
+  }),
+  ...each('account_openings book_totals count_changes count_change_rows', { select: sees('cash') }),
+  movement_parties: { select: (who) => sees('cash')(who) || (who.isHolder === true && sees('timesheet')(who)) },
+  ...each('private.count_lines private.held_lines', {}),
   opening_balances: {},
   opening_check_rows: { select: sees('staff') },
   staff_contacts: { select: staffMoney },
@@ -56,7 +72,7 @@ const matrix = {
   note_rows: { select: sees('notes') },
   wage_rows: { select: staffMoney },
   ...each('statement_lines statement_lines_oldest_first statement_lines_newest_first', {
-    select: orViewer(sees('staff', 'cash', 'given', 'taken')),
+    select: orHolder(orViewer(sees('staff', 'cash', 'given', 'taken'))),
   }),
   ...each('private.named_movements private.movement_lines private.all_lines private.my_lines', {}),
   ...each('history history_rows', { select: seesHistory }),

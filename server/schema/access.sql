@@ -25,7 +25,7 @@ begin
   return (select company_id from private.me);
 end $$;
 
-create function my_user_id() returns uuid
+create or replace function my_user_id() returns uuid
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
   return (select user_id from private.me);
@@ -41,6 +41,13 @@ create function my_staff_id() returns uuid
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
   return (select staff_id from private.me where role = 'staff_viewer');
+end $$;
+
+-- The cash account that the member holds.
+create function my_box() returns uuid
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return (select cash_account_id from private.me);
 end $$;
 
 create function my_modules(at_least text) returns text[]

@@ -1,4 +1,4 @@
-call private.protect('cash_accounts', $$(select can_view('cash'))$$, $$(select can_edit('cash'))$$);
+call private.protect('cash_accounts', $$(select can_view('cash')) or id = (select my_box())$$, $$(select can_edit('cash'))$$);
 grant select, insert (name, type, opening_balance, active), update (name, type, opening_balance, active, version), delete
   on cash_accounts to timesheet_runtime;
 call private.keep_versions('cash_accounts');
@@ -15,27 +15,40 @@ end $$;
 create trigger date_account before insert on cash_accounts for each row when (new.added_on is null)
   execute function private.date_account();
 
-call private.protect('account_totals', $$(select can_view('cash'))$$);
+call private.protect('account_totals', $$(select can_view('cash')) or cash_account_id = (select my_box())$$);
 call private.protect('book_totals', $$(select can_view('cash'))$$);
 grant select on account_totals, book_totals to timesheet_runtime;
 call private.keep_totals('cash_accounts', 'account_totals', 'cash_account_id');
 
+-- What the holder of a cash box writes, and what they read row by row.
+create function is_petty(kind text, advance boolean) returns boolean language sql immutable
+return kind = 'other_expense' or kind = 'staff_payment' and advance;
+create function shown_to_holder(kind text, advance boolean) returns boolean language sql immutable
+return is_petty(kind, advance) or kind in ('other_income', 'transfer');
+
 -- A payment is its movement: there is no second row to keep in step.
-call private.protect('cash_movements', $$(select can_view('cash'))$$,
-                     $$(select can_edit('cash')) and array[party_module(kind)] <@ (select my_modules('view'))$$);
+call private.protect('cash_movements',
+  $$(select can_view('cash')) or cash_account_id = (select my_box()) and shown_to_holder(kind, advance)$$,
+  $$(select can_edit('cash')) and array[party_module(kind)] <@ (select my_modules('view'))
+    or cash_account_id = (select my_box()) and created_by = (select my_user_id()) and is_petty(kind, advance)
+       and not already_counted and (staff_id is null or (select can_view('timesheet', 'staff')))
+       and (project_id is null or (select can_view('timesheet', 'taken', 'given')))$$);
+alter table cash_movements
+  alter column created_by set default coalesce(nullif(current_setting('app.writing_user', true), '')::uuid, my_user_id()),
+  alter column first_change set default coalesce(nullif(current_setting('app.change_id', true), '')::bigint, current_change());
 grant select,
   insert (cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id, assignment_id,
-          transfer_pair_id, description, already_counted, advance, category, pay_run_id),
+          transfer_pair_id, description, already_counted, advance, category, before_count, pay_run_id),
   update (cash_account_id, direction, amount, date, kind, staff_id, contractor_id, project_id, assignment_id,
-          description, already_counted, advance, category, version),
+          description, already_counted, advance, category, before_count, version),
   delete on cash_movements to timesheet_runtime;
 call private.keep_versions('cash_movements');
 call private.after_changes('cash_movements', 'guard_dates');
 call private.track('cash_movements', readers => '{cash}', editor => 'cash',
   shown => '{cash_account_id,direction,date,kind,staff_id,contractor_id,project_id,assignment_id,ref_id,transfer_pair_id,
-             description,already_counted,advance,category}',
-  decimals => '{amount}', masked => '{"cash_account_id": "cash", "already_counted": "cash"}',
-  hidden => '{cash_effect,pay_run_id}',
+             description,already_counted,advance,category,before_count}',
+  decimals => '{amount}', masked => '{"cash_account_id": "cash", "already_counted": "cash", "before_count": "cash"}',
+  hidden => '{cash_effect,pay_run_id,created_by,first_change,early_seq}',
   kind_column => 'kind', party_reads => true,
   kinds => '{staff_payment,collection,contractor_payment,other_income,other_expense,transfer}');
 call private.undoable('cash_movements', '{create,update}');
@@ -98,6 +111,10 @@ create trigger guard_old_transfer after update or delete on cash_movements for e
 create function account_balance(opening numeric, money_in numeric, money_out numeric, counted numeric) returns numeric
 language sql immutable return opening - counted + money_in - money_out;
 
+create function private.balance_of(company uuid, account uuid) returns numeric language sql stable
+return (select account_balance(a.opening_balance, t.money_in, t.money_out, t.counted) from cash_accounts a, account_totals t
+        where a.company_id = company and a.id = account and t.company_id = company and t.cash_account_id = account);
+
 create function private.guard_closing() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
@@ -118,8 +135,7 @@ declare
   account cash_accounts;
 begin
   for change in
-    select company_id, cash_account_id, sum(sign * cash_effect) filter (where not already_counted) as moved,
-           sum(sign * cash_effect) filter (where already_counted) as counted,
+    select company_id, cash_account_id, sum(sign * cash_effect) filter (where already_counted) as counted,
            max(date) filter (where already_counted and sign = 1) as last_counted
     from (select *, 1 as sign from unnest(added) union all select *, -1 from unnest(removed)) movements
     group by company_id, cash_account_id
@@ -133,7 +149,7 @@ begin
     if change.counted <> 0 then
       perform private.require_open_account(account, 'already_counted');
     end if;
-    if change.moved <> 0 and not account.active then
+    if not account.active and private.balance_of(account.company_id, account.id) <> 0 then
       perform refuse('account_closed', 'cash_account_id', jsonb_build_object('cash_account_id', account.id, 'name', account.name));
     end if;
   end loop;
@@ -179,6 +195,7 @@ begin
     removed := array(select o::cash_movements from old_rows o);
     perform private.add_to_cash_totals(removed, -1);
   end if;
+  perform private.hold_counts(added, removed);
   perform private.guard_accounts(added, removed);
   return null;
 end $$;
@@ -195,17 +212,35 @@ create view private.named_movements as
 select m.*, case m.kind
   when 'staff_payment' then (select name from staff where company_id = m.company_id and id = m.ref_id)
   when 'contractor_payment' then (select name from contractors where company_id = m.company_id and id = m.ref_id)
-  when 'collection' then (select name from taken_projects where company_id = m.company_id and id = m.ref_id) end as party_name
+  when 'collection' then (select name from taken_projects where company_id = m.company_id and id = m.ref_id) end as party_name,
+  (select a.name from cash_movements other
+   join cash_accounts a on a.company_id = other.company_id and a.id = other.cash_account_id
+   where other.company_id = m.company_id and other.transfer_pair_id = m.transfer_pair_id and other.id <> m.id) as other_account
 from cash_movements m;
 
 -- `cash` shows the other party's name and nothing else about them.
 create view movement_parties with (security_barrier) as
 select id, party_name as name from private.named_movements
-where company_id = (select my_company()) and (select can_view('cash'));
+where company_id = (select my_company())
+  and ((select can_view('cash'))
+       or cash_account_id = (select my_box()) and is_petty(kind, advance) and (select can_view('timesheet', 'staff')));
+
+create view account_holders with (security_barrier) as
+select m.cash_account_id, coalesce(m.name, u.email, '') as name, m.seq
+from members m left join private.users u on u.id = m.user_id
+where m.company_id = (select my_company()) and m.status <> 'revoked' and m.cash_account_id is not null
+  and ((select can_view('cash')) or m.cash_account_id = (select my_box()));
+
+-- The place in a day of a count that stands after all its movements.
+create function day_end() returns bigint language sql immutable return 1000000000000000;
 
 create view cash_account_rows with (security_invoker) as
 select a.id, a.name, a.type, a.opening_balance, a.active, a.added_on,
-       account_balance(a.opening_balance, t.money_in, t.money_out, t.counted) as balance, a.seq, a.version
+       account_balance(a.opening_balance, t.money_in, t.money_out, t.counted) as balance, t.counted as already_counted,
+       (select string_agg(name, ', ' order by seq) from account_holders h where h.cash_account_id = a.id) as holder_name,
+       (select json_build_object('date', date, 'place', place, 'at_day_end', place = day_end(), 'difference', difference::text)
+        from count_totals c where c.cash_account_id = a.id order by date desc limit 1) as last_count,
+       a.seq, a.version
 from cash_accounts a
 join account_totals t on t.company_id = a.company_id and t.cash_account_id = a.id;
 
@@ -215,6 +250,9 @@ select m.id, m.cash_account_id, m.direction, m.amount, m.date, m.kind, m.ref_id,
        m.project_id, m.assignment_id, m.transfer_pair_id,
        (select other.cash_account_id from cash_movements other
         where other.transfer_pair_id = m.transfer_pair_id and other.id <> m.id) as other_account_id,
-       m.description, m.already_counted, m.advance, m.category, m.seq, m.version
+       m.description, m.already_counted, m.advance, m.category, m.before_count, coalesce(m.early_seq, m.seq)::float8 as place,
+       m.kind = 'transfer' and exists (select from cash_movements other where other.transfer_pair_id = m.transfer_pair_id
+                                       and other.id <> m.id and other.already_counted offset 0) as other_counted,
+       m.created_by, (select my_authors()) ->> m.created_by::text as created_by_name, m.seq, m.version
 from cash_movements m;
-grant select on payments, movement_parties, cash_account_rows, movement_rows to timesheet_runtime;
+grant select on payments, movement_parties, account_holders, cash_account_rows, movement_rows to timesheet_runtime;

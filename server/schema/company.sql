@@ -30,6 +30,7 @@ begin
                  union all select from staff_adjustments where company_id = company
                  union all select from cash_accounts where company_id = company and opening_balance <> 0
                  union all select from cash_movements where company_id = company
+                 union all select from cash_counts where company_id = company and balance <> 0
                  union all select from assignments where company_id = company
                  union all select from work_items where company_id = company and unit_price <> 0
                  union all select from offer_letters where company_id = company);
@@ -42,6 +43,20 @@ begin
 end $$;
 create trigger guard_currency before update on companies for each row when (new.currency <> old.currency)
   execute function private.guard_currency();
+
+-- With every amount deleted the currency is free again, and those amounts must not come back in the new one.
+create function private.require_same_currency(company uuid, change bigint) returns void language plpgsql as $$
+declare
+  former constant text := (select before ->> 'currency' from history where company_id = company and row_id = company
+                           and change_id > change order by change_id, seq limit 1);
+begin
+  if former <> (select currency from companies where id = company) then
+    perform refuse('currency_changed', null, jsonb_build_object('currency', former))
+    from history h join private.tracked_columns c using (entity)
+    where h.company_id = company and h.change_id = change and c.form = 'decimal' and c.name <> 'quantity'
+      and (h.before ->> c.name)::numeric <> 0;
+  end if;
+end $$;
 
 call private.track('companies', readers => '{timesheet,staff,cash,given,taken}', editor => null,
   shown => '{name,currency,time_zone,closed_through,address,phone,tax_no,working_days}', hidden => '{owner_id}');

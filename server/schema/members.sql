@@ -1,6 +1,6 @@
 call private.protect('members', $$(select my_role()) = 'owner'$$, $$(select my_role()) = 'owner'$$);
 create policy one_owner on members as restrictive for insert with check (role <> 'owner');
-grant select, insert (name, role, staff_id, permissions), update (name, permissions, status, version)
+grant select, insert (name, role, staff_id, permissions, cash_account_id), update (name, permissions, status, cash_account_id, version)
   on members to timesheet_runtime;
 call private.keep_versions('members');
 
@@ -39,9 +39,16 @@ create view author_names with (security_barrier) as
 select m.user_id, coalesce(max(m.name), max(u.email)) as name
 from members m
 join private.users u on u.id = m.user_id
-where m.company_id = (select my_company()) and m.role <> 'staff_viewer' and (select my_modules('view')) <> '{}'
+where m.company_id = (select my_company()) and m.role <> 'staff_viewer'
+  and ((select my_modules('view')) <> '{}' or (select my_box()) is not null)
 group by m.user_id;
 grant select on member_logins, author_names to timesheet_runtime;
+
+-- The same by user id, for a view that names the author of each row. As a function it costs nothing until a row asks.
+create function my_authors() returns jsonb language plpgsql stable as $$
+begin
+  return (select jsonb_object_agg(user_id, name) from author_names);
+end $$;
 
 create function issue_code(member uuid, hash text) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -80,7 +87,7 @@ end;
 
 create view member_rows with (security_invoker) as
 select m.id, m.user_id, l.email, m.name, m.role, m.staff_id, s.name as staff_name,
-       levels_of(m.role, m.permissions) as permissions, m.status, l.code_expires_at, m.seq, m.version
+       levels_of(m.role, m.permissions) as permissions, m.status, l.code_expires_at, m.cash_account_id, m.seq, m.version
 from members m
 join member_logins l on l.id = m.id
 left join staff s on s.company_id = m.company_id and s.id = m.staff_id;

@@ -5,7 +5,10 @@ create function private.note_opening_balance() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   insert into opening_balances (company_id, staff_id, adjustment_id, given_for)
-  select company_id, staff_id, id, date from new_rows a
+  select company_id, staff_id, id,
+         greatest(date, (select (s.created_at at time zone c.time_zone)::date from staff s, companies c
+                         where s.company_id = a.company_id and s.id = a.staff_id and c.id = a.company_id))
+  from new_rows a
   -- The same change added the person, or put them back.
   where kind = 'opening' and (select h.action = 'create' and h.change_id = (select current_change()) from history h
                               where h.company_id = a.company_id and h.row_id between a.staff_id and a.staff_id
@@ -34,11 +37,13 @@ create trigger move_opening_balance after update on staff for each row when (new
 call private.undoable('staff_adjustments', '{update}', beside => 'timesheet_entries', editor => 'timesheet');
 
 -- The opening balances that something earlier has been entered behind, and that the member has not been asked about.
+-- Only what goes beyond the part that one is known to include is a question, so a deletion raises none.
 create view opening_check_rows with (security_barrier) as
 select a.id, o.staff_id, (select name from staff where company_id = o.company_id and id = o.staff_id) as name,
-       a.amount, o.given_for, earlier.amount as earlier, a.seq, a.version
+       a.amount, o.given_for, earlier.amount as earlier, earlier.earned, earlier.paid, a.seq, a.version
 from opening_balances o,
-     lateral (select coalesce(sum(amount), 0) - o.included as amount
+     lateral (select greatest(sum(greatest(amount, 0)) - o.included_earned, 0.00) as earned,
+                     greatest(sum(greatest(-amount, 0)) - o.included_paid, 0.00) as paid
               from (select amount from timesheet_entries
                     where company_id = o.company_id and staff_id = o.staff_id and date < o.given_for
                     union all
@@ -46,7 +51,8 @@ from opening_balances o,
                     where company_id = o.company_id and staff_id = o.staff_id and date < o.given_for and id <> o.adjustment_id
                     union all
                     select cash_effect from cash_movements
-                    where company_id = o.company_id and ref_id = o.staff_id and date < o.given_for) lines) earlier,
+                    where company_id = o.company_id and ref_id = o.staff_id and date < o.given_for) lines offset 0) sides,
+     lateral (select earned, paid, earned - paid as amount) earlier,
      lateral (select id, amount, seq, version from staff_adjustments
               where earlier.amount <> 0 and company_id = o.company_id and id = o.adjustment_id
                 and staff_id = o.staff_id and kind = 'opening' limit 1) a
@@ -62,8 +68,9 @@ declare
   company constant uuid := my_company();
 begin
   if not can_view('staff') or (corrected <> '{}' and not can_edit('staff')) then perform refuse('not_permitted'); end if;
-  with asked as materialized (select staff_id, earlier from opening_check_rows where id = any (corrected))
-  update opening_balances o set included = included + earlier from asked where o.company_id = company and o.staff_id = asked.staff_id;
+  with asked as materialized (select staff_id, earned, paid from opening_check_rows where id = any (corrected))
+  update opening_balances o set included_earned = included_earned + earned, included_paid = included_paid + paid
+  from asked where o.company_id = company and o.staff_id = asked.staff_id;
   update opening_balances set is_checked = can_edit('staff'), told = told || my_user_id()
   where company_id = company and not is_checked and adjustment_id = any (kept);
 end $$;

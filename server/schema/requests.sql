@@ -13,7 +13,7 @@ end $$;
 -- Makes this transaction the member's, and says who that is. No row means no valid session.
 create function begin_request(token_hash text, writing boolean)
 returns table (user_id uuid, email text, company_id uuid, role text, staff_id uuid, permissions jsonb, today date,
-               session_is_idle boolean, revision text)
+               cash_account_id uuid, session_is_idle boolean, revision text)
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform set_config('app.token_hash', token_hash, true);
@@ -23,11 +23,12 @@ begin
           set_config('enable_bitmapscan', 'off', true), set_config('enable_material', 'off', true),
           set_config('max_parallel_workers_per_gather', '0', true);
   if writing then
-    perform private.lock_company(company), set_config('app.writing_company', company::text, true) from my_company() company;
+    perform private.lock_company(company), set_config('app.writing_company', company::text, true),
+            set_config('app.writing_user', my_user_id()::text, true) from my_company() company;
   end if;
   return query
     select me.user_id, u.email, me.company_id, me.role, me.staff_id, levels_of(me.role, me.permissions),
-           local_day, me.session_is_idle, private.revision_of(c.id, local_day)
+           local_day, me.cash_account_id, me.session_is_idle, private.revision_of(c.id, local_day)
     from private.me
     join private.users u on u.id = me.user_id
     join companies c on c.id = me.company_id,

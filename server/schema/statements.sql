@@ -1,20 +1,17 @@
 -- What each kind of row says on a statement. Money inside JSON is text, so that it stays exact.
 create view private.movement_lines as
 select company_id, id, id as source_id, 'movement' as source, date, seq, kind, description,
-       cash_effect, cash_account_id, ref_id, project_id, job,
+       cash_effect, cash_account_id, ref_id, project_id, job, early_seq,
        json_build_object('direction', direction, 'advance', advance, 'category', null, 'already_counted', null,
                          'party_name', null, 'job', job) as for_party,
        -- `cash` shows the other party's name and nothing else about them.
        json_build_object('direction', direction, 'advance', advance, 'category', category, 'already_counted', already_counted,
-                         'party_name', case kind when 'transfer' then other_account else party_name end, 'job', null) as for_account,
+                         'party_name', case kind when 'transfer' then other_account else party_name end, 'job', null,
+                         'created_by_name', (select my_authors()) ->> created_by::text) as for_account,
        -- The condition spares a search the look-up on every other line.
        case kind when 'transfer' then other_account end as other_account
 from (select m.*,
-             (select a.description from assignments a where a.company_id = m.company_id and a.id = m.assignment_id) as job,
-             (select a.name from cash_movements other
-              join cash_accounts a on a.company_id = other.company_id and a.id = other.cash_account_id
-              where other.company_id = m.company_id and other.transfer_pair_id = m.transfer_pair_id and other.id <> m.id
-             ) as other_account
+             (select a.description from assignments a where a.company_id = m.company_id and a.id = m.assignment_id) as job
       from private.named_movements m) movements;
 
 -- Every line of every statement. `subject_id` is whose statement it is on, and `amount` what it adds to that balance.
@@ -36,7 +33,29 @@ select 'staff', ref_id, kind = 'staff_payment', cash_effect, project_id, company
        kind, description, job, null, null, null, for_party
 from private.movement_lines
 union all
-select 'cash', cash_account_id, true, cash_effect, project_id, company_id, id, source_id, source, date, seq,
+select 'cash', cash_account_id, true, difference, null, company_id, id, id, 'count', date, place, 'count', '', null, null, null, null, facts
+from private.count_lines
+union all
+select 'cash', cash_account_id, early_seq is not null, cash_effect, project_id, company_id, id, source_id, source, date, early_seq,
+       kind, description, other_account, ref_id, null, null, for_account
+from private.movement_lines
+union all
+-- `held` is the same book as its holder reads it.
+select 'held', cash_account_id, true, difference, null, company_id, id, id, 'count', date, place, 'count', '', null, null, null, null, facts
+from private.count_lines
+union all
+select 'held', id, amount <> 0, amount, null, company_id, id, id, 'account', date, seq, 'opening', '', null, null, null, null, null
+from account_openings
+union all
+select 'held', cash_account_id, early_seq is not null and stands, amount, project_id, company_id, id, id, 'movement', date, early_seq,
+       kind, description, other_account, party_id, null, null, facts
+from private.held_lines
+union all
+select 'held', cash_account_id, early_seq is null and stands, amount, project_id, company_id, id, id, 'movement', date, seq,
+       kind, description, other_account, party_id, null, null, facts
+from private.held_lines
+union all
+select 'cash', cash_account_id, early_seq is null, cash_effect, project_id, company_id, id, source_id, source, date, seq,
        kind, description, other_account, ref_id, null, null, for_account
 from private.movement_lines
 union all
@@ -83,6 +102,7 @@ select module, subject_id, project_id, id, source_id, source, date, seq, kind, d
 from private.all_lines
 where stands and company_id = (select my_company())
   and case when module = any ((select my_modules('view'))::text[]) then true
+           when module = 'held' then subject_id = (select my_box())
            else module = 'staff' and subject_id = (select my_staff_id()) end;
 
 -- A barrier view takes no ORDER BY from outside, so each order has its own view, from which a page reads only its rows.
@@ -105,7 +125,9 @@ begin
     from (select 'staff' as module, s.company_id, s.id, s.name from staff s
           union all select 'given', c.company_id, c.id, c.name from contractors c
           union all select 'taken', p.company_id, p.id, p.name from taken_projects p) party
-    where party.company_id = company and 'cash' = any (modules)
-      and (module = any (modules)
-           or exists (select from cash_movements m where m.company_id = company and m.ref_id = party.id offset 0));
+    where party.company_id = company
+      and case when 'cash' = any (modules)
+               then module = any (modules)
+                    or exists (select from cash_movements m where m.company_id = company and m.ref_id = party.id offset 0)
+               else module = 'staff' and modules && '{timesheet,staff}' end;
 end $$;

@@ -1,7 +1,7 @@
 -- How a table joins history, and how its changes are recorded.
 truncate private.tracked_tables, private.tracked_columns, private.undo_rules;
 
-create function current_change() returns bigint language plpgsql as $$
+create or replace function current_change() returns bigint language plpgsql as $$
 begin
   return coalesce(nullif(current_setting('app.change_id', true), ''),
                   set_config('app.change_id', nextval('save_order')::text, true));

@@ -50,7 +50,8 @@ begin
       select case
         when count(*) = 0 then 'not_found'
         when bool_or(coalesce(rule.editor, (select editor from private.tracked_tables t where t.entity = s.entity)) <> all (editable)
-                     or array[s.topic, s.former_topic] && barred) then 'not_permitted'
+                     or array[s.topic, s.former_topic] && barred)
+             and not private.is_holders_change(company, wanted) then 'not_permitted'
         when bool_or(rule.entity is null) then 'cannot_undo'
         when (select true from history later where later.company_id = company and later.undoes between wanted and wanted
               order by later.undoes limit 1) then 'already_undone'
@@ -156,6 +157,7 @@ declare
 begin
   if refusal = 'changed_since' then call private.name_row_in_the_way(company, change); end if;
   if refusal is not null then perform refuse(refusal); end if;
+  perform private.require_same_currency(company, change);
   perform set_config('app.undoes', change::text, true);
   call private.remove_added(company, change);
   call private.restore_former(company, change);

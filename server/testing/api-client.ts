@@ -41,6 +41,8 @@ export async function signUp(origin, company = {}) {
     ...owner,
     addClient,
     addSubuser: (permissions) => join({ role: 'subuser', permissions }),
+    addHolder: (box, permissions = { timesheet: 'edit' }) =>
+      join({ role: 'subuser', name: 'Cemil', permissions, cash_account_id: box.id }),
     addViewer: (person) => join({ role: 'staff_viewer', staff_id: person.id }),
     addStaff: (fields = {}) =>
       post('/staff', { name: 'Ahmet', daily_wage: '1000', start_date: '2020-01-01', ...fields }),

@@ -28,6 +28,8 @@ interface RecordFormOptions<Routes extends RecordRoutes, Values, Body> extends S
   row: RowOf<Routes> | undefined;
   valuesOf(row: RowOf<Routes> | undefined): Values;
   bodyOf(values: Values): Only<Body, FieldOf<Routes>>;
+  /** Asks about an edit first. It gives the fields that the answers add, or nothing to stop. */
+  beforeChange?(values: Values, showBusy: () => void): Promise<object | undefined>;
 }
 
 export interface RecordForm<Values extends FieldValues, Row> extends SaveForm<Values> {
@@ -66,8 +68,12 @@ export function useRecordForm<Routes extends RecordRoutes, Values extends FieldV
 
   const form: SaveForm<Values> = useSaveForm<Values, Row>({
     defaults: valuesOf(seen),
-    request: (values) =>
-      seen ? changeTo(seen, values) : routes.create && { route: routes.create, body: bodyOf(values) },
+    async request(values, showBusy) {
+      if (!seen) return routes.create && { route: routes.create, body: bodyOf(values) };
+      const change = changeTo(seen, values);
+      const answers = options.beforeChange ? await options.beforeChange(values, showBusy) : {};
+      return answers && { ...change, body: { ...(change.body as object), ...answers } };
+    },
     amend(saved) {
       setSeen(saved);
       return changeTo(saved, form.getValues());

@@ -6,9 +6,11 @@ import { ApiError } from '@/services/api-error';
 import { useDrafts, type Drafts } from '@/services/drafts';
 import { haptics } from '@/services/haptics';
 import { confirm } from '@/services/overlays';
+import { useSession } from '@/services/session';
 import { isInDoubt, type Intent, type Request } from '@/services/write';
 import { earlierWrite, keep, letGo, newKey, submit } from '@/services/writes';
 import { describeWrite } from '@/utils/describe-write';
+import { farDateQuestion } from '@/utils/far-date';
 import { useFigureHold } from './useHeldFigures';
 import { useLocale } from './useLocale';
 import { useOnline } from './useOnline';
@@ -74,6 +76,9 @@ export function useSave(): Saver {
 
   async function made<Answer>(given: Call<Answer> | MakeRequest<Answer>, subject: string): Promise<Call | undefined> {
     const request = typeof given === 'function' ? await given(() => setIsSaving(true)) : given;
+    const today = useSession.getState().me?.today;
+    const ofDate = request && today && farDateQuestion(locale, request, today);
+    if (ofDate && !(await confirm(ofDate))) return undefined;
     const question = { title: t('common.savedTitle'), message: t('common.savedMessage') };
     const wouldAddSecond = request?.route.creates && own.foundSaved.has(subject);
     if (wouldAddSecond && !(await confirm({ ...question, confirmLabel: t('common.saveAnother') }))) return undefined;

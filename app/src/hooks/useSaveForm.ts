@@ -22,7 +22,7 @@ interface SaveFormOptions<Values extends FieldValues, Answer> extends Omit<
 > {
   defaults: Values;
   /** Name the form's fields as the body's, and each error lands beside its field. Nothing is sent for `undefined`. */
-  request(values: Values, showBusy: () => void): ReturnType<MakeRequest<Answer>>;
+  request(values: Values, showBusy: () => void, isKept: boolean): ReturnType<MakeRequest<Answer>>;
 }
 
 /** A form whose rules are its route's contract. A refusal keeps all input. */
@@ -43,7 +43,7 @@ export function useSaveForm<Values extends FieldValues, Answer>(
   async function submit(onKept?: () => void): Promise<void> {
     form.clearErrors();
     const input = form.getValues();
-    await saver.save((showBusy) => options.request(input, showBusy), {
+    await saver.save((showBusy) => options.request(input, showBusy, onKept !== undefined), {
       input,
       onKept,
       title: options.title,

@@ -1,6 +1,6 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { edit, view, type Access } from '@timesheet/domain/access/permissions';
+import { edit, orHolder, view, type Access } from '@timesheet/domain/access/permissions';
 import type { Day, Month } from '@timesheet/domain/calendar/dates';
 import { payRunRoutes } from '@timesheet/domain/cash/pay-runs';
 import { historyRoutes } from '@timesheet/domain/history/contract';
@@ -83,8 +83,8 @@ export const places: Record<ScreenName, Place> = {
   PayDay: { path: 'pay-day', tab: 'staff', access: { allOf: [edit('cash'), view('staff')] } },
   PayRun: { path: 'pay-day/:id', tab: 'staff', access: payRunRoutes.get.access },
   Raise: { path: 'raise', tab: 'staff', access: edit('staff') },
-  Accounts: { path: 'cash', tab: 'cash', access: view('cash') },
-  Account: { path: 'cash/:id', tab: 'cash', access: view('cash') },
+  Accounts: { path: 'cash', tab: 'cash', access: orHolder('view', 'cash') },
+  Account: { path: 'cash/:id', tab: 'cash', access: orHolder('view', 'cash') },
   More: { path: 'more', tab: 'more', access: 'member' },
   GivenProjects: { path: 'given', tab: 'more', access: view('given') },
   GivenProject: { path: 'given/:contractor_id/:project_id', tab: 'more', access: view('given') },

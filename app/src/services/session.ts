@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { hiddenModules } from '@timesheet/domain/access/permissions';
+import { hasLostBox, hiddenModules } from '@timesheet/domain/access/permissions';
 import { dayIn, dayNumber } from '@timesheet/domain/calendar/dates';
 import type { Me } from '@timesheet/domain/members/contract';
 import { create } from 'zustand';
@@ -59,7 +59,9 @@ export const followOtherWindows = (): (() => void) =>
 
 export async function rememberMe(fresh: Me): Promise<void> {
   const known = useSession.getState();
-  const isNarrower = known.me !== null && hiddenModules(known.me.permissions, fresh.permissions).length > 0;
+  const isNarrower =
+    known.me !== null &&
+    (hiddenModules(known.me.permissions, fresh.permissions).length > 0 || hasLostBox(known.me, fresh));
   const remembered = {
     me: replaceEqualDeep(known.me, fresh),
     clockError: dayNumber(fresh.today) - dayNumber(dayIn(fresh.company.time_zone, new Date())),

@@ -7,6 +7,7 @@ import type { Locale } from './locale';
 const nouns: Partial<Record<string, TextKey>> = {
   assignments: 'history.entities.assignments',
   'cash-accounts': 'history.entities.cash_accounts',
+  'cash-counts': 'history.entities.cash_counts',
   'cash-movements': 'history.entities.cash_movements',
   clients: 'history.entities.clients',
   company: 'history.entities.companies',

@@ -10,6 +10,8 @@ export type Permissions = Record<Module, Level>;
 export interface Rights {
   role: Role;
   permissions: Permissions;
+  /** The cash box that the member holds. */
+  cash_account_id?: string | null;
 }
 
 /** Who may call a route or open a screen. The database decides which rows they then get. */
@@ -18,12 +20,15 @@ export type Access =
   | 'member'
   | 'owner'
   | { allOf: readonly Access[] }
-  | { level: 'view' | 'edit'; anyOf: readonly Module[]; staffViewer?: boolean };
+  | { level: 'view' | 'edit'; anyOf: readonly Module[]; staffViewer?: boolean; holder?: boolean };
 
 export const view = (...anyOf: Module[]): Access => ({ level: 'view', anyOf });
 export const edit = (...anyOf: Module[]): Access => ({ level: 'edit', anyOf });
 /** As `view`, and also a staff viewer, who gets only their own rows. */
 export const viewOrOwn = (...anyOf: Module[]): Access => ({ level: 'view', anyOf, staffViewer: true });
+
+/** Also the holder of a cash box, who gets only what belongs to it. */
+export const orHolder = (level: 'view' | 'edit', ...anyOf: Module[]): Access => ({ level, anyOf, holder: true });
 
 export function allows(rights: Rights, access: Access): boolean {
   const { role, permissions } = rights;
@@ -31,9 +36,13 @@ export function allows(rights: Rights, access: Access): boolean {
   if (access === 'owner') return role === 'owner';
   if ('allOf' in access) return access.allOf.every((part) => allows(rights, part));
   if (role === 'staff_viewer') return access.staffViewer === true;
+  if (access.holder && rights.cash_account_id) return true;
   return access.anyOf.some((module) => permissions[module] === 'edit' || permissions[module] === access.level);
 }
 
 /** The modules that could be seen before a change of permissions, and cannot after it. */
 export const hiddenModules = (before: Permissions, after: Permissions): Module[] =>
   modules.filter((module) => before[module] !== 'none' && after[module] === 'none');
+
+export const hasLostBox = (before: Rights, after: Rights): boolean =>
+  Boolean(before.cash_account_id) && before.cash_account_id !== after.cash_account_id;

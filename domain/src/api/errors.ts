@@ -36,6 +36,7 @@ export const errors = {
   books_closed: [409, 'The books are closed through %{closed_through}. The owner can reopen them.'],
   has_entries: [409, 'This cannot be deleted: it has timesheet entries.'],
   has_movements: [409, 'This cannot be deleted: it has payments or cash movements.'],
+  has_counts: [409, 'This cannot be deleted: it has been counted.'],
   has_adjustments: [409, 'This cannot be deleted: it has an opening balance, a bonus or a deduction.'],
   has_assignments: [409, 'This cannot be deleted: work is assigned under it.'],
   has_projects: [409, 'This cannot be deleted: it has projects.'],

@@ -1,8 +1,17 @@
 import * as z from 'zod';
-import { edit, view } from '../access/permissions';
+import { edit, orHolder, view } from '../access/permissions';
 import { balance, bulkRows, day, description, fails, id, name, out, positiveMoney, signedMoney } from '../api/fields';
 import { changesTo, crudRoutes, idFilters, pageOf, paging, period, route, shortRows } from '../api/route';
 import { accountTypes, directions, expenseCategories, movementKinds } from './rules';
+
+/** Where a count stands in its book. */
+export const countPlace = z.object({
+  date: out.day,
+  place: out.count.meta({ description: "The day's movements with a lower `place` stand before it" }),
+  at_day_end: z.boolean().meta({ description: 'It was entered on a later day, and stands after all of its own' }),
+  difference: out.money.meta({ description: "Today's difference from the book, negative when cash is short" }),
+});
+export type CountPlace = z.output<typeof countPlace>;
 
 const account = z.object({
   id: out.id,
@@ -12,6 +21,9 @@ const account = z.object({
   active: z.boolean().meta({ description: 'False for a closed account' }),
   added_on: out.day,
   balance: out.money,
+  already_counted: out.money.meta({ description: 'What the movements that the opening balance includes come to' }),
+  holder_name: out.text.nullable().meta({ description: 'Who holds it. Empty for an invitation without a name' }),
+  last_count: countPlace.nullable(),
   version: out.count,
 });
 export type CashAccount = z.output<typeof account>;
@@ -26,7 +38,7 @@ const accountFields = {
 export const accountRoutes = crudRoutes({
   path: '/cash-accounts',
   noun: 'a cash account',
-  readers: view('cash'),
+  readers: orHolder('view', 'cash'),
   writers: edit('cash'),
   row: account,
   filters: {},
@@ -51,9 +63,19 @@ const movement = z.object({
   already_counted: z.boolean(),
   advance: z.boolean(),
   category: z.enum(expenseCategories).nullable(),
+  other_counted: z.boolean().meta({ description: "For a transfer: the other leg's `already_counted`" }),
+  before_count: z.boolean(),
+  place: out.count.meta({ description: "Its order among the day's lines of its cash book" }),
+  created_by: out.id.nullable(),
+  created_by_name: out.text.nullable(),
   version: out.count,
 });
 export type Movement = z.output<typeof movement>;
+
+const beforeCount = z
+  .boolean()
+  .optional()
+  .meta({ description: 'Stands before a count of its own day that was saved earlier' });
 
 const movementFields = {
   cash_account_id: id,
@@ -68,12 +90,19 @@ const movementFields = {
   already_counted: z.boolean().optional().meta({ description: "The account's opening balance already includes it" }),
   advance: z.boolean().optional().meta({ description: 'Labels a payment or collection, and changes no figure' }),
   category: z.enum(expenseCategories).nullish(),
+  before_count: beforeCount,
   expected_balance: balance.optional().meta({ description: "The party's whole balance as the form saw it" }),
   expected_earned: balance
     .optional()
     .meta({ description: "With `expected_balance`: the person's `earned` then. New days then refuse nothing" }),
 };
-const newMovement = z.strictObject(movementFields);
+const newMovement = z.strictObject({
+  ...movementFields,
+  kept_at: z.iso
+    .datetime({ offset: true })
+    .optional()
+    .meta({ description: 'When it was kept on a device. It stands before a count of its day that was made since' }),
+});
 export type NewMovement = z.output<typeof newMovement>;
 
 const savedMovements = z.object({
@@ -85,12 +114,13 @@ export const movementRoutes = {
   ...crudRoutes({
     path: '/cash-movements',
     noun: 'a cash movement',
-    readers: view('cash'),
-    writers: edit('cash'),
+    readers: orHolder('view', 'cash'),
+    writers: orHolder('edit', 'cash'),
     row: movement,
     filters: {
       ...idFilters('cash_account_id', 'ref_id', 'project_id', 'assignment_id', 'transfer_pair_id', 'other_account_id'),
       kind: z.enum(movementKinds).optional(),
+      amount: positiveMoney.optional(),
       ...period,
     },
     create: newMovement,
@@ -103,7 +133,7 @@ export const movementRoutes = {
     method: 'POST',
     path: '/cash-movements/bulk',
     summary: 'Add many movements, all or nothing',
-    access: edit('cash'),
+    access: orHolder('edit', 'cash'),
     body: z.strictObject({
       movements: bulkRows(newMovement),
       up_to: day.optional().meta({ description: 'Makes these staff payments a pay day with this cut-off' }),
@@ -123,6 +153,11 @@ export const movementRoutes = {
         amount: positiveMoney,
         date: day,
         description,
+        already_counted: z
+          .boolean()
+          .optional()
+          .meta({ description: 'In the opening balance of each account that was added on or after its date' }),
+        before_count: beforeCount,
       })
       .refine(
         (transfer) => transfer.from_account_id !== transfer.to_account_id,

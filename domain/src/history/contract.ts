@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { edit, view } from '../access/permissions';
+import { orHolder } from '../access/permissions';
 import { balance, bulkRows, changeId, id, out } from '../api/fields';
 import { idFilters, pageOf, paging, period, route } from '../api/route';
 import { repricing } from '../staff/contract';
@@ -58,7 +58,8 @@ const change = z.object({
 export type Change = z.output<typeof change>;
 
 const balanceMove = z.object({
-  type: z.enum(['staff', 'contractor', 'project', 'account']),
+  type: z.enum(['staff', 'contractor', 'project', 'account', 'count']),
+  date: out.day.nullish().meta({ description: "For a count, whose difference moves. Its `name` is the account's" }),
   id: out.id,
   name: out.text,
   before: out.money,
@@ -89,8 +90,8 @@ const undone = z.object({
 });
 export type Undone = z.output<typeof undone>;
 
-const undoers = edit('timesheet', 'staff', 'cash', 'given', 'taken', 'notes');
-const readers = view('timesheet', 'staff', 'cash', 'given', 'taken', 'notes');
+const undoers = orHolder('edit', 'timesheet', 'staff', 'cash', 'given', 'taken', 'notes');
+const readers = orHolder('view', 'timesheet', 'staff', 'cash', 'given', 'taken', 'notes');
 const filters = {
   ...paging,
   ...period,

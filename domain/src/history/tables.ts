@@ -27,6 +27,7 @@ export const historyTables = {
   wages: { readers: ['staff'], fields: ['staff_id', 'from_date', 'amount'] },
   staff_adjustments: { readers: ['staff'], fields: ['staff_id', 'date', 'kind', 'amount', 'description'] },
   cash_accounts: { readers: ['cash'], fields: ['name', 'type', 'opening_balance', 'active'] },
+  cash_counts: { readers: ['cash'], fields: ['cash_account_id', 'date', 'balance', 'first_difference'] },
   clients: { readers: ['taken'], fields: ['name', 'phone', 'tax_no'] },
   taken_projects: { readers: ['taken'], fields: ['client_id', 'name', 'status', 'start_date'] },
   work_items: {
@@ -69,6 +70,7 @@ export const historyTables = {
       'already_counted',
       'advance',
       'category',
+      'before_count',
     ],
   },
   notes: { readers: ['notes'], fields: ['body', 'linked_type', 'linked_id'] },

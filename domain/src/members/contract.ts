@@ -32,6 +32,7 @@ const someLevels = z
   )
   .partial();
 const allLevels = z.record(z.enum(modules), z.enum(levels));
+const heldBox = out.id.nullable().meta({ description: 'The cash account that the member holds' });
 
 const company = z.object({
   id: out.id,
@@ -54,6 +55,7 @@ const me = z.object({
   role: z.enum(roles),
   staff_id: out.id.nullable(),
   permissions: allLevels,
+  cash_account_id: heldBox,
   today: out.day,
   company,
   currency_is_fixed: z.boolean().meta({ description: 'Whether the company has any amount yet' }),
@@ -70,6 +72,7 @@ const member = z.object({
   staff_id: out.id.nullable(),
   staff_name: out.text.nullable(),
   permissions: allLevels,
+  cash_account_id: heldBox,
   status: z.enum(['invited', 'active', 'revoked']),
   code_expires_at: out.instant.nullable(),
   version: out.count,
@@ -179,6 +182,7 @@ export const memberRoutes = {
         name: optionalText.optional(),
         permissions: someLevels.optional(),
         staff_id: id.nullish(),
+        cash_account_id: id.nullish(),
       })
       .refine((invite) => invite.role !== 'staff_viewer' || invite.staff_id, fails('required', 'staff_id')),
     response: memberWithCode,
@@ -190,7 +194,12 @@ export const memberRoutes = {
     path: '/members/:id',
     summary: 'Change the named permissions of a member, or revoke them',
     access: 'owner',
-    body: changesTo({ name: optionalText, permissions: someLevels, status: z.enum(['active', 'revoked']) }),
+    body: changesTo({
+      name: optionalText,
+      permissions: someLevels,
+      cash_account_id: id.nullable(),
+      status: z.enum(['active', 'revoked']),
+    }),
     response: member,
   }),
   newCode: route({

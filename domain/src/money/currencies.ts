@@ -1,2 +1,37 @@
-/** The ones that the app offers. The API takes any three-letter code. */
-export const usualCurrencies = ['TRY', 'EUR', 'USD', 'GBP'];
+/** The ones that the app offers, all with two decimals. Hermes cannot list currencies. The API takes any three-letter code. */
+export const usualCurrencies = [
+  ...([
+    'TRY',
+    'EUR',
+    'USD',
+    'GBP',
+    'AED',
+    'AUD',
+    'AZN',
+    'BRL',
+    'CAD',
+    'CHF',
+    'CNY',
+    'CZK',
+    'DKK',
+    'DZD',
+    'EGP',
+  ] as const),
+  ...([
+    'GEL',
+    'INR',
+    'KZT',
+    'MAD',
+    'MXN',
+    'NOK',
+    'PKR',
+    'PLN',
+    'QAR',
+    'RON',
+    'RUB',
+    'SAR',
+    'SEK',
+    'UAH',
+    'ZAR',
+  ] as const),
+];

@@ -1,4 +1,5 @@
 import type { Language } from '../text/language';
+import { usualCurrencies } from './currencies';
 import { fromUnits, toUnits } from './decimal';
 import { formatDecimal, formatQuantity, separators } from './format';
 
@@ -13,7 +14,7 @@ const places: Record<NumberKind, number> = { money: 2, quantity: 3, percent: 3 }
 const longestNumber = 40;
 // Spaces, the invisible marks that come along with a paste, and the apostrophe in 1'250.
 const ignored = /[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069]|['’](?=\d{3})/g;
-const currency = /[₺$€£]|TRY|TL\.?|l[iıİ]ra|USD|EUR|GBP/gi;
+const currency = new RegExp(`[₺$€£]|TL\\.?|l[iıİ]ra|${usualCurrencies.join('|')}`, 'gi');
 const grouped = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 const withoutMarks = (digits: string): string => digits.replace(/[.,]/g, '');
 

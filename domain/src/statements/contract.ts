@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { view, viewOrOwn, type Access } from '../access/permissions';
+import { orHolder, view, viewOrOwn, type Access } from '../access/permissions';
 import { fails, out, shortText } from '../api/fields';
 import { idFilters, pageOf, paging, period, route } from '../api/route';
 import { directions, expenseCategories } from '../cash/rules';
@@ -34,8 +34,14 @@ export const statementLine = z.object({
       already_counted: z.boolean().nullable().meta({ description: 'In a cash book' }),
       party_name: out.text.nullable().meta({ description: 'In a cash book: the other party or the other account' }),
       job: out.text.nullable().meta({ description: "In a contractor's statement: the assignment that was paid for" }),
+      created_by_name: out.text.nullish().meta({ description: 'In a cash book' }),
+      withheld: z
+        .boolean()
+        .optional()
+        .meta({ description: "For its holder: one save's payments, with no party or text, and no row to open" }),
     })
     .nullable(),
+  count: z.object({ balance: out.money, created_by_name: out.text.nullable() }).nullable(),
   work_item: z.object({ quantity: out.text, unit: out.text, unit_price: out.money }).nullable(),
 });
 export type StatementLine = z.output<typeof statementLine>;
@@ -50,9 +56,9 @@ const filters = {
     .optional()
     .meta({ description: 'One kind of line, or several with commas between them' }),
   category: z.enum(expenseCategories).optional(),
-  search: shortText
-    .optional()
-    .meta({ description: "Words in the description, the other party's name or the project's, or an amount" }),
+  search: shortText.optional().meta({
+    description: "Words in the description, the other party's name, the project's or the kind's, or an amount",
+  }),
 };
 const query = z.object(filters);
 const contractorQuery = z.object({
@@ -120,7 +126,7 @@ const statementOf = <Totals>(
 
 export const statementRoutes = {
   staff: statementOf('/staff', 'a staff member', viewOrOwn('staff'), staffTotals),
-  account: statementOf('/cash-accounts', 'a cash account', view('cash'), accountTotals),
+  account: statementOf('/cash-accounts', 'a cash account', orHolder('view', 'cash'), accountTotals),
   contractor: {
     ...statementOf('/contractors', 'a contractor', view('given'), contractorTotals),
     query: contractorQuery,
@@ -143,7 +149,7 @@ export const bookRoutes = {
     method: 'GET',
     path: '/cash-accounts/:id/total',
     summary: 'Add up the lines of a cash book that its filters keep',
-    access: view('cash'),
+    access: orHolder('view', 'cash'),
     query: query.omit({ limit: true, cursor: true, order: true }),
     response: matched,
   }),

@@ -2,11 +2,12 @@ import { movementKinds } from '../cash/rules';
 import { add, type Money } from '../money/decimal';
 import { adjustmentKinds } from '../staff/contract';
 
-export const lineSources = ['entry', 'movement', 'adjustment', 'account', 'assignment', 'work_item'] as const;
+export const lineSources = ['entry', 'movement', 'adjustment', 'account', 'count', 'assignment', 'work_item'] as const;
 export const lineKinds = [
   'entry',
   ...adjustmentKinds,
   ...movementKinds,
+  'count',
   'assignment',
   'revision',
   'work_item',

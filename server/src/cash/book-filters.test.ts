@@ -173,3 +173,33 @@ test('each word may be in another part of a line, and a name that is not shown o
   expect(await namesFor(await owner.addSubuser({ given: 'view' }))).toEqual([]);
   expect(await namesFor(await server.signUp())).toEqual([]);
 });
+
+test('a search finds a line by the words that the app shows on it, and by the whole part of its amount', async () => {
+  const owner = await server.signUp();
+  const [kasa, bank] = [await owner.addAccount(), await owner.addAccount({ name: 'Ziraat' })];
+  await owner.pay(kasa, undefined, '1250.50', { kind: 'other_expense', category: 'materials' });
+  await owner.pay(kasa, await owner.addStaff(), '200', { advance: true });
+  await owner.post('/transfers', {
+    from_account_id: bank.id,
+    to_account_id: kasa.id,
+    amount: '12500',
+    date: owner.today,
+  });
+  const found = {
+    Materials: ['-1250.50'],
+    malz: ['-1250.50'],
+    1250: ['-1250.50'],
+    '1250.4': [],
+    Transfer: ['12500.00'],
+    'advance ahmet': ['-200.00'],
+    AVANS: ['-200.00'],
+    fuel: [],
+  };
+  for (const [search, amounts] of Object.entries(found)) {
+    const { items } = await owner.get(`/cash-accounts/${kasa.id}/statement?search=${encodeURIComponent(search)}`);
+    expect(
+      items.map(({ amount }) => amount),
+      search,
+    ).toEqual(amounts);
+  }
+});

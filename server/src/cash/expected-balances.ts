@@ -1,3 +1,4 @@
+import { allows, edit, type Rights } from '@timesheet/domain/access/permissions';
 import type { NewMovement } from '@timesheet/domain/cash/contract';
 import { add, greater, subtract, zero, type Money } from '@timesheet/domain/money/decimal';
 import sql from 'sql-template-tag';
@@ -20,9 +21,14 @@ function hasMoved({ expected_balance, expected_earned }: Expectation, { balance,
 /** Refuses payments that were decided on a balance that has moved since. */
 export async function checkExpectedBalances(
   db: Queries,
+  rights: Rights,
   movements: readonly Expectation[],
   pathTo: (index: number, field: string) => string,
 ): Promise<void> {
+  // A refusal would tell a holder whether their guess was right.
+  const isChecked = movements.some((movement) => movement.expected_balance ?? movement.expected_earned);
+  if (isChecked && !allows(rights, edit('cash'))) throw new Refusal('not_permitted');
+
   const parties = movements.flatMap(({ ref_id, expected_balance }) => (ref_id && expected_balance ? [ref_id] : []));
   if (parties.length === 0) return;
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { Rights } from '@timesheet/domain/access/permissions';
 import type { Received } from '@timesheet/domain/api/route';
+import type { Day } from '@timesheet/domain/calendar/dates';
 import { movementRoutes, type Movement, type NewMovement } from '@timesheet/domain/cash/contract';
 import { isPaymentKind, type PaymentKind } from '@timesheet/domain/cash/rules';
 import sql from 'sql-template-tag';
@@ -10,6 +12,7 @@ import { latestDateFirst } from '../db/paging';
 import { namingRows } from '../db/refusals';
 import { Table } from '../db/table';
 import { Refusal } from '../refusal';
+import { placeKept } from './counts';
 import { checkExpectedBalances } from './expected-balances';
 import { payRuns } from './pay-runs';
 
@@ -18,7 +21,7 @@ type Bulk = Received<typeof movementRoutes.createMany>['body'];
 type Transfer = Received<typeof movementRoutes.transfer>['body'];
 type Party = Pick<NewMovement, 'kind' | 'ref_id' | 'project_id' | 'assignment_id'>;
 type PartyColumns = Record<'staff_id' | 'contractor_id' | 'project_id' | 'assignment_id', string | null>;
-type MovementRow = Omit<NewMovement, 'ref_id' | 'expected_balance' | 'expected_earned'> &
+type MovementRow = Omit<NewMovement, 'ref_id' | 'expected_balance' | 'expected_earned' | 'kept_at'> &
   Partial<Record<keyof PartyColumns | 'transfer_pair_id' | 'pay_run_id', string | null>>;
 type PathTo = (index: number, field: string) => string;
 
@@ -80,31 +83,36 @@ async function insertMovements(db: Queries, rows: MovementRow[]): Promise<SavedM
 
 async function checkAndInsert(
   db: Queries,
+  rights: Rights,
   added: NewMovement[],
   pathTo: PathTo,
   insert: (rows: MovementRow[]) => Promise<SavedMovements>,
 ): Promise<SavedMovements> {
-  const rows = added.map((movement, index) => {
+  const rows = (await placeKept(db, added)).map((movement, index) => {
     checkLabels(movement, (field) => pathTo(index, field));
     const { ref_id: _party, expected_balance: _balance, expected_earned: _earned, ...columns } = movement;
     return { ...columns, ...partyColumns(movement, (field) => pathTo(index, field)) };
   });
-  await checkExpectedBalances(db, added, pathTo);
+  await checkExpectedBalances(db, rights, added, pathTo);
   const links = added.flatMap((movement, index) => linksOf(movement, (field) => pathTo(index, field)));
   return namingUnknownIds(db, links, () => insert(rows));
 }
 
-export async function addMovement(db: Queries, added: NewMovement): Promise<Movement> {
-  const { items } = await checkAndInsert(db, [added], bareField, (rows) => insertMovements(db, rows));
+export async function addMovement(db: Queries, rights: Rights, added: NewMovement): Promise<Movement> {
+  const { items } = await checkAndInsert(db, rights, [added], bareField, (rows) => insertMovements(db, rows));
   return items[0] as Movement;
 }
 
-export async function addMovements(db: Queries, { movements: added, up_to }: Bulk): Promise<SavedMovements> {
+export async function addMovements(
+  db: Queries,
+  rights: Rights,
+  { movements: added, up_to }: Bulk,
+): Promise<SavedMovements> {
   const pathTo: PathTo = (index, field) => `movements.${index}.${field}`;
   const stray = added.findIndex(({ kind, direction }) => kind !== 'staff_payment' || direction !== 'out');
   if (up_to && stray >= 0) throw Refusal.at(pathTo(stray, 'kind'), 'not_for_this_kind');
   const pay_run_id = up_to && (await payRuns.insert(db, { up_to }));
-  const saved = await checkAndInsert(db, added, pathTo, (rows) =>
+  const saved = await checkAndInsert(db, rights, added, pathTo, (rows) =>
     namingRows(
       'movements',
       added,
@@ -120,14 +128,24 @@ export async function addMovements(db: Queries, { movements: added, up_to }: Bul
 const accountLinks = (ids: Record<string, string | undefined>): Link[] =>
   Object.entries(ids).map(([path, id]) => ({ column: 'cash_account_id', id, path }));
 
-export function addTransfer(
+/** The accounts that a transfer is already counted in. If it can be in neither, the database says why. */
+async function countedIn(db: Queries, isCounted: boolean | undefined, ids: string[], date: Day): Promise<string[]> {
+  if (!isCounted) return [];
+  const newer = await db.all<{ id: string }>(
+    sql`select id from cash_accounts where id = any (${ids}) and added_on >= ${date}`,
+  );
+  return newer.length > 0 ? newer.map(({ id }) => id) : ids;
+}
+
+export async function addTransfer(
   db: Queries,
-  { from_account_id, to_account_id, ...transfer }: Transfer,
+  { from_account_id, to_account_id, already_counted, ...transfer }: Transfer,
 ): Promise<SavedMovements> {
+  const counted = await countedIn(db, already_counted, [from_account_id, to_account_id], transfer.date);
   const leg = { ...transfer, kind: 'transfer', transfer_pair_id: randomUUID() } as const;
   const legs: MovementRow[] = [
-    { ...leg, cash_account_id: from_account_id, direction: 'out' },
-    { ...leg, cash_account_id: to_account_id, direction: 'in' },
+    { ...leg, cash_account_id: from_account_id, direction: 'out', already_counted: counted.includes(from_account_id) },
+    { ...leg, cash_account_id: to_account_id, direction: 'in', already_counted: counted.includes(to_account_id) },
   ];
   return namingUnknownIds(db, accountLinks({ from_account_id, to_account_id }), () => insertMovements(db, legs));
 }
@@ -141,6 +159,8 @@ const transferFields: string[] = [
   'direction',
   'cash_account_id',
   'other_account_id',
+  'already_counted',
+  'before_count',
   'version',
   'expected_balance',
   'expected_earned',
@@ -152,17 +172,22 @@ async function changeTransfer(db: Queries, leg: Movement, changes: Changes): Pro
   const [misplaced] = Object.entries(changes).find(([field, value]) => value && !transferFields.includes(field)) ?? [];
   if (misplaced) throw Refusal.at(misplaced, 'not_for_this_kind');
   const { cash_account_id, other_account_id } = changes;
+  const isCounted = changes.already_counted ?? (leg.already_counted || leg.other_counted);
+  const accounts = [next.cash_account_id, next.other_account_id].filter((id) => id !== null);
+  const counted = await countedIn(db, isCounted, accounts, next.date);
+  const account = sql`case id when ${leg.id} then ${next.cash_account_id}::uuid else ${next.other_account_id} end`;
   const update = sql`
     update cash_movements
     set amount = ${next.amount}, date = ${next.date}, description = ${next.description},
-        cash_account_id = case id when ${leg.id} then ${next.cash_account_id}::uuid else ${next.other_account_id} end,
+        cash_account_id = ${account}, already_counted = ${account} = any (${counted}), before_count = ${next.before_count},
         direction = case when (id = ${leg.id}) = ${next.direction === 'in'} then 'in' else 'out' end
     where transfer_pair_id = ${leg.transfer_pair_id}`;
-  await namingUnknownIds(db, accountLinks({ cash_account_id, other_account_id }), () => db.run(update));
+  const changed = await namingUnknownIds(db, accountLinks({ cash_account_id, other_account_id }), () => db.run(update));
+  if (changed === 0) throw new Refusal('not_permitted');
   return movements.get(db, leg.id);
 }
 
-export async function changeMovement(db: Queries, id: string, changes: Changes): Promise<Movement> {
+export async function changeMovement(db: Queries, rights: Rights, id: string, changes: Changes): Promise<Movement> {
   const current = await movements.getUnchanged(db, id, changes.version);
   if (current.kind === 'transfer') return changeTransfer(db, current, changes);
 
@@ -173,7 +198,7 @@ export async function changeMovement(db: Queries, id: string, changes: Changes):
     current.kind === 'collection' || changes.kind === 'collection' ? { ...current, project_id: null } : current;
   const next = { ...kept, ...columns, ref_id };
   const party = partyColumns(next, (field) => field);
-  await checkExpectedBalances(db, [{ ref_id, expected_balance, expected_earned }], bareField);
+  await checkExpectedBalances(db, rights, [{ ref_id, expected_balance, expected_earned }], bareField);
   const links = linksOf(next, (field) => field);
   // Labels stay behind when the kind changes.
   const unlabelled = next.kind !== current.kind && { advance: false, category: null };
@@ -182,6 +207,7 @@ export async function changeMovement(db: Queries, id: string, changes: Changes):
 
 export async function removeMovement(db: Queries, id: string, version?: number): Promise<void> {
   const { transfer_pair_id } = await movements.getUnchanged(db, id, version);
-  if (transfer_pair_id) await db.run(sql`delete from cash_movements where transfer_pair_id = ${transfer_pair_id}`);
-  else await movements.remove(db, id);
+  if (!transfer_pair_id) return movements.remove(db, id);
+  const deleted = await db.run(sql`delete from cash_movements where transfer_pair_id = ${transfer_pair_id}`);
+  if (deleted === 0) throw new Refusal('not_permitted');
 }

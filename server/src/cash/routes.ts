@@ -1,6 +1,7 @@
 import { accountRoutes, movementRoutes } from '@timesheet/domain/cash/contract';
 import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
+import { countEndpoints } from './counts';
 import { addMovement, addMovements, addTransfer, changeMovement, movements, removeMovement } from './movements';
 import { payDayEndpoint } from './pay-day';
 import { payRunEndpoints } from './pay-runs';
@@ -10,11 +11,12 @@ const accounts = new Table(accountRoutes.list, 'cash_accounts', 'cash_account_ro
 export const cashEndpoints: Endpoint[] = [
   ...crudEndpoints(accounts, accountRoutes),
   ...crudEndpoints(movements, { list: movementRoutes.list, get: movementRoutes.get }),
-  endpoint(movementRoutes.create, ({ db, body }) => addMovement(db, body)),
-  endpoint(movementRoutes.update, ({ db, id, body }) => changeMovement(db, id, body)),
+  endpoint(movementRoutes.create, ({ db, caller, body }) => addMovement(db, caller, body)),
+  endpoint(movementRoutes.update, ({ db, caller, id, body }) => changeMovement(db, caller, id, body)),
   endpoint(movementRoutes.remove, ({ db, id, query }) => removeMovement(db, id, query.version)),
   endpoint(movementRoutes.transfer, ({ db, body }) => addTransfer(db, body)),
-  endpoint(movementRoutes.createMany, ({ db, body }) => addMovements(db, body)),
+  endpoint(movementRoutes.createMany, ({ db, caller, body }) => addMovements(db, caller, body)),
+  ...countEndpoints,
   payDayEndpoint,
   ...payRunEndpoints,
 ];

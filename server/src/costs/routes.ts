@@ -35,6 +35,11 @@ const movements = (kind: string, amount: string, { project_id, category }: Lines
   select id, date, seq, null::uuid as party_id, null as name, description, ${raw(amount)} as amount from cash_movements
   where kind = '${raw(kind)}' and ${holds('project_id', project_id)} and ${holds('category', category)}`;
 
+/** What counts found over, or with a `sign` of -1 short, has no project and no category. */
+const differences = (sign: 1 | -1, { project_id, category = 'none' }: LinesQuery): Sql => sql`
+  select id, date, count_seq, null, (select name from cash_accounts a where a.id = cash_account_id), '', abs(difference)
+  from count_totals where sign(difference) = ${sign} and ${project_id === 'none' && category === 'none'}`;
+
 const linesOf: Record<CostPart, (query: LinesQuery) => Sql> = {
   labour: (query) =>
     sql`${daysOn(query, 'project_id')} union all ${query.project_id === 'none' ? bonuses : daysOn(query, 'second_project_id')}`,
@@ -42,8 +47,8 @@ const linesOf: Record<CostPart, (query: LinesQuery) => Sql> = {
     select id, date, seq, contractor_id as party_id, (select name from contractors c where c.id = contractor_id) as name,
            description, agreed_amount as amount
     from assignments where ${holds('taken_project_id', project_id)}`,
-  other_income: (query) => movements('other_income', 'cash_effect', query),
-  expenses: (query) => movements('other_expense', '-cash_effect', query),
+  other_income: (query) => sql`${movements('other_income', 'cash_effect', query)} union all ${differences(1, query)}`,
+  expenses: (query) => sql`${movements('other_expense', '-cash_effect', query)} union all ${differences(-1, query)}`,
 };
 
 export const costEndpoints: Endpoint[] = [

@@ -6,6 +6,7 @@ import { Refusal } from '../refusal';
 export const reasonsInUse: Partial<Record<string, ErrorCode>> = {
   timesheet_entries: 'has_entries',
   cash_movements: 'has_movements',
+  cash_counts: 'has_counts',
   staff_adjustments: 'has_adjustments',
   assignments: 'has_assignments',
   progress_entries: 'has_progress',

@@ -2,6 +2,7 @@
 
 /** The columns of each table and view. */
 export interface Relations {
+  account_holders: 'cash_account_id' | 'name' | 'seq';
   account_openings: 'company_id' | 'id' | 'date' | 'seq' | 'amount';
   account_totals: 'company_id' | 'cash_account_id' | 'money_in' | 'money_out' | 'counted';
   assignment_revisions: 'company_id' | 'id' | 'assignment_id' | 'date' | 'amount' | 'seq';
@@ -9,9 +10,11 @@ export interface Relations {
   assignments: 'company_id' | 'id' | 'contractor_id' | 'taken_project_id' | 'work_item_id' | 'description' | 'agreed_amount' | 'date' | 'status' | 'seq' | 'version' | 'created_at' | 'quantity' | 'unit' | 'unit_price' | 'retention_percent' | 'done_on';
   author_names: 'user_id' | 'name';
   book_totals: 'company_id' | 'cash_account_id' | 'date' | 'kind' | 'direction' | 'lines' | 'amount';
-  cash_account_rows: 'id' | 'name' | 'type' | 'opening_balance' | 'active' | 'added_on' | 'balance' | 'seq' | 'version';
+  cash_account_rows: 'id' | 'name' | 'type' | 'opening_balance' | 'active' | 'added_on' | 'balance' | 'already_counted' | 'holder_name' | 'last_count' | 'seq' | 'version';
   cash_accounts: 'company_id' | 'id' | 'name' | 'type' | 'opening_balance' | 'seq' | 'version' | 'created_at' | 'active' | 'added_on' | 'opens_on';
-  cash_movements: 'company_id' | 'id' | 'cash_account_id' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'kind' | 'staff_id' | 'contractor_id' | 'project_id' | 'assignment_id' | 'ref_id' | 'transfer_pair_id' | 'description' | 'seq' | 'version' | 'created_at' | 'already_counted' | 'advance' | 'category' | 'pay_run_id';
+  cash_count_rows: 'id' | 'cash_account_id' | 'date' | 'balance' | 'difference' | 'first_difference' | 'place' | 'at_day_end' | 'created_by' | 'created_by_name' | 'created_at' | 'seq' | 'version';
+  cash_counts: 'company_id' | 'id' | 'cash_account_id' | 'date' | 'balance' | 'first_difference' | 'place' | 'created_by' | 'seq' | 'version' | 'created_at';
+  cash_movements: 'company_id' | 'id' | 'cash_account_id' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'kind' | 'staff_id' | 'contractor_id' | 'project_id' | 'assignment_id' | 'ref_id' | 'transfer_pair_id' | 'description' | 'seq' | 'version' | 'created_at' | 'already_counted' | 'advance' | 'category' | 'pay_run_id' | 'created_by' | 'first_change' | 'before_count' | 'early_seq';
   client_rows: 'id' | 'name' | 'phone' | 'tax_no' | 'balance' | 'receivable' | 'received_ahead' | 'seq' | 'version';
   clients: 'company_id' | 'id' | 'name' | 'phone' | 'tax_no' | 'seq' | 'version' | 'created_at';
   companies: 'id' | 'company_id' | 'name' | 'owner_id' | 'currency' | 'time_zone' | 'closed_through' | 'address' | 'phone' | 'tax_no' | 'version' | 'created_at' | 'working_days';
@@ -19,6 +22,9 @@ export interface Relations {
   contractor_totals: 'company_id' | 'contractor_id' | 'agreed' | 'paid' | 'balance' | 'progress' | 'done' | 'retention';
   contractors: 'company_id' | 'id' | 'name' | 'trade' | 'phone' | 'seq' | 'version' | 'created_at';
   cost_totals: 'company_id' | 'project_id' | 'part' | 'amount';
+  count_change_rows: 'count_seq' | 'seq' | 'at' | 'changed_by_name' | 'action' | 'kind' | 'row_id' | 'date' | 'amount';
+  count_changes: 'company_id' | 'cash_account_id' | 'count_seq' | 'seq' | 'at' | 'user_id' | 'action' | 'kind' | 'row_id' | 'date' | 'amount';
+  count_totals: 'company_id' | 'id' | 'cash_account_id' | 'date' | 'place' | 'count_seq' | 'difference';
   entry_rows: 'id' | 'staff_id' | 'staff_name' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'project_name' | 'second_project_id' | 'second_project_name' | 'note' | 'wage_snapshot' | 'amount' | 'created_by' | 'created_by_name' | 'created_at' | 'seq' | 'written_seq' | 'version';
   given_item_totals: 'company_id' | 'work_item_id' | 'agreed';
   given_project_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'agreed' | 'paid' | 'balance' | 'left_to_pay' | 'paid_ahead' | 'done' | 'retention' | 'due' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'first_jobs' | 'status' | 'seq';
@@ -29,15 +35,15 @@ export interface Relations {
   history_subjects: 'company_id' | 'subject_id' | 'topic' | 'change_id' | 'seq' | 'action' | 'needs';
   job_totals: 'company_id' | 'assignment_id' | 'paid' | 'left_to_pay' | 'progress' | 'done' | 'retention';
   member_logins: 'id' | 'email' | 'code_expires_at';
-  member_rows: 'id' | 'user_id' | 'email' | 'name' | 'role' | 'staff_id' | 'staff_name' | 'permissions' | 'status' | 'code_expires_at' | 'seq' | 'version';
-  members: 'company_id' | 'id' | 'user_id' | 'name' | 'role' | 'staff_id' | 'permissions' | 'status' | 'seq' | 'version' | 'created_at';
+  member_rows: 'id' | 'user_id' | 'email' | 'name' | 'role' | 'staff_id' | 'staff_name' | 'permissions' | 'status' | 'code_expires_at' | 'cash_account_id' | 'seq' | 'version';
+  members: 'company_id' | 'id' | 'user_id' | 'name' | 'role' | 'staff_id' | 'permissions' | 'status' | 'seq' | 'version' | 'created_at' | 'cash_account_id';
   movement_parties: 'id' | 'name';
-  movement_rows: 'id' | 'cash_account_id' | 'direction' | 'amount' | 'date' | 'kind' | 'ref_id' | 'party_name' | 'project_id' | 'assignment_id' | 'transfer_pair_id' | 'other_account_id' | 'description' | 'already_counted' | 'advance' | 'category' | 'seq' | 'version';
+  movement_rows: 'id' | 'cash_account_id' | 'direction' | 'amount' | 'date' | 'kind' | 'ref_id' | 'party_name' | 'project_id' | 'assignment_id' | 'transfer_pair_id' | 'other_account_id' | 'description' | 'already_counted' | 'advance' | 'category' | 'before_count' | 'place' | 'other_counted' | 'created_by' | 'created_by_name' | 'seq' | 'version';
   note_rows: 'id' | 'body' | 'linked_type' | 'linked_id' | 'linked_name' | 'created_by' | 'created_by_name' | 'created_at' | 'seq' | 'version';
   notes: 'company_id' | 'id' | 'body' | 'staff_id' | 'project_id' | 'contractor_id' | 'linked_type' | 'linked_id' | 'seq' | 'version' | 'created_at' | 'created_by';
   offer_letters: 'company_id' | 'id' | 'project_id' | 'number' | 'date' | 'valid_until' | 'terms' | 'project_name' | 'client' | 'lines' | 'total' | 'seq' | 'created_at';
-  opening_balances: 'company_id' | 'staff_id' | 'adjustment_id' | 'given_for' | 'included' | 'is_checked' | 'told';
-  opening_check_rows: 'id' | 'staff_id' | 'name' | 'amount' | 'given_for' | 'earlier' | 'seq' | 'version';
+  opening_balances: 'company_id' | 'staff_id' | 'adjustment_id' | 'given_for' | 'included_earned' | 'is_checked' | 'told' | 'included_paid';
+  opening_check_rows: 'id' | 'staff_id' | 'name' | 'amount' | 'given_for' | 'earlier' | 'earned' | 'paid' | 'seq' | 'version';
   pay_run_rows: 'id' | 'up_to' | 'date' | 'count' | 'total' | 'seq' | 'account_name';
   pay_runs: 'company_id' | 'id' | 'up_to' | 'seq' | 'paid_date' | 'paid_seq' | 'only_advances' | 'standing_since' | 'undone_on';
   payments: 'id' | 'kind' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'ref_id' | 'project_id' | 'assignment_id' | 'description' | 'seq';

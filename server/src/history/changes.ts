@@ -17,6 +17,8 @@ import { wantedRow } from './rows';
 /** One of the first rows of a part, with the part's size and its change's state. */
 type FirstRow = HistoryRow & Pick<ChangePart, 'count'> & Pick<Change, 'undo'> & { obstacle: string | null };
 
+export const undoState = sql`case when obstacle is null then 'possible' when obstacle = 'already_undone' then 'done' end`;
+
 async function changesBefore(db: Queries, filter: HistoryFilter, before: string, most: number): Promise<string[]> {
   // The walk steps from each change to the one before, so that a large save costs one step.
   const walk = sql`
@@ -40,8 +42,7 @@ function firstRowsOf(db: Queries, changeIds: string[], filter: HistoryFilter): P
           from (${partsOfChange(filter, sql`change`)}) parts, unnest(first_seqs) seq`
     : sql`select entity, action, seq, 1 as row_count from (${rowsOfChange(filter, sql`change`)}) picked`;
   return db.all(sql`
-    select found.*, wanted.count, obstacle,
-           case when obstacle is null then 'possible' when obstacle = 'already_undone' then 'done' end as undo
+    select found.*, wanted.count, obstacle, ${undoState} as undo
     from (select change as change_id, obstacle, count, unnest(first_seqs) as seq
           from undo_obstacles(${changeIds}),
                lateral (select entity, action, sum(row_count)::int as count, (array_agg(seq order by seq))[1:2] as first_seqs
@@ -49,7 +50,7 @@ function firstRowsOf(db: Queries, changeIds: string[], filter: HistoryFilter): P
           order by change desc, array_position(${historyEntities}::text[], entity), action, seq) wanted, ${wantedRow}`);
 }
 
-function changesOf(rows: FirstRow[]): Change[] {
+export function changesOf(rows: Omit<FirstRow, 'obstacle'>[]): Change[] {
   const changes = new Map<string, Change>();
   for (const row of rows) {
     const { change_id: id, at, changed_by, changed_by_name, undoes, undo, entity, action, count } = row;

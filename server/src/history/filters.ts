@@ -55,7 +55,7 @@ export const partsOfChange = (filter: HistoryFilter, change: Sql): Sql => sql`
   select * from history_parts h
   where h.change_id = ${change} and ${allOf(filter.entity && sql`h.entity = ${filter.entity}`, deletions(filter))}`;
 
-const boundsOf = ({ from, to }: HistoryFilter): { start: Sql; end: Sql } => ({
+export const boundsOf = ({ from, to }: HistoryFilter): { start: Sql; end: Sql } => ({
   start: from ? sql`(select first_change_of(${from}))` : sql`0`,
   end: to ? sql`(select first_change_of(${to}::date + 1))` : sql`${endOfHistory}::bigint`,
 });

@@ -2,8 +2,7 @@ import { historyRoutes } from '@timesheet/domain/history/contract';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { endpoint, type Endpoint } from '../http/endpoint';
-import { listChanges } from './changes';
-import { listRows } from './rows';
+import { listChangesFor, listRowsFor } from './held';
 import { previewUndo, undo } from './undo';
 
 /** A person's wages are rows of their own, but users change them on the person's form. */
@@ -13,11 +12,16 @@ async function withWages(db: Queries, rowId: string): Promise<string[]> {
 }
 
 export const historyEndpoints: Endpoint[] = [
-  endpoint(historyRoutes.list, ({ db, query: { row_id, limit, cursor, ...filter } }) =>
-    listRows(db, { ...filter, rowIds: row_id ? [row_id] : undefined }, { limit, cursor }),
+  endpoint(historyRoutes.list, ({ db, caller, query: { row_id, limit, cursor, ...filter } }) =>
+    listRowsFor(db, caller, { ...filter, rowIds: row_id ? [row_id] : undefined }, { limit, cursor }),
   ),
-  endpoint(historyRoutes.changes, async ({ db, query: { row_id, limit, cursor, ...filter } }) =>
-    listChanges(db, { ...filter, rowIds: row_id ? await withWages(db, row_id) : undefined }, { limit, cursor }),
+  endpoint(historyRoutes.changes, async ({ db, caller, query: { row_id, limit, cursor, ...filter } }) =>
+    listChangesFor(
+      db,
+      caller,
+      { ...filter, rowIds: row_id ? await withWages(db, row_id) : undefined },
+      { limit, cursor },
+    ),
   ),
   endpoint(historyRoutes.undo, ({ db, body }) => undo(db, body)),
   endpoint(historyRoutes.previewUndo, ({ db, body }) => previewUndo(db, body.change_id)),

@@ -5,7 +5,7 @@ import type { Queries } from '../db/database';
 import { pageOf, readCursor, type Order, type PageRequest } from '../db/paging';
 import { endOfHistory, keysBefore, type HistoryFilter } from './filters';
 
-const order: Order = { by: ['change_id', 'seq'], descending: true };
+export const rowOrder: Order = { by: ['change_id', 'seq'], descending: true };
 
 /** The row at each `wanted` key. The limit makes the key a condition inside the view, which a join would read whole. */
 export const wantedRow: Sql = sql`
@@ -16,7 +16,7 @@ export function listRows(
   filter: HistoryFilter,
   { limit, cursor }: PageRequest,
 ): Promise<Page<HistoryRow>> {
-  const [change = endOfHistory, seq = '0'] = cursor ? readCursor(cursor, order) : [];
+  const [change = endOfHistory, seq = '0'] = cursor ? readCursor(cursor, rowOrder) : [];
   const keys = keysBefore(filter, [change, seq], limit + 1);
-  return pageOf(db, sql`select found.* from (${keys}) wanted, ${wantedRow}`, order, { limit });
+  return pageOf(db, sql`select found.* from (${keys}) wanted, ${wantedRow}`, rowOrder, { limit });
 }

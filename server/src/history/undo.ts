@@ -7,15 +7,17 @@ import { Refusal } from '../refusal';
 import { daysLeftBehind } from '../staff/repricing';
 import { planAfreshIfLarge } from '../upkeep/tidy';
 
-type Balance = Pick<BalanceMove, 'type' | 'id' | 'name'> & { balance: Money };
+type Balance = Pick<BalanceMove, 'type' | 'id' | 'name' | 'date'> & { balance: Money };
 
 /** Every balance that the member may see. */
 async function readBalances(db: Queries): Promise<Map<string, Balance>> {
   const rows = await db.all<Balance>(sql`
-    select 'staff' as type, id, name, balance from staff_rows where balance is not null
-    union all select 'contractor', id, name, balance from contractor_rows
-    union all select 'project', id, name, balance from taken_project_rows where balance is not null
-    union all select 'account', id, name, balance from cash_account_rows`);
+    select 'staff' as type, id, name, balance, null::date as date from staff_rows where balance is not null
+    union all select 'contractor', id, name, balance, null from contractor_rows
+    union all select 'project', id, name, balance, null from taken_project_rows where balance is not null
+    union all select 'account', id, name, balance, null from cash_account_rows
+    union all select 'count', id, (select name from cash_accounts a where a.id = cash_account_id), difference, date
+              from count_totals`);
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -52,8 +54,8 @@ export async function previewUndo(db: Queries, change: string): Promise<UndoPrev
   const after = await readBalances(db);
   await db.script('rollback to savepoint preview');
   const items = [...new Map([...before, ...after]).values()]
-    .map(({ type, id, name }) => ({
-      ...{ type, id, name },
+    .map(({ type, id, name, date }) => ({
+      ...{ type, id, name, date: date ?? undefined },
       before: before.get(id)?.balance ?? '0.00',
       after: after.get(id)?.balance ?? '0.00',
     }))

@@ -29,10 +29,14 @@ const cards = (db: Queries): Promise<Cards> =>
 
 async function cashChart(db: Queries, today: Day): Promise<Rows<'cash_chart'>> {
   const months = [-5, -4, -3, -2, -1, 0].map((back) => addMonths(monthOf(today), back));
+  const from = `${months[0]}-01`;
   const rows = await db.all<Rows<'cash_chart'>[number]>(sql`
     select to_char(date, 'YYYY-MM') as month, coalesce(sum(income), 0.00) as income, coalesce(sum(expense), 0.00) as expense
     from (select date, sum(amount) filter (where direction = 'in') as income, sum(amount) filter (where direction = 'out') as expense
-          from cash_movements where date between ${`${months[0]}-01`} and ${today} and kind <> 'transfer' group by date) days
+          from cash_movements where date between ${from} and ${today} and kind <> 'transfer' group by date
+          union all
+          select date, greatest(difference, 0.00), greatest(-difference, 0.00) from cash_accounts a,
+            lateral (select * from count_totals where cash_account_id = a.id and date between ${from} and ${today} offset 0) c) days
     group by month`);
   return months.map((month) => rows.find((row) => row.month === month) ?? { month, income: zero, expense: zero });
 }

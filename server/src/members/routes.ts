@@ -33,6 +33,8 @@ export const memberEndpoints: Endpoint[] = [
   endpoint(memberRoutes.update, async ({ db, id, body }) => {
     const { role, permissions } = await members.get(db, id);
     if (role === 'owner' && body.permissions) throw Refusal.at('permissions', 'owner_is_fixed');
-    return members.update(db, id, { ...body, permissions: { ...permissions, ...body.permissions } });
+    // Edit on Cash covers every account, so whoever gets it stops holding one.
+    const box = body.permissions?.cash === 'edit' && { cash_account_id: null };
+    return members.update(db, id, { ...box, ...body, permissions: { ...permissions, ...body.permissions } });
   }),
 ];

@@ -86,3 +86,18 @@ test('someone whose adding was undone and put back is still asked about', async 
   await enter(owner, '2026-12-01');
   expect((await owner.get('/opening-checks')).items).toMatchObject([{ amount: '5000.00', earlier: '1000.00' }]);
 });
+
+test('days from before a person was added are asked about whatever their start date, and deleting one asks nothing', async () => {
+  const { owner, person, enter } = await addedToday({ start_date: '2026-03-01', opening_balance: '5000' });
+  const asked = async () => (await owner.get('/opening-checks')).items;
+  await enter(owner, ...[1, 2, 3, 4, 5].map((day) => `2026-12-0${day}`));
+  const [check] = await asked();
+  expect(check).toMatchObject({ given_for: '2027-01-06', earlier: '5000.00' });
+  await owner.post('/opening-checks', { answers: [{ id: check.id, amount: '0' }] });
+  expect((await owner.get(`/staff/${person.id}`)).balance).toBe('5000.00');
+
+  await owner.delete(`/timesheet/${(await owner.get('/timesheet')).items[0].id}`);
+  expect(await asked()).toEqual([]);
+  await owner.pay(await owner.addAccount(), person, '300', { date: '2026-12-15' });
+  expect(await asked()).toMatchObject([{ earlier: '-300.00' }]);
+});

@@ -1,4 +1,4 @@
-import type { Module } from '@timesheet/domain/access/permissions';
+import { allows, view, type Module, type Rights } from '@timesheet/domain/access/permissions';
 import type { AccountTotals, ClientTotals, ContractorTotals, StaffTotals } from '@timesheet/domain/statements/contract';
 import sql, { type Sql } from 'sql-template-tag';
 import { holds } from '../db/table';
@@ -8,7 +8,8 @@ export type Total = { money: Sql } | { count: Sql };
 
 /** All that tells one statement from another. */
 export interface Book<Totals> {
-  module: Module;
+  /** `held` is a cash book as its holder reads it. */
+  module: Module | 'held';
   /** Selects the ids whose lines it holds: its own, or for a client its projects'. */
   subjects: Sql;
   /** Narrows those lines. */
@@ -56,6 +57,10 @@ export const accountBook = (id: string): Book<AccountTotals> => ({
     select date, kind, amount, lines from book_totals where cash_account_id = ${id}
     union all select date, 'opening', amount, 1 from account_openings where id = ${id} and amount <> 0`,
 });
+
+/** A holder's book is read by its lines, since the kept sums count the single payments of a save. */
+export const accountBookFor = (rights: Rights, id: string): Book<AccountTotals> =>
+  allows(rights, view('cash')) ? accountBook(id) : { ...accountBook(id), module: 'held', days: undefined };
 
 /** `project` narrows it to one given project, or with `none` to the work that has no project. */
 export function contractorBook(id: string, project?: string): Book<ContractorTotals> {

@@ -2,14 +2,14 @@ import { closingBalancesRoute } from '@timesheet/domain/statements/closing-balan
 import { bookRoutes, statementRoutes as routes } from '@timesheet/domain/statements/contract';
 import { readStanding } from '../given/standing';
 import { endpoint, type Endpoint } from '../http/endpoint';
-import { accountBook, clientBook, contractorBook, projectBook, staffBook } from './books';
+import { accountBookFor, clientBook, contractorBook, projectBook, staffBook } from './books';
 import { readClosingBalances } from './closing-balances';
 import { readMatchedTotals, readStatement } from './statement';
 
 export const statementEndpoints: Endpoint[] = [
   endpoint(routes.staff, ({ db, id, query }) => readStatement(db, staffBook(id), query)),
-  endpoint(routes.account, ({ db, id, query }) => readStatement(db, accountBook(id), query)),
-  endpoint(bookRoutes.total, ({ db, id, query }) => readMatchedTotals(db, accountBook(id), query)),
+  endpoint(routes.account, ({ db, caller, id, query }) => readStatement(db, accountBookFor(caller, id), query)),
+  endpoint(bookRoutes.total, ({ db, caller, id, query }) => readMatchedTotals(db, accountBookFor(caller, id), query)),
   endpoint(routes.contractor, async ({ db, caller, id, query }) => ({
     ...(await readStatement(db, contractorBook(id, query.project_id), query)),
     standing: query.cursor ? null : await readStanding(db, id, query, caller.today),

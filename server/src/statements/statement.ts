@@ -114,6 +114,7 @@ function findLines(db: Queries, book: Book<unknown>, query: StatementQuery): Pro
            (select name from taken_projects p where p.id = line.project_id) as project_name,
            case source when 'entry' then ${facts} end as entry,
            case source when 'movement' then ${facts} end as movement,
+           case source when 'count' then ${facts} end as count,
            case source when 'work_item' then ${facts} end as work_item
     from (${linesOf(book, join(conditions, ' and '), view, limit + 1)} order by ${by} limit ${limit + 1}) line
     order by ${by}`);

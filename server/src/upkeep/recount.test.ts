@@ -20,6 +20,7 @@ test('right books pass, and a drift in any total is found', async () => {
   await owner.assign(await owner.addContractor(), '5', {
     work_item_id: (await owner.addWorkItem(await owner.addProject())).id,
   });
+  await owner.post('/cash-counts', { cash_account_id: (await owner.addAccount()).id, date: owner.today, balance: '7' });
   for (const [table, column] of recounted) {
     await server.asOwner(`update ${table} set ${column} = ${column} + 1`);
     expect(await recount(server.database), column).toContainEqual(expect.stringContaining(table));

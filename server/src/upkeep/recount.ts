@@ -19,6 +19,19 @@ const shares = `
   private.share_payments(company_id, ids, 'infinity')`;
 const sharedJobs = `${shares} where job_id is not null`;
 
+// What a count found, less the one before it or the opening balance, less the movements between the two.
+const counts = `(
+  select c.company_id, c.id, c.cash_account_id, c.date,
+         c.balance - coalesce(c.former_balance, a.opening_balance) - (
+           select coalesce(sum(cash_effect), 0) from cash_movements m
+           where m.company_id = c.company_id and m.cash_account_id = c.cash_account_id and not already_counted
+             and m.date between c.former_date and c.date and (m.date, coalesce(early_seq, m.seq)) < (c.date, c.place)
+             and (m.date, coalesce(early_seq, m.seq)) > (c.former_date, c.former_place)) as difference
+  from (select *, lag(balance) over book as former_balance, lag(date, 1, '-infinity') over book as former_date,
+               lag(place, 1, 0) over book as former_place
+        from cash_counts window book as (partition by company_id, cash_account_id order by date)) c
+  join cash_accounts a on a.company_id = c.company_id and a.id = c.cash_account_id) counts`;
+
 /** Says again, apart from the triggers, what each stored total means. */
 export const storedTotals: Totals[] = [
   {
@@ -47,12 +60,21 @@ export const storedTotals: Totals[] = [
       { from: "cash_movements where direction = 'in'", adds: { money_in: 'amount' } },
       { from: "cash_movements where direction = 'out'", adds: { money_out: 'amount' } },
       { from: 'cash_movements where already_counted', adds: { counted: 'cash_effect' } },
+      { from: counts, adds: { money_in: 'greatest(difference, 0)', money_out: 'greatest(-difference, 0)' } },
     ],
   },
+  { table: 'count_totals', keys: 'id', sources: [{ from: counts, adds: { difference: 'difference' } }] },
   {
     table: 'book_totals',
     keys: 'cash_account_id, date, kind, direction',
-    sources: [{ from: 'cash_movements', adds: { lines: '1', amount: 'cash_effect' } }],
+    sources: [
+      { from: 'cash_movements', adds: { lines: '1', amount: 'cash_effect' } },
+      {
+        from: counts,
+        keys: "cash_account_id, date, 'count', case when difference < 0 then 'out' else 'in' end",
+        adds: { lines: '1', amount: 'difference' },
+      },
+    ],
   },
   {
     table: 'project_totals',
@@ -77,6 +99,11 @@ export const storedTotals: Totals[] = [
         from: movements('other_expense'),
         keys: "project_id, coalesce(category, 'expenses')",
         adds: { amount: '-cash_effect' },
+      },
+      {
+        from: counts,
+        keys: "null, case when difference < 0 then 'expenses' else 'other_income' end",
+        adds: { amount: 'abs(difference)' },
       },
     ],
   },

@@ -1,19 +1,17 @@
 import { authRoutes } from '@timesheet/domain/members/contract';
-import { usualCurrencies } from '@timesheet/domain/money/currencies';
 import { useState, type ReactElement } from 'react';
-import { ChoiceField } from '@/components/form/ChoiceField';
 import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
 import { useLocale } from '@/hooks/useLocale';
 import { call } from '@/services/api';
+import { currencyOptions } from '@/utils/currencies';
 import { deviceTimeZone, timeZoneOptions } from '@/utils/time-zones';
 import { AuthPage } from './AuthPage';
 import { useAuthForm } from './useAuthForm';
 
-const currencies = usualCurrencies.map((code) => ({ value: code, label: code }));
-
 export function SignUpScreen(): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const [asksZone, setAsksZone] = useState(false);
   const [time_zone] = useState(deviceTimeZone);
   const form = useAuthForm({
@@ -31,12 +29,12 @@ export function SignUpScreen(): ReactElement {
     >
       <TextField form={form} name="company_name" kind="name" label={t('auth.companyName')} />
       {/* Above the password, whose Enter key sends the form. */}
-      <ChoiceField
+      <PickField
         form={form}
         name="currency"
         label={t('auth.currency')}
         hint={t('auth.currencyHint')}
-        choices={currencies}
+        options={currencyOptions(locale)}
       />
       <TextField form={form} name="owner_name" kind="name" label={t('members.yourName')} />
       <TextField form={form} name="email" kind="email" label={t('auth.email')} />

@@ -4,6 +4,7 @@ import { absolute, add, signOf, subtract, zero } from '@timesheet/domain/money/d
 import { foldText } from '@timesheet/domain/text/search';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Button } from '@/components/Button';
 import { CheckField } from '@/components/form/CheckField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormSheet } from '@/components/form/FormSheet';
@@ -24,10 +25,12 @@ interface Props {
   account?: CashAccount;
   onClose(saved?: CashAccount): void;
   onDeleted?(): void;
+  /** Leaves the form for a count. */
+  onCount?(): void;
 }
 
-function AccountForm({ account, onClose, onDeleted = onClose }: Props): ReactElement {
-  const { t, money } = useLocale();
+function AccountForm({ account, onClose, onCount, onDeleted = onClose }: Props): ReactElement {
+  const { t, money, day } = useLocale();
   const form = useRecordForm({
     routes: accountRoutes,
     row: account,
@@ -45,13 +48,14 @@ function AccountForm({ account, onClose, onDeleted = onClose }: Props): ReactEle
     onSaved: (saved) => onClose(saved),
   });
   const latest = useApi(account && call(movementRoutes.list, { query: { cash_account_id: account.id, limit: 1 } }));
-  const hasMovements = Boolean(latest.data?.items.length);
+  const hasMovements = Boolean(account?.last_count ?? latest.data?.items.length);
 
   const [name, opening, closed] = useWatch({ control: form.control, name: ['name', 'opening_balance', 'closed'] });
   const others = useAccounts().accounts.filter(({ id }) => id !== account?.id);
   const hasNamesake = others.some((other) => foldText(other.name) === foldText(name));
   const raisedBy = subtract(decimalIn(opening) ?? zero, account?.opening_balance ?? zero);
-  const balance = add(account?.balance ?? zero, raisedBy);
+  // A count takes up the change.
+  const balance = add(account?.balance ?? zero, account?.last_count ? zero : raisedBy);
 
   const remove = (gone: CashAccount): Promise<void> =>
     form.remove(
@@ -78,8 +82,28 @@ function AccountForm({ account, onClose, onDeleted = onClose }: Props): ReactEle
         label={t('cash.type')}
         choices={accountTypes.map((value) => ({ value, label: t(`cash.types.${value}`) }))}
       />
-      <NumberField form={form} name="opening_balance" signed label={t('cash.opening')} hint={t('cash.openingHint')} />
-      {signOf(raisedBy) < 0 && signOf(balance) < 0 && (
+      <NumberField
+        form={form}
+        name="opening_balance"
+        signed
+        label={t('cash.opening')}
+        hint={account && hasMovements ? t('cash.openingWas', { date: day(account.added_on) }) : t('cash.openingHint')}
+      />
+      {account && hasMovements && signOf(raisedBy) !== 0 && (
+        <Notice
+          kind="warning"
+          message={
+            account.last_count
+              ? t('cash.count.behind', { name: account.name })
+              : t('cash.openingMoves', { before: money(account.balance), after: money(balance) })
+          }
+        >
+          {onCount && account.active && (
+            <Button look="plain" tone="orange" label={t('cash.count.action')} onPress={onCount} />
+          )}
+        </Notice>
+      )}
+      {signOf(raisedBy) < 0 && signOf(balance) < 0 && !account?.last_count && (
         <Notice
           kind="warning"
           message={t('cash.willBeBelowZero', { name: name || t('cash.account'), amount: money(absolute(balance)) })}

@@ -10,6 +10,7 @@ import { useLocale } from '@/hooks/useLocale';
 interface Props {
   ref?: Ref<View>;
   account: CashAccount;
+  alsoIn?: CashAccount;
   counting: Exclude<Counting, 'none'>;
   value: boolean | null;
   onChange(value: boolean): void;
@@ -18,7 +19,16 @@ interface Props {
 }
 
 /** Whether the opening balance already includes the money. The question has no default, since either can be wrong. */
-export function CountedChoice({ ref, account, counting, value, onChange, error, warning }: Props): ReactElement {
+export function CountedChoice({
+  ref,
+  account,
+  alsoIn,
+  counting,
+  value,
+  onChange,
+  error,
+  warning,
+}: Props): ReactElement {
   const { t, day, money } = useLocale();
   if (counting === 'offer') {
     return (
@@ -32,7 +42,9 @@ export function CountedChoice({ ref, account, counting, value, onChange, error, 
       </FieldFrame>
     );
   }
-  const label = t('cash.counted.question', { name: account.name });
+  const label = alsoIn
+    ? t('cash.counted.questionOfTwo', { name: account.name, other: alsoIn.name })
+    : t('cash.counted.question', { name: account.name });
   const opening = { name: account.name, date: day(account.added_on), amount: money(account.opening_balance) };
   return (
     <FieldFrame {...{ ref, label, error, warning }} hint={t('cash.counted.hint', opening)}>

@@ -6,7 +6,7 @@ import type { SaveForm } from '@/hooks/useSaveForm';
 import { CountedChoice } from './CountedChoice';
 import type { MovementValues } from './movement-values';
 
-type Props = Pick<ComponentProps<typeof CountedChoice>, 'account' | 'counting' | 'value'> & {
+type Props = Pick<ComponentProps<typeof CountedChoice>, 'account' | 'alsoIn' | 'counting' | 'value'> & {
   form: SaveForm<MovementValues>;
 };
 

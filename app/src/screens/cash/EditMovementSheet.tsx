@@ -1,4 +1,5 @@
 import { movementRoutes, type Movement } from '@timesheet/domain/cash/contract';
+import type { Flow } from '@timesheet/domain/cash/effects';
 import { isPaymentKind } from '@timesheet/domain/cash/rules';
 import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/FormSheet';
@@ -6,11 +7,13 @@ import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm, type RecordForm } from '@/hooks/useRecordForm';
 import { showToast } from '@/services/overlays';
+import { useCountsBehind } from './CashNotices';
 import { describeDeletion, movementTitle } from './describe-movement';
 import { HistoryButton } from '@/components/HistoryButton';
 import { bodyOf, flowOf, savedValues, type MovementValues } from './movement-values';
 import { MovementFields } from './MovementFields';
 import { PartyBalance } from './PartyBalance';
+import { askAboutMovement } from './questions';
 import { useAccounts } from './useAccounts';
 import { useCheckedBalance } from './useCheckedBalance';
 import { useCounting } from './useCounting';
@@ -37,16 +40,31 @@ function EditMovementForm({ movement, onClose }: { movement: Movement; onClose()
       const movesBalance = values.amount !== form.row?.amount || values.direction !== form.row.direction;
       return { ...bodyOf(count(values).values), ...(movesBalance && checked.fieldsFor(values.amount)) };
     },
+    async beforeChange(values, showBusy) {
+      const [saved, flow] = [form.row ?? movement, flowOf(count(values).values)];
+      const differs = (...fields: (keyof Flow)[]): boolean =>
+        fields.some((field) => (flow?.[field] ?? null) !== saved[field]);
+      const isPlaced = !differs('date', 'cash_account_id', 'other_account_id');
+      const mayRepeat = differs('date', 'amount', 'direction', ...(saved.ref_id ? [] : (['cash_account_id'] as const)));
+      if (!flow || (isPlaced && !mayRepeat)) return {};
+      showBusy();
+      return askAboutMovement(locale, { ...saved, ...flow }, { mayRepeat, isPlaced });
+    },
     onRefused: (error) => checked.onRefused(error, form.row),
     onSaved: () => closeWith(t('common.saved')),
   });
   const balance = party?.balance;
   const after = flowOf(useMovementValues(form));
-  const change = after ? { before: movement, after } : {};
+  const { place, before_count } = movement;
+  const change = after ? { before: movement, after: { ...after, place, before_count } } : {};
+  const behindCounts = useCountsBehind({ before: form.row ?? movement });
 
   const remove = (): Promise<void> =>
     form.remove(
-      { title: t('cash.deleteMovement'), message: describeDeletion(locale, form.row ?? movement, accounts, balance) },
+      {
+        title: t('cash.deleteMovement'),
+        message: describeDeletion(locale, form.row ?? movement, accounts, balance, behindCounts),
+      },
       () => closeWith(t('cash.deleted')),
     );
 

@@ -44,6 +44,7 @@ export function MovementFacts({ movement }: { movement: Movement }): ReactElemen
       {fact('common.project', hasOwnProject(kind) && project?.name)}
       {fact('cash.category', movement.category && t(`cash.categories.${movement.category}`))}
       {fact('history.fields.label', movement.advance && t('cash.advance'))}
+      {fact('workbook.columns.author', movement.created_by_name)}
     </>
   );
 }

@@ -12,10 +12,11 @@ import type { Option } from '@/components/overlays/PickerSheet';
 import { useLocale } from '@/hooks/useLocale';
 import { useProjectOptions } from '@/hooks/useProjects';
 import type { SaveForm } from '@/hooks/useSaveForm';
-import { BelowZero } from './BelowZero';
+import { CashNotices } from './CashNotices';
 import { CountedField } from './CountedField';
 import { hasOwnProject, type MovementValues } from './movement-values';
 import { useAccountPicker } from './useAccountPicker';
+import { useBox } from './useBox';
 import { useCounting } from './useCounting';
 import { useMovementValues } from './useMovementValues';
 
@@ -34,17 +35,18 @@ interface Props {
 /** The fields of a payment, an income, an expense or a transfer, whether it is new or edited. */
 export function MovementFields({ form, saved, change, workOptions = [], autoFocus, children }: Props): ReactElement {
   const { t } = useLocale();
-  const { account, counting, values } = useCounting(saved)(useMovementValues(form));
+  const { account, alsoIn, counting, values } = useCounting(saved)(useMovementValues(form));
   const { kind, already_counted } = values;
-  const accountPicker = useAccountPicker([saved?.cash_account_id, saved?.other_account_id, account?.id]);
+  const accountPicker = useAccountPicker([saved?.cash_account_id, saved?.other_account_id, values.cash_account_id]);
   const projects = useProjectOptions(t('common.noProject'));
+  const isHolder = useBox() !== undefined;
   const usual = usualDirection(kind);
   return (
     <>
       {workOptions.length > 0 && <PickField form={form} name="work" label={t('payment.work')} options={workOptions} />}
       <NumberField form={form} name="amount" label={t('common.amount')} autoFocus={autoFocus} />
       {children}
-      <BelowZero change={{ ...change, after: change.after && { ...change.after, already_counted } }} />
+      <CashNotices change={{ ...change, after: change.after && { ...change.after, already_counted } }} />
       {kind === 'transfer' ? (
         <>
           <PickField form={form} name="from_account_id" label={t('cash.fromAccount')} {...accountPicker} />
@@ -52,7 +54,7 @@ export function MovementFields({ form, saved, change, workOptions = [], autoFocu
         </>
       ) : (
         <>
-          <PickField form={form} name="cash_account_id" label={t('cash.account')} {...accountPicker} />
+          {!isHolder && <PickField form={form} name="cash_account_id" label={t('cash.account')} {...accountPicker} />}
           <ChoiceField
             form={form}
             name="direction"
@@ -65,7 +67,9 @@ export function MovementFields({ form, saved, change, workOptions = [], autoFocu
         </>
       )}
       <DateField form={form} name="date" label={t('common.date')} />
-      {account && counting !== 'none' && <CountedField {...{ form, account, counting }} value={already_counted} />}
+      {account && counting !== 'none' && (
+        <CountedField {...{ form, account, alsoIn, counting }} value={already_counted} />
+      )}
       <TextField form={form} name="description" label={t('common.description')} />
       {hasOwnProject(kind) && projects.length > 1 && (
         <PickField form={form} name="project_id" label={t('common.project')} options={projects} />
@@ -81,7 +85,7 @@ export function MovementFields({ form, saved, change, workOptions = [], autoFocu
           ]}
         />
       )}
-      {(kind === 'staff_payment' || kind === 'contractor_payment' || saved?.advance) && (
+      {!isHolder && (kind === 'staff_payment' || kind === 'contractor_payment' || saved?.advance) && (
         <CheckField form={form} name="advance" label={t('cash.advance')} />
       )}
     </>

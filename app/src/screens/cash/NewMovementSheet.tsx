@@ -10,6 +10,7 @@ import { call, type Call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { bodyOf, flowOf, newValues, type MovementValues } from './movement-values';
 import { MovementFields } from './MovementFields';
+import { afterQuestions, asKept } from './questions';
 import { rememberAccount, useOfferedAccount } from './useAccounts';
 import { useCounting } from './useCounting';
 import { useMovementValues } from './useMovementValues';
@@ -17,40 +18,55 @@ import { useOffer } from './useOffer';
 
 export type OwnKind = Exclude<MovementKind, PaymentKind>;
 
-function requestFor(values: MovementValues): Call {
-  if (values.kind !== 'transfer') return call(movementRoutes.create, { body: bodyOf(values) });
-  const { from_account_id, to_account_id, amount, date, description } = values;
-  return call(movementRoutes.transfer, { body: { from_account_id, to_account_id, amount, date, description } });
+function requestFor(values: MovementValues, ref_id: string | undefined): Call {
+  if (values.kind !== 'transfer') return call(movementRoutes.create, { body: { ...bodyOf(values), ref_id } });
+  const { from_account_id, to_account_id } = values;
+  const { amount, date, description, already_counted } = bodyOf(values);
+  return call(movementRoutes.transfer, {
+    body: { from_account_id, to_account_id, amount, date, description, already_counted },
+  });
 }
 
 interface Props {
-  kind: OwnKind;
+  kind: OwnKind | 'staff_payment';
   /** Without one, the account that was used last is offered. */
   accountId?: string;
-
+  /** Who gets a holder's advance, which shows no balance. */
+  person?: { id: string; name: string };
+  /** What the form starts with, beyond the usual. */
+  start?: Partial<MovementValues>;
   onClose(): void;
 }
 
-function NewMovementForm({ kind, accountId, onClose }: Props): ReactElement {
-  const { t } = useLocale();
+function NewMovementForm({ kind, accountId, person, start, onClose }: Props): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const count = useCounting();
+  const title = person ? `${t('cash.advance')}: ${person.name}` : t(`movementKinds.${kind}`);
   const form: SaveForm<MovementValues> = useSaveForm({
-    defaults: newValues(kind, useToday(), accountId),
-    request: (values) => requestFor(count(values).values),
+    defaults: { ...newValues(kind, useToday(), accountId), advance: person !== undefined, ...start },
+    title,
+    request(typed, showBusy, isKept) {
+      const { values } = count(typed);
+      const request = requestFor(values, person?.id);
+      return isKept ? asKept(request) : afterQuestions(locale, request, values, showBusy);
+    },
+    onKept: kind === 'other_expense' || person ? onClose : undefined,
     onSaved() {
-      if (!accountId) rememberAccount(form.getValues('cash_account_id'));
+      if (!accountId && kind !== 'transfer') rememberAccount(form.getValues('cash_account_id'));
       showToast({ message: t('common.saved') });
       onClose();
     },
   });
   useOffer(form, 'cash_account_id', useOfferedAccount());
+  useOffer(form, 'from_account_id', useOfferedAccount(start?.to_account_id));
   const change = { after: flowOf(useMovementValues(form)) };
   return (
-    <FormSheet form={form} title={t(`movementKinds.${kind}`)} onClose={onClose}>
+    <FormSheet form={form} title={title} onClose={onClose}>
       <MovementFields form={form} change={change} autoFocus />
     </FormSheet>
   );
 }
 
-/** A new income, expense or transfer. */
+/** A new income, expense or transfer, or an advance from the box that the member holds. */
 export const NewMovementSheet = holdingFigures(NewMovementForm);

@@ -50,3 +50,30 @@ test('pay day pays the changed amount', async () => {
   await screen.findByText('₺600 paid to 1 person.');
   expect((await owner.get(`/staff/${ahmet.id}`)).balance).toBe('400.00');
 });
+
+test("a holder gives an advance from Home, and is asked about the office's entry of it", async () => {
+  const owner = await signUp({ owner_name: 'Ayşe' });
+  const [ahmet, box] = [await owner.addStaff(), await owner.addAccount({ opening_balance: '650' })];
+  await owner.pay(box, ahmet, '500', { advance: true });
+  await openApp(await owner.addHolder(box), '/');
+  await press('Advance');
+  await press('Ahmet');
+  await type('Amount', '500');
+  await press('Save');
+  await screen.findByText(/entered by Ayşe/);
+  await press('Save as a second one');
+  await screen.findByText('The firm owes Cemil ₺350');
+});
+
+test('an account is counted, and the count is undone', async () => {
+  const owner = await signUp();
+  const kasa = await owner.addAccount({ opening_balance: '248380' });
+  await openApp(owner, `/cash/${kasa.id}`);
+  await press('Count');
+  await type('Really there', '248000');
+  await screen.findByText('₺380.00 short');
+  await press('Save');
+  await screen.findByText('₺248,000');
+  await press('Undo');
+  await screen.findByText('₺248,380');
+});

@@ -1,5 +1,12 @@
+export { AccountCard } from './AccountCard';
 export { AccountSheet } from './AccountSheet';
-export { BelowZero } from './BelowZero';
+export { CashNotices } from './CashNotices';
+export { CashShortcuts } from './CashShortcuts';
+export { CountSheet } from './CountSheet';
+export { wordDifference } from './describe-movement';
+export { askAboutKept, askAboutMovement } from './questions';
+export { SavedCountSheet } from './SavedCountSheet';
+export { describeDebt, holderOf, useBox } from './useBox';
 export { MovementSheet } from './MovementSheet';
 export { NewMovementSheet, type OwnKind } from './NewMovementSheet';
 export { PaymentSheet } from './PaymentSheet';
@@ -8,3 +15,4 @@ export { useAccountPicker } from './useAccountPicker';
 export { rememberAccount, useAccounts, useOfferedAccount } from './useAccounts';
 export { useCanPay } from './useCanPay';
 export { CountedChoice } from './CountedChoice';
+export { describeShift, useUndoBehindCount } from './useUndoBehindCount';

@@ -64,7 +64,7 @@ export function savedValues(movement: Movement): MovementValues {
   const other = movement.other_account_id ?? '';
   return {
     ...{ kind, direction, amount, date, description, cash_account_id, project_id, category, advance },
-    already_counted: movement.already_counted || null,
+    already_counted: movement.already_counted || movement.other_counted || null,
     from_account_id: direction === 'out' ? cash_account_id : other,
     to_account_id: direction === 'out' ? other : cash_account_id,
     work: kind === 'contractor_payment' ? workValue(movement) : null,
@@ -73,11 +73,11 @@ export function savedValues(movement: Movement): MovementValues {
 
 /** A transfer is sent as the leg that goes in `direction`. */
 export function bodyOf(values: MovementValues): NewMovement & { other_account_id?: string } {
-  const { from_account_id: from, to_account_id: to, work, project_id, already_counted, ...fields } = values;
+  const { from_account_id: from, to_account_id: to, work, project_id, already_counted, ...rest } = values;
+  // An open question goes as `null`, which the contract refuses beside the field.
+  const fields = { ...rest, already_counted: already_counted as boolean };
   if (fields.kind !== 'transfer') {
-    // An open question goes as `null`, which the contract refuses beside the field.
-    const body = { ...fields, already_counted: already_counted as boolean };
-    return { ...body, ...(hasOwnProject(fields.kind) && { project_id }), ...(work !== null && workIds(work)) };
+    return { ...fields, ...(hasOwnProject(fields.kind) && { project_id }), ...(work !== null && workIds(work)) };
   }
   const isOut = fields.direction === 'out';
   return { ...fields, cash_account_id: isOut ? from : to, other_account_id: isOut ? to : from };

@@ -22,7 +22,10 @@ export function useOfferedAccount(except?: string): string | undefined {
   useEffect(() => {
     void userStorage.getItem(lastUsedKey).then((lastUsed) => {
       const open = accounts.filter(({ id, active }) => active && id !== except);
-      const account = open.find(({ id }) => id === lastUsed || open.length === 1);
+      // A box that someone holds on site does not make the office's only account a choice.
+      const unheld = open.filter(({ holder_name }) => typeof holder_name !== 'string');
+      const [only, second] = unheld.length > 0 ? unheld : open;
+      const account = open.find(({ id }) => id === lastUsed) ?? (second ? undefined : only);
       setOffered((earlier) => earlier ?? account?.id);
     });
   }, [accounts, except]);

@@ -5,7 +5,7 @@ import type { MovementValues } from './movement-values';
 /** Fills a field that is still empty, without counting as the user's input. It offers again on each `occasion`. */
 export function useOffer(
   form: SaveForm<MovementValues>,
-  name: 'cash_account_id' | 'work',
+  name: 'cash_account_id' | 'from_account_id' | 'work',
   offer: string | undefined,
   occasion?: string,
 ): void {

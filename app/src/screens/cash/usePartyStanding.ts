@@ -6,6 +6,7 @@ import { staffRoutes } from '@timesheet/domain/staff/contract';
 import { projectRoutes } from '@timesheet/domain/taken/contract';
 import { useApi } from '@/hooks/useApi';
 import { call } from '@/services/api';
+import { useCanPay } from './useCanPay';
 import type { Standing } from './useCheckedBalance';
 
 const partyRoutes = {
@@ -16,8 +17,9 @@ const partyRoutes = {
 
 /** The figures of a payment's other party, once they have loaded. */
 export function usePartyStanding({ kind, ref_id }: Movement): Standing | undefined {
+  const canPay = useCanPay(kind);
   const { data } = useApi<{ balance: Money | null }>(
-    isPaymentKind(kind) && ref_id && call(partyRoutes[kind], { id: ref_id }),
+    canPay && isPaymentKind(kind) && ref_id && call(partyRoutes[kind], { id: ref_id }),
   );
   return data?.balance ? (data as Standing) : undefined;
 }

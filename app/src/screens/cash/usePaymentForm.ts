@@ -10,6 +10,7 @@ import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { bodyOf, newValues, workValue, type MovementValues } from './movement-values';
+import { afterQuestions, asKept } from './questions';
 import { rememberAccount, useOfferedAccount } from './useAccounts';
 import { useCheckedBalance, type Standing } from './useCheckedBalance';
 import { useCounting } from './useCounting';
@@ -35,22 +36,27 @@ export function usePaymentForm(
   props: PaymentProps,
 ): SaveForm<MovementValues> & { fillIn(shown: Standing, amount: Money): void } {
   const { kind, party, choices, beforeSave, onClose } = props;
-  const { t, money } = useLocale();
+  const locale = useLocale();
+  const { t, money } = locale;
   const checked = useCheckedBalance(party);
   const count = useCounting();
 
   const form: SaveForm<MovementValues> = useSaveForm({
     defaults: { ...newValues(kind, useToday()), advance: props.advance === true },
     title: `${t(`movementKinds.${kind}`)}: ${party.name}`,
-    async request(values) {
+    async request(typed, showBusy, isKept) {
+      const { values } = count(typed);
+      // The balance on screen is only the last known one, so it is not checked.
+      if (isKept) return asKept(call(movementRoutes.create, { body: { ...bodyOf(values), ref_id: party.id } }));
       const request = call(movementRoutes.create, {
-        body: { ...bodyOf(count(values).values), ...checked.fieldsFor(values.amount), ref_id: party.id },
+        body: { ...bodyOf(values), ...checked.fieldsFor(values.amount), ref_id: party.id },
       });
       if (choices?.[values.direction].works.length && values.work === null)
         return void form.setError('work', { type: 'required' }, { shouldFocus: true });
       const isInvalid = check(movementRoutes.create.body, request.body).fields !== undefined;
       const asksFirst = beforeSave && !isInvalid && values.direction === usualDirection(kind);
-      return !asksFirst || (await beforeSave()) ? request : undefined;
+      if (asksFirst && !(await beforeSave())) return undefined;
+      return afterQuestions(locale, request, values, showBusy);
     },
     onSaved({ cash_account_id, direction, amount }) {
       rememberAccount(cash_account_id);
@@ -58,10 +64,11 @@ export function usePaymentForm(
       onClose();
       props.afterSave?.();
     },
+    onKept: onClose,
     onRefused: (error) => checked.onRefused(error),
   });
 
-  const direction = useWatch({ control: form.control, name: 'direction' });
+  const [direction, isAdvance] = useWatch({ control: form.control, name: ['direction', 'advance'] });
   const meant = choices?.[direction].meant;
   const { getFieldState, resetField } = form;
   // Work that was offered for a payment is seldom the one that money comes back on.
@@ -72,6 +79,7 @@ export function usePaymentForm(
   useOffer(form, 'cash_account_id', useOfferedAccount());
   return {
     ...form,
+    keep: kind === 'staff_payment' && isAdvance ? form.keep : undefined,
     fillIn(shown, amount) {
       form.setValue('amount', amount, { shouldDirty: true });
       form.clearErrors('amount');

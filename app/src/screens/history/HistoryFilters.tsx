@@ -61,7 +61,10 @@ export function HistoryFilters({ filters, onChange }: Props): ReactElement {
   const { t } = useLocale();
   const me = useMe();
   const kinds = historyEntities
-    .filter((entity) => allows(me, view(...historyTables[entity].readers)))
+    .filter(
+      (entity) =>
+        allows(me, view(...historyTables[entity].readers)) || (entity === 'cash_movements' && me.cash_account_id),
+    )
     .map((value) => ({ value, label: t(`history.filters.${value}`) }));
 
   return (

@@ -67,6 +67,8 @@ const fields: Record<FieldName, Field> = {
     needsLabel: true,
   },
   opening_balance: { label: 'adjustmentKinds.opening', write: money, needsLabel: true },
+  balance: { label: 'cash.count.really', write: money, needsLabel: true },
+  first_difference: { label: 'cash.count.difference', write: money, needsLabel: true },
   date: { label: 'common.date', write: day },
   start_date: { label: 'taken.startDate', write: day, needsLabel: true },
   from_date: { label: 'history.fields.appliesFrom', write: day, needsLabel: true },
@@ -104,6 +106,7 @@ const fields: Record<FieldName, Field> = {
       choice(context.row.entity === 'cash_accounts' ? 'cash.active' : 'history.active')(value, context),
   },
   already_counted: { label: 'cash.opening', write: flag('cash.counted.label') },
+  before_count: { label: 'cash.count.name', write: flag('cash.count.before') },
   advance: { label: 'history.fields.label', write: flag('cash.advance') },
   category: { label: 'cash.category', write: choice('cash.categories') },
   status: {
@@ -140,6 +143,7 @@ const layouts: { [Entity in HistoryEntity]: Layout<Entity> } = {
   wages: { subject: ['staff_id'], details: ['amount', 'from_date'] },
   staff_adjustments: { subject: ['staff_id', 'date'], details: ['kind', 'amount', 'description'] },
   cash_accounts: { subject: ['name'], details: ['type', 'opening_balance'] },
+  cash_counts: { subject: ['cash_account_id', 'date'], details: ['balance', 'first_difference'] },
   cash_movements: {
     subject: ['ref_id', 'date'],
     details: [

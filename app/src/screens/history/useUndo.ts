@@ -3,6 +3,7 @@ import { compare, negate, signOf } from '@timesheet/domain/money/decimal';
 import { useState } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
+import { describeShift } from '@/screens/cash';
 import { call, send } from '@/services/api';
 import { ApiError } from '@/services/api-error';
 import { showToast } from '@/services/overlays';
@@ -74,7 +75,7 @@ export function useUndo(): { undo(change: Change): Promise<void>; canUndo: boole
       rowCount(whole) > rowCount(shown) && t('history.wholeSave'),
       t(wording.message),
       to_reprice && t('reprice.leftBehind', { count: to_reprice.changed }),
-      moves.map((move) => describeMove(locale, move)).join('\n'),
+      moves.map((move) => describeShift(locale, move) ?? describeMove(locale, move)).join('\n'),
     ];
     const expected_balances = moves.length > 0 ? moves.map(({ id, before }) => ({ id, balance: before })) : undefined;
     await action.undo(

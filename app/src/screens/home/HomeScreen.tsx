@@ -1,4 +1,4 @@
-import { view } from '@timesheet/domain/access/permissions';
+import { orHolder } from '@timesheet/domain/access/permissions';
 import { homeRoutes } from '@timesheet/domain/home/contract';
 import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
 import type { ReactElement } from 'react';
@@ -16,14 +16,15 @@ import { useIsWide } from '@/hooks/useTheme';
 import type { ScreenProps } from '@/navigation/routes';
 import { useDayParam } from '@/navigation/useDayParam';
 import { useNavigate } from '@/navigation/useNavigate';
+import { CashShortcuts, useBox } from '@/screens/cash';
 import { WageChecks } from '@/screens/staff';
 import { OpeningChecks } from '@/screens/statements';
 import { MissedDays, SiteDays, useRosterKeeping, WaitingNotice } from '@/screens/timesheet';
 import { call } from '@/services/api';
-import { CashShortcuts } from './CashShortcuts';
 import { CashChart, DaysChart } from './Charts';
 import { LatestEntries } from './LatestEntries';
 import { OverdrawnAccounts } from './OverdrawnAccounts';
+import { OwnBox } from './OwnBox';
 import { SetupPrompts } from './SetupPrompts';
 import { SummaryCards } from './SummaryCards';
 import { TodayButton } from './TodayButton';
@@ -39,7 +40,8 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
   const { open, canOpen } = useNavigate();
   const query = useApi(call(homeRoutes.get));
   const canMark = useCan(timesheetRoutes.save.access);
-  const seesAnything = useCan(view('timesheet', 'staff', 'cash', 'given', 'taken'));
+  const seesAnything = useCan(orHolder('view', 'timesheet', 'staff', 'cash', 'given', 'taken'));
+  const box = useBox();
   const today = useToday();
   const date = useDayParam(route.params?.date);
   const isOfToday = query.data?.timesheet_chart?.at(-1)?.date === today;
@@ -80,7 +82,7 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
               <OpeningChecks />
               <LoadState query={query} />
               {home && <SetupPrompts home={home} />}
-              {home?.has_accounts && <CashShortcuts />}
+              {box ? <OwnBox id={box} /> : home?.has_accounts && <CashShortcuts />}
               {!isWide && home && <SummaryCards home={home} />}
               {home?.has_accounts && <OverdrawnAccounts />}
               {home?.cash_chart && <CashChart months={home.cash_chart} />}

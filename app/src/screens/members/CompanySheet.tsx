@@ -1,7 +1,5 @@
 import { companyRoutes, type Company } from '@timesheet/domain/members/contract';
-import { usualCurrencies } from '@timesheet/domain/money/currencies';
 import type { ReactElement } from 'react';
-import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
@@ -9,12 +7,14 @@ import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
+import { currencyOptions } from '@/utils/currencies';
 import { timeZoneOptions } from '@/utils/time-zones';
 
 type Values = Record<'name' | 'address' | 'phone' | 'tax_no' | 'time_zone' | 'currency', string>;
 
 export function CompanySheet({ onClose }: { onClose(): void }): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { company, currency_is_fixed } = useMe();
   const form = useRecordForm({
     routes: { update: companyRoutes.update },
@@ -38,12 +38,12 @@ export function CompanySheet({ onClose }: { onClose(): void }): ReactElement {
       <TextField form={form} name="phone" kind="phone" label={t('common.phone')} />
       <TextField form={form} name="tax_no" label={t('settings.company.taxNo')} />
       {(!currency_is_fixed || form.getValues('currency') !== company.currency) && (
-        <ChoiceField
+        <PickField
           form={form}
           name="currency"
           label={t('auth.currency')}
           hint={t('settings.company.currencyHint')}
-          choices={[...new Set([...usualCurrencies, company.currency])].map((code) => ({ value: code, label: code }))}
+          options={currencyOptions(locale, company.currency)}
         />
       )}
       <PickField

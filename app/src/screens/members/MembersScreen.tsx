@@ -78,6 +78,7 @@ export function MembersScreen(): ReactElement {
                     title={memberName(locale, member)}
                     subtitle={joinFacts(
                       describeAccess(locale, member),
+                      member.cash_account_id && t('cash.box.name'),
                       status === 'invited' && describeCode(locale, member),
                       member.email !== memberName(locale, member) && member.email,
                     )}

@@ -7,17 +7,19 @@ import { Chip } from '@/components/Chip';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { FormSheet } from '@/components/form/FormSheet';
+import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
 import { Row } from '@/components/layout/Stack';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordForm } from '@/hooks/useRecordForm';
+import { useAccountPicker } from '@/screens/cash';
 import { afterDismissal } from '@/services/overlays';
 import { CodeSheet } from './CodeSheet';
 import { memberName, presetNames, presetOf, type MemberWithCode } from './describe-member';
 import { MemberActions } from './MemberActions';
 import { MemberFacts } from './MemberFacts';
 
-type Values = Permissions & { name: string };
+type Values = Permissions & { name: string; cash_account_id: string | null };
 
 /** Invites a sub-user, or changes what one may do. */
 export function SubuserSheet({ member, onClose }: { member?: Member; onClose(): void }): ReactElement {
@@ -29,12 +31,19 @@ export function SubuserSheet({ member, onClose }: { member?: Member; onClose(): 
     row: member,
     valuesOf: (row): Values => ({
       name: row?.name ?? '',
+      cash_account_id: row?.cash_account_id ?? null,
       ...(row?.permissions ?? presets.foreman),
     }),
-    bodyOf: ({ name, ...permissions }) => ({ role: 'subuser' as const, name, permissions }),
+    bodyOf: ({ name, cash_account_id, ...permissions }) => ({
+      role: 'subuser' as const,
+      name,
+      permissions,
+      cash_account_id: permissions.cash === 'edit' ? null : cash_account_id,
+    }),
     onSaved: member ? onClose : setIssued,
   });
-  const { name, ...permissions } = useWatch({ control: form.control }) as Values;
+  const { name, cash_account_id, ...permissions } = useWatch({ control: form.control }) as Values;
+  const boxes = useAccountPicker([cash_account_id]);
   const chosenPreset = presetOf(permissions);
   const choices = levels.map((level) => ({ value: level, label: t(`members.levels.${level}`) }));
 
@@ -69,6 +78,16 @@ export function SubuserSheet({ member, onClose }: { member?: Member; onClose(): 
           ))}
         </Row>
       </FieldFrame>
+      {permissions.cash !== 'edit' && (
+        <PickField
+          form={form}
+          name="cash_account_id"
+          label={t('cash.box.name')}
+          hint={cash_account_id ? t('cash.box.hint') : undefined}
+          options={[{ value: null, label: t('cash.box.none') }, ...boxes.options]}
+          add={boxes.add}
+        />
+      )}
       {modules.map((module) => (
         <ChoiceField
           key={module}

@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { SaveBar } from '@/components/form/SaveBar';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
-import { BelowZero } from '@/screens/cash';
+import { CashNotices } from '@/screens/cash';
 import { listSome } from '@/screens/timesheet';
 import type { PayDay } from './usePayDay';
 
@@ -27,12 +27,13 @@ export function PayFooter({ payDay, onPay }: { payDay: PayDay; onPay(): void }):
           <Button look="plain" label={t('payDay.update')} onPress={payDay.refill} />
         </Notice>
       )}
-      <BelowZero
+      <CashNotices
         change={{
           after: {
             kind: 'staff_payment',
             direction: 'out',
             amount: total,
+            date: payDay.date,
             cash_account_id: account?.id ?? null,
             already_counted: isCounted === true,
           },

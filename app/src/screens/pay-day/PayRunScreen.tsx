@@ -22,6 +22,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
+import { useUndoBehindCount } from '@/screens/cash';
 import { OpeningChecks } from '@/screens/statements';
 import { call, send } from '@/services/api';
 import { showToast } from '@/services/overlays';
@@ -40,6 +41,7 @@ export function PayRunScreen({ route, navigation }: ScreenProps<'PayRun'>): Reac
   const { t, money, day } = locale.brief;
   const { canOpen } = useNavigate();
   const action = useAction();
+  const behindCount = useUndoBehindCount();
   const exporter = useExport();
   const query = useApi(call(payRunRoutes.get, { id }));
   const run = query.data;
@@ -66,13 +68,16 @@ export function PayRunScreen({ route, navigation }: ScreenProps<'PayRun'>): Reac
     ...(run.payments.every(({ already_counted }) => already_counted) && ({ counted: 'yes' } as const)),
   };
 
-  const undo = (changeId: string): Promise<void> =>
+  const undo = async (changeId: string): Promise<void> =>
     action.undo(
       { change_id: changeId },
       {
         question: {
           title: t('payDay.undoTitle'),
-          message: t('payDay.undoMessage', { count: run.count, amount: money(run.total), account: run.account_name }),
+          message: [
+            t('payDay.undoMessage', { count: run.count, amount: money(run.total), account: run.account_name }),
+            ...(await behindCount(changeId, run.date)),
+          ].join('\n\n'),
           confirmLabel: t('common.undo'),
           destructive: true,
         },

@@ -12,7 +12,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useSave, type Saver } from '@/hooks/useSave';
 import { nameOf } from '@/hooks/useSearch';
 import type { ScreenParams } from '@/navigation/routes';
-import { rememberAccount, useAccounts, useOfferedAccount } from '@/screens/cash';
+import { askAboutMovement, rememberAccount, useAccounts, useOfferedAccount } from '@/screens/cash';
 import { call, type Call } from '@/services/api';
 import { usePayDates, type PayDates } from './usePayDates';
 import { usePayLines, type PayLines } from './usePayLines';
@@ -38,7 +38,8 @@ export interface PayDay extends PayLines, PayDates {
 
 export function usePayDay(params: ScreenParams['PayDay'] = {}): PayDay {
   const { other_than, counted } = params;
-  const { t, day, money, language } = useLocale();
+  const locale = useLocale();
+  const { t, day, money, language } = locale;
   const dates = usePayDates(params);
   const { upTo, date } = dates;
   const payLines = usePayLines(dates);
@@ -56,7 +57,7 @@ export function usePayDay(params: ScreenParams['PayDay'] = {}): PayDay {
   const ticked = sortByName(payLines.lines.filter(getsPaid), nameOf, language);
   const total = sum(ticked.map(({ amount }) => greater(decimalIn(amount) ?? zero, zero)));
 
-  function request(): Call<AnswerOf<typeof movementRoutes.createMany>> {
+  function request(answers = {}): Call<AnswerOf<typeof movementRoutes.createMany>> {
     const advance = payLines.rule.way === 'advance';
     const description = advance ? '' : t('payDay.description', { date: day(upTo) });
     const payment = {
@@ -73,13 +74,31 @@ export function usePayDay(params: ScreenParams['PayDay'] = {}): PayDay {
       amount,
       expected_balance: balance,
       already_counted: isCounted === true,
+      ...answers,
     }));
     return call(movementRoutes.createMany, { body: { movements, up_to: upTo } });
   }
 
+  const isValid = (): boolean => !check(movementRoutes.createMany.body, request().body).fields;
+
+  async function placedRequest(showBusy: () => void): Promise<ReturnType<typeof request> | undefined> {
+    if (!account || !isValid()) return request();
+    showBusy();
+    const payments = {
+      kind: 'staff_payment',
+      direction: 'out',
+      amount: total,
+      cash_account_id: account.id,
+      date,
+    } as const;
+    const answers = await askAboutMovement(locale, { ...payments, already_counted: isCounted }, { mayRepeat: false });
+    return answers && request(answers);
+  }
+
   function pay(onRefused?: () => void): void {
     setSent(ticked);
-    void saver.save(request(), {
+    void saver.save(placedRequest, {
+      input: request().body,
       title: `${t('payDay.title')} (${money(total)})`,
       onSaved({ change_id, pay_run_id = '' }) {
         // The account for the rest is the exception, and not the one to offer next time.
@@ -105,6 +124,6 @@ export function usePayDay(params: ScreenParams['PayDay'] = {}): PayDay {
     ...dates,
     ...{ account, setAccountId, counting, isCounted, setIsCounted },
     ...{ ticked, total, saver, pay, paid, problems },
-    isValid: () => !check(movementRoutes.createMany.body, request().body).fields,
+    isValid,
   };
 }

@@ -1,4 +1,4 @@
-import { movementRoutes } from '@timesheet/domain/cash/contract';
+import { view } from '@timesheet/domain/access/permissions';
 import type { Statement, StatementLine } from '@timesheet/domain/statements/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScreenList } from '@/components/layout/ScreenList';
@@ -31,11 +31,11 @@ export function LineList({ subject, lines, isWhole = false, header, empty, rende
   const locale = useLocale();
   const hasColumns = useIsWide();
   const [opened, setOpened] = useState<StatementLine>();
-  const canSeeMovements = useCan(movementRoutes.get.access);
+  const canSeeMovements = useCan(view('cash')) || subject.type === 'account';
   const close = (): void => setOpened(undefined);
   const sheetOf = (line: StatementLine): ReactNode =>
     line.source === 'movement'
-      ? canSeeMovements && <MovementSheet id={line.source_id} onClose={close} />
+      ? canSeeMovements && !line.movement?.withheld && <MovementSheet id={line.source_id} onClose={close} />
       : renderLineSheet?.(line, close);
 
   return (

@@ -19,6 +19,7 @@ const icons: Partial<Record<LineKind, { name: IconName; tone: Tone }>> = {
   bonus: { name: 'gift-outline', tone: 'indigo' },
   deduction: { name: 'remove-circle-outline', tone: 'orange' },
   transfer: { name: 'swap-horizontal', tone: 'blue' },
+  count: { name: 'calculator-outline', tone: 'indigo' },
   assignment: { name: 'hammer-outline', tone: 'orange' },
   revision: { name: 'create-outline', tone: 'orange' },
   work_item: { name: 'construct-outline', tone: 'indigo' },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { Text } from '@/components/Text';
 import { usePages } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useSettled } from '@/hooks/useSettled';
@@ -9,8 +10,14 @@ import { SummaryFilters } from './SummaryFilters';
 import { MatchedTotals, SummaryTotals } from './SummaryTotals';
 import { filtersOf, type Summary } from './useSummary';
 
+interface Props extends LineListProps {
+  summary: Summary;
+  /** Explains the opening balance of all time. */
+  openingNote?: string;
+}
+
 /** The one statement screen: period, totals, and lines with their running balance. For an account, the cash book. */
-export function SummaryList({ summary, header, renderLineSheet }: LineListProps & { summary: Summary }): ReactElement {
+export function SummaryList({ summary, header, openingNote, renderLineSheet }: Props): ReactElement {
   const { t } = useLocale();
   const { subject, period, choose } = summary;
   const filters = filtersOf({ ...summary, search: useSettled(summary.search.trim()) });
@@ -29,6 +36,11 @@ export function SummaryList({ summary, header, renderLineSheet }: LineListProps 
             <MatchedTotals id={subject.id} query={{ ...period, ...filters }} />
           ) : (
             lines.firstPage && <SummaryTotals summary={summary} statement={lines.firstPage} />
+          )}
+          {!isNarrowed && !!openingNote && (
+            <Text variant="caption" color="muted">
+              {openingNote}
+            </Text>
           )}
         </>
       }

@@ -1,5 +1,6 @@
 import { isPaymentKind, usualDirection } from '@timesheet/domain/cash/rules';
 import type { StatementLine } from '@timesheet/domain/statements/contract';
+import { wordDifference } from '@/screens/cash';
 import { describeMark } from '@/utils/describe-mark';
 import { describePricing } from '@/utils/describe-quantity';
 import { joinFacts } from '@/utils/join-facts';
@@ -25,6 +26,8 @@ export function kindOf(
     case 'bonus':
     case 'deduction':
       return t(`adjustmentKinds.${kind}`);
+    case 'count':
+      return t('cash.count.name');
     case 'assignment':
     case 'revision':
     case 'work_item':
@@ -42,12 +45,16 @@ export function kindOf(
   }
 }
 
-/** A line in the user's language, the same on screen and on paper. */
-export function wordLine(locale: Locale, subject: Subject, line: StatementLine): WordedLine {
+function wordFacts(locale: Locale, subject: Subject, line: StatementLine): WordedLine {
   const { description, movement, work_item: item } = line;
   const kind = kindOf(locale, subject, line);
   const project = subject.type !== 'project' && subject.type !== 'given' && line.project_name;
+  const counted = movement?.already_counted && locale.t('cash.counted.short');
 
+  if (line.count) {
+    const found = wordDifference(locale, line.amount);
+    return { title: `${kind}: ${locale.money(line.count.balance)}`, detail: found };
+  }
   if (item) {
     const pricing = describePricing(locale, item.quantity, item.unit, item.unit_price);
     return {
@@ -58,9 +65,8 @@ export function wordLine(locale: Locale, subject: Subject, line: StatementLine):
   if (line.source === 'assignment') return { title: description, detail: joinFacts(kind, project) };
   if (line.kind === 'transfer' && movement?.party_name) {
     const title = locale.t(`statement.transfer.${movement.direction}`, { account: movement.party_name });
-    return { title, detail: description };
+    return { title, detail: joinFacts(counted, description) };
   }
-  const counted = movement?.already_counted && locale.t('cash.counted.short');
   if (movement?.party_name) {
     return {
       title: movement.party_name,
@@ -70,4 +76,11 @@ export function wordLine(locale: Locale, subject: Subject, line: StatementLine):
   if (subject.type === 'account' && description)
     return { title: description, detail: joinFacts(kind, counted, project) };
   return { title: kind, detail: joinFacts(counted, description, movement?.job, project) };
+}
+
+/** A line in the user's language, the same on screen and on paper. In a held box it names who wrote it. */
+export function wordLine(locale: Locale, subject: Subject, line: StatementLine): WordedLine {
+  const { title, detail } = wordFacts(locale, subject, line);
+  const author = subject.type === 'account' && subject.isHeld && (line.movement ?? line.count)?.created_by_name;
+  return { title, detail: joinFacts(detail, author) };
 }

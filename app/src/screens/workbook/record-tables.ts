@@ -1,6 +1,6 @@
 import { dayIn, type Day, type Period } from '@timesheet/domain/calendar/dates';
 import { movementKinds } from '@timesheet/domain/cash/rules';
-import { absolute } from '@timesheet/domain/money/decimal';
+import { absolute, signOf } from '@timesheet/domain/money/decimal';
 import type { Wage } from '@timesheet/domain/staff/contract';
 import { effectOf } from '@timesheet/domain/staff/rules';
 import type { StatementLine } from '@timesheet/domain/statements/contract';
@@ -18,10 +18,11 @@ const byDate = <Row extends { date: Day }>(rows: Row[]): Row[] =>
 export function movementsTable({ t }: Locale, { cashBooks }: Books): Table {
   const lines = cashBooks.flatMap(({ account, book }) => book.items.map((line) => ({ ...line, account })));
   const kinds = new Map<string, string>(movementKinds.map((kind) => [kind, t(`movementKinds.${kind}`)]));
+  kinds.set('count', t('cash.count.name'));
   const going =
     (direction: 'in' | 'out') =>
-    ({ movement, amount }: StatementLine): Cell =>
-      movement?.direction === direction ? absolute(amount) : null;
+    ({ amount }: StatementLine): Cell =>
+      signOf(amount) === (direction === 'in' ? 1 : -1) ? absolute(amount) : null;
 
   return listTable(t('workbook.parts.movements'), byDate(lines), [
     [t('common.date'), (line) => line.date, 'day'],

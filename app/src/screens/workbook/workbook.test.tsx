@@ -19,7 +19,9 @@ test('the workbook goes to the share sheet', async () => {
   const owner = await signUp();
   const person = await owner.addStaff({ start_date: owner.today });
   await owner.mark(person);
-  await owner.pay(await owner.addAccount(), person, '300');
+  const kasa = await owner.addAccount();
+  await owner.pay(kasa, person, '300');
+  await owner.post('/cash-counts', { cash_account_id: kasa.id, date: owner.today, balance: '20' });
   await openApp(owner, '/workbook');
   await press(/^Period/);
   await press(/^All time/);
@@ -29,6 +31,9 @@ test('the workbook goes to the share sheet', async () => {
 
   const { Sheets } = read(mockWrite.mock.lastCall[0]);
   expect(utils.sheet_to_json(Sheets.Days)).toMatchObject([{ Person: 'Ahmet', Amount: 1000 }]);
-  expect(utils.sheet_to_json(Sheets.Movements)).toMatchObject([{ Party: 'Ahmet', Balance: -300 }]);
+  expect(utils.sheet_to_json(Sheets.Movements)).toMatchObject([
+    { Party: 'Ahmet', Balance: -300 },
+    { Kind: 'Count', 'Money in': 320, Balance: 20 },
+  ]);
   expect(Sheets['Staff balances'].B2.v).toBe(700);
 });

@@ -19,6 +19,9 @@ interface Props {
   onClose(): void;
 }
 
+/** A count's difference is named after its account. */
+const isCount = ({ party_id, name }: CostLine): boolean => !party_id && name !== null;
+
 /** The days, jobs or movements behind one line of a project's costs. */
 export function CostLinesSheet({ projectId, row: { label, part, category }, onClose }: Props): ReactElement {
   const { t, day, money } = useLocale().brief;
@@ -43,9 +46,9 @@ export function CostLinesSheet({ projectId, row: { label, part, category }, onCl
         renderItem={({ item }) => (
           <ListRow
             title={item.name ?? (item.description || label)}
-            subtitle={joinFacts(day(item.date), item.name && item.description)}
+            subtitle={joinFacts(day(item.date), isCount(item) ? t('cash.count.name') : item.name && item.description)}
             value={money(item.amount)}
-            onPress={() => show(item)}
+            onPress={isCount(item) ? undefined : () => show(item)}
           />
         )}
       />

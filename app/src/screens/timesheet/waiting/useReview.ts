@@ -6,6 +6,7 @@ import { describeClosedBooks } from '@/hooks/useClosedBooks';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useMe } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
+import { askAboutKept } from '@/screens/cash';
 import { call } from '@/services/api';
 import { ApiError } from '@/services/api-error';
 import { crewDraftName, type CrewDraft } from '@/services/drafts';
@@ -94,13 +95,19 @@ export function useReview({ days: drafts, kept }: Waiting): Review {
     });
   }
 
+  async function sendKept(write: Write): Promise<Write | undefined> {
+    const reply = await askAboutKept(locale, write);
+    if (reply === 'discard') await dismiss(write);
+    return reply === 'send' ? retry(write) : undefined;
+  }
+
   async function send(): Promise<void> {
     const ofDays = await sendDays();
     if (!ofDays) return;
     setDatesAtSave(allDates);
     setIsSending(true);
     let [saved, message]: [number, string?] = [0];
-    for (const sendOne of [...ofDays, ...kept.map((write) => () => retry(write))]) {
+    for (const sendOne of [...ofDays, ...kept.map((write) => () => sendKept(write))]) {
       const write = await sendOne().catch((error) => void (message = locale.problem(ApiError.from(error))));
       if (write?.state === 'saved') saved++;
       if (write && isSettledWell(write)) await dismiss(write);

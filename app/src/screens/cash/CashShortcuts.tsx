@@ -1,3 +1,4 @@
+import { view } from '@timesheet/domain/access/permissions';
 import { zero } from '@timesheet/domain/money/decimal';
 import { staffRoutes } from '@timesheet/domain/staff/contract';
 import { useState, type ReactElement } from 'react';
@@ -7,24 +8,36 @@ import { Row } from '@/components/layout/Stack';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
+import { useCan } from '@/hooks/useMe';
 import { nameOf, useSearch } from '@/hooks/useSearch';
-import { NewMovementSheet, PaymentSheet, useCanPay } from '@/screens/cash';
 import { call } from '@/services/api';
 import { afterDismissal } from '@/services/overlays';
 import { wordBalance } from '@/utils/balance';
+import { NewMovementSheet } from './NewMovementSheet';
+import { PaymentSheet } from './PaymentSheet';
+import { useBox } from './useBox';
+import { useCanPay } from './useCanPay';
+import { useLastSite } from './useLastSite';
 
-/** The two things that leave the cash every day. */
+/** The two things that leave the cash every day. A holder's come from their own box. */
 export function CashShortcuts(): ReactElement | null {
   const locale = useLocale().brief;
   const { t } = locale;
-  const canSpend = useCanPay('other_expense');
-  const people = useSearch(useAll(useCanPay('staff_payment') && call(staffRoutes.list)).data, nameOf).found;
+  const box = useBox();
+  const site = useLastSite(box !== undefined);
+  const [canSpend, canPay, seesNames] = [
+    useCanPay('other_expense'),
+    useCanPay('staff_payment'),
+    useCan(view('timesheet', 'staff')),
+  ];
+  const people = useSearch(useAll((box ? seesNames : canPay) && call(staffRoutes.list)).data, nameOf).found;
   const [sheet, setSheet] = useState<'expense' | 'people'>();
   const [personId, setPersonId] = useState<string>();
   const person = people.find(({ id }) => id === personId);
   const active = people.filter((one) => one.active);
   const close = (): void => setSheet(undefined);
-  if (!canSpend) return null;
+  const closeAdvance = (): void => setPersonId(undefined);
+  if (!canSpend && !box) return null;
 
   return (
     <Row wrap>
@@ -45,26 +58,31 @@ export function CashShortcuts(): ReactElement | null {
           style={styles.button}
         />
       )}
-      {sheet === 'expense' && <NewMovementSheet kind="other_expense" onClose={close} />}
+      {sheet === 'expense' && (
+        <NewMovementSheet kind="other_expense" accountId={box} start={{ project_id: site }} onClose={close} />
+      )}
       {sheet === 'people' && (
         <PickerSheet
           title={t('home.advanceTo')}
           options={active.map(({ id, name, balance }) => ({
             value: id,
             label: name,
-            detail: wordBalance(locale, balance ?? zero).text,
+            detail: balance ? wordBalance(locale, balance).text : undefined,
           }))}
           value={undefined}
           onPick={(id) => afterDismissal(() => setPersonId(id))}
           onClose={close}
         />
       )}
-      {person && (
+      {person && box && (
+        <NewMovementSheet kind="staff_payment" accountId={box} person={person} onClose={closeAdvance} />
+      )}
+      {person && !box && (
         <PaymentSheet
           advance
           kind="staff_payment"
           party={{ ...person, balance: person.balance ?? zero }}
-          onClose={() => setPersonId(undefined)}
+          onClose={closeAdvance}
         />
       )}
     </Row>

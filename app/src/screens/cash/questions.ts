@@ -1,0 +1,114 @@
+// What a movement is asked about before it is sent. Both questions read the server afresh, since they are about what
+// someone else has just done.
+import { check } from '@timesheet/domain/api/field-errors';
+import { movementRoutes, type Movement, type NewMovement } from '@timesheet/domain/cash/contract';
+import { countRoutes } from '@timesheet/domain/cash/counts';
+import { standsBefore, type Flow } from '@timesheet/domain/cash/effects';
+import { isPaymentKind } from '@timesheet/domain/cash/rules';
+import { signOf } from '@timesheet/domain/money/decimal';
+import { call, send, type Call } from '@/services/api';
+import { ask, confirm, type Question } from '@/services/overlays';
+import { isInDoubt, type Write } from '@/services/write';
+import { joinFacts } from '@/utils/join-facts';
+import type { Locale } from '@/utils/locale';
+import { wordDifference } from './describe-movement';
+import { flowOf, type MovementValues } from './movement-values';
+
+type Saving = Flow & { id?: string; ref_id?: string | null };
+
+/** The standing movements that it would repeat, as far as the member may see them. */
+async function repeatsOf({ id, kind, direction, amount, date, ref_id, cash_account_id }: Saving): Promise<Movement[]> {
+  const whose = isPaymentKind(kind)
+    ? ref_id && { ref_id }
+    : kind === 'other_expense' && cash_account_id && { cash_account_id };
+  if (!whose) return [];
+  const { items } = await send(call(movementRoutes.list, { query: { ...whose, kind, amount, from: date, to: date } }));
+  return items.filter((other) => other.id !== id && other.direction === direction);
+}
+
+async function repeatQuestion({ t, money, day }: Locale, movement: Saving): Promise<Question | undefined> {
+  const lines = (await repeatsOf(movement)).map((other) =>
+    joinFacts(
+      other.advance ? t('cash.advance') : t(`movementKinds.${other.kind}`),
+      other.party_name,
+      money(other.amount),
+      day(other.date),
+      other.description,
+      other.created_by_name && t('cash.enteredBy', { name: other.created_by_name }),
+    ),
+  );
+  if (lines.length === 0) return undefined;
+  return { title: t('cash.repeatTitle'), message: lines.join('\n'), confirmLabel: t('common.saveAnother') };
+}
+
+/** For a movement that would stand after a count of its day which has a difference. */
+async function countQuestion(locale: Locale, movement: Flow): Promise<Question | undefined> {
+  const { date, cash_account_id, other_account_id } = movement;
+  if (movement.already_counted) return undefined;
+  const { items } = await send(call(countRoutes.list, { query: { from: date, to: date } }));
+  const count = items.find(
+    (one) =>
+      [cash_account_id, other_account_id].includes(one.cash_account_id) &&
+      signOf(one.difference) !== 0 &&
+      !standsBefore(movement, one),
+  );
+  if (!count) return undefined;
+  const { t, instant } = locale;
+  const found = wordDifference(locale, count.difference);
+  return {
+    title: t('cash.count.whenTitle'),
+    message: t('cash.count.whenMessage', { time: instant(count.created_at), found }),
+    confirmLabel: t('cash.count.after'),
+    alternativeLabel: t('cash.count.before'),
+  };
+}
+
+/** The fields that the answers add to the body, or nothing if the user stops. */
+export async function askAboutMovement(
+  locale: Locale,
+  movement: Saving,
+  { mayRepeat = true, isPlaced = false } = {},
+): Promise<{ before_count?: true } | undefined> {
+  const [ofRepeat, ofCount] = await Promise.all([
+    mayRepeat && repeatQuestion(locale, movement),
+    !isPlaced && countQuestion(locale, movement),
+  ]);
+  if (ofRepeat && !(await confirm(ofRepeat))) return undefined;
+  const reply = ofCount && (await ask(ofCount));
+  if (reply === 'cancel') return undefined;
+  return reply === 'alternative' ? { before_count: true } : {};
+}
+
+/** A movement that waits on the device is asked about in the review, and stands at the time that it was kept. */
+export const asKept = <Answer>(request: Call<Answer>): Call<Answer> => ({
+  ...request,
+  body: { ...(request.body as NewMovement), kept_at: new Date().toISOString() },
+});
+
+/** Whether the review is to send a kept write. Its user may find that someone else has entered it meanwhile. */
+export async function askAboutKept(locale: Locale, write: Write): Promise<'send' | 'discard' | 'wait'> {
+  if (write.route.path !== movementRoutes.create.path || isInDoubt(write)) return 'send';
+  const question = await repeatQuestion(locale, write.body as NewMovement);
+  if (!question) return 'send';
+  const reply = await ask({
+    ...question,
+    message: `${question.message}\n\n${locale.t('cash.yours', { what: write.label })}`,
+    alternativeLabel: locale.t('writes.discard'),
+  });
+  return ({ confirm: 'send', alternative: 'discard', cancel: 'wait' } as const)[reply];
+}
+
+/** A new movement's request with the user's answers in it. One that its contract refuses goes on, to show why. */
+export async function afterQuestions<Answer>(
+  locale: Locale,
+  request: Call<Answer>,
+  values: MovementValues,
+  showBusy: () => void,
+): Promise<Call<Answer> | undefined> {
+  const body = request.body as Partial<NewMovement>;
+  const flow = flowOf(values);
+  if (!flow || (request.route.body && check(request.route.body, body).fields)) return request;
+  showBusy();
+  const answers = await askAboutMovement(locale, { ...flow, ref_id: body.ref_id });
+  return answers && { ...request, body: { ...body, ...answers } };
+}
