@@ -126,10 +126,14 @@ test('Android does not ask again about an invitation that comes back from Recent
   await screen.findByRole('button', { name: 'Sign out' });
 });
 
-test('a link that is opened while the app runs asks about a form that it would close', async () => {
+test('a link or a sign-out asks about a form that it would close', async () => {
   const owner = await signUp();
   await openApp(owner, '/assign');
   await type('Job', 'Plaster');
+  await openLink(appInvitationLink({ server: `${process.env.STAND_IN}/api`, code: 'EFGH-5678' }));
+  await screen.findByText(/will be lost: what you entered in an open form/);
+  await press('Cancel');
+  await waitFor(() => expect(useArrival.getState().invitation).toBeUndefined());
   await openLink('timesheet://notes');
   await press('Discard');
   await screen.findByRole('heading', { name: 'Notes' });

@@ -1,6 +1,7 @@
 import { signOut } from '@/services/api';
 import { crewDrafts, paintedMonths, useDrafts } from '@/services/drafts';
 import { confirm, type Question } from '@/services/overlays';
+import { isPageExitGuarded } from '@/services/page-exit';
 import { storedWrites } from '@/services/writes';
 import { useLocale } from './useLocale';
 
@@ -13,6 +14,7 @@ export function useSignOut(): (question: Pick<Question, 'title' | 'message'>) =>
       ...new Set(crewDrafts(drafts).map(({ date }) => day(date))),
       ...paintedMonths(drafts).map((name) => month(name)),
       ...storedWrites(drafts).flatMap(({ label, state, isOfDraft }) => (isOfDraft || state === 'saved' ? [] : label)),
+      ...(isPageExitGuarded() ? [t('settings.openForm')] : []),
     ];
     const destructive = dates.length > 0;
     const warning = destructive && t('settings.signOutDrafts', { dates: dates.join(', ') });

@@ -2,6 +2,7 @@ import { authRoutes } from '@timesheet/domain/members/contract';
 import { useState, type ReactElement } from 'react';
 import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
 import { call } from '@/services/api';
 import { currencyOptions } from '@/utils/currencies';
@@ -20,6 +21,7 @@ export function SignUpScreen(): ReactElement {
     // The server may not know the name that this device has for its zone.
     onRefused: ({ fields }) => fields.time_zone && setAsksZone(true),
   });
+  useDiscardGuard(form.hasUnsavedInput);
   return (
     <AuthPage
       title={t('auth.signUp')}
