@@ -1,3 +1,4 @@
+import { pastedSheets } from '@timesheet/server/testing/pasted-sheets';
 import { expect, test } from './support/fixtures';
 
 /** Pastes from the real clipboard. A bar stands for a tab. */
@@ -25,7 +26,7 @@ test('a crew is pasted, mended, saved once although the reply is lost, and undon
     'Toplam|4.150|',
   );
   await expect(app.text('1 row needs mending, or leaving out.')).toBeVisible();
-  await expect(app.text('Row 1 (Title or note): EKİP')).toBeVisible();
+  await expect(app.control('checkbox', /^EKİP, Row 1/)).not.toBeChecked();
   await expect(app.button('Save')).toBeDisabled();
 
   await app.fill({ 'Daily wage, Row 4': '1000' });
@@ -51,7 +52,7 @@ test('items wait for a column and an answer, and keep their order', { tag: '@des
   const project = await owner.addProject();
   await app.open(owner, `/projects/${project.id}`);
   await paste(app, 'Description|Unit|Qty|Ours ($)', '"Sand,\nwashed"|t|2.500|40', '=1+1|m|3|10');
-  await expect(app.text('Choose the column for: Unit price.')).toBeVisible();
+  await expect(app.text('Unit price: which column is it?')).toBeVisible();
   await app.pick('Ours \\(\\$\\)', 'Unit price');
   await expect(app.text('The sheet has amounts in USD.')).toBeVisible();
   await expect(app.text('What does 2.500 mean?')).toBeVisible();
@@ -64,6 +65,46 @@ test('items wait for a column and an answer, and keep their order', { tag: '@des
     ['Sand,\nwashed', 't', '100.00'],
     ['=1+1', 'm', '30.00'],
   ]);
+});
+
+for (const [locale, words] of Object.entries({
+  'en-GB': { open: 'Paste from a spreadsheet', box: 'Rows', save: 'Save' },
+  'tr-TR': { open: 'Tablodan yapıştır', box: 'Satırlar', save: 'Kaydet' },
+})) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test('lists as offices keep them are saved as they are meant', async ({ app, owner }) => {
+      const project = await owner.addProject();
+      const places = {
+        people: ['/staff', '/staff'],
+        items: [`/projects/${project.id}`, `/work-items?project_id=${project.id}`],
+      };
+      for (const [kind, [screen, list]] of Object.entries(places)) {
+        await app.open(owner, screen);
+        const sheets = pastedSheets.filter(({ of }) => of === kind);
+        for (const { text, answer } of sheets) {
+          await app.press(words.open);
+          await app.fill({ [words.box]: text });
+          if (answer) await app.control('checkbox', answer[locale.slice(0, 2)]).click();
+          await app.press(words.save);
+          await expect(app.sheets).toHaveCount(0);
+        }
+        expect((await owner.get(list)).items).toMatchObject(sheets.flatMap(({ saved }) => saved));
+      }
+    });
+  });
+}
+
+test('a total that was passed over is taken in, and what is in doubt comes first', async ({ app, owner }) => {
+  await app.open(owner, '/staff');
+  const crew = Array.from({ length: 25 }, (_, at) => `Usta ${at}|${at === 24 ? 45000 : 1000 + at}|${30 + at}`);
+  await paste(app, 'Name|Wage|Age', ...crew, 'TOP.|69276|');
+  await expect(app.text('These columns of figures are not used: Age.')).toBeVisible();
+  await expect(app.sheets.getByRole('checkbox').first()).toHaveAccessibleName(/^Usta 24/);
+  await expect(app.text('25 people')).toBeVisible();
+  await app.control('checkbox', /^TOP\./).click();
+  await expect(app.text('26 people')).toBeVisible();
 });
 
 test('too many rows are refused, closing asks first, and a viewer cannot paste', async ({ app, owner }) => {

@@ -28,8 +28,13 @@ function decimalMarkIn(text: string): string | undefined {
   return marks.at(-2) === last ? otherThan(last) : last;
 }
 
-/** One reading for all of a table's numbers: by its clear cells, else by the language, else by one question. */
-export function numberReading(cells: NumberCell[], language: Language, answers: Answers): Reading<NumberCell> {
+/** One reading for all of a table's numbers: by its clear cells or its arithmetic, else by the language, else by one question. */
+export function numberReading(
+  cells: NumberCell[],
+  language: Language,
+  answers: Answers,
+  provenMark: string | undefined,
+): Reading<NumberCell> {
   const marked = cells.filter(({ text }) => marksIn(text).length > 0);
   const shown = new Set(marked.flatMap(({ text }) => decimalMarkIn(text) ?? []));
   const unclear = marked
@@ -37,7 +42,8 @@ export function numberReading(cells: NumberCell[], language: Language, answers: 
     .map((cell) => ({ ...cell, mark: marksIn(cell.text)[0] }));
 
   const byLanguage = shown.size === 0 && unclear.every(({ kind }) => kind === 'money');
-  const likely = byLanguage ? separators[language].decimal : shown.size === 1 ? [...shown][0] : undefined;
+  const likely =
+    shown.size === 1 ? [...shown][0] : (provenMark ?? (byLanguage ? separators[language].decimal : undefined));
   // Money has no third decimal, so 1.500 is not taken for 1.50 unasked.
   const asked = likely
     ? unclear.find(({ kind, mark }) => kind === 'money' && mark === likely)

@@ -1,3 +1,5 @@
+import type { Money } from '../money/decimal';
+
 export type CellProblem =
   | 'required'
   | 'invalid_number'
@@ -10,18 +12,51 @@ export type CellProblem =
 /** `waits` until the table's question is answered. */
 export type ReadCell = { value: string } | { problem: CellProblem } | { waits: true };
 
-/** A cell that can be read in two ways. Its answer holds for the whole table. */
-export interface Question {
-  about: 'number' | 'day';
+interface Asked {
+  /** What the answer is kept by, so that none outlives its table. */
   text: string;
   readings: string[];
   chosen: string | undefined;
 }
 
-/** The chosen reading by the text that was asked about, so that no answer outlives its table. */
+/** A cell that can be read in two ways. */
+export interface CellQuestion extends Asked {
+  about: 'number' | 'day';
+}
+
+/** Which column holds a field. Each reading has its columns' headings and a cell, or nothing for "none". */
+export interface ColumnQuestion<Field> extends Asked {
+  about: 'column';
+  field: Field;
+  labels: string[];
+}
+
+/** Whether the rows that `text` names are `totals` of others, or `rows` of their own. */
+export interface SumsQuestion extends Asked {
+  about: 'sums';
+}
+
+/** The rows make `total` and the sheet says `own`. They are saved as the `rows` are, or repriced by the `sheet`. */
+export interface AmountsQuestion<Field> extends Asked {
+  about: 'amounts';
+  field: Field;
+  total: Money;
+  own: Money;
+  repriced: Money | undefined;
+}
+
+/** Its answer holds for the whole table. */
+export type Question<Field> = CellQuestion | ColumnQuestion<Field> | SumsQuestion | AmountsQuestion<Field>;
+
 export type Answers = Partial<Record<string, string>>;
 
+export const asking = (text: string, readings: string[], answers: Answers = {}): Asked => ({
+  text,
+  readings,
+  chosen: readings.find((reading) => reading === answers[text]),
+});
+
 export interface Reading<Cell> {
-  question: Question | undefined;
+  question: CellQuestion | undefined;
   read(cell: Cell): ReadCell;
 }

@@ -1,12 +1,19 @@
 import type { ErrorCode } from '../api/errors';
 import { check } from '../api/field-errors';
-import { absolute, compare, subtract, type Money } from '../money/decimal';
+import { signOf, type Money } from '../money/decimal';
+import { lineTotal } from '../taken/rules';
 import { foldText } from '../text/search';
 import type { CellReader } from './cells';
 import type { Setting } from './choices';
+import type { Columns } from './columns';
 import { fieldsOf, type Cells, type ListKind } from './list';
 import type { CellProblem } from './reading';
+import type { SheetRow } from './roles';
 import type { Line } from './split';
+import { agrees } from './totals';
+
+/** What is worth a look in a row that can be saved. */
+export type Mark = 'savedName' | 'pastedName' | 'sharedIban' | 'unusualRate' | 'inactive' | 'lumpSum' | 'takenIn';
 
 export interface PastedRow<Field extends string, Row> {
   key: string;
@@ -15,68 +22,91 @@ export interface PastedRow<Field extends string, Row> {
   /** Missing while the row has a problem or waits for an answer. */
   row: Row | undefined;
   problems: Partial<Record<Field, ErrorCode | CellProblem>>;
-  /** It has more cells than the headings, so a separator inside a cell may have moved the others. */
   isMisaligned: boolean;
   isBad: boolean;
-  namesake: 'saved' | 'pasted' | undefined;
-  /** The sheet's own total of the row, where it is another. */
-  otherTotal: Money | undefined;
+  marks: Mark[];
+  /** Count × rate and the sheet's own amount, where they differ. */
+  dispute: { worked: Money; own: Money } | undefined;
   isLeftOut: boolean;
 }
 
-/** Tells each text from the same one before it. */
-function numbering(): (text: string) => number {
-  const counts = new Map<string, number>();
-  return (text) => counts.set(text, (counts.get(text) ?? 0) + 1).get(text) ?? 0;
+export function readRow<Field extends string, Row>(
+  { line, cells: pasted, role }: SheetRow<Field>,
+  kind: ListKind<Field, Row>,
+  { reader, columns, isMisaligned }: { reader: CellReader<Field>; columns: Columns<Field>; isMisaligned: boolean },
+  { today, choices = {} }: Setting<Field>,
+): PastedRow<Field, Row> {
+  const mended: Cells<Field> = choices.mended?.[line.key] ?? {};
+  const cells = { ...pasted, ...mended };
+  const values: Cells<Field> = {};
+  const unread: PastedRow<Field, Row>['problems'] = {};
+  let waits = false;
+  for (const field of fieldsOf(kind)) {
+    const cell = cells[field]?.trim();
+    if (!cell) continue;
+    const found = reader.read(field, cell, field in mended);
+    if ('value' in found) values[field] = found.value;
+    else if ('waits' in found) waits = true;
+    else if (!kind.columns[field].isCheck) unread[field] = found.problem;
+  }
+  const made = kind.rowOf(values, today, columns);
+  const checked = check(kind.schema, made);
+  const problems = { ...(waits ? {} : checked.fields), ...unread };
+  const isBad = isMisaligned || Object.keys(problems).length > 0;
+  const row = checked.fields || isBad || waits ? undefined : checked.value;
+
+  const { count, amount } = kind.product;
+  const [days, own] = [values[count], values[amount]];
+  const worked =
+    row &&
+    (kind.isBill ? kind.sums[0].ofRow(row) : days && Number(days) > 0 && lineTotal(days, kind.sums[0].ofRow(row)));
+  const marks: Mark[] =
+    role !== 'entry' ? ['takenIn'] : row && kind.isBill && !values[count] && columns.includes(count) ? ['lumpSum'] : [];
+  return {
+    key: line.key,
+    line,
+    cells,
+    row,
+    problems,
+    isMisaligned,
+    isBad,
+    marks,
+    dispute: worked && own && !agrees(worked, own) ? { worked, own } : undefined,
+    isLeftOut: choices.leftOut?.[line.key] === true,
+  };
 }
 
-/** Gives the reader of a table's rows, to be called in their order. `width` is the number of its headings. */
-export function rowReader<Field extends string, Row>(
+/** A wage this many times above or below the middle one may be a month's pay, or a count of days. */
+const unusualTimes = 3;
+
+/** Marks what only shows beside the other rows, and beside those already saved. */
+export function withMarks<Field extends string, Row>(
+  rows: PastedRow<Field, Row>[],
   kind: ListKind<Field, Row>,
-  { read, amountIn }: CellReader<Field>,
-  width: number,
-  { today, savedNames = [], choices = {} }: Setting<Field>,
-): (line: Line, cells: Cells<Field>) => PastedRow<Field, Row> {
-  const fields = fieldsOf(kind);
+  { savedNames = [], savedIbans = [] }: Setting<Field>,
+): PastedRow<Field, Row>[] {
+  const kept = rows.flatMap(({ row, isLeftOut }) => (row && !isLeftOut ? [row] : []));
   const saved = new Set(savedNames.map(foldText));
-  const [copyOf, namesakeOf] = [numbering(), numbering()];
+  const seen = new Set<string>();
+  const holders = new Map<string | null | undefined, number>();
+  for (const iban of [...savedIbans, ...kept.map((row) => kind.ibanOf?.(row))]) {
+    if (iban) holders.set(iban, (holders.get(iban) ?? 0) + 1);
+  }
+  const sizeOf = (row: Row): number => Number(kind.sums[0].ofRow(row));
+  const middle = kept.map(sizeOf).sort((a, b) => a - b)[Math.floor((kept.length - 1) / 2)] ?? 0;
 
-  return (line, pasted) => {
-    const content = line.cells.join('\t').trimEnd();
-    const rowKey = `${copyOf(content)} ${content}`;
-    const mended: Cells<Field> = choices.mended?.[rowKey] ?? {};
-    const cells = { ...pasted, ...mended };
-    const values: Cells<Field> = {};
-    const unread: PastedRow<Field, Row>['problems'] = {};
-    const waiting = new Set<string>();
-    for (const field of fields) {
-      const cell = cells[field]?.trim();
-      if (!cell || kind.columns[field].isCheck) continue;
-      const found = read(field, cell, field in mended);
-      if ('value' in found) values[field] = found.value;
-      else if ('problem' in found) unread[field] = found.problem;
-      else waiting.add(field);
-    }
-    const checked = check(kind.schema, kind.rowOf(values, today));
-    const broken = Object.entries(checked.fields ?? {}).filter(([field]) => !waiting.has(field));
-    const problems = { ...Object.fromEntries(broken), ...unread };
-    const isMisaligned = line.cells.slice(width).some((cell) => cell || line.maySplitNumber);
-    const isBad = isMisaligned || Object.keys(problems).length > 0;
-    const row = checked.fields || isBad || waiting.size > 0 ? undefined : checked.value;
-
-    const isLeftOut = choices.leftOut?.[rowKey] === true;
-    const name = row && foldText(kind.nameOf(row));
-    const namesake = !name
-      ? undefined
-      : saved.has(name)
-        ? 'saved'
-        : !isLeftOut && namesakeOf(name) > 1
-          ? 'pasted'
-          : undefined;
-    const [otherTotal] = kind.sums.flatMap(([field, amountOf]) => {
-      const own = kind.columns[field].isCheck && amountIn(cells, field);
-      return row && own && compare(absolute(subtract(own, amountOf(row))), '0.01') > 0 ? [own] : [];
-    });
-    return { key: rowKey, line, cells, row, problems, isMisaligned, isBad, namesake, otherTotal, isLeftOut };
-  };
+  return rows.map((pasted) => {
+    const { row, isLeftOut } = pasted;
+    if (!row) return pasted;
+    const name = foldText(kind.nameOf(row));
+    const marks = [...pasted.marks];
+    if (saved.has(name)) marks.push('savedName');
+    else if (seen.has(name)) marks.push('pastedName');
+    if (!isLeftOut) seen.add(name);
+    if ((holders.get(kind.ibanOf?.(row)) ?? 0) > 1) marks.push('sharedIban');
+    if (kind.isInactive?.(row)) marks.push('inactive');
+    const isFar = !kind.isBill && Math.max(sizeOf(row) / middle, middle / sizeOf(row)) > unusualTimes;
+    if (isFar || signOf(kind.sums[0].ofRow(row)) === 0) marks.push('unusualRate');
+    return { ...pasted, marks };
+  });
 }

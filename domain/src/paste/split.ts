@@ -1,8 +1,11 @@
 import Papa from 'papaparse';
 import { limits } from '../api/fields';
+import { isTypedLine, withTabs } from './typed-lines';
 
-/** A row that holds something. */
+/** A row that holds a letter or a digit. */
 export interface Line {
+  /** Its text, and which copy of that text it is. */
+  key: string;
   /** As the spreadsheet counts it, from the first row that was copied. */
   number: number;
   cells: string[];
@@ -15,6 +18,7 @@ const delimiters = ['\t', ';', '|', ','];
 /** Leaves room for titles, totals and empty rows around the most that can be saved. */
 const mostLines = limits.bulkRows * 3;
 const mostColumns = 100;
+const nameAndWage = /^[^,]*, [\d.]+(,\d+)? ?(tl|₺)?\s*$/i;
 
 export const isTooLarge = (text: string): boolean =>
   text.length > limits.bodyBytes || new TextEncoder().encode(text).length > limits.bodyBytes;
@@ -22,14 +26,20 @@ export const isTooLarge = (text: string): boolean =>
 /** A quick look, after which only reading the text tells. */
 export const mayExceedLimits = (text: string): boolean => isTooLarge(text) || text.split('\n').length > limits.bulkRows;
 
-/** Papa Parse's own guess is misled by title rows and decimal commas. */
-function delimiterOf(text: string): string {
+/** Papa Parse's own guess is misled by title rows and decimal commas. Nothing for a list that was typed without one. */
+function delimiterOf(text: string, mayBeTyped: boolean): string | undefined {
   const lines = text
     .slice(0, 50_000)
     .replace(/(^|[\t;|,] *)"[^"\t]*(?:""[^"\t]*)*"/gm, '$1')
     .split('\n');
-  const counts = delimiters.map((delimiter) => lines.filter((line) => line.includes(delimiter)).length);
-  return delimiters[counts.findIndex((count) => count * 2 > Math.max(...counts))] ?? '\t';
+  const parts = (line: string, delimiter: string): boolean =>
+    delimiter === ',' ? /(^|\D),|,\D/.test(line) && !(mayBeTyped && nameAndWage.test(line)) : line.includes(delimiter);
+  const counts = delimiters.map((delimiter) => lines.filter((line) => parts(line, delimiter)).length);
+  const typed = lines.filter((line) => isTypedLine(line) && !delimiters.some((delimiter) => parts(line, delimiter)));
+  const most = Math.max(...counts);
+  return mayBeTyped && typed.length > most
+    ? undefined
+    : (delimiters[counts.findIndex((count) => count * 2 > most)] ?? '\t');
 }
 
 /** A spreadsheet copies `"A" block` and a ditto mark as they are, and such a quote would swallow the rows after it. */
@@ -56,19 +66,31 @@ const tidy = (cell: string): string =>
     .normalize();
 
 /** What a spreadsheet or a CSV file's text puts on the clipboard. Nothing if it has too many rows. */
-export function splitLines(pasted: string): Line[] | undefined {
+export function splitLines(pasted: string, mayBeTyped: boolean): Line[] | undefined {
   const text = pasted.replace(/^\ufeff?(sep=.(?=[\r\n]))?/, '').replace(/\r\r\n|\r\n?/g, '\n');
-  const delimiter = delimiterOf(text);
-  const { data, meta } = Papa.parse<string[]>(withStrayQuotesEscaped(text, delimiter).trimEnd(), {
+  const found = delimiterOf(text, mayBeTyped);
+  const delimiter = found ?? '\t';
+  if (!found && text.split('\n').length > mostLines) return undefined;
+  const table = found ? text : withTabs(text);
+  const { data, meta } = Papa.parse<string[]>(withStrayQuotesEscaped(table, delimiter).trimEnd(), {
     delimiter,
     newline: '\n',
     preview: mostLines,
   });
   if (meta.truncated) return undefined;
+  const copies = new Map<string, number>();
   return data
     .map((pastedCells, index) => {
       const cells = pastedCells.slice(0, mostColumns).map(tidy);
-      return { number: index + 1, cells, maySplitNumber: delimiter === ',' && numberWithComma.test(cells.join()) };
+      const content = cells.join('\t').trimEnd();
+      const copy = (copies.get(content) ?? 0) + 1;
+      copies.set(content, copy);
+      return {
+        key: `${copy} ${content}`,
+        number: index + 1,
+        cells,
+        maySplitNumber: delimiter === ',' && numberWithComma.test(cells.join()),
+      };
     })
-    .filter(({ cells }) => cells.some(Boolean));
+    .filter(({ cells }) => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell)));
 }

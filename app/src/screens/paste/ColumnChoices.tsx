@@ -1,4 +1,4 @@
-import type { Columns } from '@timesheet/domain/paste/headings';
+import type { Columns } from '@timesheet/domain/paste/columns';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout/Stack';
@@ -11,7 +11,10 @@ interface Props<Field extends string> {
   labels: Record<Field, TextKey>;
   columns: Columns<Field>;
   samples: { heading: string; cell: string }[];
-  onChange(columns: Columns<Field>): void;
+  /** The field that several columns may make up together. */
+  addedUp: Field | undefined;
+  /** With the columns that change, by their places. */
+  onChange(changed: Record<number, Field | null>): void;
 }
 
 /** Each column under its own heading or first cell, with what it is taken for. */
@@ -19,15 +22,19 @@ export function ColumnChoices<Field extends string>({
   labels,
   columns,
   samples,
+  addedUp,
   onChange,
 }: Props<Field>): ReactElement {
   const { t } = useLocale();
   const options = [
     ...(Object.keys(labels) as Field[]).map((value) => ({ value, label: t(labels[value]) })),
+    ...(addedUp && columns.includes(addedUp) ? [{ value: '+' as const, label: t('paste.addedToPrice') }] : []),
     { value: null, label: t('paste.notUsed') },
   ];
-  const choose = (index: number, picked: Field | null): void =>
-    onChange(columns.map((field, at) => (at === index ? picked : field === picked ? null : field)));
+  function choose(index: number, picked: Field | '+' | null): void {
+    const former = columns.flatMap((field, at) => (field && field === picked ? [[at, null] as const] : []));
+    onChange({ ...Object.fromEntries(former), [index]: picked === '+' ? (addedUp ?? null) : picked });
+  }
 
   return (
     <Column gap="xs">
@@ -42,7 +49,7 @@ export function ColumnChoices<Field extends string>({
                 <Text variant="caption" color="muted" numberOfLines={1}>
                   {heading || cell}
                 </Text>
-                <PickerChip<Field | null>
+                <PickerChip<Field | '+' | null>
                   title={heading || t('paste.column', { number: index + 1 })}
                   options={options}
                   value={columns[index]}

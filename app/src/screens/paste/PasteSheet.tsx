@@ -34,10 +34,10 @@ export function PasteSheet<Field extends string, Row>({ target, onClose }: Props
 
   // Typing in a long list does not wait for it to be read again.
   const readText = useDeferredValue(text);
-  const { kind, savedNames } = target;
+  const { kind, savedNames, savedIbans } = target;
   const read = useMemo(
-    () => readList(readText, kind, { language, today, savedNames, choices }),
-    [readText, kind, language, today, savedNames, choices],
+    () => readList(readText, kind, { language, today, savedNames, savedIbans, choices }),
+    [readText, kind, language, today, savedNames, savedIbans, choices],
   );
   const refusal = turnedDown ?? (typeof read === 'string' && read);
   const list = typeof read === 'object' && read.columns.length > 0 ? read : undefined;

@@ -25,14 +25,14 @@ export function PreviewRow<Field extends string, Saved>(props: Props<Field, Save
   const { target, pasted, mended, onMend, onKeep } = props;
   const { t, money, problem } = useLocale();
   const { kind, labels } = target;
-  const { row, cells, problems, isLeftOut, namesake, otherTotal } = pasted;
+  const { row, cells, problems, isLeftOut, marks, dispute } = pasted;
   const place = t('paste.row', { number: pasted.line.number });
   const name = (row && kind.nameOf(row)) ?? cells[kind.label];
-  const amount = row && kind.sums[0]?.[1](row);
+  const amount = row && kind.sums[0].ofRow(row);
   const toMend = (Object.keys(labels) as Field[]).filter((field) => field in problems || field in mended);
   const warning = joinFacts(
-    namesake && t(`paste.namesake.${namesake}`),
-    otherTotal && t('paste.otherTotal', { amount: money(otherTotal) }),
+    ...marks.map((mark) => t(`paste.marks.${mark}`)),
+    dispute && dispute.own !== amount && t('paste.otherTotal', { amount: money(dispute.own) }),
   );
   const state = row ? target.factsOf(row) : joinFacts(place, !pasted.isBad && t('paste.waits'));
 

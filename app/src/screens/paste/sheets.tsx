@@ -23,15 +23,20 @@ export function PastePeople({ onClose }: { onClose(): void }): ReactElement {
       surname: 'paste.surname',
       daily_wage: 'staff.dailyWage',
       start_date: 'staff.startDate',
+      end_date: 'paste.endDate',
       opening_balance: 'adjustmentKinds.opening',
+      debt: 'paste.debt',
       phone: 'common.phone',
       iban: 'staff.iban',
       active: 'staff.active',
+      days: 'paste.days',
+      total: 'paste.earned',
     },
     savedNames: useMemo(() => people?.map(({ name }) => name), [people]),
-    factsOf: ({ start_date, opening_balance, phone, iban, active }) =>
+    savedIbans: useMemo(() => people?.flatMap(({ iban }) => iban ?? []), [people]),
+    factsOf: ({ start_date, opening_balance, phone, iban }) =>
       [
-        joinFacts(day(start_date), !active && t('staff.inactive'), phone),
+        joinFacts(day(start_date), phone),
         // On a line of its own, where its minus sign cannot be parted from it.
         opening_balance && `${t('adjustmentKinds.opening')} ${money(opening_balance)}`,
         iban && groupIban(iban),

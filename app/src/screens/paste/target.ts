@@ -8,6 +8,7 @@ export interface Target<Field extends string, Row> {
   kind: ListKind<Field, Row>;
   labels: Record<Field, TextKey>;
   savedNames: readonly string[] | undefined;
+  savedIbans?: readonly string[] | undefined;
   /** All that was read of a row besides its name and amount. */
   factsOf(row: Row): string;
   request(rows: Row[]): Call<{ items: unknown[]; change_id: string }>;
