@@ -1,4 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { pastedSheets } from '@timesheet/server/testing/pasted-sheets';
+import en from '@/locales/en.json';
+import tr from '@/locales/tr.json';
+import { usePreferences } from '@/services/preferences';
 import { openApp, signUp } from '../../../testing/open-app';
 import { press, type } from '../../../testing/user';
 
@@ -33,4 +37,26 @@ test('pasted items are saved once their question is answered, and undone', async
   await press('Undo');
   await screen.findByText(/undone/i);
   expect((await owner.get(`/work-items?project_id=${project.id}`)).items).toEqual([]);
+});
+
+describe.each(Object.entries({ en, tr }))('in %s', (language, texts) => {
+  afterEach(() => act(() => usePreferences.setState({ language: 'en' })));
+
+  test.each(['people', 'items'])('%s are saved as their sheets mean them', async (kind) => {
+    const owner = await signUp();
+    const project = await owner.addProject();
+    usePreferences.setState({ language });
+    await openApp(owner, kind === 'people' ? '/staff' : `/projects/${project.id}`);
+    const sheets = pastedSheets.filter(({ of }) => of === kind);
+    for (const { text, answer, saved } of sheets) {
+      await press(texts.paste.title);
+      await type(texts.paste.rows, text);
+      if (answer) await press(answer[language], 'checkbox');
+      await press(texts.common.save);
+      await waitFor(() => expect(screen.queryByLabelText(texts.paste.rows)).toBeNull());
+      await screen.findAllByText(saved[0].name ?? saved[0].description);
+    }
+    const { items } = await owner.get(kind === 'people' ? '/staff' : `/work-items?project_id=${project.id}`);
+    expect(items).toMatchObject(sheets.flatMap(({ saved }) => saved));
+  });
 });
