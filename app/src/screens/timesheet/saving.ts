@@ -6,15 +6,17 @@ import { ask } from '@/services/overlays';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 
+type Rest = Pick<SaveTotals, 'written' | 'amount'>;
+
 /** The entries that lie before a start date. */
 interface Early {
   includes(entry: NewEntry): boolean;
   message: string;
   /** What the save comes to without them. */
-  rest?: SaveTotals;
+  rest?: Rest;
 }
 
-function describeRest({ t, money }: Locale, dropped: number, { written, amount }: SaveTotals): string {
+function describeRest({ t, money }: Locale, dropped: number, { written, amount }: Rest): string {
   const rest = joinFacts(t('timesheet.pastDays.entries', { count: written }), amount && money(amount));
   return t('timesheet.beforeStart.without', { count: dropped, rest });
 }

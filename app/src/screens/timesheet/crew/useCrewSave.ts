@@ -1,5 +1,5 @@
 import type { CrewMember } from '@timesheet/domain/timesheet/contract';
-import { awaitsMark, changesDeletedDay, entriesOf } from '@timesheet/domain/timesheet/crew-draft';
+import { awaitsMark, changesDeletedDay, entriesOf, totalsOf } from '@timesheet/domain/timesheet/crew-draft';
 import { groupCrew } from '@timesheet/domain/timesheet/crew-groups';
 import { fullDay, isOvertimeAllowed } from '@timesheet/domain/timesheet/rules';
 import { useAction } from '@/hooks/useAction';
@@ -8,7 +8,7 @@ import { useSave, type Saver } from '@/hooks/useSave';
 import { nameOf } from '@/hooks/useSearch';
 import { crewDraftName, draftShelf } from '@/services/drafts';
 import { showToast } from '@/services/overlays';
-import { refusedRows, requestToSave } from '../saving';
+import { describeDropped, refusedRows, requestToSave } from '../saving';
 import { describePlace, describeResult, listSome } from '../wording';
 import { draftAt, type Place } from './drafts';
 
@@ -41,13 +41,15 @@ export function useCrewSave({ place, crew, siteNames, leftOut, onDone, onBadRow 
   function submit(): void {
     const ticks = draftAt(place)?.ticks ?? {};
     const early = crew.filter((person) => ticks[person.id] && date < person.start_date);
+    const entries = entriesOf(ticks, crew, date, site);
     const request = (): ReturnType<typeof requestToSave> =>
-      requestToSave(locale, entriesOf(ticks, crew, date, site), {
+      requestToSave(locale, entries, {
         includes: (entry) => early.some(({ id }) => id === entry.staff_id),
         message: t('timesheet.beforeStart.people', {
           date: locale.day(date),
           names: listSome(locale, early.map(nameOf)),
         }),
+        rest: totalsOf(crew, (person) => (early.includes(person) ? undefined : ticks[person.id])),
       });
     void saver.save(request, {
       draft: crewDraftName(place),
@@ -63,7 +65,8 @@ export function useCrewSave({ place, crew, siteNames, leftOut, onDone, onBadRow 
         const sites = [...new Set(ticked)].flatMap((id) => siteNames.get(id) ?? []);
         const sentences = [
           sites.length > 0 && `${sites.join(', ')}:`,
-          describeResult(locale, result, 'savedPeople', (entry) => entry.staff_name),
+          describeResult(locale, result, 'savedPeople', (entry) => entry.staff_name) +
+            describeDropped(locale, entries.length, result),
           left,
           leftOut,
           deleted.length > 0 && t('timesheet.crew.deletedDays', { names: listSome(locale, deleted) }),

@@ -70,19 +70,13 @@ export function useReview({ days: drafts, kept }: Waiting): Review {
 
   async function sendDays(): Promise<(() => Promise<Write | undefined>)[] | undefined> {
     const early = sendable.flatMap(({ draft, plan }) => plan.early.map((person) => ({ ...person, date: draft.date })));
-    const whole = await requestToSave(
-      locale,
-      sendable.flatMap(({ plan }) => plan.entries),
-      {
-        includes: ({ staff_id, date }) => early.some((one) => one.id === staff_id && one.date === date),
-        message: t('waiting.early', {
-          names: listSome(
-            locale,
-            early.map(({ name, date }) => `${name} ${locale.day(date, 'short')}`),
-          ),
-        }),
-      },
-    );
+    const all = sendable.flatMap(({ plan }) => plan.entries);
+    const names = early.map(({ name, date }) => `${name} ${locale.day(date, 'short')}`);
+    const whole = await requestToSave(locale, all, {
+      includes: ({ staff_id, date }) => early.some((one) => one.id === staff_id && one.date === date),
+      message: t('waiting.early', { names: listSome(locale, names) }),
+      rest: { written: all.length - early.length, amount: null },
+    });
     if (!whole) return undefined;
     const { entries, move_start_date } = whole.body as { entries: DayPlan['entries']; move_start_date: boolean };
     const wanted = new Set(entries);
