@@ -862,10 +862,11 @@ create table private.slips (
   paid_seq bigint not null,
   left_owed numeric not null,
   balance numeric,
-  written bigint not null
+  written bigint not null,
+  stands boolean not null
 );
 alter table private.slips add constraint slips_pkey PRIMARY KEY (company_id, pay_run_id, staff_id);
-CREATE INDEX slips_company_id_staff_id_up_to_seq_idx ON private.slips USING btree (company_id, staff_id, up_to, seq);
+CREATE INDEX slips_company_id_staff_id_stands_up_to_seq_idx ON private.slips USING btree (company_id, staff_id, stands, up_to, seq);
 
 create table private.tracked_columns (
   entity text not null,
@@ -2407,7 +2408,7 @@ create view private.pay_mark_rows as
           ORDER BY second.date DESC
          LIMIT 1) AS twin_advance
    FROM staff s
-     LEFT JOIN LATERAL private.standing_slip(s.company_id, s.id, 'infinity'::date) slip(company_id, pay_run_id, staff_id, name, iban, payment_id, date, seq, amount, starts_from, from_date, up_to, paid_date, paid_seq, left_owed, balance, written) ON true
+     LEFT JOIN LATERAL private.standing_slip(s.company_id, s.id, 'infinity'::date) slip(company_id, pay_run_id, staff_id, name, iban, payment_id, date, seq, amount, starts_from, from_date, up_to, paid_date, paid_seq, left_owed, balance, written, stands) ON true
   WHERE s.company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view);
 
 create view private.slip_rows as
@@ -2515,7 +2516,8 @@ create view private.slip_rows as
             slips.paid_seq,
             slips.left_owed,
             slips.balance,
-            slips.written
+            slips.written,
+            slips.stands
            FROM private.slips
           WHERE slips.company_id = s.company_id AND slips.pay_run_id = s.starts_from AND slips.staff_id = s.staff_id
          LIMIT 1) start ON true
@@ -2814,10 +2816,12 @@ create view wage_rows with (security_invoker=true) as
                 CASE
                     WHEN others.is_first THEN LEAST(s.start_date, others.to_date)
                     ELSE w.from_date
-                END AS from_date) period
+                END AS from_date,
+            COALESCE(others.to_date, 'infinity'::date) AS last_day
+         OFFSET 0) period
      LEFT JOIN LATERAL ( SELECT e.date
            FROM timesheet_entries e
-          WHERE e.company_id = w.company_id AND ((ROW(e.staff_id, e.date) <= ROW(w.staff_id, COALESCE(others.to_date, 'infinity'::date)))) AND e.staff_id >= w.staff_id
+          WHERE e.company_id = w.company_id AND e.staff_id >= w.staff_id AND e.staff_id <= w.staff_id AND e.date <= period.last_day
           ORDER BY e.staff_id DESC, e.date DESC
          LIMIT 1) latest ON latest.date >= period.from_date;
 grant select on wage_rows to timesheet_runtime;
@@ -3488,7 +3492,7 @@ begin
   on conflict on constraint book_totals_pkey do update set lines = t.lines + excluded.lines, amount = t.amount + excluded.amount;
 end $function$;
 
-CREATE OR REPLACE PROCEDURE private.add_slips(IN company uuid, IN run uuid, IN cut_off date)
+CREATE OR REPLACE PROCEDURE private.add_slips(IN company uuid, IN run uuid, IN cut_off date, IN settles boolean)
  LANGUAGE plpgsql
 AS $procedure$
 declare
@@ -3497,7 +3501,7 @@ begin
   insert into private.slips
   select company, run, p.staff_id, s.name, s.iban, p.id, p.date, p.seq, p.amount, start.pay_run_id,
          coalesce(start.up_to + 1, date_trunc('month', cut_off::timestamp)::date), cut_off, counted.date, counted.seq,
-         t.balance - later.uncounted, t.balance - later.after_the_day, moment
+         t.balance - later.uncounted, t.balance - later.after_the_day, moment, settles
   from (select distinct on (staff_id) staff_id, id, date, seq, amount from cash_movements
         where company_id = company and pay_run_id = run and kind = 'staff_payment' and direction = 'out'
         order by staff_id, date desc, seq desc) p
@@ -3514,7 +3518,7 @@ begin
                  union all
                  select date, cash_effect from cash_movements
                  where company_id = company and ref_id = p.staff_id and (date, seq) > (counted.date, counted.seq)) lines) later
-  on conflict do nothing;
+  where p.staff_id not in (select staff_id from private.slips where company_id = company and pay_run_id = run);
 end $procedure$;
 
 CREATE OR REPLACE FUNCTION private.add_to_adjusted(adjustments staff_adjustments[], sign integer)
@@ -6365,7 +6369,8 @@ begin
                                       where company_id = other.company_id and pay_run_id = other.id offset 0) m
         where other.company_id = run.company_id and other.standing_since > private.undoing()
           and (run.only_advances or not other.only_advances)
-          and m.staff_id = any (array(select staff_id from cash_movements where company_id = run.company_id and pay_run_id = run.id))
+          -- As a value the list is hashed, where a join might reread it for each row.
+          and (m.staff_id in (select staff_id from cash_movements where company_id = run.company_id and pay_run_id = run.id)) is true
         limit 1) again;
 end $procedure$;
 
@@ -6681,11 +6686,10 @@ BEGIN ATOMIC
      s.paid_seq,
      s.left_owed,
      s.balance,
-     s.written
+     s.written,
+     s.stands
     FROM private.slips s
-   WHERE ((s.company_id = standing_slip.company) AND (s.staff_id = standing_slip.person) AND (s.up_to < standing_slip.before) AND ( SELECT ((r.standing_since IS NOT NULL) AND (NOT r.only_advances))
-            FROM pay_runs r
-           WHERE ((r.company_id = standing_slip.company) AND (r.id = s.pay_run_id))))
+   WHERE ((s.company_id = standing_slip.company) AND (s.staff_id = standing_slip.person) AND s.stands AND (s.up_to < standing_slip.before))
    ORDER BY s.up_to DESC, s.seq DESC
   LIMIT 1;
 END;
@@ -6977,12 +6981,16 @@ CREATE OR REPLACE FUNCTION private.undo_runs()
  SECURITY DEFINER
  SET search_path TO 'public', 'pg_temp'
 AS $function$
+declare
+  run record;
 begin
   if private.undoing() is null then return null; end if;
-  update pay_runs r set standing_since = null, undone_on = private.today_of(r.company_id)
-  from (select distinct company_id, pay_run_id from old_rows where pay_run_id is not null) emptied
-  where r.company_id = emptied.company_id and r.id = emptied.pay_run_id
-    and not exists (select from cash_movements where company_id = r.company_id and pay_run_id = r.id);
+  for run in select distinct company_id, pay_run_id as id from old_rows where pay_run_id is not null loop
+    continue when exists (select from cash_movements where company_id = run.company_id and pay_run_id = run.id);
+    update pay_runs set standing_since = null, undone_on = private.today_of(company_id)
+    where company_id = run.company_id and id = run.id;
+    update private.slips set stands = false where company_id = run.company_id and pay_run_id = run.id;
+  end loop;
   return null;
 end $function$;
 
@@ -7031,12 +7039,15 @@ begin
   loop
     select * into run from pay_runs where company_id = added.company_id and id = added.pay_run_id;
     run.only_advances := coalesce(run.only_advances, added.only_advances);
-    if run.standing_since is null and private.undoing() is not null then call private.refuse_paid_since(run); end if;
+    if run.standing_since is null and private.undoing() is not null then
+      call private.refuse_paid_since(run);
+      update private.slips set stands = not run.only_advances where company_id = run.company_id and pay_run_id = run.id;
+    end if;
     update pay_runs
     set standing_since = coalesce(standing_since, nextval('save_order')), undone_on = null, only_advances = run.only_advances,
         paid_date = greatest(paid_date, added.date), paid_seq = greatest(paid_seq, added.seq)
     where company_id = run.company_id and id = run.id;
-    call private.add_slips(run.company_id, run.id, run.up_to);
+    call private.add_slips(run.company_id, run.id, run.up_to, not run.only_advances);
   end loop;
   return null;
 end $function$;

@@ -30,9 +30,11 @@ create table private.slips (
   balance numeric,
   -- When it was written, in `save_order`.
   written bigint not null,
+  -- Its run is not undone, and held more than advances. Kept here, so that the next slip finds its start by index.
+  stands boolean not null,
   primary key (company_id, pay_run_id, staff_id)
 );
-create index on private.slips (company_id, staff_id, up_to, seq);
+create index on private.slips (company_id, staff_id, stands, up_to, seq);
 
 -- Each change to a day, adjustment or payment that a slip may count: what it was with sign -1, and what it became with 1.
 create table private.paid_changes (
@@ -63,7 +65,7 @@ where r.company_id = last.company_id and r.id = last.pay_run_id;
 
 -- The slips of 0.2.0 as they read today. They start after the company's last cut-off, and from no slip.
 with paid as (
-  select distinct on (m.company_id, m.pay_run_id, m.staff_id) m.*, r.up_to
+  select distinct on (m.company_id, m.pay_run_id, m.staff_id) m.*, r.up_to, r.only_advances
   from cash_movements m join pay_runs r on r.company_id = m.company_id and r.id = m.pay_run_id
   where m.kind = 'staff_payment' and m.direction = 'out'
   order by m.company_id, m.pay_run_id, m.staff_id, m.date desc, m.seq desc
@@ -77,11 +79,11 @@ with paid as (
   from cash_movements where kind = 'staff_payment'
 )
 insert into private.slips (company_id, pay_run_id, staff_id, name, iban, payment_id, date, seq, amount, from_date, up_to,
-                           paid_date, paid_seq, left_owed, written)
+                           paid_date, paid_seq, left_owed, written, stands)
 select p.company_id, p.pay_run_id, p.staff_id, s.name, s.iban, p.id, p.date, p.seq, p.amount,
        coalesce((select max(up_to) + 1 from pay_runs r where r.company_id = p.company_id and r.up_to < p.up_to and not r.only_advances),
                 date_trunc('month', p.up_to::timestamp)::date),
-       p.up_to, p.date, p.seq, earnings.so_far + payouts.so_far, (select nextval('save_order'))
+       p.up_to, p.date, p.seq, earnings.so_far + payouts.so_far, (select nextval('save_order')), not p.only_advances
 from paid p
 join staff s on s.company_id = p.company_id and s.id = p.staff_id
 join earnings on earnings.company_id = p.company_id and earnings.id = p.id

@@ -2,20 +2,19 @@
 create function private.standing_slip(company uuid, person uuid, before date) returns setof private.slips language sql stable
 begin atomic
   select * from private.slips s
-  where s.company_id = company and s.staff_id = person and s.up_to < before
-    and (select r.standing_since is not null and not r.only_advances from pay_runs r where r.company_id = company and r.id = s.pay_run_id)
+  where s.company_id = company and s.staff_id = person and s.stands and s.up_to < before
   order by s.up_to desc, s.seq desc limit 1;
 end;
 
 -- One slip a person, for their last payment of the run. It works back from the kept balance, so it reads only later rows.
-create procedure private.add_slips(company uuid, run uuid, cut_off date) language plpgsql as $$
+create procedure private.add_slips(company uuid, run uuid, cut_off date, settles boolean) language plpgsql as $$
 declare
   moment constant bigint := nextval('save_order');
 begin
   insert into private.slips
   select company, run, p.staff_id, s.name, s.iban, p.id, p.date, p.seq, p.amount, start.pay_run_id,
          coalesce(start.up_to + 1, date_trunc('month', cut_off::timestamp)::date), cut_off, counted.date, counted.seq,
-         t.balance - later.uncounted, t.balance - later.after_the_day, moment
+         t.balance - later.uncounted, t.balance - later.after_the_day, moment, settles
   from (select distinct on (staff_id) staff_id, id, date, seq, amount from cash_movements
         where company_id = company and pay_run_id = run and kind = 'staff_payment' and direction = 'out'
         order by staff_id, date desc, seq desc) p
@@ -32,7 +31,7 @@ begin
                  union all
                  select date, cash_effect from cash_movements
                  where company_id = company and ref_id = p.staff_id and (date, seq) > (counted.date, counted.seq)) lines) later
-  on conflict do nothing;
+  where p.staff_id not in (select staff_id from private.slips where company_id = company and pay_run_id = run);
 end $$;
 
 -- Advances settle no days, so they stand in the way only of other advances.
@@ -45,7 +44,8 @@ begin
                                       where company_id = other.company_id and pay_run_id = other.id offset 0) m
         where other.company_id = run.company_id and other.standing_since > private.undoing()
           and (run.only_advances or not other.only_advances)
-          and m.staff_id = any (array(select staff_id from cash_movements where company_id = run.company_id and pay_run_id = run.id))
+          -- As a value the list is hashed, where a join might reread it for each row.
+          and (m.staff_id in (select staff_id from cash_movements where company_id = run.company_id and pay_run_id = run.id)) is true
         limit 1) again;
 end $$;
 
@@ -63,12 +63,15 @@ begin
   loop
     select * into run from pay_runs where company_id = added.company_id and id = added.pay_run_id;
     run.only_advances := coalesce(run.only_advances, added.only_advances);
-    if run.standing_since is null and private.undoing() is not null then call private.refuse_paid_since(run); end if;
+    if run.standing_since is null and private.undoing() is not null then
+      call private.refuse_paid_since(run);
+      update private.slips set stands = not run.only_advances where company_id = run.company_id and pay_run_id = run.id;
+    end if;
     update pay_runs
     set standing_since = coalesce(standing_since, nextval('save_order')), undone_on = null, only_advances = run.only_advances,
         paid_date = greatest(paid_date, added.date), paid_seq = greatest(paid_seq, added.seq)
     where company_id = run.company_id and id = run.id;
-    call private.add_slips(run.company_id, run.id, run.up_to);
+    call private.add_slips(run.company_id, run.id, run.up_to, not run.only_advances);
   end loop;
   return null;
 end $$;
@@ -79,12 +82,16 @@ create trigger write_slips after insert on cash_movements referencing new table 
 -- Deleting its payments by hand leaves a run's slips standing.
 create function private.undo_runs() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  run record;
 begin
   if private.undoing() is null then return null; end if;
-  update pay_runs r set standing_since = null, undone_on = private.today_of(r.company_id)
-  from (select distinct company_id, pay_run_id from old_rows where pay_run_id is not null) emptied
-  where r.company_id = emptied.company_id and r.id = emptied.pay_run_id
-    and not exists (select from cash_movements where company_id = r.company_id and pay_run_id = r.id);
+  for run in select distinct company_id, pay_run_id as id from old_rows where pay_run_id is not null loop
+    continue when exists (select from cash_movements where company_id = run.company_id and pay_run_id = run.id);
+    update pay_runs set standing_since = null, undone_on = private.today_of(company_id)
+    where company_id = run.company_id and id = run.id;
+    update private.slips set stands = false where company_id = run.company_id and pay_run_id = run.id;
+  end loop;
   return null;
 end $$;
 create trigger undo_runs after delete on cash_movements referencing old table as old_rows

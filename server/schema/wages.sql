@@ -40,10 +40,11 @@ cross join lateral (
   select w.from_date is null or bool_and(other.from_date is not null and other.from_date >= w.from_date) as is_first,
          min(other.from_date) filter (where other.from_date > coalesce(w.from_date, '-infinity')) - 1 as to_date
   from wages other where other.company_id = w.company_id and other.staff_id = w.staff_id) others
-cross join lateral (select case when is_first then least(s.start_date, others.to_date) else w.from_date end as from_date) period
+-- Worked out apart, since row security would not let an expression reach the index.
+cross join lateral (select case when is_first then least(s.start_date, others.to_date) else w.from_date end as from_date,
+                           coalesce(others.to_date, 'infinity') as last_day offset 0) period
 left join lateral (select e.date from timesheet_entries e
-                   where e.company_id = w.company_id
-                     and (e.staff_id, e.date) <= (w.staff_id, coalesce(others.to_date, 'infinity')) and e.staff_id >= w.staff_id
+                   where e.company_id = w.company_id and e.staff_id between w.staff_id and w.staff_id and e.date <= period.last_day
                    order by e.staff_id desc, e.date desc limit 1) latest on latest.date >= period.from_date;
 grant select on wage_rows to timesheet_runtime;
 

@@ -56,6 +56,19 @@ test('paid days that change leave the slip alone, are marked on pay day, and are
   expect(await marks()).toEqual([]);
 });
 
+test('a first wage that prices paid days is a late change like any other', async () => {
+  const { owner, pay, slips, marks } = await firm();
+  const sinan = await owner.post('/staff', { name: 'Sinan', start_date: '2026-12-01', needs_wage: true });
+  await owner.mark(sinan, december(1, 2, 3));
+  const run = await pay('2026-12-31', [sinan], '1000');
+  const signed = await slips(run);
+  await owner.patch(`/staff/${sinan.id}`, { daily_wage: '1400' });
+  expect(await slips(run)).toEqual(signed);
+  expect(await marks()).toMatchObject([{ late: { amount: '4200.00' } }]);
+  const [next] = await slips(await pay('2027-01-06', [sinan], '3200'));
+  expect({ ...next, ...summaryOf(next) }).toMatchObject({ brought_forward: '-1000.00', late: '4200.00', left: '0.00' });
+});
+
 test("each slip starts from that person's own, whoever else was paid in between", async () => {
   const { ahmet, baris, pay, slips } = await firm();
   await pay('2026-12-20', [ahmet], '3000');
