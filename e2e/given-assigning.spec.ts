@@ -60,7 +60,7 @@ test(
     await expect(app.text('₺4,850.50')).toBeVisible();
     await app.press('Save');
 
-    await expect(given.row('Block A · Usta')).toContainText(/Wall, Roof, Scaffold.*0 of 3 done.*Left₺4,850.50/);
+    await expect(given.row('Block A · Usta')).toContainText(/Wall, Roof, Scaffold.*0 of 3 done.*Owed₺4,850.50/);
     expect((await owner.get('/assignments?limit=3')).items).toMatchObject([
       { agreed_amount: '250.50', work_item_id: null, taken_project_id: project.id },
       { agreed_amount: '4000.00', client_price: '5000.00' },

@@ -67,13 +67,43 @@ test("a month's workbook reads only its own jobs, and still names the progress o
   await app.open(await owner.addSubuser({ given: 'view', export: 'view' }), '/workbook');
   await app.pick('Period', 'Chosen');
   await app.fill({ From: '2024-03-01', To: '2024-03-31' });
-  const [jobsRead, book] = await Promise.all([page.waitForResponse('**/assignments?*'), makeWorkbook(app)]);
+  const [jobsRead, book] = await Promise.all([page.waitForResponse('**/assignment-lines?*'), makeWorkbook(app)]);
 
   expect((await jobsRead.json()).items).toHaveLength(1);
   expect(Object.keys(book)).toEqual(['Contractor balances', 'Given jobs', 'Progress']);
   expect(book['Contractor balances'][0][1]).toBe(3500);
-  expect(book['Given jobs'].map((row) => row[3])).toEqual(['Kerb']);
-  expect(book.Progress).toEqual([[serialOf('2024-03-05'), 'Usta Sıva', 'Block A', 'Plastering', null, 800]]);
+  expect(book['Given jobs'].map((row) => row[4])).toEqual(['Kerb']);
+  expect(book.Progress).toEqual([
+    [serialOf('2024-03-05'), 'Usta Sıva', 'Block A', 'Plastering', null, null, null, 800, null],
+  ]);
+});
+
+test("each month's workbook adds up to its own balances, and a closed one stays as it is", async ({ app, owner }) => {
+  const [contractor, project, person] = [await owner.addContractor(), await owner.addProject(), await owner.addStaff()];
+  const job = await owner.assign(contractor, '60000', { date: '2024-03-02' });
+  const item = await owner.addWorkItem(project, { date: '2024-03-02' });
+  await owner.mark(person, '2024-03-04');
+  await owner.patch('/company', { closed_through: '2024-03-31' });
+  await app.open(owner, '/workbook');
+  await app.pick('Period', 'Chosen');
+  await app.fill({ From: '2024-03-01', To: '2024-03-31' });
+  // The month sheet also says what is to pay today.
+  const { 'March 2024': _sheet, ...march } = await makeWorkbook(app);
+
+  await owner.patch(`/assignments/${job.id}`, { agreed_amount: '95000', effective_date: '2024-04-05' });
+  await owner.patch(`/work-items/${item.id}`, { quantity: '3', effective_date: '2024-04-05' });
+  await owner.patch(`/staff/${person.id}`, { daily_wage: '1500', wage_from: '2024-04-01' });
+  await owner.addWorkItem(await owner.addProject({ status: 'offer' }), { date: '2024-03-02' });
+  await Promise.all([owner.addAccount({ opening_balance: '250000' }), owner.addStaff(), owner.addContractor()]);
+  expect(await makeWorkbook(app)).toEqual({ ...march, 'March 2024': expect.anything() });
+  expect([march['Given jobs'][0].at(-1), march['Contractor balances'][0][1]]).toEqual([60000, 60000]);
+
+  await app.fill({ To: '2024-04-30', From: '2024-04-01' });
+  const april = await makeWorkbook(app);
+  expect([april['Given jobs'], april['Work items']].map((rows) => rows.map((row) => row.at(-1)))).toEqual([
+    [35000],
+    [200],
+  ]);
 });
 
 test('it holds only what the member may see', async ({ app, owner }) => {

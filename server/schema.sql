@@ -24,7 +24,9 @@ create table assignment_revisions (
   assignment_id uuid not null,
   date date not null,
   amount numeric(12,2) not null,
-  seq bigint not null default nextval('save_order'::regclass)
+  seq bigint not null default nextval('save_order'::regclass),
+  former json,
+  revised json
 );
 alter table assignment_revisions add constraint assignment_revisions_company_id_assignment_id_fkey FOREIGN KEY (company_id, assignment_id) REFERENCES assignments(company_id, id) ON DELETE CASCADE;
 alter table assignment_revisions add constraint assignment_revisions_pkey PRIMARY KEY (company_id, id);
@@ -56,7 +58,10 @@ create table assignments (
   unit text,
   unit_price numeric(12,2),
   retention_percent numeric(5,2) not null default 0,
-  done_on date
+  done_on date,
+  effective_date date,
+  effective_amount numeric(12,2),
+  was_done datemultirange not null default '{}'::datemultirange
 );
 alter table assignments add constraint assignments_agreed_amount_check CHECK (agreed_amount >= 0::numeric);
 alter table assignments add constraint assignments_company_id_contractor_id_fkey FOREIGN KEY (company_id, contractor_id) REFERENCES contractors(company_id, id);
@@ -67,17 +72,19 @@ alter table assignments add constraint assignments_quantity_check CHECK (quantit
 alter table assignments add constraint assignments_retention_percent_check CHECK (retention_percent >= 0::numeric AND retention_percent <= 100::numeric);
 alter table assignments add constraint assignments_status_check CHECK (status = ANY (ARRAY['assigned'::text, 'in_progress'::text, 'done'::text]));
 alter table assignments add constraint assignments_unit_price_check CHECK (unit_price >= 0::numeric);
+alter table assignments add constraint guard_measured_job TRIGGER DEFERRABLE;
 CREATE INDEX assignments_company_id_contractor_id_date_seq_idx ON public.assignments USING btree (company_id, contractor_id, date, seq);
 CREATE INDEX assignments_company_id_contractor_id_seq_idx ON public.assignments USING btree (company_id, contractor_id, seq);
 CREATE INDEX assignments_company_id_contractor_id_taken_project_id_seq_idx ON public.assignments USING btree (company_id, contractor_id, taken_project_id, seq);
 CREATE INDEX assignments_company_id_seq_idx ON public.assignments USING btree (company_id, seq);
 CREATE INDEX assignments_company_id_taken_project_id_seq_idx ON public.assignments USING btree (company_id, taken_project_id, seq);
 CREATE INDEX assignments_company_id_work_item_id_idx ON public.assignments USING btree (company_id, work_item_id) WHERE (work_item_id IS NOT NULL);
+CREATE CONSTRAINT TRIGGER guard_measured_job AFTER UPDATE ON assignments DEFERRABLE INITIALLY IMMEDIATE FOR EACH ROW EXECUTE FUNCTION private.guard_measured_job();
 CREATE TRIGGER book_assignment AFTER DELETE OR UPDATE ON assignments FOR EACH ROW WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.book_assignment();
 CREATE TRIGGER book_assignments AFTER INSERT ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_dates();
 CREATE TRIGGER bump_version BEFORE UPDATE ON assignments FOR EACH ROW EXECUTE FUNCTION private.bump_version();
 CREATE TRIGGER carry_payments AFTER UPDATE ON assignments FOR EACH ROW EXECUTE FUNCTION private.carry_payments();
-CREATE TRIGGER guard_measured_job AFTER UPDATE ON assignments FOR EACH ROW EXECUTE FUNCTION private.guard_measured_job();
+CREATE TRIGGER finish_job BEFORE UPDATE ON assignments FOR EACH ROW WHEN ((new.status = 'done'::text) <> (old.status = 'done'::text)) EXECUTE FUNCTION private.finish_job();
 CREATE TRIGGER place_assignment BEFORE INSERT OR UPDATE ON assignments FOR EACH ROW EXECUTE FUNCTION private.place_assignment();
 CREATE TRIGGER price_assignment BEFORE INSERT OR UPDATE ON assignments FOR EACH ROW EXECUTE FUNCTION private.price_assignment();
 CREATE TRIGGER record_assignments_delete AFTER DELETE ON assignments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_assignments();
@@ -85,6 +92,7 @@ CREATE TRIGGER record_assignments_insert AFTER INSERT ON assignments REFERENCING
 CREATE TRIGGER record_assignments_update AFTER UPDATE ON assignments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_assignments();
 CREATE TRIGGER revise_delete AFTER DELETE ON assignments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_job BEFORE UPDATE OF agreed_amount, quantity, unit_price, work_item_id ON assignments FOR EACH ROW EXECUTE FUNCTION private.revise_job();
 CREATE TRIGGER revise_update AFTER UPDATE ON assignments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER total_given_delete AFTER DELETE ON assignments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_given();
 CREATE TRIGGER total_given_insert AFTER INSERT ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_given();
@@ -919,18 +927,23 @@ create table progress_entries (
   description text not null default ''::text,
   seq bigint not null default nextval('save_order'::regclass),
   version integer not null default 1,
-  created_at timestamp with time zone not null default clock()
+  created_at timestamp with time zone not null default clock(),
+  quantity numeric(12,3),
+  is_quantity_implied boolean not null default false
 );
+alter table progress_entries add constraint guard_progress TRIGGER DEFERRABLE;
 alter table progress_entries add constraint progress_entries_amount_check CHECK (amount > 0::numeric);
 alter table progress_entries add constraint progress_entries_company_id_assignment_id_fkey FOREIGN KEY (company_id, assignment_id) REFERENCES assignments(company_id, id);
 alter table progress_entries add constraint progress_entries_pkey PRIMARY KEY (company_id, id);
+alter table progress_entries add constraint progress_entries_quantity_check CHECK (quantity >= 0::numeric);
 CREATE INDEX progress_entries_company_id_assignment_id_date_seq_idx ON public.progress_entries USING btree (company_id, assignment_id, date, seq);
 CREATE INDEX progress_entries_company_id_date_seq_idx ON public.progress_entries USING btree (company_id, date, seq);
+CREATE CONSTRAINT TRIGGER guard_progress AFTER INSERT OR UPDATE ON progress_entries DEFERRABLE INITIALLY IMMEDIATE FOR EACH ROW EXECUTE FUNCTION private.guard_progress();
 CREATE TRIGGER bump_version BEFORE UPDATE ON progress_entries FOR EACH ROW EXECUTE FUNCTION private.bump_version();
 CREATE TRIGGER guard_dates_delete AFTER DELETE ON progress_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.guard_dates();
 CREATE TRIGGER guard_dates_insert AFTER INSERT ON progress_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_dates();
 CREATE TRIGGER guard_dates_update AFTER UPDATE ON progress_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.guard_dates();
-CREATE TRIGGER guard_progress AFTER INSERT OR UPDATE ON progress_entries FOR EACH ROW EXECUTE FUNCTION private.guard_progress();
+CREATE TRIGGER place_progress BEFORE INSERT OR UPDATE ON progress_entries FOR EACH ROW EXECUTE FUNCTION private.place_progress();
 CREATE TRIGGER record_progress_entries_delete AFTER DELETE ON progress_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_progress_entries();
 CREATE TRIGGER record_progress_entries_insert AFTER INSERT ON progress_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_progress_entries();
 CREATE TRIGGER record_progress_entries_update AFTER UPDATE ON progress_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_progress_entries();
@@ -947,8 +960,29 @@ create policy reading on progress_entries for select using (((company_id = ( SEL
 create policy removing on progress_entries for delete using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('given'::text) AS can_edit)));
 grant delete on progress_entries to timesheet_runtime;
 grant select on progress_entries to timesheet_runtime;
-grant insert (assignment_id, date, amount, description) on progress_entries to timesheet_runtime;
-grant update (assignment_id, date, amount, description, version) on progress_entries to timesheet_runtime;
+grant insert (assignment_id, date, amount, description, quantity) on progress_entries to timesheet_runtime;
+grant update (assignment_id, date, amount, description, version, quantity) on progress_entries to timesheet_runtime;
+
+create table project_changes (
+  company_id uuid not null,
+  id uuid not null default new_id(),
+  project_id uuid not null,
+  date date not null,
+  receivable boolean not null,
+  seq bigint not null default nextval('save_order'::regclass)
+);
+alter table project_changes add constraint project_changes_company_id_project_id_fkey FOREIGN KEY (company_id, project_id) REFERENCES taken_projects(company_id, id) ON DELETE CASCADE;
+alter table project_changes add constraint project_changes_pkey PRIMARY KEY (company_id, id);
+CREATE INDEX project_changes_company_id_project_id_date_seq_idx ON public.project_changes USING btree (company_id, project_id, date, seq);
+CREATE TRIGGER record_project_changes_delete AFTER DELETE ON project_changes REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_project_changes();
+CREATE TRIGGER record_project_changes_insert AFTER INSERT ON project_changes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_project_changes();
+CREATE TRIGGER record_project_changes_update AFTER UPDATE ON project_changes REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.record_project_changes();
+CREATE TRIGGER revise_delete AFTER DELETE ON project_changes REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON project_changes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON project_changes REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+alter table project_changes enable row level security;
+create policy reading on project_changes for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['taken'::text]) AS can_view)));
+grant select on project_changes to timesheet_runtime;
 
 create table project_totals (
   company_id uuid not null,
@@ -1088,12 +1122,14 @@ create table taken_projects (
   start_date date,
   seq bigint not null default nextval('save_order'::regclass),
   version integer not null default 1,
-  created_at timestamp with time zone not null default clock()
+  created_at timestamp with time zone not null default clock(),
+  effective_date date
 );
 alter table taken_projects add constraint taken_projects_company_id_client_id_fkey FOREIGN KEY (company_id, client_id) REFERENCES clients(company_id, id);
 alter table taken_projects add constraint taken_projects_pkey PRIMARY KEY (company_id, id);
 alter table taken_projects add constraint taken_projects_status_check CHECK (status = ANY (ARRAY['offer'::text, 'active'::text, 'done'::text, 'cancelled'::text]));
 CREATE INDEX taken_projects_company_id_client_id_idx ON public.taken_projects USING btree (company_id, client_id);
+CREATE TRIGGER book_project BEFORE UPDATE ON taken_projects FOR EACH ROW EXECUTE FUNCTION private.book_project();
 CREATE TRIGGER bump_version BEFORE UPDATE ON taken_projects FOR EACH ROW EXECUTE FUNCTION private.bump_version();
 CREATE TRIGGER guard_project_items BEFORE DELETE ON taken_projects FOR EACH ROW WHEN (old.status <> 'offer'::text) EXECUTE FUNCTION private.guard_project_items();
 CREATE TRIGGER open_totals AFTER INSERT ON taken_projects REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.open_totals('project_totals', 'project_id');
@@ -1251,7 +1287,9 @@ create table work_items (
   seq bigint not null default nextval('save_order'::regclass),
   version integer not null default 1,
   created_at timestamp with time zone not null default clock(),
-  date date not null
+  date date not null,
+  effective_date date,
+  effective_amount numeric(12,2)
 );
 alter table work_items add constraint work_items_company_id_project_id_fkey FOREIGN KEY (company_id, project_id) REFERENCES taken_projects(company_id, id) ON DELETE CASCADE;
 alter table work_items add constraint work_items_company_id_project_id_id_key UNIQUE (company_id, project_id, id);
@@ -1268,6 +1306,7 @@ CREATE TRIGGER record_work_items_update AFTER UPDATE ON work_items REFERENCING O
 CREATE TRIGGER revise_delete AFTER DELETE ON work_items REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON work_items REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON work_items REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_work_item BEFORE UPDATE OF quantity, unit_price ON work_items FOR EACH ROW EXECUTE FUNCTION private.revise_work_item();
 CREATE TRIGGER total_work_items_delete AFTER DELETE ON work_items REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_work_items();
 CREATE TRIGGER total_work_items_insert AFTER INSERT ON work_items REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_work_items();
 CREATE TRIGGER total_work_items_update AFTER UPDATE ON work_items REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_work_items();
@@ -1336,8 +1375,20 @@ create view assignment_rows with (security_invoker=true) as
     ( SELECT due_now(t.done, t.retention, a.agreed_amount, t.left_to_pay) AS due_now
            FROM contractor_totals c
           WHERE c.contractor_id = a.contractor_id AND c.progress > 0::numeric) AS due,
+        CASE
+            WHEN t.progress > 0::numeric THEN ( SELECT sum(p.quantity) AS sum
+               FROM progress_entries p
+              WHERE p.assignment_id = a.id
+             HAVING every(p.quantity IS NOT NULL))
+            ELSE NULL::numeric
+        END AS measured_quantity,
+    ( SELECT COALESCE(json_agg(json_build_object('until', revised.until, 'agreed_amount', terms.agreed_amount::text, 'quantity', terms.quantity::text, 'unit_price', terms.unit_price::text) ORDER BY revised.until), '[]'::json) AS "coalesce"
+           FROM ( SELECT DISTINCT r.date - 1 AS until
+                   FROM assignment_revisions r
+                  WHERE r.assignment_id = a.id AND r.date > a.date) revised,
+            LATERAL job_terms_on(a.*, revised.until) terms(agreed_amount, quantity, unit_price)) AS earlier_terms,
     a.date,
-    a.status,
+    job_status(a.status, t.progress) AS status,
     a.seq,
     a.version
    FROM assignments a,
@@ -1776,7 +1827,9 @@ create view priced_work_items with (security_barrier=true) as
     seq,
     version,
     created_at,
-    date
+    date,
+    effective_date,
+    effective_amount
    FROM work_items
   WHERE company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['taken'::text]) AS can_view);
 grant select on priced_work_items to timesheet_runtime;
@@ -2041,12 +2094,13 @@ UNION ALL
     NULL::uuid AS party_id,
     NULL::text AS day_type,
     NULL::numeric AS overtime_hours,
-    NULL::json AS facts
+    ( SELECT item_facts(first.quantity, a.unit, first.unit_price) AS item_facts
+           FROM job_terms_on(a.*, '-infinity'::date) first(agreed_amount, quantity, unit_price)) AS facts
    FROM assignments a
 UNION ALL
  SELECT 'given'::text AS module,
     a.contractor_id AS subject_id,
-    true AS stands,
+    r.amount <> 0::numeric AS stands,
     r.amount,
     a.taken_project_id AS project_id,
     a.company_id,
@@ -2061,7 +2115,7 @@ UNION ALL
     NULL::uuid AS party_id,
     NULL::text AS day_type,
     NULL::numeric AS overtime_hours,
-    NULL::json AS facts
+    r.revised AS facts
    FROM assignment_revisions r
      JOIN assignments a ON a.company_id = r.company_id AND a.id = r.assignment_id
 UNION ALL
@@ -2087,7 +2141,7 @@ UNION ALL
 UNION ALL
  SELECT 'taken'::text AS module,
     w.project_id AS subject_id,
-    is_receivable(p.status) AS stands,
+    booked.date IS NOT NULL AS stands,
     w.total - (( SELECT COALESCE(sum(r.amount), 0::numeric) AS "coalesce"
            FROM work_item_revisions r
           WHERE r.company_id = w.company_id AND r.work_item_id = w.id)) AS amount,
@@ -2096,7 +2150,7 @@ UNION ALL
     w.id,
     w.id AS source_id,
     'work_item'::text AS source,
-    w.date,
+    booked.date,
     w.seq,
     'work_item'::text AS kind,
     w.description,
@@ -2107,21 +2161,22 @@ UNION ALL
     COALESCE(( SELECT r.former
            FROM work_item_revisions r
           WHERE r.company_id = w.company_id AND r.work_item_id = w.id
-          ORDER BY r.seq
+          ORDER BY r.date, r.seq
          LIMIT 1), item_facts(w.quantity, w.unit, w.unit_price)) AS facts
    FROM work_items w
-     JOIN taken_projects p ON p.company_id = w.company_id AND p.id = w.project_id
+     JOIN taken_projects p ON p.company_id = w.company_id AND p.id = w.project_id,
+    LATERAL booked_on(p.company_id, p.id, p.status, w.date) booked(date)
 UNION ALL
  SELECT 'taken'::text AS module,
     w.project_id AS subject_id,
-    is_receivable(p.status) AS stands,
+    booked.date IS NOT NULL AND r.amount <> 0::numeric AS stands,
     r.amount,
     w.project_id,
     w.company_id,
     r.id,
     w.id AS source_id,
     'work_item'::text AS source,
-    GREATEST(r.date, w.date) AS date,
+    booked.date,
     r.seq,
     'revision'::text AS kind,
     w.description,
@@ -2132,7 +2187,31 @@ UNION ALL
     r.revised AS facts
    FROM work_item_revisions r
      JOIN work_items w ON w.company_id = r.company_id AND w.id = r.work_item_id
-     JOIN taken_projects p ON p.company_id = w.company_id AND p.id = w.project_id;
+     JOIN taken_projects p ON p.company_id = w.company_id AND p.id = w.project_id,
+    LATERAL booked_on(p.company_id, p.id, p.status, GREATEST(r.date, w.date)) booked(date)
+UNION ALL
+ SELECT 'taken'::text AS module,
+    project_change_lines.project_id AS subject_id,
+    project_change_lines.amount <> 0::numeric AS stands,
+    project_change_lines.amount,
+    project_change_lines.project_id,
+    project_change_lines.company_id,
+    project_change_lines.id,
+    project_change_lines.project_id AS source_id,
+    'project'::text AS source,
+    project_change_lines.date,
+    project_change_lines.seq,
+        CASE
+            WHEN project_change_lines.receivable THEN 'resumption'::text
+            ELSE 'cancellation'::text
+        END AS kind,
+    ''::text AS description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    NULL::json AS facts
+   FROM private.project_change_lines;
 
 create view private.count_lines as
  SELECT company_id,
@@ -2236,7 +2315,7 @@ create view private.movement_lines as
     project_id,
     job,
     early_seq,
-    json_build_object('direction', direction, 'advance', advance, 'category', NULL::unknown, 'already_counted', NULL::unknown, 'party_name', NULL::unknown, 'job', job) AS for_party,
+    json_build_object('direction', direction, 'advance', advance OR (direction = 'out'::text AND date < job_date) IS TRUE, 'category', NULL::unknown, 'already_counted', NULL::unknown, 'party_name', NULL::unknown, 'job', job) AS for_party,
     json_build_object('direction', direction, 'advance', advance, 'category', category, 'already_counted', already_counted, 'party_name',
         CASE kind
             WHEN 'transfer'::text THEN other_account
@@ -2276,7 +2355,10 @@ create view private.movement_lines as
             m.other_account,
             ( SELECT a.description
                    FROM assignments a
-                  WHERE a.company_id = m.company_id AND a.id = m.assignment_id) AS job
+                  WHERE a.company_id = m.company_id AND a.id = m.assignment_id) AS job,
+            ( SELECT a.date
+                   FROM assignments a
+                  WHERE a.company_id = m.company_id AND a.id = m.assignment_id) AS job_date
            FROM private.named_movements m) movements;
 
 create view private.my_lines as
@@ -2410,6 +2492,26 @@ create view private.pay_mark_rows as
    FROM staff s
      LEFT JOIN LATERAL private.standing_slip(s.company_id, s.id, 'infinity'::date) slip(company_id, pay_run_id, staff_id, name, iban, payment_id, date, seq, amount, starts_from, from_date, up_to, paid_date, paid_seq, left_owed, balance, written, stands) ON true
   WHERE s.company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view);
+
+create view private.project_change_lines as
+ SELECT c.company_id,
+    c.id,
+    c.project_id,
+    c.date,
+    c.receivable,
+    c.seq,
+        CASE
+            WHEN c.receivable THEN 1
+            ELSE '-1'::integer
+        END::numeric * (( SELECT COALESCE(sum(w.total - (( SELECT COALESCE(sum(r.amount), 0::numeric) AS "coalesce"
+                   FROM work_item_revisions r
+                  WHERE r.company_id = w.company_id AND r.work_item_id = w.id AND r.date > cancelled.date))), 0::numeric) AS "coalesce"
+           FROM work_items w
+          WHERE w.company_id = c.company_id AND w.project_id = c.project_id AND w.date <= cancelled.date)) AS amount
+   FROM project_changes c,
+    LATERAL ( SELECT max(earlier.date) AS date
+           FROM project_changes earlier
+          WHERE earlier.company_id = c.company_id AND earlier.project_id = c.project_id AND NOT earlier.receivable AND ((ROW(earlier.date, earlier.seq) <= ROW(c.date, c.seq)))) cancelled;
 
 create view private.slip_rows as
  SELECT s.payment_id AS id,
@@ -2545,6 +2647,9 @@ create view progress_rows with (security_invoker=true) as
     a.taken_project_id,
     p.date,
     p.amount,
+    p.quantity,
+    a.unit,
+    a.retention_percent::double precision AS retention_percent,
     p.description,
     p.seq,
     p.version
@@ -2915,6 +3020,27 @@ begin
          cast(clock() at time zone c.time_zone as date) local_day;
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.booked_on(company uuid, project uuid, status text, day date)
+ RETURNS TABLE(date date)
+ LANGUAGE sql
+ STABLE
+BEGIN ATOMIC
+ SELECT COALESCE(( SELECT
+                 CASE
+                     WHEN c.receivable THEN c.date
+                     ELSE booked_on.day
+                 END AS day
+            FROM project_changes c
+           WHERE ((c.company_id = booked_on.company) AND (c.project_id = booked_on.project) AND (c.date >= booked_on.day))
+           ORDER BY c.date, c.seq
+          LIMIT 1),
+         CASE
+             WHEN is_receivable(status) THEN day
+             ELSE NULL::date
+         END) AS "coalesce"
+  OFFSET 0;
+END;
+
 CREATE OR REPLACE FUNCTION public.bring_back(person uuid)
  RETURNS void
  LANGUAGE plpgsql
@@ -2996,6 +3122,14 @@ begin
   return coalesce(nullif(current_setting('app.change_id', true), ''),
                   set_config('app.change_id', nextval('save_order')::text, true));
 end $function$;
+
+CREATE OR REPLACE FUNCTION public.date_changes(day date, fields text[])
+ RETURNS void
+ LANGUAGE sql
+BEGIN ATOMIC
+ SELECT set_config('app.effective_date'::text, (day)::text, true) AS set_config,
+     set_config('app.dated_fields'::text, (fields)::text, true) AS set_config;
+END;
 
 CREATE OR REPLACE FUNCTION public.day_end()
  RETURNS bigint
@@ -3226,6 +3360,25 @@ CREATE OR REPLACE FUNCTION public.item_facts(quantity numeric, unit text, unit_p
  STABLE
 RETURN json_build_object('quantity', (quantity)::text, 'unit', unit, 'unit_price', (unit_price)::text);
 
+CREATE OR REPLACE FUNCTION public.job_status(status text, progress numeric)
+ RETURNS text
+ LANGUAGE sql
+ IMMUTABLE
+RETURN CASE WHEN ((status = 'assigned'::text) AND (progress > (0)::numeric)) THEN 'in_progress'::text ELSE status END;
+
+CREATE OR REPLACE FUNCTION public.job_terms_on(job assignments, day date)
+ RETURNS TABLE(agreed_amount numeric, quantity numeric, unit_price numeric)
+ LANGUAGE sql
+ STABLE
+AS $function$
+  select job.agreed_amount - amount,
+         case when former is null then job.quantity else (former ->> 'quantity')::numeric end,
+         case when former is null then job.unit_price else (former ->> 'unit_price')::numeric end
+  from (select coalesce(sum(r.amount), 0) as amount,
+               (array_agg(r.former order by r.date, r.seq) filter (where r.former is not null))[1] as former
+        from assignment_revisions r where r.company_id = job.company_id and r.assignment_id = job.id and r.date > day) later
+$function$;
+
 CREATE OR REPLACE FUNCTION public.last_changes(ids uuid[])
  RETURNS TABLE(id uuid, action text, changed_by_name text, name text)
  LANGUAGE plpgsql
@@ -3255,6 +3408,28 @@ AS $function$
 begin
   return (select jsonb_object_agg(module, level) from module_levels(role, permissions));
 end $function$;
+
+CREATE OR REPLACE FUNCTION public.measured_jobs(contractor uuid, first_day date, last_day date)
+ RETURNS TABLE(id uuid, taken_project_id uuid, description text, unit text, unit_price numeric, retention_percent double precision, is_done boolean, earlier_quantity numeric, quantity numeric, total_quantity numeric, done numeric, retention numeric, seq bigint)
+ LANGUAGE sql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+  select a.id, a.taken_project_id, a.description, a.unit, case when a.date <= last_day then terms.unit_price end,
+         a.retention_percent::float8, is_done, earlier, total - earlier, total, work.done::numeric(30, 2),
+         work.retention::numeric(30, 2), a.seq
+  from assignments a,
+       lateral (select sum(amount) as progress,
+                       case when every(p.quantity is not null) then sum(p.quantity) end as total,
+                       case when every(p.quantity is not null)
+                            then coalesce(sum(p.quantity) filter (where p.date < first_day), 0.000) end as earlier
+                from progress_entries p where p.company_id = a.company_id and p.assignment_id = a.id and p.date <= last_day
+                having count(*) > 0) measured,
+       job_terms_on(a, last_day) terms,
+       private.is_done_on(a.status, a.date, a.done_on, a.was_done, last_day) is_done,
+       private.work_done(is_done, terms.agreed_amount, 0, progress, a.retention_percent) work
+  where a.company_id = (select my_company()) and (select can_view('given')) and a.contractor_id = contractor
+$function$;
 
 CREATE OR REPLACE FUNCTION public.module_levels(role text, permissions jsonb)
  RETURNS TABLE(module text, level text)
@@ -3627,19 +3802,42 @@ CREATE OR REPLACE FUNCTION private.book_assignment()
 AS $function$
 declare
   company constant uuid := coalesce(new.company_id, old.company_id);
-  today constant date := private.today_of(company);
 begin
   if (new.date, new.contractor_id, new.taken_project_id) is distinct from (old.date, old.contractor_id, old.taken_project_id) then
     perform private.require_not_future(company, new.date), private.require_open(company, least(new.date, old.date));
   end if;
-  if new.agreed_amount <> old.agreed_amount then
-    perform private.require_open(company, today, 'agreed_amount');
-    if new.date < today or exists (select from assignment_revisions where company_id = company and assignment_id = new.id) then
-      insert into assignment_revisions (company_id, assignment_id, date, amount)
-      values (company, new.id, today, new.agreed_amount - old.agreed_amount);
-    end if;
-  end if;
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.book_project()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  company constant uuid := new.company_id;
+  is_taken_back constant boolean := new.status = 'offer' and old.status <> 'offer';
+begin
+  if is_taken_back or new.client_id <> old.client_id then
+    perform private.require_open(company, min(date), case when is_taken_back then 'status' else 'client_id' end)
+    from private.all_lines where company_id = company and module = 'taken' and subject_id = new.id and stands;
+  end if;
+
+  if is_taken_back then
+    delete from project_changes where company_id = company and project_id = new.id;
+    new.effective_date := null;
+  elsif is_receivable(new.status) <> is_receivable(old.status) then
+    new.effective_date := private.effective_date(
+      company, (select max(date) from project_changes where company_id = company and project_id = new.id), private.first_open_day(company));
+    perform private.require_open_change(company, new.effective_date, 'status');
+    insert into project_changes (company_id, project_id, date, receivable)
+    values (company, new.id, new.effective_date, is_receivable(new.status));
+    -- An offer that is entered after it was won has items that are dated only by the day that they were typed.
+    update work_items set date = new.effective_date
+    where old.status = 'offer' and company_id = company and project_id = new.id and date = added_on and date > new.effective_date;
+  end if;
+  return new;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.book_work_item()
@@ -3650,22 +3848,12 @@ CREATE OR REPLACE FUNCTION private.book_work_item()
 AS $function$
 declare
   company constant uuid := coalesce(new.company_id, old.company_id);
-  -- An offer is in no one's books. A project that is being deleted has had its items checked.
-  is_booked constant boolean := exists (select from taken_projects where company_id = company
-                                        and id = coalesce(new.project_id, old.project_id) and status <> 'offer');
-  today date;
+  first_day constant date := least(new.date, old.date);
 begin
   if new.date is distinct from old.date then
     perform private.require_not_future(company, new.date);
-    if is_booked then perform private.require_open(company, least(new.date, old.date)); end if;
-  end if;
-  if new.total <> old.total then
-    today := private.today_of(company);
-    if is_booked then perform private.require_open(company, today, 'unit_price'); end if;
-    if new.added_on < today or new.date <= (select closed_through from companies where id = company) then
-      insert into work_item_revisions (company_id, work_item_id, date, amount, former, revised)
-      values (company, new.id, today, new.total - old.total, item_facts(old.quantity, old.unit, old.unit_price),
-              item_facts(new.quantity, new.unit, new.unit_price));
+    if first_day < private.first_open_day(company) then
+      perform private.require_open(company, private.item_day(company, coalesce(new.project_id, old.project_id), first_day));
     end if;
   end if;
   return null;
@@ -3899,6 +4087,12 @@ begin
   return new;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.dated_value(field text, fresh numeric, former numeric, on_day numeric)
+ RETURNS numeric
+ LANGUAGE sql
+ STABLE
+RETURN CASE WHEN ((fresh IS DISTINCT FROM former) OR (field = ANY ((NULLIF(current_setting('app.dated_fields'::text, true), ''::text))::text[]))) THEN fresh ELSE on_day END;
+
 CREATE OR REPLACE FUNCTION private.difference_of(counted cash_counts)
  RETURNS numeric
  LANGUAGE plpgsql
@@ -3926,6 +4120,23 @@ AS $function$
 begin
   new.second_project_id := null;
   return new;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.effective_date(company uuid, earliest date, latest date)
+ RETURNS date
+ LANGUAGE plpgsql
+ STABLE
+AS $function$
+declare
+  given constant date := private.given_date();
+  today constant date := private.today_of(company);
+begin
+  if given > today then
+    perform refuse('future_date', 'effective_date');
+  elsif given < earliest then
+    perform refuse('dated_too_early', 'effective_date', jsonb_build_object('date', earliest));
+  end if;
+  return coalesce(given, greatest(today, earliest, latest));
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.end_access()
@@ -3998,6 +4209,40 @@ begin
   perform set_config('app.token_hash', token_hash, true);
   return query select private.revision_of(me.company_id, private.today_of(me.company_id)), me.session_is_idle from private.me;
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.finish_job()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  day date;
+begin
+  if private.undoing() is not null then return new; end if;
+  day := private.effective_date(new.company_id, new.date, greatest(old.done_on, private.first_open_day(new.company_id)));
+  perform private.require_open_change(new.company_id, day, 'status');
+  if old.status = 'done' then
+    new.was_done := old.was_done + datemultirange(daterange(coalesce(old.done_on, old.date), null));
+  end if;
+  new.was_done := new.was_done - datemultirange(daterange(day, null));
+  new.done_on := case new.status when 'done' then day end;
+  new.effective_date := day;
+  new.effective_amount := null;
+  return new;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.first_open_day(company uuid)
+ RETURNS date
+ LANGUAGE sql
+ STABLE
+RETURN (SELECT (companies.closed_through + 1) FROM companies WHERE (companies.id = first_open_day.company));
+
+CREATE OR REPLACE FUNCTION private.given_date()
+ RETURNS date
+ LANGUAGE sql
+ STABLE
+RETURN (NULLIF(current_setting('app.effective_date'::text, true), ''::text))::date;
 
 CREATE OR REPLACE FUNCTION private.guard_accounts(added cash_movements[], removed cash_movements[])
  RETURNS void
@@ -4136,11 +4381,23 @@ CREATE OR REPLACE FUNCTION private.guard_measured_job()
  SECURITY DEFINER
  SET search_path TO 'public', 'pg_temp'
 AS $function$
+declare
+  first_measured constant date := (select min(date) from progress_entries where company_id = new.company_id and assignment_id = new.id);
 begin
-  perform private.require_within_agreed(new, 'agreed_below_progress', 'agreed_amount');
+  if first_measured is null then return null; end if;
+  if (new.agreed_amount, new.effective_date, new.effective_amount) is distinct from
+     (old.agreed_amount, old.effective_date, old.effective_amount) then
+    perform private.require_within_agreed(new.company_id, new.id,
+      case when private.undoing() is null then new.effective_date else old.effective_date end, 'agreed_below_progress', 'agreed_amount');
+  end if;
+  if new.date > old.date and new.date > first_measured then
+    perform refuse('dated_after_progress', 'date', jsonb_build_object('date', first_measured));
+  end if;
+  -- Progress goes wherever its job goes, and is what the retention is held from.
   if (new.contractor_id, new.taken_project_id) is distinct from (old.contractor_id, old.taken_project_id) then
-    perform private.require_open(new.company_id, min(date))
-    from progress_entries where company_id = new.company_id and assignment_id = new.id;
+    perform private.require_open(new.company_id, first_measured);
+  elsif new.retention_percent <> old.retention_percent then
+    perform private.require_open(new.company_id, first_measured, 'retention_percent');
   end if;
   return null;
 end $function$;
@@ -4165,8 +4422,9 @@ CREATE OR REPLACE FUNCTION private.guard_progress()
  SET search_path TO 'public', 'pg_temp'
 AS $function$
 begin
-  perform private.require_within_agreed(job, 'progress_past_agreed', 'amount')
-  from assignments job where company_id = new.company_id and id = new.assignment_id;
+  if tg_op = 'INSERT' or new.amount > old.amount or new.date < old.date or new.assignment_id <> old.assignment_id then
+    perform private.require_within_agreed(new.company_id, new.assignment_id, new.date, 'progress_past_agreed', 'amount');
+  end if;
   return null;
 end $function$;
 
@@ -4177,7 +4435,8 @@ CREATE OR REPLACE FUNCTION private.guard_project_items()
  SET search_path TO 'public', 'pg_temp'
 AS $function$
 begin
-  perform private.require_open(old.company_id, min(date)) from work_items where company_id = old.company_id and project_id = old.id;
+  perform private.require_open(old.company_id, private.item_day(old.company_id, old.id, min(date)))
+  from work_items where company_id = old.company_id and project_id = old.id;
   return old;
 end $function$;
 
@@ -4281,6 +4540,12 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.is_done_on(status text, date date, done_on date, was_done datemultirange, day date)
+ RETURNS boolean
+ LANGUAGE sql
+ IMMUTABLE
+RETURN ((date <= day) AND (((status = 'done'::text) AND (COALESCE(done_on, date) <= day)) OR (was_done @> day)));
+
 CREATE OR REPLACE FUNCTION private.is_holders_change(company uuid, change bigint)
  RETURNS boolean
  LANGUAGE plpgsql
@@ -4301,6 +4566,12 @@ begin
                                                            coalesce(h.after ->> 'early_seq', h.after ->> 'seq')::bigint))
           ) is not true);
 end $function$;
+
+CREATE OR REPLACE FUNCTION private.item_day(company uuid, project uuid, day date)
+ RETURNS date
+ LANGUAGE sql
+ STABLE
+RETURN (SELECT COALESCE(booked.date, item_day.day) AS "coalesce" FROM taken_projects p, LATERAL booked_on(item_day.company, item_day.project, p.status, item_day.day) booked(date) WHERE ((p.company_id = item_day.company) AND (p.id = item_day.project) AND (p.status <> 'offer'::text)));
 
 CREATE OR REPLACE PROCEDURE private.keep_costs(IN target regclass, IN costs text)
  LANGUAGE plpgsql
@@ -4768,7 +5039,7 @@ CREATE OR REPLACE FUNCTION private.open_account()
  SET search_path TO 'public', 'pg_temp'
 AS $function$
 begin
-  new.opens_on := greatest(new.opens_on, (select closed_through + 1 from companies where id = new.company_id));
+  new.opens_on := greatest(new.opens_on, private.first_open_day(new.company_id));
   return new;
 end $function$;
 
@@ -4877,6 +5148,34 @@ begin
   return new;
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.place_progress()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  if (new.date, new.assignment_id) is distinct from (old.date, old.assignment_id) and can_edit('given') then
+    update assignments set date = new.date, done_on = case status when 'done' then coalesce(done_on, date) end
+    where company_id = new.company_id and id = new.assignment_id and date > new.date;
+  end if;
+
+  if private.undoing() is null then
+    new.is_quantity_implied := new.is_quantity_implied and new.quantity is not distinct from old.quantity;
+    if new.is_quantity_implied then
+      new.quantity := case new.assignment_id when old.assignment_id then old.quantity * new.amount / old.amount end;
+    end if;
+  end if;
+  if new.quantity is null then
+    new.is_quantity_implied := true;
+    -- Too large a value is refused as past the agreed amount, and must not overflow first.
+    select least(new.amount * terms.quantity / terms.agreed_amount, 999999999) into new.quantity
+    from assignments job, job_terms_on(job, new.date) terms
+    where job.company_id = new.company_id and job.id = new.assignment_id and terms.quantity > 0 and terms.agreed_amount > 0;
+  end if;
+  return new;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.price_assignment()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -4890,9 +5189,6 @@ begin
   end if;
   -- Only an unknown work item leaves it empty, and its foreign key names that.
   new.agreed_amount := coalesce(new.agreed_amount, round(new.quantity * new.unit_price, 2), 0);
-  if new.status <> old.status then
-    new.done_on := case new.status when 'done' then private.today_of(new.company_id) end;
-  end if;
   return new;
 end $function$;
 
@@ -5778,6 +6074,85 @@ AS $function$
       return null;
     end $function$;
 
+CREATE OR REPLACE FUNCTION private.record_project_changes()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+    declare
+      change constant bigint := current_change();
+      author constant uuid := my_user_id();
+      undone constant bigint := private.undoing();
+      deed constant text := case tg_op when 'INSERT' then 'create' else lower(tg_op) end;
+    begin
+      case tg_op when 'INSERT' then
+    with written as (
+      select *, nextval('save_order') as seq
+      from (select company_id, id, null::json, content, topic, person, account, null::text, null::uuid, null::uuid from (select company_id, id, to_json(r) as content, concat_ws(':', 'project_changes', null) as topic, null::uuid as person, null::uuid as account from new_rows r) n) w (company_id, id, before, after, topic, person, account, former_topic, former_person, former_account)
+    ), added as (
+      insert into history (company_id, change_id, seq, user_id, undoes, entity, row_id, action, before, after, topic, former_topic, follows)
+      select company_id, change, seq, author, undone, tg_table_name, id, deed, before, after, topic, former_topic, undone from written w
+    ), subjects as (
+      -- A payment that an edit moves to another person or account stands in the history of both.
+      insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
+      select company_id, subject, topic, change, seq, deed, needs
+      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
+                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      where subject is not null
+    )
+    insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
+    select company_id, change, (array_agg(seq order by seq))[1:2], tg_table_name, topic, deed, count(*)
+    from written group by company_id, topic
+  ; when 'DELETE' then
+    with written as (
+      select *, nextval('save_order') as seq
+      from (select company_id, id, content, null::json, topic, person, account, null::text, null::uuid, null::uuid from (select company_id, id, to_json(r) as content, concat_ws(':', 'project_changes', null) as topic, null::uuid as person, null::uuid as account from old_rows r) o) w (company_id, id, before, after, topic, person, account, former_topic, former_person, former_account)
+    ), added as (
+      insert into history (company_id, change_id, seq, user_id, undoes, entity, row_id, action, before, after, topic, former_topic, follows)
+      select company_id, change, seq, author, undone, tg_table_name, id, deed, before, after, topic, former_topic, (select h.change_id from history h
+    where h.company_id = w.company_id and h.row_id >= w.id and (h.row_id, h.change_id) < (w.id, change)
+    order by h.row_id desc, h.change_id desc limit 1) from written w
+    ), subjects as (
+      -- A payment that an edit moves to another person or account stands in the history of both.
+      insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
+      select company_id, subject, topic, change, seq, deed, needs
+      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
+                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      where subject is not null
+    )
+    insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
+    select company_id, change, (array_agg(seq order by seq))[1:2], tg_table_name, topic, deed, count(*)
+    from written group by company_id, topic
+  ; else
+    with written as (
+      select *, nextval('save_order') as seq
+      from (
+      select * from (
+        select company_id, id, o.content as before, n.content as after, n.topic, n.person, n.account,
+               nullif(o.topic, n.topic), nullif(o.person, n.person), nullif(o.account, n.account)
+        from (select company_id, id, to_json(r) as content, concat_ws(':', 'project_changes', null) as topic, null::uuid as person, null::uuid as account from old_rows r) o full join (select company_id, id, to_json(r) as content, concat_ws(':', 'project_changes', null) as topic, null::uuid as person, null::uuid as account from new_rows r) n using (company_id, id) offset 0) pairs
+      where before::jsonb - 'version' <> after::jsonb - 'version') w (company_id, id, before, after, topic, person, account, former_topic, former_person, former_account)
+    ), added as (
+      insert into history (company_id, change_id, seq, user_id, undoes, entity, row_id, action, before, after, topic, former_topic, follows)
+      select company_id, change, seq, author, undone, tg_table_name, id, deed, before, after, topic, former_topic, (select h.change_id from history h
+    where h.company_id = w.company_id and h.row_id >= w.id and (h.row_id, h.change_id) < (w.id, change)
+    order by h.row_id desc, h.change_id desc limit 1) from written w
+    ), subjects as (
+      -- A payment that an edit moves to another person or account stands in the history of both.
+      insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
+      select company_id, subject, topic, change, seq, deed, needs
+      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
+                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      where subject is not null
+    )
+    insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
+    select company_id, change, (array_agg(seq order by seq))[1:2], tg_table_name, topic, deed, count(*)
+    from written group by company_id, topic
+  ; end case;
+      return null;
+    end $function$;
+
 CREATE OR REPLACE FUNCTION private.record_staff()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -6430,6 +6805,15 @@ begin
     (select min(date) from cash_movements where company_id = account.company_id and cash_account_id = account.id)), field);
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.require_open_change(company uuid, day date, field text)
+ RETURNS void
+ LANGUAGE plpgsql
+ STABLE
+AS $function$
+begin
+  perform private.require_open(company, day, case when private.given_date() is null then field else 'effective_date' end);
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.require_open_wages(changed wages[])
  RETURNS void
  LANGUAGE plpgsql
@@ -6466,14 +6850,22 @@ begin
   end if;
 end $function$;
 
-CREATE OR REPLACE FUNCTION private.require_within_agreed(job assignments, code text, field text)
+CREATE OR REPLACE FUNCTION private.require_within_agreed(company uuid, job_id uuid, since date, code text, field text)
  RETURNS void
  LANGUAGE plpgsql
 AS $function$
 begin
-  perform refuse(code, field, jsonb_build_object('progress', sum(amount)::text, 'agreed', job.agreed_amount::text))
-  from progress_entries where company_id = job.company_id and assignment_id = job.id
-  having sum(amount) > job.agreed_amount;
+  perform refuse(code, field, jsonb_build_object('progress', progress::text, 'agreed', agreed::text, 'date', day))
+  from (select day, sum(sum(done)) over so_far as progress,
+               job.agreed_amount - sum(sum(revised)) over () + sum(sum(revised)) over so_far as agreed
+        from assignments job,
+             lateral (select date, amount as done, 0.00 as revised from progress_entries where company_id = company and assignment_id = job_id
+                      union all
+                      select date, 0, amount from assignment_revisions where company_id = company and assignment_id = job_id) events,
+             greatest(events.date, job.date, since) day
+        where job.company_id = company and job.id = job_id
+        group by day, job.agreed_amount window so_far as (order by day)) days
+  where progress > agreed order by day limit 1;
 end $function$;
 
 CREATE OR REPLACE PROCEDURE private.restore_former(IN company uuid, IN change bigint)
@@ -6520,6 +6912,103 @@ begin
     on conflict (company_id) do update set nonce = excluded.nonce;
   end loop;
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.revise_job()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  company constant uuid := new.company_id;
+  revised_on constant date[] := array(select date from assignment_revisions where company_id = company and assignment_id = new.id
+                                      order by date desc);
+  day date;
+  held record;
+  fresh assignments := new;
+  change numeric;
+begin
+  if private.undoing() is not null then return new; end if; -- It brings the revisions back itself.
+  select * into held from job_terms_on(old, coalesce(private.given_date(), 'infinity'));
+  fresh.agreed_amount := private.dated_value('agreed_amount', new.agreed_amount, old.agreed_amount, held.agreed_amount);
+  fresh.quantity := private.dated_value('quantity', new.quantity, old.quantity, held.quantity);
+  fresh.unit_price := private.dated_value('unit_price', new.unit_price, old.unit_price, held.unit_price);
+  change := fresh.agreed_amount - held.agreed_amount;
+  if change = 0 and (fresh.quantity, fresh.unit_price) is not distinct from (held.quantity, held.unit_price) then return new; end if;
+
+  day := private.effective_date(company, new.date, revised_on[1]);
+  perform private.require_open_change(company, day, 'agreed_amount');
+  -- On its own date a job is only corrected.
+  if day > new.date or day >= any (revised_on) then
+    insert into assignment_revisions (company_id, assignment_id, date, amount, former, revised)
+    values (company, new.id, day, change, item_facts(held.quantity, old.unit, held.unit_price),
+            item_facts(fresh.quantity, new.unit, fresh.unit_price));
+  end if;
+
+  new.effective_date := day;
+  new.effective_amount := null;
+  if day < revised_on[1] then
+    update assignment_revisions set amount = amount - change, former = item_facts(fresh.quantity, new.unit, fresh.unit_price)
+    where company_id = company and id = (select id from assignment_revisions
+                                         where company_id = company and assignment_id = new.id and date > day order by date, seq limit 1);
+    new.effective_amount := fresh.agreed_amount;
+    new.agreed_amount := old.agreed_amount;
+    new.quantity := old.quantity;
+    new.unit_price := old.unit_price;
+  end if;
+  return new;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.revise_work_item()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  company constant uuid := new.company_id;
+  today constant date := private.today_of(company);
+  revised_on constant date[] := array(select date from work_item_revisions where company_id = company and work_item_id = new.id
+                                      order by date desc);
+  day date;
+  later work_item_revisions;
+  held work_items := old;
+  fresh work_items := new;
+  change numeric;
+begin
+  select * into later from work_item_revisions
+  where company_id = company and work_item_id = new.id and date > private.given_date() order by date, seq limit 1;
+  if found then
+    held.quantity := later.former ->> 'quantity';
+    held.unit_price := later.former ->> 'unit_price';
+  end if;
+  fresh.quantity := private.dated_value('quantity', new.quantity, old.quantity, held.quantity);
+  fresh.unit_price := private.dated_value('unit_price', new.unit_price, old.unit_price, held.unit_price);
+  if (fresh.quantity, fresh.unit_price) = (held.quantity, held.unit_price) then return new; end if;
+
+  day := private.effective_date(company, new.date, revised_on[1]);
+  perform private.require_open_change(company, private.item_day(company, new.project_id, day), 'unit_price');
+  change := round(fresh.quantity * fresh.unit_price, 2) - round(held.quantity * held.unit_price, 2);
+  -- On its own date, or on the day that it was entered while that date is open, an item is only corrected.
+  if day >= any (revised_on)
+     or (day > new.date or private.given_date() is null)
+        and (day < today or new.added_on < today or new.date < private.first_open_day(company)) then
+    insert into work_item_revisions (company_id, work_item_id, date, amount, former, revised)
+    values (company, new.id, day, change, item_facts(held.quantity, old.unit, held.unit_price),
+            item_facts(fresh.quantity, new.unit, fresh.unit_price));
+  end if;
+
+  new.effective_date := day;
+  new.effective_amount := null;
+  if later.id is not null then
+    update work_item_revisions set amount = amount - change, former = item_facts(fresh.quantity, new.unit, fresh.unit_price)
+    where company_id = company and id = later.id;
+    new.effective_amount := round(fresh.quantity * fresh.unit_price, 2);
+    new.quantity := old.quantity;
+    new.unit_price := old.unit_price;
+  end if;
+  return new;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.revision_of(company uuid, day date)
@@ -6587,7 +7076,7 @@ AS $function$
   with lines as (
     select a.contractor_id, a.taken_project_id as project_id, a.id as job_id, a.seq, a.status, a.retention_percent,
            case when a.date <= day then a.date end as date,
-           a.status = 'done' and greatest(a.done_on, a.date) <= day as is_done,
+           private.is_done_on(a.status, a.date, a.done_on, a.was_done, day) as is_done,
            case when day = 'infinity' then a.agreed_amount
                 when a.date > day then 0
                 else a.agreed_amount - (select coalesce(sum(r.amount), 0) from assignment_revisions r
@@ -6615,7 +7104,8 @@ AS $function$
   ), after_projects as (
     -- A project's money covers its jobs, oldest first.
     select *, least(greatest(sum(unpaid) over so_far - sum(for_project) over project, 0), unpaid) as rest,
-           greatest(paid - agreed - least(for_project, sum(unpaid) over project), 0) as excess
+           greatest(paid - agreed - least(for_project, sum(unpaid) over project), 0) as excess,
+           sum(progress) over project > 0 as is_project_measured
     from netted
     window project as (partition by contractor_id, project_id),
            so_far as (project order by date, seq rows unbounded preceding)
@@ -6634,9 +7124,11 @@ AS $function$
               + case when is_newest then greatest(-on_account, 0) else 0 end as left_to_pay
     from pooled
   )
-  select contractor_id, project_id, job_id, seq, status, payments, agreed, paid, left_to_pay,
+  select contractor_id, project_id, job_id, seq, job_status(status, progress), payments, agreed, paid, left_to_pay,
          least(greatest(-balance - later_excess, 0), excess), progress, done, retention
-  from shared, private.work_done(is_done, agreed, left_to_pay, progress, retention_percent)
+  -- Money on account is never work done, nor a project's money where that may be for a measured job.
+  from shared, private.work_done(is_done, agreed, agreed - case when is_project_measured then unpaid else rest end, progress,
+                                 retention_percent)
 $function$;
 
 CREATE OR REPLACE FUNCTION private.shift_differences()
@@ -6867,16 +7359,26 @@ declare
   change record;
 begin
   select a.contractor_id, a.taken_project_id as project_id, measured.progress - t.progress as progress,
-         work.done - t.done as done, work.retention - t.retention as retention into change
+         work.done - t.done as done, work.retention - t.retention as retention,
+         measured.progress = 0 as is_unmeasured, t.progress = 0 as was_unmeasured, a.status into change
   from assignments a, job_totals t,
        (select coalesce(sum(amount), 0) as progress from progress_entries
         where company_id = company and assignment_id = job) measured,
-       private.work_done(a.status = 'done', a.agreed_amount, t.left_to_pay, measured.progress, a.retention_percent) work
+       private.work_done(a.status = 'done', a.agreed_amount, t.done, measured.progress, a.retention_percent) work
   where a.company_id = company and a.id = job and t.company_id = company and t.assignment_id = job;
+  if not found then return; end if;
+  if change.is_unmeasured or change.was_unmeasured and exists (
+       select from cash_movements where company_id = company and ref_id = change.contractor_id and project_id = change.project_id
+                                    and assignment_id is null) then
+    call private.total_contractors(company, array[change.contractor_id]);
+    return;
+  end if;
 
   update job_totals set progress = progress + change.progress, done = done + change.done, retention = retention + change.retention
   where company_id = company and assignment_id = job;
-  update given_totals set progress = progress + change.progress, done = done + change.done, retention = retention + change.retention
+  update given_totals
+  set progress = progress + change.progress, done = done + change.done, retention = retention + change.retention,
+      jobs_in_progress = jobs_in_progress + (change.was_unmeasured and change.status = 'assigned')::int
   where company_id = company and contractor_id = change.contractor_id and project_id is not distinct from change.project_id;
   update contractor_totals
   set progress = progress + change.progress, done = done + change.done, retention = retention + change.retention
@@ -7013,12 +7515,12 @@ CREATE OR REPLACE FUNCTION private.undoing()
  STABLE
 RETURN (NULLIF(current_setting('app.undoes'::text, true), ''::text))::bigint;
 
-CREATE OR REPLACE FUNCTION private.work_done(is_done boolean, agreed numeric, left_to_pay numeric, progress numeric, retention_percent numeric)
+CREATE OR REPLACE FUNCTION private.work_done(is_done boolean, agreed numeric, paid_for numeric, progress numeric, retention_percent numeric)
  RETURNS TABLE(done numeric, retention numeric)
  LANGUAGE sql
  IMMUTABLE
 AS $function$
-  select case when is_done then agreed when progress > 0 then progress else greatest(agreed - left_to_pay, 0) end,
+  select case when is_done then agreed when progress > 0 then progress else paid_for end,
          case when is_done then 0 else round(progress * retention_percent / 100, 2) end
 $function$;
 
@@ -7288,8 +7790,10 @@ begin
   if refusal is not null then perform refuse(refusal); end if;
   perform private.require_same_currency(company, change);
   perform set_config('app.undoes', change::text, true);
+  set constraints all deferred;
   call private.remove_added(company, change);
   call private.restore_former(company, change);
+  set constraints all immediate;
   return (select count(*) from history where company_id = company and change_id = change);
 exception when unique_violation or foreign_key_violation then
   call private.name_missing_parent(company, change);

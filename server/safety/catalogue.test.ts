@@ -31,6 +31,7 @@ const withoutVersions = {
   assignment_revisions: 'Written by a trigger of its job, which has the version',
   offer_letters: 'Never edited',
   pay_runs: 'Never edited',
+  project_changes: 'Written by a trigger of its project, which has the version',
   work_item_revisions: 'Written by a trigger of its item, which has the version',
 };
 
@@ -41,6 +42,7 @@ const withoutDateGuard = {
   companies: '`closed_through` is the limit itself',
   offer_letters: 'Changes no balance, and may be dated ahead',
   pay_runs: 'A cut-off changes no balance. Its payments are guarded',
+  project_changes: "Its project's trigger checks the day that it is written for",
   staff: 'A start date changes no balance, and may lie ahead',
   taken_projects: 'A start date changes no balance, and may lie ahead',
   wages: 'May be dated ahead, and the first has no date. `guard_wages` checks closed books',

@@ -6,6 +6,7 @@ export const steersTheWrite = (field) =>
   field.startsWith('expected_') ||
   field === 'confirm_wage_from' ||
   field === 'kept_at' ||
+  ['effective_date', 'revise_to'].includes(field) ||
   ['version', 'replaces_version', 'replaces_id', 'overwrite', 'move_start_date', 'reprice', 'preview'].includes(field);
 
 /** Lists inside a row that change other rows, with the test that reads those back. */
@@ -261,7 +262,7 @@ export const fieldSamples = [
     async fields(owner) {
       const contractor = await owner.addContractor();
       const assignment_id = await two(() => owner.assign(contractor, '100', { date: '2024-01-01' }));
-      return { assignment_id, date, amount, description };
+      return { assignment_id, date, amount, quantity: ['1.500', '2.250'], description };
     },
   },
 

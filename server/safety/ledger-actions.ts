@@ -2,9 +2,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { cashActions } from './ledger-cash';
 import { dayActions } from './ledger-days';
-import { progressOf } from './ledger-given';
-import { cents, itemTotal, money } from './ledger-model';
 import { followRuns, isPaidSince, slipActions } from './ledger-slips';
+import { passesAgreed, revisedJob } from './ledger-given';
+import { bookedOn, cents, isReceivable, itemTotal, money } from './ledger-model';
 
 const paths = {
   progress: '/progress-entries',
@@ -38,9 +38,12 @@ export function actionsOn({ ledger, random, write, owner, holder }) {
   const hangingOn = ({ id }) => ['movement', 'progress'].flatMap((type) => ledger.all(type, { assignment_id: id }));
   const datesOf = (job) => [job, ...hangingOn(job)].map(({ date }) => date);
 
-  function isPastAgreed({ assignment_id, amount }) {
+  const isPastAgreed = ({ assignment_id, amount, date }) =>
+    passesAgreed(ledger, ledger.rows.get(assignment_id), date, cents(amount));
+
+  function startJobBy({ assignment_id, date }) {
     const job = ledger.rows.get(assignment_id);
-    return progressOf(ledger, job) + cents(amount) > cents(job.agreed_amount);
+    if (date < job.date) ledger.apply([[job, { ...job, date }]]);
   }
 
   function newMovement(
@@ -171,28 +174,31 @@ export function actionsOn({ ledger, random, write, owner, holder }) {
     },
 
     async revise() {
-      const [job, agreed_amount] = [any('job'), amount()];
+      const [job, agreed_amount, effective_date] = [any('job'), amount(), chance(50) ? pastDay() : undefined];
       if (!job) return;
-      const difference = cents(agreed_amount) - cents(job.agreed_amount);
-      const revisions =
-        job.date < ledger.today || job.revisions.length > 0
-          ? [...job.revisions, { date: ledger.today, amount: difference, order: ++ledger.saves }]
-          : [];
-      const isBelowProgress = cents(agreed_amount) < progressOf(ledger, job);
-      const refusal = closed(ledger.today) || (isBelowProgress && 'agreed_below_progress');
-      await update(job, { agreed_amount }, refusal, [[job, { ...job, agreed_amount, revisions }]]);
+      const day = effective_date ?? ledger.today;
+      const revised = revisedJob(ledger, job, agreed_amount, day);
+      const refusal =
+        (day < job.date && 'dated_too_early') ||
+        closed(day) ||
+        (passesAgreed(ledger, revised, day) && 'agreed_below_progress');
+      await update(job, { agreed_amount, effective_date }, refusal, [[job, revised]]);
     },
 
     async measure() {
       const job = any('job');
       if (!job) return;
       const fields = { assignment_id: job.id, date: pastDay(), amount: money(BigInt(1 + upTo(150_000))) };
-      await create('progress', fields, isPastAgreed(fields) || closed(fields.date));
+      const refusal = isPastAgreed(fields) || closed(fields.date);
+      await create('progress', fields, refusal);
+      if (!refusal) startJobBy(fields);
     },
 
     async redateJob() {
       const [job, date, status] = [any('job'), pastDay(), pick(['assigned', 'in_progress', 'done'])];
-      if (job) await update(job, { date, status }, date !== job.date && closed(job.date, date));
+      if (!job) return;
+      const isAfterProgress = ledger.all('progress', { assignment_id: job.id }).some((entry) => entry.date < date);
+      await update(job, { date, status }, date !== job.date && (isAfterProgress || closed(job.date, date)));
     },
 
     async moveJob() {
@@ -210,7 +216,7 @@ export function actionsOn({ ledger, random, write, owner, holder }) {
       const prices = { quantity: `${upTo(50)}.${String(upTo(999)).padStart(3, '0')}`, unit_price: amount() };
       const item = chance(50) && any('item');
       const project = item ? ledger.rows.get(item.project_id) : any('project');
-      const refusal = project.status !== 'offer' && closed(ledger.today);
+      const refusal = project.status !== 'offer' && closed(bookedOn(project, ledger.today) ?? ledger.today);
       if (item) {
         const amount = itemTotal(prices) - itemTotal(item);
         const isRevised = item.added < ledger.today || ledger.isClosed(item.date);
@@ -226,8 +232,18 @@ export function actionsOn({ ledger, random, write, owner, holder }) {
       await create('item', fields, refusal, { added: ledger.today, date, revisions: [] });
     },
 
-    changeStatus: () =>
-      update(any('project'), { status: pick(['offer', 'active', 'active', 'done', 'cancelled']) }, false),
+    async changeStatus() {
+      const [project, status] = [any('project'), pick(['offer', 'active', 'active', 'done', 'cancelled'])];
+      const receivable = isReceivable(status);
+      let [changes, refusal] = [project.changes ?? [], false];
+      if (status === 'offer') {
+        [changes, refusal] = [[], closed(...ledger.linesOf(project).map(({ date }) => date))];
+      } else if (receivable !== isReceivable(project.status)) {
+        const date = [ledger.today, ledger.firstOpenDay, changes.at(-1)?.date ?? ''].sort().at(-1);
+        changes = [...changes, { date, receivable, order: ++ledger.saves }];
+      }
+      await update(project, { status }, refusal, [[project, { ...project, status, changes }]]);
+    },
 
     async changeOpeningBalance() {
       const account = any('account');
@@ -258,6 +274,7 @@ export function actionsOn({ ledger, random, write, owner, holder }) {
         row?.assignment_id ? { ...row, project_id: ledger.rows.get(row.assignment_id).taken_project_id } : row;
       const undoing = ledger.apply(change.map(([before, after]) => [after, followsItsJob(before)]));
       change.isUndone = true;
+      for (const [, restored] of undoing) if (restored?.type === 'progress') startJobBy(restored);
       followRuns(ledger, undoing);
       if (!undoing.every(([before, after]) => (before ?? after).run)) return;
       undoable.push({ change: undoing, change_id: (await owner.get('/history?limit=1')).items[0].change_id });

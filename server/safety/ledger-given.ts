@@ -5,8 +5,32 @@ import { cents, money, total } from './ledger-model';
 const least = (a, b) => (a < b ? a : b);
 const aboveZero = (amount) => (amount > 0n ? amount : 0n);
 
-export const progressOf = (ledger, job) =>
-  total(ledger.all('progress', { assignment_id: job.id }).map(({ amount }) => cents(amount)));
+export const progressOf = (ledger, job, day = '9999') =>
+  total(
+    ledger.all('progress', { assignment_id: job.id }).map(({ date, amount }) => (date <= day ? cents(amount) : 0n)),
+  );
+
+export const agreedOn = (job, day) =>
+  cents(job.agreed_amount) - total(job.revisions.filter(({ date }) => date > day).map(({ amount }) => amount));
+
+/** Whether progress, with `more` of it, passes the agreed amount on `since` or any later day. */
+export const passesAgreed = (ledger, job, since, more = 0n) =>
+  [since, ...[...job.revisions, ...ledger.all('progress', { assignment_id: job.id })].map(({ date }) => date)].some(
+    (day) => day >= since && progressOf(ledger, job, day) + more > agreedOn(job, day),
+  );
+
+/** The job once it holds an amount from a day until its next revision. */
+export function revisedJob(ledger, job, amount, day) {
+  const change = cents(amount) - agreedOn(job, day);
+  const next = job.revisions.find(({ date }) => date > day);
+  const isLine = day > job.date || job.revisions.some(({ date }) => date <= day);
+  const revisions = [
+    ...job.revisions.map((revision) => (revision === next ? { ...next, amount: next.amount - change } : revision)),
+    ...(isLine ? [{ date: day, amount: change, order: ++ledger.saves }] : []),
+  ];
+  revisions.sort((a, b) => a.date.localeCompare(b.date) || a.order - b.order);
+  return { ...job, revisions, agreed_amount: next ? job.agreed_amount : amount };
+}
 
 function jobsOf(ledger, contractor) {
   const payments = ledger.all('movement', { ref_id: contractor.id });
@@ -33,12 +57,15 @@ function jobsOf(ledger, contractor) {
       [job],
       net((row) => row.assignment_id === job.id),
     );
+  for (const job of jobs) job.paidFor = job.agreed - job.left;
   for (const { id } of ledger.all('project')) {
     const onProject = jobs.filter((job) => job.taken_project_id === id);
     onAccount += cover(
       onProject,
       net((row) => !row.assignment_id && row.project_id === id),
     );
+    if (!onProject.some((job) => progressOf(ledger, job)))
+      for (const job of onProject) job.paidFor = job.agreed - job.left;
   }
   if (cover(jobs, onAccount) < 0n && jobs.length > 0) jobs.at(-1).left -= onAccount;
 
@@ -46,7 +73,7 @@ function jobsOf(ledger, contractor) {
     const progress = progressOf(ledger, job);
     if (job.status === 'done') return { ...job, progress, done: job.agreed, retention: 0n };
     const retention = (progress * BigInt(Math.round((job.retention_percent ?? 0) * 100)) + 5000n) / 10_000n;
-    return { ...job, progress, done: progress || aboveZero(job.agreed - job.left), retention };
+    return { ...job, progress, done: progress || job.paidFor, retention };
   });
 }
 

@@ -18,6 +18,15 @@ export const earned = ({ wage, day_type, overtime_hours, overtime_rate }) =>
 export const signed = ({ direction, amount }) => (direction === 'in' ? cents(amount) : -cents(amount));
 export const itemTotal = ({ quantity, unit_price }) => roundHalfUp(cents(quantity) * cents(unit_price), 1000n);
 
+export const isReceivable = (status) => ['active', 'done'].includes(status);
+
+/** The first day from this one on which a project is receivable. */
+export function bookedOn({ status, changes = [] }, day) {
+  const next = changes.find(({ date }) => date >= day);
+  if (next?.receivable) return next.date;
+  return next || isReceivable(status) ? day : undefined;
+}
+
 export class Ledger {
   rows = new Map();
   runs = [];
@@ -111,6 +120,21 @@ export class Ledger {
     return wages[dates.findLast((from) => from <= date)];
   }
 
+  workLinesOf(project) {
+    const entered = this.all('item', { project_id: project.id }).flatMap((item) => [
+      { ...item, amount: itemTotal(item) - total(item.revisions.map(({ amount }) => amount)) },
+      ...item.revisions,
+    ]);
+    let cancelled = 0n;
+    const changes = (project.changes ?? []).map((change) => {
+      if (!change.receivable)
+        cancelled = total(entered.filter(({ date }) => date <= change.date).map(({ amount }) => amount));
+      return { ...change, amount: change.receivable ? cancelled : -cancelled };
+    });
+    const booked = entered.map((line) => ({ ...line, date: bookedOn(project, line.date) }));
+    return [...booked.filter(({ date }) => date), ...changes.filter(({ amount }) => amount !== 0n)];
+  }
+
   /** A party's lines, as `{date, order, amount}`, in a statement's order. */
   linesOf(party) {
     const at = (row, amount, date = row.date) => ({ date, order: row.order, amount });
@@ -143,15 +167,7 @@ export class Ledger {
         ]),
         ...paid(),
       ],
-      project: () => [
-        ...(['active', 'done'].includes(party.status) ? this.all('item', { project_id: party.id }) : []).flatMap(
-          (item) => [
-            at(item, itemTotal(item) - total(item.revisions.map(({ amount }) => amount))),
-            ...item.revisions.map((revision) => at(revision, revision.amount)),
-          ],
-        ),
-        ...paid(),
-      ],
+      project: () => [...this.workLinesOf(party), ...paid()],
       client: () => this.all('project', { client_id: party.id }).flatMap((project) => this.linesOf(project)),
     }[party.type]();
     return lines.sort((a, b) => a.date.localeCompare(b.date) || a.order - b.order);

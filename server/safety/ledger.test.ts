@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { recount } from '../src/upkeep/recount';
 import { useServer } from '../testing/use-server';
@@ -8,12 +7,11 @@ import { expectGivenWork } from './ledger-given';
 import { expectCosts } from './ledger-costs';
 import { cents, halfDays, Ledger, money, total } from './ledger-model';
 import { expectSlips } from './ledger-slips';
+import { dayAt, randomFrom } from './seeded';
 
 const server = useServer();
-const seed = Number(process.env.LEDGER_SEED ?? 20_270_106);
 const [rounds, actionsPerRound] = [12, 240];
 
-const dayAt = (offset) => new Date(Date.UTC(2026, 8, 20 + offset)).toISOString().slice(0, 10);
 const lists = {
   person: '/staff',
   account: '/cash-accounts',
@@ -21,18 +19,6 @@ const lists = {
   project: '/taken-projects',
   client: '/clients',
 };
-
-function randomFrom(daysPassed) {
-  const numbers = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 150_000 });
-  const upTo = (most) => numbers.pop() % (most + 1);
-  return {
-    upTo,
-    chance: (percent) => upTo(99) < percent,
-    pick: (choices) => choices[upTo(Math.max(choices.length - 1, 0))],
-    amount: () => money(BigInt(1 + upTo(500_000))),
-    pastDay: () => dayAt(daysPassed() - upTo(60)),
-  };
-}
 
 async function addParties(owner, ledger) {
   const add = (type, { id }, fields = {}) => ledger.apply([[undefined, { type, id, ...fields }]]);

@@ -262,6 +262,7 @@ export const routeMatrix = {
     create: ({ job }) => ({ assignment_id: job.id, date: '2024-01-02', amount: '1' }),
     change: { description: 'Measured' },
   }),
+  'GET /contractors/:id/measured-jobs': row(sees('given'), byId('contractor')),
   'GET /given-projects': row(sees('given')),
 
   ...crud('/clients', 'client', {
@@ -302,6 +303,8 @@ export const routeMatrix = {
   }),
 
   'GET /closing-balances': row(sees('staff', 'given', 'taken', 'cash'), ({ today }) => ({ query: { date: today } })),
+  'GET /assignment-lines': row(sees('given')),
+  'GET /work-item-lines': row(sees('taken')),
   'GET /staff/:id/statement': row(orViewer(sees('staff')), byId('viewed')),
   'GET /cash-accounts/:id/statement': row(seesBox, byId('box')),
   'GET /contractors/:id/statement': row(sees('given'), byId('contractor')),

@@ -39,11 +39,13 @@ export async function setScene(server) {
   const viewed = await owner.addStaff({ daily_wage: '6661.17' });
   const movedIn = await owner.addStaff({ opening_balance: '1' });
   await post('/staff-adjustments', { staff_id: movedIn.id, date: '2019-01-01', kind: 'bonus', amount: '1' });
+  const won = await owner.addProject({ client_id: client.id, status: 'offer' });
+  await owner.patch(`/taken-projects/${won.id}`, { status: 'active' });
   const contractor = await owner.addContractor({ name: 'Hiddenfirm', phone: 'Hiddenphone' });
   await server.asOwner(`update work_items set added_on = added_on - 1 where id = '${item.id}'`);
   for (const quantity of ['2', '1']) await owner.patch(`/work-items/${item.id}`, { quantity });
   const job = await owner.assign(contractor, '100', { work_item_id: item.id, date: '2024-01-01' });
-  await owner.patch(`/assignments/${job.id}`, { agreed_amount: '5551.31' });
+  await owner.patch(`/assignments/${job.id}`, { agreed_amount: '5551.31', effective_date: '2024-01-02' });
   const progress = await owner.post('/progress-entries', {
     assignment_id: job.id,
     date: '2024-01-02',

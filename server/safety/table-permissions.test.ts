@@ -65,6 +65,8 @@ const matrix = {
   work_item_rows: { select: sees('taken', 'given') },
   ...each('client_rows project_totals priced_work_items', { select: sees('taken') }),
   work_item_revisions: {},
+  'private.project_change_lines': {},
+  project_changes: { select: sees('taken') },
   cost_totals: { select: sees('staff', 'cash') },
   project_cost_rows: { select: sees('taken') },
   offer_letters: { select: sees('taken'), insert: edits('taken') },

@@ -4,7 +4,7 @@
 create function private.open_account() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  new.opens_on := greatest(new.opens_on, (select closed_through + 1 from companies where id = new.company_id));
+  new.opens_on := greatest(new.opens_on, private.first_open_day(new.company_id));
   return new;
 end $$;
 create trigger open_account before insert on cash_accounts for each row execute function private.open_account();

@@ -5,12 +5,16 @@ call private.protect('given_item_totals', $$(select can_view('given'))$$);
 grant select on contractor_totals, given_totals, job_totals, given_item_totals to timesheet_runtime;
 call private.keep_totals('contractors', 'contractor_totals', 'contractor_id');
 
--- What counts as done on a job, and what is held back from that. Returns a table so that the planner inlines it.
-create function private.work_done(is_done boolean, agreed numeric, left_to_pay numeric, progress numeric, retention_percent numeric)
+-- What counts as done on a job, and what is held back from that. One with no progress is done as far as `paid_for`.
+-- Returns a table so that the planner inlines it.
+create function private.work_done(is_done boolean, agreed numeric, paid_for numeric, progress numeric, retention_percent numeric)
 returns table (done numeric, retention numeric) language sql immutable as $$
-  select case when is_done then agreed when progress > 0 then progress else greatest(agreed - left_to_pay, 0) end,
+  select case when is_done then agreed when progress > 0 then progress else paid_for end,
          case when is_done then 0 else round(progress * retention_percent / 100, 2) end
 $$;
+
+create function job_status(status text, progress numeric) returns text language sql immutable
+return case when status = 'assigned' and progress > 0 then 'in_progress' else status end;
 
 -- Shares contractors' money out over their jobs, as it stood at the end of `day`. Answers a row for each job, and one
 -- with no job for what was paid for a project as a whole, or on account.
@@ -22,7 +26,7 @@ language sql stable as $$
   with lines as (
     select a.contractor_id, a.taken_project_id as project_id, a.id as job_id, a.seq, a.status, a.retention_percent,
            case when a.date <= day then a.date end as date,
-           a.status = 'done' and greatest(a.done_on, a.date) <= day as is_done,
+           private.is_done_on(a.status, a.date, a.done_on, a.was_done, day) as is_done,
            case when day = 'infinity' then a.agreed_amount
                 when a.date > day then 0
                 else a.agreed_amount - (select coalesce(sum(r.amount), 0) from assignment_revisions r
@@ -50,7 +54,8 @@ language sql stable as $$
   ), after_projects as (
     -- A project's money covers its jobs, oldest first.
     select *, least(greatest(sum(unpaid) over so_far - sum(for_project) over project, 0), unpaid) as rest,
-           greatest(paid - agreed - least(for_project, sum(unpaid) over project), 0) as excess
+           greatest(paid - agreed - least(for_project, sum(unpaid) over project), 0) as excess,
+           sum(progress) over project > 0 as is_project_measured
     from netted
     window project as (partition by contractor_id, project_id),
            so_far as (project order by date, seq rows unbounded preceding)
@@ -69,9 +74,11 @@ language sql stable as $$
               + case when is_newest then greatest(-on_account, 0) else 0 end as left_to_pay
     from pooled
   )
-  select contractor_id, project_id, job_id, seq, status, payments, agreed, paid, left_to_pay,
+  select contractor_id, project_id, job_id, seq, job_status(status, progress), payments, agreed, paid, left_to_pay,
          least(greatest(-balance - later_excess, 0), excess), progress, done, retention
-  from shared, private.work_done(is_done, agreed, left_to_pay, progress, retention_percent)
+  -- Money on account is never work done, nor a project's money where that may be for a measured job.
+  from shared, private.work_done(is_done, agreed, agreed - case when is_project_measured then unpaid else rest end, progress,
+                                 retention_percent)
 $$;
 
 -- Works out all of these contractors' totals afresh, since one payment can change what is left on any of their jobs.
@@ -139,21 +146,32 @@ call private.after_changes('assignments', 'total_given');
 call private.after_changes('cash_movements', 'total_given');
 
 -- Progress moves no money, so the shares stand. The job is worked out afresh, and the sums above it follow its change.
+-- The shares are needed only when it loses its last entry, or gets its first where a project's money counted as work done.
 create function private.total_job_progress(company uuid, job uuid) returns void language plpgsql as $$
 declare
   change record;
 begin
   select a.contractor_id, a.taken_project_id as project_id, measured.progress - t.progress as progress,
-         work.done - t.done as done, work.retention - t.retention as retention into change
+         work.done - t.done as done, work.retention - t.retention as retention,
+         measured.progress = 0 as is_unmeasured, t.progress = 0 as was_unmeasured, a.status into change
   from assignments a, job_totals t,
        (select coalesce(sum(amount), 0) as progress from progress_entries
         where company_id = company and assignment_id = job) measured,
-       private.work_done(a.status = 'done', a.agreed_amount, t.left_to_pay, measured.progress, a.retention_percent) work
+       private.work_done(a.status = 'done', a.agreed_amount, t.done, measured.progress, a.retention_percent) work
   where a.company_id = company and a.id = job and t.company_id = company and t.assignment_id = job;
+  if not found then return; end if;
+  if change.is_unmeasured or change.was_unmeasured and exists (
+       select from cash_movements where company_id = company and ref_id = change.contractor_id and project_id = change.project_id
+                                    and assignment_id is null) then
+    call private.total_contractors(company, array[change.contractor_id]);
+    return;
+  end if;
 
   update job_totals set progress = progress + change.progress, done = done + change.done, retention = retention + change.retention
   where company_id = company and assignment_id = job;
-  update given_totals set progress = progress + change.progress, done = done + change.done, retention = retention + change.retention
+  update given_totals
+  set progress = progress + change.progress, done = done + change.done, retention = retention + change.retention,
+      jobs_in_progress = jobs_in_progress + (change.was_unmeasured and change.status = 'assigned')::int
   where company_id = company and contractor_id = change.contractor_id and project_id is not distinct from change.project_id;
   update contractor_totals
   set progress = progress + change.progress, done = done + change.done, retention = retention + change.retention
@@ -236,7 +254,14 @@ select a.id, a.contractor_id,
        t.paid, a.agreed_amount - t.paid as balance, t.left_to_pay, t.progress, t.done, t.retention,
        (select due_now(t.done, t.retention, a.agreed_amount, t.left_to_pay) from contractor_totals c
         where c.contractor_id = a.contractor_id and c.progress > 0) as due,
-       a.date, a.status, a.seq, a.version
+       case when t.progress > 0 then (select sum(p.quantity) from progress_entries p where p.assignment_id = a.id
+                                      having every(p.quantity is not null)) end as measured_quantity,
+       (select coalesce(json_agg(json_build_object('until', until, 'agreed_amount', terms.agreed_amount::text,
+                                                   'quantity', terms.quantity::text, 'unit_price', terms.unit_price::text)
+                                 order by until), '[]')
+        from (select distinct r.date - 1 as until from assignment_revisions r where r.assignment_id = a.id and r.date > a.date) revised,
+             job_terms_on(a, until) terms) as earlier_terms,
+       a.date, job_status(a.status, t.progress) as status, a.seq, a.version
 from assignments a,
      lateral (select * from job_totals t where t.company_id = a.company_id and t.assignment_id = a.id offset 0) t;
 

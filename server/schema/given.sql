@@ -13,15 +13,8 @@ grant select,
   delete on assignments to timesheet_runtime;
 call private.keep_versions('assignments');
 call private.track('assignments', readers => '{given}', editor => 'given',
-  shown => '{contractor_id,taken_project_id,work_item_id,description,unit,retention_percent,date,status}',
-  decimals => '{agreed_amount,quantity,unit_price}', hidden => '{done_on}');
-
--- By how much an agreed amount changed on a later day. The first amount is the agreed one less these.
--- One that its job's date has overtaken stands at that date, so closed books lock it through the job.
-call private.protect('assignment_revisions', $$(select can_view('given'))$$);
-grant select on assignment_revisions to timesheet_runtime;
--- Shown to no one, since the assignment's own row tells the change. They come back with a deleted assignment.
-call private.track('assignment_revisions', readers => '{}', editor => 'given', shown => '{}', hidden => '{assignment_id,date,amount}');
+  shown => '{contractor_id,taken_project_id,work_item_id,description,unit,retention_percent,date,status,effective_date}',
+  decimals => '{agreed_amount,quantity,unit_price,effective_amount}', hidden => '{done_on,was_done}');
 
 -- A work item implies its project, and stays behind when the assignment moves to another.
 create function private.place_assignment() returns trigger
@@ -53,9 +46,6 @@ begin
   end if;
   -- Only an unknown work item leaves it empty, and its foreign key names that.
   new.agreed_amount := coalesce(new.agreed_amount, round(new.quantity * new.unit_price, 2), 0);
-  if new.status <> old.status then
-    new.done_on := case new.status when 'done' then private.today_of(new.company_id) end;
-  end if;
   return new;
 end $$;
 create trigger price_assignment before insert or update on assignments for each row
@@ -65,17 +55,9 @@ create function private.book_assignment() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   company constant uuid := coalesce(new.company_id, old.company_id);
-  today constant date := private.today_of(company);
 begin
   if (new.date, new.contractor_id, new.taken_project_id) is distinct from (old.date, old.contractor_id, old.taken_project_id) then
     perform private.require_not_future(company, new.date), private.require_open(company, least(new.date, old.date));
-  end if;
-  if new.agreed_amount <> old.agreed_amount then
-    perform private.require_open(company, today, 'agreed_amount');
-    if new.date < today or exists (select from assignment_revisions where company_id = company and assignment_id = new.id) then
-      insert into assignment_revisions (company_id, assignment_id, date, amount)
-      values (company, new.id, today, new.agreed_amount - old.agreed_amount);
-    end if;
   end if;
   return null;
 end $$;

@@ -2,8 +2,9 @@
 create view private.movement_lines as
 select company_id, id, id as source_id, 'movement' as source, date, seq, kind, description,
        cash_effect, cash_account_id, ref_id, project_id, job, early_seq,
-       json_build_object('direction', direction, 'advance', advance, 'category', null, 'already_counted', null,
-                         'party_name', null, 'job', job) as for_party,
+       -- A payment from before its job was an advance on it.
+       json_build_object('direction', direction, 'advance', advance or (direction = 'out' and date < job_date) is true,
+                         'category', null, 'already_counted', null, 'party_name', null, 'job', job) as for_party,
        -- `cash` shows the other party's name and nothing else about them.
        json_build_object('direction', direction, 'advance', advance, 'category', category, 'already_counted', already_counted,
                          'party_name', case kind when 'transfer' then other_account else party_name end, 'job', null,
@@ -11,7 +12,8 @@ select company_id, id, id as source_id, 'movement' as source, date, seq, kind, d
        -- The condition spares a search the look-up on every other line.
        case kind when 'transfer' then other_account end as other_account
 from (select m.*,
-             (select a.description from assignments a where a.company_id = m.company_id and a.id = m.assignment_id) as job
+             (select a.description from assignments a where a.company_id = m.company_id and a.id = m.assignment_id) as job,
+             (select a.date from assignments a where a.company_id = m.company_id and a.id = m.assignment_id) as job_date
       from private.named_movements m) movements;
 
 -- Every line of every statement. `subject_id` is whose statement it is on, and `amount` what it adds to that balance.
@@ -69,11 +71,12 @@ union all
 select 'given', contractor_id, true,
        agreed_amount - (select coalesce(sum(r.amount), 0) from assignment_revisions r
                         where r.company_id = a.company_id and r.assignment_id = a.id),
-       taken_project_id, company_id, id, id, 'assignment', date, seq, 'assignment', description, null, null, null, null, null
+       taken_project_id, company_id, id, id, 'assignment', date, seq, 'assignment', description, null, null, null, null,
+       (select item_facts(first.quantity, a.unit, first.unit_price) from job_terms_on(a, '-infinity') first)
 from assignments a
 union all
-select 'given', a.contractor_id, true, r.amount, a.taken_project_id, a.company_id, r.id, a.id, 'assignment',
-       greatest(r.date, a.date), r.seq, 'revision', a.description, null, null, null, null, null
+select 'given', a.contractor_id, r.amount <> 0, r.amount, a.taken_project_id, a.company_id, r.id, a.id, 'assignment',
+       greatest(r.date, a.date), r.seq, 'revision', a.description, null, null, null, null, r.revised
 from assignment_revisions r
 join assignments a on a.company_id = r.company_id and a.id = r.assignment_id
 union all
@@ -81,20 +84,26 @@ select 'taken', ref_id, kind = 'collection', -cash_effect, project_id, company_i
        kind, description, job, null, null, null, for_party
 from private.movement_lines
 union all
-select 'taken', w.project_id, is_receivable(p.status),
+select 'taken', w.project_id, booked.date is not null,
        w.total - (select coalesce(sum(r.amount), 0) from work_item_revisions r
                   where r.company_id = w.company_id and r.work_item_id = w.id),
-       w.project_id, w.company_id, w.id, w.id, 'work_item', w.date, w.seq, 'work_item', w.description, null, null, null, null,
+       w.project_id, w.company_id, w.id, w.id, 'work_item', booked.date, w.seq, 'work_item', w.description, null, null, null, null,
        coalesce((select r.former from work_item_revisions r where r.company_id = w.company_id and r.work_item_id = w.id
-                 order by r.seq limit 1), item_facts(w.quantity, w.unit, w.unit_price))
+                 order by r.date, r.seq limit 1), item_facts(w.quantity, w.unit, w.unit_price))
 from work_items w
-join taken_projects p on p.company_id = w.company_id and p.id = w.project_id
+join taken_projects p on p.company_id = w.company_id and p.id = w.project_id,
+     booked_on(p.company_id, p.id, p.status, w.date) booked
 union all
-select 'taken', w.project_id, is_receivable(p.status), r.amount, w.project_id, w.company_id, r.id, w.id, 'work_item',
-       greatest(r.date, w.date), r.seq, 'revision', w.description, null, null, null, null, r.revised
+select 'taken', w.project_id, booked.date is not null and r.amount <> 0, r.amount, w.project_id, w.company_id, r.id, w.id,
+       'work_item', booked.date, r.seq, 'revision', w.description, null, null, null, null, r.revised
 from work_item_revisions r
 join work_items w on w.company_id = r.company_id and w.id = r.work_item_id
-join taken_projects p on p.company_id = w.company_id and p.id = w.project_id;
+join taken_projects p on p.company_id = w.company_id and p.id = w.project_id,
+     booked_on(p.company_id, p.id, p.status, greatest(r.date, w.date)) booked
+union all
+select 'taken', project_id, amount <> 0, amount, project_id, company_id, id, project_id, 'project', date, seq,
+       case when receivable then 'resumption' else 'cancellation' end, '', null, null, null, null, null
+from private.project_change_lines;
 
 create view private.my_lines as
 select module, subject_id, project_id, id, source_id, source, date, seq, kind, description, named, party_id, amount,

@@ -10,7 +10,7 @@ grant select (company_id, id, client_id, name, status, start_date, seq, version,
   on taken_projects to timesheet_runtime;
 call private.keep_versions('taken_projects');
 call private.track('taken_projects', readers => '{taken}', editor => 'taken', named_for => '{taken,given,timesheet}',
-  shown => '{client_id,name,status,start_date}');
+  shown => '{client_id,name,status,start_date,effective_date}');
 
 call private.protect('project_totals', $$(select can_view('taken'))$$);
 grant select on project_totals to timesheet_runtime;

@@ -159,8 +159,10 @@ begin
   if refusal is not null then perform refuse(refusal); end if;
   perform private.require_same_currency(company, change);
   perform set_config('app.undoes', change::text, true);
+  set constraints all deferred;
   call private.remove_added(company, change);
   call private.restore_former(company, change);
+  set constraints all immediate;
   return (select count(*) from history where company_id = company and change_id = change);
 exception when unique_violation or foreign_key_violation then
   call private.name_missing_parent(company, change);

@@ -11,24 +11,48 @@ import { useLocale } from './useLocale';
 import { useCan } from './useMe';
 import { nameOf, useSearch } from './useSearch';
 
-/** Adds to a name that projects share what tells them apart: the client, and failing that the start date. */
+/** Adds to a name that projects share what tells them apart: the client, then the start date, and failing those a number. */
 function withDistinctNames({ day }: Locale, projects: Project[]): Project[] {
-  const keys = projects.map(({ name }) => foldText(name));
-  return projects.map((project, index) => {
-    const namesakes = projects.filter((_, other) => other !== index && keys[other] === keys[index]);
-    if (namesakes.length === 0) return project;
-    const { name, client_name, start_date } = project;
-    const needsDate = namesakes.some((other) => other.client_name === client_name);
-    return { ...project, name: joinFacts(name, client_name, needsDate && start_date && day(start_date)) };
+  const byName = new Map<string, Project[]>();
+  for (const project of projects)
+    byName.set(foldText(project.name), [...(byName.get(foldText(project.name)) ?? []), project]);
+  return projects.map((project) => {
+    const { id, name, client_name, start_date } = project;
+    const namesakes = byName.get(foldText(name)) ?? [];
+    if (namesakes.length < 2) return project;
+    const ofClient = namesakes.filter((other) => other.client_name === client_name);
+    // Ids rise with time, so a number stays with its project.
+    const alike = ofClient.filter((other) => other.start_date === start_date).map((other) => other.id);
+    const date = ofClient.length > 1 && start_date && day(start_date);
+    const numbered = alike.length > 1 ? `${name} (${alike.sort().indexOf(id) + 1})` : name;
+    return { ...project, name: joinFacts(numbered, client_name, date) };
   });
 }
 
 /** The projects whose names the member may see, active ones first. */
-export function useProjects(): Project[] {
+export function useProjects(isWanted = true): Project[] {
   const locale = useLocale();
-  const { data } = useAll(useCan(projectRoutes.list.access) && call(projectRoutes.list));
+  const { data } = useAll(useCan(projectRoutes.list.access) && isWanted && call(projectRoutes.list));
   const { found } = useSearch(data, nameOf);
   return useMemo(() => withDistinctNames(locale, sortByStatus(found)), [locale, found]);
+}
+
+interface OnProject {
+  project_name: string | null;
+  project_id?: string | null;
+  taken_project_id?: string | null;
+}
+
+/** Gives a row the name that tells its project from a namesake. Any other row stays the same object. */
+export function useProjectNamer(isWanted = true): <Row extends OnProject>(row: Row) => Row {
+  const projects = useProjects(isWanted);
+  return useMemo(() => {
+    const names = new Map(projects.map(({ id, name }) => [id, name]));
+    return (row) => {
+      const name = row.project_name && names.get(row.taken_project_id ?? row.project_id ?? '');
+      return name && name !== row.project_name ? { ...row, project_name: name } : row;
+    };
+  }, [projects]);
 }
 
 /** For a picker. `noneLabel` adds a first option whose value is `null`. */

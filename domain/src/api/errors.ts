@@ -24,6 +24,7 @@ export const errors = {
   must_not_be_negative: [400, 'This cannot be below zero.'],
   invalid_date: [400, 'Enter a real date from 1900 on.'],
   future_date: [400, 'This date is after today.'],
+  dated_too_early: [400, 'This change cannot be dated before %{date}.'],
   ends_before_start: [400, 'The end is before the start.'],
   invalid_cursor: [400, 'This page marker is not valid. Start from the first page.'],
   nothing_to_save: [400, 'There is nothing to save.'],

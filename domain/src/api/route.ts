@@ -84,6 +84,11 @@ type Changes<Shape extends z.ZodRawShape> = z.ZodObject<
 export const changesTo = <Shape extends z.ZodRawShape>(fields: Shape): Changes<Shape> =>
   z.strictObject({ ...fields, version }).partial() as Changes<Shape>;
 
+/** For an edit that can change money. */
+export const effectiveDate = {
+  effective_date: day.meta({ description: 'The day from which a change of money holds. Today, if left out' }),
+};
+
 const seenVersion = z.object({ version: z.coerce.number<number>().pipe(version).optional() });
 
 interface Resource<Path, Row, Filters, Create, Update> {

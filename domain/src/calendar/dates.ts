@@ -86,3 +86,6 @@ export function zoneOfDevice(name: string | null, minutesAheadOfUtc: number): st
   const hours = -Math.round(minutesAheadOfUtc / 60);
   return zonesByOddOffset[minutesAheadOfUtc] ?? `Etc/GMT${hours < 0 ? '' : '+'}${hours}`;
 }
+
+/** No line is dated later. One can lie after today, by the 26 hours that a company's time zone can move west. */
+export const latestSavedDay = (today: Day): Day => addDays(today, 2);

@@ -36,6 +36,12 @@ test('it says by how much an amount passes what is due, and what is owed', () =>
   expect(payable({ ...payment, amount: '1200.50' })).toMatchObject({ pastDue: '800.50', pastAll: '200.50' });
 });
 
+test('it says by how much more comes back than was paid', () => {
+  const payment = { party: { balance: '9000.00', paid: '6000.00' }, isBack: true, amount: '5000.00' };
+  expect(payable(payment).pastAll).toBe('0.00');
+  expect(payable({ ...payment, work: { balance: '2000.00', paid: '1000.00' } }).pastAll).toBe('4000.00');
+});
+
 test('an offered amount is never below zero, never pays anyone ahead, and gets no warning', () => {
   const money = fc.integer({ min: -5000, max: 5000 }).map((cents) => (cents / 100).toFixed(2));
   const debt = fc.record({ balance: money, due: fc.option(money) });

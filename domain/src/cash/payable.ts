@@ -4,6 +4,8 @@ import { greater, lesser, negate, signOf, subtract, zero, type Money } from '../
 export interface Debt {
   balance: Money;
   due?: Money | null;
+  /** What has been paid for it, and so can come back. */
+  paid?: Money;
 }
 
 export interface Payment {
@@ -31,13 +33,14 @@ export interface Payable {
 
 /** What a payment form may offer, and what it warns of. No figure is below zero. */
 export function payable({ party, work, dueOnAccount, expected, isBack, amount = zero }: Payment): Payable {
+  const past = (limit: Money): Money => greater(subtract(amount, limit), zero);
   if (isBack) {
     const ahead = greater(negate(work && signOf(work.balance) < 0 ? work.balance : party.balance), zero);
-    return { all: ahead, due: ahead, pastAll: zero, pastDue: zero };
+    const paid = (work ?? party).paid;
+    return { all: ahead, due: ahead, pastAll: paid ? past(greater(paid, zero)) : zero, pastDue: zero };
   }
   const all = greater(expected ?? lesser(party.balance, (work ?? party).balance), zero);
   const dueForWork = work ? work.due : dueOnAccount;
   const due = dueForWork && party.due ? greater([dueForWork, party.due, all].reduce(lesser), zero) : all;
-  const past = (limit: Money): Money => greater(subtract(amount, limit), zero);
   return { all, due, pastAll: past(all), pastDue: past(due) };
 }

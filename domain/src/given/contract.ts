@@ -15,14 +15,25 @@ import {
   quantity,
   shortText,
 } from '../api/fields';
-import { changesTo, crudRoutes, idFilters, pageOf, paging, period, route, shortRows } from '../api/route';
+import {
+  changesTo,
+  crudRoutes,
+  effectiveDate,
+  idFilters,
+  pageOf,
+  paging,
+  period,
+  route,
+  shortRows,
+} from '../api/route';
 
 const totals = { agreed: out.money, paid: out.money, balance: out.money };
 
 /** The figures of paying for measured work. */
 export const workDone = {
   done: out.money.meta({
-    description: 'Progress; a job marked Done in full, and a job with neither up to what was paid towards it',
+    description:
+      'Progress; a job marked Done in full, and a job with neither up to what was paid for it, or for a project with no progress',
   }),
   retention: out.money.meta({ description: 'Held from the progress of jobs that are not Done' }),
   due: out.money.nullable().meta({
@@ -78,24 +89,32 @@ const whoAndWhere = {
   project_name: out.text.nullable(),
 };
 
+const terms = {
+  agreed_amount: out.money,
+  quantity: out.text.nullable(),
+  unit_price: out.money.nullable().meta({ description: "The contractor's own" }),
+};
+
 const assignment = z.object({
   ...whoAndWhere,
   work_item_id: out.id.nullable(),
   client_price: out.hiddenMoney,
   item_agreed: out.money.nullable().meta({ description: 'What all assignments of the same work item add up to' }),
   description: out.text,
-  agreed_amount: out.money,
-  quantity: out.text.nullable(),
+  ...terms,
   unit: out.text.nullable(),
-  unit_price: out.money.nullable().meta({ description: "The contractor's own" }),
   retention_percent: out.count,
   paid: out.money.meta({ description: 'Only the payments that name this assignment' }),
   balance: out.money,
   left_to_pay: leftToPay,
   progress: out.money.meta({ description: 'What its progress entries add up to' }),
+  measured_quantity: out.text.nullable().meta({ description: 'Their quantities together, if each has one' }),
   ...workDone,
+  earlier_terms: z
+    .array(z.object({ until: out.day, ...terms }))
+    .meta({ description: 'The terms that held before each revision, oldest first' }),
   date: out.day,
-  status,
+  status: status.meta({ description: 'A job with progress is at least `in_progress`' }),
   version: out.count,
 });
 export type Assignment = z.output<typeof assignment>;
@@ -156,7 +175,7 @@ export const assignmentRoutes = {
       paid: z.literal('true').optional().meta({ description: 'Only jobs that hold money paid for them by name' }),
     },
     create: newJob.safeExtend(placeFields),
-    update: changesTo(assignmentFields),
+    update: changesTo({ ...assignmentFields, ...effectiveDate }),
   }),
   createMany: route({
     method: 'POST',
@@ -177,12 +196,27 @@ const progressEntry = z.object({
   taken_project_id: out.id.nullable(),
   date: out.day,
   amount: out.money.meta({ description: 'The value of the work done since the last entry' }),
+  quantity: out.text.nullable(),
+  unit: out.text.nullable().meta({ description: "The job's" }),
+  retention_percent: out.count.meta({ description: "The job's" }),
   description: out.text,
   version: out.count,
 });
 export type ProgressEntry = z.output<typeof progressEntry>;
 
-const progressFields = { assignment_id: id, date: day, amount: positiveMoney, description };
+const progressFields = {
+  assignment_id: id,
+  date: day.meta({ description: "An earlier one than the job's moves the job back to it" }),
+  amount: positiveMoney,
+  quantity: quantity.nullish().meta({ description: "Left out, it is the amount's share of the job's quantity" }),
+  description,
+  revise_to: money.optional().meta({
+    description: "A new agreed amount from the entry's date. The job's quantity changes in step, so its price holds",
+  }),
+  expected_agreed: money.optional().meta({
+    description: 'With `revise_to`: the amount that the sender saw agreed for that date. Any other is refused',
+  }),
+};
 const expected_progress = money
   .optional()
   .meta({ description: "The job's `progress` as the sender saw it. Any other is refused" });
@@ -196,6 +230,31 @@ export const progressRoutes = crudRoutes({
   filters: { ...placeFilters, ...idFilters('assignment_id'), ...period },
   create: z.strictObject({ ...progressFields, expected_progress }),
   update: changesTo(progressFields),
+});
+
+const measuredJob = z.object({
+  id: out.id,
+  taken_project_id: out.id.nullable(),
+  description: out.text,
+  unit: out.text.nullable(),
+  unit_price: out.money.nullable(),
+  retention_percent: out.count,
+  is_done: z.boolean(),
+  earlier_quantity: out.text.nullable(),
+  quantity: out.text.nullable().meta({ description: 'Measured in the period' }),
+  total_quantity: out.text.nullable(),
+  done: workDone.done,
+  retention: workDone.retention,
+});
+export type MeasuredJobLine = z.output<typeof measuredJob>;
+
+export const measuredJobsRoute = route({
+  method: 'GET',
+  path: '/contractors/:id/measured-jobs',
+  summary: "List a contractor's jobs that have progress, as they stood at the end of a period",
+  access: view('given'),
+  query: z.object({ ...paging, ...period, taken_project_id: placeFilters.taken_project_id }),
+  response: pageOf(measuredJob),
 });
 
 const givenProject = z.object({

@@ -5,7 +5,9 @@ export const givenErrors = {
   paid_work_cannot_move: [409, 'Work with payments cannot be moved to another contractor.'],
   invalid_percent: [400, 'Enter a percentage from 0 to 100.'],
   progress_past_agreed: [409, 'This is more work than was agreed. Revise the agreed amount first.'],
-  agreed_below_progress: [409, 'More work than this is already recorded as done. Correct the progress first.'],
+  agreed_below_progress: [409, 'More work than this is recorded as done by %{date}. Correct the progress first.'],
+  dated_after_progress: [409, 'This job has progress from %{date}, so it cannot begin later.'],
   progress_moved: [409, "This job's progress has changed since it was shown."],
+  agreed_moved: [409, "This job's agreed amount has changed since it was shown."],
   has_progress: [409, 'A job with progress cannot be deleted. Delete its progress first.'],
 } as const;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { measureOfWork, measuresOf, valueOfProgress } from './progress';
+import { jobOn, measureOfWork, measuresOf, revisionFor, valueOfProgress } from './progress';
 
 const plaster = { agreed_amount: '161500.00', quantity: '850.000', progress: '76000.00' };
 
@@ -25,4 +25,24 @@ test('work is told back in the measures that its job has', () => {
   expect(measureOfWork(plaster, '76000.00', 'percent')).toBe('47.100');
   expect(measuresOf({ ...plaster, quantity: null })).toEqual(['percent', 'amount']);
   expect(measuresOf({ ...plaster, agreed_amount: '0.00' })).toEqual(['amount']);
+});
+
+const repriced = {
+  ...{ agreed_amount: '250000.00', quantity: '1000.000', progress: '105000.00', measured_quantity: '500.000' },
+  earlier_terms: [{ until: '2026-12-31', agreed_amount: '200000.00', quantity: '1000.000' }],
+};
+const entries = [
+  { date: '2026-11-30', amount: '80000.00', quantity: '400.000' },
+  { date: '2027-01-05', amount: '25000.00', quantity: '100.000' },
+];
+
+test('a quantity is priced as on its date, and earlier entries keep their value', () => {
+  const upTo600 = (day) =>
+    valueOfProgress(jobOn(repriced, entries, day), { measure: 'quantity', span: 'total', figure: '600' });
+  expect([upTo600('2026-12-31'), upTo600('2027-01-11')]).toEqual(['40000.00', '25000.00']);
+});
+
+test('an overrun asks for the amount that holds all progress until the next revision', () => {
+  expect(revisionFor(repriced, entries, '2026-10-31', '130000.00')).toBe('210000.00');
+  expect(revisionFor(repriced, entries, '2027-01-11', '145000.00')).toBeUndefined();
 });

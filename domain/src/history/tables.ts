@@ -29,10 +29,20 @@ export const historyTables = {
   cash_accounts: { readers: ['cash'], fields: ['name', 'type', 'opening_balance', 'active'] },
   cash_counts: { readers: ['cash'], fields: ['cash_account_id', 'date', 'balance', 'first_difference'] },
   clients: { readers: ['taken'], fields: ['name', 'phone', 'tax_no'] },
-  taken_projects: { readers: ['taken'], fields: ['client_id', 'name', 'status', 'start_date'] },
+  taken_projects: { readers: ['taken'], fields: ['client_id', 'name', 'status', 'start_date', 'effective_date'] },
   work_items: {
     readers: ['taken'],
-    fields: ['project_id', 'description', 'unit', 'quantity', 'unit_price', 'total', 'date'],
+    fields: [
+      'project_id',
+      'description',
+      'unit',
+      'quantity',
+      'unit_price',
+      'total',
+      'date',
+      'effective_date',
+      'effective_amount',
+    ],
   },
   contractors: { readers: ['given'], fields: ['name', 'trade', 'phone'] },
   assignments: {
@@ -49,9 +59,11 @@ export const historyTables = {
       'retention_percent',
       'date',
       'status',
+      'effective_date',
+      'effective_amount',
     ],
   },
-  progress_entries: { readers: ['given'], fields: ['assignment_id', 'date', 'amount', 'description'] },
+  progress_entries: { readers: ['given'], fields: ['assignment_id', 'date', 'amount', 'quantity', 'description'] },
   cash_movements: {
     readers: ['cash', 'staff', 'given', 'taken'],
     fields: [

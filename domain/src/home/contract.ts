@@ -11,6 +11,7 @@ const home = z.object({
   open_offers: out.hiddenMoney,
   payables: out.hiddenMoney,
   contractors_paid_ahead: out.hiddenMoney,
+  contractors_due: out.hiddenMoney,
   total_cash: out.hiddenMoney,
   cash_chart: z.array(z.object({ month: out.text, income: out.money, expense: out.money })).nullable(),
   timesheet_chart: z.array(z.object({ date: out.day, days: out.count })).nullable(),

@@ -93,12 +93,16 @@ export type StatementTotals = StaffTotals | AccountTotals | ContractorTotals | C
 const standing = z.object({ ...projectShare, ...workDone });
 export type Standing = z.output<typeof standing>;
 
+const sides = z.object({ receivable: out.money, received_ahead: out.money });
+export type ClientSides = z.output<typeof sides>;
+
 const page = pageOf(statementLine).extend({ opening_balance: out.money, closing_balance: out.money });
 
 /** The balances and `totals` are the whole period's, on every page and under every filter. */
 export type Statement<Totals = StatementTotals> = z.output<typeof page> & {
   totals: Totals;
   standing?: Standing | null;
+  sides?: ClientSides | null;
 };
 
 export interface StatementRoute<Totals = StatementTotals, Query = typeof query> {
@@ -137,7 +141,16 @@ export const statementRoutes = {
         .meta({ description: 'Of all the work up to the end of the period, on the first page' }),
     }),
   },
-  client: statementOf('/clients', 'a client', view('taken'), clientTotals),
+  client: {
+    ...statementOf('/clients', 'a client', view('taken'), clientTotals),
+    response: page.extend({
+      totals: clientTotals,
+      sides: sides.nullable().meta({
+        description:
+          'The closing balance as the projects that have money to collect, and the others, on the first page',
+      }),
+    }),
+  },
   project: statementOf('/taken-projects', 'a taken project', view('taken'), clientTotals),
 };
 

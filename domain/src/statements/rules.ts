@@ -2,7 +2,16 @@ import { movementKinds } from '../cash/rules';
 import { add, type Money } from '../money/decimal';
 import { adjustmentKinds } from '../staff/contract';
 
-export const lineSources = ['entry', 'movement', 'adjustment', 'account', 'count', 'assignment', 'work_item'] as const;
+export const lineSources = [
+  'entry',
+  'movement',
+  'adjustment',
+  'account',
+  'count',
+  'assignment',
+  'work_item',
+  'project',
+] as const;
 export const lineKinds = [
   'entry',
   ...adjustmentKinds,
@@ -11,6 +20,8 @@ export const lineKinds = [
   'assignment',
   'revision',
   'work_item',
+  'cancellation',
+  'resumption',
 ] as const;
 
 export type LineKind = (typeof lineKinds)[number];

@@ -14,7 +14,7 @@ import {
   quantity,
   shortText,
 } from '../api/fields';
-import { changesTo, crudRoutes, idFilters, pageOf, paging, route } from '../api/route';
+import { changesTo, crudRoutes, effectiveDate, idFilters, pageOf, paging, route } from '../api/route';
 
 const client = z.object({
   id: out.id,
@@ -67,7 +67,7 @@ export const projectRoutes = crudRoutes({
   row: project,
   filters: idFilters('client_id'),
   create: z.strictObject(projectFields),
-  update: changesTo(projectFields),
+  update: changesTo({ ...projectFields, ...effectiveDate }),
 });
 
 const workItem = z.object({
@@ -100,7 +100,7 @@ export const workItemRoutes = crudRoutes({
   row: workItem,
   filters: idFilters('project_id'),
   create: z.strictObject({ project_id: id, ...workItemFields }),
-  update: changesTo(workItemFields),
+  update: changesTo({ ...workItemFields, ...effectiveDate }),
 });
 
 export const newWorkItem = z.strictObject(workItemFields);

@@ -5,9 +5,9 @@ export interface Relations {
   account_holders: 'cash_account_id' | 'name' | 'seq';
   account_openings: 'company_id' | 'id' | 'date' | 'seq' | 'amount';
   account_totals: 'company_id' | 'cash_account_id' | 'money_in' | 'money_out' | 'counted';
-  assignment_revisions: 'company_id' | 'id' | 'assignment_id' | 'date' | 'amount' | 'seq';
-  assignment_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'work_item_id' | 'client_price' | 'item_agreed' | 'description' | 'agreed_amount' | 'quantity' | 'unit' | 'unit_price' | 'retention_percent' | 'paid' | 'balance' | 'left_to_pay' | 'progress' | 'done' | 'retention' | 'due' | 'date' | 'status' | 'seq' | 'version';
-  assignments: 'company_id' | 'id' | 'contractor_id' | 'taken_project_id' | 'work_item_id' | 'description' | 'agreed_amount' | 'date' | 'status' | 'seq' | 'version' | 'created_at' | 'quantity' | 'unit' | 'unit_price' | 'retention_percent' | 'done_on';
+  assignment_revisions: 'company_id' | 'id' | 'assignment_id' | 'date' | 'amount' | 'seq' | 'former' | 'revised';
+  assignment_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'work_item_id' | 'client_price' | 'item_agreed' | 'description' | 'agreed_amount' | 'quantity' | 'unit' | 'unit_price' | 'retention_percent' | 'paid' | 'balance' | 'left_to_pay' | 'progress' | 'done' | 'retention' | 'due' | 'measured_quantity' | 'earlier_terms' | 'date' | 'status' | 'seq' | 'version';
+  assignments: 'company_id' | 'id' | 'contractor_id' | 'taken_project_id' | 'work_item_id' | 'description' | 'agreed_amount' | 'date' | 'status' | 'seq' | 'version' | 'created_at' | 'quantity' | 'unit' | 'unit_price' | 'retention_percent' | 'done_on' | 'effective_date' | 'effective_amount' | 'was_done';
   author_names: 'user_id' | 'name';
   book_totals: 'company_id' | 'cash_account_id' | 'date' | 'kind' | 'direction' | 'lines' | 'amount';
   cash_account_rows: 'id' | 'name' | 'type' | 'opening_balance' | 'active' | 'added_on' | 'balance' | 'already_counted' | 'holder_name' | 'last_count' | 'seq' | 'version';
@@ -48,9 +48,10 @@ export interface Relations {
   pay_runs: 'company_id' | 'id' | 'up_to' | 'seq' | 'paid_date' | 'paid_seq' | 'only_advances' | 'standing_since' | 'undone_on';
   payments: 'id' | 'kind' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'ref_id' | 'project_id' | 'assignment_id' | 'description' | 'seq';
   priced_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';
-  priced_work_items: 'company_id' | 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'added_on' | 'seq' | 'version' | 'created_at' | 'date';
-  progress_entries: 'company_id' | 'id' | 'assignment_id' | 'date' | 'amount' | 'description' | 'seq' | 'version' | 'created_at';
-  progress_rows: 'id' | 'assignment_id' | 'job' | 'contractor_id' | 'taken_project_id' | 'date' | 'amount' | 'description' | 'seq' | 'version';
+  priced_work_items: 'company_id' | 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'added_on' | 'seq' | 'version' | 'created_at' | 'date' | 'effective_date' | 'effective_amount';
+  progress_entries: 'company_id' | 'id' | 'assignment_id' | 'date' | 'amount' | 'description' | 'seq' | 'version' | 'created_at' | 'quantity' | 'is_quantity_implied';
+  progress_rows: 'id' | 'assignment_id' | 'job' | 'contractor_id' | 'taken_project_id' | 'date' | 'amount' | 'quantity' | 'unit' | 'retention_percent' | 'description' | 'seq' | 'version';
+  project_changes: 'company_id' | 'id' | 'project_id' | 'date' | 'receivable' | 'seq';
   project_cost_rows: 'project_id' | 'contract' | 'other_income' | 'labour' | 'contractors' | 'expenses' | 'categories' | 'margin' | 'seq';
   project_totals: 'company_id' | 'project_id' | 'total' | 'collected';
   run_payment_rows: 'id' | 'pay_run_id' | 'staff_id' | 'name' | 'iban' | 'date' | 'amount' | 'seq' | 'cash_account_id' | 'account_name' | 'already_counted';
@@ -64,11 +65,11 @@ export interface Relations {
   statement_lines_newest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   statement_lines_oldest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   taken_project_rows: 'id' | 'client_id' | 'client_name' | 'name' | 'status' | 'start_date' | 'total' | 'collected' | 'balance' | 'seq' | 'version';
-  taken_projects: 'company_id' | 'id' | 'client_id' | 'name' | 'status' | 'start_date' | 'seq' | 'version' | 'created_at';
+  taken_projects: 'company_id' | 'id' | 'client_id' | 'name' | 'status' | 'start_date' | 'seq' | 'version' | 'created_at' | 'effective_date';
   timesheet_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';
   wage_rows: 'id' | 'staff_id' | 'amount' | 'from_date' | 'to_date' | 'is_first' | 'has_entries' | 'last_entry' | 'date' | 'seq' | 'version';
   wages: 'company_id' | 'id' | 'staff_id' | 'from_date' | 'amount' | 'seq' | 'version' | 'created_at';
   work_item_revisions: 'company_id' | 'id' | 'work_item_id' | 'date' | 'amount' | 'former' | 'revised' | 'seq';
   work_item_rows: 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'date' | 'contractor_names' | 'seq' | 'version';
-  work_items: 'company_id' | 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'added_on' | 'seq' | 'version' | 'created_at' | 'date';
+  work_items: 'company_id' | 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'added_on' | 'seq' | 'version' | 'created_at' | 'date' | 'effective_date' | 'effective_amount';
 }

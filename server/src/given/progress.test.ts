@@ -65,8 +65,8 @@ test('due now is the work done less retention and paid, and Done releases the re
 
 test('retention is rounded once, and a job with no progress is done as far as it is paid', async () => {
   const { owner, usta, measure, pay, contractor, daysAgo } = await scene();
-  await owner.assign(usta, '1000', { date: daysAgo(50) });
-  await pay('400');
+  const unmeasured = await owner.assign(usta, '1000', { date: daysAgo(50) });
+  await pay('400', { assignment_id: unmeasured.id });
   for (let count = 0; count < 3; count++) await measure('0.10');
   expect(await contractor()).toMatchObject({ done: '400.30', retention: '0.02', due: '0.28' });
 });
@@ -143,7 +143,7 @@ test("progress that is edited, moved to another contractor's job, deleted and pu
     const both = [await contractor(), await owner.get(`/contractors/${other.contractor_id}`)];
     return both.map(({ done, retention }) => `${done} ${retention}`);
   };
-  await pay('700');
+  await pay('700', { assignment_id: job.id });
   const path = `/progress-entries/${(await measure('1000')).id}`;
   expect(await figures()).toEqual(['1000.00 50.00', '0.00 0.00']);
   await owner.patch(path, { assignment_id: other.id, amount: '333.33' });

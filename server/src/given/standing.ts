@@ -1,4 +1,4 @@
-import type { Day } from '@timesheet/domain/calendar/dates';
+import { latestSavedDay, type Day } from '@timesheet/domain/calendar/dates';
 import type { Standing, StatementQuery } from '@timesheet/domain/statements/contract';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
@@ -12,7 +12,7 @@ export function readStanding(
   today: Day,
 ): Promise<Standing> {
   const projects =
-    to && to < today
+    to && to < latestSavedDay(today)
       ? sql`select * from given_totals_on(${id}, ${to})`
       : sql`select * from given_totals where contractor_id = ${id}`;
   return db.one(sql`

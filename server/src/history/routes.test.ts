@@ -53,7 +53,7 @@ test('every kind of row that holds money is recorded, and can be listed by itsel
   for (const [entity, after] of Object.entries(expected)) {
     expect(await rowsOf(owner, `entity=${entity}`)).toMatchObject([{ entity, after }]);
   }
-  expect(JSON.stringify(await rowsOf(owner))).not.toMatch(/company_id|seq"|effect|created_|owner_id|version/);
+  expect(JSON.stringify(await rowsOf(owner))).not.toMatch(/company_id|seq"|effect"|created_|owner_id|version/);
 });
 
 test('names outlive their rows', async () => {

@@ -23,7 +23,9 @@ const cards = (db: Queries): Promise<Cards> =>
                       coalesce(sum(total) filter (where status = 'offer'), 0.00) as open_offers
                from taken_project_rows) taken on (select can_view('taken'))
     left join (select coalesce(sum(balance) filter (where balance > 0), 0.00) as payables,
-                      coalesce(-sum(balance) filter (where balance < 0), 0.00) as contractors_paid_ahead
+                      coalesce(-sum(balance) filter (where balance < 0), 0.00) as contractors_paid_ahead,
+                      coalesce(sum(greatest(due_now(done, retention, agreed, balance), 0)) filter (where progress > 0), 0)::numeric(30, 2)
+                        as contractors_due
                from contractor_totals) given on (select can_view('given'))
     left join (select coalesce(sum(balance), 0.00) as total_cash from cash_account_rows) cash on (select can_view('cash'))`);
 

@@ -82,7 +82,7 @@ export function contractorBook(id: string, project?: string): Book<ContractorTot
 const takenBook = (id: string, table: Sql, projects: Sql): Book<ClientTotals> => ({
   module: 'taken',
   subjects: sql`select id from taken_projects where ${projects}`,
-  totals: { total: amountIf(sql`source = 'work_item'`), collected: paidOff },
+  totals: { total: amountIf(sql`source <> 'movement'`), collected: paidOff },
   kept: sql`
     select 0 as opening, t.*, t.balance + t.collected as total from ${table} s, (
       select coalesce(sum(balance), 0) as balance, coalesce(sum(collected), 0) as collected

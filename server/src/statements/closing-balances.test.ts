@@ -15,9 +15,9 @@ test('closing balances leave out what came later, and whatever the member may no
     await owner.addWorkItem(project, { unit_price: '8000', date });
     await owner.pay(account, project, '1000', { date, kind: 'collection' });
   }
-  const only = ({ id, name }, balance) => [{ id, name, balance }];
+  const only = ({ id, name }, balance, more = {}) => [{ id, name, balance, in_books: true, ...more }];
   expect(await owner.get('/closing-balances?date=2021-03-31')).toEqual({
-    staff: only(person, '600.00'),
+    staff: only(person, '600.00', { daily_wage: '1000.00' }),
     contractors: only(contractor, '3000.00'),
     projects: only(project, '7000.00'),
     accounts: only(account, '7600.00'),

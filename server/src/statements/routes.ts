@@ -3,7 +3,8 @@ import { bookRoutes, statementRoutes as routes } from '@timesheet/domain/stateme
 import { readStanding } from '../given/standing';
 import { endpoint, type Endpoint } from '../http/endpoint';
 import { accountBookFor, clientBook, contractorBook, projectBook, staffBook } from './books';
-import { readClosingBalances } from './closing-balances';
+import { readClientSides, readClosingBalances } from './closing-balances';
+import { contractLineEndpoints } from './contract-lines';
 import { readMatchedTotals, readStatement } from './statement';
 
 export const statementEndpoints: Endpoint[] = [
@@ -14,8 +15,12 @@ export const statementEndpoints: Endpoint[] = [
     ...(await readStatement(db, contractorBook(id, query.project_id), query)),
     standing: query.cursor ? null : await readStanding(db, id, query, caller.today),
   })),
-  endpoint(routes.client, ({ db, id, query }) => readStatement(db, clientBook(id), query)),
+  endpoint(routes.client, async ({ db, id, query }) => ({
+    ...(await readStatement(db, clientBook(id), query)),
+    sides: query.cursor ? null : await readClientSides(db, id, query.to),
+  })),
   endpoint(routes.project, ({ db, id, query }) => readStatement(db, projectBook(id), query)),
+  ...contractLineEndpoints,
   endpoint(closingBalancesRoute, ({ db, caller, query }) =>
     readClosingBalances(db, caller, query.date ?? caller.today),
   ),

@@ -48,10 +48,15 @@ test("closed books lock an item's date and its project, but not the status or an
   await expect(owner.addWorkItem(project, { date: '2026-11-05' })).rejects.toThrow('books_closed');
   for (const locked of [path, projectPath]) await expect(owner.delete(locked)).rejects.toThrow('books_closed');
 
-  await owner.patch(projectPath, { status: 'offer' });
-  await owner.addWorkItem(project, { date: '2026-11-05' });
-  await owner.delete(path);
-  await owner.delete(projectPath);
+  await owner.patch(projectPath, { status: 'done' });
+
+  const offer = await owner.addProject({ status: 'offer' });
+  const [first] = [
+    await owner.addWorkItem(offer, { date: '2026-11-05' }),
+    await owner.addWorkItem(offer, { date: '2026-11-05' }),
+  ];
+  await owner.delete(`/work-items/${first.id}`);
+  await owner.delete(`/taken-projects/${offer.id}`);
 });
 
 test('a revision outlasts a move of its item, and comes back with it', async () => {

@@ -141,7 +141,6 @@ export const storedTotals: Totals[] = [
         adds: {
           agreed: 'agreed_amount',
           jobs: '1',
-          jobs_in_progress: countOf("status = 'in_progress'"),
           jobs_done: countOf("status = 'done'"),
         },
       },
@@ -149,7 +148,13 @@ export const storedTotals: Totals[] = [
       { from: measured, adds: { progress: 'amount' } },
       {
         from: shares,
-        adds: { left_to_pay: 'left_to_pay', paid_ahead: 'paid_ahead', done: 'done', retention: 'retention' },
+        adds: {
+          jobs_in_progress: countOf("status = 'in_progress'"),
+          left_to_pay: 'left_to_pay',
+          paid_ahead: 'paid_ahead',
+          done: 'done',
+          retention: 'retention',
+        },
       },
     ],
   },

@@ -16,19 +16,21 @@ interface Props {
   kind: PaymentKind;
   balance: Money;
   change: FlowChange;
+  /** For an offer, which a collection may make active: the balance that it would then start from. */
+  onceActive?: Money;
   /** Why the last save failed. */
   error: ApiError | undefined;
 }
 
 /** The other party's balance now, beside what it will be once the form is saved. */
-export function PartyBalance({ kind, balance, change, error }: Props): ReactElement {
+export function PartyBalance({ kind, balance, change, onceActive, error }: Props): ReactElement {
   const locale = useLocale();
   const styles = useStyles();
-  const side = (when: 'now' | 'after', amount: Money): ReactElement => {
+  const side = (when: 'now' | 'after' | 'asOffer' | 'asActive', amount: Money): ReactElement => {
     const { text, isAhead } = wordBalance(locale, amount, kind);
-    const align = when === 'after' ? 'right' : undefined;
+    const align = when === 'now' ? undefined : 'right';
     return (
-      <Column grow gap="none">
+      <Column grow={!onceActive || when === 'now'} gap="none">
         <Text variant="caption" color="muted" align={align}>
           {locale.t(`payment.${when}`)}
         </Text>
@@ -38,6 +40,7 @@ export function PartyBalance({ kind, balance, change, error }: Props): ReactElem
       </Column>
     );
   };
+  const after = (start: Money): Money => (change.after ? partyBalanceAfter(start, change) : start);
   const fresh = error?.code === 'balance_moved' && error.params.balance;
   return (
     <>
@@ -50,7 +53,14 @@ export function PartyBalance({ kind, balance, change, error }: Props): ReactElem
       <Row style={styles.box}>
         {side('now', balance)}
         <Icon name="arrow-forward" size={16} />
-        {side('after', change.after ? partyBalanceAfter(balance, change) : balance)}
+        {onceActive ? (
+          <Column grow>
+            {side('asActive', after(onceActive))}
+            {side('asOffer', after(balance))}
+          </Column>
+        ) : (
+          side('after', after(balance))
+        )}
       </Row>
     </>
   );

@@ -46,17 +46,23 @@ function PaymentForm(props: PaymentProps): ReactElement {
 
   return (
     <FormSheet form={form} title={t(`payment.title.${usual}`, { name: party.name })} onClose={onClose}>
-      <PartyBalance kind={kind} balance={balance} change={change} error={form.saver.error} />
+      <PartyBalance
+        {...{ kind, balance, change }}
+        onceActive={isBack ? undefined : props.expected}
+        error={form.saver.error}
+      />
       <MovementFields
         form={form}
         change={change}
         workOptions={workOptions(locale, work && !listedWork ? [...works, work] : works)}
         autoFocus={works.length < 2 || meant !== undefined}
       >
-        {signOf(all) > 0 && (
+        {signOf(due) > 0 && (
           <Row wrap>
-            {due !== all && signOf(due) > 0 && offer(t('given.payDue', { amount: money(due) }), due)}
-            {offer(t(`payment.all.${isBack ? 'back' : usual}`, { amount: money(all) }), all)}
+            {offer(
+              t(due === all ? `payment.all.${isBack ? 'back' : usual}` : 'given.payDue', { amount: money(due) }),
+              due,
+            )}
           </Row>
         )}
         {signOf(pastAll) === 0 && signOf(pastDue) > 0 && (
@@ -65,7 +71,7 @@ function PaymentForm(props: PaymentProps): ReactElement {
         {signOf(pastAll) > 0 && (
           <Notice
             kind={values.advance ? 'info' : 'warning'}
-            message={t(`payment.tooMuch.${usual}`, { amount: money(pastAll) })}
+            message={t(`payment.tooMuch.${isBack ? 'back' : usual}`, { amount: money(pastAll) })}
           />
         )}
       </MovementFields>

@@ -1,5 +1,5 @@
 import { check } from '@timesheet/domain/api/field-errors';
-import { movementRoutes } from '@timesheet/domain/cash/contract';
+import { movementRoutes, type Movement } from '@timesheet/domain/cash/contract';
 import { usualDirection, type Direction, type PaymentKind } from '@timesheet/domain/cash/rules';
 import type { Money } from '@timesheet/domain/money/decimal';
 import { useEffect } from 'react';
@@ -19,13 +19,13 @@ import type { WorkChoices } from './works';
 
 export interface PaymentProps {
   kind: PaymentKind;
-  party: Standing & { id: string; name: string; due?: Money | null };
+  party: Standing & { id: string; name: string; due?: Money | null; paid?: Money };
   /** For a contractor: the work to choose from, by the way that the money goes. */
   choices?: Record<Direction, WorkChoices>;
   /** A last question, except for money that comes back. False keeps the form open. */
   beforeSave?(): Promise<boolean>;
-  afterSave?(): unknown;
-  /** What can be paid without a warning, where that is not the balance: the rest of an offer. */
+  afterSave?(saved: Movement): unknown;
+  /** The rest of an offer: its balance once it is active, and what can be collected without a warning. */
   expected?: Money;
   /** Starts out labelled as an advance. */
   advance?: boolean;
@@ -58,11 +58,12 @@ export function usePaymentForm(
       if (asksFirst && !(await beforeSave())) return undefined;
       return afterQuestions(locale, request, values, showBusy);
     },
-    onSaved({ cash_account_id, direction, amount }) {
+    onSaved(saved: Movement) {
+      const { cash_account_id, direction, amount } = saved;
       rememberAccount(cash_account_id);
       showToast({ message: t(`payment.saved.${direction}`, { name: party.name, amount: money(amount) }) });
       onClose();
-      props.afterSave?.();
+      props.afterSave?.(saved);
     },
     onKept: onClose,
     onRefused: (error) => checked.onRefused(error),

@@ -12,6 +12,7 @@ export interface Work {
   balance: Money;
   /** For measured work: what its progress has earned and is not paid yet. */
   due?: Money;
+  paid?: Money;
   project_id?: string | null;
   assignment_id?: string | null;
 }

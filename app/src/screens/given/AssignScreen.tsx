@@ -29,7 +29,7 @@ export function AssignScreen({ route }: ScreenProps<'Assign'>): ReactElement {
         <Card style={styles.fields}>
           <PlaceFields form={form} />
         </Card>
-        {!!projectId && <WorkItemChoices key={projectId} assign={assign} projectId={projectId} />}
+        {!!projectId && <WorkItemChoices key={projectId} assign={assign} />}
         {typed.length > 0 && <SectionTitle title={t(projectId ? 'given.otherJobs' : 'given.jobs')} />}
         {typed.map(({ key, index }, place) => (
           <Card key={key} style={styles.fields} role="group" aria-label={t('given.jobNumber', { number: place + 1 })}>

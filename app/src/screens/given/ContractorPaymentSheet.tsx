@@ -6,9 +6,10 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useAll } from '@/hooks/useApi';
 import { useFirstFresh } from '@/hooks/useFirstFresh';
 import { useLocale } from '@/hooks/useLocale';
+import { useProjectNamer } from '@/hooks/useProjects';
 import { PaymentSheet, type Work, type WorkChoices } from '@/screens/cash';
 import { call } from '@/services/api';
-import { acrossProjects, dueTogether, paidWorks, projectAndJobs } from './payable-works';
+import { acrossProjects, paidWorks, projectAndJobs } from './payable-works';
 
 interface Props {
   contractor: Contractor;
@@ -22,13 +23,14 @@ const only = (works: readonly Work[]): Work | undefined => (works.length === 1 ?
 /** The payment form, with the work that is still to be paid, and the work that money can come back on. */
 export function ContractorPaymentSheet({ contractor, projectId, onClose }: Props): ReactElement {
   const locale = useLocale();
+  const named = useProjectNamer();
   const place = { contractor_id: contractor.id, taken_project_id: projectId };
   const jobs = useAll(call(assignmentRoutes.list, { query: { ...place, unpaid: 'true' } }));
   const projects = useAll(call(givenProjectRoutes.list, { query: place }));
   const paidJobs = useAll(call(assignmentRoutes.list, { query: { ...place, paid: 'true' } }));
 
   const paying = useMemo((): WorkChoices => {
-    const [rows, unpaid] = [projects.data ?? [], jobs.data ?? []];
+    const [rows, unpaid] = [projects.data?.map(named) ?? [], jobs.data?.map(named) ?? []];
     // A project's own page can pay it ahead, so there it is offered even when it is settled.
     const project = projectId && rows[0];
     const works = project
@@ -42,17 +44,17 @@ export function ContractorPaymentSheet({ contractor, projectId, onClose }: Props
     const dueWorks = jobWorks.filter(({ due }) => due && signOf(due) > 0);
     return {
       works,
-      dueOnAccount: projectId ? undefined : dueTogether(contractor.due, unpaid),
+      dueOnAccount: contractor.due ?? undefined,
       meant: only(jobWorks) ?? only(dueWorks) ?? (project ? works[0] : only(works)),
     };
-  }, [locale, projectId, contractor.due, projects.data, jobs.data]);
+  }, [locale, named, projectId, contractor.due, projects.data, jobs.data]);
 
   const returning = useMemo((): WorkChoices => {
-    const works = paidWorks(locale, projects.data ?? [], paidJobs.data ?? []);
+    const works = paidWorks(locale, projects.data?.map(named) ?? [], paidJobs.data?.map(named) ?? []);
     const overpaid = works.filter(({ balance }) => signOf(balance) < 0);
     const overpaidJobs = overpaid.filter(({ assignment_id }) => assignment_id);
     return { works, meant: paidJobs.data && (only(overpaidJobs) ?? only(overpaid)) };
-  }, [locale, projects.data, paidJobs.data]);
+  }, [locale, named, projects.data, paidJobs.data]);
 
   // The form picks the only unpaid job, and must not do so from a list that is out of date.
   const [firstJobs] = useFirstFresh(jobs);

@@ -50,7 +50,11 @@ export function GivenProjectRow({ project }: { project: GivenProject }): ReactEl
         amounts={[
           { label: t('given.agreed'), amount: project.agreed },
           { label: t('given.paid'), amount: project.paid },
-          { label: t(isAhead ? 'balance.payee.ahead' : 'given.left'), amount: absolute(balance), warns: isAhead },
+          {
+            label: t(isAhead ? 'balance.payee.ahead' : 'balance.payee.owed'),
+            amount: absolute(balance),
+            warns: isAhead,
+          },
         ]}
       />
       {!!notes && <Text variant="caption">{notes}</Text>}

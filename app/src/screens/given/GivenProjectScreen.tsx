@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { LoadState } from '@/components/Loaded';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
+import { useProjectNamer } from '@/hooks/useProjects';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
@@ -18,12 +19,13 @@ import { WorkAccount } from './WorkAccount';
 export function GivenProjectScreen({ route }: ScreenProps<'GivenProject'>): ReactElement {
   const locale = useLocale().brief;
   const { t } = locale;
+  const named = useProjectNamer();
   const { open, back } = useNavigate();
   const { contractor_id, project_id } = route.params;
   const contractorQuery = useApi(call(contractorRoutes.get, { id: contractor_id }));
   const rows = useApi(call(givenProjectRoutes.list, { query: { contractor_id, taken_project_id: project_id } }));
   const contractor = contractorQuery.data;
-  const project = rows.data?.items[0];
+  const project = rows.data?.items.map(named)[0];
   const loadState = <LoadState query={contractor ? rows : contractorQuery} />;
 
   if (!contractor || !project) {

@@ -15,7 +15,7 @@ import { PickerChip } from '@/components/PickerChip';
 import { usePages } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
-import { useProjectOptions } from '@/hooks/useProjects';
+import { useProjectNamer, useProjectOptions } from '@/hooks/useProjects';
 import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
 import { GivenProjectRow } from './GivenProjectRow';
@@ -36,6 +36,7 @@ export function GivenProjectsScreen(): ReactElement {
   const { open } = useNavigate();
   const canAssign = useCan(assignmentRoutes.createMany.access);
   const [filters, setFilters] = useState<Filters>({});
+  const named = useProjectNamer();
   const projects = usePages(call(givenProjectRoutes.list, { query: filters }));
   const projectOptions = useProjectOptions();
   const contractorOptions = useContractorOptions();
@@ -95,7 +96,7 @@ export function GivenProjectsScreen(): ReactElement {
         query={projects}
         rows={projects.data}
         header={header}
-        renderRow={(project) => <GivenProjectRow project={project} />}
+        renderRow={(project) => <GivenProjectRow project={named(project)} />}
         empty={
           <EmptyState
             icon="hammer-outline"

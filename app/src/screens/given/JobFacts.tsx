@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
+import { wordBalance } from '@/utils/balance';
 import { joinFacts } from '@/utils/join-facts';
 import { coveredFigure, writeFigure } from '@/utils/work-figures';
 import { StatusBadge } from './StatusBadge';
@@ -32,7 +33,7 @@ export function JobFacts({ job, whole, withProject, withStatus }: Props): ReactE
     signOf(job.paid) !== 0 && t('given.paidAmount', { amount: money(job.paid) }),
     signOf(covered) !== 0 && writeFigure(locale, coveredFigure(locale, covered)),
   );
-  const left = signOf(job.left_to_pay) > 0 && t('given.leftAmount', { amount: money(job.left_to_pay) });
+  const left = signOf(job.left_to_pay) > 0 && wordBalance(locale, job.left_to_pay).text;
   return (
     <Column gap="xs">
       <Row style={styles.top}>
@@ -63,7 +64,7 @@ export function JobFacts({ job, whole, withProject, withStatus }: Props): ReactE
         <Text variant="caption">
           {joinFacts(
             writeFigure(locale, { label: t('given.workDone'), value: job.done }),
-            wordMeasures(locale, job, job.done),
+            wordMeasures(locale, job, job.done, job.done === job.progress ? job.measured_quantity : undefined),
           )}
         </Text>
       )}

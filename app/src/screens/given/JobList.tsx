@@ -4,8 +4,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { usePages } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
+import { useProjectNamer } from '@/hooks/useProjects';
 import { call } from '@/services/api';
 import { AssignmentSheet } from './AssignmentSheet';
+import { FinishSheet } from './FinishSheet';
 import { JobRow } from './JobRow';
 import { ProgressSheet } from './ProgressSheet';
 
@@ -22,7 +24,8 @@ export function JobList({ contractorId, projectId, header }: Props): ReactElemen
   const jobs = usePages(
     call(assignmentRoutes.list, { query: { contractor_id: contractorId, taken_project_id: projectId } }),
   );
-  const [opened, setOpened] = useState<{ id: string; sheet: 'job' | 'progress' }>();
+  const [opened, setOpened] = useState<{ id: string; sheet: 'job' | 'progress' | 'finish' }>();
+  const named = useProjectNamer(!projectId);
   const close = (): void => setOpened(undefined);
   return (
     <>
@@ -33,10 +36,11 @@ export function JobList({ contractorId, projectId, header }: Props): ReactElemen
         header={header}
         renderRow={(job) => (
           <JobRow
-            job={job}
+            job={named(job)}
             withProject={!projectId}
             onOpen={() => setOpened({ id: job.id, sheet: 'job' })}
             onMeasure={() => setOpened({ id: job.id, sheet: 'progress' })}
+            onFinish={() => setOpened({ id: job.id, sheet: 'finish' })}
           />
         )}
         empty={<EmptyState icon="hammer-outline" tone="orange" message={t('given.noJobs')} />}
@@ -44,6 +48,7 @@ export function JobList({ contractorId, projectId, header }: Props): ReactElemen
       {opened?.sheet === 'job' && (
         <AssignmentSheet id={opened.id} onMeasure={() => setOpened({ ...opened, sheet: 'progress' })} onClose={close} />
       )}
+      {opened?.sheet === 'finish' && <FinishSheet jobId={opened.id} onClose={close} />}
       {opened?.sheet === 'progress' && <ProgressSheet jobId={opened.id} onClose={close} />}
     </>
   );

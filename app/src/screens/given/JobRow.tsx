@@ -1,4 +1,5 @@
 import { assignmentRoutes, type Assignment, type AssignmentStatus } from '@timesheet/domain/given/contract';
+import { unmeasuredRest } from '@timesheet/domain/given/progress';
 import { signOf } from '@timesheet/domain/money/decimal';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,10 +20,11 @@ interface Props {
   withProject: boolean;
   onOpen(): void;
   onMeasure(): void;
+  onFinish(): void;
 }
 
-/** A job in a list. Its status changes in one tap. */
-export function JobRow({ job: listed, withProject, onOpen, onMeasure }: Props): ReactElement {
+/** A job in a list. Its status changes in one tap, unless Done would count work that was not measured. */
+export function JobRow({ job: listed, withProject, onOpen, onMeasure, onFinish }: Props): ReactElement {
   const locale = useLocale().brief;
   const canEdit = useCan(assignmentRoutes.update.access);
   const { run, canRun } = useAction();
@@ -35,6 +37,7 @@ export function JobRow({ job: listed, withProject, onOpen, onMeasure }: Props): 
 
   function change(status: AssignmentStatus): void {
     if (status === job.status) return;
+    if (status === 'done' && unmeasuredRest(job)) return onFinish();
     void run(call(assignmentRoutes.update, { id: job.id, body: { status, version: job.version } }), {
       onDone: setSaved,
     });
@@ -51,7 +54,7 @@ export function JobRow({ job: listed, withProject, onOpen, onMeasure }: Props): 
             <Segmented
               savesAtOnce
               label={locale.t('given.statusOf', { name })}
-              segments={statusChoices(locale).map((choice) => ({
+              segments={statusChoices(locale, job).map((choice) => ({
                 ...choice,
                 tone: choice.value === 'assigned' ? undefined : statusTones[choice.value],
               }))}

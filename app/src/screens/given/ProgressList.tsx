@@ -20,18 +20,20 @@ export function ProgressList({ job, onChanged }: { job: Assignment; onChanged?(c
       <SectionTitle title={locale.t('progress.earlier')} />
       <LoadState query={entries} />
       <RowsCard>
-        {entries.data?.map(({ id, date, description, amount }) => (
+        {entries.data?.map(({ id, date, description, amount, quantity }) => (
           <ListRow
             key={id}
             title={locale.day(date)}
             subtitle={description}
             value={locale.money(amount)}
-            valueNote={wordMeasures(locale, job, amount)}
+            valueNote={wordMeasures(locale, job, amount, quantity)}
             onPress={() => setOpened(id)}
           />
         ))}
       </RowsCard>
-      {opened && <ProgressEntrySheet id={opened} onChanged={onChanged} onClose={() => setOpened(undefined)} />}
+      {opened && (
+        <ProgressEntrySheet id={opened} jobDate={job.date} onChanged={onChanged} onClose={() => setOpened(undefined)} />
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { assignmentRoutes, progressRoutes, type Assignment } from '@timesheet/domain/given/contract';
-import { measuresOf, type Measure } from '@timesheet/domain/given/progress';
-import { add, compare, signOf, type Money } from '@timesheet/domain/money/decimal';
+import { addQuantities, measureOfWork, measuresOf, quantityDone, type Measure } from '@timesheet/domain/given/progress';
+import { add, signOf, type Money } from '@timesheet/domain/money/decimal';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/form/ChoiceField';
@@ -14,6 +14,7 @@ import { MoneyLines } from '@/components/MoneyLines';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useApi } from '@/hooks/useApi';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { call } from '@/services/api';
@@ -25,12 +26,13 @@ import { wordMeasures, wordTerms } from './word-work';
 /** Records the work done on a job, above what was recorded before. */
 export function ProgressSheet({ jobId, onClose }: { jobId: string; onClose(): void }): ReactElement {
   const { t } = useLocale();
+  const query = useApi(call(assignmentRoutes.get, { id: jobId }));
   return (
     <RecordSheet
-      query={useApi(call(assignmentRoutes.get, { id: jobId }))}
+      query={query}
       title={() => t('progress.title')}
       canEdit={useCan(progressRoutes.create.access)}
-      form={(job) => <NewProgress opened={job} onClose={onClose} />}
+      form={(job) => <NewProgress latest={query.data ?? job} onClose={onClose} />}
       facts={(job) => (
         <>
           <JobHeading job={job} />
@@ -56,14 +58,16 @@ function JobHeading({ job }: { job: Assignment }): ReactElement {
   );
 }
 
-function NewProgress({ opened, onClose }: { opened: Assignment; onClose(): void }): ReactElement {
+function ProgressForm({ latest, onClose }: { latest: Assignment; onClose(): void }): ReactElement {
   const locale = useLocale();
-  const { t, money } = locale;
-  const { form, job, values, value, reviseTo, shiftProgress } = useProgressForm(opened, onClose);
-  const { measure, span } = values;
+  const { t, money, day } = locale;
+  const { form, job, values, dated, value, quantity, needed, shiftProgress } = useProgressForm(latest, onClose);
+  const { measure, span, date } = values;
+  const { error } = form.saver;
   const hasProgress = signOf(job.progress) > 0;
   const worth = value && signOf(value) > 0 ? value : undefined;
-  const total = worth && add(job.progress, worth);
+  const total = worth && add(dated.progress, worth);
+  const [soFar, added] = [quantityDone(dated), worth && (quantity ?? measureOfWork(dated, worth, 'quantity'))];
 
   const units: Record<Measure, string> = {
     quantity: job.unit || t('given.quantity'),
@@ -71,15 +75,15 @@ function NewProgress({ opened, onClose }: { opened: Assignment; onClose(): void 
     amount: locale.currencySymbol,
   };
   const names: Record<Measure, string> = { ...units, percent: t('progress.percent'), amount: t('common.amount') };
-  const figure = (label: string, amount: Money): { label: string; value: Money } => ({
-    label: joinFacts(label, wordMeasures(locale, job, amount)),
+  const figure = (label: string, amount: Money, measured?: string): { label: string; value: Money } => ({
+    label: joinFacts(label, wordMeasures(locale, dated, amount, measured)),
     value: amount,
   });
 
   return (
     <FormSheet form={form} title={t('progress.title')} onClose={onClose}>
-      <JobHeading job={job} />
-      {form.saver.error?.code === 'progress_moved' && (
+      <JobHeading job={dated} />
+      {error?.code === 'progress_moved' && (
         <Notice kind="warning" message={t('progress.fresh', { amount: money(job.progress) })} />
       )}
       {job.status === 'done' && <Notice message={t('progress.jobIsDone')} />}
@@ -87,7 +91,7 @@ function NewProgress({ opened, onClose }: { opened: Assignment; onClose(): void 
         form={form}
         name="measure"
         label={t('progress.measure')}
-        choices={measuresOf(job).map((choice) => ({ value: choice, label: names[choice] }))}
+        choices={measuresOf(dated).map((choice) => ({ value: choice, label: names[choice] }))}
       />
       {hasProgress && (
         <ChoiceField
@@ -109,30 +113,52 @@ function NewProgress({ opened, onClose }: { opened: Assignment; onClose(): void 
         autoFocus={!hasProgress}
       />
       {!!value && !worth && span === 'total' && <Notice kind="warning" message={t('progress.notMore')} />}
-      {!!total && compare(total, job.agreed_amount) > 0 && (
-        <Notice kind="warning" message={t('progress.past', { amount: money(total), agreed: money(job.agreed_amount) })}>
+      {!!needed && needed !== values.revise_to && (
+        <Notice
+          kind="warning"
+          message={t('progress.past', { amount: money(needed), agreed: money(dated.agreed_amount) })}
+        >
           <Button
             look="plain"
-            label={t('progress.revise', { amount: money(total) })}
-            disabled={!form.saver.canSave}
-            onPress={() => reviseTo(total)}
+            label={t('progress.revise', { amount: money(needed) })}
+            onPress={() => {
+              form.setValue('revise_to', needed);
+              form.clearErrors();
+            }}
           />
         </Notice>
+      )}
+      {!!needed && needed === values.revise_to && (
+        <Notice
+          message={t('progress.revises', {
+            amount: money(needed),
+            agreed: money(dated.agreed_amount),
+            date: day(date),
+          })}
+        />
+      )}
+      {error?.code === 'progress_past_agreed' && !!error.params.date && error.params.date > date && (
+        <Notice kind="warning" message={t('progress.pastLater', { date: day(error.params.date) })} />
       )}
       {(hasProgress || !!worth) && (
         <Column gap="xs" testID="progress-preview">
           <MoneyLines
             figures={[
-              ...(hasProgress ? [figure(t('progress.soFar'), job.progress)] : []),
-              ...(worth ? [figure(t('progress.thisEntry'), worth)] : []),
-              ...(hasProgress && total ? [figure(t('progress.after'), total)] : []),
+              ...(hasProgress ? [figure(t('progress.soFar'), dated.progress, soFar)] : []),
+              ...(worth ? [figure(t('progress.thisEntry'), worth, added)] : []),
+              ...(hasProgress && total
+                ? [figure(t('progress.after'), total, soFar && added && addQuantities([soFar, added]))]
+                : []),
             ]}
           />
         </Column>
       )}
       <DateField form={form} name="date" label={t('common.date')} />
+      {date < job.date && <Notice message={t('progress.movesJob', { date: day(job.date) })} />}
       <TextField form={form} name="description" label={t('common.description')} />
       {hasProgress && <ProgressList job={job} onChanged={shiftProgress} />}
     </FormSheet>
   );
 }
+
+const NewProgress = holdingFigures(ProgressForm, 'latest');

@@ -18,6 +18,8 @@ interface Props<Values extends FieldValues> {
   /** Where the job's fields are in a form of several: `jobs.0.`. */
   prefix?: string;
   hint?: string;
+  /** The quantity needs a look. */
+  startsOpen?: boolean;
   /** Stands under the agreed amount. */
   children?: ReactNode;
 }
@@ -29,7 +31,7 @@ function productOf(typedQuantity: string, typedPrice: string): Money | undefined
 
 /** A job's agreed amount. Its quantity, unit price and retention stay out of sight until they are wanted. */
 export function TermsFields<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const { form, prefix = '', hint, children } = props;
+  const { form, prefix = '', hint, startsOpen, children } = props;
   const { t, money } = useLocale();
   const { control, getValues, setValue, clearErrors, watch } = form;
   const pathOf = (field: keyof Terms): Path<Values> => `${prefix}${field}` as Path<Values>;
@@ -37,7 +39,7 @@ export function TermsFields<Values extends FieldValues>(props: Props<Values>): R
     control,
     name: (['agreed_amount', 'quantity', 'unit_price', 'retention_percent'] as const).map(pathOf),
   }) as (string | undefined)[];
-  const [isOpen, setIsOpen] = useState(Boolean(price || retention));
+  const [isOpen, setIsOpen] = useState(Boolean(startsOpen || price || retention));
   const product = productOf(quantity, price);
 
   // Only typing fills the amount, so that one which was agreed otherwise stands.

@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { useDetailTabs } from '@/hooks/useDetailTabs';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
+import { useProjects } from '@/hooks/useProjects';
 import { useNavigate } from '@/navigation/useNavigate';
 import { useCanPay } from '@/screens/cash';
 import { NotesList } from '@/screens/notes';
@@ -42,6 +43,7 @@ export function WorkAccount({ contractor, project, actions, facts, details }: Pr
   const canPay = useCanPay('contractor_payment');
   const canAssign = useCan(assignmentRoutes.createMany.access);
   const canReadNotes = useCan(noteRoutes.list.access);
+  const projects = useProjects();
   const [isPaying, setIsPaying] = useState(false);
   const [tab, tabs] = useDetailTabs([
     { value: 'jobs', label: t('given.jobs') },
@@ -80,8 +82,14 @@ export function WorkAccount({ contractor, project, actions, facts, details }: Pr
           {actions}
           <SummaryExport
             summary={summary}
-            appendix={() =>
-              progressTables(locale, { ...summary.period, contractor_id: id, taken_project_id: projectId })
+            appendix={({ standing }) =>
+              progressTables(locale, {
+                contractorId: id,
+                query: { ...summary.period, taken_project_id: projectId },
+                done: standing?.done,
+                projectOf: (job) =>
+                  project ? undefined : projects.find((one) => one.id === job.taken_project_id)?.name,
+              })
             }
           />
         </>

@@ -24,8 +24,7 @@ export function WorkBalance({ work, action, children }: Props): ReactElement {
   const covered = isProject ? coveredByOthers(work) : zero;
   return (
     <BalanceCard
-      kind={work.due && signOf(balance) > 0 ? undefined : 'contractor_payment'}
-      label={t('given.leftOnContract')}
+      kind="contractor_payment"
       balance={balance}
       caption={joinFacts(
         t('given.agreedAndPaid', { agreed: money(work.agreed), paid: money(work.paid) }),

@@ -1,4 +1,5 @@
-import { assignmentRoutes, type Assignment } from '@timesheet/domain/given/contract';
+import type { Assignment } from '@timesheet/domain/given/contract';
+import { quantityLeft } from '@timesheet/domain/given/rules';
 import { sum } from '@timesheet/domain/money/decimal';
 import type { WorkItem } from '@timesheet/domain/taken/contract';
 import { matchesSearch } from '@timesheet/domain/text/search';
@@ -12,9 +13,7 @@ import { LoadState } from '@/components/Loaded';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { size, space } from '@/constants/theme';
-import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
-import { call } from '@/services/api';
 import { describeQuantity } from '@/utils/describe-quantity';
 import { joinFacts } from '@/utils/join-facts';
 import { OverPriceNotice } from './OverPriceNotice';
@@ -24,11 +23,10 @@ import type { AssignForm } from './useAssignForm';
 const searchableFrom = 8;
 
 /** The project's work items to tick, each saying who has it already. */
-export function WorkItemChoices({ assign, projectId }: { assign: AssignForm; projectId: string }): ReactElement {
+export function WorkItemChoices({ assign }: { assign: AssignForm }): ReactElement {
   const locale = useLocale().brief;
   const { t, money } = locale;
-  const { items, ticked, form } = assign;
-  const given = useAll(call(assignmentRoutes.list, { query: { taken_project_id: projectId } }));
+  const { items, given, ticked, form } = assign;
   const [search, setSearch] = useState('');
   // Without the assignments, an item that is already given would look free.
   if (!items.data || !given.data) return <LoadState query={items.data ? given : items} />;
@@ -37,11 +35,16 @@ export function WorkItemChoices({ assign, projectId }: { assign: AssignForm; pro
     const slot = ticked.get(item.id);
     const holders = given.data?.filter((job) => job.work_item_id === item.id) ?? [];
     const price = item.total && t('given.clientPrice', { amount: money(item.total) });
+    const left = holders.length > 0 && describeQuantity(locale, quantityLeft(item, holders), item.unit);
     return (
       <Column key={item.id} gap="none" style={styles.item}>
         <CheckRow
           label={item.description}
-          caption={joinFacts(describeQuantity(locale, item.quantity, item.unit), price)}
+          caption={joinFacts(
+            describeQuantity(locale, item.quantity, item.unit),
+            left && t('given.quantityLeft', { quantity: left }),
+            price,
+          )}
           checked={slot !== undefined}
           onChange={(checked) => assign.tick(item, checked)}
         />
@@ -81,7 +84,7 @@ function ItemAmount({ form, index, item, holders }: AmountProps): ReactElement {
   const name = `jobs.${index}.agreed_amount` as const;
   return (
     <Column style={styles.amount} role="group" aria-label={item.description}>
-      <TermsFields form={form} prefix={`jobs.${index}.`}>
+      <TermsFields form={form} prefix={`jobs.${index}.`} startsOpen={holders.length > 0}>
         <OverPriceNotice
           typed={useWatch({ control: form.control, name })}
           alreadyAgreed={sum(holders.map((job) => job.agreed_amount))}

@@ -1,4 +1,6 @@
 import type { Assignment } from '@timesheet/domain/given/contract';
+import { quantityDone } from '@timesheet/domain/given/progress';
+import type { Money } from '@timesheet/domain/money/decimal';
 
 /** A job's price as its form holds it. */
 export interface Terms {
@@ -25,4 +27,10 @@ export const bodyWithTerms = <Values extends Terms>(values: Values): Omit<Values
   unit: values.unit || null,
   unit_price: values.unit_price || null,
   retention_percent: Number(values.retention_percent),
+});
+
+/** The terms that close a job at what was measured. */
+export const measuredTerms = (job: Assignment): { agreed_amount: Money; quantity?: string } => ({
+  agreed_amount: job.progress,
+  quantity: quantityDone(job),
 });

@@ -1,35 +1,36 @@
 import type { Assignment, GivenProject } from '@timesheet/domain/given/contract';
 import { shareOfBalance } from '@timesheet/domain/given/rules';
-import { signOf, type Money } from '@timesheet/domain/money/decimal';
+import { signOf } from '@timesheet/domain/money/decimal';
 import type { Work } from '@/screens/cash';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 
-/** Any other job counts as done as far as it is paid, so paying it would leave what is due as it was. */
-const isMeasured = (job: Assignment): boolean => job.status === 'done' || signOf(job.progress) > 0;
+const hasProgress = (job: Assignment): boolean => signOf(job.progress) > 0;
 
-/** What is due for these jobs together, if money that names none of them would pay it off. */
-export const dueTogether = (due: Money | null, unpaidJobs: readonly Assignment[]): Money | undefined =>
-  due !== null && unpaidJobs.every(isMeasured) ? due : undefined;
+/** Any other job counts as done as far as it is paid, so paying it would leave what is due as it was. */
+const isMeasured = (job: Assignment): boolean => job.status === 'done' || hasProgress(job);
 
 const jobWork = (job: Assignment): Work => ({
   label: joinFacts(job.description, job.project_name),
   balance: job.left_to_pay,
-  due: dueTogether(job.due, [job]),
+  due: (isMeasured(job) && job.due) || undefined,
+  paid: job.paid,
   assignment_id: job.id,
 });
 
 const projectWork = ({ t }: Locale, project: GivenProject): Work => ({
   label: project.project_name === null ? t('payment.noWork') : t('given.wholeProject', { name: project.project_name }),
   balance: shareOfBalance(project),
+  paid: project.paid,
   project_id: project.taken_project_id,
 });
 
 /** A project as a whole, then its unpaid jobs. */
 export function projectAndJobs(locale: Locale, project: GivenProject, unpaidJobs: readonly Assignment[]): Work[] {
   const jobs = unpaidJobs.filter((job) => job.taken_project_id === project.taken_project_id);
-  // Money with no project is money on account, which may go to any project's jobs.
-  const due = project.taken_project_id === null ? undefined : dueTogether(project.due, jobs);
+  // Money on account is never work done, nor is a project's money beside a measured job.
+  const paysOffDue = project.taken_project_id === null || jobs.some(hasProgress) || jobs.every(isMeasured);
+  const due = (paysOffDue && project.due) || undefined;
   return [{ ...projectWork(locale, project), due }, ...jobs.map(jobWork)];
 }
 

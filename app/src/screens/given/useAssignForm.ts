@@ -1,4 +1,5 @@
-import { assignmentRoutes, noProject } from '@timesheet/domain/given/contract';
+import { assignmentRoutes, noProject, type Assignment } from '@timesheet/domain/given/contract';
+import { quantityLeft } from '@timesheet/domain/given/rules';
 import { workItemRoutes, type WorkItem } from '@timesheet/domain/taken/contract';
 import { useEffect } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
@@ -32,6 +33,8 @@ export interface AssignForm {
   form: SaveForm<AssignValues>;
   projectId: string | null;
   items: Loadable<WorkItem[]>;
+  /** The project's jobs, which may have some of its items already. */
+  given: Loadable<Assignment[]>;
   /** By the id of the ticked work item. */
   ticked: Map<string | null, JobSlot>;
   typed: JobSlot[];
@@ -43,9 +46,15 @@ export interface AssignForm {
 const blankJob: Job = { ...termsOf({}), description: '', work_item_id: null };
 const isBlank = (job: Job): boolean => !Object.values(job).some(Boolean);
 
-/** The client's unit price stays behind. */
-const jobFor = ({ id, description, quantity, unit }: WorkItem): Job => ({
-  ...termsOf({ quantity, unit }),
+/** It takes the quantity that other jobs leave. The client's unit price stays behind. */
+const jobFor = ({ id, description, quantity, unit }: WorkItem, given: Assignment[] = []): Job => ({
+  ...termsOf({
+    quantity: quantityLeft(
+      { quantity },
+      given.filter((job) => job.work_item_id === id),
+    ),
+    unit,
+  }),
   description,
   work_item_id: id,
 });
@@ -74,15 +83,16 @@ export function useAssignForm(params: ScreenParams['Assign']): AssignForm {
   const { fields, append, remove } = useFieldArray({ control, name: 'jobs' });
   const projectId = useWatch({ control, name: 'taken_project_id' });
   const items = useAll(projectId && call(workItemRoutes.list, { query: { project_id: projectId } }));
+  const given = useAll(projectId && call(assignmentRoutes.list, { query: { taken_project_id: projectId } }));
   const itemIds = new Set<string | null>(items.data?.map(({ id }) => id));
   const isOfProject = (job: Job): boolean => itemIds.has(job.work_item_id);
 
   const meantItem = items.data?.find(({ id }) => id === params?.work_item_id);
   const isUntouched = !form.formState.isDirty;
   useEffect(() => {
-    if (meantItem && isUntouched && getValues('jobs').every(isBlank))
-      reset({ ...getValues(), jobs: [jobFor(meantItem)] });
-  }, [meantItem, isUntouched, getValues, reset]);
+    if (meantItem && given.data && isUntouched && getValues('jobs').every(isBlank))
+      reset({ ...getValues(), jobs: [jobFor(meantItem, given.data)] });
+  }, [meantItem, given.data, isUntouched, getValues, reset]);
 
   const slots = fields.map((job, index) => ({ job, key: job.id, index }));
   const ticked = new Map(slots.filter(({ job }) => isOfProject(job)).map((slot) => [slot.job.work_item_id, slot]));
@@ -91,13 +101,14 @@ export function useAssignForm(params: ScreenParams['Assign']): AssignForm {
     const slot = ticked.get(item.id);
     if (slot && !isTicked) return remove(slot.index);
     remove(form.getValues('jobs').flatMap((job, index) => (isBlank(job) ? [index] : [])));
-    append(jobFor(item), { shouldFocus: false });
+    append(jobFor(item, given.data), { shouldFocus: false });
   }
 
   return {
     form,
     projectId,
     items,
+    given,
     ticked,
     typed: slots.filter(({ job }) => !isOfProject(job)),
     tick,

@@ -11,12 +11,13 @@ const wordPercent = ({ t, quantity }: Locale, value: string | number): string =>
 /** "850 m² × ₺190.00 · Retention 5%", of whichever the job has. */
 export const wordTerms = (locale: Locale, { quantity, unit, unit_price, retention_percent }: Assignment): string =>
   joinFacts(
-    quantity && unit_price && describePricing(locale, quantity, unit, unit_price),
+    quantity &&
+      (unit_price ? describePricing(locale, quantity, unit, unit_price) : describeQuantity(locale, quantity, unit)),
     retention_percent > 0 && `${locale.t('given.retention')} ${wordPercent(locale, retention_percent)}`,
   );
 
-/** A value of work in the job's own measures: "400 m² · 47.1%". */
-export function wordMeasures(locale: Locale, job: Assignment, value: Money): string {
-  const [quantity, percent] = [measureOfWork(job, value, 'quantity'), measureOfWork(job, value, 'percent')];
+/** A value of work in the job's own measures: "400 m² · 47.1%". A quantity that was `measured` wins over its share. */
+export function wordMeasures(locale: Locale, job: Assignment, value: Money, measured?: string | null): string {
+  const [quantity, percent] = [measured ?? measureOfWork(job, value, 'quantity'), measureOfWork(job, value, 'percent')];
   return joinFacts(quantity && describeQuantity(locale, quantity, job.unit), percent && wordPercent(locale, percent));
 }

@@ -2,7 +2,7 @@ import type { MovementKind } from '@timesheet/domain/cash/rules';
 import type { Change, ChangePart, HistoryRow, HistorySide } from '@timesheet/domain/history/contract';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
-import { fieldNamed, layoutOf, type FieldName } from './fields';
+import { datingFields, fieldNamed, layoutOf, type FieldName } from './fields';
 
 interface DescribedRow {
   /** "Ahmet · 6 Jan 2027". */
@@ -34,9 +34,15 @@ export function describeRow(locale: Locale, row: HistoryRow): DescribedRow {
     return differs ? [{ label: labelOf(field), before: before || '–', after: after || '–' }] : [];
   });
 
+  const isDated =
+    compared.length > 0 &&
+    !row.undoes &&
+    [...datingFields, 'agreed_amount', 'total'].some((field) => row.before?.[field] !== row.after?.[field]);
+  const facts = isDated ? datingFields : differences.length > 0 ? [] : details;
+
   return {
     subject: joinFacts(...subject.map(factOf)),
-    details: differences.length > 0 ? '' : joinFacts(...details.map(factOf)),
+    details: joinFacts(...facts.map(factOf)),
     differences,
   };
 }

@@ -72,6 +72,8 @@ const fields: Record<FieldName, Field> = {
   date: { label: 'common.date', write: day },
   start_date: { label: 'taken.startDate', write: day, needsLabel: true },
   from_date: { label: 'history.fields.appliesFrom', write: day, needsLabel: true },
+  effective_date: { label: 'history.fields.appliesFrom', write: day, needsLabel: true },
+  effective_amount: { label: 'common.amount', write: money, needsLabel: true },
   closed_through: { label: 'history.fields.closedThrough', write: day },
   working_days: {
     label: 'settings.company.workingDays',
@@ -123,6 +125,9 @@ const fields: Record<FieldName, Field> = {
   },
 };
 
+/** They tell when an edit holds from, so what they held before it says nothing. */
+export const datingFields = ['effective_date', 'effective_amount'] as const;
+
 export const fieldNamed = (field: FieldName): Field => fields[field];
 
 interface Layout<Entity extends HistoryEntity = HistoryEntity> {
@@ -163,7 +168,7 @@ const layouts: { [Entity in HistoryEntity]: Layout<Entity> } = {
   work_items: { subject: ['description', 'project_id'], details: ['quantity', 'unit_price', 'total'] },
   contractors: { subject: ['name'], details: ['trade', 'phone'] },
   assignments: { subject: ['contractor_id', 'description'], details: ['agreed_amount', 'taken_project_id', 'date'] },
-  progress_entries: { subject: ['assignment_id', 'date'], details: ['amount', 'description'] },
+  progress_entries: { subject: ['assignment_id', 'date'], details: ['amount', 'quantity', 'description'] },
   notes: { subject: ['linked_id'], details: ['body'] },
   companies: { subject: [], details: [] },
 };
@@ -178,7 +183,13 @@ const movementWithoutParty: Layout<'cash_movements'> = {
 export function layoutOf({ entity, before, after }: HistoryRow): Layout & { others: FieldName[] } {
   const layout: Layout =
     entity === 'cash_movements' && !(after ?? before)?.ref_id ? movementWithoutParty : layouts[entity];
-  const placed: HistoryField[] = [...layout.subject, ...layout.details, ...(layout.repeats ?? []), ...unworded];
+  const placed: HistoryField[] = [
+    ...layout.subject,
+    ...layout.details,
+    ...(layout.repeats ?? []),
+    ...unworded,
+    ...datingFields,
+  ];
   const all: readonly HistoryField[] = historyTables[entity].fields;
   return { ...layout, others: all.filter((field): field is FieldName => !placed.includes(field)) };
 }

@@ -52,7 +52,7 @@ export function SummaryCards({ home }: { home: Home }): ReactElement {
       icon: 'hammer',
       tone: 'orange',
       amount: home.payables,
-      notes: note('home.paidAhead', home.contractors_paid_ahead),
+      notes: [...note('home.dueNow', home.contractors_due), ...note('home.paidAhead', home.contractors_paid_ahead)],
     },
   ] as const;
   const longest = Math.max(...cards.map(({ amount }) => (amount ? money(amount).length : 0)));

@@ -5,6 +5,7 @@ import { ScreenList } from '@/components/layout/ScreenList';
 import type { PagedList } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
+import { useProjectNamer } from '@/hooks/useProjects';
 import { useIsWide } from '@/hooks/useTheme';
 import { MovementSheet } from '@/screens/cash';
 import { lineColumns } from './line-columns';
@@ -32,6 +33,7 @@ export function LineList({ subject, lines, isWhole = false, header, empty, rende
   const hasColumns = useIsWide();
   const [opened, setOpened] = useState<StatementLine>();
   const canSeeMovements = useCan(view('cash')) || subject.type === 'account';
+  const named = useProjectNamer(lines.data?.some((line) => line.project_name) ?? false);
   const close = (): void => setOpened(undefined);
   const sheetOf = (line: StatementLine): ReactNode =>
     line.source === 'movement'
@@ -49,7 +51,7 @@ export function LineList({ subject, lines, isWhole = false, header, empty, rende
         columns={hasColumns && lines.firstPage && lineColumns(locale, lines.firstPage, isWhole)}
         empty={empty}
         renderRow={(line) => (
-          <LineRow {...{ subject, line, hasColumns }} onOpen={sheetOf(line) ? setOpened : undefined} />
+          <LineRow {...{ subject, hasColumns }} line={named(line)} onOpen={sheetOf(line) ? setOpened : undefined} />
         )}
       />
       {opened && sheetOf(opened)}

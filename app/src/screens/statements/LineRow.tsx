@@ -22,6 +22,8 @@ const icons: Partial<Record<LineKind, { name: IconName; tone: Tone }>> = {
   count: { name: 'calculator-outline', tone: 'indigo' },
   assignment: { name: 'hammer-outline', tone: 'orange' },
   revision: { name: 'create-outline', tone: 'orange' },
+  cancellation: { name: 'remove-circle-outline', tone: 'orange' },
+  resumption: { name: 'construct-outline', tone: 'indigo' },
   work_item: { name: 'construct-outline', tone: 'indigo' },
 };
 const cashIcons = { in: { name: 'arrow-down', tone: 'green' }, out: { name: 'arrow-up', tone: 'red' } } as const;

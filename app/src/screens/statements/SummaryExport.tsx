@@ -7,6 +7,7 @@ import { useLastLoaded } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
+import { useProjectNamer } from '@/hooks/useProjects';
 import { sendForAllPages } from '@/services/api';
 import { wordPeriod } from '@/utils/periods';
 import { statementDocument } from './statement-document';
@@ -16,7 +17,7 @@ import { filtersOf, type Summary } from './useSummary';
 interface Props {
   summary: Summary;
   /** Tables that follow the statement's own. */
-  appendix?(): Promise<Table[]>;
+  appendix?(statement: Statement): Promise<Table[]>;
 }
 
 /** Exports the whole period that the Summary shows, however much of it is loaded. */
@@ -25,6 +26,7 @@ export function SummaryExport({ summary, appendix }: Props): ReactElement {
   const { company } = useMe();
   const isOnline = useOnline();
   const lastLoaded = useLastLoaded();
+  const named = useProjectNamer();
   const { subject, period } = summary;
   const filters = filtersOf(summary);
 
@@ -38,9 +40,15 @@ export function SummaryExport({ summary, appendix }: Props): ReactElement {
     const statement = await readStatement();
     // Pages are read one after another, and a save between two of them would put wrong figures on paper.
     if (!filters && !addsUp(statement)) throw new Error('The statement changed while it was read');
-    const document = statementDocument(locale, summary, statement, format, company.name);
+    const document = statementDocument(
+      locale,
+      summary,
+      { ...statement, items: statement.items.map(named) },
+      format,
+      company.name,
+    );
     if (!isOnline) return { ...document, opening: locale.t('documents.offline') };
-    return { ...document, tables: [...document.tables, ...((await appendix?.()) ?? [])] };
+    return { ...document, tables: [...document.tables, ...((await appendix?.(statement)) ?? [])] };
   }
   return <ExportButton build={build} caption={wordPeriod(locale, period)} />;
 }

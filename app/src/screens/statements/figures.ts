@@ -1,5 +1,5 @@
 import { coveredByOthers, shareOfBalance } from '@timesheet/domain/given/rules';
-import { absolute, signOf, subtract, type Money } from '@timesheet/domain/money/decimal';
+import { absolute, negate, signOf, subtract, type Money } from '@timesheet/domain/money/decimal';
 import type { MatchedTotals as Matched, StaffTotals, Statement } from '@timesheet/domain/statements/contract';
 import { dayTypes } from '@timesheet/domain/timesheet/rules';
 import { wordBalance } from '@/utils/balance';
@@ -29,15 +29,18 @@ export function moneyFigures(
       : { label, value: amount };
 
   function closing(): Figure<Money>[] {
-    const { standing, closing_balance } = statement;
+    const { standing, sides, closing_balance } = statement;
     const label = t(isAllTime ? 'statement.balance' : 'statement.closing');
+    // An advance on one project settles no other.
+    if (sides && signOf(sides.receivable) > 0 && signOf(sides.received_ahead) > 0) {
+      return [balance(label, negate(sides.received_ahead)), balance(label, sides.receivable)];
+    }
     if (!standing) return [balance(label, closing_balance)];
     // One project's lines leave out what the contractor was paid on account.
     const covered = coveredByOthers({ ...standing, balance: closing_balance });
-    const left = shareOfBalance(standing);
     return [
       ...(signOf(covered) === 0 ? [] : [coveredFigure(locale, covered)]),
-      standing.due && signOf(left) > 0 ? { label: t('given.leftOnContract'), value: left } : balance(label, left),
+      balance(label, shareOfBalance(standing)),
       ...workFigures(locale, standing),
     ];
   }

@@ -31,6 +31,8 @@ export function kindOf(
     case 'assignment':
     case 'revision':
     case 'work_item':
+    case 'cancellation':
+    case 'resumption':
       return t(`statement.kinds.${kind}`);
     default: {
       if (movement?.category) return joinFacts(t(`movementKinds.${kind}`), t(`cash.categories.${movement.category}`));

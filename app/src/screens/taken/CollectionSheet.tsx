@@ -33,8 +33,9 @@ export function CollectionSheet({ project, onClose }: { project: Project; onClos
       party={{ id, name, balance: project.balance ?? zero }}
       expected={status === 'offer' ? subtract(project.total ?? zero, project.collected ?? zero) : undefined}
       beforeSave={canActivate ? offerToActivate : undefined}
-      afterSave={() =>
-        shouldActivate.current && run(call(projectRoutes.update, { id, body: { status: 'active', version } }))
+      afterSave={({ date }) =>
+        shouldActivate.current &&
+        run(call(projectRoutes.update, { id, body: { status: 'active', effective_date: date, version } }))
       }
       onClose={onClose}
     />

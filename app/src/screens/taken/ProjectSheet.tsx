@@ -1,14 +1,18 @@
 import { zero } from '@timesheet/domain/money/decimal';
 import { clientRoutes, projectRoutes, projectStatuses, type Project } from '@timesheet/domain/taken/contract';
+import { isReceivable } from '@timesheet/domain/taken/rules';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
+import { EffectiveDateField } from '@/components/form/EffectiveDateField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
 import { HistoryButton } from '@/components/HistoryButton';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { call } from '@/services/api';
@@ -26,6 +30,7 @@ interface Props {
 export function ProjectSheet({ project, clientId, onClose, onDeleted }: Props): ReactElement {
   const { t, money } = useLocale();
   const clients = useSearch(useAll(call(clientRoutes.list)).data, nameOf).found;
+  const today = useToday();
   const form = useRecordForm({
     routes: projectRoutes,
     row: project,
@@ -34,10 +39,13 @@ export function ProjectSheet({ project, clientId, onClose, onDeleted }: Props): 
       client_id: row?.client_id ?? clientId ?? '',
       status: row?.status ?? 'active',
       start_date: row?.start_date ?? null,
+      effective_date: today,
     }),
-    bodyOf: (values) => values,
+    bodyOf: ({ effective_date, ...values }) => ({ ...values, ...(project && { effective_date }) }),
     onSaved: (saved: Project) => onClose(saved),
   });
+  const status = useWatch({ control: form.control, name: 'status' });
+  const isDated = project && status !== 'offer' && isReceivable(status) !== isReceivable((form.row ?? project).status);
 
   const deleteProject = ({ name, total }: Project): Promise<void> =>
     form.remove(
@@ -68,6 +76,7 @@ export function ProjectSheet({ project, clientId, onClose, onDeleted }: Props): 
         hint={t('taken.statusHint')}
         choices={projectStatuses.map((value) => ({ value, label: t(`taken.statuses.${value}`) }))}
       />
+      {isDated && <EffectiveDateField form={form} />}
       <DateField form={form} name="start_date" label={t('taken.startDate')} future optional />
     </FormSheet>
   );

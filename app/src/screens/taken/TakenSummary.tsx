@@ -8,8 +8,8 @@ export function TakenSummary({ summary, header }: { summary: Summary; header: Re
     <SummaryList
       summary={summary}
       header={header}
-      renderLineSheet={({ source_id, project_id }, close) =>
-        project_id && <WorkItemSheet projectId={project_id} id={source_id} onClose={close} />
+      renderLineSheet={({ source, source_id, project_id }, close) =>
+        source === 'work_item' && project_id && <WorkItemSheet projectId={project_id} id={source_id} onClose={close} />
       }
     />
   );

@@ -11,7 +11,10 @@ import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
 import type { SaveForm } from '@/hooks/useSaveForm';
 
-export type ItemValues = Record<'description' | 'unit' | 'quantity' | 'unit_price', string> & { date?: string };
+export type ItemValues = Record<'description' | 'unit' | 'quantity' | 'unit_price', string> & {
+  date?: string;
+  effective_date?: string;
+};
 
 /** What a new item and a saved one share. The usual units are chips, and any other is typed. */
 export function WorkItemFields({ form, autoFocus }: { form: SaveForm<ItemValues>; autoFocus?: boolean }): ReactElement {

@@ -3,13 +3,14 @@ import { workItemRoutes, type WorkItem } from '@timesheet/domain/taken/contract'
 import type { ReactElement } from 'react';
 import { Figures } from '@/components/Card';
 import { DateField } from '@/components/form/DateField';
+import { EffectiveDateField } from '@/components/form/EffectiveDateField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { HistoryButton } from '@/components/HistoryButton';
 import { RecordSheet } from '@/components/form/RecordSheet';
 import { Text } from '@/components/Text';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
-import { useCan } from '@/hooks/useMe';
+import { useCan, useToday } from '@/hooks/useMe';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { call } from '@/services/api';
 import { describeQuantity } from '@/utils/describe-quantity';
@@ -22,6 +23,7 @@ interface Props {
 
 function WorkItemForm({ projectId, item, onClose }: Props & { item: WorkItem }): ReactElement {
   const { t, money } = useLocale();
+  const today = useToday();
   const form = useRecordForm({
     routes: workItemRoutes,
     row: item,
@@ -31,10 +33,12 @@ function WorkItemForm({ projectId, item, onClose }: Props & { item: WorkItem }):
       quantity: row.quantity,
       unit_price: row.unit_price ?? '',
       date: row.date,
+      effective_date: today,
     }),
     bodyOf: (values) => ({ ...values, project_id: projectId }),
     onSaved: onClose,
   });
+  const { dirtyFields } = form.formState;
 
   const deleteItem = ({ description, total }: WorkItem): Promise<void> =>
     form.remove(
@@ -54,6 +58,7 @@ function WorkItemForm({ projectId, item, onClose }: Props & { item: WorkItem }):
       onDelete={() => deleteItem(form.row ?? item)}
     >
       <WorkItemFields form={form} />
+      {(dirtyFields.quantity || dirtyFields.unit_price) && <EffectiveDateField form={form} />}
       <DateField form={form} name="date" label={t('common.date')} />
     </FormSheet>
   );

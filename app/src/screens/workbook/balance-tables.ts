@@ -17,7 +17,11 @@ export function balanceTables({ t, day, language }: Locale, books: Books, date: 
     const closing = books.balances?.[group];
     if (!closing || !rows) return [];
     const balances = new Map(closing.map(({ id, balance }) => [id, balance]));
-    const sorted = sortByName(rows, ({ name }) => name, language);
+    const sorted = sortByName(
+      rows.filter(({ id }) => balances.has(id)),
+      ({ name }) => name,
+      language,
+    );
     return [
       listTable(t(`workbook.balances.${group}`), sorted, [
         [t('common.name'), ({ name }) => name],
@@ -32,7 +36,11 @@ export function balanceTables({ t, day, language }: Locale, books: Books, date: 
     ...tableOf('staff', books.people, t('workbook.columns.owed'), [
       [t('staff.startDate'), (person) => person.start_date, 'day'],
       [t('common.status'), (person) => t(person.active ? 'staff.active' : 'staff.inactive')],
-      [t('workbook.columns.wageToday'), (person) => person.daily_wage, 'money'],
+      [
+        t('workbook.columns.on', { what: t('staff.dailyWage'), date: day(date) }),
+        (person) => person.daily_wage,
+        'money',
+      ],
       [t('common.phone'), (person) => person.phone],
       [t('staff.iban'), (person) => person.iban],
     ]),

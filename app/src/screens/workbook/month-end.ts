@@ -3,16 +3,18 @@ import type { Document } from '@/documents/document';
 import { daysTable, monthTable } from '@/screens/timesheet';
 import type { Locale } from '@/utils/locale';
 import { wordPeriod } from '@/utils/periods';
+import { asAtEnd } from './as-at-end';
 import { balanceTables } from './balance-tables';
 import { parts } from './parts';
-import { lastDayOf, readBooks, type Reading } from './read-books';
+import { isPast, lastDayOf, readBooks, type Reading } from './read-books';
 import { movementsTable, recordTables } from './record-tables';
 
 /** A period's books as one workbook. Nothing once it is cancelled. */
 export async function monthEndDocument(reading: Reading & { locale: Locale }): Promise<Document | undefined> {
   const { locale, me, period } = reading;
-  const books = await readBooks(reading);
-  if (!books) return undefined;
+  const read = await readBooks(reading);
+  if (!read) return undefined;
+  const books = isPast(reading) ? asAtEnd(read, lastDayOf(reading)) : read;
   reading.onProgress(1);
   // Writing holds the thread, so the screen first says that it has begun.
   await new Promise((resolve) => setTimeout(resolve, 30));
@@ -27,11 +29,9 @@ export async function monthEndDocument(reading: Reading & { locale: Locale }): P
       ...(books.accounts ? [movementsTable(locale, books)] : []),
       ...balanceTables(locale, books, lastDayOf(reading)),
       ...recordTables(locale, books, period, me.company.time_zone),
-      ...books.months.map((month) => ({
-        ...monthTable(locale, month.sheet, month.entries),
-        name: locale.month(month.sheet.month),
-        bare: true,
-      })),
+      ...books.months.flatMap(({ sheet, entries: days }) =>
+        sheet ? [{ ...monthTable(locale, sheet, days), name: locale.month(sheet.month), bare: true }] : [],
+      ),
     ],
   };
 }

@@ -1,12 +1,17 @@
 import { allows, type Access } from '@timesheet/domain/access/permissions';
 import type { Page } from '@timesheet/domain/api/route';
-import { addMonths, monthOf, periodOfMonth, type Day, type Period } from '@timesheet/domain/calendar/dates';
+import {
+  addMonths,
+  latestSavedDay,
+  monthOf,
+  periodOfMonth,
+  type Day,
+  type Period,
+} from '@timesheet/domain/calendar/dates';
 import { accountRoutes, type CashAccount } from '@timesheet/domain/cash/contract';
 import {
-  assignmentRoutes,
   contractorRoutes,
   progressRoutes,
-  type Assignment,
   type Contractor,
   type ProgressEntry,
 } from '@timesheet/domain/given/contract';
@@ -21,6 +26,7 @@ import {
   type Wage,
 } from '@timesheet/domain/staff/contract';
 import { closingBalancesRoute, type ClosingBalances } from '@timesheet/domain/statements/closing-balances';
+import { contractLineRoutes, type ContractLine } from '@timesheet/domain/statements/contract-lines';
 import { statementRoutes, type Statement } from '@timesheet/domain/statements/contract';
 import {
   clientRoutes,
@@ -54,12 +60,14 @@ export interface Books {
   clients?: Client[];
   wages?: Wage[];
   adjustments?: Adjustment[];
-  jobs?: Assignment[];
+  jobs?: ContractLine[];
   progress?: ProgressEntry[];
-  items?: WorkItem[];
+  items?: ContractLine[];
+  /** Over all time: the items that are in no balance, such as an offer's. */
+  unbookedItems?: WorkItem[];
   notes?: Note[];
   balances?: ClosingBalances;
-  months: { sheet: MonthSheet; entries: Entry[] }[];
+  months: { sheet?: MonthSheet; entries: Entry[] }[];
   cashBooks: { account: CashAccount; book: Statement }[];
 }
 
@@ -68,9 +76,16 @@ const atOnce = 4;
 
 export const lastDayOf = ({ period, today }: Reading): Day => (period && period.to < today ? period.to : today);
 
+/** The balances must hold every line that the sheets list. */
+const lastDayRead = (reading: Reading): Day => lastDayOf({ ...reading, today: latestSavedDay(reading.today) });
+
+/** A period that is over or closed gives only what stood by its end, so that nothing later can change its file. */
+export const isPast = ({ period, today, me }: Reading): boolean =>
+  period !== undefined && (period.to < today || period.to <= (me.company.closed_through ?? ''));
+
 /** No day lies before a person's start, so the months before the earliest one need no asking. */
 function monthsOf(reading: Reading, people: Person[]): Period[] {
-  const to = lastDayOf(reading);
+  const to = lastDayRead(reading);
   const earliest = people.reduce((first, { start_date }) => (start_date < first ? start_date : first), to);
   const from = reading.period && reading.period.from > earliest ? reading.period.from : earliest;
   const months: Period[] = [];
@@ -96,16 +111,22 @@ async function readRecords(reading: Reading): Promise<Books> {
       all(call(clientRoutes.list)),
       all(call(wageRoutes.list)),
       all(call(adjustmentRoutes.list, { query: period })),
-      all(call(assignmentRoutes.list, { query: period })),
+      all(call(contractLineRoutes.given, { query: period })),
       all(call(progressRoutes.list, { query: period })),
-      all(call(workItemRoutes.list), parts.items),
+      all(call(contractLineRoutes.taken, { query: period })),
       all(call(noteRoutes.list)),
     ]);
+  const booked = new Set(items?.map(({ source_id }) => source_id));
+  const allItems = period ? undefined : await all(call(workItemRoutes.list), parts.items);
 
   async function readMonth(days: Period): Promise<Books['months']> {
     const { items: entries } = await sendForAllPages(call(timesheetRoutes.list, { query: days }));
     if (entries.length === 0) return [];
-    return [{ entries, sheet: await send(call(timesheetRoutes.month, { query: { month: monthOf(days.from) } })) }];
+    const month = monthOf(days.from);
+    // The sheet of a month that is closed only in part would go on changing in a closed period's file.
+    const closed = me.company.closed_through ?? '';
+    if (period && period.to <= closed && periodOfMonth(month).to > closed) return [{ entries }];
+    return [{ entries, sheet: await send(call(timesheetRoutes.month, { query: { month } })) }];
   }
 
   const readCashBook = async (account: CashAccount): Promise<Books['cashBooks']> => [
@@ -139,6 +160,7 @@ async function readRecords(reading: Reading): Promise<Books> {
     jobs,
     progress,
     items,
+    unbookedItems: allItems?.filter(({ id }) => !booked.has(id)),
     notes,
     months,
     cashBooks,
@@ -147,7 +169,7 @@ async function readRecords(reading: Reading): Promise<Books> {
 
 const readBalances = async (reading: Reading): Promise<ClosingBalances | undefined> =>
   allows(reading.me, parts.balances)
-    ? send(call(closingBalancesRoute, { query: { date: lastDayOf(reading) } }))
+    ? send(call(closingBalancesRoute, { query: { date: lastDayRead(reading) } }))
     : undefined;
 
 /** Starts again if a save moved a balance meanwhile, since the sheets would not agree. Gives nothing once it is cancelled. */

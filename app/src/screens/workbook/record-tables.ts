@@ -4,6 +4,7 @@ import { absolute, signOf } from '@timesheet/domain/money/decimal';
 import type { Wage } from '@timesheet/domain/staff/contract';
 import { effectOf } from '@timesheet/domain/staff/rules';
 import type { StatementLine } from '@timesheet/domain/statements/contract';
+import type { ContractLine } from '@timesheet/domain/statements/contract-lines';
 import type { Cell, Table } from '@/documents/document';
 import { listTable, type ListColumn } from '@/documents/list-table';
 import { joinFacts } from '@/utils/join-facts';
@@ -19,6 +20,7 @@ export function movementsTable({ t }: Locale, { cashBooks }: Books): Table {
   const lines = cashBooks.flatMap(({ account, book }) => book.items.map((line) => ({ ...line, account })));
   const kinds = new Map<string, string>(movementKinds.map((kind) => [kind, t(`movementKinds.${kind}`)]));
   kinds.set('count', t('cash.count.name'));
+  kinds.set('opening', t('adjustmentKinds.opening'));
   const going =
     (direction: 'in' | 'out') =>
     ({ amount }: StatementLine): Cell =>
@@ -63,6 +65,19 @@ export function recordTables({ t }: Locale, books: Books, period: Period | undef
     [t('taken.unit'), (row) => row.unit],
     [t('taken.unitPrice'), (row) => row.unit_price, 'money'],
   ];
+  const contractKinds = new Map<string, string>(
+    (['assignment', 'work_item', 'revision', 'cancellation', 'resumption'] as const).map((kind) => [
+      kind,
+      t(`statement.kinds.${kind}`),
+    ]),
+  );
+  // A revision's row has the new quantity and price, and as its amount the difference.
+  const contractColumns: ListColumn<ContractLine>[] = [
+    [t('common.project'), (line) => projects.get(line.project_id ?? '')],
+    [t('statement.kind'), (line) => contractKinds.get(line.kind)],
+    [t('common.description'), (line) => line.description],
+    ...measure,
+  ];
   const wages = books.wages
     ?.filter(({ from_date, to_date }) => !period || (from_date <= period.to && (to_date ?? period.to) >= period.from))
     .map((wage) => ({ ...wage, date: wage.from_date }));
@@ -82,27 +97,29 @@ export function recordTables({ t }: Locale, books: Books, period: Period | undef
       [t('common.amount'), effectOf, 'money'],
     ]),
     ...tableOf(t('workbook.parts.jobs'), books.jobs, [
-      [t('workbook.columns.contractor'), (job) => job.contractor_name],
-      [t('common.project'), (job) => job.project_name],
-      [t('common.description'), (job) => job.description],
-      ...measure,
-      [t('statement.totals.agreed'), (job) => job.agreed_amount, 'money'],
-      [t('given.retentionPercent'), (job) => job.retention_percent || null, 'number'],
-      [t('common.status'), (job) => t(`given.status.${job.status}`)],
+      [t('workbook.columns.contractor'), (line) => contractors.get(line.subject_id)],
+      ...contractColumns,
+      [t('statement.totals.agreed'), (line) => line.amount, 'money'],
     ]),
     ...tableOf(t('workbook.parts.progress'), books.progress?.length ? books.progress : undefined, [
       [t('workbook.columns.contractor'), (entry) => contractors.get(entry.contractor_id)],
       [t('common.project'), (entry) => projects.get(entry.taken_project_id ?? '')],
       [t('given.job'), (entry) => entry.job],
       [t('common.description'), (entry) => entry.description],
+      [t('taken.quantity'), (entry) => entry.quantity, 'number'],
+      [t('taken.unit'), (entry) => entry.unit],
       [t('given.workDone'), (entry) => entry.amount, 'money'],
+      [t('given.retentionPercent'), (entry) => entry.retention_percent || null, 'number'],
     ]),
     ...tableOf(t('workbook.parts.items'), books.items, [
+      ...contractColumns,
+      [t('statement.totals.total'), (line) => line.amount, 'money'],
+    ]),
+    ...tableOf(t('workbook.parts.unbookedItems'), books.unbookedItems?.length ? books.unbookedItems : undefined, [
       [t('common.project'), (item) => projects.get(item.project_id)],
       [t('common.description'), (item) => item.description],
       ...measure,
       [t('taken.lineTotal'), (item) => item.total, 'money'],
-      // An offer's items are in no balance.
       [t('workbook.columns.projectStatus'), (item) => statuses.get(item.project_id)],
     ]),
     ...tableOf(t('workbook.parts.notes'), notes, [

@@ -1,0 +1,15 @@
+import { contractLineRoutes, type ContractLine } from '@timesheet/domain/statements/contract-lines';
+import sql, { raw } from 'sql-template-tag';
+import { pageOf } from '../db/paging';
+import { matching } from '../db/table';
+import { endpoint, type Endpoint } from '../http/endpoint';
+
+export const contractLineEndpoints: Endpoint[] = (['given', 'taken'] as const).map((module) =>
+  endpoint(contractLineRoutes[module], ({ db, query: { from, to, ...page } }) => {
+    const lines = sql`
+      select id, date, seq, kind, description, amount::numeric(30, 2), source_id, subject_id, project_id,
+             facts ->> 'quantity' as quantity, facts ->> 'unit' as unit, facts ->> 'unit_price' as unit_price
+      from statement_lines where module = '${raw(module)}' and source <> 'movement' and ${matching({ from, to })}`;
+    return pageOf<ContractLine>(db, lines, { by: ['date', 'seq'] }, page);
+  }),
+);
