@@ -23,6 +23,8 @@ test('25 people with overtime on most days fit one page, whatever script their n
     await owner.post('/staff-adjustments', { staff_id: person.id, date: days[3], kind: 'bonus', amount: '1500' });
     for (const date of [days[9], '2024-04-02']) await owner.pay(kasa, person, '15000', { date });
   }
+  const answers = (await owner.get('/opening-checks')).items.map(({ id }) => ({ id }));
+  await owner.post('/opening-checks', { answers });
   await app.open(owner, '/timesheet/month?month=2024-03');
   const file = await exportAs(app, 'PDF');
 

@@ -91,6 +91,7 @@ test('the rest of a past pay day keeps its date and its answer', async ({ app, o
   await app.press('Pay the rest from another account');
   await expect(new Cash(app).amountFor('Ali')).toHaveValue('2,000.00');
   await new Cash(app).payAfterReview();
+  await app.press('Keep 2 Jan 2026');
   await expect(app.text('₺2,000 paid to 1 person.')).toBeVisible();
   await expect(app.top).toContainText('Date2 Jan 2026');
   expect((await owner.get('/home')).total_cash).toBe('18000.00');

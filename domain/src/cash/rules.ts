@@ -1,4 +1,5 @@
 import type { Module } from '../access/permissions';
+import { add, greater, subtract, zero, type Money } from '../money/decimal';
 
 export const paymentKinds = ['staff_payment', 'contractor_payment', 'collection'] as const;
 export const movementKinds = [...paymentKinds, 'other_income', 'other_expense', 'transfer'] as const;
@@ -24,3 +25,12 @@ export const partyModules: Record<PaymentKind, Module> = {
 /** The way that a kind's money normally goes. Money that comes back is the same kind in the other direction. */
 export const usualDirection = (kind: MovementKind): Direction =>
   kind === 'collection' || kind === 'other_income' ? 'in' : 'out';
+
+/** Whether the other party's balance is no longer the one that a payment was decided on. */
+export function hasMoved(
+  { expected_balance, expected_earned }: { expected_balance?: Money; expected_earned?: Money },
+  { balance, earned }: { balance: Money; earned?: Money | null },
+): boolean {
+  const newDays = earned && expected_earned ? greater(subtract(earned, expected_earned), zero) : zero;
+  return expected_balance !== undefined && add(expected_balance, newDays) !== balance;
+}

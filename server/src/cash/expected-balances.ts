@@ -1,6 +1,7 @@
 import { allows, edit, type Rights } from '@timesheet/domain/access/permissions';
 import type { NewMovement } from '@timesheet/domain/cash/contract';
-import { add, greater, subtract, zero, type Money } from '@timesheet/domain/money/decimal';
+import { hasMoved } from '@timesheet/domain/cash/rules';
+import type { Money } from '@timesheet/domain/money/decimal';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { Refusal } from '../refusal';
@@ -11,11 +12,6 @@ interface Standing {
   id: string;
   balance: Money;
   earned: Money | null;
-}
-
-function hasMoved({ expected_balance, expected_earned }: Expectation, { balance, earned }: Standing): boolean {
-  const newDays = earned && expected_earned ? greater(subtract(earned, expected_earned), zero) : zero;
-  return expected_balance !== undefined && add(expected_balance, newDays) !== balance;
 }
 
 /** Refuses payments that were decided on a balance that has moved since. */

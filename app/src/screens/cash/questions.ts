@@ -4,8 +4,8 @@ import { check } from '@timesheet/domain/api/field-errors';
 import { movementRoutes, type Movement, type NewMovement } from '@timesheet/domain/cash/contract';
 import { countRoutes } from '@timesheet/domain/cash/counts';
 import { standsBefore, type Flow } from '@timesheet/domain/cash/effects';
-import { isPaymentKind } from '@timesheet/domain/cash/rules';
-import { signOf } from '@timesheet/domain/money/decimal';
+import { hasMoved, isPaymentKind } from '@timesheet/domain/cash/rules';
+import { signOf, type Money } from '@timesheet/domain/money/decimal';
 import { call, send, type Call } from '@/services/api';
 import { ask, confirm, type Question } from '@/services/overlays';
 import { isInDoubt, type Write } from '@/services/write';
@@ -13,8 +13,9 @@ import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 import { wordDifference } from './describe-movement';
 import { flowOf, type MovementValues } from './movement-values';
+import { partyRoutes } from './usePartyStanding';
 
-type Saving = Flow & { id?: string; ref_id?: string | null };
+type Saving = Flow & { id?: string } & Pick<NewMovement, 'ref_id' | 'expected_balance' | 'expected_earned'>;
 
 /** The standing movements that it would repeat, as far as the member may see them. */
 async function repeatsOf({ id, kind, direction, amount, date, ref_id, cash_account_id }: Saving): Promise<Movement[]> {
@@ -63,6 +64,14 @@ async function countQuestion(locale: Locale, movement: Flow): Promise<Question |
   };
 }
 
+async function isOnStaleBalance({ kind, ref_id, ...expected }: Saving): Promise<boolean> {
+  if (!isPaymentKind(kind) || !ref_id || !expected.expected_balance) return false;
+  const { balance, earned } = await send<{ balance: Money | null; earned?: Money | null }>(
+    call(partyRoutes[kind], { id: ref_id }),
+  );
+  return balance !== null && hasMoved(expected, { balance, earned });
+}
+
 /** The fields that the answers add to the body, or nothing if the user stops. */
 export async function askAboutMovement(
   locale: Locale,
@@ -73,6 +82,8 @@ export async function askAboutMovement(
     mayRepeat && repeatQuestion(locale, movement),
     !isPlaced && countQuestion(locale, movement),
   ]);
+  // It is about to be refused with the fresh balance, and would then be asked about a second time.
+  if ((ofRepeat || ofCount) && (await isOnStaleBalance(movement))) return {};
   if (ofRepeat && !(await confirm(ofRepeat))) return undefined;
   const reply = ofCount && (await ask(ofCount));
   if (reply === 'cancel') return undefined;
@@ -109,6 +120,7 @@ export async function afterQuestions<Answer>(
   const flow = flowOf(values);
   if (!flow || (request.route.body && check(request.route.body, body).fields)) return request;
   showBusy();
-  const answers = await askAboutMovement(locale, { ...flow, ref_id: body.ref_id });
+  const { ref_id, expected_balance, expected_earned } = body;
+  const answers = await askAboutMovement(locale, { ...flow, ref_id, expected_balance, expected_earned });
   return answers && { ...request, body: { ...body, ...answers } };
 }

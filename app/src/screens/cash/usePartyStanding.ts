@@ -9,7 +9,7 @@ import { call } from '@/services/api';
 import { useCanPay } from './useCanPay';
 import type { Standing } from './useCheckedBalance';
 
-const partyRoutes = {
+export const partyRoutes = {
   staff_payment: staffRoutes.get,
   contractor_payment: contractorRoutes.get,
   collection: projectRoutes.get,
