@@ -60,8 +60,8 @@ test('the owner changes permissions, removes access, gives it back and resets a 
   const code = await members.shownCode();
   await app.page.goto('/settings');
   await members.signOut();
-  await app.press('I have an invitation code');
-  await members.join(code, foreman.email, 'a new password');
+  await app.press('Forgot your password?');
+  await members.setPassword(code, foreman.email, 'a new password');
   await expect(app.mainTab('Staff')).toBeVisible();
 });
 

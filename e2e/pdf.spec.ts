@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { exportAs, readPdf } from './support/downloads';
+import { downloadFrom, exportAs, readPdf } from './support/downloads';
 import { expect, test } from './support/fixtures';
 
 const picturesIn = ({ path }) =>
@@ -44,4 +44,25 @@ test('a long description breaks no date, and a sign that the font lacks is drawn
   expect(readPdf(file).text.match(/^28\/03\/2024 /gm)).toHaveLength(2);
   expect(readPdf(file).text).toContain('Rebar 12');
   expect(picturesIn(file)).toHaveLength(1);
+});
+
+test('one long name in the bank list wraps no IBAN', async ({ app, owner }) => {
+  const iban = 'TR33 0006 1005 1978 6457 8413 26';
+  const kasa = await owner.addAccount();
+  const movements = [];
+  for (const name of ['Ali', 'Abdurrahman Küçükkaramehmetoğlu (kalıpçı ustası, Hasan ustanın yeğeni, Sivaslı)']) {
+    const { id } = await owner.addStaff({ name, iban });
+    movements.push({
+      kind: 'staff_payment',
+      direction: 'out',
+      cash_account_id: kasa.id,
+      ref_id: id,
+      date: owner.today,
+      amount: '100',
+    });
+  }
+  const { pay_run_id } = await owner.post('/cash-movements/bulk', { movements, up_to: owner.today });
+  await app.open(owner, `/pay-day/${pay_run_id}`);
+  const { text } = readPdf(await downloadFrom(app.page, () => app.press(/^List as PDF/)));
+  expect(text.split(iban)).toHaveLength(3);
 });

@@ -78,7 +78,7 @@ test('signing out leaves nothing in storage or in another tab, and ends the sess
   await members.signOut();
   await expect(otherTab.title).toHaveText('Sign in');
   await expect.poll(async () => (await owner.send('GET', '/me')).status).toBe(401);
-  expect(await userKeys(app)).toEqual([]);
+  await expect.poll(() => userKeys(app)).toEqual([]);
 
   await members.signIn((await signUp(baseURL)).email, password);
   await app.mainTab('Cash').click();

@@ -351,7 +351,8 @@ create table companies (
   tax_no text,
   version integer not null default 1,
   created_at timestamp with time zone not null default clock(),
-  working_days integer[] not null default '{1,2,3,4,5,6}'::integer[]
+  working_days integer[] not null default '{1,2,3,4,5,6}'::integer[],
+  needs_name boolean not null default false
 );
 alter table companies add constraint "working_days:no_working_day" CHECK (working_days <> '{}'::integer[] AND working_days <@ '{1,2,3,4,5,6,7}'::integer[]);
 alter table companies add constraint companies_owner_id_fkey FOREIGN KEY (owner_id) REFERENCES private.users(id);
@@ -367,8 +368,8 @@ CREATE TRIGGER revise_update AFTER UPDATE ON companies REFERENCING OLD TABLE AS 
 alter table companies enable row level security;
 create policy changing on companies for update using (((id = ( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role) = 'owner'::text)));
 create policy reading on companies for select using ((id = ( SELECT my_company() AS my_company)));
-grant select (id, company_id, name, owner_id, currency, time_zone, closed_through, address, phone, tax_no, version, created_at, working_days) on companies to timesheet_runtime;
-grant update (name, currency, time_zone, closed_through, address, phone, tax_no, version, working_days) on companies to timesheet_runtime;
+grant select (id, company_id, name, owner_id, currency, time_zone, closed_through, address, phone, tax_no, version, created_at, working_days, needs_name) on companies to timesheet_runtime;
+grant update (name, currency, time_zone, closed_through, address, phone, tax_no, version, working_days, needs_name) on companies to timesheet_runtime;
 
 create table contractor_totals (
   company_id uuid not null,
@@ -632,12 +633,14 @@ alter table members add constraint members_role_check CHECK (role = ANY (ARRAY['
 alter table members add constraint members_status_check CHECK (status = ANY (ARRAY['invited'::text, 'active'::text, 'revoked'::text]));
 alter table members add constraint members_user_id_fkey FOREIGN KEY (user_id) REFERENCES private.users(id);
 CREATE UNIQUE INDEX "email:email_taken" ON public.members USING btree (user_id) WHERE (status = 'active'::text);
+CREATE UNIQUE INDEX "staff_id:person_has_login" ON public.members USING btree (company_id, staff_id) WHERE ((status <> 'revoked'::text) AND (staff_id IS NOT NULL));
 CREATE TRIGGER bump_version BEFORE UPDATE ON members FOR EACH ROW EXECUTE FUNCTION private.bump_version();
 CREATE TRIGGER check_return BEFORE UPDATE ON members FOR EACH ROW WHEN (old.status = 'revoked'::text AND new.status = 'active'::text) EXECUTE FUNCTION private.check_return();
 CREATE TRIGGER end_access AFTER UPDATE ON members FOR EACH ROW WHEN (new.status = 'revoked'::text) EXECUTE FUNCTION private.end_access();
 CREATE TRIGGER revise_delete AFTER DELETE ON members REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON members REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON members REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER withdraw_invitation BEFORE INSERT OR UPDATE OF status ON members FOR EACH ROW WHEN (new.staff_id IS NOT NULL AND new.status <> 'revoked'::text) EXECUTE FUNCTION private.withdraw_invitation();
 alter table members enable row level security;
 create policy adding on members for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role) = 'owner'::text)));
 create policy changing on members for update using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role) = 'owner'::text)));
@@ -796,7 +799,7 @@ create table private.codes (
   company_id uuid not null,
   member_id uuid not null,
   code_hash text not null,
-  expires_at timestamp with time zone not null,
+  expires_at timestamp with time zone,
   used boolean not null default false
 );
 alter table private.codes add constraint codes_code_hash_key UNIQUE (code_hash);
@@ -805,6 +808,11 @@ alter table private.codes add constraint codes_pkey PRIMARY KEY (company_id, mem
 CREATE TRIGGER revise_delete AFTER DELETE ON private.codes REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON private.codes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON private.codes REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+
+create table private.deleted_companies (
+  id_hash text not null
+);
+alter table private.deleted_companies add constraint deleted_companies_pkey PRIMARY KEY (id_hash);
 
 create table private.migrations (
   name text not null,
@@ -836,6 +844,17 @@ create table private.paid_changes (
 );
 CREATE INDEX paid_changes_company_id_staff_id_written_idx ON private.paid_changes USING btree (company_id, staff_id, written);
 
+create table private.recovery_prompts (
+  company_id uuid not null,
+  prompt text not null
+);
+alter table private.recovery_prompts add constraint recovery_prompts_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id) ON DELETE CASCADE;
+alter table private.recovery_prompts add constraint recovery_prompts_pkey PRIMARY KEY (company_id);
+alter table private.recovery_prompts add constraint recovery_prompts_prompt_check CHECK (prompt = ANY (ARRAY['declined'::text, 'void'::text]));
+CREATE TRIGGER revise_delete AFTER DELETE ON private.recovery_prompts REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON private.recovery_prompts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON private.recovery_prompts REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+
 create table private.revisions (
   company_id uuid not null,
   nonce uuid not null default gen_random_uuid()
@@ -847,9 +866,11 @@ create table private.sessions (
   token_hash text not null,
   company_id uuid not null,
   member_id uuid not null,
-  last_used_at timestamp with time zone not null default clock()
+  last_used_at timestamp with time zone not null default clock(),
+  id uuid not null default gen_random_uuid()
 );
 alter table private.sessions add constraint sessions_company_id_member_id_fkey FOREIGN KEY (company_id, member_id) REFERENCES members(company_id, id) ON DELETE CASCADE;
+alter table private.sessions add constraint sessions_id_key UNIQUE (id);
 alter table private.sessions add constraint sessions_pkey PRIMARY KEY (token_hash);
 CREATE INDEX sessions_company_id_member_id_idx ON private.sessions USING btree (company_id, member_id);
 
@@ -1178,6 +1199,7 @@ alter table timesheet_entries add constraint timesheet_entries_day_type_check CH
 alter table timesheet_entries add constraint timesheet_entries_overtime_hours_check CHECK (overtime_hours >= 0::numeric AND overtime_hours <= 16::numeric);
 alter table timesheet_entries add constraint timesheet_entries_overtime_rate_check CHECK (overtime_rate = ANY (ARRAY[1, 2, 3]));
 alter table timesheet_entries add constraint timesheet_entries_pkey PRIMARY KEY (company_id, id);
+CREATE INDEX entries_with_notes ON public.timesheet_entries USING btree (company_id, id) WHERE (note IS NOT NULL);
 CREATE INDEX timesheet_entries_company_id_date_seq_idx ON public.timesheet_entries USING btree (company_id, date, seq);
 CREATE INDEX timesheet_entries_company_id_project_id_date_idx ON public.timesheet_entries USING btree (company_id, project_id, date) WHERE (project_id IS NOT NULL);
 CREATE INDEX timesheet_entries_company_id_second_project_id_date_idx ON public.timesheet_entries USING btree (company_id, second_project_id, date) WHERE (second_project_id IS NOT NULL);
@@ -1210,7 +1232,7 @@ create policy changing on timesheet_entries for update using (((company_id = ( S
 create policy reading on timesheet_entries for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['timesheet'::text, 'staff'::text]) AS can_view) OR (staff_id = ( SELECT my_staff_id() AS my_staff_id)))));
 create policy removing on timesheet_entries for delete using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('timesheet'::text) AS can_edit)));
 grant delete on timesheet_entries to timesheet_runtime;
-grant select (company_id, id, staff_id, date, day_type, overtime_hours, overtime_rate, project_id, created_by, seq, written_seq, version, created_at, second_project_id, note) on timesheet_entries to timesheet_runtime;
+grant select (company_id, id, staff_id, date, day_type, overtime_hours, overtime_rate, project_id, created_by, seq, written_seq, version, created_at, second_project_id) on timesheet_entries to timesheet_runtime;
 grant update (day_type, overtime_hours, overtime_rate, project_id, version, second_project_id, note) on timesheet_entries to timesheet_runtime;
 
 create table wages (
@@ -1506,6 +1528,13 @@ create view count_change_rows with (security_invoker=true) as
    FROM count_changes;
 grant select on count_change_rows to timesheet_runtime;
 
+create view entry_notes with (security_barrier=true) as
+ SELECT id,
+    note
+   FROM timesheet_entries
+  WHERE company_id = (( SELECT my_company() AS my_company)) AND note IS NOT NULL AND ( SELECT can_view(VARIADIC ARRAY['timesheet'::text, 'staff'::text]) AS can_view);
+grant select on entry_notes to timesheet_runtime;
+
 create view entry_rows with (security_invoker=true) as
  SELECT id,
     staff_id,
@@ -1527,7 +1556,9 @@ create view entry_rows with (security_invoker=true) as
               WHERE p.id = e.second_project_id)
             ELSE NULL::text
         END AS second_project_name,
-    note,
+    ( SELECT n.note
+           FROM entry_notes n
+          WHERE n.id = e.id) AS note,
     ( SELECT p.wage_snapshot
            FROM priced_entries p
           WHERE p.id = e.id) AS wage_snapshot,
@@ -1801,15 +1832,14 @@ create view priced_entries with (security_barrier=true) as
     overtime_hours,
     overtime_rate,
     project_id,
+    second_project_id,
     wage_snapshot,
     amount,
     created_by,
     seq,
     written_seq,
     version,
-    created_at,
-    second_project_id,
-    note
+    created_at
    FROM timesheet_entries
   WHERE company_id = (( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view) OR staff_id = (( SELECT my_staff_id() AS my_staff_id)));
 grant select on priced_entries to timesheet_runtime;
@@ -3082,7 +3112,7 @@ BEGIN ATOMIC
    WHERE (users.id = my_user_id());
  DELETE FROM private.codes AS c
     USING private.me
-   WHERE ((c.company_id = me.company_id) AND (c.member_id = me.id));
+   WHERE ((c.company_id = me.company_id) AND (c.member_id = me.id) AND (me.role <> 'owner'::text));
  DELETE FROM private.sessions AS s
     USING private.me
    WHERE ((s.company_id = me.company_id) AND (s.member_id = me.id) AND (s.token_hash <> me.token_hash));
@@ -3142,6 +3172,19 @@ CREATE OR REPLACE FUNCTION public.day_value(day_type text)
  LANGUAGE sql
  IMMUTABLE
 RETURN CASE day_type WHEN 'full'::text THEN (1)::numeric WHEN 'half'::text THEN 0.5 WHEN 'double'::text THEN (2)::numeric ELSE (0)::numeric END;
+
+CREATE OR REPLACE FUNCTION public.decline_recovery_code()
+ RETURNS void
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  company constant uuid := my_company();
+begin
+  if my_role() is distinct from 'owner' then perform refuse('not_permitted'); end if;
+  if my_recovery_code_state() <> 'made' then call private.set_recovery_prompt(company, 'declined'); end if;
+end $function$;
 
 CREATE OR REPLACE FUNCTION public.delete_my_company()
  RETURNS void
@@ -3354,6 +3397,22 @@ begin
     set code_hash = excluded.code_hash, expires_at = excluded.expires_at, used = false;
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.issue_recovery_code(hash text)
+ RETURNS void
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  company constant uuid := my_company();
+begin
+  if my_role() is distinct from 'owner' then perform refuse('not_permitted'); end if;
+  insert into private.codes (company_id, member_id, code_hash) select company_id, id, hash from private.me
+  on conflict (company_id, member_id) do update set code_hash = excluded.code_hash, used = false;
+  -- For when it has been used.
+  call private.set_recovery_prompt(company, 'void');
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.item_facts(quantity numeric, unit text, unit_price numeric)
  RETURNS json
  LANGUAGE sql
@@ -3510,6 +3569,18 @@ CREATE OR REPLACE FUNCTION public.my_password_hash()
  SET search_path TO 'public', 'pg_temp'
 RETURN (SELECT users.password_hash FROM private.users WHERE (users.id = my_user_id()));
 
+CREATE OR REPLACE FUNCTION public.my_recovery_code_state()
+ RETURNS text
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  return (select coalesce((select 'made' from private.codes where company_id = me.company_id and member_id = me.id and not used),
+                          (select prompt from private.recovery_prompts where company_id = me.company_id), 'none')
+          from private.me where role = 'owner');
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.my_role()
  RETURNS text
  LANGUAGE plpgsql
@@ -3518,6 +3589,16 @@ CREATE OR REPLACE FUNCTION public.my_role()
 AS $function$
 begin
   return (select role from private.me);
+end $function$;
+
+CREATE OR REPLACE FUNCTION public.my_session_id()
+ RETURNS uuid
+ LANGUAGE plpgsql
+ STABLE SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  return (select id from private.sessions where token_hash = current_setting('app.token_hash', true));
 end $function$;
 
 CREATE OR REPLACE FUNCTION public.my_staff_id()
@@ -3781,6 +3862,14 @@ begin
       for each statement execute function private.%2$s();
   $triggers$, target, handler);
 end $procedure$;
+
+CREATE OR REPLACE PROCEDURE private.ask_for_new_recovery_codes()
+ LANGUAGE sql
+BEGIN ATOMIC
+ INSERT INTO private.recovery_prompts (company_id, prompt)  SELECT companies.id,
+             'void'
+            FROM companies ON CONFLICT(company_id) DO UPDATE SET prompt = excluded.prompt;
+END;
 
 CREATE OR REPLACE FUNCTION private.author_of(company uuid, target uuid)
  RETURNS uuid
@@ -4182,6 +4271,7 @@ begin
   perform set_config('app.erasing', 'on', true);
   execute format('with %s select', deletions) using company;
   perform set_config('app.erasing', '', true);
+  insert into private.deleted_companies values (md5(company::text)) on conflict do nothing;
 end $function$;
 
 CREATE OR REPLACE FUNCTION private.erase_login(who uuid)
@@ -7068,6 +7158,13 @@ BEGIN ATOMIC
    GROUP BY h.entity, h.row_id;
 END;
 
+CREATE OR REPLACE PROCEDURE private.set_recovery_prompt(IN company uuid, IN new_prompt text)
+ LANGUAGE sql
+BEGIN ATOMIC
+ INSERT INTO private.recovery_prompts (company_id, prompt)
+   VALUES (set_recovery_prompt.company, set_recovery_prompt.new_prompt) ON CONFLICT(company_id) DO UPDATE SET prompt = excluded.prompt;
+END;
+
 CREATE OR REPLACE FUNCTION private.share_payments(company uuid, payees uuid[], day date)
  RETURNS TABLE(contractor_id uuid, project_id uuid, job_id uuid, seq bigint, status text, payments integer, agreed numeric, paid numeric, left_to_pay numeric, paid_ahead numeric, progress numeric, done numeric, retention numeric)
  LANGUAGE sql
@@ -7514,6 +7611,18 @@ CREATE OR REPLACE FUNCTION private.undoing()
  LANGUAGE sql
  STABLE
 RETURN (NULLIF(current_setting('app.undoes'::text, true), ''::text))::bigint;
+
+CREATE OR REPLACE FUNCTION private.withdraw_invitation()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  update members set status = 'revoked'
+  where company_id = new.company_id and staff_id = new.staff_id and status = 'invited' and id <> new.id;
+  return new;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.work_done(is_done boolean, agreed numeric, paid_for numeric, progress numeric, retention_percent numeric)
  RETURNS TABLE(done numeric, retention numeric)

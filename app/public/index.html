@@ -64,7 +64,7 @@
           min-height: 0;
         }
         .text {
-          text-align: start;
+          text-align: left;
           white-space: pre-wrap;
           overflow-wrap: break-word;
         }

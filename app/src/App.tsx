@@ -13,6 +13,7 @@ import { paperTheme } from '@/constants/library-themes';
 import { sweepExportFiles } from '@/documents/deliver';
 import { useFindingOut } from '@/hooks/useListedWrites';
 import { LanguageContext } from '@/hooks/useLocale';
+import { useLooseEnds } from '@/hooks/useLooseEnds';
 import { ThemeContext, useChosenTheme } from '@/hooks/useTheme';
 import { readLaunchLink } from '@/navigation/arrival';
 import { Navigator } from '@/navigation/Navigator';
@@ -42,6 +43,7 @@ function launch(): Promise<unknown> {
 /** A component of its own, so that each save draws nothing else again. */
 function FindingOut(): null {
   useFindingOut();
+  useLooseEnds();
   return null;
 }
 

@@ -30,6 +30,11 @@ export class Members {
     await this.app.press('Join');
   }
 
+  async setPassword(code, email, password) {
+    await this.app.fill({ Code: code, 'E-mail': email, 'New password': password });
+    await this.app.press('Save and sign in');
+  }
+
   async signOut() {
     await this.app.press(/^Sign out/);
     await this.app.press('Sign out');

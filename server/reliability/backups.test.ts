@@ -7,7 +7,16 @@ import { balancesOf, keepSampleBooks, sampleBalances } from '../testing/sample-b
 import { newFolder, launch, nextRelease, refusal, runCommand, startServer, succeed } from '../testing/server-process';
 
 const postgres = usePostgres();
-const signedOut = (before) => ({ ...before, rows: { ...before.rows, 'private.sessions': [], 'private.codes': [] } });
+const signedOut = (before) => ({
+  ...before,
+  rows: {
+    ...before.rows,
+    'private.sessions': [],
+    'private.codes': [],
+    'private.recovery_prompts': [expect.stringContaining('void')],
+    'private.revisions': [expect.any(String)],
+  },
+});
 
 async function filled(place) {
   const server = await startServer(place);
@@ -21,6 +30,7 @@ async function expectToWork(place, { email, token }) {
   const server = await startServer(place);
   expect((await apiClient(server.origin, token).send('GET', '/me')).status).toBe(401);
   const api = await signIn(server.origin, email);
+  expect((await api.get('/me')).recovery_code).toBe('void');
   expect(await balancesOf(api)).toEqual(sampleBalances);
   await api.post('/staff', { name: 'Zeki', daily_wage: '900', start_date: '2026-01-01' });
   expect((await api.get('/staff')).items.at(-1).name).toBe('Zeki');

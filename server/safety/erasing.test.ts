@@ -41,7 +41,10 @@ test('deleting a company leaves no row of it in any table, and every other row a
     password: 'wrong_password',
   });
   expect((await owner.send('POST', '/company/delete', { password }, { 'idempotency-key': 'd' })).status).toBe(204);
-  expect(await storedRows()).toEqual(before);
+  const after = await storedRows();
+  const isMark = (row) => /^private.deleted_companies \([\da-f]{32}\)$/.test(row);
+  expect(after.filter((row) => !isMark(row))).toEqual(before);
+  expect(after.filter(isMark)).toHaveLength(1);
   expect((await viewer.send('GET', '/me')).status).toBe(401);
   expect((await signIn(owner)).body.code).toBe('wrong_credentials');
 });

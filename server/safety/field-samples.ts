@@ -16,6 +16,8 @@ export const changesOtherRows = { later: 'raise.test.ts' };
 export const storesNoFields = {
   'POST /auth/login': 'Credentials',
   'POST /auth/password': 'Credentials',
+  'POST /auth/recovery-code': 'Credentials',
+  'POST /auth/end-session': 'Names a session',
   'POST /auth/delete': 'Credentials',
   'POST /company/delete': 'Credentials',
   'POST /invites/accept': 'Credentials',

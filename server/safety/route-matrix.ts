@@ -78,6 +78,16 @@ export const routeMatrix = {
     sending(async (scene) => ({ code: (await invite(scene)).invite_code, email: newEmail(), password })),
   ),
   'POST /auth/logout': row(anyMember, undefined, { endsSession: true }),
+  'POST /auth/end-session': row(
+    anyone,
+    sending(({ owner }) => ({ session_id: owner.me.user_id })),
+  ),
+  'POST /auth/recovery-code': row(
+    ownerOnly,
+    sending(() => ({ password })),
+  ),
+  'POST /auth/recovery-code/decline': row(ownerOnly),
+  'GET /company/deleted': row(anyone, ({ owner }) => ({ query: { company_id: owner.me.company.id } })),
   'POST /auth/delete': row(anyMember, notThePassword, { stopsAt: 'wrong_password' }),
   'POST /company/delete': row(ownerOnly, notThePassword, { stopsAt: 'wrong_password' }),
   'POST /auth/password': row(

@@ -53,7 +53,8 @@ export async function setScene(server) {
   });
 
   const adjust = ({ id }, amount) => post('/staff-adjustments', { staff_id: id, date: today, kind: 'bonus', amount });
-  for (const marked of [person, viewed]) await owner.mark(marked, today, { project_id: project.id });
+  for (const marked of [person, viewed])
+    await owner.mark(marked, today, { project_id: project.id, note: 'Hiddenremark' });
   await adjust(person, '4441.19');
   const payment = { kind: 'staff_payment', direction: 'out', cash_account_id: account.id, date: today, amount: '10' };
   const paid = await post('/cash-movements/bulk', { movements: [{ ...payment, ref_id: viewed.id }], up_to: today });
@@ -103,6 +104,7 @@ export async function setScene(server) {
 
   const secrets = {
     Hiddenworker: sees('staff', 'timesheet', 'cash'),
+    Hiddenremark: sees('staff', 'timesheet'),
     Hiddenmobile: sees('staff'),
     TR330006100519786457841326: sees('staff'),
     7771.13: sees('staff'),

@@ -28,11 +28,13 @@ const matrix = {
   companies: { select: anyMember, update: ownerOnly },
   members: { select: ownerOnly, insert: ownerOnly, update: ownerOnly },
   ...each('member_rows member_logins', { select: ownerOnly }),
+  ...each('private.recovery_prompts private.deleted_companies', {}),
   author_names: { select: orHolder(sees(...modules)) },
   staff: { select: names, ...writtenBy(edits('staff')) },
   ...each('staff_rows entry_rows', { select: names }),
   ...each('wages staff_adjustments', { select: staffMoney, ...writtenBy(edits('staff')) }),
   ...each('staff_totals priced_entries', { select: staffMoney }),
+  entry_notes: { select: sees('timesheet', 'staff') },
   timesheet_entries: { select: names, update: edits('timesheet'), delete: edits('timesheet') },
   ...each('cash_accounts cash_counts', { select: orHolder(sees('cash')), ...writtenBy(edits('cash')) }),
   cash_movements: {

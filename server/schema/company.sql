@@ -1,9 +1,10 @@
 alter table companies enable row level security;
 create policy reading on companies for select using (id = (select my_company()));
 create policy changing on companies for update using (id = (select my_company()) and (select my_role()) = 'owner');
-grant select (id, company_id, name, owner_id, currency, time_zone, closed_through, address, phone, tax_no, working_days,
-              version, created_at),
-  update (name, currency, time_zone, closed_through, address, phone, tax_no, working_days, version) on companies to timesheet_runtime;
+grant select (id, company_id, name, needs_name, owner_id, currency, time_zone, closed_through, address, phone, tax_no,
+              working_days, version, created_at),
+  update (name, needs_name, currency, time_zone, closed_through, address, phone, tax_no, working_days, version)
+  on companies to timesheet_runtime;
 call private.keep_versions('companies');
 
 create function private.check_company() returns trigger language plpgsql as $$
@@ -59,7 +60,7 @@ begin
 end $$;
 
 call private.track('companies', readers => '{timesheet,staff,cash,given,taken}', editor => null,
-  shown => '{name,currency,time_zone,closed_through,address,phone,tax_no,working_days}', hidden => '{owner_id}');
+  shown => '{name,currency,time_zone,closed_through,address,phone,tax_no,working_days}', hidden => '{needs_name,owner_id}');
 -- A company's history holds its edits alone.
 drop trigger record_companies_insert on companies;
 drop trigger record_companies_delete on companies;

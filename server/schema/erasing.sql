@@ -28,6 +28,7 @@ begin
   perform set_config('app.erasing', 'on', true);
   execute format('with %s select', deletions) using company;
   perform set_config('app.erasing', '', true);
+  insert into private.deleted_companies values (md5(company::text)) on conflict do nothing;
 end $$;
 
 -- Where the user has been a member, history goes on naming them, so that nobody can erase who made a change.

@@ -26,6 +26,17 @@ end $$;
 create trigger check_return before update on members for each row when (old.status = 'revoked' and new.status = 'active')
   execute function private.check_return();
 
+-- A person has one login or invitation at a time. A new one withdraws an open invitation, and an index refuses a second login.
+create function private.withdraw_invitation() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update members set status = 'revoked'
+  where company_id = new.company_id and staff_id = new.staff_id and status = 'invited' and id <> new.id;
+  return new;
+end $$;
+create trigger withdraw_invitation before insert or update of status on members for each row
+  when (new.staff_id is not null and new.status <> 'revoked') execute function private.withdraw_invitation();
+
 -- Views without `security_invoker` read as the database's owner, so each one filters by company and permission itself.
 create view member_logins with (security_barrier) as
 select m.id, u.email, case when not c.used then c.expires_at end as code_expires_at
@@ -74,10 +85,17 @@ create function change_my_password(hash text) returns void
 language sql security definer set search_path = public, pg_temp
 begin atomic
   update private.users set password_hash = hash where id = my_user_id();
-  delete from private.codes c using private.me where c.company_id = me.company_id and c.member_id = me.id;
+  -- The owner's is a recovery code, which they have put away and count on.
+  delete from private.codes c using private.me where c.company_id = me.company_id and c.member_id = me.id and me.role <> 'owner';
   delete from private.sessions s using private.me
   where s.company_id = me.company_id and s.member_id = me.id and s.token_hash <> me.token_hash;
 end;
+
+create function my_session_id() returns uuid
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+begin
+  return (select id from private.sessions where token_hash = current_setting('app.token_hash', true));
+end $$;
 
 create function end_my_session() returns void
 language sql security definer set search_path = public, pg_temp

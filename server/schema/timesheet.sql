@@ -21,9 +21,10 @@ end;
 
 call private.protect('timesheet_entries', $$(select can_view('timesheet', 'staff')) or staff_id = (select my_staff_id())$$,
                      $$(select can_edit('timesheet'))$$);
--- The amount reveals the wage, so neither is granted. Rows are added only by `save_entries`, which copies the wage.
+-- The amount reveals the wage, so neither is granted; nor is the note, which a staff viewer may not see.
+-- Rows are added only by `save_entries`, which copies the wage.
 grant select (company_id, id, staff_id, date, day_type, overtime_hours, overtime_rate, project_id, second_project_id,
-              note, created_by, seq, written_seq, version, created_at),
+              created_by, seq, written_seq, version, created_at),
   update (day_type, overtime_hours, overtime_rate, project_id, second_project_id, note, version), delete
   on timesheet_entries to timesheet_runtime;
 call private.keep_versions('timesheet_entries');
@@ -49,8 +50,14 @@ create trigger drop_second_project before update on timesheet_entries for each r
   execute function private.drop_second_project();
 
 create view priced_entries with (security_barrier) as
-select * from timesheet_entries
+select company_id, id, staff_id, date, day_type, overtime_hours, overtime_rate, project_id, second_project_id, wage_snapshot,
+       amount, created_by, seq, written_seq, version, created_at
+from timesheet_entries
 where company_id = (select my_company()) and ((select can_view('staff')) or staff_id = (select my_staff_id()));
+
+create view entry_notes with (security_barrier) as
+select id, note from timesheet_entries
+where company_id = (select my_company()) and note is not null and (select can_view('timesheet', 'staff'));
 
 create view entry_rows with (security_invoker) as
 select e.id, e.staff_id,
@@ -60,14 +67,14 @@ select e.id, e.staff_id,
        e.second_project_id,
        case when e.second_project_id is not null
             then (select p.name from taken_projects p where p.id = e.second_project_id) end as second_project_name,
-       e.note,
+       (select n.note from entry_notes n where n.id = e.id),
        (select p.wage_snapshot from priced_entries p where p.id = e.id),
        (select p.amount from priced_entries p where p.id = e.id),
        e.created_by,
        (select jsonb_object_agg(user_id, name) from author_names) ->> e.created_by::text as created_by_name,
        e.created_at, e.seq, e.written_seq, e.version
 from timesheet_entries e;
-grant select on priced_entries, entry_rows to timesheet_runtime;
+grant select on priced_entries, entry_notes, entry_rows to timesheet_runtime;
 
 create function private.add_to_staff_totals(entries timesheet_entries[], sign int) returns void language plpgsql as $$
 begin

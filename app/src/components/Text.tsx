@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { mostFontScale, tones, typeScale } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import { directedText } from './directed-text';
 import { BareText, type BareTextProps } from './elements';
 
 const textColors = [...tones, 'text', 'muted', 'onSolid', 'onBright'] as const;
@@ -15,13 +16,30 @@ interface Props extends BareTextProps {
   tabular?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', align, tabular, style, ...props }: Props): ReactElement {
+function directed(children: ReactNode, isSelectable?: boolean): ReactNode {
+  if (typeof children === 'string') return directedText(children, isSelectable);
+  // `{name}, {date}` arrives in pieces.
+  const isPieces = Array.isArray(children) && children.every((child) => typeof child === 'string');
+  return isPieces ? directedText(children.join(''), isSelectable) : children;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  tabular,
+  style,
+  children,
+  ...props
+}: Props): ReactElement {
   return (
     <BareText
       maxFontSizeMultiplier={mostFontScale}
       {...props}
       style={[variants[variant], useTextColors()[color], align && styles[align], tabular && styles.tabular, style]}
-    />
+    >
+      {directed(children, props.selectable)}
+    </BareText>
   );
 }
 

@@ -28,7 +28,7 @@ interface Props {
 /** The round header button that offers PDF and Excel. */
 export function ExportButton({ build, caption }: Props): ReactElement | null {
   const { t } = useLocale();
-  const { run, busyWith, canExport } = useExport();
+  const { run, busyWith, canExport, nameSheet } = useExport();
   const [isOpen, setIsOpen] = useState(false);
   if (!canExport) return null;
 
@@ -65,6 +65,7 @@ export function ExportButton({ build, caption }: Props): ReactElement | null {
           </View>
         </Sheet>
       )}
+      {nameSheet}
     </>
   );
 }

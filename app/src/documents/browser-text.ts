@@ -1,4 +1,5 @@
 // For the web's PDFs. The browser draws what the bundled font lacks, and so also joins letters and sets their direction.
+import { isOneRun, runsOf, withDirectionMarks } from '@timesheet/domain/text/direction';
 import fonts from 'pdfmake/build/vfs_fonts';
 
 /** What Roboto has of Latin, Greek, Cyrillic, punctuation and currency signs. A test holds this to the font. */
@@ -53,8 +54,10 @@ function wrap(paragraph: string, fits: (text: string) => boolean): string[] {
   return lines;
 }
 
-const startsRightToLeft = (text: string): boolean =>
-  /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}\p{sc=Nko}]/u.test(text);
+function isRightToLeft(paragraph: string): boolean {
+  const runs = runsOf(paragraph) ?? [];
+  return isOneRun(runs) && runs.some((run) => run.isRightToLeft);
+}
 
 /** A picture for each line of the text, wrapped to `room` points. */
 export function drawText(text: string, room: number, { fontSize, bold, color }: Look): DrawnLine[] {
@@ -68,9 +71,9 @@ export function drawText(text: string, room: number, { fontSize, bold, color }: 
     wrap(paragraph, (words) => pixelsOf(words) <= room * pixelsInPoint).map((words) => {
       canvas.width = Math.ceil(pixelsOf(words)) + 1;
       canvas.height = Math.ceil(em * (line.height + 2 * overhang));
-      const direction = startsRightToLeft(paragraph) ? 'rtl' : 'ltr';
+      const direction = isRightToLeft(paragraph) ? 'rtl' : 'ltr';
       Object.assign(pen, { font, direction, fillStyle: color, textAlign: 'left' });
-      pen.fillText(words, 0, em * (overhang + line.ascent));
+      pen.fillText(direction === 'rtl' ? words : withDirectionMarks(words), 0, em * (overhang + line.ascent));
       return { text: words, image: canvas.toDataURL(), width: canvas.width / pixelsInPoint };
     }),
   );

@@ -1,3 +1,4 @@
+import { runsOf } from '@timesheet/domain/text/direction';
 import { partsOf, type Fact, type Printable } from './document';
 import { dayLines, gridType } from './grid-layout';
 import { heightOf, lineHeight, paginate, type Block } from './html-pages';
@@ -12,7 +13,11 @@ const labelWidth = 90;
 // iOS prints a CSS point about 7% larger than Android does, so everything is drawn that much smaller to fit on both.
 const pt = (length: number): string => `${(length * 0.93).toFixed(2)}pt`;
 const escape = (text: string): string => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
-const div = (className: string, text: string): string => `<div class="${className}">${escape(text)}</div>`;
+const directed = (text: string): string =>
+  runsOf(text)
+    ?.map((run) => (run.isRightToLeft ? `<bdi>${escape(run.text)}</bdi>` : escape(run.text)))
+    .join('') ?? escape(text);
+const div = (className: string, text: string): string => `<div class="${className}">${directed(text)}</div>`;
 
 const styleOf = ({ width, height, margin }: ReturnType<typeof paperOf>, setsPage: boolean): string => `
 @page { ${setsPage ? `size: ${width}pt ${height}pt; margin: ${margin}pt` : 'margin: 0'} }
@@ -32,9 +37,9 @@ tr { page-break-inside: avoid }
 th, td { vertical-align: top; border: solid ${ink.line}; border-width: ${pt(0.5)} 0; padding: var(--padding) }
 .grid th, .grid td { border-width: ${pt(0.5)} }
 .grid { margin-top: ${pt(2)}; line-height: ${gridLineHeight} }
+th { overflow-wrap: normal }
 td.figure, .narrow { white-space: pre }
 .grid .narrow { padding-inline: 0 }
-td, div { unicode-bidi: plaintext }
 th, .totals, .strong, .company, .title, .subject, .heading { font-weight: bold }
 th, .totals, .shaded { background: ${ink.shade} }
 .company { font-size: ${pt(typeSizes.company)} }
@@ -68,7 +73,7 @@ function tableBlocks(fitted: FittedTable, room: number): Block[] {
       );
     }
     const wraps = kind === 'titles' ? type !== 'narrow' : type === 'text';
-    return cell(escape(text), heightOf(text, size, wraps ? width - 2 * padding.x : Infinity));
+    return cell(directed(text), heightOf(text, size, wraps ? width - 2 * padding.x : Infinity));
   }
   function rowOf(texts: string[], kind: RowKind): Block {
     const cells = columns.map((column, index) => cellOf(column, texts[index] ?? '', kind));

@@ -1,6 +1,6 @@
 import type { Cell, Column, Printable, Table, ValueType } from './document';
 import { fitGrid, gridType } from './grid-layout';
-import { widest } from './text-width';
+import { boldShare, widest } from './text-width';
 import { isGridTable, wordBareMoney, wordCell } from './wording';
 
 /** All lengths are in points. */
@@ -50,7 +50,6 @@ const total = (numbers: number[]): number => numbers.reduce((sum, number) => sum
 const textEms = { least: 9, most: 40 };
 const signatureEms = 6.5;
 const paddingEms = 0.5;
-const boldShare = 1.1;
 
 /** The least that a column needs and the most that it can use, in ems. Only text wraps. */
 function measure({ title, type = 'text' }: Column, cells: string[]): { least: number; most: number } {
@@ -61,6 +60,15 @@ function measure({ title, type = 'text' }: Column, cells: string[]): { least: nu
     1.2,
   );
   return { least: least + 2 * paddingEms, most: Math.max(least, Math.min(content, textEms.most)) + 2 * paddingEms };
+}
+
+/** The smallest wishes are met first and in full, so that one long name wraps itself and not every IBAN beside it. */
+function shareOut(spare: number, wishes: number[]): number[] {
+  const grants = wishes.map(() => 0);
+  [...wishes.entries()]
+    .sort(([, one], [, other]) => one - other)
+    .forEach(([index, wish], met) => (grants[index] = Math.min(wish, (spare - total(grants)) / (wishes.length - met))));
+  return grants;
 }
 
 function fitColumns(columns: Column[], rows: string[][], room: number): { widths: number[]; fontSize: number } {
@@ -75,12 +83,12 @@ function fitColumns(columns: Column[], rows: string[][], room: number): { widths
 
   // Text that would wrap gets the spare room first, and what is still left is spread over all columns.
   const spare = room / fontSize - leastEms;
-  const wishes = total(needs.map(({ least, most }) => most - least));
-  const granted = Math.min(spare, wishes);
-  const widths = needs.map(
-    ({ least, most }) =>
-      least + (wishes && ((most - least) / wishes) * granted) + ((spare - granted) * least) / leastEms,
+  const grants = shareOut(
+    spare,
+    needs.map(({ least, most }) => most - least),
   );
+  const left = spare - total(grants);
+  const widths = needs.map(({ least }, index) => least + (grants[index] ?? 0) + (left * least) / leastEms);
   return { fontSize, widths: widths.map((width) => width * fontSize) };
 }
 

@@ -27,7 +27,7 @@ function tableOf(table: FittedTable, write: WriteText, room: number): Content {
         ? { ...style, stack: dayLines(text, fontSize, width) }
         : write(text, width - 2 * padding.x, style);
     });
-  const rule = isGrid ? hairline : 0;
+  const rule = isGrid ? gridType.rule : 0;
   return [
     heading ? { marginTop: 12, stack: [write(heading, room, { bold: true })] } : [],
     {

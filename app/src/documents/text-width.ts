@@ -6,3 +6,6 @@ export const widthOf = (text: string): number =>
   0.45 * (text.match(/[\u2190-\ud7af]/g)?.length ?? 0);
 
 export const widest = (texts: string[]): number => texts.reduce((most, text) => Math.max(most, widthOf(text)), 0);
+
+/** How much wider a bold text is. */
+export const boldShare = 1.1;

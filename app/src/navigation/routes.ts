@@ -45,6 +45,7 @@ export type ScreenParams = {
   SignIn: undefined;
   SignUp: undefined;
   Join: undefined;
+  NewPassword: undefined;
 };
 
 export type ScreenName = keyof ScreenParams;
@@ -108,4 +109,5 @@ export const places: Record<ScreenName, Place> = {
   SignIn: { path: 'sign-in', access: 'public' },
   SignUp: { path: 'sign-up', access: 'public' },
   Join: { path: 'join', access: 'public' },
+  NewPassword: { path: 'new-password', access: 'public' },
 };

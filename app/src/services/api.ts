@@ -7,6 +7,7 @@ import { ApiError } from './api-error';
 import { apiUrl } from './api-url';
 import { probeConnection } from './connection';
 import { discardAllDrafts } from './drafts';
+import { dropLooseEnd, noteLooseEnd } from './loose-ends';
 import { forgetSession, rememberMe, useSession } from './session';
 import type { Request } from './write';
 
@@ -95,10 +96,13 @@ export async function refreshMe(): Promise<string | undefined> {
 }
 
 export async function signOut(): Promise<void> {
-  const { token } = useSession.getState();
+  const { token, me } = useSession.getState();
   const server = apiUrl();
+  // The token goes at once, connection or none. The session's id is kept until the server has heard.
+  const id = me?.session_id;
+  if (id) await noteLooseEnd('session', id);
   await discardAllDrafts();
   await forgetSession();
-  // Offline the server cannot be told, but this device no longer has the token.
-  await send(call(authRoutes.signOut), { token, server }).catch(() => undefined);
+  const failure = await send(call(authRoutes.signOut), { token, server }).catch((error: ApiError) => error);
+  if (id && !(failure instanceof ApiError && failure.isIndefinite)) await dropLooseEnd('session', id);
 }

@@ -95,6 +95,14 @@ export async function discardAllDrafts(): Promise<void> {
   if (prefix) await AsyncStorage.multiRemove(await keysUnder(prefix));
 }
 
+export const companiesWithDrafts = async (): Promise<string[]> =>
+  (await keysUnder('drafts/')).flatMap((key) => key.split('/')[1] ?? []);
+
+/** Every user's. */
+export async function discardCompanyDrafts(company: string): Promise<void> {
+  await AsyncStorage.multiRemove(await keysUnder(`drafts/${company}/`));
+}
+
 async function read(prefix: string | undefined): Promise<void> {
   useDrafts.setState({ prefix: undefined, drafts: {} });
   if (!prefix) return;

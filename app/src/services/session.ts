@@ -4,6 +4,7 @@ import { hasLostBox, hiddenModules } from '@timesheet/domain/access/permissions'
 import { dayIn, dayNumber } from '@timesheet/domain/calendar/dates';
 import type { Me } from '@timesheet/domain/members/contract';
 import { create } from 'zustand';
+import { noteLooseEnd } from './loose-ends';
 import { whileUnstacked } from './overlays';
 import { tokenStore } from './token-store';
 
@@ -16,9 +17,18 @@ export interface Session {
   narrowedAt: number;
   /** Whether the server, rather than the user, ended the last session. */
   wasEnded: boolean;
+  /** Sign in says so, until someone does. */
+  companyWasDeleted: boolean;
 }
 
-const signedOut: Session = { token: null, me: null, clockError: 0, narrowedAt: 0, wasEnded: false };
+const signedOut: Session = {
+  token: null,
+  me: null,
+  clockError: 0,
+  narrowedAt: 0,
+  wasEnded: false,
+  companyWasDeleted: false,
+};
 const userPrefix = 'user/';
 export const cacheKey = 'cache';
 
@@ -54,7 +64,10 @@ export async function restoreSession(): Promise<void> {
 export const followOtherWindows = (): (() => void) =>
   tokenStore.watch(async () => {
     const session = await readSession();
-    if (session.token !== useSession.getState().token) useSession.setState(session);
+    if (session.token === useSession.getState().token) return;
+    useSession.setState(session);
+    // This window may have stored something since the other one wiped.
+    if (!(await tokenStore.read())) await wipeUserStorage();
   });
 
 export async function rememberMe(fresh: Me): Promise<void> {
@@ -82,6 +95,8 @@ export async function beginSession(token: string, me: Me): Promise<void> {
 }
 
 export async function forgetSession({ wasEnded = false } = {}): Promise<void> {
+  const { me } = useSession.getState();
+  if (wasEnded && me) await noteLooseEnd('company', me.company.id);
   await whileUnstacked(() => useSession.setState({ ...signedOut, wasEnded }));
   await Promise.all([tokenStore.clear(), wipeUserStorage()]);
 }

@@ -28,22 +28,28 @@ export interface Invitation {
   /** The API's URL. */
   server: string;
   code: string;
+  /** The code sets a forgotten password. */
+  isForPassword?: boolean;
 }
 
+const passwordMark = '&for=password';
+
 /** The code stands after `#`, which a browser never sends, so it reaches no server's or proxy's log. */
-export const invitationLink = ({ server, code }: Invitation): string =>
-  `${server.replace(/\/api$/, '')}/join#code=${code}`;
+export const invitationLink = ({ server, code, isForPassword }: Invitation): string =>
+  `${server.replace(/\/api$/, '')}/join#code=${code}${isForPassword ? passwordMark : ''}`;
 
 /** The same invitation for the phone app, which cannot claim the links of every firm's server. */
-export const appInvitationLink = ({ server, code }: Invitation): string =>
-  `${appScheme}join#code=${code}&server=${encodeURIComponent(server)}`;
+export const appInvitationLink = ({ server, code, isForPassword }: Invitation): string =>
+  `${appScheme}join#code=${code}&server=${encodeURIComponent(server)}${isForPassword ? passwordMark : ''}`;
 
 /** Finds either link, also in the message that it came in. */
 export function readInvitation(text: string): Invitation | undefined {
-  const [, site, code, named] =
-    /(?:(https?:\/\/\S{1,300})\/|timesheet:\/\/\/?)join\/?#code=([\w-]+)(?:&server=(\S+))?/i.exec(text) ?? [];
+  const [, site, code, named, mark] =
+    /(?:(https?:\/\/\S{1,300})\/|timesheet:\/\/\/?)join\/?#code=([\w-]+)(?:&server=([^\s&]+))?(&for=password)?/i.exec(
+      text,
+    ) ?? [];
   const server = readServerAddress(site ? `${site}/api` : unescapeAscii(named ?? ''));
-  return code && server ? { server, code } : undefined;
+  return code && server ? { server, code, ...(mark && { isForPassword: true }) } : undefined;
 }
 
 // `decodeURIComponent` throws on a link that has been cut short.

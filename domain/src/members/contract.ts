@@ -37,6 +37,7 @@ const heldBox = out.id.nullable().meta({ description: 'The cash account that the
 const company = z.object({
   id: out.id,
   name: out.text,
+  needs_name: z.boolean().meta({ description: "Whether `name` is only the start of the owner's e-mail" }),
   owner_id: out.id,
   currency: out.text,
   time_zone: out.text,
@@ -59,6 +60,11 @@ const me = z.object({
   today: out.day,
   company,
   currency_is_fixed: z.boolean().meta({ description: 'Whether the company has any amount yet' }),
+  session_id: out.id.meta({ description: 'Ends this session without its token, through `/auth/end-session`' }),
+  recovery_code: z
+    .enum(['none', 'declined', 'made', 'void'])
+    .nullable()
+    .meta({ description: "The state of the owner's recovery code. It is `void` once used, and after a restore" }),
 });
 
 const session = z.object({ token: out.text, me });
@@ -112,12 +118,34 @@ export const authRoutes = {
   acceptInvite: route({
     method: 'POST',
     path: '/invites/accept',
-    summary: 'Join a company with an invitation code, or set a forgotten password with a new code',
+    summary: 'Join a company with an invitation code, or set a forgotten password with a new code or a recovery code',
     access: 'public',
     body: z.strictObject({ code: name, email, password: newPassword, delete_empty_company: z.boolean().optional() }),
     response: session,
   }),
   signOut: route({ method: 'POST', path: '/auth/logout', summary: 'End this session', access: 'member' }),
+  endSession: route({
+    method: 'POST',
+    path: '/auth/end-session',
+    summary: 'End a session whose token has been thrown away',
+    access: 'public',
+    body: z.strictObject({ session_id: id }),
+  }),
+  makeRecoveryCode: route({
+    method: 'POST',
+    path: '/auth/recovery-code',
+    summary: "Make a code that sets the owner's forgotten password once, in place of the last",
+    access: 'owner',
+    body: z.strictObject({ password }),
+    response: z.object({ code: out.text.nullable() }),
+    secrets: ['code'],
+  }),
+  declineRecoveryCode: route({
+    method: 'POST',
+    path: '/auth/recovery-code/decline',
+    summary: 'Stop Home from offering a recovery code',
+    access: 'owner',
+  }),
   changePassword: route({
     method: 'POST',
     path: '/auth/password',
@@ -159,6 +187,14 @@ export const companyRoutes = {
     summary: 'Delete the company for good, with all its data and logins',
     access: 'owner',
     body: z.strictObject({ password }),
+  }),
+  wasDeleted: route({
+    method: 'GET',
+    path: '/company/deleted',
+    summary: 'Tell whether a company has been deleted, after its sessions have ended',
+    access: 'public',
+    query: z.object({ company_id: id }),
+    response: z.object({ deleted: z.boolean() }),
   }),
 };
 

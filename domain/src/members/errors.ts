@@ -6,7 +6,7 @@ export const memberErrors = {
   wrong_credentials: [401, 'The e-mail or password is wrong.'],
   access_revoked: [
     401,
-    'Your access has been removed. Ask the owner to give it back, or join with a new invitation and this same password.',
+    'Your access has been removed. Ask the owner to give it back, or use this same password with a new invitation or to sign up.',
   ],
   wrong_password: [400, 'This password is wrong.'],
   wrong_code: [400, 'This code is not right. Check it, or ask the owner for a new one.'],
@@ -33,6 +33,7 @@ export const memberErrors = {
     409,
     'This person has joined again with a new invitation, here or at another company, so their old access cannot come back.',
   ],
+  person_has_login: [409, 'This person already has a login. Remove its access first.'],
   login_deleted: [409, 'This person has deleted their login. Invite them again.'],
   person_deleted: [409, 'The person whom this login was for has been deleted.'],
   owner_deletes_company: [409, "The owner's login is deleted only with the company."],

@@ -25,6 +25,7 @@ export interface Restored {
 /** The backup knows nothing of who has been shut out since, so no token or code of its time may work. */
 async function endSignIns(db: Queries): Promise<Login[]> {
   await db.script('delete from private.sessions; delete from private.codes');
+  await db.script('call private.ask_for_new_recovery_codes()');
   return db.all(sql`
     select c.name as company, u.email, m.role
     from members m join companies c on c.id = m.company_id join private.users u on u.id = m.user_id

@@ -19,11 +19,12 @@ const staffName = sql`(select name from staff s where s.id = staff_id) as name`;
 
 // Each branch has its own limit, or every day of the project would be sorted and priced for one page.
 const daysOn = ({ project_id, party_id, limit, cursor }: LinesQuery, column: string): Sql => sql`
-  select id, date, seq, staff_id as party_id, ${staffName}, coalesce(note, '') as description,
+  select id, date, seq, staff_id as party_id, ${staffName},
+         coalesce((select n.note from entry_notes n where n.id = e.id), '') as description,
          (select share.amount
           from priced_entries p, entry_shares(p.project_id, p.second_project_id, p.day_type, p.overtime_hours, p.amount) share
           where p.id = e.id and ${holds('share.project_id', project_id)}) as amount
-  from (select id, date, seq, staff_id, note from timesheet_entries
+  from (select id, date, seq, staff_id from timesheet_entries
         where ${holds(column, project_id)} and ${holds('staff_id', party_id)}
           and ${cursor ? sql`(date, seq) < (${join(readCursor(cursor, latestDateFirst))})` : sql`true`}
         order by date desc, seq desc limit ${limit + 1}) e`;

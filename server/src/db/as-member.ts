@@ -5,7 +5,7 @@ import { Refusal } from '../refusal';
 import { hashSecret } from '../members/secrets';
 import { inTransaction, type Database, type Mode, type Queries } from './database';
 
-export interface Caller extends Omit<Me, 'company' | 'currency_is_fixed'> {
+export interface Caller extends Omit<Me, 'company' | 'currency_is_fixed' | 'session_id' | 'recovery_code'> {
   company_id: string;
   /** Changes with anything in the company, and with each new day. */
   revision: string;

@@ -17,7 +17,7 @@ export interface Relations {
   cash_movements: 'company_id' | 'id' | 'cash_account_id' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'kind' | 'staff_id' | 'contractor_id' | 'project_id' | 'assignment_id' | 'ref_id' | 'transfer_pair_id' | 'description' | 'seq' | 'version' | 'created_at' | 'already_counted' | 'advance' | 'category' | 'pay_run_id' | 'created_by' | 'first_change' | 'before_count' | 'early_seq';
   client_rows: 'id' | 'name' | 'phone' | 'tax_no' | 'balance' | 'receivable' | 'received_ahead' | 'seq' | 'version';
   clients: 'company_id' | 'id' | 'name' | 'phone' | 'tax_no' | 'seq' | 'version' | 'created_at';
-  companies: 'id' | 'company_id' | 'name' | 'owner_id' | 'currency' | 'time_zone' | 'closed_through' | 'address' | 'phone' | 'tax_no' | 'version' | 'created_at' | 'working_days';
+  companies: 'id' | 'company_id' | 'name' | 'owner_id' | 'currency' | 'time_zone' | 'closed_through' | 'address' | 'phone' | 'tax_no' | 'version' | 'created_at' | 'working_days' | 'needs_name';
   contractor_rows: 'id' | 'name' | 'trade' | 'phone' | 'agreed' | 'paid' | 'balance' | 'done' | 'retention' | 'due' | 'seq' | 'version';
   contractor_totals: 'company_id' | 'contractor_id' | 'agreed' | 'paid' | 'balance' | 'progress' | 'done' | 'retention';
   contractors: 'company_id' | 'id' | 'name' | 'trade' | 'phone' | 'seq' | 'version' | 'created_at';
@@ -25,6 +25,7 @@ export interface Relations {
   count_change_rows: 'count_seq' | 'seq' | 'at' | 'changed_by_name' | 'action' | 'kind' | 'row_id' | 'date' | 'amount';
   count_changes: 'company_id' | 'cash_account_id' | 'count_seq' | 'seq' | 'at' | 'user_id' | 'action' | 'kind' | 'row_id' | 'date' | 'amount';
   count_totals: 'company_id' | 'id' | 'cash_account_id' | 'date' | 'place' | 'count_seq' | 'difference';
+  entry_notes: 'id' | 'note';
   entry_rows: 'id' | 'staff_id' | 'staff_name' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'project_name' | 'second_project_id' | 'second_project_name' | 'note' | 'wage_snapshot' | 'amount' | 'created_by' | 'created_by_name' | 'created_at' | 'seq' | 'written_seq' | 'version';
   given_item_totals: 'company_id' | 'work_item_id' | 'agreed';
   given_project_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'agreed' | 'paid' | 'balance' | 'left_to_pay' | 'paid_ahead' | 'done' | 'retention' | 'due' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'first_jobs' | 'status' | 'seq';
@@ -47,7 +48,7 @@ export interface Relations {
   pay_run_rows: 'id' | 'up_to' | 'date' | 'count' | 'total' | 'seq' | 'account_name';
   pay_runs: 'company_id' | 'id' | 'up_to' | 'seq' | 'paid_date' | 'paid_seq' | 'only_advances' | 'standing_since' | 'undone_on';
   payments: 'id' | 'kind' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'ref_id' | 'project_id' | 'assignment_id' | 'description' | 'seq';
-  priced_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';
+  priced_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'second_project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at';
   priced_work_items: 'company_id' | 'id' | 'project_id' | 'description' | 'unit' | 'quantity' | 'unit_price' | 'total' | 'added_on' | 'seq' | 'version' | 'created_at' | 'date' | 'effective_date' | 'effective_amount';
   progress_entries: 'company_id' | 'id' | 'assignment_id' | 'date' | 'amount' | 'description' | 'seq' | 'version' | 'created_at' | 'quantity' | 'is_quantity_implied';
   progress_rows: 'id' | 'assignment_id' | 'job' | 'contractor_id' | 'taken_project_id' | 'date' | 'amount' | 'quantity' | 'unit' | 'retention_percent' | 'description' | 'seq' | 'version';

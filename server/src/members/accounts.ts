@@ -92,15 +92,25 @@ async function admitOnce(
     : inTransaction(database, enter);
 }
 
+/** Someone whose access was removed cannot sign in, so they are asked for their password instead of being sent there. */
+async function takenEmail(db: Queries, { email }: Claim): Promise<Refusal> {
+  const canSignIn = await db.run(sql`
+    select from private.users u join members m on m.user_id = u.id where u.email = ${email} and m.status = 'active'`);
+  return new Refusal('email_taken', {
+    fields: canSignIn ? { email: 'email_taken' } : { password: 'password_of_login' },
+  });
+}
+
 export function signUp(request: Request<'signUp'>): Promise<string> {
   const { body } = request;
   return admitOnce(request, async (db, claim, passwordHash) => {
     const userId = await addOrProveUser(db, claim, passwordHash);
-    if (!userId) throw Refusal.at('email', 'email_taken');
+    if (!userId) throw await takenEmail(db, claim);
     return db.one<Membership>(sql`
       with company as (
-        insert into companies (name, owner_id, currency, time_zone)
-        values (${body.company_name || body.email.replace(/@.*/, '')}, ${userId}, ${body.currency}, ${body.time_zone})
+        insert into companies (name, needs_name, owner_id, currency, time_zone)
+        values (${body.company_name || body.email.replace(/@.*/, '')}, ${!body.company_name}, ${userId},
+                ${body.currency}, ${body.time_zone})
         returning id, owner_id)
       insert into members (company_id, user_id, name, role, status)
       select id, owner_id, ${body.owner_name || null}, 'owner', 'active' from company
@@ -159,7 +169,7 @@ export async function acceptCode(request: Request<'acceptInvite'>): Promise<stri
   const join = async (db: Queries, claim: Claim, passwordHash: string): Promise<Membership> => {
     await db.run(sql`select private.lock_company(company_id) from private.codes where code_hash = ${codeHash}`);
     const code = await db.first<Membership & { used: boolean; expired: boolean; user_id: string | null }>(sql`
-      select c.company_id, c.member_id, c.used, c.expires_at <= clock() as expired, m.user_id
+      select c.company_id, c.member_id, c.used, (c.expires_at <= clock()) is true as expired, m.user_id
       from private.codes c join members m on m.company_id = c.company_id and m.id = c.member_id
       where c.code_hash = ${codeHash}`);
     if (!code) throw Refusal.at('code', 'wrong_code');

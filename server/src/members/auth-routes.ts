@@ -6,7 +6,7 @@ import { endpoint, type Endpoint, type PublicContext } from '../http/endpoint';
 import { Refusal } from '../refusal';
 import { acceptCode, signIn, signUp } from './accounts';
 import { describeCaller } from './routes';
-import { hashPassword, isPassword } from './secrets';
+import { hashCode, hashPassword, isPassword, newCode } from './secrets';
 
 /** Says who has come in, so that a client needs no second request, which could fail after a code is used up. */
 const withMe = async ({ database }: PublicContext, token: string): Promise<NewSession> => ({
@@ -28,6 +28,21 @@ export const authEndpoints: Endpoint[] = [
     await db.run(sql`select end_my_session()`);
   }),
 
+  endpoint(authRoutes.endSession, async ({ database, body }) => {
+    await database.connect((db) => db.run(sql`delete from private.sessions where id = ${body.session_id}`));
+  }),
+
+  endpoint(authRoutes.makeRecoveryCode, async ({ db, body }) => {
+    await requirePassword(db, 'password', body.password);
+    const code = newCode();
+    await db.run(sql`select issue_recovery_code(${hashCode(code)})`);
+    return { code };
+  }),
+
+  endpoint(authRoutes.declineRecoveryCode, async ({ db }) => {
+    await db.run(sql`select decline_recovery_code()`);
+  }),
+
   endpoint(authRoutes.changePassword, async ({ db, body }) => {
     await requirePassword(db, 'current_password', body.current_password);
     await db.run(sql`select change_my_password(${await hashPassword(body.new_password)})`);
@@ -42,4 +57,11 @@ export const authEndpoints: Endpoint[] = [
     await requirePassword(db, 'password', body.password);
     await db.run(sql`select delete_my_company()`);
   }),
+
+  endpoint(companyRoutes.wasDeleted, ({ database, query }) =>
+    database.connect((db) =>
+      db.one<{ deleted: boolean }>(sql`
+        select exists (select from private.deleted_companies where id_hash = md5(${query.company_id}::uuid::text)) as deleted`),
+    ),
+  ),
 ];

@@ -18,13 +18,16 @@ async function withNewCode(db: Queries, id: string): Promise<Member & { invite_c
 
 export const describeCaller = async (db: Queries, caller: Caller): Promise<Me> => ({
   ...caller,
-  ...(await db.one<{ currency_is_fixed: boolean }>(sql`select currency_is_fixed()`)),
+  ...(await db.one<Omit<Me, keyof Caller | 'company'>>(sql`
+    select currency_is_fixed(), my_session_id() as session_id, my_recovery_code_state() as recovery_code`)),
   company: await companies.get(db, caller.company_id),
 });
 
 export const memberEndpoints: Endpoint[] = [
   endpoint(authRoutes.me, ({ db, caller }) => describeCaller(db, caller)),
-  endpoint(companyRoutes.update, ({ db, caller, body }) => companies.update(db, caller.company_id, body)),
+  endpoint(companyRoutes.update, ({ db, caller, body }) =>
+    companies.update(db, caller.company_id, { ...body, needs_name: body.name ? false : undefined }),
+  ),
 
   ...crudEndpoints(members, { list: memberRoutes.list }),
   endpoint(memberRoutes.newCode, ({ db, id }) => withNewCode(db, id)),

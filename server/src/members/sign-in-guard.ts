@@ -6,8 +6,10 @@ import { Refusal } from '../refusal';
 import { hashSecret } from './secrets';
 import { Throttle, type Attempt } from './throttle';
 
-const { signUp, signIn, acceptInvite, changePassword, deleteLogin } = authRoutes;
-const memberPaths: string[] = [changePassword, deleteLogin, companyRoutes.remove].map(({ path }) => path);
+const { signUp, signIn, acceptInvite, changePassword, makeRecoveryCode, deleteLogin } = authRoutes;
+const memberPaths: string[] = [changePassword, makeRecoveryCode, deleteLogin, companyRoutes.remove].map(
+  ({ path }) => path,
+);
 // Each of these tells whether a password or a code is right.
 const guardedPaths: string[] = [signUp.path, signIn.path, acceptInvite.path, ...memberPaths];
 

@@ -38,8 +38,9 @@ export async function compareHistory(applied: Applied[]): Promise<Comparison> {
   return { done, missing, schema, isCurrent };
 }
 
+/** A script tells the operator something by ending with rows that have a `notice`. */
 async function apply(db: Queries, { name, checksum, text }: Script): Promise<void> {
-  await db.script(text);
+  for (const { notice } of await db.script<{ notice?: string }>(text)) if (notice) console.log(notice);
   await db.run(sql`insert into private.migrations values (${name}, ${checksum})`);
 }
 

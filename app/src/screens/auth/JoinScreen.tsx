@@ -10,6 +10,7 @@ import { useWatch } from 'react-hook-form';
 import { Linking } from 'react-native';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
+import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
 import { useIsWide } from '@/hooks/useTheme';
 import { useArrival } from '@/navigation/arrival';
@@ -31,9 +32,11 @@ function useInvitationLinks(form: AuthForm, opened: Invitation | undefined): voi
   useEffect(() => fill(readInvitation(typed)), [typed]);
 }
 
-export function JoinScreen(): ReactElement {
+/** One route takes an invitation and a code for a password alike, so either works on either page. */
+function CodePage({ forPassword = false }: { forPassword?: boolean }): ReactElement {
   const { t } = useLocale();
   const invitation = useArrival((arrival) => arrival.invitation);
+  const purpose = (invitation?.isForPassword ?? forPassword) ? 'password' : 'invitation';
   const form: AuthForm = useAuthForm({
     defaults: { code: '', email: '', password: '', agreedFor: '' },
     request: ({ agreedFor, ...body }) =>
@@ -59,21 +62,25 @@ export function JoinScreen(): ReactElement {
   );
   return (
     <AuthPage
-      title={t('auth.joinTitle')}
-      introduction={t('auth.joinIntroduction')}
+      title={t(`auth.withCode.${purpose}.title`)}
+      introduction={t(`auth.withCode.${purpose}.introduction`)}
       form={form}
-      submitLabel={t('auth.join')}
-      links={toApp}
+      submitLabel={t(`auth.withCode.${purpose}.submit`)}
+      links={toApp || (purpose === 'password' && <Notice message={t('auth.noRecoveryCode')} />)}
     >
-      <TextField form={form} name="code" kind="code" label={t('auth.code')} />
+      <TextField form={form} name="code" kind="code" label={t(`auth.withCode.${purpose}.code`)} />
       <TextField form={form} name="email" kind="email" label={t('auth.email')} />
       <TextField
         form={form}
         name="password"
         kind="newPassword"
-        label={t('auth.password')}
-        hint={t('auth.joinPasswordHint')}
+        label={t(purpose === 'password' ? 'settings.newPassword' : 'auth.password')}
+        hint={t('auth.passwordHint')}
       />
     </AuthPage>
   );
 }
+
+export const JoinScreen = (): ReactElement => <CodePage />;
+
+export const NewPasswordScreen = (): ReactElement => <CodePage forPassword />;

@@ -1,5 +1,5 @@
 import { authRoutes } from '@timesheet/domain/members/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { Column } from '@/components/layout/Stack';
@@ -14,7 +14,7 @@ import { useAuthForm } from './useAuthForm';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useLocale();
   const wasEnded = useSession((session) => session.wasEnded);
-  const [hasForgotten, setHasForgotten] = useState(false);
+  const wasDeleted = useSession((session) => session.companyWasDeleted);
   const form = useAuthForm({
     defaults: { email: '', password: '' },
     request: (body) => call(authRoutes.signIn, { body }),
@@ -23,11 +23,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     <Column>
       <Button look="tinted" label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
       <Button look="tinted" label={t('auth.haveCode')} onPress={() => navigation.navigate('Join')} />
-      {hasForgotten ? (
-        <Notice message={`${t('auth.forgotAsMember')}\n\n${t('auth.forgotAsOwner')}`} />
-      ) : (
-        <Button look="plain" label={t('auth.forgot')} onPress={() => setHasForgotten(true)} />
-      )}
+      <Button look="plain" label={t('auth.forgot')} onPress={() => navigation.navigate('NewPassword')} />
     </Column>
   );
   return (
@@ -38,7 +34,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       submitLabel={t('auth.signIn')}
       links={links}
     >
-      {wasEnded && <Notice message={t('auth.sessionEnded')} />}
+      {(wasDeleted || wasEnded) && (
+        <Notice message={t(wasDeleted ? 'settings.delete.company.done' : 'auth.sessionEnded')} />
+      )}
       <TextField form={form} name="email" kind="email" label={t('auth.email')} />
       <TextField form={form} name="password" kind="password" label={t('auth.password')} />
     </AuthPage>

@@ -17,6 +17,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useDayParam } from '@/navigation/useDayParam';
 import { useNavigate } from '@/navigation/useNavigate';
 import { CashShortcuts, useBox } from '@/screens/cash';
+import { RecoveryOffer } from '@/screens/members';
 import { WageChecks } from '@/screens/staff';
 import { OpeningChecks } from '@/screens/statements';
 import { MissedDays, SiteDays, useRosterKeeping, WaitingNotice } from '@/screens/timesheet';
@@ -85,6 +86,7 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
               {box ? <OwnBox id={box} /> : home?.has_accounts && <CashShortcuts />}
               {!isWide && home && <SummaryCards home={home} />}
               {home?.has_accounts && <OverdrawnAccounts />}
+              <RecoveryOffer hasDays={!!home?.latest_entries?.length} />
               {home?.cash_chart && <CashChart months={home.cash_chart} />}
               {!isWide && work}
               {home && !seesAnything && <EmptyState icon="lock-closed-outline" message={t('home.noAccess')} />}

@@ -1,22 +1,22 @@
 import { invitationLink } from '@timesheet/domain/members/addresses';
 import { memberRoutes } from '@timesheet/domain/members/contract';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { SaveBar } from '@/components/form/SaveBar';
 import { Row } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/Text';
-import { radius, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useSave';
-import { themedStyles } from '@/hooks/useTheme';
 import { call } from '@/services/api';
 import { apiUrl } from '@/services/api-url';
 import { copyText, shareText } from '@/services/share-text';
 import { describeCode, memberName, type MemberWithCode } from './describe-member';
 import { QrCode } from './QrCode';
+import { CopyOutcome, ShownCode } from './ShownCode';
 
 const ownComputer = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])[:/]/;
 
@@ -24,7 +24,6 @@ const ownComputer = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])[:/]/;
 export function CodeSheet({ issued, onClose }: { issued: MemberWithCode; onClose(): void }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const styles = useStyles();
   const company = useMe().company.name;
   const saver = useSave();
   const [member, setMember] = useState(issued);
@@ -42,13 +41,12 @@ export function CodeSheet({ issued, onClose }: { issued: MemberWithCode; onClose
     );
   }
 
-  const link = invitationLink({ server: apiUrl(), code });
+  const link = invitationLink({ server: apiUrl(), code, isForPassword: purpose === 'password' });
   const copy = async (text: string): Promise<void> => setIsCopied(await copyText(text));
   const share = (): void => shareText?.(t(`members.code.${purpose}.withLink`, { company, code, link }));
   const buttons = (
     <>
-      {isCopied === true && <Notice kind="success" message={t('members.code.copied')} />}
-      {isCopied === false && <Notice kind="warning" message={t('members.code.notCopied')} />}
+      <CopyOutcome isCopied={isCopied} />
       {shareText && <Button icon="share-outline" label={t('members.code.share')} onPress={share} />}
       <Row wrap>
         <Button
@@ -65,9 +63,7 @@ export function CodeSheet({ issued, onClose }: { issued: MemberWithCode; onClose
     <Sheet title={title} onClose={onClose} footer={buttons}>
       <Text>{t(`members.code.${purpose}.howTo`, { name: memberName(locale, member) })}</Text>
       <QrCode text={link} label={t('members.code.qr')} />
-      <Text selectable variant="title" color="blue" align="center" style={styles.code} testID="code">
-        {code}
-      </Text>
+      <ShownCode code={code} />
       <Text variant="caption" color="muted">
         {describeCode(locale, member)}. {t('members.code.shownOnce')}
       </Text>
@@ -76,7 +72,4 @@ export function CodeSheet({ issued, onClose }: { issued: MemberWithCode; onClose
   );
 }
 
-const useStyles = themedStyles((theme) => ({
-  copy: { flexGrow: 1 },
-  code: { paddingVertical: space.m, borderRadius: radius.m, overflow: 'hidden', backgroundColor: theme.blue.tint },
-}));
+const styles = StyleSheet.create({ copy: { flexGrow: 1 } });

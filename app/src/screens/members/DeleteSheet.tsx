@@ -9,6 +9,7 @@ import { useCan, useMe } from '@/hooks/useMe';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { call, signOut } from '@/services/api';
 import { confirm, showToast } from '@/services/overlays';
+import { useSession } from '@/services/session';
 
 /** The owner deletes the whole company, and anyone else their own login. */
 export function DeleteSheet({ onClose }: { onClose(): void }): ReactElement {
@@ -26,7 +27,8 @@ export function DeleteSheet({ onClose }: { onClose(): void }): ReactElement {
     },
     async onSaved() {
       await signOut();
-      showToast({ message: t(`settings.delete.${what}.done`) });
+      if (what === 'company') useSession.setState({ companyWasDeleted: true });
+      else showToast({ message: t('settings.delete.login.done') });
     },
   });
   return (

@@ -19,6 +19,7 @@ import { CompanySettings } from './CompanySettings';
 import { CompanySheet } from './CompanySheet';
 import { DeleteSheet } from './DeleteSheet';
 import { PasswordSheet } from './PasswordSheet';
+import { RecoveryCodeSheet } from './RecoveryCodeSheet';
 import { WorkingDaysSheet } from './WorkingDaysSheet';
 
 const themes = ['automatic', 'light', 'dark'] as const;
@@ -27,12 +28,13 @@ const sheets = {
   workingDays: WorkingDaysSheet,
   books: BooksSheet,
   password: PasswordSheet,
+  recovery: RecoveryCodeSheet,
   delete: DeleteSheet,
 };
 
 export function SettingsScreen(): ReactElement {
   const { t } = useLocale();
-  const { email } = useMe();
+  const { email, recovery_code } = useMe();
   const isOwner = useCan(companyRoutes.update.access);
   const theme = usePreferences((preferences) => preferences.theme);
   const [opened, setOpened] = useState<keyof typeof sheets>();
@@ -65,6 +67,14 @@ export function SettingsScreen(): ReactElement {
             leading={<IconTile name="key" />}
             onPress={() => setOpened('password')}
           />
+          {isOwner && (
+            <ListRow
+              title={t('settings.recovery.title')}
+              subtitle={t(`settings.recovery.${recovery_code === 'made' ? 'made' : 'none'}`)}
+              leading={<IconTile name="shield-checkmark" tone={recovery_code === 'made' ? 'green' : 'grey'} />}
+              onPress={() => setOpened('recovery')}
+            />
+          )}
           <ListRow
             title={t('settings.signOut')}
             subtitle={email}

@@ -1,1 +1,2 @@
 export { LinkLoginSheet } from './LinkLoginSheet';
+export { RecoveryOffer } from './RecoveryOffer';

@@ -157,6 +157,7 @@ export function PayRunScreen({ route, navigation }: ScreenProps<'PayRun'>): Reac
           />
         )}
       />
+      {exporter.nameSheet}
     </Screen>
   );
 }

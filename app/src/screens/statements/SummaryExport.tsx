@@ -5,7 +5,6 @@ import type { Document, Format, Table } from '@/documents/document';
 import { ExportButton } from '@/documents/ExportButton';
 import { useLastLoaded } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
-import { useMe } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
 import { useProjectNamer } from '@/hooks/useProjects';
 import { sendForAllPages } from '@/services/api';
@@ -23,7 +22,6 @@ interface Props {
 /** Exports the whole period that the Summary shows, however much of it is loaded. */
 export function SummaryExport({ summary, appendix }: Props): ReactElement {
   const locale = useLocale();
-  const { company } = useMe();
   const isOnline = useOnline();
   const lastLoaded = useLastLoaded();
   const named = useProjectNamer();
@@ -36,7 +34,7 @@ export function SummaryExport({ summary, appendix }: Props): ReactElement {
     return { ...shown, items: [...shown.items].reverse() };
   }
 
-  async function build(format: Format): Promise<Document> {
+  async function build(format: Format, companyName: string): Promise<Document> {
     const statement = await readStatement();
     // Pages are read one after another, and a save between two of them would put wrong figures on paper.
     if (!filters && !addsUp(statement)) throw new Error('The statement changed while it was read');
@@ -45,7 +43,7 @@ export function SummaryExport({ summary, appendix }: Props): ReactElement {
       summary,
       { ...statement, items: statement.items.map(named) },
       format,
-      company.name,
+      companyName,
     );
     if (!isOnline) return { ...document, opening: locale.t('documents.offline') };
     return { ...document, tables: [...document.tables, ...((await appendix?.(statement)) ?? [])] };

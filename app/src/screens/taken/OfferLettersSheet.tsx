@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { useExport } from '@/documents/useExport';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
-import { useCan, useMe } from '@/hooks/useMe';
+import { useCan } from '@/hooks/useMe';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
 import { NewOfferLetterSheet } from './NewOfferLetterSheet';
@@ -19,8 +19,7 @@ import { offerDocument } from './offer-document';
 function IssuedLetter({ letter }: { letter: OfferLetter }): ReactElement {
   const locale = useLocale().brief;
   const { t, day, money } = locale;
-  const { company } = useMe();
-  const { run, busyWith, canExport } = useExport();
+  const { run, busyWith, canExport, nameSheet } = useExport();
   return (
     <Row>
       <Column grow gap="none">
@@ -37,9 +36,10 @@ function IssuedLetter({ letter }: { letter: OfferLetter }): ReactElement {
             label={t(`documents.${format}`)}
             accessibleName={`${t(`documents.${format}`)}: ${letter.number}`}
             disabled={busyWith !== undefined}
-            onPress={() => run(format, () => offerDocument(locale, letter, company.name))}
+            onPress={() => run(format, (_, companyName) => offerDocument(locale, letter, companyName))}
           />
         ))}
+      {nameSheet}
     </Row>
   );
 }

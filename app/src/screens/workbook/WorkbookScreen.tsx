@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
 import { PeriodFilter } from '@/components/PeriodFilter';
 import { Text } from '@/components/Text';
-import type { Document } from '@/documents/document';
+import type { Document, Format } from '@/documents/document';
 import { useExport } from '@/documents/useExport';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe, useToday } from '@/hooks/useMe';
@@ -23,7 +23,7 @@ export function WorkbookScreen(): ReactElement {
   const me = useMe();
   const today = useToday();
   const isOnline = useOnline();
-  const { run, busyWith } = useExport();
+  const { run, busyWith, nameSheet } = useExport();
   const [when, setWhen] = useState<When>('lastMonth');
   const [progress, setProgress] = useState(0);
   const making = useRef<AbortController>(undefined);
@@ -31,12 +31,12 @@ export function WorkbookScreen(): ReactElement {
   const cancel = (): void => making.current?.abort();
   useEffect(() => () => making.current?.abort(), []);
 
-  async function build(): Promise<Document | undefined> {
+  async function build(_: Format, companyName: string): Promise<Document | undefined> {
     const { signal } = (making.current = new AbortController());
     setProgress(0);
     const cancelled = new Promise<undefined>((resolve) => signal.addEventListener('abort', () => resolve(undefined)));
     const made = import('./month-end').then(({ monthEndDocument }) =>
-      monthEndDocument({ locale, me, today, period, signal, onProgress: setProgress }),
+      monthEndDocument({ locale, me, today, period, signal, onProgress: setProgress }, companyName),
     );
     return Promise.race([made, cancelled]);
   }
@@ -74,6 +74,7 @@ export function WorkbookScreen(): ReactElement {
             ))}
         </RowsCard>
       </ScreenScroll>
+      {nameSheet}
     </Screen>
   );
 }

@@ -10,7 +10,10 @@ import { isPast, lastDayOf, readBooks, type Reading } from './read-books';
 import { movementsTable, recordTables } from './record-tables';
 
 /** A period's books as one workbook. Nothing once it is cancelled. */
-export async function monthEndDocument(reading: Reading & { locale: Locale }): Promise<Document | undefined> {
+export async function monthEndDocument(
+  reading: Reading & { locale: Locale },
+  companyName: string,
+): Promise<Document | undefined> {
   const { locale, me, period } = reading;
   const read = await readBooks(reading);
   if (!read) return undefined;
@@ -21,7 +24,7 @@ export async function monthEndDocument(reading: Reading & { locale: Locale }): P
 
   const entries = books.months.flatMap((month) => month.entries);
   return {
-    title: me.company.name,
+    title: companyName || locale.t('more.Workbook'),
     subject: wordPeriod(locale, period),
     holdsDays: { to: period?.to },
     tables: [
