@@ -1,3 +1,4 @@
+import { addDays } from '@timesheet/domain/calendar/dates';
 import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { Given } from './pages/given';
 import { exportAs, readPdf } from './support/downloads';
@@ -75,24 +76,25 @@ test('a month is measured afterwards and closed at that, and a second contractor
 }) => {
   const given = new Given(app);
   const { usta, project, item } = await scene(owner);
+  const [measured, done] = [addDays(owner.today, -30), addDays(owner.today, -25)];
   const job = await owner.assign(usta, '170000', { description: 'Plaster', work_item_id: item.id, unit_price: '200' });
   await app.open(owner, `/contractors/${usta.id}`);
   await app.press('Progress of Plaster');
-  await app.fill({ 'Work done (m²)': '650', Date: '2024-12-15' });
+  await app.fill({ 'Work done (m²)': '650', Date: measured });
   await expect(app.text(/Saving moves it back to this day/)).toBeVisible();
   await given.saveSheet();
   await expect(given.status('Plaster', 'In progress')).toBeChecked();
 
   await given.status('Plaster', 'Done').click();
   await expect(app.text('The agreed amount becomes ₺130,000.00, which is ₺40,000.00 less.')).toBeVisible();
-  await app.fill({ Date: '2024-12-20' });
+  await app.fill({ Date: done });
   await given.saveSheet();
   expect(await owner.get(`/assignments/${job.id}`)).toMatchObject({
     status: 'done',
     quantity: '650.000',
-    date: '2024-12-15',
+    date: measured,
   });
-  expect((await owner.get(`/contractors/${usta.id}/statement?to=2024-12-31`)).closing_balance).toBe('130000.00');
+  expect((await owner.get(`/contractors/${usta.id}/statement?to=${done}`)).closing_balance).toBe('130000.00');
 
   await app.open(owner, `/assign?project_id=${project.id}&work_item_id=${item.id}`);
   await expect(given.job('Plaster').getByLabel('Quantity')).toHaveValue('200');
