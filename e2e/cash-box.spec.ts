@@ -2,6 +2,7 @@ import { addDays } from '@timesheet/domain/calendar/dates';
 import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { App } from './pages/app';
 import { Cash } from './pages/cash';
+import { offlineBanner } from './pages/members';
 import { addCrew, Crew, openSite } from './pages/timesheet';
 import { expect, test } from './support/fixtures';
 
@@ -55,6 +56,10 @@ test('a foreman and an owner work a week side by side, part of it offline', asyn
   await expect(site.balance).toHaveText('₺1,349.50');
 
   await phone.setOffline(true);
+  // The app notices at its next request, which is at the latest its half-minute check.
+  await foreman.mainTab('Cash').click();
+  await expect(foreman.text(offlineBanner)).toBeVisible({ timeout: 45_000 });
+  await foreman.mainTab('Home').click();
   await enter('Keep', { Amount: '700', Date: week[3] }, 'Veli');
   await enter('Keep', { Amount: '300', Description: 'Lunch' });
   await expect(foreman.text(/^2 cash entries wait/)).toBeVisible();
