@@ -4,11 +4,10 @@ import { expect, test } from 'vitest';
 import { signUp } from '../testing/api-client';
 import { untilBackedUp, usePostgres } from '../testing/inspect';
 import { rawPost } from '../testing/raw-post';
-import { builtCommand, startServer } from '../testing/server-process';
+import { smallHeap, startServer } from '../testing/server-process';
 
 const postgres = usePostgres();
-const startInSmallHeap = (place) =>
-  startServer(place, { command: builtCommand.toSpliced(1, 0, '--max-old-space-size=256') });
+const startInSmallHeap = (place) => startServer(place, smallHeap);
 const megabytesOf = ({ child }) => /VmRSS:\s+(\d+)/.exec(readFileSync(`/proc/${child.pid}/status`, 'utf8'))[1] / 1024;
 
 test.each(postgres.engines)('on %s, input past each limit is refused', { timeout: 60_000 }, async (_, newPlace) => {

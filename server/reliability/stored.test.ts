@@ -23,9 +23,11 @@ async function expectSecondRelease(owner) {
   };
   expect(await balancesOf(owner)).toEqual(balances);
   expect((await owner.get('/me')).company.closed_through).toBe('2026-03-31');
+  const paused = await list('/paused-members');
+  await owner.post('/paused-members/let-in', { member_ids: paused.map(({ id }) => id) });
   expect(await list('/members')).toMatchObject([
     { role: 'owner' },
-    { role: 'staff_viewer' },
+    { role: 'staff_viewer', status: 'active' },
     { role: 'subuser', permissions: { timesheet: 'edit', cash: 'none' } },
   ]);
 

@@ -3,12 +3,23 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { signIn } from '../testing/api-client';
-import { untilBackedUp, usePostgres } from '../testing/inspect';
+import { query, untilBackedUp, usePostgres } from '../testing/inspect';
 import { buildRelease, releases } from '../testing/releases';
 import { balancesOf, keepSampleBooks, sampleBalances } from '../testing/sample-books';
 import { launch, newFolder, runCommand, startServer } from '../testing/server-process';
 
 const postgres = usePostgres();
+
+/** What stands in the database, and is not recorded as the product's. */
+const othersOf = `
+  select name from (select tableoid, oid, relname as name, relnamespace as schema from pg_class where relkind in ('r', 'v')
+                    union all select tableoid, oid, proname, pronamespace from pg_proc
+                    union all select tableoid, oid, tgname, 'public'::regnamespace from pg_trigger where not tgisinternal
+                    union all select tableoid, oid, polname, 'public'::regnamespace from pg_policy) objects
+  where schema in ('public'::regnamespace, 'private'::regnamespace)
+    and (select type || ' ' || replace(identity, 'pg_catalog.', '') from pg_identify_object(tableoid, oid, 0))
+        <> all (string_to_array(obj_description('private.migrations'::regclass), chr(10)))
+  order by name`;
 
 /** The sample books, then a day that is saved and a payment that is deleted, all under a released server. */
 async function keepReleasedBooks(place, command) {
@@ -73,7 +84,13 @@ describe.each(Object.keys(releases))('from %s', (version) => {
         readdirSync(join(place.DATA_DIR, 'backups')).filter((name) => /\.(dump|tar\.gz)$/.test(name));
       const backupsBefore = backups().length;
 
+      await query(
+        place,
+        `create view my_staff as select name from staff; create function private.my_one() returns int return 1`,
+      );
       await expectToOpen(place, books);
+      expect(await query(place, `select private.my_one() from my_staff where name = 'Ahmet'`)).toEqual([{ my_one: 1 }]);
+      expect(await query(place, othersOf)).toEqual([{ name: 'my_one' }, { name: 'my_staff' }]);
       expect(backups()).toHaveLength(backupsBefore + 1);
       expect(await launch(place, { command }).ended).toMatchObject({
         status: 1,

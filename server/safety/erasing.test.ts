@@ -7,7 +7,7 @@ import { setScene } from './scene';
 const server = useServer();
 const signIn = ({ email }) => server.client().send('POST', '/auth/login', { email, password });
 
-/** Every row of every table, as text. */
+/** Every row of every table, as text. A deleted company's bytes stay in its pool for the day, under no name. */
 async function storedRows() {
   const tables = await server.asOwner(
     `select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname in ('public', 'private')`,
@@ -15,7 +15,10 @@ async function storedRows() {
   const rows = await server.asOwner(
     tables.map(({ name }) => `select '${name} ' || t::text as text from ${name} t`).join(' union all '),
   );
-  return rows.map(({ text }) => text).sort();
+  return rows
+    .map(({ text }) => text)
+    .filter((text) => !text.startsWith('private.allowances (,'))
+    .sort();
 }
 
 test('deleting a company leaves no row of it in any table, and every other row as it was', async () => {
@@ -61,14 +64,26 @@ test('a login that has moved to another company outlives its first one', async (
 
 test('a deleted login leaves no e-mail or password, while the books and their authors stay', async () => {
   const owner = await server.signUp();
-  const accountant = await owner.addSubuser({ cash: 'edit' });
+  const accountant = await owner.addSubuser({ cash: 'edit', notes: 'edit' });
   await accountant.post('/cash-accounts', { name: 'Kasa', type: 'cash' });
+  const keyed = (key, ...request) => owner.send(...request, { 'idempotency-key': key });
+  const note = await accountant.post('/notes', { body: 'A' });
+  const writes = () =>
+    Promise.all([
+      keyed('member', 'PATCH', `/members/${accountant.member.id}`, { permissions: { given: 'view' } }),
+      keyed('note', 'PATCH', `/notes/${note.id}`, { body: 'B' }),
+    ]);
+  expect(await writes()).toMatchObject([
+    { body: { email: accountant.email } },
+    { body: { created_by_name: accountant.email } },
+  ]);
   expect((await owner.send('POST', '/auth/delete', { password })).body.code).toBe('owner_deletes_company');
   await accountant.post('/auth/delete', { password });
 
   expect((await accountant.send('GET', '/me')).status).toBe(401);
   expect((await signIn(accountant)).body.code).toBe('wrong_credentials');
   expect((await storedRows()).join()).not.toContain(accountant.email);
+  expect(await writes()).toMatchObject([{ body: { email: null } }, { body: await owner.get(`/notes/${note.id}`) }]);
   expect((await owner.get('/cash-accounts')).items).toHaveLength(1);
   expect(JSON.stringify(await owner.get('/history'))).toContain(`"${accountant.email.replace(/@.*/, '')}"`);
   expect((await owner.send('PATCH', `/members/${accountant.member.id}`, { status: 'active' })).body.code).toBe(

@@ -21,6 +21,7 @@ export const storesNoFields = {
   'POST /auth/delete': 'Credentials',
   'POST /company/delete': 'Credentials',
   'POST /invites/accept': 'Credentials',
+  'POST /paused-members/let-in': 'Names members',
   'POST /staff/:id/reprice': 'Names the days to work on',
   'POST /wages/reprice': 'Names a change',
   'POST /opening-checks': 'Answers a question about saved rows',

@@ -103,6 +103,11 @@ export const routeMatrix = {
     sending(() => ({ name: 'B', closed_through: null })),
   ),
   'GET /backups/status': row(ownerOnly),
+  'GET /paused-members': row(ownerOnly),
+  'POST /paused-members/let-in': row(
+    ownerOnly,
+    sending(() => ({ member_ids: [] })),
+  ),
   'GET /members': row(ownerOnly),
   'POST /invites': row(
     ownerOnly,

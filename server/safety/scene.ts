@@ -152,6 +152,11 @@ export async function castOf(server, { owner, viewed, box }) {
   const everything = Object.fromEntries(modules.map((module) => [module, 'edit']));
   const revoked = await owner.addSubuser(everything);
   await owner.patch(`/members/${revoked.member.id}`, { status: 'revoked' });
+  const paused = await owner.addSubuser({});
+  await owner.patch(`/members/${paused.member.id}`, { status: 'revoked' });
+  await server.asOwner(
+    `insert into private.paused_members values ('${owner.me.company.id}', '${paused.member.id}', now())`,
+  );
   const grants = [
     {},
     ...modules.flatMap((module) => [{ [module]: 'view' }, { [module]: 'edit' }]),

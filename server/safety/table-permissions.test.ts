@@ -30,6 +30,7 @@ const matrix = {
   ...each('member_rows member_logins', { select: ownerOnly }),
   ...each('private.recovery_prompts private.deleted_companies', {}),
   author_names: { select: orHolder(sees(...modules)) },
+  ...each('member_pauses paused_member_rows', { select: ownerOnly }),
   staff: { select: names, ...writtenBy(edits('staff')) },
   ...each('staff_rows entry_rows', { select: names }),
   ...each('wages staff_adjustments', { select: staffMoney, ...writtenBy(edits('staff')) }),
@@ -83,6 +84,7 @@ const matrix = {
   history_parts: { select: seesHistory },
   history_subjects: { select: sees('timesheet', 'staff', 'cash') },
   ...each('private.revisions', {}),
+  ...each('private.allowances private.paused_members', {}),
   ...each('private.tracked_tables private.tracked_columns private.undo_rules private.topics private.names', {}),
   ...each(
     'private.users private.sessions private.codes private.me private.answers private.migrations private.backups',

@@ -8,7 +8,7 @@ declare
 begin
   for definition in
     select pg_get_triggerdef(t.oid) from pg_trigger t join pg_class c on c.oid = t.tgrelid
-    where c.relnamespace in ('public'::regnamespace, 'private'::regnamespace) and pg_has_role(c.relowner, 'usage')
+    where c.relnamespace in ('public'::regnamespace, 'private'::regnamespace) and private.is_ours(t.oid)
       and not t.tgisinternal and t.tgconstraint = 0 and t.tgqual is null and t.tgtype & 8 <> 0 -- On delete.
   loop
     execute replace(replace(definition, 'CREATE TRIGGER', 'create or replace trigger'), 'EXECUTE FUNCTION',
@@ -33,7 +33,14 @@ end $$;
 
 -- Where the user has been a member, history goes on naming them, so that nobody can erase who made a change.
 create function private.erase_login(who uuid) returns void language plpgsql as $$
+declare
+  address constant text := (select email from private.users where id = who);
+  quoted constant text := to_json(address);
 begin
+  -- Other members' stored answers name them as a member or as an author. These now read as a fresh answer would.
+  update private.answers
+  set body = replace(replace(body, '"email":' || quoted, '"email":null'), quoted, to_json(split_part(address, '@', 1))::text)
+  where company_id = any (array(select company_id from members where user_id = who)) and strpos(body, quoted) > 0;
   update members m set status = 'revoked', name = coalesce(m.name, split_part(u.email, '@', 1))
   from private.users u where u.id = who and m.user_id = who;
   delete from private.answers a using members m where m.user_id = who and a.company_id = m.company_id and a.user_id = who;

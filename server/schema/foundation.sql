@@ -13,6 +13,10 @@ begin
     hint = jsonb_strip_nulls(jsonb_build_object('field', field, 'params', params));
 end $$;
 
+-- Whether the product made this table or trigger, and not the operator. It answers only while this folder is applied.
+create function private.is_ours(object oid) returns boolean language sql stable
+return object <> all (current_setting('app.not_ours')::oid[]);
+
 create function private.bump_version() returns trigger language plpgsql as $$
 begin
   new.version := old.version + 1;

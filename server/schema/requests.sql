@@ -10,6 +10,18 @@ begin
   return left(md5(concat(day, (select nonce from private.revisions where company_id = company))), 16);
 end $$;
 
+-- The processes of earlier releases call this too, so it keeps its name and arguments. An upgrade waits for the lock.
+create function private.require_format(schema_name text, schema_checksum text) returns void language plpgsql as $$
+begin
+  if not pg_try_advisory_xact_lock_shared(0, 0) then
+    raise exception using errcode = 'TS503', message = 'Another process is upgrading the database.';
+  end if;
+  if not exists (select from private.migrations where name = schema_name and checksum = schema_checksum) then
+    raise exception using errcode = 'TS503',
+      message = 'Another process has upgraded the database. Start this one again, with the new release.';
+  end if;
+end $$;
+
 -- Makes this transaction the member's, and says who that is. No row means no valid session.
 create function begin_request(token_hash text, writing boolean)
 returns table (user_id uuid, email text, company_id uuid, role text, staff_id uuid, permissions jsonb, today date,

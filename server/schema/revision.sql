@@ -27,15 +27,15 @@ begin
   return query select private.revision_of(me.company_id, private.today_of(me.company_id)), me.session_is_idle from private.me;
 end $$;
 
--- A new table joins by itself. History only follows the others, and a code's expiry shows in the list of members.
+-- A new table joins by itself. History only follows the others, and the owner sees a code's expiry and who is paused.
 do $$
 declare
   target regclass;
 begin
   for target in
     select c.oid from pg_class c join pg_attribute a on a.attrelid = c.oid and a.attname = 'company_id'
-    where c.relkind = 'r' and pg_has_role(c.relowner, 'usage')
-      and (c.relnamespace = 'public'::regnamespace and c.relname not like 'history%' or c.oid = 'private.codes'::regclass)
+    where c.relkind = 'r' and private.is_ours(c.oid)
+      and (c.relnamespace = 'public'::regnamespace and c.relname not like 'history%' or c.oid in ('private.codes'::regclass, 'private.paused_members'::regclass))
   loop
     call private.after_changes(target, 'revise');
   end loop;

@@ -17,7 +17,10 @@ function command(usage: string, summary: string, run: (settings: Settings, argum
 program
   .name('timesheet-project-accounting')
   .description('With no command, serves the app and its API.')
-  .addHelpText('after', '\nSettings come from PORT, HOST, DATA_DIR, DATABASE_URL, BACKUP_DIR, SIGNUP and TRUST_PROXY.')
+  .addHelpText(
+    'after',
+    '\nSettings come from PORT, HOST, DATA_DIR, DATABASE_URL, BACKUP_DIR, SIGNUP, DAILY_WRITE_MB and TRUST_PROXY.',
+  )
   .helpCommand(true)
   .showHelpAfterError()
   .action(() => serve(readSettings(process.env)));

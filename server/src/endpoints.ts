@@ -1,3 +1,4 @@
+import { pausedEndpoints } from './backups/paused-members';
 import { backupEndpoints } from './backups/routes';
 import { payCheckEndpoints } from './cash/pay-checks';
 import { cashEndpoints } from './cash/routes';
@@ -37,4 +38,5 @@ export const endpoints: Endpoint[] = [
   ...statementEndpoints,
   ...historyEndpoints,
   ...backupEndpoints,
+  ...pausedEndpoints,
 ];

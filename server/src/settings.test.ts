@@ -8,7 +8,10 @@ test('by default the server is on loopback, and backups follow the data folder',
     PORT: 3000,
     DATA_DIR: resolve('data'),
     SIGNUP: 'open',
+    DAILY_WRITE_MB: 1000,
+    TRUST_PROXY: ['127.0.0.0/8', '::1'],
   });
+  expect(readSettings({ TRUST_PROXY: 'None' }).TRUST_PROXY).toEqual([]);
   expect(readSettings({ DATA_DIR: 'a' }).BACKUP_DIR).toBe(resolve('a/backups'));
   expect(readSettings({ SIGNUP: 'Closed', TRUST_PROXY: '::1, 10.0.0.0/8' })).toMatchObject({
     SIGNUP: 'closed',
@@ -19,6 +22,8 @@ test('by default the server is on loopback, and backups follow the data folder',
 test.each([
   ['PORT', 'eighty'],
   ['SIGNUP', 'no'],
+  ['DAILY_WRITE_MB', '0'],
+  ['DAILY_WRITE_MB', '1 GB'],
   ['TRUST_PROXY', 'true'],
   ['DATABASE_URL', 'localhost/books'],
   ['DATABASE_URL', 'postgres://ali:10%ab@localhost/books'],

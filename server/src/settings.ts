@@ -1,6 +1,8 @@
 import { join, resolve } from 'node:path';
 import pg from 'pg';
 import * as z from 'zod';
+import { defaultDailyWriteMb } from './http/allowance';
+import { loopback } from './http/proxies';
 
 const folder = z.string().transform((path) => resolve(path));
 
@@ -30,11 +32,12 @@ const environment = z
       .toLowerCase()
       .pipe(z.enum(['open', 'closed']))
       .default('open'),
+    DAILY_WRITE_MB: z.coerce.number().positive().default(defaultDailyWriteMb),
     TRUST_PROXY: z
       .string()
-      .transform((list) => list.trim().split(/[\s,]+/))
+      .transform((list) => (/^\s*none\s*$/i.test(list) ? [] : list.trim().split(/[\s,]+/)))
       .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "Expected the proxy's address or range")))
-      .optional(),
+      .default(loopback),
   })
   .transform((settings) => ({ ...settings, BACKUP_DIR: settings.BACKUP_DIR ?? join(settings.DATA_DIR, 'backups') }));
 

@@ -40,6 +40,8 @@ export async function signUp(origin, company = {}) {
   return {
     ...owner,
     addClient,
+    /** On the stand-in. */
+    pauseMembers: () => sendJson('POST', `${origin}/test/pause-members`, { company: owner.me.company.id }),
     addSubuser: (permissions) => join({ role: 'subuser', permissions }),
     addHolder: (box, permissions = { timesheet: 'edit' }) =>
       join({ role: 'subuser', name: 'Cemil', permissions, cash_account_id: box.id }),

@@ -30,7 +30,9 @@ export async function createServerDatabase(serverUrl, template = 'template1') {
 
 /** Changes with all that decides what a migrated database holds. */
 async function migratedName() {
-  const upkeep = ['migrate.ts', 'clear-schema.ts'].map((name) => join(paths.schema, '../src/upkeep', name));
+  const upkeep = ['migrate.ts', 'clear-schema.ts', 'ownership.ts'].map((name) =>
+    join(paths.schema, '../src/upkeep', name),
+  );
   const hash = createHash('sha256').update(JSON.stringify([await readMigrations(), await readSchema()]));
   for (const file of [paths.emptyDatabase, ...upkeep]) hash.update(await readFile(file));
   return `migrated_${hash.digest('hex').slice(0, 16)}`;

@@ -1,10 +1,10 @@
 import { Refusal } from '../src/refusal';
 
-const refusals = { 401: 'not_signed_in', 403: 'not_permitted', 500: 'server_error' };
+const refusals = { 401: 'not_signed_in', 403: 'not_permitted', 429: 'daily_limit', 500: 'server_error' };
 
 /**
  * `POST /test/fault {token, mode, method?, path?, times?}` spoils that session's next matching requests.
- * Modes: '401', '403', '500', 'timeout' (never answers), 'lost-reply' (commits, then cuts the reply short).
+ * Modes: '401', '403', '429', '500', 'timeout' (never answers), 'lost-reply' (commits, then cuts the reply short).
  */
 export function addFaultSwitch(server) {
   const faults = new Map();

@@ -13,7 +13,9 @@ export async function startRelay(standIn) {
       const body = await buffer(answer);
       const changed = rewrite?.(url, body) ?? body;
       const { 'transfer-encoding': _chunked, ...kept } = answer.headers;
-      reply.writeHead(answer.statusCode, { ...kept, 'content-length': Buffer.byteLength(changed) }).end(changed);
+      reply
+        .writeHead(answer.statusCode, { ...kept, ...relay.headers, 'content-length': Buffer.byteLength(changed) })
+        .end(changed);
     });
     asked.pipe(onward).on('error', () => reply.destroy());
   });
@@ -25,6 +27,8 @@ export async function startRelay(standIn) {
     received: [],
     /** Given a URL and its answer, it may return another answer. */
     rewrite: undefined,
+    /** Set on every answer. */
+    headers: {},
     stop() {
       server.close();
       server.closeAllConnections();

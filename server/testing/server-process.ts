@@ -6,7 +6,8 @@ import { join, resolve } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 
 export const builtCommand = [process.execPath, resolve('dist/server/cli.js')];
-const noSettings = { HOST: '', DATABASE_URL: '', BACKUP_DIR: '', SIGNUP: '', TRUST_PROXY: '' };
+export const smallHeap = { command: builtCommand.toSpliced(1, 0, '--max-old-space-size=256') };
+const noSettings = { HOST: '', DATABASE_URL: '', BACKUP_DIR: '', SIGNUP: '', DAILY_WRITE_MB: '', TRUST_PROXY: '' };
 
 /** Deleted when the test ends. */
 export function newFolder() {
@@ -50,6 +51,14 @@ export async function succeed(settings, ...words) {
   expect(status, output).toBe(0);
   return output.trim();
 }
+
+/** All that a server has printed but its address. Each line must start with a time, which is cut off. */
+export const logged = (server) =>
+  server
+    .output()
+    .split('\n')
+    .filter((line) => line && !line.startsWith('Open '))
+    .map((line) => /^\d{4}-\d\d-\d\dT[\d:.]+Z (.*)/.exec(line)?.[1] ?? `No time: ${line}`);
 
 export const refusal = (text) => ({ status: 1, output: expect.stringContaining(text) });
 

@@ -48,6 +48,10 @@ export const errors = {
   too_many_rows: [413, 'Save at most 5,000 rows at once.'],
   too_many_attempts: [429, 'Too many attempts. Wait a few minutes and try again.'],
   too_many_sign_ups: [429, 'Too many companies were made from this network today. Try again tomorrow.'],
+  daily_limit: [
+    429,
+    'This company has saved all that the server allows in one day. Try again tomorrow, or ask whoever runs it.',
+  ],
   server_error: [500, 'Something went wrong on the server. Try again.'],
   database_unavailable: [503, 'The database is not answering. Try again in a moment.'],
   ...memberErrors,

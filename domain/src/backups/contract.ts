@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { out } from '../api/fields';
-import { route } from '../api/route';
+import { fails, id, limits, out } from '../api/fields';
+import { pageOf, paging, route } from '../api/route';
+import { memberRoutes } from '../members/contract';
 
 const backupStatus = z.object({
   last_good_at: out.instant.nullable(),
@@ -16,5 +17,26 @@ export const backupRoutes = {
     summary: 'Read when the last good backup was made, and whether one has failed since',
     access: 'owner',
     response: backupStatus,
+  }),
+};
+
+const pausedMember = memberRoutes.update.response.extend({ backup_at: out.instant });
+export type PausedMember = z.output<typeof pausedMember>;
+
+export const pausedRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/paused-members',
+    summary: "List who had access when the restored backup was made, and waits for the owner's word",
+    access: 'owner',
+    query: z.object(paging),
+    response: pageOf(pausedMember),
+  }),
+  letIn: route({
+    method: 'POST',
+    path: '/paused-members/let-in',
+    summary: 'Give these paused members their access back. The others stay removed',
+    access: 'owner',
+    body: z.strictObject({ member_ids: z.array(id).max(limits.bulkRows, fails('too_many_rows')) }),
   }),
 };

@@ -8,6 +8,7 @@ export const memberErrors = {
     401,
     'Your access has been removed. Ask the owner to give it back, or use this same password with a new invitation or to sign up.',
   ],
+  access_paused: [401, 'The books were restored from a backup. Ask the owner to let you back in.'],
   wrong_password: [400, 'This password is wrong.'],
   wrong_code: [400, 'This code is not right. Check it, or ask the owner for a new one.'],
   code_used: [400, 'This code has been used. Sign in, or ask the owner for a new one.'],

@@ -11,6 +11,11 @@ import { appendManifest, checkedCounts } from './manifest';
 import { outputOf } from './programs';
 import { countRows, requireCounts, type RowCounts } from './row-counts';
 
+const readBack = (words: string[], signal?: AbortSignal): Promise<string> =>
+  outputOf(process.execPath, [paths.readBack, ...words], { signal }).catch((cause: Error) => {
+    throw new Error(`The database in it is damaged: ${cause.message}`, { cause });
+  });
+
 /** Fails unless the file matches its checksum, and unpacks to a database with sound pages and all its rows. */
 export async function unpackArchive(file: string, folder: string, signal?: AbortSignal): Promise<void> {
   const counts = await checkedCounts(file);
@@ -20,10 +25,7 @@ export async function unpackArchive(file: string, folder: string, signal?: Abort
     throw new Error(`${file} could not be unpacked: ${cause.message}`, { cause });
   });
   await requireEngineVersion(folder);
-  const found = await outputOf(process.execPath, [paths.readBack, folder], { signal }).catch((cause: Error) => {
-    throw new Error(`The database in it is damaged: ${cause.message}`, { cause });
-  });
-  requireCounts(JSON.parse(found) as RowCounts, counts ?? {});
+  requireCounts(JSON.parse(await readBack([folder], signal)) as RowCounts, counts ?? {});
 }
 
 /** Ends by restoring the file beside itself, as proof that it can be. */
@@ -40,6 +42,7 @@ export async function writeArchive(
     await cp(folder, copy, { recursive: true });
     return countRows(db);
   });
+  await readBack([copy, 'scrub'], signal);
   await pipeline(create({ cwd: copy }, ['.']), createGzip(), createWriteStream(file), { signal });
   await appendManifest(file, counts);
   await rm(copy, { recursive: true });

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import sql from 'sql-template-tag';
 import type { Database } from '../db/database';
 import { renameDurably, seal, timeInName } from '../files';
+import { log, secondsSince } from '../log';
 import { appliedScripts, compareHistory, migrate } from '../upkeep/migrate';
 import { writeArchive } from './archive';
 import { writeDump } from './dump';
@@ -44,6 +45,14 @@ async function writeBackup(database: Database, backupDir: string, signal?: Abort
   return file;
 }
 
+async function writeLoggedBackup(...task: Parameters<typeof writeBackup>): Promise<string> {
+  const start = Date.now();
+  log('Backing up.');
+  const file = await writeBackup(...task);
+  log(`Backed up to ${file}: ${((await stat(file)).size / 2 ** 20).toFixed(1)} MB in ${secondsSince(start)}.`);
+  return file;
+}
+
 /** One process at a time. An embedded database has only one. */
 function takingTurns<Result>(database: Database, work: () => Promise<Result>): Promise<Result> {
   if (!database.url) return work();
@@ -76,18 +85,22 @@ export const backUpIfDue = (database: Database, backupDir: string, signal?: Abor
         select from private.backups
         where failed_at is null and last_good_at between clock() - interval '23.5 hours' and clock()`),
     );
-    if (!isFresh) await recording(database, writeBackup(database, backupDir, signal), signal);
+    if (!isFresh) await recording(database, writeLoggedBackup(database, backupDir, signal), signal);
   });
 
 /** An upgrade cannot be taken back, so stored data is never upgraded without a backup. */
 export const backUpAndMigrate = (database: Database, backupDir: string): Promise<void> =>
   takingTurns(database, async () => {
-    const { done, isCurrent } = await compareHistory(await database.connect(appliedScripts));
+    const { done, schema, isCurrent } = await compareHistory(await database.connect(appliedScripts));
     if (isCurrent) return;
-    const backup = done.length > 0 ? writeBackup(database, backupDir) : undefined;
-    await backup?.catch(({ message }: Error) => {
+    if (done.length === 0) return migrate(database);
+    const start = Date.now();
+    log(`Upgrading the database to ${schema.name}. Requests are answered once that is done.`);
+    const backup = writeLoggedBackup(database, backupDir);
+    await backup.catch(({ message }: Error) => {
       throw new Error(`The backup before the upgrade failed, so the data was left as it is: ${message}`);
     });
-    await migrate(database);
-    if (backup) await recording(database, backup);
+    await migrate(database, log);
+    log(`Upgraded in ${secondsSince(start)}.`);
+    await recording(database, backup);
   });

@@ -2,6 +2,7 @@
 import pg from 'pg';
 import sql, { raw } from 'sql-template-tag';
 import { inTransaction, type Database, type Queries } from '../db/database';
+import { log } from '../log';
 import { appliedScripts, applyMigrations, beginSchemaChange, compareHistory, upgrade } from '../upkeep/migrate';
 import type { Applied } from '../upkeep/sql-files';
 import { countRows, requireCounts, tablesOf, type RowCounts } from './row-counts';
@@ -82,16 +83,23 @@ async function insertRows(db: Queries, { table, columns, rows }: Rows): Promise<
     select ${raw(values.join())} from jsonb_array_elements(${JSON.stringify(rows)}) item`);
 }
 
-/** Even a backup without counts must name every table and sequence that its migrations made. */
+/** Even a backup without counts must name every table and sequence that its migrations made. Any other is an operator's. */
 async function insertParts(db: Queries, { parts, counts }: Contents): Promise<void> {
-  const awaited = new Set([...(await tablesOf(db)), ...(await sequencesOf(db)).map(({ sequence }) => sequence)]);
+  const known = new Set([...(await tablesOf(db)), ...(await sequencesOf(db)).map(({ sequence }) => sequence)]);
+  const [awaited, others] = [new Set(known), new Set<string>()];
   for await (const part of parts) {
-    awaited.delete('rows' in part ? part.table : part.sequence);
-    if ('rows' in part) await insertRows(db, part);
+    const name = 'rows' in part ? part.table : part.sequence;
+    awaited.delete(name);
+    if (!known.has(name)) others.add(name);
+    else if ('rows' in part) await insertRows(db, part);
     else await db.run(sql`select setval(${part.sequence}, ${part.value})`);
   }
   if (awaited.size > 0) throw new Error(`The copy is not whole: it lacks ${[...awaited].join(', ')}.`);
-  requireCounts(await countRows(db), counts ?? {});
+  requireCounts(
+    await countRows(db),
+    Object.fromEntries(Object.entries(counts ?? {}).filter(([name]) => known.has(name))),
+  );
+  if (others.size > 0) log(`Left out, since the server did not make them: ${[...others].join(', ')}.`);
 }
 
 /**
@@ -124,7 +132,7 @@ export async function loadContents<Result>(
     await db.script(keys.map((key) => key.adding).join(''));
     // This copy has no backup of its own yet.
     await db.script('update private.backups set last_good_at = null, failed_at = null');
-    await upgrade(db, comparison);
+    await upgrade(db, comparison, log);
     return finish(db);
   };
   return inTransaction(target, load, beginSchemaChange);

@@ -42,6 +42,12 @@ export async function contentsOfDump(file: string, signal?: AbortSignal): Promis
   return { history: history.sort((a, b) => (a.name < b.name ? -1 : 1)), parts: partsOf(file, [], signal), counts };
 }
 
+/** pg_dump notes it in the local time of its machine. */
+export async function timeOfDump(file: string): Promise<Date> {
+  const [, day, time] = /created at (\S+) (\d\d:\d\d:\d\d)/.exec(await outputOf('pg_restore', ['--list', file])) ?? [];
+  return new Date(`${day}T${time}`);
+}
+
 async function countDumped({ parts }: Contents): Promise<RowCounts> {
   const counts: RowCounts = {};
   for await (const part of parts) if ('rows' in part) counts[part.table] = (counts[part.table] ?? 0) + part.rows.length;

@@ -1,8 +1,9 @@
-// A program that opens a database folder, reads every page of it, and prints its row counts. A damaged folder can end
-// the engine's process, so this must not be the server's.
+// A program that opens a database folder, reads every page of it, scrubs it if asked, and prints its row counts. A
+// damaged folder can end the engine's process, so this must not be the server's.
 import { closingAfter } from '../db/database';
 import { startEngine } from '../embedded/engine';
 import { countRows } from './row-counts';
+import { scrub } from './scrub';
 
 // Reading a page checks its checksum. Queries alone would pass over the indexes.
 const readEveryPage = `
@@ -12,9 +13,12 @@ const readEveryPage = `
   from (select oid, pg_relation_size(oid) / 8192 as pages from pg_class) relation, generate_series(0, pages - 1) page;
   rollback`;
 
-await closingAfter(await startEngine(process.argv[2], { readsPages: true }), (database) =>
+const [folder = '', task] = process.argv.slice(2);
+
+await closingAfter(await startEngine(folder, { isCopy: true }), (database) =>
   database.connect(async (db) => {
     await db.script(readEveryPage);
+    if (task === 'scrub') await scrub(db, folder);
     console.log(JSON.stringify(await countRows(db)));
   }),
 ).catch(({ message }: Error) => {

@@ -1,13 +1,15 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 import sql from 'sql-template-tag';
 import { closingAfter, inTransaction, openServerDatabase, type Database, type Queries } from '../db/database';
 import { installDatabase, lockDataDir } from '../embedded/data-folder';
 import { createDatabaseIn, startEngine } from '../embedded/engine';
+import { log } from '../log';
 import type { Settings } from '../settings';
 import { migrate } from '../upkeep/migrate';
 import { unpackArchive } from './archive';
 import { loadContents } from './contents';
-import { contentsOfDump } from './dump';
+import { contentsOfDump, timeOfDump } from './dump';
 
 export interface Login {
   company: string;
@@ -16,32 +18,38 @@ export interface Login {
 }
 
 export interface Restored {
-  /** Everyone who can sign in to the restored books. */
+  /** Everyone who had access at the backup. */
   logins: Login[];
   /** Where the embedded database that stood there went. */
   replaced?: string;
 }
 
-/** The backup knows nothing of who has been shut out since, so no token or code of its time may work. */
-async function endSignIns(db: Queries): Promise<Login[]> {
+/** The backup knows nothing of who has been shut out since, so no token, code or member's access of its time may work. */
+async function endSignIns(db: Queries, madeAt: Date): Promise<Login[]> {
   await db.script('delete from private.sessions; delete from private.codes');
   await db.script('call private.ask_for_new_recovery_codes()');
-  return db.all(sql`
+  const logins = await db.all<Login>(sql`
     select c.name as company, u.email, m.role
     from members m join companies c on c.id = m.company_id join private.users u on u.id = m.user_id
     where m.status = 'active' order by c.name, m.seq`);
+  await db.run(sql`call private.pause_members(${madeAt})`);
+  return logins;
 }
 
 async function fillFromArchive(file: string, folder: string): Promise<Login[]> {
   await unpackArchive(file, folder);
+  // The archive keeps the time at which its files were copied.
+  const madeAt = statSync(join(folder, 'PG_VERSION')).mtime;
   return closingAfter(await startEngine(folder), async (database) => {
-    await migrate(database);
-    return inTransaction(database, endSignIns);
+    await migrate(database, log);
+    return inTransaction(database, (db) => endSignIns(db, madeAt));
   });
 }
 
 async function loadDump(file: string, target: Database): Promise<Login[]> {
-  return closingAfter(target, async () => loadContents(target, await contentsOfDump(file), endSignIns));
+  return closingAfter(target, async () =>
+    loadContents(target, await contentsOfDump(file), async (db) => endSignIns(db, await timeOfDump(file))),
+  );
 }
 
 async function fillFromDump(file: string, folder: string): Promise<Login[]> {

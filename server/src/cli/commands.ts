@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { email } from '@timesheet/domain/members/contract';
 import sql from 'sql-template-tag';
-import { backUp, backUpAndMigrate } from '../backups/backups';
+import { backUp } from '../backups/backups';
 import { contentsOf, loadContents } from '../backups/contents';
 import { restore } from '../backups/restore';
 import { closingAfter, inTransaction, openServerDatabase } from '../db/database';
@@ -10,7 +10,7 @@ import { recount } from '../upkeep/recount';
 import { resetPassword } from '../members/accounts';
 import { hashPassword, newCode } from '../members/secrets';
 import type { Settings } from '../settings';
-import { withExistingDatabase } from './open-database';
+import { withCurrentDatabase, withExistingDatabase } from './open-database';
 
 // Each command answers what to print.
 
@@ -21,8 +21,8 @@ export async function restoreCommand(settings: Settings, file: string): Promise<
   const { logins, replaced } = await restore(resolve(file), settings);
   return [
     `Restored ${file}.${replaced ? ` The data that it replaces is kept in ${replaced}.` : ''}`,
-    'Everyone is signed out, and every code has ended. These people can sign in, with the password and permissions',
-    'that they had at the backup. Have each owner remove again anyone who has lost access since.',
+    'Everyone is signed out, and every code has ended. Only owners can sign in, with the password that they had at the',
+    'backup. Each is then asked whom to let back in. These people had access:',
     // Quoted, since users' text could else hold a line break or drive the terminal.
     ...logins.map(({ company, email, role }) => `  ${JSON.stringify(company)} ${JSON.stringify(email)} ${role}`),
   ].join('\n');
@@ -40,15 +40,14 @@ export async function moveCommand({ DATABASE_URL, DATA_DIR }: Settings): Promise
 }
 
 export const checkCommand = (settings: Settings): Promise<string> =>
-  withExistingDatabase(settings, async (database) => {
-    await backUpAndMigrate(database, settings.BACKUP_DIR);
+  withCurrentDatabase(settings, async (database) => {
     const faults = await recount(database);
     if (faults.length > 0) throw new Error(`These differ from the rows that they sum:\n${faults.join('\n')}`);
     return 'Every total matches its rows.';
   });
 
 export const resetPasswordCommand = (settings: Settings, address: string): Promise<string> =>
-  withExistingDatabase(settings, async (database) => {
+  withCurrentDatabase(settings, async (database) => {
     const password = newCode();
     const passwordHash = await hashPassword(password);
     await inTransaction(database, async (db) => {

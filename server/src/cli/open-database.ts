@@ -3,7 +3,7 @@ import { backupsIn } from '../backups/backups';
 import { holdsDatabase, refuseIfMoved } from '../embedded/data-folder';
 import { closingAfter, openServerDatabase, type Database } from '../db/database';
 import { openEmbeddedDatabase } from '../embedded/engine';
-import { appliedScripts } from '../upkeep/migrate';
+import { appliedScripts, compareHistory } from '../upkeep/migrate';
 import type { Settings } from '../settings';
 
 type Place = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>;
@@ -26,20 +26,37 @@ export async function withExistingDatabase<Result>(
   });
 }
 
+/** For a command that knows only this release's tables. An older server may still be using the database. */
+export const withCurrentDatabase = <Result>(
+  place: Place,
+  work: (database: Database) => Promise<Result>,
+): Promise<Result> =>
+  withExistingDatabase(place, async (database) => {
+    if ((await compareHistory(await database.connect(appliedScripts))).isCurrent) return work(database);
+    throw new Error(
+      'This database is from an earlier release, and was left as it is. ' +
+        "Use that release's command, or stop it and start this one, which upgrades the database.",
+    );
+  });
+
 /** Books that have backups are never replaced by empty ones, which people would write in, and back up over the rest. */
 export async function withDatabaseToServe(
   settings: Settings,
   work: (database: Database) => Promise<void>,
 ): Promise<void> {
   const { DATABASE_URL, DATA_DIR, BACKUP_DIR } = settings;
-  // A PostgreSQL database is known by its address. A folder may have been moved with its backups, so any of them counts.
-  const newest = (await backupsIn(BACKUP_DIR, DATABASE_URL ? { url: DATABASE_URL } : undefined)).at(-1);
+  // Those of any source count, since a restore is made into a new database, and a folder may have been moved.
+  const newest = (await backupsIn(BACKUP_DIR)).at(-1);
   const refuseIfBackedUp = (): void => {
     if (!newest) return;
+    const restoring = `restore ${join(BACKUP_DIR, newest)}`;
+    const moving = holdsDatabase(DATA_DIR)
+      ? 'move-to-postgres'
+      : `${restoring} without DATABASE_URL, then move-to-postgres`;
     throw new Error(
       `There is no data in ${DATABASE_URL ? 'that database' : DATA_DIR}, but there are backups. ` +
-        `Check DATA_DIR and DATABASE_URL, or run: restore ${join(BACKUP_DIR, newest)}\n` +
-        `To start with empty books, move the backups out of ${BACKUP_DIR} first.`,
+        `Check DATA_DIR and DATABASE_URL, or run: ${DATABASE_URL && !newest.endsWith('.dump') ? moving : restoring}\n` +
+        `To start with empty books, set BACKUP_DIR to another folder, or move the backups out of ${BACKUP_DIR}.`,
     );
   };
   if (!DATABASE_URL && !holdsDatabase(DATA_DIR)) {

@@ -31,11 +31,14 @@ export interface Database {
   close(): Promise<void>;
 }
 
-/** The database could not be reached, or the connection broke. A later request gets a new one. */
+/** Raised by `private.require_format`. */
+const isOtherFormat = (error: unknown): boolean => error instanceof pg.DatabaseError && error.code === 'TS503';
+
+/** The database could not be reached, the connection broke, or another process has upgraded it. */
 export class DatabaseUnavailable extends Error {
   constructor(cause: unknown) {
     const { message, code } = cause as NodeJS.ErrnoException;
-    super(`The database is not answering: ${message || code}`, { cause });
+    super(isOtherFormat(cause) ? message : `The database is not answering: ${message || code}`, { cause });
   }
 }
 
@@ -84,7 +87,7 @@ export function databaseOn(config: pg.PoolConfig & { max: number }, afterClose?:
         return await work(queriesOn(client));
       } catch (error) {
         if (endsConnection(error)) lost.add(client);
-        throw lost.has(client) ? new DatabaseUnavailable(error) : error;
+        throw lost.has(client) || isOtherFormat(error) ? new DatabaseUnavailable(error) : error;
       } finally {
         client.release(lost.has(client) || holdsTooManyPlans(client));
       }
@@ -111,16 +114,17 @@ export const openServerDatabase = (url: string): Database => ({
   }),
 });
 
-/** Runs `work` in a transaction that `opening` begins. It gets the rows of the opening's last statement. */
+/** Runs `work` in a transaction that `opening` begins and `closing` ends. It gets the rows of the opening's last statement. */
 export function inTransaction<Result, Row = never>(
   database: Database,
   work: (db: Queries, opened: Row[]) => Promise<Result>,
   opening = 'begin',
+  closing = 'commit',
 ): Promise<Result> {
   return database.connect(async (db) => {
     try {
       const result = await work(db, await db.script<Row>(opening));
-      await db.script('commit');
+      await db.script(closing);
       return result;
     } catch (error) {
       // On a lost connection the rollback fails too, and the first error is the one that explains it.

@@ -36,6 +36,7 @@ export interface Relations {
   history_subjects: 'company_id' | 'subject_id' | 'topic' | 'change_id' | 'seq' | 'action' | 'needs';
   job_totals: 'company_id' | 'assignment_id' | 'paid' | 'left_to_pay' | 'progress' | 'done' | 'retention';
   member_logins: 'id' | 'email' | 'code_expires_at';
+  member_pauses: 'id' | 'backup_at';
   member_rows: 'id' | 'user_id' | 'email' | 'name' | 'role' | 'staff_id' | 'staff_name' | 'permissions' | 'status' | 'code_expires_at' | 'cash_account_id' | 'seq' | 'version';
   members: 'company_id' | 'id' | 'user_id' | 'name' | 'role' | 'staff_id' | 'permissions' | 'status' | 'seq' | 'version' | 'created_at' | 'cash_account_id';
   movement_parties: 'id' | 'name';
@@ -45,6 +46,7 @@ export interface Relations {
   offer_letters: 'company_id' | 'id' | 'project_id' | 'number' | 'date' | 'valid_until' | 'terms' | 'project_name' | 'client' | 'lines' | 'total' | 'seq' | 'created_at';
   opening_balances: 'company_id' | 'staff_id' | 'adjustment_id' | 'given_for' | 'included_earned' | 'is_checked' | 'told' | 'included_paid';
   opening_check_rows: 'id' | 'staff_id' | 'name' | 'amount' | 'given_for' | 'earlier' | 'earned' | 'paid' | 'seq' | 'version';
+  paused_member_rows: 'id' | 'user_id' | 'email' | 'name' | 'role' | 'staff_id' | 'staff_name' | 'permissions' | 'status' | 'code_expires_at' | 'cash_account_id' | 'seq' | 'version' | 'backup_at';
   pay_run_rows: 'id' | 'up_to' | 'date' | 'count' | 'total' | 'seq' | 'account_name';
   pay_runs: 'company_id' | 'id' | 'up_to' | 'seq' | 'paid_date' | 'paid_seq' | 'only_advances' | 'standing_since' | 'undone_on';
   payments: 'id' | 'kind' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'ref_id' | 'project_id' | 'assignment_id' | 'description' | 'seq';

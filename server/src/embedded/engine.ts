@@ -41,15 +41,15 @@ class WorkerSocket extends Duplex {
 interface EngineOptions {
   /** The archive that a database in memory starts from. */
   archive?: string;
-  /** Offers the `pageinspect` extension. */
-  readsPages?: boolean;
+  /** For a backup's working copy: it offers the `pageinspect` extension, and is not synced to disk. */
+  isCopy?: boolean;
   afterClose?: () => void;
 }
 
 /** Opens the database in `folder`, or a new one in memory. It takes no lock. */
 export async function startEngine(folder?: string, options: EngineOptions = {}): Promise<Database> {
-  const { archive = paths.emptyDatabase, readsPages, afterClose } = options;
-  const worker = new Worker(paths.embeddedWorker, { workerData: { folder, archive, readsPages }, execArgv: [] });
+  const { archive = paths.emptyDatabase, isCopy, afterClose } = options;
+  const worker = new Worker(paths.embeddedWorker, { workerData: { folder, archive, isCopy }, execArgv: [] });
   worker.on('message', ({ failure }: { failure?: string }) => {
     if (failure === undefined) return;
     // The engine cannot go on, and the next start recovers every confirmed write from its log.

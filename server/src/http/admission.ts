@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { finished } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import sql from 'sql-template-tag';
+import pg from 'pg';
 import { LruMap } from 'toad-cache';
 import { asMember, revisionFor, type Caller } from '../db/as-member';
 import type { Database, Mode, Queries } from '../db/database';
@@ -24,7 +24,15 @@ export class Admission {
   private readonly inMemory = new Turns(16);
   private readonly admitted = new WeakMap<FastifyRequest, Session>();
 
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly formatCheck: string,
+  ) {}
+
+  /** For what runs outside a member's transaction. */
+  async requireFormat(): Promise<void> {
+    await this.database.connect((db) => db.script(this.formatCheck));
+  }
 
   /** Comes before the body is read. The turn lasts until the answer has left, or the client has. */
   async admit(request: FastifyRequest, { raw: response }: FastifyReply): Promise<void> {
@@ -44,19 +52,20 @@ export class Admission {
   transact<Result>(request: FastifyRequest, work: (db: Queries, caller: Caller) => Promise<Result>): Promise<Result> {
     const { token, company } = this.admitted.get(request) as Session;
     const mode = modeOf(request);
+    const unlessLeft: typeof work = (db, caller) => {
+      // Whoever gave up waiting has been told that it failed, and may since have saved something else.
+      if (request.socket.destroyed) throw new Refusal('unreadable_request');
+      return work(db, caller);
+    };
     return this.database.turns[mode].run(company, () =>
-      asMember(this.database, token, mode, (db, caller) => {
-        // Whoever gave up waiting has been told that it failed, and may since have saved something else.
-        if (request.socket.destroyed) throw new Refusal('unreadable_request');
-        return work(db, caller);
-      }),
+      asMember(this.database, token, mode, unlessLeft, this.formatCheck),
     );
   }
 
   /** For an admitted request that needs nothing else. */
   readRevision(request: FastifyRequest): Promise<string> {
     const { token, company } = this.admitted.get(request) as Session;
-    return this.database.turns.read.run(company, () => revisionFor(this.database, token));
+    return this.database.turns.read.run(company, () => revisionFor(this.database, token, this.formatCheck));
   }
 
   private async sessionOf({ headers }: FastifyRequest): Promise<Session> {
@@ -65,8 +74,10 @@ export class Admission {
     const hash = hashSecret(token);
     const known = this.companies.get(hash);
     if (known) return { token, company: known };
-    const found = await this.database.connect((db) =>
-      db.first<{ company_id: string }>(sql`select company_id from private.sessions where token_hash = ${hash}`),
+    const [found] = await this.database.connect((db) =>
+      db.script<{ company_id: string }>(
+        `${this.formatCheck}; select company_id from private.sessions where token_hash = ${pg.escapeLiteral(hash)}`,
+      ),
     );
     if (!found) throw new Refusal('not_signed_in');
     this.companies.set(hash, found.company_id);

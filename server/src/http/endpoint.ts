@@ -15,6 +15,8 @@ export interface MemberContext {
 export interface PublicContext {
   database: Database;
   keyed?: KeyedRequest;
+  /** The caller's address, or their IPv6 /64. */
+  network: string;
 }
 
 type ContextOf<R extends Route> = R['access'] extends 'public' ? PublicContext : MemberContext;

@@ -18,10 +18,12 @@ export function forLog({ code, message, stack = '' }: Error & { code?: string })
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const refusal = refusalFrom(error, request.method === 'DELETE') ?? refusalFromFramework(error);
+  const refusal =
+    error instanceof DatabaseUnavailable
+      ? new Refusal('database_unavailable')
+      : (refusalFrom(error, request.method === 'DELETE') ?? refusalFromFramework(error));
   if (!refusal) request.log.error({ route: request.routeOptions.url, ...forLog(error) }, 'request failed');
-  const { status, body } =
-    refusal ?? new Refusal(error instanceof DatabaseUnavailable ? 'database_unavailable' : 'server_error');
+  const { status, body } = refusal ?? new Refusal('server_error');
   // Closing on a client that is still sending would cost it this answer. The rest of its body is read and dropped.
   if (body.code === 'body_too_large') reply.removeHeader('connection');
   return reply.code(status).send(body);

@@ -40,6 +40,7 @@ export async function onceForKey(
   route: Route,
   input: object,
   write: () => Promise<string>,
+  hasRoom: boolean,
 ): Promise<string> {
   const { keyHash, requestHash } = keyedRequest(key, route, input);
   const first = await recall(db, keyHash);
@@ -50,6 +51,7 @@ export async function onceForKey(
   }
 
   const answer = await write();
+  if (!hasRoom) return answer;
   const { secrets } = route;
   const stored = secrets
     ? JSON.stringify(JSON.parse(answer), (field, value: unknown) => (secrets.includes(field) ? null : value))

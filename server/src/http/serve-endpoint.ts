@@ -7,12 +7,21 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Database } from '../db/database';
 import type { Admission } from './admission';
+import type { Allowance } from './allowance';
 import type { Endpoint } from './endpoint';
 import { keyedRequest, onceForKey } from './idempotency';
 import { describeRoute } from './openapi';
 import { handleWithinPageBytes } from './page-bytes';
+import { networkOf } from '../members/sign-in-guard';
 import { Refusal } from '../refusal';
 import { planAfreshIfLarge } from '../upkeep/tidy';
+
+/** What all of a server's routes share. */
+export interface Serving {
+  database: Database;
+  admission: Admission;
+  allowance: Allowance;
+}
 
 const compiledSchemas = new Map<z.ZodType, z.ZodType>();
 
@@ -61,18 +70,22 @@ const rowsIn = (body: unknown): number =>
       .map((rows) => rows.length),
   );
 
-function answerStranger(request: FastifyRequest, { route, handle }: Endpoint, database: Database): Promise<string> {
+async function answerStranger(
+  request: FastifyRequest,
+  { route, handle }: Endpoint,
+  { database, admission }: Serving,
+): Promise<string> {
   const [input, key] = [inputOf(route, request), keyOf(request)];
-  return answerOf(route, () =>
-    handle({ ...input, database, keyed: key ? keyedRequest(key, route, input) : undefined }),
-  );
+  const keyed = key ? keyedRequest(key, route, input) : undefined;
+  await admission.requireFormat();
+  return answerOf(route, () => handle({ ...input, database, keyed, network: networkOf(request.ip) }));
 }
 
 async function answerMember(
   request: FastifyRequest,
   reply: FastifyReply,
   endpoint: Endpoint,
-  admission: Admission,
+  { admission, allowance }: Serving,
 ): Promise<string> {
   const { route } = endpoint;
   if (route === revisionRoutes.get) {
@@ -85,19 +98,18 @@ async function answerMember(
     if (!allows(caller, route.access)) throw new Refusal('not_permitted');
     const [input, key] = [inputOf(route, request), keyOf(request)];
     await planAfreshIfLarge(db, rowsIn(request.body));
-    const perform = (): Promise<string> =>
-      answerOf(route, () => handleWithinPageBytes(endpoint, { ...input, db, caller }));
-    return route.method !== 'GET' && key ? onceForKey(db, key, route, input, perform) : perform();
+    const perform = (): Promise<string> => {
+      allowance.require(caller, route);
+      return answerOf(route, () => handleWithinPageBytes(endpoint, { ...input, db, caller }));
+    };
+    if (route.method === 'GET' || !key) return perform();
+    return onceForKey(db, key, route, input, perform, allowance.hasRoomForAnswer(caller));
   });
 }
 
-/** The path of every request: session, body, turn, permission, input, idempotency key, handler, answer. */
-export function serveEndpoint(
-  api: FastifyInstance,
-  endpoint: Endpoint,
-  database: Database,
-  admission: Admission,
-): void {
+/** The path of every request: session, body, turn, permission, input, idempotency key, allowance, handler, answer. */
+export function serveEndpoint(api: FastifyInstance, endpoint: Endpoint, serving: Serving): void {
+  const { admission } = serving;
   const { route } = endpoint;
   const isPublic = route.access === 'public';
   api.route({
@@ -110,8 +122,8 @@ export function serveEndpoint(
     ...(!isPublic && { bodyLimit: limits.bodyBytes, onRequest: (request, reply) => admission.admit(request, reply) }),
     handler: async (request, reply) => {
       const answer = await (isPublic
-        ? answerStranger(request, endpoint, database)
-        : answerMember(request, reply, endpoint, admission));
+        ? answerStranger(request, endpoint, serving)
+        : answerMember(request, reply, endpoint, serving));
       return reply.code(statusOf(route)).header('cache-control', 'no-store').type('application/json').send(answer);
     },
   });

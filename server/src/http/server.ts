@@ -7,19 +7,24 @@ import { keepPlansFresh } from '../upkeep/tidy';
 import { endpoints } from '../endpoints';
 import { guardSignIn } from '../members/sign-in-guard';
 import { paths } from '../paths';
+import { readFormatCheck } from '../upkeep/format-check';
 import { Admission } from './admission';
+import { Allowance, defaultDailyWriteMb } from './allowance';
 import { compressLargeAnswers } from './compression';
 import { sendError } from './error-handler';
 import { publishOpenApi } from './openapi';
+import { loopback } from './proxies';
 import { addSecurityHeaders } from './security-headers';
 import { serveEndpoint } from './serve-endpoint';
-import { serveWebApp } from './web-app';
+import { nameWebBuild, serveWebApp } from './web-app';
 
 export interface ServerOptions {
   database: Database;
   signUpIsOpen?: boolean;
   /** From one address. */
   signUpsADay?: number;
+  /** What one company may store in a day. */
+  dailyWriteMb?: number;
   /** Addresses and ranges whose X-Forwarded-For is believed. */
   proxies?: string[];
   /** The one other place that the web app may send to. */
@@ -31,13 +36,14 @@ export function buildServer({
   database,
   signUpIsOpen = true,
   signUpsADay = 100,
-  proxies,
+  dailyWriteMb = defaultDailyWriteMb,
+  proxies = loopback,
   crashReportUrl,
 }: ServerOptions): FastifyInstance {
   const server = fastify({
     // A member's routes raise this.
     bodyLimit: limits.publicBodyBytes,
-    logger: { level: 'error' },
+    logger: { level: 'error', timestamp: () => `,"time":"${new Date().toISOString()}"` },
     frameworkErrors: sendError,
     trustProxy: proxies,
     // The first is for a request to arrive whole, and the second for a client that has stopped reading.
@@ -65,10 +71,12 @@ export function buildServer({
         maxAge: 86_400,
       });
       await compressLargeAnswers(api);
+      nameWebBuild(api, paths.webApp);
       await publishOpenApi(api);
       guardSignIn(api, signUpIsOpen, signUpsADay);
-      const admission = new Admission(database);
-      for (const endpoint of endpoints) serveEndpoint(api, endpoint, database, admission);
+      const admission = new Admission(database, await readFormatCheck());
+      const serving = { database, admission, allowance: new Allowance(dailyWriteMb) };
+      for (const endpoint of endpoints) serveEndpoint(api, endpoint, serving);
     },
     { prefix: '/api' },
   );

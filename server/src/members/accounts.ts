@@ -2,6 +2,7 @@
 import type { Received } from '@timesheet/domain/api/route';
 import type { authRoutes } from '@timesheet/domain/members/contract';
 import sql from 'sql-template-tag';
+import { isPaused } from '../backups/paused-members';
 import { inTransaction, type Database, type Queries } from '../db/database';
 import type { PublicContext } from '../http/endpoint';
 import type { KeyedRequest } from '../http/idempotency';
@@ -106,7 +107,7 @@ export function signUp(request: Request<'signUp'>): Promise<string> {
   return admitOnce(request, async (db, claim, passwordHash) => {
     const userId = await addOrProveUser(db, claim, passwordHash);
     if (!userId) throw await takenEmail(db, claim);
-    return db.one<Membership>(sql`
+    const membership = await db.one<Membership>(sql`
       with company as (
         insert into companies (name, needs_name, owner_id, currency, time_zone)
         values (${body.company_name || body.email.replace(/@.*/, '')}, ${!body.company_name}, ${userId},
@@ -115,6 +116,8 @@ export function signUp(request: Request<'signUp'>): Promise<string> {
       insert into members (company_id, user_id, name, role, status)
       select id, owner_id, ${body.owner_name || null}, 'owner', 'active' from company
       returning company_id, id as member_id`);
+    await db.run(sql`select private.join_pool(${membership.company_id}, ${request.network})`);
+    return membership;
   });
 }
 
@@ -125,7 +128,7 @@ export async function signIn({ database, body }: Request<'signIn'>): Promise<str
     if (!userId) throw new Refusal('wrong_credentials');
     const membership = await db.first<Membership>(sql`
       select company_id, id as member_id from members where user_id = ${userId} and status = 'active' for share`);
-    if (!membership) throw new Refusal('access_revoked');
+    if (!membership) throw new Refusal((await isPaused(db, userId)) ? 'access_paused' : 'access_revoked');
     return startSession(db, membership);
   });
 }

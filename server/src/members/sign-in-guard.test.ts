@@ -59,8 +59,8 @@ test('guessing is throttled through codes, sign-up and the password form too', a
   expect(await postFrom(site, '/auth/login', { email, password })).toBe(200);
 });
 
-test('without a configured proxy, a forwarded address is not believed', async () => {
-  const [post, guess] = [serverWith({}), { email: newEmail(), password }];
+test('from a proxy that is not trusted, a forwarded address is not believed', async () => {
+  const [post, guess] = [serverWith({ proxies: [] }), { email: newEmail(), password }];
   const answers = await times(11, (index) => post('/auth/login', guess, { 'x-forwarded-for': `192.0.2.${index}` }));
   expect(answers.sort()).toEqual(tenOf(401, 429));
 });

@@ -16,7 +16,7 @@ const guardedPaths: string[] = [signUp.path, signIn.path, acceptInvite.path, ...
 const oneDay = 24 * 60 * 60;
 
 /** One subscriber has a whole IPv6 /64, so that counts as one address. */
-function networkOf(ip: string): string {
+export function networkOf(ip: string): string {
   const address = ipaddr.isValid(ip) ? ipaddr.process(ip) : ip;
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }

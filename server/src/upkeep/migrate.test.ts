@@ -62,6 +62,50 @@ test('a migration may change a column that views use, and a fault in the schema 
   expect(await typeOfName()).toEqual([{ type: 'character varying' }]);
 });
 
+test("an upgrade leaves an operator's own objects as they are, and names any that is in its way", async () => {
+  await migrate(database);
+  await query(`
+    create table payroll (company_id text, day date default today());
+    create view my_clients as select name, clock() from clients;
+    create function private.my_sum(a int) returns int language sql return a + 1;
+    create function my_audit() returns trigger language plpgsql as 'begin return null; end';
+    create trigger my_audit after delete on notes for each statement execute function my_audit();
+    create policy my_reports on notes for select using (current_user = 'reporter');
+    grant select on payroll to timesheet_runtime`);
+  const mine = `
+    select pg_get_viewdef('my_clients') union all select private.my_sum(1)::text
+    union all select pg_get_triggerdef(oid) from pg_trigger where tgname = 'my_audit' or tgrelid = 'payroll'::regclass
+    union all select qual from pg_policies where policyname = 'my_reports'
+    union all select relacl::text from pg_class where relname = 'payroll'`;
+  const before = await query(mine);
+  expect(before).toHaveLength(5);
+  for (const name of ['998_next.sql', '999_next.sql']) {
+    addMigration(name, 'select');
+    await migrate(database);
+    expect(await query(mine)).toEqual(before);
+  }
+
+  await query('create schema reports; create view reports.owed as select name from staff_rows');
+  await query('create function my_rows() returns setof note_rows language sql as $$ table note_rows $$');
+  addToSchema('\n');
+  await expect(migrate(database)).rejects.toThrow(
+    'in its way: function my_rows() uses view note_rows; view reports.owed uses view staff_rows\n',
+  );
+  await query('drop schema reports cascade; drop function my_rows');
+
+  for (const [change, name] of [
+    ['create view my_clients as select;', 'my_clients'],
+    ['create or replace function private.my_sum(a int) returns int language sql return 0;', 'private.my_sum'],
+  ]) {
+    cpSync(shipped.schema, paths.schema, { recursive: true });
+    addToSchema(change);
+    await expect(migrate(database)).rejects.toThrow(new RegExp(`in its way: .*${name}`));
+  }
+  addMigration('999_other.sql', 'alter table clients alter column name type varchar(500)');
+  await expect(migrate(database)).rejects.toThrow(/in its way: .*my_clients/);
+  expect(await query(mine)).toEqual(before);
+}, 180_000);
+
 test('an older server refuses a database whose only news is in the schema folder', async () => {
   setVersion('0.10.0');
   await migrate(database);

@@ -1,7 +1,9 @@
 import pg from 'pg';
 import sql from 'sql-template-tag';
 import { inTransaction, type Database, type Queries } from '../db/database';
+import { noLog, type Log } from '../log';
 import { clearSchema } from './clear-schema';
+import { sparingOthers } from './ownership';
 import { isMigration, readMigrations, readSchema, schemaPrefix, type Applied, type Script } from './sql-files';
 
 /** The migrations through this one define views and routines of their own, and build on them. */
@@ -59,7 +61,7 @@ async function applyNamingRoleFault(db: Queries, migration: Script): Promise<voi
 }
 
 /** Leaves bare tables, so that no view is in a migration's way and no trigger fires on its data. */
-export async function applyMigrations(db: Queries, migrations: Script[]): Promise<void> {
+async function migrateTables(db: Queries, migrations: Script[], log: Log): Promise<void> {
   await db.script(`
     create schema if not exists private;
     create table if not exists private.migrations (name text primary key, checksum text not null)`);
@@ -67,24 +69,34 @@ export async function applyMigrations(db: Queries, migrations: Script[]): Promis
     await applyNamingRoleFault(db, migration);
   }
   await clearSchema(db);
-  for (const migration of migrations.filter(({ name }) => name > lastWithDefinitions)) await apply(db, migration);
+  for (const migration of migrations.filter(({ name }) => name > lastWithDefinitions)) {
+    log(`Applying ${migration.name}`);
+    await apply(db, migration);
+  }
 }
+
+/** Gives an empty database the bare tables of an earlier release. */
+export const applyMigrations = (db: Queries, migrations: Script[]): Promise<void> =>
+  sparingOthers(db, [], () => migrateTables(db, migrations, noLog));
 
 /** The one way to this release's format, for a start, a restore and a move alike. */
-export async function upgrade(db: Queries, { missing, schema }: Comparison): Promise<void> {
-  await applyMigrations(db, missing);
-  await db.run(sql`delete from private.migrations where starts_with(name, ${schemaPrefix})`);
-  await apply(db, schema);
+export async function upgrade(db: Queries, { missing, schema }: Comparison, log = noLog): Promise<void> {
+  await sparingOthers(db, await appliedScripts(db), async () => {
+    await migrateTables(db, missing, log);
+    log(`Applying ${schema.name}`);
+    await db.run(sql`delete from private.migrations where starts_with(name, ${schemaPrefix})`);
+    await apply(db, schema);
+  });
 }
 
-/** Begins a transaction that no other process changes the schema beside. */
+/** Begins a transaction beside which no other process changes the schema or serves a request. */
 export const beginSchemaChange = 'begin; select pg_advisory_xact_lock(0, 0)';
 
 /** All or nothing. Servers that start together take turns. */
-export function migrate(database: Database): Promise<void> {
+export function migrate(database: Database, log?: Log): Promise<void> {
   const upgradeIfBehind = async (db: Queries): Promise<void> => {
     const comparison = await compareHistory(await appliedScripts(db));
-    if (!comparison.isCurrent) await upgrade(db, comparison);
+    if (!comparison.isCurrent) await upgrade(db, comparison, log);
   };
   return inTransaction(database, upgradeIfBehind, beginSchemaChange);
 }

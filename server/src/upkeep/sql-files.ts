@@ -15,10 +15,12 @@ export type Script = Applied & { text: string };
 const readText = async (...path: string[]): Promise<string> =>
   (await readFile(join(...path), 'utf8')).replaceAll('\r\n', '\n');
 
-const script = (name: string, text: string): Script => ({
+const script = (name: string, text: string, basis = ''): Script => ({
   name,
   text,
-  checksum: createHash('sha256').update(text).digest('hex'),
+  checksum: createHash('sha256')
+    .update(basis + text)
+    .digest('hex'),
 });
 
 /** Editors and file managers leave files of their own in the folder. */
@@ -34,9 +36,13 @@ export const schemaPrefix = 'schema ';
 export const schemaFileNames = async (): Promise<string[]> =>
   (await readText(paths.schema, 'order.txt')).trim().split(/\s+/);
 
-/** The whole schema folder as one script. Its name holds the release, because a hash cannot tell newer from older. */
+/**
+ * The whole schema folder as one script. Its name holds the release, because a hash cannot tell newer from older. Its
+ * checksum covers the migrations too, so that this one row tells a database's format.
+ */
 export async function readSchema(): Promise<Script> {
   const { version } = JSON.parse(await readText(paths.manifest)) as { version: string };
   const texts = await Promise.all((await schemaFileNames()).map((name) => readText(paths.schema, name)));
-  return script(schemaPrefix + version, texts.join('\n'));
+  const migrations = (await readMigrations()).map(({ checksum }) => checksum);
+  return script(schemaPrefix + version, texts.join('\n'), migrations.join());
 }
