@@ -3,7 +3,8 @@ import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { App } from './pages/app';
 import { Members, offlineBanner } from './pages/members';
 import { Taken } from './pages/taken';
-import { readPdf, readWorkbook } from './support/downloads';
+import { Crew } from './pages/timesheet';
+import { exportAs, readPdf, readWorkbook } from './support/downloads';
 import { test as base, expect } from './support/fixtures';
 
 const test = base.extend<{ server: Awaited<ReturnType<typeof startRelay>> }>({
@@ -149,16 +150,81 @@ test("updating one tab leaves another tab's form as it is", async ({ app, owner,
   await expect(page.locator('html')).toHaveAttribute('data-release', 'second');
 });
 
+const overPlainHttp = (page) =>
+  page.addInitScript(() => {
+    Object.defineProperty(window, 'isSecureContext', { value: false });
+    delete Navigator.prototype.serviceWorker;
+  });
+
+/** The server has been upgraded: it names another build, and its History has rows of a kind that this one lacks. */
+function upgrade(server) {
+  release(server, 'second');
+  const { rewrite } = server;
+  server.rewrite = (url, body) => {
+    if (url.startsWith('/api/history')) return String(body).replaceAll('"cash_accounts"', '"new_kind"');
+    return rewrite(url.startsWith('/history') ? '/index.html' : url, body);
+  };
+  server.headers = { 'web-build': 'second' };
+}
+
+for (const hasWorker of [true, false]) {
+  test(`after an upgrade, a tab ${hasWorker ? 'with' : 'without'} a worker offers Update where it would crash, and keeps its draft`, async ({
+    owner,
+    page,
+    server,
+  }) => {
+    const app = new App(page);
+    const crew = new Crew(app);
+    await owner.addAccount();
+    await owner.addStaff();
+    if (!hasWorker) await overPlainHttp(page);
+    await app.open(owner, `${server.origin}/`);
+    if (hasWorker) await isInstalled(page);
+    await app.mainTab('Timesheet').click();
+    await crew.tick('Ahmet');
+    await app.mainTab('More').click();
+
+    upgrade(server);
+    await app.press(/^History/);
+    await expect(app.title).toHaveText('Update');
+    await app.button('Update').first().click();
+    await expect(page.locator('html')).toHaveAttribute('data-release', 'second');
+    await app.mainTab('Timesheet').click();
+    await expect(crew.tickBox('Ahmet')).toBeChecked();
+  });
+}
+
+test('a tab of any release that asks for a script which has gone is offered Update', async ({
+  owner,
+  page,
+  server,
+}) => {
+  const app = new App(page);
+  const gone = `/_expo/static/js/web/render-pdf-${'0'.repeat(32)}.js`;
+  server.rewrite = (url, body) =>
+    url.endsWith('.js') ? String(body).replace(/\/_expo[\w/]+render-pdf-\w+\.js/g, gone) : undefined;
+  await overPlainHttp(page);
+  await app.open(owner, `${server.origin}/cash/${(await owner.addAccount()).id}`);
+  await app.press(/^Export/);
+  const offer = page.getByRole('alert').filter({ hasText: 'A new version is ready.' });
+  await expect(offer).toBeVisible();
+
+  // A real release's main script has another name.
+  server.rewrite = undefined;
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await offer.getByRole('button', { name: 'Update' }).click();
+  await expect(offer).toHaveCount(0);
+  expect((await exportAs(app, 'PDF')).name).toMatch(/\.pdf$/);
+  expect(await page.evaluate(async (url) => (await fetch(url)).status, gone)).toBe(404);
+});
+
 test('over plain HTTP, where browsers offer no service worker, the app works without one', async ({
   app,
   owner,
   page,
   server,
 }) => {
-  await page.addInitScript(() => {
-    Object.defineProperty(window, 'isSecureContext', { value: false });
-    delete Navigator.prototype.serviceWorker;
-  });
+  await overPlainHttp(page);
   await page.clock.install();
   await owner.addAccount();
   await app.open(owner, `${server.origin}/cash`);

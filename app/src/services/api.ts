@@ -1,3 +1,4 @@
+import { buildHeader } from '@timesheet/domain/api/build';
 import { limits } from '@timesheet/domain/api/fields';
 import { pathOf, type AnswerOf, type Page, type Route, type Sent } from '@timesheet/domain/api/route';
 import { authRoutes } from '@timesheet/domain/members/contract';
@@ -8,6 +9,7 @@ import { apiUrl } from './api-url';
 import { probeConnection } from './connection';
 import { discardAllDrafts } from './drafts';
 import { dropLooseEnd, noteLooseEnd } from './loose-ends';
+import { noteServedBuild } from './releases';
 import { forgetSession, rememberMe, useSession } from './session';
 import type { Request } from './write';
 
@@ -54,6 +56,7 @@ export async function send<Answer>(
     });
     // A Wi-Fi network's sign-in page answers every address with 200.
     if (status !== 204 && typeof data !== 'object') throw new ApiError('no_answer');
+    noteServedBuild(headers[buildHeader]);
     onRevision?.(String(headers[revisionHeader]));
     return data;
   } catch (cause) {

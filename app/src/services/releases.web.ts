@@ -1,3 +1,5 @@
+import { buildIn } from '@timesheet/domain/api/build';
+import { create } from 'zustand';
 import { useOverlays } from './overlays';
 import type * as phone from './releases';
 
@@ -8,6 +10,20 @@ const workers =
 /** The first screen's own requests go first. */
 const startAfter = 3000;
 const checkEvery = 60 * 60_000;
+
+const ownBuild = buildIn(Array.from(document.scripts, ({ src }) => src).join());
+const useServed = create(() => ({ build: ownBuild }));
+
+export const noteServedBuild: typeof phone.noteServedBuild = (build) => {
+  if (ownBuild && typeof build === 'string' && build !== useServed.getState().build) useServed.setState({ build });
+};
+
+/** What a reload would open. A worker that was first installed after an upgrade is newer than its page. */
+const keptBuild = (): Promise<string | undefined> =>
+  fetch('/index.html').then(
+    async (page) => buildIn(await page.text()),
+    () => undefined,
+  );
 
 function switchTo(waiting: ServiceWorker | null | undefined, signal?: AbortSignal): void {
   if (!waiting) return location.reload();
@@ -25,24 +41,25 @@ export const openNewestRelease: typeof phone.openNewestRelease = async () => {
 };
 
 export const watchReleases: typeof phone.watchReleases = (onReady) => {
-  if (!workers) return undefined;
   const stop = new AbortController();
   const { signal } = stop;
-  let servedBy = workers.controller;
+  let servedBy = workers?.controller;
 
   const offer = async (): Promise<void> => {
-    const registration = await workers.getRegistration();
-    servedBy ??= workers.controller;
-    // Another tab may have switched already.
-    if (servedBy && (registration?.waiting || servedBy !== workers.controller))
+    const registration = await workers?.getRegistration();
+    servedBy ??= workers?.controller;
+    // A worker would serve the old page again until the new one is downloaded. Another tab may have switched already.
+    const isDownloaded = registration?.waiting || servedBy !== workers?.controller;
+    const isBehind = useServed.getState().build !== ownBuild;
+    if (servedBy ? isDownloaded || (isBehind && (await keptBuild()) === useServed.getState().build) : isBehind)
       onReady(() => switchTo(registration?.waiting));
   };
 
   const check = async (): Promise<void> => {
     if (document.hidden) return;
     // These fail offline, and the next check tries again.
-    await workers.register('/service-worker.js').catch(() => undefined);
-    const registration = await workers.getRegistration();
+    await workers?.register('/service-worker.js').catch(() => undefined);
+    const registration = await workers?.getRegistration();
     await registration?.update().catch(() => undefined);
     registration?.installing?.addEventListener('statechange', offer, { signal });
     await offer();
@@ -51,7 +68,8 @@ export const watchReleases: typeof phone.watchReleases = (onReady) => {
   const first = setTimeout(check, startAfter);
   const later = setInterval(check, checkEvery);
   document.addEventListener('visibilitychange', check, { signal });
-  workers.addEventListener('controllerchange', offer, { signal });
+  workers?.addEventListener('controllerchange', offer, { signal });
+  signal.addEventListener('abort', useServed.subscribe(check));
   // A release is not offered over a form, so the offer is made again when the last one closes.
   const unsubscribe = useOverlays.subscribe(({ sheets }, before) => {
     if (sheets.length === 0 && before.sheets.length > 0) void offer();

@@ -4,6 +4,7 @@ import { Component, type ReactElement, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen, ScreenScroll } from '@/components/layout/Screen';
 import { useLocale } from '@/hooks/useLocale';
+import { useNewRelease } from '@/hooks/useUpdateOffer';
 import { reportCrash } from '@/services/crash-reports';
 
 function CrashScreen({ onRecover }: { onRecover(): void }): ReactElement {
@@ -11,11 +12,26 @@ function CrashScreen({ onRecover }: { onRecover(): void }): ReactElement {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const canGoBack = navigation.canGoBack();
+  const { update } = useNewRelease();
   function recover(): void {
     // If a cached answer caused the crash, it would do so again before it could be refreshed.
     if (onlineManager.isOnline()) queryClient.removeQueries({ type: 'inactive' });
     if (canGoBack) navigation.goBack();
     onRecover();
+  }
+  // A newer server may send what this release cannot draw.
+  if (update) {
+    return (
+      <Screen title={t('updates.update')}>
+        <ScreenScroll>
+          <EmptyState
+            icon="refresh-outline"
+            message={t('updates.ready')}
+            action={{ label: t('updates.update'), onPress: update }}
+          />
+        </ScreenScroll>
+      </Screen>
+    );
   }
   return (
     <Screen title={t('crash.title')}>

@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useDayParam } from '@/navigation/useDayParam';
 import { useNavigate } from '@/navigation/useNavigate';
 import { CashShortcuts, useBox } from '@/screens/cash';
-import { RecoveryOffer } from '@/screens/members';
+import { PausedMembers, RecoveryOffer } from '@/screens/members';
 import { WageChecks } from '@/screens/staff';
 import { OpeningChecks } from '@/screens/statements';
 import { MissedDays, SiteDays, useRosterKeeping, WaitingNotice } from '@/screens/timesheet';
@@ -64,6 +64,7 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
       actions={<IconButton icon="settings-outline" label={t('more.Settings')} onPress={() => open('Settings')} />}
     >
       <ScreenScroll>
+        <PausedMembers />
         {isWide && home && <SummaryCards home={home} />}
         <Row gap="m" style={styles.columns}>
           <Column grow>

@@ -1,2 +1,3 @@
 export { LinkLoginSheet } from './LinkLoginSheet';
 export { RecoveryOffer } from './RecoveryOffer';
+export { PausedMembers } from './PausedMembers';
