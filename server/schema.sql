@@ -14,6 +14,7 @@ alter table account_totals add constraint account_totals_pkey PRIMARY KEY (compa
 CREATE TRIGGER revise_delete AFTER DELETE ON account_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON account_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON account_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON account_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table account_totals enable row level security;
 create policy reading on account_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view) OR (cash_account_id = ( SELECT my_box() AS my_box)))));
 grant select on account_totals to timesheet_runtime;
@@ -37,6 +38,8 @@ CREATE TRIGGER record_assignment_revisions_update AFTER UPDATE ON assignment_rev
 CREATE TRIGGER revise_delete AFTER DELETE ON assignment_revisions REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON assignment_revisions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON assignment_revisions REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON assignment_revisions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('140');
+CREATE TRIGGER weigh_update AFTER UPDATE ON assignment_revisions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('140');
 alter table assignment_revisions enable row level security;
 create policy reading on assignment_revisions for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
 grant select on assignment_revisions to timesheet_runtime;
@@ -100,6 +103,8 @@ CREATE TRIGGER total_given_items_delete AFTER DELETE ON assignments REFERENCING 
 CREATE TRIGGER total_given_items_insert AFTER INSERT ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_given_items();
 CREATE TRIGGER total_given_items_update AFTER UPDATE ON assignments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_given_items();
 CREATE TRIGGER total_given_update AFTER UPDATE ON assignments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_given();
+CREATE TRIGGER weigh_insert AFTER INSERT ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('536');
+CREATE TRIGGER weigh_update AFTER UPDATE ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('536');
 alter table assignments enable row level security;
 create policy adding on assignments for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('given'::text) AS can_edit)));
 create policy changing on assignments for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('given'::text) AS can_edit)));
@@ -125,6 +130,8 @@ CREATE INDEX book_totals_company_id_cash_account_id_kind_date_idx ON public.book
 CREATE TRIGGER revise_delete AFTER DELETE ON book_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON book_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON book_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON book_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('368');
+CREATE TRIGGER weigh_update AFTER UPDATE ON book_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('368');
 alter table book_totals enable row level security;
 create policy reading on book_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view)));
 grant select on book_totals to timesheet_runtime;
@@ -158,6 +165,8 @@ CREATE TRIGGER revise_delete AFTER DELETE ON cash_accounts REFERENCING OLD TABLE
 CREATE TRIGGER revise_insert AFTER INSERT ON cash_accounts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON cash_accounts REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER stay_empty AFTER INSERT OR UPDATE ON cash_accounts FOR EACH ROW WHEN (NOT new.active) EXECUTE FUNCTION private.guard_closing();
+CREATE TRIGGER weigh_insert AFTER INSERT ON cash_accounts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
+CREATE TRIGGER weigh_update AFTER UPDATE ON cash_accounts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table cash_accounts enable row level security;
 create policy adding on cash_accounts for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('cash'::text) AS can_edit)));
 create policy changing on cash_accounts for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('cash'::text) AS can_edit)));
@@ -196,6 +205,7 @@ CREATE TRIGGER record_cash_counts_update AFTER UPDATE ON cash_counts REFERENCING
 CREATE TRIGGER revise_delete AFTER DELETE ON cash_counts REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON cash_counts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON cash_counts REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON cash_counts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('146');
 alter table cash_counts enable row level security;
 create policy adding on cash_counts for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('cash'::text) AS can_edit)));
 create policy changing on cash_counts for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('cash'::text) AS can_edit)));
@@ -298,6 +308,8 @@ CREATE TRIGGER total_movements_delete AFTER DELETE ON cash_movements REFERENCING
 CREATE TRIGGER total_movements_insert AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_movements();
 CREATE TRIGGER total_movements_update AFTER UPDATE ON cash_movements REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_movements();
 CREATE TRIGGER undo_runs AFTER DELETE ON cash_movements REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.undo_runs();
+CREATE TRIGGER weigh_insert AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('902');
+CREATE TRIGGER weigh_update AFTER UPDATE ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('902');
 CREATE TRIGGER write_slips AFTER INSERT ON cash_movements REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.write_slips();
 alter table cash_movements enable row level security;
 create policy adding on cash_movements for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ((( SELECT can_edit('cash'::text) AS can_edit) AND (ARRAY[party_module(kind)] <@ ( SELECT my_modules('view'::text) AS my_modules))) OR ((cash_account_id = ( SELECT my_box() AS my_box)) AND (created_by = ( SELECT my_user_id() AS my_user_id)) AND is_petty(kind, advance) AND (NOT already_counted) AND ((staff_id IS NULL) OR ( SELECT can_view(VARIADIC ARRAY['timesheet'::text, 'staff'::text]) AS can_view)) AND ((project_id IS NULL) OR ( SELECT can_view(VARIADIC ARRAY['timesheet'::text, 'taken'::text, 'given'::text]) AS can_view))))));
@@ -328,6 +340,8 @@ CREATE TRIGGER record_clients_update AFTER UPDATE ON clients REFERENCING OLD TAB
 CREATE TRIGGER revise_delete AFTER DELETE ON clients REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON clients REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON clients REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON clients REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
+CREATE TRIGGER weigh_update AFTER UPDATE ON clients REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table clients enable row level security;
 create policy adding on clients for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
 create policy changing on clients for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
@@ -365,6 +379,8 @@ CREATE TRIGGER record_companies_update AFTER UPDATE ON companies REFERENCING OLD
 CREATE TRIGGER revise_delete AFTER DELETE ON companies REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON companies REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON companies REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON companies REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('50');
+CREATE TRIGGER weigh_update AFTER UPDATE ON companies REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('50');
 alter table companies enable row level security;
 create policy changing on companies for update using (((id = ( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role) = 'owner'::text)));
 create policy reading on companies for select using ((id = ( SELECT my_company() AS my_company)));
@@ -386,6 +402,7 @@ alter table contractor_totals add constraint contractor_totals_pkey PRIMARY KEY 
 CREATE TRIGGER revise_delete AFTER DELETE ON contractor_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON contractor_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON contractor_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON contractor_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table contractor_totals enable row level security;
 create policy reading on contractor_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
 grant select on contractor_totals to timesheet_runtime;
@@ -410,6 +427,8 @@ CREATE TRIGGER record_contractors_update AFTER UPDATE ON contractors REFERENCING
 CREATE TRIGGER revise_delete AFTER DELETE ON contractors REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON contractors REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON contractors REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON contractors REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
+CREATE TRIGGER weigh_update AFTER UPDATE ON contractors REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table contractors enable row level security;
 create policy adding on contractors for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('given'::text) AS can_edit)));
 create policy changing on contractors for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('given'::text) AS can_edit)));
@@ -431,6 +450,8 @@ alter table cost_totals add constraint cost_totals_company_id_project_id_part_ke
 CREATE TRIGGER revise_delete AFTER DELETE ON cost_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON cost_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON cost_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON cost_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('146');
+CREATE TRIGGER weigh_update AFTER UPDATE ON cost_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('146');
 alter table cost_totals enable row level security;
 create policy reading on cost_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND
 CASE part
@@ -458,6 +479,8 @@ CREATE TRIGGER revise_delete AFTER DELETE ON count_changes REFERENCING OLD TABLE
 CREATE TRIGGER revise_insert AFTER INSERT ON count_changes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON count_changes REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER shift_differences AFTER INSERT ON count_changes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.shift_differences();
+CREATE TRIGGER weigh_insert AFTER INSERT ON count_changes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
+CREATE TRIGGER weigh_update AFTER UPDATE ON count_changes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table count_changes enable row level security;
 create policy reading on count_changes for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view)));
 grant select on count_changes to timesheet_runtime;
@@ -484,6 +507,7 @@ CREATE TRIGGER revise_update AFTER UPDATE ON count_totals REFERENCING OLD TABLE 
 CREATE TRIGGER total_differences_delete AFTER DELETE ON count_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_differences();
 CREATE TRIGGER total_differences_insert AFTER INSERT ON count_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_differences();
 CREATE TRIGGER total_differences_update AFTER UPDATE ON count_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_differences();
+CREATE TRIGGER weigh_insert AFTER INSERT ON count_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('158');
 alter table count_totals enable row level security;
 create policy reading on count_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view) OR (cash_account_id = ( SELECT my_box() AS my_box)))));
 grant select on count_totals to timesheet_runtime;
@@ -498,6 +522,7 @@ alter table given_item_totals add constraint given_item_totals_pkey PRIMARY KEY 
 CREATE TRIGGER revise_delete AFTER DELETE ON given_item_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON given_item_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON given_item_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON given_item_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table given_item_totals enable row level security;
 create policy reading on given_item_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
 grant select on given_item_totals to timesheet_runtime;
@@ -529,6 +554,7 @@ CREATE INDEX given_totals_company_id_seq_idx1 ON public.given_totals USING btree
 CREATE TRIGGER revise_delete AFTER DELETE ON given_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON given_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON given_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON given_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('350');
 alter table given_totals enable row level security;
 create policy reading on given_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
 grant select on given_totals to timesheet_runtime;
@@ -554,6 +580,8 @@ alter table history add constraint history_pkey PRIMARY KEY (company_id, change_
 CREATE INDEX history_following ON public.history USING btree (company_id, follows) WHERE (follows IS NOT NULL);
 CREATE INDEX history_of_row ON public.history USING btree (company_id, row_id, change_id, seq);
 CREATE INDEX history_undoing ON public.history USING btree (company_id, undoes) WHERE (undoes IS NOT NULL);
+CREATE TRIGGER weigh_insert AFTER INSERT ON history REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('272');
+CREATE TRIGGER weigh_update AFTER UPDATE ON history REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('272');
 alter table history enable row level security;
 create policy reading on history for select using (((company_id = ( SELECT my_company() AS my_company)) AND (ARRAY[topic] <@ ( SELECT my_topics() AS my_topics))));
 grant select (company_id, change_id, seq, at, user_id, entity, row_id, action, undoes, topic) on history to timesheet_runtime;
@@ -570,6 +598,8 @@ create table history_parts (
 CREATE INDEX history_parts_company_id_change_id_idx ON public.history_parts USING btree (company_id, change_id);
 CREATE INDEX history_parts_company_id_topic_change_id_idx ON public.history_parts USING btree (company_id, topic, change_id);
 CREATE INDEX history_parts_company_id_topic_change_id_idx1 ON public.history_parts USING btree (company_id, topic, change_id) WHERE (action = 'delete'::text);
+CREATE TRIGGER weigh_insert AFTER INSERT ON history_parts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('314');
+CREATE TRIGGER weigh_update AFTER UPDATE ON history_parts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('314');
 alter table history_parts enable row level security;
 create policy reading on history_parts for select using (((company_id = ( SELECT my_company() AS my_company)) AND (ARRAY[topic] <@ ( SELECT my_topics() AS my_topics))));
 grant select (company_id, change_id, first_seqs, entity, topic, action, row_count) on history_parts to timesheet_runtime;
@@ -585,6 +615,8 @@ create table history_subjects (
 );
 alter table history_subjects add constraint history_subjects_pkey PRIMARY KEY (company_id, subject_id, topic, change_id, seq);
 CREATE INDEX history_subjects_company_id_subject_id_topic_change_id_seq_idx ON public.history_subjects USING btree (company_id, subject_id, topic, change_id, seq) WHERE (action = 'delete'::text);
+CREATE TRIGGER weigh_insert AFTER INSERT ON history_subjects REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('332');
+CREATE TRIGGER weigh_update AFTER UPDATE ON history_subjects REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('332');
 alter table history_subjects enable row level security;
 create policy reading on history_subjects for select using (((company_id = ( SELECT my_company() AS my_company)) AND ((ARRAY[topic] <@ ( SELECT my_topics() AS my_topics)) AND ((needs IS NULL) OR (needs = ANY (( SELECT my_modules('view'::text) AS my_modules)::text[]))))));
 grant select (company_id, subject_id, topic, change_id, seq, action) on history_subjects to timesheet_runtime;
@@ -603,6 +635,7 @@ alter table job_totals add constraint job_totals_pkey PRIMARY KEY (company_id, a
 CREATE TRIGGER revise_delete AFTER DELETE ON job_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON job_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON job_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON job_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table job_totals enable row level security;
 create policy reading on job_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
 grant select on job_totals to timesheet_runtime;
@@ -637,9 +670,12 @@ CREATE UNIQUE INDEX "staff_id:person_has_login" ON public.members USING btree (c
 CREATE TRIGGER bump_version BEFORE UPDATE ON members FOR EACH ROW EXECUTE FUNCTION private.bump_version();
 CREATE TRIGGER check_return BEFORE UPDATE ON members FOR EACH ROW WHEN (old.status = 'revoked'::text AND new.status = 'active'::text) EXECUTE FUNCTION private.check_return();
 CREATE TRIGGER end_access AFTER UPDATE ON members FOR EACH ROW WHEN (new.status = 'revoked'::text) EXECUTE FUNCTION private.end_access();
+CREATE TRIGGER end_pause AFTER UPDATE ON members FOR EACH ROW WHEN (old.status = 'revoked'::text AND new.status = 'active'::text) EXECUTE FUNCTION private.end_pause();
 CREATE TRIGGER revise_delete AFTER DELETE ON members REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON members REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON members REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON members REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('182');
+CREATE TRIGGER weigh_update AFTER UPDATE ON members REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('182');
 CREATE TRIGGER withdraw_invitation BEFORE INSERT OR UPDATE OF status ON members FOR EACH ROW WHEN (new.staff_id IS NOT NULL AND new.status <> 'revoked'::text) EXECUTE FUNCTION private.withdraw_invitation();
 alter table members enable row level security;
 create policy adding on members for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role) = 'owner'::text)));
@@ -688,6 +724,8 @@ CREATE TRIGGER revise_delete AFTER DELETE ON notes REFERENCING OLD TABLE AS old_
 CREATE TRIGGER revise_insert AFTER INSERT ON notes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON notes REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER sign_note BEFORE INSERT ON notes FOR EACH ROW EXECUTE FUNCTION private.sign_note();
+CREATE TRIGGER weigh_insert AFTER INSERT ON notes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('272');
+CREATE TRIGGER weigh_update AFTER UPDATE ON notes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('272');
 alter table notes enable row level security;
 create policy adding on notes for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('notes'::text) AS can_edit)));
 create policy changing on notes for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('notes'::text) AS can_edit)));
@@ -723,6 +761,8 @@ CREATE INDEX offer_letters_company_id_project_id_seq_idx ON public.offer_letters
 CREATE TRIGGER revise_delete AFTER DELETE ON offer_letters REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON offer_letters REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON offer_letters REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON offer_letters REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('314');
+CREATE TRIGGER weigh_update AFTER UPDATE ON offer_letters REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('314');
 alter table offer_letters enable row level security;
 create policy adding on offer_letters for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
 create policy changing on offer_letters for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
@@ -747,6 +787,8 @@ CREATE INDEX opening_balances_company_id_staff_id_idx ON public.opening_balances
 CREATE TRIGGER revise_delete AFTER DELETE ON opening_balances REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON opening_balances REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON opening_balances REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON opening_balances REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('140');
+CREATE TRIGGER weigh_update AFTER UPDATE ON opening_balances REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('140');
 alter table opening_balances enable row level security;
 create policy reading on opening_balances for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view)));
 
@@ -769,6 +811,7 @@ CREATE INDEX pay_runs_company_id_up_to_idx ON public.pay_runs USING btree (compa
 CREATE TRIGGER revise_delete AFTER DELETE ON pay_runs REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON pay_runs REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON pay_runs REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON pay_runs REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('236');
 alter table pay_runs enable row level security;
 create policy adding on pay_runs for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT (can_edit('cash'::text) AND can_view(VARIADIC ARRAY['staff'::text])))));
 create policy changing on pay_runs for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT (can_edit('cash'::text) AND can_view(VARIADIC ARRAY['staff'::text])))));
@@ -776,6 +819,18 @@ create policy reading on pay_runs for select using (((company_id = ( SELECT my_c
 create policy removing on pay_runs for delete using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT (can_edit('cash'::text) AND can_view(VARIADIC ARRAY['staff'::text])))));
 grant insert (up_to) on pay_runs to timesheet_runtime;
 grant select (company_id, id, up_to, seq, paid_date, only_advances, standing_since, undone_on) on pay_runs to timesheet_runtime;
+
+create table private.allowances (
+  holder uuid,
+  pool uuid not null default gen_random_uuid(),
+  origin text,
+  day date not null,
+  bytes bigint not null default 0
+);
+alter table private.allowances add constraint allowances_holder_fkey FOREIGN KEY (holder) REFERENCES companies(id) ON DELETE SET NULL;
+alter table private.allowances add constraint allowances_holder_key UNIQUE (holder);
+CREATE INDEX allowances_origin_idx ON private.allowances USING btree (origin) WHERE (origin IS NOT NULL);
+CREATE INDEX allowances_pool_idx ON private.allowances USING btree (pool);
 
 create table private.answers (
   company_id uuid not null,
@@ -789,6 +844,8 @@ create table private.answers (
 alter table private.answers add constraint answers_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id) ON DELETE CASCADE;
 alter table private.answers add constraint answers_pkey PRIMARY KEY (company_id, user_id, key_hash);
 CREATE INDEX answers_created_at_idx ON private.answers USING btree (created_at);
+CREATE TRIGGER weigh_insert AFTER INSERT ON private.answers REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('176');
+CREATE TRIGGER weigh_update AFTER UPDATE ON private.answers REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('176');
 
 create table private.backups (
   last_good_at timestamp with time zone,
@@ -808,6 +865,8 @@ alter table private.codes add constraint codes_pkey PRIMARY KEY (company_id, mem
 CREATE TRIGGER revise_delete AFTER DELETE ON private.codes REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON private.codes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON private.codes REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON private.codes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('164');
+CREATE TRIGGER weigh_update AFTER UPDATE ON private.codes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('164');
 
 create table private.deleted_companies (
   id_hash text not null
@@ -826,6 +885,8 @@ create table private.names (
   name text not null
 );
 alter table private.names add constraint names_pkey PRIMARY KEY (company_id, id);
+CREATE TRIGGER weigh_insert AFTER INSERT ON private.names REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
+CREATE TRIGGER weigh_update AFTER UPDATE ON private.names REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 
 create table private.paid_changes (
   company_id uuid not null,
@@ -843,6 +904,20 @@ create table private.paid_changes (
   user_id uuid
 );
 CREATE INDEX paid_changes_company_id_staff_id_written_idx ON private.paid_changes USING btree (company_id, staff_id, written);
+CREATE TRIGGER weigh_insert AFTER INSERT ON private.paid_changes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('86');
+CREATE TRIGGER weigh_update AFTER UPDATE ON private.paid_changes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('86');
+
+create table private.paused_members (
+  company_id uuid not null,
+  member_id uuid not null,
+  backup_at timestamp with time zone not null
+);
+alter table private.paused_members add constraint paused_members_company_id_member_id_fkey FOREIGN KEY (company_id, member_id) REFERENCES members(company_id, id) ON DELETE CASCADE;
+alter table private.paused_members add constraint paused_members_pkey PRIMARY KEY (company_id, member_id);
+CREATE TRIGGER revise_delete AFTER DELETE ON private.paused_members REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_insert AFTER INSERT ON private.paused_members REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER revise_update AFTER UPDATE ON private.paused_members REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON private.paused_members REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 
 create table private.recovery_prompts (
   company_id uuid not null,
@@ -854,6 +929,8 @@ alter table private.recovery_prompts add constraint recovery_prompts_prompt_chec
 CREATE TRIGGER revise_delete AFTER DELETE ON private.recovery_prompts REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON private.recovery_prompts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON private.recovery_prompts REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON private.recovery_prompts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('50');
+CREATE TRIGGER weigh_update AFTER UPDATE ON private.recovery_prompts REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('50');
 
 create table private.revisions (
   company_id uuid not null,
@@ -873,6 +950,9 @@ alter table private.sessions add constraint sessions_company_id_member_id_fkey F
 alter table private.sessions add constraint sessions_id_key UNIQUE (id);
 alter table private.sessions add constraint sessions_pkey PRIMARY KEY (token_hash);
 CREATE INDEX sessions_company_id_member_id_idx ON private.sessions USING btree (company_id, member_id);
+CREATE TRIGGER end_oldest_sessions BEFORE INSERT ON private.sessions FOR EACH ROW EXECUTE FUNCTION private.end_oldest_sessions();
+CREATE TRIGGER weigh_insert AFTER INSERT ON private.sessions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('206');
+CREATE TRIGGER weigh_update AFTER UPDATE ON private.sessions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('206');
 
 create table private.slips (
   company_id uuid not null,
@@ -896,6 +976,8 @@ create table private.slips (
 );
 alter table private.slips add constraint slips_pkey PRIMARY KEY (company_id, pay_run_id, staff_id);
 CREATE INDEX slips_company_id_staff_id_stands_up_to_seq_idx ON private.slips USING btree (company_id, staff_id, stands, up_to, seq);
+CREATE TRIGGER weigh_insert AFTER INSERT ON private.slips REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('184');
+CREATE TRIGGER weigh_update AFTER UPDATE ON private.slips REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('184');
 
 create table private.tracked_columns (
   entity text not null,
@@ -974,6 +1056,8 @@ CREATE TRIGGER revise_update AFTER UPDATE ON progress_entries REFERENCING OLD TA
 CREATE TRIGGER total_progress_delete AFTER DELETE ON progress_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_progress();
 CREATE TRIGGER total_progress_insert AFTER INSERT ON progress_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_progress();
 CREATE TRIGGER total_progress_update AFTER UPDATE ON progress_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_progress();
+CREATE TRIGGER weigh_insert AFTER INSERT ON progress_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('218');
+CREATE TRIGGER weigh_update AFTER UPDATE ON progress_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('218');
 alter table progress_entries enable row level security;
 create policy adding on progress_entries for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('given'::text) AS can_edit)));
 create policy changing on progress_entries for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('given'::text) AS can_edit)));
@@ -1001,6 +1085,7 @@ CREATE TRIGGER record_project_changes_update AFTER UPDATE ON project_changes REF
 CREATE TRIGGER revise_delete AFTER DELETE ON project_changes REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON project_changes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON project_changes REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON project_changes REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('158');
 alter table project_changes enable row level security;
 create policy reading on project_changes for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['taken'::text]) AS can_view)));
 grant select on project_changes to timesheet_runtime;
@@ -1016,6 +1101,7 @@ alter table project_totals add constraint project_totals_pkey PRIMARY KEY (compa
 CREATE TRIGGER revise_delete AFTER DELETE ON project_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON project_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON project_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON project_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table project_totals enable row level security;
 create policy reading on project_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['taken'::text]) AS can_view)));
 grant select on project_totals to timesheet_runtime;
@@ -1049,6 +1135,8 @@ CREATE TRIGGER record_staff_update AFTER UPDATE ON staff REFERENCING OLD TABLE A
 CREATE TRIGGER revise_delete AFTER DELETE ON staff REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON staff REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON staff REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON staff REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('182');
+CREATE TRIGGER weigh_update AFTER UPDATE ON staff REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('182');
 alter table staff enable row level security;
 create policy adding on staff for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
 create policy changing on staff for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
@@ -1102,6 +1190,8 @@ CREATE TRIGGER revise_update AFTER UPDATE ON staff_adjustments REFERENCING OLD T
 CREATE TRIGGER total_adjustments_delete AFTER DELETE ON staff_adjustments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_adjustments();
 CREATE TRIGGER total_adjustments_insert AFTER INSERT ON staff_adjustments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_adjustments();
 CREATE TRIGGER total_adjustments_update AFTER UPDATE ON staff_adjustments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_adjustments();
+CREATE TRIGGER weigh_insert AFTER INSERT ON staff_adjustments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('218');
+CREATE TRIGGER weigh_update AFTER UPDATE ON staff_adjustments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('218');
 alter table staff_adjustments enable row level security;
 create policy adding on staff_adjustments for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
 create policy changing on staff_adjustments for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
@@ -1130,6 +1220,7 @@ alter table staff_totals add constraint staff_totals_pkey PRIMARY KEY (company_i
 CREATE TRIGGER revise_delete AFTER DELETE ON staff_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON staff_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON staff_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON staff_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table staff_totals enable row level security;
 create policy reading on staff_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view) OR (staff_id = ( SELECT my_staff_id() AS my_staff_id)))));
 grant select on staff_totals to timesheet_runtime;
@@ -1160,6 +1251,8 @@ CREATE TRIGGER record_taken_projects_update AFTER UPDATE ON taken_projects REFER
 CREATE TRIGGER revise_delete AFTER DELETE ON taken_projects REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON taken_projects REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON taken_projects REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON taken_projects REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('140');
+CREATE TRIGGER weigh_update AFTER UPDATE ON taken_projects REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('140');
 alter table taken_projects enable row level security;
 create policy adding on taken_projects for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
 create policy changing on taken_projects for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
@@ -1226,6 +1319,8 @@ CREATE TRIGGER revise_update AFTER UPDATE ON timesheet_entries REFERENCING OLD T
 CREATE TRIGGER total_entries_delete AFTER DELETE ON timesheet_entries REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_entries();
 CREATE TRIGGER total_entries_insert AFTER INSERT ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_entries();
 CREATE TRIGGER total_entries_update AFTER UPDATE ON timesheet_entries REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_entries();
+CREATE TRIGGER weigh_insert AFTER INSERT ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('470');
+CREATE TRIGGER weigh_update AFTER UPDATE ON timesheet_entries REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('470');
 alter table timesheet_entries enable row level security;
 create policy adding on timesheet_entries for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('timesheet'::text) AS can_edit)));
 create policy changing on timesheet_entries for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('timesheet'::text) AS can_edit)));
@@ -1265,6 +1360,7 @@ CREATE TRIGGER revise_insert AFTER INSERT ON wages REFERENCING NEW TABLE AS new_
 CREATE TRIGGER revise_update AFTER UPDATE ON wages REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER take_wages_insert AFTER INSERT ON wages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.take_wages();
 CREATE TRIGGER take_wages_update AFTER UPDATE ON wages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.take_wages();
+CREATE TRIGGER weigh_insert AFTER INSERT ON wages REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('218');
 alter table wages enable row level security;
 create policy adding on wages for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
 create policy changing on wages for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('staff'::text) AS can_edit)));
@@ -1294,6 +1390,8 @@ CREATE TRIGGER record_work_item_revisions_update AFTER UPDATE ON work_item_revis
 CREATE TRIGGER revise_delete AFTER DELETE ON work_item_revisions REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_insert AFTER INSERT ON work_item_revisions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER revise_update AFTER UPDATE ON work_item_revisions REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
+CREATE TRIGGER weigh_insert AFTER INSERT ON work_item_revisions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('152');
+CREATE TRIGGER weigh_update AFTER UPDATE ON work_item_revisions REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('152');
 alter table work_item_revisions enable row level security;
 
 create table work_items (
@@ -1332,6 +1430,8 @@ CREATE TRIGGER revise_work_item BEFORE UPDATE OF quantity, unit_price ON work_it
 CREATE TRIGGER total_work_items_delete AFTER DELETE ON work_items REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_work_items();
 CREATE TRIGGER total_work_items_insert AFTER INSERT ON work_items REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_work_items();
 CREATE TRIGGER total_work_items_update AFTER UPDATE ON work_items REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_work_items();
+CREATE TRIGGER weigh_insert AFTER INSERT ON work_items REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('242');
+CREATE TRIGGER weigh_update AFTER UPDATE ON work_items REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('242');
 alter table work_items enable row level security;
 create policy adding on work_items for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
 create policy changing on work_items for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('taken'::text) AS can_edit)));
@@ -1662,6 +1762,21 @@ create view member_logins with (security_barrier=true) as
   WHERE m.company_id = (( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role)) = 'owner'::text;
 grant select on member_logins to timesheet_runtime;
 
+create view member_pauses with (security_barrier=true) as
+ SELECT p.member_id AS id,
+    p.backup_at
+   FROM private.paused_members p
+     JOIN members m ON m.company_id = p.company_id AND m.id = p.member_id
+     JOIN private.users u ON u.id = m.user_id
+  WHERE p.company_id = (( SELECT my_company() AS my_company)) AND (( SELECT my_role() AS my_role)) = 'owner'::text AND u.email IS NOT NULL AND (m.role <> 'staff_viewer'::text OR m.staff_id IS NOT NULL) AND NOT (EXISTS ( SELECT
+           FROM members
+          WHERE members.user_id = m.user_id AND members.status = 'active'::text
+         OFFSET 0)) AND NOT (EXISTS ( SELECT
+           FROM members
+          WHERE members.company_id = m.company_id AND members.staff_id = m.staff_id AND members.status <> 'revoked'::text
+         OFFSET 0));
+grant select on member_pauses to timesheet_runtime;
+
 create view member_rows with (security_invoker=true) as
  SELECT m.id,
     m.user_id,
@@ -1786,6 +1901,40 @@ create view opening_check_rows with (security_barrier=true) as
          LIMIT 1) a
   WHERE o.company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view) AND NOT o.is_checked AND ((( SELECT my_user_id() AS my_user_id)) <> ALL (o.told));
 grant select on opening_check_rows to timesheet_runtime;
+
+create view paused_member_rows with (security_invoker=true) as
+ SELECT m.id,
+    m.user_id,
+    m.email,
+    m.name,
+    m.role,
+    m.staff_id,
+    m.staff_name,
+    m.permissions,
+    m.status,
+    m.code_expires_at,
+    m.cash_account_id,
+    m.seq,
+    m.version,
+    p.backup_at
+   FROM member_pauses p,
+    LATERAL ( SELECT member_rows.id,
+            member_rows.user_id,
+            member_rows.email,
+            member_rows.name,
+            member_rows.role,
+            member_rows.staff_id,
+            member_rows.staff_name,
+            member_rows.permissions,
+            member_rows.status,
+            member_rows.code_expires_at,
+            member_rows.cash_account_id,
+            member_rows.seq,
+            member_rows.version
+           FROM member_rows
+          WHERE member_rows.id = p.id
+         OFFSET 0) m;
+grant select on paused_member_rows to timesheet_runtime;
 
 create view pay_run_rows with (security_invoker=true) as
  SELECT r.id,
@@ -3090,6 +3239,18 @@ begin
   where company_id = company and id = person and not active;
 end $function$;
 
+CREATE OR REPLACE FUNCTION public.bytes_today()
+ RETURNS double precision
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  return (select coalesce(sum(bytes), 0) from private.allowances
+          where pool = (select pool from private.allowances where holder = nullif(current_setting('app.writing_company', true), '')::uuid)
+            and day = private.allowance_day());
+end $function$;
+
 CREATE OR REPLACE FUNCTION public.can_edit(module text)
  RETURNS boolean
  LANGUAGE sql
@@ -3117,6 +3278,21 @@ BEGIN ATOMIC
     USING private.me
    WHERE ((s.company_id = me.company_id) AND (s.member_id = me.id) AND (s.token_hash <> me.token_hash));
 END;
+
+CREATE OR REPLACE FUNCTION public.charge_allowance()
+ RETURNS void
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  stored constant bigint := nullif(current_setting('app.stored_bytes', true), '');
+begin
+  if stored is null then return; end if;
+  insert into private.allowances as a (holder, day, bytes)
+  select id, private.allowance_day(), stored from companies where id = current_setting('app.writing_company')::uuid
+  on conflict (holder) do update set day = excluded.day, bytes = stored + case when a.day = excluded.day then a.bytes else 0 end;
+end $function$;
 
 CREATE OR REPLACE FUNCTION public.clock()
  RETURNS timestamp with time zone
@@ -3228,6 +3404,17 @@ BEGIN ATOMIC
  DELETE FROM private.sessions
    WHERE (sessions.token_hash = current_setting('app.token_hash'::text, true));
 END;
+
+CREATE OR REPLACE FUNCTION public.end_pauses()
+ RETURNS void
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  if my_role() is distinct from 'owner' then perform refuse('not_permitted'); end if;
+  delete from private.paused_members where company_id = my_company();
+end $function$;
 
 CREATE OR REPLACE FUNCTION public.entry_amount(wage numeric, day_type text, hours numeric, rate integer)
  RETURNS numeric
@@ -3863,6 +4050,12 @@ begin
   $triggers$, target, handler);
 end $procedure$;
 
+CREATE OR REPLACE FUNCTION private.allowance_day()
+ RETURNS date
+ LANGUAGE sql
+ STABLE
+RETURN ((clock() AT TIME ZONE 'UTC'::text))::date;
+
 CREATE OR REPLACE PROCEDURE private.ask_for_new_recovery_codes()
  LANGUAGE sql
 BEGIN ATOMIC
@@ -4246,6 +4439,28 @@ CREATE OR REPLACE FUNCTION private.end_of_day()
  IMMUTABLE
 RETURN '9223372036854775807'::bigint;
 
+CREATE OR REPLACE FUNCTION private.end_oldest_sessions()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+begin
+  delete from private.sessions where token_hash = any (array(
+    select token_hash from private.sessions where company_id = new.company_id and member_id = new.member_id
+    order by last_used_at desc offset 99));
+  return new;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.end_pause()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+begin
+  delete from private.paused_members where company_id = new.company_id and member_id = new.id;
+  return null;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.entry_on(company uuid, person uuid, day date)
  RETURNS TABLE(id uuid, version integer)
  LANGUAGE sql
@@ -4278,7 +4493,14 @@ CREATE OR REPLACE FUNCTION private.erase_login(who uuid)
  RETURNS void
  LANGUAGE plpgsql
 AS $function$
+declare
+  address constant text := (select email from private.users where id = who);
+  quoted constant text := to_json(address);
 begin
+  -- Other members' stored answers name them as a member or as an author. These now read as a fresh answer would.
+  update private.answers
+  set body = replace(replace(body, '"email":' || quoted, '"email":null'), quoted, to_json(split_part(address, '@', 1))::text)
+  where company_id = any (array(select company_id from members where user_id = who)) and strpos(body, quoted) > 0;
   update members m set status = 'revoked', name = coalesce(m.name, split_part(u.email, '@', 1))
   from private.users u where u.id = who and m.user_id = who;
   delete from private.answers a using members m where m.user_id = who and a.company_id = m.company_id and a.user_id = who;
@@ -4657,11 +4879,30 @@ begin
           ) is not true);
 end $function$;
 
+CREATE OR REPLACE FUNCTION private.is_ours(object oid)
+ RETURNS boolean
+ LANGUAGE sql
+ STABLE
+RETURN (object <> ALL ((current_setting('app.not_ours'::text))::oid[]));
+
 CREATE OR REPLACE FUNCTION private.item_day(company uuid, project uuid, day date)
  RETURNS date
  LANGUAGE sql
  STABLE
 RETURN (SELECT COALESCE(booked.date, item_day.day) AS "coalesce" FROM taken_projects p, LATERAL booked_on(item_day.company, item_day.project, p.status, item_day.day) booked(date) WHERE ((p.company_id = item_day.company) AND (p.id = item_day.project) AND (p.status <> 'offer'::text)));
+
+CREATE OR REPLACE FUNCTION private.join_pool(company uuid, network text)
+ RETURNS void
+ LANGUAGE plpgsql
+AS $function$
+declare
+  here constant text := md5(concat(private.allowance_day(), ' ', network));
+begin
+  perform pg_advisory_xact_lock(1, hashtext(here));
+  insert into private.allowances (holder, pool, origin, day)
+  values (company, coalesce((select pool from private.allowances where origin = here limit 1), gen_random_uuid()), here,
+          private.allowance_day());
+end $function$;
 
 CREATE OR REPLACE PROCEDURE private.keep_costs(IN target regclass, IN costs text)
  LANGUAGE plpgsql
@@ -5143,6 +5384,21 @@ begin
   execute format('insert into %I (company_id, %I) select company_id, id from new_rows', tg_argv[0], tg_argv[1]);
   return null;
 end $function$;
+
+CREATE OR REPLACE PROCEDURE private.pause_members(IN backup_at timestamp with time zone)
+ LANGUAGE sql
+BEGIN ATOMIC
+ WITH paused AS (
+          UPDATE members SET status = 'revoked'::text
+           WHERE ((members.status = 'active'::text) AND (members.role <> 'owner'::text))
+           RETURNING members.company_id,
+             members.id
+         )
+  INSERT INTO private.paused_members (company_id, member_id, backup_at)  SELECT paused.company_id,
+             paused.id,
+             pause_members.backup_at AS backup_at
+            FROM paused;
+END;
 
 CREATE OR REPLACE FUNCTION private.place_assignment()
  RETURNS trigger
@@ -6860,6 +7116,20 @@ begin
   end if;
 end $procedure$;
 
+CREATE OR REPLACE FUNCTION private.require_format(schema_name text, schema_checksum text)
+ RETURNS void
+ LANGUAGE plpgsql
+AS $function$
+begin
+  if not pg_try_advisory_xact_lock_shared(0, 0) then
+    raise exception using errcode = 'TS503', message = 'Another process is upgrading the database.';
+  end if;
+  if not exists (select from private.migrations where name = schema_name and checksum = schema_checksum) then
+    raise exception using errcode = 'TS503',
+      message = 'Another process has upgraded the database. Start this one again, with the new release.';
+  end if;
+end $function$;
+
 CREATE OR REPLACE FUNCTION private.require_not_future(company uuid, day date)
  RETURNS void
  LANGUAGE plpgsql
@@ -7316,6 +7586,17 @@ begin
   return null;
 end $function$;
 
+CREATE OR REPLACE PROCEDURE private.tidy_allowances()
+ LANGUAGE sql
+BEGIN ATOMIC
+ DELETE FROM private.allowances
+   WHERE ((allowances.holder IS NULL) AND (allowances.day < private.allowance_day()));
+ UPDATE private.allowances SET origin = NULL::text
+   WHERE ((allowances.origin IS NOT NULL) AND (( SELECT ((companies.created_at AT TIME ZONE 'UTC'::text))::date AS timezone
+            FROM companies
+           WHERE (companies.id = allowances.holder)) < private.allowance_day()));
+END;
+
 CREATE OR REPLACE FUNCTION private.today_of(company uuid)
  RETURNS date
  LANGUAGE plpgsql
@@ -7611,6 +7892,17 @@ CREATE OR REPLACE FUNCTION private.undoing()
  LANGUAGE sql
  STABLE
 RETURN (NULLIF(current_setting('app.undoes'::text, true), ''::text))::bigint;
+
+CREATE OR REPLACE FUNCTION private.weigh()
+ RETURNS trigger
+ LANGUAGE plpgsql
+AS $function$
+begin
+  perform set_config('app.stored_bytes', (coalesce(nullif(current_setting('app.stored_bytes', true), '')::bigint, 0)
+                                          + sum(pg_column_size(new_rows.*) + tg_argv[0]::int))::text, true)
+  from new_rows having count(*) > 0;
+  return null;
+end $function$;
 
 CREATE OR REPLACE FUNCTION private.withdraw_invitation()
  RETURNS trigger
