@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { view } from '../access/permissions';
 import { day, id, out } from '../api/fields';
-import { pageOf, paging, route, shortRows } from '../api/route';
+import { idFilters, pageOf, paging, route, shortRows } from '../api/route';
 import { addDays, monthOf, periodOfMonth, type Day } from '../calendar/dates';
 
 const start = z.object({
@@ -58,7 +58,7 @@ export const payCheckRoutes = {
     path: '/pay-day/earlier',
     summary: 'List the payments that a pay day could repeat: those of its date, and of its cut-off and account',
     access: { allOf: [view('cash'), view('staff')] },
-    query: z.object({ ...paging, up_to: day, date: day, cash_account_id: id }),
+    query: z.object({ ...paging, up_to: day, date: day, cash_account_id: id, ...idFilters('staff_id') }),
     response: pageOf(earlierPayment),
     rowBytes: shortRows,
   }),

@@ -204,7 +204,7 @@ export const memberRoutes = {
     path: '/members',
     summary: 'List members and invitations',
     access: 'owner',
-    query: z.object({ ...paging, ...idFilters('user_id', 'staff_id') }),
+    query: z.object({ ...paging, ...idFilters('user_id', 'staff_id', 'cash_account_id') }),
     response: pageOf(member),
   }),
   invite: route({

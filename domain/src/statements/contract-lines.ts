@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { view } from '../access/permissions';
 import { out } from '../api/fields';
-import { pageOf, paging, period, route } from '../api/route';
+import { idFilters, pageOf, paging, period, route } from '../api/route';
 import { statementLine } from './contract';
 
 const contractLine = statementLine
@@ -14,7 +14,11 @@ const contractLine = statementLine
   });
 export type ContractLine = z.output<typeof contractLine>;
 
-const linesOf = { method: 'GET', query: z.object({ ...paging, ...period }), response: pageOf(contractLine) } as const;
+const linesOf = {
+  method: 'GET',
+  query: z.object({ ...paging, ...period, ...idFilters('source_id', 'project_id', 'subject_id') }),
+  response: pageOf(contractLine),
+} as const;
 
 /** What was agreed, as the statements have it: each first amount and each later change at its own date. */
 export const contractLineRoutes = {

@@ -10,6 +10,7 @@ import {
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { oldestFirst, pageOf } from '../db/paging';
+import { matching } from '../db/table';
 import { endpoint, type Endpoint } from '../http/endpoint';
 
 /** A pay day that has just been undone is most likely to be paid again, so it starts as it was. */
@@ -46,7 +47,8 @@ export const payCheckEndpoints: Endpoint[] = [
                   union all
                   select id, staff_id, date, amount, cash_account_id, seq, false from cash_movements
                   where date = ${query.date} and kind = 'staff_payment' and direction = 'out') either
-                order by id, is_same_run desc) paid`,
+                order by id, is_same_run desc) paid
+          where ${matching({ staff_id: query.staff_id })}`,
       oldestFirst,
       query,
     ),

@@ -18,7 +18,8 @@ test('every list takes each id field of its rows as a filter', () => {
       .map((field) => `${path} ${field}`),
   );
   expect(lists.length).toBeGreaterThan(20);
-  expect(missing).toEqual([]);
+  // That list's person is in its path.
+  expect(missing).toEqual(['/staff/:id/slips staff_id']);
 });
 
 test('the crew is filtered by person, and movements by the other account', async () => {
@@ -59,4 +60,23 @@ test("a statement's id filters pick lines and keep the true balance", async () =
   expect(await balances(`project_id=${project.id}`)).toEqual(['2000.00']);
   expect(await balances(`source_id=${payment.id}`)).toEqual(['1500.00']);
   expect(await balances(`source_id=${randomUUID()}`)).toEqual([]);
+});
+
+test('holders, earlier payments and contract lines are filtered by their parties', async () => {
+  const owner = await server.signUp();
+  const kasa = await owner.addAccount();
+  await owner.post('/invites', { role: 'subuser', name: 'Cemil', cash_account_id: kasa.id });
+  expect((await owner.get(`/members?cash_account_id=${kasa.id}`)).items).toMatchObject([{ name: 'Cemil' }]);
+
+  const people = [await owner.addStaff(), await owner.addStaff()];
+  for (const person of people) await owner.pay(kasa, person, '100');
+  const earlier = `/pay-day/earlier?up_to=${owner.today}&date=${owner.today}&cash_account_id=${kasa.id}`;
+  expect((await owner.get(`${earlier}&staff_id=${people[1].id}`)).items).toMatchObject([{ staff_id: people[1].id }]);
+
+  const contractors = [await owner.addContractor(), await owner.addContractor()];
+  await owner.assign(contractors[0], '300');
+  await owner.assign(contractors[1], '700');
+  expect((await owner.get(`/assignment-lines?subject_id=${contractors[1].id}`)).items).toMatchObject([
+    { amount: '700.00' },
+  ]);
 });

@@ -5,11 +5,11 @@ import { matching } from '../db/table';
 import { endpoint, type Endpoint } from '../http/endpoint';
 
 export const contractLineEndpoints: Endpoint[] = (['given', 'taken'] as const).map((module) =>
-  endpoint(contractLineRoutes[module], ({ db, query: { from, to, ...page } }) => {
+  endpoint(contractLineRoutes[module], ({ db, query: { limit, cursor, ...filters } }) => {
     const lines = sql`
       select id, date, seq, kind, description, amount::numeric(30, 2), source_id, subject_id, project_id,
              facts ->> 'quantity' as quantity, facts ->> 'unit' as unit, facts ->> 'unit_price' as unit_price
-      from statement_lines where module = '${raw(module)}' and source <> 'movement' and ${matching({ from, to })}`;
-    return pageOf<ContractLine>(db, lines, { by: ['date', 'seq'] }, page);
+      from statement_lines where module = '${raw(module)}' and source <> 'movement' and ${matching(filters)}`;
+    return pageOf<ContractLine>(db, lines, { by: ['date', 'seq'] }, { limit, cursor });
   }),
 );
