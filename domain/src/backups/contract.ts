@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { fails, id, limits, out } from '../api/fields';
-import { pageOf, paging, route } from '../api/route';
+import { idFilters, pageOf, paging, route } from '../api/route';
 import { memberRoutes } from '../members/contract';
 
 const backupStatus = z.object({
@@ -29,7 +29,7 @@ export const pausedRoutes = {
     path: '/paused-members',
     summary: "List who had access when the restored backup was made, and waits for the owner's word",
     access: 'owner',
-    query: z.object(paging),
+    query: z.object({ ...paging, ...idFilters('user_id', 'staff_id', 'cash_account_id') }),
     response: pageOf(pausedMember),
   }),
   letIn: route({

@@ -2,7 +2,7 @@
 import pg from 'pg';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
-import releasedObjects from './released-objects.json';
+import releasedObjects from './released-objects.json' with { type: 'json' };
 import { schemaPrefix, type Applied } from './sql-files';
 
 interface DatabaseObject {
