@@ -13,7 +13,10 @@ const project = (platform) => ({
     // There is no XMLHttpRequest here, so requests reach the real server through Node.
     '^axios$': '<rootDir>/../node_modules/axios/dist/node/axios.cjs',
   },
-  transformIgnorePatterns: ['/node_modules/(?!.*(react-native|expo|navigation|gifted-charts|bugsnag))', '/Renderer/implementations/'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!.*(react-native|expo|navigation|gifted-charts|bugsnag))',
+    '/Renderer/implementations/',
+  ],
 });
 
 // Keeps Node's own fetch, which the tests' API client uses.

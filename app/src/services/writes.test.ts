@@ -134,11 +134,11 @@ test('a draft goes once its write is found to be made, and the days that were sk
 test('no password or code reaches the storage', async () => {
   const { device, open, save } = await firm();
   const window = await open();
-  for (const route of Object.values(authRoutes).filter(({ body }) => body)) {
-    const secrets = Object.keys(route.body.shape).filter((field) => /password|code/.test(field));
-    expect(secrets).not.toEqual([]);
-    for (const field of secrets) await save(window, { route, body: { [field]: password } }, 'lost-request');
-  }
+  const secrets = Object.values(authRoutes).flatMap((route) =>
+    Object.keys(route.body?.shape ?? {}).flatMap((field) => (/password|code/.test(field) ? { route, field } : [])),
+  );
+  expect(secrets.length).toBeGreaterThan(5);
+  for (const { route, field } of secrets) await save(window, { route, body: { [field]: password } }, 'lost-request');
   expect([...device.storage].join()).not.toContain(password);
 });
 

@@ -21,6 +21,6 @@ test('after a restore a member is told to ask, and the owner lets the ticked one
   expect(await screen.findAllByRole('checkbox', { checked: false })).toHaveLength(2);
   await press(new RegExp(`^${foreman.email}`), 'checkbox');
   await press('Let 1 back in');
-  await waitFor(() => expect(screen.queryByText(/restored from the backup/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/restored from the backup/)).not.toBeOnTheScreen());
   expect((await owner.get('/members')).items.map(({ status }) => status)).toEqual(['active', 'active', 'revoked']);
 });
