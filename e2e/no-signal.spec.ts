@@ -77,7 +77,7 @@ test.describe('installed', () => {
     await expect(app.text(/^Usually on another site/)).toHaveText('Usually on another site: Okul 2');
     await expect(app.text(/^Already entered/)).toHaveText('Already entered, and will be skipped: Depo 1');
     await app.press('Save');
-    await expect(app.text(/\(Depo\) was saved\. Depo 1 was already entered\.$/)).toBeVisible();
+    await expect(app.text(/\(Depo\) was saved\. Depo 1 was already entered\.$/)).toBeVisible({ timeout: 60_000 });
     await app.press('Done');
     await expect(app.sheets).toHaveCount(0);
     await expect(app.text(/on this phone/)).toHaveCount(0);

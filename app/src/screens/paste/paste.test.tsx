@@ -53,7 +53,7 @@ describe.each(Object.entries({ en, tr }))('in %s', (language, texts) => {
       await type(texts.paste.rows, text);
       if (answer) await press(answer[language], 'checkbox');
       await press(texts.common.save);
-      await waitFor(() => expect(screen.queryByLabelText(texts.paste.rows)).toBeNull());
+      await waitFor(() => expect(screen.queryByLabelText(texts.paste.rows)).not.toBeOnTheScreen());
       await screen.findAllByText(saved[0].name ?? saved[0].description);
     }
     const { items } = await owner.get(kind === 'people' ? '/staff' : `/work-items?project_id=${project.id}`);
