@@ -1,8 +1,8 @@
-import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
 import { AppState } from 'react-native';
 import { apiUrl, choosesServer } from './api-url';
+import { watchNetwork } from './network-events';
 import { useSession } from './session';
 
 const probeTimeout = 5000;
@@ -33,10 +33,8 @@ export async function probeConnection(): Promise<void> {
 /** Tells TanStack whether the app is in front, and whether it is online. */
 export function watchConnection(): void {
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
-  // Left on, NetInfo would test the connection against a third party's server.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener(() =>
-    NetInfo.addEventListener(({ isConnected }) => {
+    watchNetwork((isConnected) => {
       if (isConnected !== onlineManager.isOnline()) void probeConnection();
     }),
   );
