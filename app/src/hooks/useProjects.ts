@@ -4,6 +4,7 @@ import { foldText } from '@timesheet/domain/text/search';
 import { useMemo } from 'react';
 import type { Option } from '@/components/overlays/PickerSheet';
 import { call } from '@/services/api';
+import { useRoster, type StoredRoster } from '@/services/roster';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 import { useAll } from './useApi';
@@ -55,9 +56,15 @@ export function useProjectNamer(isWanted = true): <Row extends OnProject>(row: R
   }, [projects]);
 }
 
+/** The projects, or the last known ones while there is no list, as after a new release opens offline. */
+export function useKnownProjects(): (StoredRoster['sites'][number] & Partial<Project>)[] {
+  const projects = useProjects();
+  return useRoster(({ roster }) => (projects.length > 0 ? undefined : roster?.sites)) ?? projects;
+}
+
 /** For a picker. `noneLabel` adds a first option whose value is `null`. */
 export function useProjectOptions(noneLabel?: string): Option[] {
-  const options = useProjects().map(({ id, name, client_name }) => ({
+  const options = useKnownProjects().map(({ id, name, client_name }) => ({
     value: id,
     label: name,
     detail: client_name && !name.includes(client_name) ? client_name : undefined,

@@ -1,6 +1,6 @@
 import { view } from '@timesheet/domain/access/permissions';
 import { zero } from '@timesheet/domain/money/decimal';
-import { staffRoutes } from '@timesheet/domain/staff/contract';
+import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
@@ -12,12 +12,15 @@ import { useCan } from '@/hooks/useMe';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { call } from '@/services/api';
 import { afterDismissal } from '@/services/overlays';
+import { useRoster } from '@/services/roster';
 import { wordBalance } from '@/utils/balance';
 import { NewMovementSheet } from './NewMovementSheet';
 import { PaymentSheet } from './PaymentSheet';
 import { useBox } from './useBox';
 import { useCanPay } from './useCanPay';
 import { useLastSite } from './useLastSite';
+
+type Recipient = Pick<Person, 'id' | 'name' | 'active'> & Partial<Person>;
 
 /** The two things that leave the cash every day. A holder's come from their own box. */
 export function CashShortcuts(): ReactElement | null {
@@ -30,7 +33,10 @@ export function CashShortcuts(): ReactElement | null {
     useCanPay('staff_payment'),
     useCan(view('timesheet', 'staff')),
   ];
-  const people = useSearch(useAll((box ? seesNames : canPay) && call(staffRoutes.list)).data, nameOf).found;
+  const listed = useAll((box ? seesNames : canPay) && call(staffRoutes.list)).data;
+  // A holder's advance shows no balance, so without a list the last known crew will do.
+  const known = useRoster(({ roster }) => (box ? roster?.people : undefined));
+  const people = useSearch<Recipient>(listed ?? known, nameOf).found;
   const [sheet, setSheet] = useState<'expense' | 'people'>();
   const [personId, setPersonId] = useState<string>();
   const person = people.find(({ id }) => id === personId);

@@ -1,7 +1,7 @@
 import { homeRoutes } from '@timesheet/domain/home/contract';
 import { useApi } from '@/hooks/useApi';
 import { useMe } from '@/hooks/useMe';
-import { useProjects } from '@/hooks/useProjects';
+import { useKnownProjects } from '@/hooks/useProjects';
 import { call } from '@/services/api';
 import { useDrafts } from '@/services/drafts';
 
@@ -11,5 +11,5 @@ export function useLastSite(isWanted: boolean): string | null {
   const chosen = useDrafts(({ drafts }) => drafts.site);
   const entries = useApi(isWanted && call(homeRoutes.get)).data?.latest_entries;
   const site = chosen ?? entries?.find(({ created_by }) => created_by === user_id)?.project_id;
-  return useProjects().find(({ id }) => isWanted && id === site)?.id ?? null;
+  return useKnownProjects().find(({ id }) => isWanted && id === site)?.id ?? null;
 }

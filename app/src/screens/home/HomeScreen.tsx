@@ -79,12 +79,13 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
                   onDate={(next) => navigation.setParams({ date: next < today ? next : undefined })}
                 />
               )}
+              {box && <OwnBox id={box} />}
               <MissedDays />
               <WageChecks />
               <OpeningChecks />
               <LoadState query={query} />
               {home && <SetupPrompts home={home} />}
-              {box ? <OwnBox id={box} /> : home?.has_accounts && <CashShortcuts />}
+              {!box && home?.has_accounts && <CashShortcuts />}
               {!isWide && home && <SummaryCards home={home} />}
               {home?.has_accounts && <OverdrawnAccounts />}
               <RecoveryOffer hasDays={!!home?.latest_entries?.length} />

@@ -3,18 +3,16 @@ import { projectRoutes } from '@timesheet/domain/taken/contract';
 import { useEffect, useMemo } from 'react';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
-import { useProjects } from '@/hooks/useProjects';
+import { useKnownProjects } from '@/hooks/useProjects';
 import { call } from '@/services/api';
 import { useDrafts } from '@/services/drafts';
 import { ask } from '@/services/overlays';
-import { useRoster } from '@/services/roster';
 import { carryTicks, chooseSite, draftAt, type Place } from './drafts';
 
 /** The sites' names by id, in the order of their pickers. Without a connection, the last known ones. */
 export function useSiteNames(): ReadonlyMap<string | null, string> {
-  const projects = useProjects();
-  const known = useRoster(({ roster }) => (projects.length > 0 ? undefined : roster?.sites));
-  return useMemo(() => new Map((known ?? projects).map(({ id, name }) => [id, name])), [known, projects]);
+  const projects = useKnownProjects();
+  return useMemo(() => new Map(projects.map(({ id, name }) => [id, name])), [projects]);
 }
 
 /** The form's date, with the site that was chosen last. */
