@@ -1,7 +1,8 @@
 import { movementRoutes, type Movement } from '@timesheet/domain/cash/contract';
-import type { Flow } from '@timesheet/domain/cash/effects';
+import { standsBefore, type Flow } from '@timesheet/domain/cash/effects';
 import { isPaymentKind } from '@timesheet/domain/cash/rules';
 import type { ReactElement } from 'react';
+import { CheckField } from '@/components/form/CheckField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
@@ -55,8 +56,15 @@ function EditMovementForm({ movement, onClose }: { movement: Movement; onClose()
   });
   const balance = party?.balance;
   const after = flowOf(useMovementValues(form));
-  const { place, before_count } = movement;
-  const change = after ? { before: movement, after: { ...after, place, before_count } } : {};
+  // One that was put before a count has its place only from that answer.
+  const place = movement.before_count ? undefined : movement.place;
+  const change = after ? { before: movement, after: { ...after, place } } : {};
+  const followsCount = accounts.some(
+    ({ id, last_count }) =>
+      [movement.cash_account_id, movement.other_account_id].includes(id) &&
+      last_count?.date === movement.date &&
+      !standsBefore({ ...movement, place, before_count: false }, last_count),
+  );
   const behindCounts = useCountsBehind({ before: form.row ?? movement });
 
   const remove = (): Promise<void> =>
@@ -79,7 +87,9 @@ function EditMovementForm({ movement, onClose }: { movement: Movement; onClose()
       {isPaymentKind(movement.kind) && balance && (
         <PartyBalance kind={movement.kind} balance={balance} change={change} error={form.saver.error} />
       )}
-      <MovementFields form={form} saved={movement} change={change} workOptions={useWorkOptions(movement)} />
+      <MovementFields form={form} saved={movement} change={change} workOptions={useWorkOptions(movement)}>
+        {followsCount && <CheckField form={form} name="before_count" label={t('cash.count.before')} />}
+      </MovementFields>
     </FormSheet>
   );
 }

@@ -26,6 +26,8 @@ export interface MovementValues {
   advance: boolean;
   /** `null` until the user says. `useCounting` turns it into what is saved. */
   already_counted: boolean | null;
+  /** Of a saved one. A new one is asked about as it is sent. */
+  before_count?: boolean;
 }
 
 export const hasOwnProject = (kind: MovementKind): boolean => kind === 'other_income' || kind === 'other_expense';
@@ -65,6 +67,7 @@ export function savedValues(movement: Movement): MovementValues {
   return {
     ...{ kind, direction, amount, date, description, cash_account_id, project_id, category, advance },
     already_counted: movement.already_counted || movement.other_counted || null,
+    before_count: movement.before_count,
     from_account_id: direction === 'out' ? cash_account_id : other,
     to_account_id: direction === 'out' ? other : cash_account_id,
     work: kind === 'contractor_payment' ? workValue(movement) : null,
