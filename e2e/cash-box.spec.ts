@@ -56,13 +56,11 @@ test('a foreman and an owner work a week side by side, part of it offline', asyn
   await expect(site.balance).toHaveText('₺1,349.50');
 
   await phone.setOffline(true);
-  // The app notices at its next request, which is at the latest its half-minute check.
-  await foreman.mainTab('Cash').click();
-  await expect(foreman.text(offlineBanner)).toBeVisible({ timeout: 45_000 });
-  await foreman.mainTab('Home').click();
+  await expect(foreman.text(offlineBanner)).toBeVisible();
   await enter('Keep', { Amount: '700', Date: week[3] }, 'Veli');
   await enter('Keep', { Amount: '300', Description: 'Lunch' });
   await expect(foreman.text(/^2 cash entries wait/)).toBeVisible();
+  await expect(foreman.text('This leaves out ₺1,000 that waits to be saved.')).toBeVisible();
 
   // The office hears of the advance and enters it too, and counts the box before the lunch has arrived.
   const box = (await owner.get('/cash-accounts')).items[1];
@@ -139,7 +137,16 @@ test('a counted balance is kept out of the opening balance, and earlier or far d
 
   await cash.openMovement('Iron');
   await app.fill({ Amount: '151920' });
-  await expect(app.text(/−₺380.00 → −₺80.00/)).toBeVisible();
+  await expect(app.text(/₺380.00 short → ₺80.00 short/)).toBeVisible();
   await cash.saveAndClose();
   await expect(cash.line('Count: ₺248,000.00')).toContainText('₺80.00 short');
+
+  await owner.pay(kasa, undefined, '80', { kind: 'other_expense', description: 'Tea' });
+  await app.page.reload();
+  for (const balance of ['₺248,000', '₺247,920']) {
+    await cash.openMovement('Tea');
+    await app.control('checkbox', 'Before the count').click();
+    await cash.saveAndClose();
+    await expect(cash.balance).toHaveText(balance);
+  }
 });

@@ -6,12 +6,13 @@ import { Notice } from '@/components/Notice';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { call } from '@/services/api';
+import { wordShift } from './describe-movement';
 import { useAccounts } from './useAccounts';
 import { describeDebt } from './useBox';
 
 /** What a change does to counts that were made since: a line for each account, then one for each difference. */
 export function useCountsBehind(change: FlowChange): string[] {
-  const { t, money, day } = useLocale();
+  const locale = useLocale();
   const { accounts } = useAccounts();
   const held = accountsHeldByCount(accounts, change);
   const [from] = [change.before?.date, change.after?.date].sort();
@@ -21,10 +22,8 @@ export function useCountsBehind(change: FlowChange): string[] {
     const own = shifts.filter(({ count }) => count.cash_account_id === id);
     if (counts && own.length === 0) return [];
     return [
-      t('cash.count.behind', { name }),
-      ...own.map(({ count, after }) =>
-        t('cash.count.shift', { date: day(count.date), before: money(count.difference), after: money(after) }),
-      ),
+      locale.t('cash.count.behind', { name }),
+      ...own.map(({ count, after }) => wordShift(locale, count.date, count.difference, after)),
     ];
   });
 }

@@ -1,3 +1,4 @@
+import type { Day } from '@timesheet/domain/calendar/dates';
 import type { CashAccount, Movement } from '@timesheet/domain/cash/contract';
 import { accountEffects, partyBalanceAfter } from '@timesheet/domain/cash/effects';
 import { isPaymentKind } from '@timesheet/domain/cash/rules';
@@ -14,6 +15,14 @@ export const wordDifference = ({ t, money }: Locale, difference: Money): string 
   signOf(difference) === 0
     ? t('cash.count.even')
     : t(signOf(difference) < 0 ? 'cash.count.short' : 'cash.count.over', { amount: money(absolute(difference)) });
+
+/** In words, since a minus sign can be left behind at the end of a line. */
+export const wordShift = (locale: Locale, date: Day, before: Money, after: Money): string =>
+  locale.t('cash.count.shift', {
+    date: locale.day(date),
+    before: wordDifference(locale, before),
+    after: wordDifference(locale, after),
+  });
 
 /** What a delete takes away, and then a line for each balance that it changes. */
 export function describeDeletion(

@@ -3,16 +3,12 @@ import { historyRoutes, type BalanceMove } from '@timesheet/domain/history/contr
 import { useLocale } from '@/hooks/useLocale';
 import { call, send } from '@/services/api';
 import type { Locale } from '@/utils/locale';
+import { wordShift } from './describe-movement';
 import { useAccounts } from './useAccounts';
 
 /** Nothing for a move that is not a count's. */
-export const describeShift = (
-  { t, day, money }: Locale,
-  { name, date, before, after }: BalanceMove,
-): string | undefined =>
-  date
-    ? `${name}\n${t('cash.count.shift', { date: day(date), before: money(before), after: money(after) })}`
-    : undefined;
+export const describeShift = (locale: Locale, { name, date, before, after }: BalanceMove): string | undefined =>
+  date ? `${name}\n${wordShift(locale, date, before, after)}` : undefined;
 
 /** For an Undo whose question has no preview of its own: what it would do to counts from its date on. */
 export function useUndoBehindCount(): (change_id: string, date: Day) => Promise<string[]> {
