@@ -84,12 +84,13 @@ function unknownHeadings<Field>(lines: Line[]): Headings<Field> {
 export function headingsOf<Field extends string, Row>(lines: Line[], kind: ListKind<Field, Row>): Headings<Field> {
   const read = headingReader(kind);
   const countIn = (line: Line, upper?: Line): number => fieldsIn(read(line, upper)).length;
+  const labelAtIn = (line: Line): number => read(line).findIndex(({ meanings }) => meanings[0]?.field === kind.label);
 
   function isSecondRow(lower: Line, upper: Line): boolean {
     if (hasNumber(upper) || filledIn(upper) < 2 || upper.cells.some((cell) => cell.endsWith(':'))) return false;
     const [above, below] = [countIn(upper), countIn(lower)];
     if (hasNumber(lower) && below < 2) return false;
-    const labelAt = read(upper).findIndex(({ meanings }) => meanings[0]?.field === kind.label);
+    const labelAt = labelAtIn(upper);
     const joined = lower.cells.map((cell, at) => (cell && upper.cells[at] ? `${upper.cells[at]} ${cell}` : ''));
     if (countIn({ ...lower, cells: joined }) > 0) return true;
     const fillsGap = labelAt < 0 && lower.cells.some((cell, at) => cell && !upper.cells[at]);
@@ -101,15 +102,22 @@ export function headingsOf<Field extends string, Row>(lines: Line[], kind: ListK
     );
   }
 
+  /** The second row of headings may stand under a title, where it leaves the labels' column empty. */
+  function secondRowOf(upper: Line, next?: Line, further?: Line): Line | undefined {
+    if (!next || isSecondRow(next, upper)) return next;
+    if (!further || filledIn(next) > 1 || hasNumber(next) || hasNumber(further)) return undefined;
+    const labelAt = labelAtIn(upper);
+    return labelAt >= 0 && !further.cells[labelAt] && isSecondRow(further, upper) ? further : undefined;
+  }
+
   const firstFigures = lines.find(hasNumber)?.number ?? Infinity;
   const candidates = lines.slice(0, headingsWithin).flatMap((line, index) => {
-    const next = lines[index + 1];
-    const isPair = next && isSecondRow(next, line);
-    const columns = isPair ? read(next, line) : read(line);
+    const lower = secondRowOf(line, lines[index + 1], lines[index + 2]);
+    const columns = lower ? read(lower, line) : read(line);
     const fields = fieldsIn(columns);
     // Among figures, one known word such as "Worker" is more likely a cell than a heading.
     const isEnough = fields.length > (line.number < firstFigures && filledIn(line) > 1 ? 0 : 1);
-    return isEnough ? [{ lines: isPair ? [line, next] : [line], columns, fields }] : [];
+    return isEnough ? [{ lines: lower ? [line, lower] : [line], columns, fields }] : [];
   });
   const first =
     candidates.find(

@@ -129,6 +129,16 @@ describe.each(languages)('with the app in %s', (language) => {
     ['measurements before the quantity', 'İş|Adet|Boy|Metraj|Fiyat|Tutar / Şap|6|5|30|50|1500 / Derz|5|2|10|20|200'],
     ['amounts and no prices', 'İş|Miktar|Tutar / Şap|30|1500 / Derz|10|200'],
     ['units among the figures', 'İş|Miktar|Fiyat / Şap|30 m2|50 TL/m2 / Derz|10 m|20'],
+    ['an empty column of discounts', 'İş|Miktar|Fiyat|İskonto / Şap|30|50|0 / Derz|10|20|'],
+    [
+      'a title between its two rows of headings',
+      'İş|Miktar|Birim Fiyat|||Tutar / A BLOK / ||Malzeme|İşçilik|Toplam| / Şap|30|35|15|50|1500 / Derz|10|5|15|20|200',
+    ],
+    [
+      'a title under its first row of headings',
+      '||Birim Fiyat||Tutar / A BLOK / İş|Miktar|Malzeme|İşçilik| / Şap|30|35|15|1500 / Derz|10|5|15|200',
+    ],
+    ['a title between headings and their copy', 'İş|Miktar|Fiyat / A BLOK / İş|Miktar|Fiyat / Şap|30|50 / Derz|10|20'],
     ['a section with a unit', 'İş|Birim|Miktar|Fiyat / ZEMİN|m2|| / Şap|m2|30|50 / Derz|m|10|20'],
     ['a collection page', `${bill} / Carried to collection||||1700 / COLLECTION / Page 1||||1700 / Total||||1700`],
   ])('a bill with %s is read unasked', (_, sheet) => expect(savedOf(itemList, sheet)).toBe('Şap 30 50, Derz 10 20'));
@@ -136,6 +146,15 @@ describe.each(languages)('with the app in %s', (language) => {
   test.each([
     ['a discount on each row, by the rows', 'İş|Miktar|Fiyat|İskonto|Tutar / Şap|30|50|10|1350', [0], 'Şap 30 50'],
     ['a discount on each row, by the sheet', 'İş|Miktar|Fiyat|İskonto|Tutar / Şap|30|50|10|1350', [1], 'Şap 30 45'],
+    ['a discount and no amounts, by the rows', 'İş|Miktar|Fiyat|İskonto / Şap|30|50|12', [0], 'Şap 30 50'],
+    ['a discount and no amounts, in percent', 'İş|Miktar|Fiyat|İskonto / Şap|30|50|12', [1], 'Şap 30 44'],
+    ['a discount and no amounts, in money', 'İş|Miktar|Fiyat|İskonto / Şap|30|50|12', [2], 'Şap 30 49.6'],
+    ['a discount on one row', 'Item|Qty|Rate|Disc. / Şap|30|50|12.5% / Derz|10|20|-', [1], 'Şap 30 43.75, Derz 10 20'],
+    ['a discount too large for a percentage', 'İş|Miktar|Fiyat|İndirim / Şap|30|50|150', [1], 'Şap 30 45'],
+    ['two discounts', 'İş|Miktar|Fiyat|İsk.1 %|İsk.2 % / Şap|30|50|%10|%20', [1], 'Şap 30 36'],
+    ['a discount and only a total', 'İş|Miktar|Fiyat|İskonto % / Şap|30|50|10 / Toplam||1350|', [1], 'Şap 30 45'],
+    ['a discount that cannot be read', 'İş|Miktar|Fiyat|İskonto / Şap|30|50|10+5', [0], 'Şap 30 50'],
+    ['net prices beside their discounts', 'İş|Miktar|İskonto %|Net fiyat / Şap|30|10|50', [0], 'Şap 30 50'],
     ['a gross and a net amount', 'İş|Miktar|Fiyat|Brüt|Net / Şap|30|50|1500|1350', [1], 'Şap 30 45'],
     ['a discount on the whole', `${bill} / İskonto %10||||170 / Genel toplam||||1530`, [1], 'Şap 30 45, Derz 10 18'],
     [

@@ -5,6 +5,7 @@ import type { Setting } from './choices';
 import { chooseColumns } from './choose-columns';
 import { sheetColumns, type Columns } from './columns';
 import { currenciesIn } from './currency';
+import { looseDiscounts, settleDiscounts } from './discounts';
 import { settleDisputes, totalOf } from './disputes';
 import { headingsOf, isMisaligned } from './headings';
 import type { ListKind } from './list';
@@ -113,8 +114,12 @@ export function readList<Field extends string, Row>(
     ...(sorted.question ? [sorted.question] : []),
   ];
   const isWhole = isReadable && !earlier.some(isOpen) && read.every(({ row, isLeftOut }) => row ?? isLeftOut);
-  const settled = isWhole ? settleDisputes(read, owns, kind, choices.answers) : { rows: read };
-  const questions = [...earlier, ...(settled.question ? [settled.question] : [])];
+  // A row of discount under the bill has worked them out.
+  const discounts = isWhole && !owns[0]?.hasDiscount ? looseDiscounts(sheet, columns, kind) : [];
+  const discounted = settleDiscounts(read, discounts, kind, { reader, answers: choices.answers });
+  const isPriced = isWhole && !(discounted.question && isOpen(discounted.question));
+  const settled = isPriced ? settleDisputes(discounted.rows, owns, kind, choices.answers) : { rows: read };
+  const questions = [...earlier, ...[discounted.question, settled.question].filter((asked) => asked !== undefined)];
 
   const rows = withMarks(settled.rows, kind, setting);
   const kept = rows.filter(({ isLeftOut }) => !isLeftOut);
@@ -137,7 +142,9 @@ export function readList<Field extends string, Row>(
     key,
     columns,
     samples: sheet.map(({ heading, cells: [cell = ''] }) => ({ heading, cell })),
-    unused: sheet.filter(({ at, holds }) => holds === 'figures' && !columns[at]).map(({ at }) => at),
+    unused: sheet
+      .filter((column) => column.holds === 'figures' && !columns[column.at] && !discounts.includes(column))
+      .map(({ at }) => at),
     missing: ofColumns.some(isOpen) ? [] : lacking,
     questions,
     rows,

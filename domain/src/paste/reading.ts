@@ -45,8 +45,17 @@ export interface AmountsQuestion<Field> extends Asked {
   repriced: Money | undefined;
 }
 
+/** Whether discounts that the sheet has not worked out come off the prices. Each reading has the total that it makes. */
+export interface DiscountQuestion extends Asked {
+  about: 'discount';
+  headings: string;
+  readings: ('rows' | 'percent' | 'money')[];
+  totals: Money[];
+}
+
 /** Its answer holds for the whole table. */
-export type Question<Field> = CellQuestion | ColumnQuestion<Field> | SumsQuestion | AmountsQuestion<Field>;
+export type Question<Field> =
+  CellQuestion | ColumnQuestion<Field> | SumsQuestion | DiscountQuestion | AmountsQuestion<Field>;
 
 export type Answers = Partial<Record<string, string>>;
 

@@ -1,3 +1,4 @@
+import { zero } from '@timesheet/domain/money/decimal';
 import { writeTypedNumber } from '@timesheet/domain/money/typed-number';
 import type { Question } from '@timesheet/domain/paste/reading';
 import type { ReactElement } from 'react';
@@ -38,6 +39,13 @@ export function Questions<Field extends string>({ labels, questions, onAnswer }:
         return {
           message: t('paste.questions.sums', { text }),
           answers: [t('paste.answers.totals'), t('paste.answers.ownRows')],
+        };
+      case 'discount':
+        return {
+          message: t('paste.questions.discount', { what: question.headings }),
+          answers: question.readings.map((reading, at) =>
+            t(`paste.answers.discount.${reading}`, { total: money(question.totals[at] ?? zero) }),
+          ),
         };
       case 'amounts': {
         const { total, own, repriced } = question;
