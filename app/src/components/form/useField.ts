@@ -9,6 +9,8 @@ export interface FieldProps<Values extends FieldValues> {
   name: Path<Values>;
   label: string;
   hint?: string;
+  /** After the user's own change, to fill other fields. From within `watch`, their watchers would keep the old values. */
+  onEdited?(): void;
 }
 
 interface Field<Value> {
@@ -21,7 +23,7 @@ interface Field<Value> {
 
 /** Ties a control to its form. `describe` words a value that someone else has saved. */
 export function useField<Values extends FieldValues, Value>(
-  { form, name, label, hint }: FieldProps<Values>,
+  { form, name, label, hint, onEdited }: FieldProps<Values>,
   describe: (value: Value) => string,
 ): Field<Value> {
   const { t, problem } = useLocale();
@@ -39,6 +41,7 @@ export function useField<Values extends FieldValues, Value>(
     onChange(value) {
       field.onChange(value);
       if (fieldState.error) form.clearErrors(name);
+      onEdited?.();
     },
     frame: {
       label,

@@ -54,7 +54,7 @@ export function AssignmentForm({ job: opened, onMeasure, onClose }: Props): Reac
     bodyOf: (values) => bodyWithTerms(values),
     onSaved: onClose,
   });
-  const { row: job = opened, control, watch, setValue, getValues } = form;
+  const { row: job = opened, control, setValue, getValues } = form;
   const { dirtyFields } = form.formState;
   const [typed, status, contractorId, projectId, itemId] = useWatch({
     control,
@@ -62,16 +62,10 @@ export function AssignmentForm({ job: opened, onMeasure, onClose }: Props): Reac
   });
 
   // A work item stays with its project, and is linked again when the job comes back.
-  useEffect(
-    () =>
-      watch(({ taken_project_id }, { name }) => {
-        if (name !== 'taken_project_id') return;
-        setValue('work_item_id', taken_project_id === job.taken_project_id ? job.work_item_id : null, {
-          shouldDirty: true,
-        });
-      }).unsubscribe,
-    [watch, setValue, job],
-  );
+  function followProject(): void {
+    const isBack = getValues('taken_project_id') === job.taken_project_id;
+    setValue('work_item_id', isBack ? job.work_item_id : null, { shouldDirty: true });
+  }
 
   const items = useAll(projectId && call(workItemRoutes.list, { query: { project_id: projectId } })).data ?? [];
   const isRelinked = itemId !== job.work_item_id;
@@ -144,6 +138,7 @@ export function AssignmentForm({ job: opened, onMeasure, onClose }: Props): Reac
       )}
       <PlaceFields
         form={form}
+        onProjectEdited={followProject}
         projectHint={isMoved && hasPayments ? t('given.paymentsMoveAlong') : undefined}
         warning={
           (isHandedOver || isMoved) && signOf(covered) > 0

@@ -22,10 +22,16 @@ interface Props<Values extends Place> {
   projectHint?: string;
   /** About the contractor or the project that was chosen. */
   warning?: string;
+  onProjectEdited?(): void;
 }
 
 /** Who gets the work, on which project and when. A contractor or a project can be made on the spot. */
-export function PlaceFields<Values extends Place>({ form, projectHint, warning }: Props<Values>): ReactElement {
+export function PlaceFields<Values extends Place>({
+  form,
+  projectHint,
+  warning,
+  onProjectEdited,
+}: Props<Values>): ReactElement {
   const { t } = useLocale();
   const field = (name: keyof Place): { form: SaveForm<Values>; name: Path<Values> } => ({
     form,
@@ -47,6 +53,7 @@ export function PlaceFields<Values extends Place>({ form, projectHint, warning }
         {...field('taken_project_id')}
         label={t('common.project')}
         hint={projectHint}
+        onEdited={onProjectEdited}
         options={useProjectOptions(t('common.noProject'))}
         add={useProjectAdder()}
       />

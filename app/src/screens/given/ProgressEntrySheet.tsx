@@ -1,7 +1,7 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import { progressRoutes, type ProgressEntry } from '@timesheet/domain/given/contract';
 import { negate, scale, subtract, toUnits, type Money } from '@timesheet/domain/money/decimal';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
@@ -65,19 +65,15 @@ function EntryForm({ entry, jobDate, onChanged, onClose }: Props & { entry: Prog
     },
   );
   const { amount, quantity, unit } = form.row ?? entry;
-  const { control, watch, setValue } = form;
+  const { control, getValues, setValue } = form;
   const date = useWatch({ control, name: 'date' });
 
   // A corrected quantity is priced as the entry was.
-  useEffect(
-    () =>
-      watch((values, { name, type }) => {
-        const typed = type === 'change' && name === 'quantity' && decimalIn(values.quantity ?? '');
-        if (!typed || !quantity || toUnits(quantity, 3) === 0n) return;
-        setValue('amount', scale(amount, toUnits(typed, 3), toUnits(quantity, 3)), { shouldDirty: true });
-      }).unsubscribe,
-    [watch, setValue, amount, quantity],
-  );
+  function priceQuantity(): void {
+    const typed = decimalIn(getValues('quantity'));
+    if (!typed || !quantity || toUnits(quantity, 3) === 0n) return;
+    setValue('amount', scale(amount, toUnits(typed, 3), toUnits(quantity, 3)), { shouldDirty: true });
+  }
 
   function finish(change: Money): void {
     onChanged?.(change);
@@ -99,7 +95,13 @@ function EntryForm({ entry, jobDate, onChanged, onClose }: Props & { entry: Prog
       onDelete={confirmDelete}
     >
       {quantity !== null && (
-        <NumberField form={form} name="quantity" kind="quantity" label={joinFacts(t('given.quantity'), unit)} />
+        <NumberField
+          form={form}
+          name="quantity"
+          onEdited={priceQuantity}
+          kind="quantity"
+          label={joinFacts(t('given.quantity'), unit)}
+        />
       )}
       <NumberField form={form} name="amount" label={t('given.workDone')} />
       <DateField form={form} name="date" label={t('common.date')} />

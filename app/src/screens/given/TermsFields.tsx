@@ -1,6 +1,6 @@
 import type { Money } from '@timesheet/domain/money/decimal';
 import { lineTotal } from '@timesheet/domain/taken/rules';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch, type FieldValues, type Path, type PathValue } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
@@ -33,7 +33,7 @@ function productOf(typedQuantity: string, typedPrice: string): Money | undefined
 export function TermsFields<Values extends FieldValues>(props: Props<Values>): ReactElement {
   const { form, prefix = '', hint, startsOpen, children } = props;
   const { t, money } = useLocale();
-  const { control, getValues, setValue, clearErrors, watch } = form;
+  const { control, getValues, setValue, clearErrors } = form;
   const pathOf = (field: keyof Terms): Path<Values> => `${prefix}${field}` as Path<Values>;
   const [agreed = '', quantity = '', price = '', retention = ''] = useWatch({
     control,
@@ -43,16 +43,12 @@ export function TermsFields<Values extends FieldValues>(props: Props<Values>): R
   const product = productOf(quantity, price);
 
   // Only typing fills the amount, so that one which was agreed otherwise stands.
-  useEffect(() => {
-    const at = (field: keyof Terms): Path<Values> => `${prefix}${field}` as Path<Values>;
-    return watch((_, { name, type }) => {
-      if (type !== 'change' || (name !== at('quantity') && name !== at('unit_price'))) return;
-      const filled = productOf(getValues(at('quantity')), getValues(at('unit_price')));
-      if (!filled) return;
-      setValue(at('agreed_amount'), filled as PathValue<Values, Path<Values>>, { shouldDirty: true });
-      clearErrors(at('agreed_amount'));
-    }).unsubscribe;
-  }, [prefix, watch, getValues, setValue, clearErrors]);
+  function fillAmount(): void {
+    const filled = productOf(getValues(pathOf('quantity')), getValues(pathOf('unit_price')));
+    if (!filled) return;
+    setValue(pathOf('agreed_amount'), filled as PathValue<Values, Path<Values>>, { shouldDirty: true });
+    clearErrors(pathOf('agreed_amount'));
+  }
 
   return (
     <>
@@ -60,13 +56,19 @@ export function TermsFields<Values extends FieldValues>(props: Props<Values>): R
         <>
           <Row style={styles.pair}>
             <Column grow>
-              <NumberField form={form} name={pathOf('quantity')} kind="quantity" label={t('given.quantity')} />
+              <NumberField
+                form={form}
+                name={pathOf('quantity')}
+                kind="quantity"
+                label={t('given.quantity')}
+                onEdited={fillAmount}
+              />
             </Column>
             <Column grow>
               <TextField form={form} name={pathOf('unit')} label={t('given.unit')} />
             </Column>
           </Row>
-          <NumberField form={form} name={pathOf('unit_price')} label={t('given.unitPrice')} />
+          <NumberField form={form} name={pathOf('unit_price')} label={t('given.unitPrice')} onEdited={fillAmount} />
         </>
       )}
       <NumberField form={form} name={pathOf('agreed_amount')} label={t('given.agreedAmount')} hint={hint} />

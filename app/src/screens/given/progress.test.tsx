@@ -22,3 +22,17 @@ test('work is measured on site, and what is due for it is paid', async () => {
   await screen.findByText('₺89,300');
   expect(await owner.get(`/assignments/${job.id}`)).toMatchObject({ paid: '72200.00', due: '0.00' });
 });
+
+test('the warnings about an agreed amount follow it when a price fills it', async () => {
+  const owner = await signUp();
+  const usta = await owner.addContractor();
+  const item = await owner.addWorkItem(await owner.addProject(), { quantity: '1000', unit_price: '240' });
+  await owner.assign(usta, '200000', { description: 'Formwork', work_item_id: item.id, unit_price: '200' });
+  await openApp(owner, `/contractors/${usta.id}`);
+
+  await press(/^Formwork/);
+  await type("Contractor's unit price", '250');
+  await screen.findByText(/^This revises the agreed/);
+  expect(screen.getByText('Given for ₺10,000.00 more than it earns.')).toBeTruthy();
+  expect(screen.queryByText(/^Quantity × price is/)).toBeNull();
+});
