@@ -9,5 +9,5 @@ import { DateField } from './DateField';
 export function EffectiveDateField<Values extends { effective_date?: Day }>(props: {
   form: SaveForm<Values>;
 }): ReactElement {
-  return <DateField {...props} name={'effective_date' as Path<Values>} label={useLocale().t('wages.appliesFrom')} />;
+  return <DateField {...props} name={'effective_date' as Path<Values>} label={useLocale().t('common.dateOfChange')} />;
 }

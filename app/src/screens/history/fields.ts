@@ -60,6 +60,7 @@ const fields: Record<FieldName, Field> = {
   quantity: {
     label: 'taken.quantity',
     write: (value, { locale, side }) => describeQuantity(locale, value, String(side.unit ?? '')),
+    needsLabel: true,
   },
   retention_percent: {
     label: 'given.retention',
@@ -72,7 +73,7 @@ const fields: Record<FieldName, Field> = {
   date: { label: 'common.date', write: day },
   start_date: { label: 'taken.startDate', write: day, needsLabel: true },
   from_date: { label: 'history.fields.appliesFrom', write: day, needsLabel: true },
-  effective_date: { label: 'history.fields.appliesFrom', write: day, needsLabel: true },
+  effective_date: { label: 'common.dateOfChange', write: day, needsLabel: true },
   effective_amount: { label: 'common.amount', write: money, needsLabel: true },
   closed_through: { label: 'history.fields.closedThrough', write: day },
   working_days: {
