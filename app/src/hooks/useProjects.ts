@@ -1,34 +1,14 @@
 import { projectRoutes, type Project } from '@timesheet/domain/taken/contract';
 import { sortByStatus } from '@timesheet/domain/taken/rules';
-import { foldText } from '@timesheet/domain/text/search';
 import { useMemo } from 'react';
 import type { Option } from '@/components/overlays/PickerSheet';
 import { call } from '@/services/api';
 import { useRoster, type StoredRoster } from '@/services/roster';
-import { joinFacts } from '@/utils/join-facts';
-import type { Locale } from '@/utils/locale';
+import { withDistinctNames } from '@/utils/project-names';
 import { useAll } from './useApi';
 import { useLocale } from './useLocale';
 import { useCan } from './useMe';
 import { nameOf, useSearch } from './useSearch';
-
-/** Adds to a name that projects share what tells them apart: the client, then the start date, and failing those a number. */
-function withDistinctNames({ day }: Locale, projects: Project[]): Project[] {
-  const byName = new Map<string, Project[]>();
-  for (const project of projects)
-    byName.set(foldText(project.name), [...(byName.get(foldText(project.name)) ?? []), project]);
-  return projects.map((project) => {
-    const { id, name, client_name, start_date } = project;
-    const namesakes = byName.get(foldText(name)) ?? [];
-    if (namesakes.length < 2) return project;
-    const ofClient = namesakes.filter((other) => other.client_name === client_name);
-    // Ids rise with time, so a number stays with its project.
-    const alike = ofClient.filter((other) => other.start_date === start_date).map((other) => other.id);
-    const date = ofClient.length > 1 && start_date && day(start_date);
-    const numbered = alike.length > 1 ? `${name} (${alike.sort().indexOf(id) + 1})` : name;
-    return { ...project, name: joinFacts(numbered, client_name, date) };
-  });
-}
 
 /** The projects whose names the member may see, active ones first. */
 export function useProjects(isWanted = true): Project[] {

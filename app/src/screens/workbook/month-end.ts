@@ -6,6 +6,7 @@ import { wordPeriod } from '@/utils/periods';
 import { asAtEnd } from './as-at-end';
 import { balanceTables } from './balance-tables';
 import { parts } from './parts';
+import { withProjectsApart } from './project-names';
 import { isPast, lastDayOf, readBooks, type Reading } from './read-books';
 import { movementsTable, recordTables } from './record-tables';
 
@@ -17,7 +18,7 @@ export async function monthEndDocument(
   const { locale, me, period } = reading;
   const read = await readBooks(reading);
   if (!read) return undefined;
-  const books = isPast(reading) ? asAtEnd(read, lastDayOf(reading)) : read;
+  const books = withProjectsApart(locale, isPast(reading) ? asAtEnd(read, lastDayOf(reading)) : read);
   reading.onProgress(1);
   // Writing holds the thread, so the screen first says that it has begun.
   await new Promise((resolve) => setTimeout(resolve, 30));
