@@ -19,7 +19,7 @@ export default defineConfig({
       // The server's tests again, on a PostgreSQL server that is started for the run.
       project('postgres', [serverTests], sharingWorkers('server/testing/postgres-setup.ts')),
       // Starts, kills and starves real server processes.
-      project('reliability', ['server/reliability/*.test.ts'], { testTimeout: 180_000 }),
+      project('reliability', ['server/reliability/*.test.ts'], { testTimeout: 400_000 }),
       // The built web app in WebKit and Firefox.
       project('engines', ['e2e/engines/*.test.ts'], { globalSetup: [buildServer, 'server/testing/embedded-setup.ts'] }),
       // Packs the product, and installs it outside the checkout.

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { apiClient, signUp } from '../testing/api-client';
-import { launch, newFolder, nextRelease, runCommand, startServer } from '../testing/server-process';
+import { launch, logged, newFolder, nextRelease, runCommand, startServer } from '../testing/server-process';
 import { busyCompany } from '../testing/workload';
 
 const rounds = Number(process.env.KILL_ROUNDS ?? 3);
@@ -63,7 +63,9 @@ test('SIGTERM in mid-write ends with status 0 and loses nothing', async () => {
   const writers = Array.from({ length: 4 }, () => company.writeUntilFailure(server.origin));
   await sleep(300);
 
-  expect(await server.stop()).toEqual({ status: 0, output: `Open ${server.origin}\n` });
+  expect((await server.stop()).status).toBe(0);
+  // The first backup may have begun meanwhile.
+  expect(logged(server).filter((line) => !/^Back(ing|ed) up/.test(line))).toEqual([]);
   expect((await Promise.all(writers)).filter(Boolean)).toEqual([]);
   await company.settle((await startServer(place)).origin);
 });

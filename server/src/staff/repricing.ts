@@ -55,7 +55,7 @@ async function repriceUnder(db: Queries, change: string, preview: boolean): Prom
     from (select (side ->> 'staff_id')::uuid as staff_id, coalesce((side ->> 'from_date')::date, ${beforeAnyDay}) as from_date
           from history_rows, coalesce(after, before) side
           where change_id = ${change} and entity = 'wages' and before ->> 'amount' is distinct from after ->> 'amount'
-            and exists (select from history_parts where change_id = ${change} and entity = 'wages')) changed
+            and exists (select from history_parts where change_id = ${change} and entity = 'wages') offset 0) changed
     where (select can_edit('staff')) and exists (select from staff where id = staff_id offset 0) group by staff_id`);
   const [from] = people.map(({ earliest }) => earliest).sort();
   return from ? repriceCovered(db, from, people, preview) : undefined;
