@@ -5,7 +5,7 @@ import { endpoints } from '../src/endpoints';
 /** Routes that write nothing that a report reads. Each has its reason. */
 const leftOut = [
   [/^POST \/(auth|invites)/, 'Logins and invitations'],
-  [/ \/members/, 'Access'],
+  [/ \/(paused-)?members/, 'Access'],
   [/^POST \/company\/delete/, 'Takes the books with it'],
 ];
 
