@@ -14,7 +14,7 @@ test('an expense and an advance are one tap from Home, which flags an account be
   await app.press('Expense');
   await expect(app.button('Account: Kasa')).toBeVisible();
   await app.pick('Project', 'Block A');
-  await app.pick('Category', 'Fuel');
+  await app.control('checkbox', 'Fuel').click();
   await cash.saveAndClose({ Amount: '750' });
   await app.press('Advance');
   await app.press(/^Ahmet/);
@@ -49,6 +49,7 @@ test('a filtered book finds an amount, and its total is the same on screen and i
   for (const amount of ['1250', '300.50']) await owner.pay(kasa, undefined, amount, { kind: 'other_expense' });
   await owner.pay(kasa, undefined, '70', { kind: 'other_income' });
   await app.open(owner, `/cash/${kasa.id}`);
+  await app.press('Filters');
   await app.pick('Kind', 'Expense');
   await expect(app.top.getByTestId('totals')).toContainText('Total of 2 lines−₺1,550.50');
   expect(readPdf(await exportAs(app, 'PDF')).text).toContain('Total of 2 lines −₺1,550.50');

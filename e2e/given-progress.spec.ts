@@ -162,6 +162,7 @@ test('money comes back on the job that was overpaid', async ({ app, owner }) => 
   await app.open(owner, `/contractors/${usta.id}`);
   await app.press('Pay');
   await expect(app.button('For: Gate')).toBeVisible();
+  await app.press('More');
   await app.control('radio', /back|returned/i).click();
   await expect(app.button('For: Wall')).toBeVisible();
   await app.press('All of it back: ₺400.00');

@@ -178,6 +178,8 @@ test("a cash book's buttons are reached without passing its lines, and a refusal
   const kasa = await owner.addAccount({ opening_balance: '500' });
   await owner.pay(kasa, undefined, '50', { kind: 'other_expense', description: 'Mazot' });
   await app.open(owner, `/cash/${kasa.id}`);
+  // A wide window has these buttons in its header.
+  await page.setViewportSize({ width: 800, height: 800 });
   await app.button('Export').press('Tab');
   await expect(app.button('Go to the buttons at the bottom')).toBeFocused();
   await page.keyboard.press('Enter');

@@ -30,6 +30,7 @@ test('the first account is made on the spot, the last one used is offered, and m
   await expect(cash.balance).toHaveText('₺3,000');
   await app.press('Pay');
   await expect(app.button('Account: Kasa')).toBeVisible();
+  await app.press('More');
   await app.control('radio', 'Came back').click();
   await cash.saveAndClose({ Amount: '1000' });
   await expect(cash.balance).toHaveText('₺2,000');

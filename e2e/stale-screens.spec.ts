@@ -90,6 +90,7 @@ test("typing one chosen date leaves the other, and no figure stands under anothe
   await app.open(owner, `/cash/${kasa.id}`);
   await expect(app.text('Nails')).toBeVisible();
   await owner.fault({ mode: 'timeout', method: 'GET', path: `/cash-accounts/${kasa.id}/statement?order=newest&from` });
+  await app.press('Filters');
   await app.pick('Period', 'Chosen dates');
   await expect(app.text('Nails')).toHaveCount(0, { timeout: 5000 });
 

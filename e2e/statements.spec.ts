@@ -52,6 +52,7 @@ test('the cash book keeps its true balance under a kind and a search, and pages 
   await summary.search('isik');
   await expect(summary.line('Sand')).toHaveCount(0);
   await expect(summary.line('Ali IŞIK')).toContainText('₺9,500.00');
+  await app.press('Filters');
   await app.pick('Kind', 'Expense');
   await expect(app.text('Nothing matches this search.')).toBeVisible();
   await app.press('Show everything');
@@ -138,6 +139,7 @@ test("a given project's PDF has that project alone and no client's price; the cl
 test('an export that fails says so, and Retry makes the file', async ({ app, owner }) => {
   const kasa = await owner.addAccount();
   await app.openSettled(owner, `/cash/${kasa.id}`);
+  await app.press('Filters');
   await expect(new Summary(app).totals).toBeVisible();
   await owner.fault({ mode: '500', path: `/cash-accounts/${kasa.id}/statement` });
   await app.press('Export');

@@ -32,7 +32,7 @@ test('a first project is made with its client on the spot, and its items add up'
   await expect(taken.balance).toHaveText('₺600');
 
   await app.press('Back');
-  await expect(app.button(/^Block A/)).toContainText(wholeAmounts(/Deniz Konut.*₺600.*Collected ₺0/));
+  await expect(app.button(/^Block A/)).toContainText(wholeAmounts(/Deniz Konut.*₺600.*Collected₺0/));
 });
 
 test('collecting on an offer asks to activate it', async ({ app, owner }) => {

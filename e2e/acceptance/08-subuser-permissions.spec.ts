@@ -11,6 +11,7 @@ test(
     await app.open(owner, '/users');
     await members.startInvitation('Ayşe');
     await app.control('checkbox', 'Accountant').click();
+    await app.press('Customise');
     await members.level('Cash', 'None').click();
     await app.press('Create invitation code');
     const code = await members.shownCode();

@@ -16,6 +16,8 @@ interface ButtonProps {
   icon?: IconName;
   disabled?: boolean;
   busy?: boolean;
+  /** For a button that shows and hides something. */
+  expanded?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +29,7 @@ export function Button({
   icon,
   disabled,
   busy,
+  expanded,
   style,
 }: ButtonProps): ReactElement {
   const shades = useTheme()[tone];
@@ -37,6 +40,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={busy}
+      aria-expanded={expanded}
       {...{ onPress, disabled }}
       style={[styles.button, isSolid && styles.tall, { backgroundColor }, style]}
     >

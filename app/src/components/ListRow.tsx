@@ -4,7 +4,7 @@ import { radius, space } from '@/constants/theme';
 import { Cells } from './Columns';
 import { View } from './elements';
 import { Icon } from './Icon';
-import { Column } from './layout/Stack';
+import { Column, Row } from './layout/Stack';
 import { Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,6 +13,8 @@ interface Props {
   subtitle?: string;
   /** A second line under the title. */
   remark?: string;
+  /** Labelled amounts, side by side under the rest. */
+  figures?: readonly { label: string; value: string }[];
   /** Right-aligned: an amount. */
   value?: string;
   /** Under the value: what it means. */
@@ -20,6 +22,8 @@ interface Props {
   valueColor?: TextColor;
   /** In a list with columns, in place of the value. */
   cells?: readonly string[] | false;
+  /** As low as a thumb allows, for a list that is read many lines at a time. */
+  dense?: boolean;
   leading?: ReactNode;
   /** Never a control when the row itself has `onPress`. */
   trailing?: ReactNode;
@@ -30,10 +34,12 @@ export function ListRow({
   title,
   subtitle,
   remark,
+  figures,
   value,
   valueNote,
   valueColor,
   cells,
+  dense,
   leading,
   trailing,
   onPress,
@@ -42,15 +48,27 @@ export function ListRow({
     <>
       {leading}
       <Column grow gap="none">
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={dense ? 1 : 2}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text variant={dense ? 'small' : 'caption'} color="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         )}
         {!!remark && <Text variant="caption">{remark}</Text>}
+        {figures && (
+          <Row wrap style={styles.figures}>
+            {figures.map((figure) => (
+              <View key={figure.label} style={styles.figure}>
+                <Text variant="small" color="muted">
+                  {figure.label}
+                </Text>
+                <Text variant="label">{figure.value}</Text>
+              </View>
+            ))}
+          </Row>
+        )}
       </Column>
       {cells && <Cells cells={cells} />}
       {!cells && !!(value || valueNote) && (
@@ -65,15 +83,16 @@ export function ListRow({
           )}
         </View>
       )}
-      {trailing ?? (onPress && !value && <Icon name="chevron-forward" size={18} />)}
+      {trailing ?? (onPress && !value && !figures && <Icon name="chevron-forward" size={18} />)}
     </>
   );
+  const style = [styles.row, dense && styles.dense];
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={style}>{content}</View>
   );
 }
 
@@ -88,4 +107,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.l,
     outlineOffset: -2,
   },
+  dense: { paddingVertical: space.xs },
+  figures: { marginTop: space.xs },
+  figure: { flexGrow: 1, minWidth: '30%' },
 });

@@ -93,6 +93,7 @@ export const size = {
   wideContent: 1120,
   sheet: 520,
   wideFrom: 900,
+  tableFrom: 1200,
 } as const;
 
 export const fonts = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;

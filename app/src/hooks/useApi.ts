@@ -29,6 +29,7 @@ export interface Loadable<Data> {
 export interface PagedList<Answer extends Page<unknown>> extends Loadable<Answer['items']> {
   /** For what an answer holds beside its items. */
   firstPage: Answer | undefined;
+  hasMore: boolean;
   loadMore(): void;
 }
 
@@ -132,6 +133,7 @@ export function usePages<Answer extends Page<unknown>>(request: Call<Answer>): P
   return Object.assign(paged, {
     data: items,
     firstPage: paged.data?.pages[0],
+    hasMore: Boolean(pages?.at(-1)?.next_cursor),
     loadMore() {
       if (result.hasNextPage && !result.isError) void result.fetchNextPage({ cancelRefetch: false });
     },

@@ -1,5 +1,5 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
-import type { ReactElement, Ref } from 'react';
+import { useContext, type ReactElement, type Ref } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, type View } from 'react-native';
 import { useLocale } from '@/hooks/useLocale';
@@ -9,6 +9,7 @@ import { IconButton } from '../Button';
 import { Row } from '../layout/Stack';
 import { DatePicker } from './DatePicker';
 import { FieldFrame, ValueBox } from './FieldFrame';
+import { InPairContext } from './FieldPair';
 import { useField, type FieldProps } from './useField';
 import { useReveal } from './useReveal';
 
@@ -29,7 +30,11 @@ interface DateInputProps {
 export function DateInput({ value, onChange, onClear, future, ...frame }: DateInputProps): ReactElement {
   const { t, day } = useLocale();
   const today = useToday();
-  const text = value ? joinFacts(value === today && t('common.today'), day(value)) : t('common.choose');
+  const isToday = value === today;
+  const isInPair = useContext(InPairContext);
+  const text = value
+    ? joinFacts(isToday && t('common.today'), !(isToday && isInPair) && day(value))
+    : t('common.choose');
   return (
     <FieldFrame {...frame}>
       <Row>

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { InPairContext } from './FieldPair';
 
 interface Props {
   ref?: Ref<View>;
@@ -51,9 +52,15 @@ interface BoxProps {
 /** The look of a text input, for a value that is picked rather than typed. */
 export function ValueBox({ text, icon, isEmpty, hasError }: BoxProps): ReactElement {
   const styles = useStyles();
+  const isInPair = useContext(InPairContext);
   return (
-    <View style={[styles.box, hasError && styles.wrong]}>
-      <Text variant="input" color={isEmpty ? 'muted' : 'text'} numberOfLines={1} style={styles.text}>
+    <View style={[styles.box, isInPair && styles.narrow, hasError && styles.wrong]}>
+      <Text
+        variant={isInPair ? 'body' : 'input'}
+        color={isEmpty ? 'muted' : 'text'}
+        numberOfLines={isInPair ? 2 : 1}
+        style={styles.text}
+      >
         {text}
       </Text>
       <Icon name={icon} size={18} />
@@ -74,6 +81,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.outline,
     backgroundColor: theme.card,
   },
+  narrow: { gap: space.xs, paddingRight: space.s },
   wrong: { borderColor: theme.red.text, borderWidth: 2 },
   text: { flex: 1 },
 }));

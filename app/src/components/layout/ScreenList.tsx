@@ -19,6 +19,8 @@ interface Props<Row> extends Pick<FlatListProps<Row>, 'extraData' | 'initialNumT
   header?: ReactNode;
   footer?: ReactNode;
   columns?: ListColumns | false;
+  /** Over rows that are a table's, in place of `columns`. */
+  tableHeadings?: ReactNode;
   /** Shown when the list has loaded and has no rows. */
   empty: ReactNode;
   /** What was typed into its search field. With it, no rows means that nothing matches. */
@@ -28,10 +30,10 @@ interface Props<Row> extends Pick<FlatListProps<Row>, 'extraData' | 'initialNumT
 
 /** A screen's long list, drawn as one card and only as far as it is seen. */
 export function ScreenList<Row extends { id: string }>(props: Props<Row>): ReactElement {
-  const { query, rows = [], renderRow, header, footer, columns, empty, search, ...listProps } = props;
+  const { query, rows = [], renderRow, header, footer, columns, tableHeadings, empty, search, ...listProps } = props;
   const { t } = useLocale();
   const noRows = search ? <EmptyState icon="search" message={t('common.nothingFound')} /> : <View>{empty}</View>;
-  const headings = columns && rows.length > 0 && <ColumnHeadings {...columns} />;
+  const headings = rows.length > 0 && (tableHeadings || (columns && <ColumnHeadings {...columns} />));
   return (
     <FlatList
       initialNumToRender={10}

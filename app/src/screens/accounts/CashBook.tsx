@@ -11,8 +11,8 @@ import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
+import { useIsWide } from '@/hooks/useTheme';
 import {
-  AccountCard,
   AccountSheet,
   CashShortcuts,
   CountSheet,
@@ -22,10 +22,10 @@ import {
   useBox,
   type OwnKind,
 } from '@/screens/cash';
-import { SummaryExport, SummaryList, useSummary } from '@/screens/statements';
+import { BookList, SummaryExport, useSummary } from '@/screens/statements';
 import { call } from '@/services/api';
 import { afterDismissal } from '@/services/overlays';
-import { describeCare } from './describe-account';
+import { BookBalance } from './BookBalance';
 
 const newMovements = [
   { kind: 'other_income', tone: 'green' },
@@ -42,6 +42,7 @@ export function CashBook({ id, onDeleted }: { id: string; onDeleted?(): void }):
   const summary = useSummary({ type: 'account', id, name: account?.name ?? '', isHeld });
   const canEdit = useCan(accountRoutes.update.access);
   const isOwn = useBox() === id;
+  const isWide = useIsWide();
   const [sheet, setSheet] = useState<OwnKind | 'account' | 'count' | 'topUp'>();
   const action = useAction();
   const reopen = (): void => void action.run(call(accountRoutes.update, { id, body: { active: true } }));
@@ -58,7 +59,7 @@ export function CashBook({ id, onDeleted }: { id: string; onDeleted?(): void }):
     amount: money(account.opening_balance),
     date: day(account.added_on),
   };
-  const buttons = canEdit && (
+  const buttons = canEdit && account.active && (
     <Row wrap>
       {newMovements.map(({ kind, tone }) => (
         <Button
@@ -79,39 +80,35 @@ export function CashBook({ id, onDeleted }: { id: string; onDeleted?(): void }):
       title={account.name}
       actions={
         <>
+          {isWide && buttons}
           {canEdit && (
             <IconButton icon="create-outline" label={t('cash.editAccount')} onPress={() => setSheet('account')} />
           )}
           <SummaryExport summary={summary} />
         </>
       }
-      footer={account.active && (isOwn ? <CashShortcuts /> : buttons)}
+      footer={isOwn ? account.active && <CashShortcuts /> : !isWide && buttons}
     >
-      <SummaryList
+      <BookList
         summary={summary}
         openingNote={workedBack.opening === workedBack.amount ? undefined : t('cash.counted.workedBack', workedBack)}
         renderLineSheet={(line, closeLine) => line.count && <SavedCountSheet id={line.source_id} onClose={closeLine} />}
-        header={
-          <AccountCard
-            account={account}
-            label={t('cash.balance')}
-            caption={describeCare(locale, account)}
-            action={
-              canEdit &&
-              account.active && (
-                <Row>
-                  {isHeld && <Button look="tinted" label={t('cash.box.topUp')} onPress={() => setSheet('topUp')} />}
-                  <Button look="tinted" label={t('cash.count.action')} onPress={() => setSheet('count')} />
-                </Row>
-              )
-            }
-          >
-            {!account.active && (
-              <Notice message={t('cash.isClosed')}>
-                {canEdit && <Button look="plain" label={t('cash.reopen')} disabled={!action.canRun} onPress={reopen} />}
-              </Notice>
+        balance={
+          <BookBalance account={account}>
+            {canEdit && account.active && (
+              <Row>
+                {isHeld && <Button look="tinted" label={t('cash.box.topUp')} onPress={() => setSheet('topUp')} />}
+                <Button look="tinted" label={t('cash.count.action')} onPress={() => setSheet('count')} />
+              </Row>
             )}
-          </AccountCard>
+          </BookBalance>
+        }
+        header={
+          !account.active && (
+            <Notice message={t('cash.isClosed')}>
+              {canEdit && <Button look="plain" label={t('cash.reopen')} disabled={!action.canRun} onPress={reopen} />}
+            </Notice>
+          )
         }
       />
       {sheet === 'account' && <AccountSheet {...{ account, onDeleted }} onCount={countInstead} onClose={close} />}

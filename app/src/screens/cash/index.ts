@@ -16,3 +16,4 @@ export { rememberAccount, useAccounts, useOfferedAccount } from './useAccounts';
 export { useCanPay } from './useCanPay';
 export { CountedChoice } from './CountedChoice';
 export { describeShift, useUndoBehindCount } from './useUndoBehindCount';
+export { useBalanceNotes } from './useBalanceNotes';

@@ -6,7 +6,7 @@ export function OwnBox({ id }: { id: string }): ReactElement {
   const box = useAccounts().accounts.find((account) => account.id === id);
   return (
     <>
-      {box && <AccountCard account={box} label={box.name} />}
+      {box && <AccountCard account={box} />}
       {box?.active !== false && <CashShortcuts />}
     </>
   );

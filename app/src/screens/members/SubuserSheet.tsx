@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { Chip } from '@/components/Chip';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FieldFrame } from '@/components/form/FieldFrame';
+import { Fold } from '@/components/form/Fold';
 import { FormSheet } from '@/components/form/FormSheet';
 import { PickField } from '@/components/form/PickField';
 import { TextField } from '@/components/form/TextField';
@@ -15,7 +16,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { useAccountPicker } from '@/screens/cash';
 import { afterDismissal } from '@/services/overlays';
 import { CodeSheet } from './CodeSheet';
-import { memberName, presetNames, presetOf, type MemberWithCode } from './describe-member';
+import { describeLevels, memberName, presetNames, presetOf, type MemberWithCode } from './describe-member';
 import { MemberActions } from './MemberActions';
 import { MemberFacts } from './MemberFacts';
 
@@ -66,7 +67,7 @@ export function SubuserSheet({ member, onClose }: { member?: Member; onClose(): 
       {member && <MemberFacts member={member} />}
       {member && <MemberActions member={member} shown={{ name, permissions }} onStatusChanged={onClose} />}
       <TextField form={form} name="name" kind="name" label={t('common.name')} hint={t('members.nameHint')} />
-      <FieldFrame label={t('members.startFrom')}>
+      <FieldFrame label={t('members.startFrom')} hint={describeLevels(locale, permissions)}>
         <Row wrap>
           {presetNames.map((preset) => (
             <Chip
@@ -88,16 +89,18 @@ export function SubuserSheet({ member, onClose }: { member?: Member; onClose(): 
           add={boxes.add}
         />
       )}
-      {modules.map((module) => (
-        <ChoiceField
-          key={module}
-          form={form}
-          name={module}
-          label={t(`members.modules.${module}.name`)}
-          hint={t(`members.modules.${module}.shows`)}
-          choices={choices}
-        />
-      ))}
+      <Fold form={form} label={t('members.customise')} names={modules} isUnusual={!chosenPreset}>
+        {modules.map((module) => (
+          <ChoiceField
+            key={module}
+            form={form}
+            name={module}
+            label={t(`members.modules.${module}.name`)}
+            hint={t(`members.modules.${module}.shows`)}
+            choices={choices}
+          />
+        ))}
+      </Fold>
       {issued && <CodeSheet issued={issued} onClose={closeBoth} />}
     </FormSheet>
   );

@@ -15,10 +15,15 @@ export const presetOf = (permissions: Permissions): Preset | undefined =>
 export const memberName = ({ t }: Locale, member: Member): string =>
   member.staff_name ?? member.name ?? member.email ?? t('members.unnamed');
 
-export function describeAccess({ t }: Locale, { role, permissions }: Pick<Member, 'role' | 'permissions'>): string {
+export function describeAccess(locale: Locale, { role, permissions }: Pick<Member, 'role' | 'permissions'>): string {
+  const { t } = locale;
   if (role !== 'subuser') return t(`members.roles.${role}`);
   const preset = presetOf(permissions);
-  if (preset) return t(`members.presets.${preset}`);
+  return preset ? t(`members.presets.${preset}`) : describeLevels(locale, permissions);
+}
+
+/** The modules that may be edited, then those that may be viewed. */
+export function describeLevels({ t }: Locale, permissions: Permissions): string {
   const byLevel = (['edit', 'view'] as const).map((level) => {
     const names = modules
       .filter((module) => permissions[module] === level)

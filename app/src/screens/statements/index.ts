@@ -1,3 +1,4 @@
+export { BookList } from './BookList';
 export { PartyPayments } from './PartyPayments';
 export { SummaryExport } from './SummaryExport';
 export { SummaryList } from './SummaryList';

@@ -24,12 +24,14 @@ function sidesOf(totals: StatementTotals): Side[] {
 
 /** `isWhole` says that the list holds every line of the statement's period. */
 export function lineColumns({ t, money }: Locale, statement: Statement, isWhole: boolean): ListColumns {
+  // A cash book's balance stands right above its headings.
+  const balance = 'money_in' in statement.totals ? undefined : statement.closing_balance;
   const columns = [
     ...sidesOf(statement.totals).map(([name, total]) => ({ title: t(`statement.totals.${name}`), total })),
-    { title: t('statement.balance'), total: statement.closing_balance },
+    { title: t('statement.balance'), total: balance },
   ];
   return {
     title: t('common.description'),
-    columns: columns.map(({ title, total }) => ({ title, total: isWhole ? money(total) : undefined })),
+    columns: columns.map(({ title, total }) => ({ title, total: isWhole && total ? money(total) : undefined })),
   };
 }

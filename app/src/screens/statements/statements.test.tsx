@@ -89,6 +89,7 @@ test('a share sheet that fails is reported and leaves no file', async () => {
   const owner = await signUp();
   jest.mocked(shareAsync).mockRejectedValue(new Error('No activity'));
   await openApp(owner, `/cash/${(await owner.addAccount()).id}`);
+  await press('Filters');
   await screen.findByText('Money in');
   await exportAs('PDF');
   await screen.findByText(/The file could not be made/);

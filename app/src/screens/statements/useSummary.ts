@@ -1,10 +1,12 @@
 import type { Period } from '@timesheet/domain/calendar/dates';
 import type { ExpenseCategory, MovementKind } from '@timesheet/domain/cash/rules';
-import type { StatementQuery } from '@timesheet/domain/statements/contract';
+import type { Statement, StatementQuery } from '@timesheet/domain/statements/contract';
 import { useState } from 'react';
+import { usePages, type PagedList } from '@/hooks/useApi';
 import { useToday } from '@/hooks/useMe';
+import { useSettled } from '@/hooks/useSettled';
 import { periodOf, type When } from '@/utils/periods';
-import type { Subject } from './subject';
+import { statementCall, type Subject } from './subject';
 
 export type { Subject };
 
@@ -30,6 +32,15 @@ export type LineFilters = Pick<StatementQuery, 'kind' | 'category' | 'project_id
 export function filtersOf({ kind, category, project, search }: Choices): LineFilters | undefined {
   const filters = { kind, category, project_id: project?.id, search: search.trim() || undefined };
   return Object.values(filters).some(Boolean) ? filters : undefined;
+}
+
+/** The chosen lines, newest first, with the filters that they were asked for by. */
+export function useLines(summary: Summary): { lines: PagedList<Statement>; filters: LineFilters | undefined } {
+  const filters = filtersOf({ ...summary, search: useSettled(summary.search.trim()) });
+  return {
+    filters,
+    lines: usePages(statementCall(summary.subject, { order: 'newest', ...summary.period, ...filters })),
+  };
 }
 
 export function useSummary(subject: Subject): Summary {

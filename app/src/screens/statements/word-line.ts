@@ -47,10 +47,10 @@ export function kindOf(
   }
 }
 
-function wordFacts(locale: Locale, subject: Subject, line: StatementLine): WordedLine {
+function wordFacts(locale: Locale, subject: Subject, line: StatementLine, hasFactColumns: boolean): WordedLine {
   const { description, movement, work_item: item } = line;
-  const kind = kindOf(locale, subject, line);
-  const project = subject.type !== 'project' && subject.type !== 'given' && line.project_name;
+  const kind = hasFactColumns && !line.count ? '' : kindOf(locale, subject, line);
+  const project = !hasFactColumns && subject.type !== 'project' && subject.type !== 'given' && line.project_name;
   const counted = movement?.already_counted && locale.t('cash.counted.short');
 
   if (line.count) {
@@ -80,9 +80,17 @@ function wordFacts(locale: Locale, subject: Subject, line: StatementLine): Worde
   return { title: kind, detail: joinFacts(counted, description, movement?.job, project) };
 }
 
-/** A line in the user's language, the same on screen and on paper. In a held box it names who wrote it. */
-export function wordLine(locale: Locale, subject: Subject, line: StatementLine): WordedLine {
-  const { title, detail } = wordFacts(locale, subject, line);
+/**
+ * A line in the user's language, the same on screen and on paper. In a held box it names who wrote it.
+ * `hasFactColumns` leaves out the kind and the project, which then stand beside it.
+ */
+export function wordLine(
+  locale: Locale,
+  subject: Subject,
+  line: StatementLine,
+  { hasFactColumns = false } = {},
+): WordedLine {
+  const { title, detail } = wordFacts(locale, subject, line, hasFactColumns);
   const author = subject.type === 'account' && subject.isHeld && (line.movement ?? line.count)?.created_by_name;
   return { title, detail: joinFacts(detail, author) };
 }

@@ -1,5 +1,5 @@
 import { costRoutes } from '@timesheet/domain/costs/contract';
-import { absolute, signOf, zero } from '@timesheet/domain/money/decimal';
+import { zero } from '@timesheet/domain/money/decimal';
 import { projectRoutes, type Project } from '@timesheet/domain/taken/contract';
 import { sortByStatus } from '@timesheet/domain/taken/rules';
 import type { ReactElement, ReactNode } from 'react';
@@ -14,6 +14,7 @@ import { describeUnpriced, useWageChecks } from '@/hooks/useWageChecks';
 import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
+import { totalCosts } from './costs/cost-rows';
 import { UnplacedCosts } from './costs/UnplacedCosts';
 
 interface Props {
@@ -37,10 +38,14 @@ export function ProjectList({ clientId, header, add }: Props): ReactElement {
 
   const checks = useWageChecks().data?.items ?? [];
 
-  function wordMargin(id: string): string | undefined {
-    const margin = costs.get(id)?.margin;
-    if (!margin || signOf(margin) === 0) return undefined;
-    return t(signOf(margin) < 0 ? 'costs.listedLoss' : 'costs.listed', { amount: money(absolute(margin)) });
+  function figuresOf({ id, total, collected }: Project): { label: string; value: string }[] {
+    const row = costs.get(id);
+    const spent = row && totalCosts(row);
+    return [
+      { label: t('costs.contract'), value: money(total ?? zero) },
+      ...(spent ? [{ label: t('costs.soFar'), value: money(spent) }] : []),
+      { label: t('taken.collected'), value: money(collected ?? zero) },
+    ];
   }
 
   return (
@@ -48,14 +53,16 @@ export function ProjectList({ clientId, header, add }: Props): ReactElement {
       query={projects}
       rows={sortByStatus(found)}
       header={header ?? (!!projects.data?.length && <SearchField value={search} onChange={setSearch} />)}
-      renderRow={({ id, name, client_name, status, total, collected }) => (
+      renderRow={(project) => (
         <ListRow
-          title={name}
-          subtitle={joinFacts(status !== 'active' && t(`taken.statuses.${status}`), !clientId && client_name)}
-          remark={joinFacts(wordMargin(id), describeUnpriced(locale, checks, { project_id: id }))}
-          value={money(total ?? zero)}
-          valueNote={t('taken.collectedAmount', { amount: money(collected ?? zero) })}
-          onPress={() => open('Project', { id })}
+          title={project.name}
+          subtitle={joinFacts(
+            project.status !== 'active' && t(`taken.statuses.${project.status}`),
+            !clientId && project.client_name,
+          )}
+          remark={describeUnpriced(locale, checks, { project_id: project.id })}
+          figures={figuresOf(project)}
+          onPress={() => open('Project', { id: project.id })}
         />
       )}
       footer={unplaced && <UnplacedCosts costs={unplaced} />}

@@ -27,7 +27,7 @@ test('the project list shows what was collected', async () => {
   const owner = await signUp();
   await owner.pay(await owner.addAccount(), await owner.addProject(), '400', { kind: 'collection' });
   await openApp(owner, '/projects');
-  expect(await screen.findByText('Collected ₺400')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Block A/ })).toHaveTextContent(/Collected₺400$/);
 });
 
 test('a note is added', async () => {

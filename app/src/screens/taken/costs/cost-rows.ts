@@ -1,6 +1,6 @@
 import type { ExpenseCategory } from '@timesheet/domain/cash/rules';
 import type { CostPart, ProjectCosts } from '@timesheet/domain/costs/contract';
-import { signOf, type Money } from '@timesheet/domain/money/decimal';
+import { signOf, sum, type Money } from '@timesheet/domain/money/decimal';
 import type { Locale } from '@/utils/locale';
 
 export interface CostRow {
@@ -10,6 +10,10 @@ export interface CostRow {
   /** For one category under Expenses. */
   category?: ExpenseCategory | 'none';
 }
+
+/** Nothing when a part is hidden from the member, since the rest would pass for the whole. */
+export const totalCosts = ({ labour, contractors, expenses }: ProjectCosts): Money | undefined =>
+  labour && contractors && expenses ? sum([labour, contractors, expenses]) : undefined;
 
 /** The lines between contract and margin, on screen and on paper. What the member may not see is left out. */
 export function costRows({ t }: Locale, costs: ProjectCosts): CostRow[] {

@@ -2,16 +2,19 @@ import { expenseCategories, movementKinds } from '@timesheet/domain/cash/rules';
 import type { ReactElement } from 'react';
 import { PeriodFilter } from '@/components/PeriodFilter';
 import { PickerChip } from '@/components/PickerChip';
-import { SearchField } from '@/components/SearchField';
 import { useLocale } from '@/hooks/useLocale';
 import { useProjectOptions } from '@/hooks/useProjects';
 import type { Summary } from './useSummary';
 
-function BookFilters({ summary: { kind, category, project, choose } }: { summary: Summary }): ReactElement {
+export function BookFilters({
+  summary: { when, kind, category, project, choose },
+}: {
+  summary: Summary;
+}): ReactElement {
   const { t } = useLocale();
   const projects = useProjectOptions(t('common.allProjects'));
   return (
-    <>
+    <PeriodFilter when={when} onChange={(chosen) => choose({ when: chosen })}>
       <PickerChip
         title={t('statement.kind')}
         options={[
@@ -42,20 +45,6 @@ function BookFilters({ summary: { kind, category, project, choose } }: { summary
           }
         />
       )}
-    </>
-  );
-}
-
-/** The period, and for a cash book the kind, the project and the search. */
-export function SummaryFilters({ summary }: { summary: Summary }): ReactElement {
-  const { choose } = summary;
-  const isCashBook = summary.subject.type === 'account';
-  return (
-    <>
-      <PeriodFilter when={summary.when} onChange={(when) => choose({ when })}>
-        {isCashBook && <BookFilters summary={summary} />}
-      </PeriodFilter>
-      {isCashBook && <SearchField value={summary.search} onChange={(search) => choose({ search })} />}
-    </>
+    </PeriodFilter>
   );
 }
