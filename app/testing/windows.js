@@ -71,7 +71,8 @@ export class Device {
     jest.doMock('@react-native-async-storage/async-storage', () => storage);
     jest.doMock('@/services/storage-events', () => ({ watchStorage: (listener) => (window.onStorage = listener) }));
     jest.doMock('@/services/connection', () => ({ probeConnection: async () => undefined }));
-    for (const name of ['api', 'drafts', 'session', 'writes']) Object.assign(window, require(`@/services/${name}`));
+    for (const name of ['api', 'drafts', 'session', 'unresolved-writes', 'writes'])
+      Object.assign(window, require(`@/services/${name}`));
     this.windows.add(window);
 
     window.listed = () => window.listedWrites(window.useDrafts.getState().drafts, window.useHeldWrites.getState());

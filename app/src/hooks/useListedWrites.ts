@@ -2,8 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useDrafts } from '@/services/drafts';
+import { listedWrites, useHeldWrites } from '@/services/unresolved-writes';
 import type { Write } from '@/services/write';
-import { findOutAll, listedWrites, useHeldWrites } from '@/services/writes';
+import { findOutAll } from '@/services/writes';
 import { useOnline } from './useOnline';
 
 const askAgainAfter = 10_000;

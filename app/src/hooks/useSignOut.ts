@@ -2,7 +2,7 @@ import { signOut } from '@/services/api';
 import { crewDrafts, paintedMonths, useDrafts } from '@/services/drafts';
 import { confirm, type Question } from '@/services/overlays';
 import { isPageExitGuarded } from '@/services/page-exit';
-import { storedWrites } from '@/services/writes';
+import { storedWrites } from '@/services/unresolved-writes';
 import { useLocale } from './useLocale';
 
 /** Signs out after a question, which names what is not saved. Answers whether it did. */

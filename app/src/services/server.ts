@@ -7,7 +7,7 @@ import { apiUrl, choosesServer, defaultUrl } from './api-url';
 import { askHealth } from './connection';
 import { preferencesKey, usePreferences } from './preferences';
 import { forgetSession } from './session';
-import { useHeldWrites } from './writes';
+import { useHeldWrites } from './unresolved-writes';
 
 /** Nothing from one server may reach another, so the token, cache, drafts and writes go before the address changes. */
 async function moveTo(url: string): Promise<void> {

@@ -1,66 +1,29 @@
 // Every write leaves the app here. It is stored before it is sent, and stays until its user knows what became of it.
 import { allows } from '@timesheet/domain/access/permissions';
-import { limits } from '@timesheet/domain/api/fields';
 import type { SaveResult } from '@timesheet/domain/timesheet/contract';
 import { writeRoutes } from '@timesheet/domain/writes/contract';
 import { getRandomBytes } from 'expo-crypto';
-import { create } from 'zustand';
-import { call, refreshMe, requestTimeout, send } from './api';
+import { call, refreshMe, send } from './api';
 import { ApiError } from './api-error';
 import { draftShelf, setDraft, useDrafts, type Drafts, type Shelf } from './drafts';
 import { useSession } from './session';
+import {
+  earlierWrite,
+  hold,
+  isBeingWatched,
+  isOutdated,
+  isTooOld,
+  isUnderWay,
+  letGo,
+  listedWrites,
+  storedWrites,
+  useHeldWrites,
+} from './unresolved-writes';
 import { hasSecret, isInDoubt, isSameRequest, nameOf, requestOf, type Intent, type Request, type Write } from './write';
-
-const openedAt = Date.now();
-/** A day short of the server's memory, for a clock that drifts. */
-const answersLast = (limits.answerDays - 1) * 24 * 60 * 60 * 1000;
-
-/** By subject, the writes that an open form of this window answers for. The app lists all the others. */
-export const useHeldWrites = create<Record<string, Write | undefined>>(() => ({}));
-
-const hold = (subject: string, write: Write | undefined): void =>
-  useHeldWrites.setState(({ [subject]: _, ...others }) => (write ? { ...others, [subject]: write } : others), true);
-
-/** Its form has closed, or has moved on to something else. */
-export const letGo = (subject: string): void => hold(subject, undefined);
 
 // Browsers offer `randomUUID` only over HTTPS, and an office network may have none.
 export const newKey = (): string =>
   Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
-
-/** Some window may still be waiting for its answer. */
-const isUnderWay = ({ state, sentAt }: Write): boolean =>
-  state === 'sending' && Math.abs(Date.now() - sentAt) < requestTimeout + 2000;
-
-/** It was sent since this window opened, so its sender is most likely still there to hear. */
-const isBeingWatched = (write: Write): boolean => isUnderWay(write) && write.sentAt > openedAt;
-
-const isTooOld = (write: Write): boolean => isInDoubt(write) && Date.now() - write.doubtedSince > answersLast;
-
-/** A draft that has changed or gone since its write was refused is the newer word. */
-const isOutdated = (drafts: Drafts, { state, isOfDraft, subject, input }: Write): boolean =>
-  state === 'unsaved' && isOfDraft && JSON.stringify(drafts[subject as keyof Drafts]) !== input;
-
-export const storedWrites = (drafts: Drafts): Write[] =>
-  Object.entries(drafts)
-    .flatMap(([name, write]) => (write && name.startsWith('write/') ? (write as Write) : []))
-    .sort((one, other) => one.sentAt - other.sentAt);
-
-/** What the user is to be told of, oldest first. */
-export const listedWrites = (drafts: Drafts, held: Record<string, Write | undefined>): Write[] =>
-  storedWrites(drafts).filter(
-    (write) =>
-      held[write.subject]?.key !== write.key && (write.isKept || !isBeingWatched(write)) && !isOutdated(drafts, write),
-  );
-
-/** The write that a save of this subject would carry on. */
-export const earlierWrite = (subject: string, request?: Request): Write | undefined =>
-  useHeldWrites.getState()[subject] ??
-  storedWrites(useDrafts.getState().drafts).find(
-    (write) =>
-      (isInDoubt(write) || write.state === 'unsaved') &&
-      (write.subject === subject || (request !== undefined && isSameRequest(write, request))),
-  );
 
 const store = (shelf: Shelf, write: Write): Promise<boolean> =>
   shelf.set(nameOf(write), write, { inMemoryOnly: hasSecret(write) });
