@@ -16,7 +16,7 @@ import { call } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { afterDismissal, showToast } from '@/services/overlays';
 import { setTicks, type Place } from './drafts';
-import { useSiteChange, useSiteNames } from './useSite';
+import { useSiteChange } from './useSite';
 
 interface Props {
   place: Place;
@@ -30,9 +30,7 @@ interface Props {
 export function CrewTools({ place, crew, canEdit, search, setSearch }: Props): ReactElement {
   const { t, day } = useLocale();
   const { date, site } = place;
-  const loaded = useProjectOptions(t('common.noProject'));
-  const known = useSiteNames();
-  const projects = loaded.length > 1 ? loaded : [...loaded, ...[...known].map(([value, label]) => ({ value, label }))];
+  const projects = useProjectOptions(t('common.noProject'));
   const changeSite = useSiteChange(place);
   const add = useProjectAdder();
   const [isSearching, setIsSearching] = useState(false);
