@@ -59,7 +59,7 @@ test('a foreman and an owner work a week side by side, part of it offline', asyn
   await expect(foreman.text(offlineBanner)).toBeVisible();
   await enter('Keep', { Amount: '700', Date: week[3] }, 'Veli');
   await enter('Keep', { Amount: '300', Description: 'Lunch' });
-  await expect(foreman.text(/^2 cash entries wait/)).toBeVisible();
+  await expect(foreman.text(/^2 cash movements wait/)).toBeVisible();
   await expect(foreman.text('This leaves out ₺1,000 that waits to be saved.')).toBeVisible();
 
   // The office hears of the advance and enters it too, and counts the box before the lunch has arrived.
@@ -82,7 +82,7 @@ test('a foreman and an owner work a week side by side, part of it offline', asyn
 
   await enter('Save', { Amount: '690', Description: 'Cement' });
   await foreman.press('After the count');
-  await expect(foreman.text(wholeAmounts('The firm owes Cemil ₺350'))).toBeVisible();
+  await expect(foreman.text(wholeAmounts('The company owes Cemil ₺350'))).toBeVisible();
   await enter('Save', { Amount: '690' });
   await expect(foreman.text(/Cement · entered by Cemil/)).toBeVisible();
   await foreman.press('Cancel');
@@ -120,7 +120,7 @@ test('a counted balance is kept out of the opening balance, and earlier or far d
   await app.press('Transfer');
   await app.pick('To account', 'Banka');
   await app.fill({ Amount: '20000', Date: '2006-12-20' });
-  await app.control('radio', 'Yes, already counted').click();
+  await app.control('radio', 'Yes, already included').click();
   await app.press('Save');
   await expect(app.text(/^That is 2\d years ago/)).toBeVisible();
   await app.press('Keep editing');

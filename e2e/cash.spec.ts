@@ -134,7 +134,7 @@ test("a contractor's payment that is moved off its assignment leaves the project
   await app.open(owner, `/cash/${kasa.id}`);
 
   await cash.openMovement(usta.name);
-  await app.pick('For', 'No particular work');
+  await app.pick('For', 'No particular job');
   await cash.saveAndClose();
   expect(await owner.get(`/cash-movements/${paid.id}`)).toMatchObject({ assignment_id: null, project_id: null });
 });

@@ -150,7 +150,7 @@ test('a paid job is revised and moved with its payments; an unpaid one is delete
   await app.pick('Project', 'Block A');
   await app.pick('Contractor', 'Volt');
   await app.press('Save');
-  await expect(app.text('Work with payments cannot be moved to another contractor.')).toBeVisible();
+  await expect(app.text('A job with payments cannot be moved to another contractor.')).toBeVisible();
   await app.pick('Contractor', 'Usta');
   await given.saveSheet();
   await expect(given.balance).toHaveText('₺30,000');

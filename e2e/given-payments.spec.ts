@@ -34,7 +34,7 @@ test("the payment form asks which work is meant, and pays no more than the contr
   await app.press('Save');
   await expect(app.text('This is needed.')).toBeVisible();
   await app.press(/^For:/);
-  await expect(app.button(/Owed|No particular/)).toHaveText([/^Gate/, /^Wall · Block A/, /^No particular work/]);
+  await expect(app.button(/Owed|No particular/)).toHaveText([/^Gate/, /^Wall · Block A/, /^No particular job/]);
   await app.press(/^Wall/);
   // What the villa was overpaid covers the oldest job.
   await expect(app.text('This is ₺700.00 more than is owed.')).toBeVisible();

@@ -188,6 +188,6 @@ test("a cash book's buttons are reached without passing its lines, and a refusal
   await page.keyboard.press('Enter');
   await app.fill({ Amount: '5', Date: '2024-02-02', Description: 'Hurda' });
   await page.keyboard.press('Enter');
-  await expect(app.control('radio', 'Yes, already counted')).toBeFocused();
-  await expect(app.control('radio', 'Yes, already counted')).not.toBeChecked();
+  await expect(app.control('radio', 'Yes, already included')).toBeFocused();
+  await expect(app.control('radio', 'Yes, already included')).not.toBeChecked();
 });

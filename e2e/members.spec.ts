@@ -99,7 +99,7 @@ test('a wrong password, a taken e-mail and a wrong or used code are named, and k
   await app.press('Sign up');
   await app.fill({ 'Company name': 'Kaya Yapı', 'E-mail': owner.email.toUpperCase(), Password: 'another password' });
   await app.press('Create company');
-  await expect(app.text('This e-mail already has an account.')).toBeVisible();
+  await expect(app.text('This e-mail already has a login.')).toBeVisible();
   await expect(app.field('Company name')).toHaveValue('Kaya Yapı');
 
   await app.page.goto('/join');

@@ -54,12 +54,12 @@ test.describe('installed', () => {
         await crew.tick('Everyone');
         if (index === 2 && site === 'Depo') await crew.mark('Depo 2', 'Half day');
         if (index === 2 && site === 'Okul') {
-          await app.press(/^On other sites · 2 · 1 with a half day/);
+          await app.press(/^On other projects · 2 · 1 with a half day/);
           await crew.pressIn('Depo 2', 'Other half here');
           await expect(crew.row('Depo 2')).toContainText('Full day · Depo + Okul');
         }
         if (index === 3 && site === 'Depo') {
-          await app.press(/^On other sites/);
+          await app.press(/^On other projects/);
           await crew.tick('Okul 2');
         }
         await expect(app.button('Save')).toBeDisabled();
@@ -74,7 +74,7 @@ test.describe('installed', () => {
     await expect(app.text(offlineBanner)).toHaveCount(0);
     expect(await sitesOn(owner, dates[0])).toEqual([]);
     await app.press('Review');
-    await expect(app.text(/^Usually on another site/)).toHaveText('Usually on another site: Okul 2');
+    await expect(app.text(/^Usually on another project/)).toHaveText('Usually on another project: Okul 2');
     await expect(app.text(/^Already entered/)).toHaveText('Already entered, and will be skipped: Depo 1');
     await app.press('Save');
     await expect(app.text(/\(Depo\) was saved\. Depo 1 was already entered\.$/)).toBeVisible({ timeout: 60_000 });

@@ -134,7 +134,7 @@ test('a fixed sum goes by bank and the rest in cash, with a list and slips that 
     [true, false],
     [false, true],
   ]);
-  expect(pages[1]).toMatch(/₺2,525.50\s+Left ₺1,474.50/);
+  expect(pages[1]).toMatch(/₺2,525.50\s+Remaining ₺1,474.50/);
 });
 
 test("last month's advances, already counted, leave today's cash alone", async ({ app, owner }) => {

@@ -46,7 +46,7 @@ test('a changed day stays on its site, and the other half of one is worked here'
   await openSite(app, 'Lale');
   const crew = new Crew(app);
   await expect(crew.row('Meşe 1')).toBeHidden();
-  await app.press(/^On other sites · 4 · 1 with a half day/);
+  await app.press(/^On other projects · 4 · 1 with a half day/);
   await crew.pressIn('Çınar 1', 'Other half here');
   await expect(crew.row('Çınar 1')).toContainText(wholeAmounts(/₺1,000.*Now: Full day · Çınar \+ Lale/s));
   await crew.pressIn('Çınar 2', 'Change');

@@ -43,13 +43,15 @@ test('a foreman changes paid days: he is told, the owner sees it, and only the n
   await expect(app.text(`+₺3,000 on paid days, by ${foreman.email}`)).toBeVisible();
   await cash.payAfterReview();
   const { pages } = readPdf(await downloadFrom(page, () => app.press(/^Pay slips/)));
-  expect(pages[0]).toMatch(/Changed late.*₺1,000.00[^]*Added late.*₺2,000.00[^]*Late changes ₺3,000.00[^]*Left ₺0.00/);
+  expect(pages[0]).toMatch(
+    /Changed late.*₺1,000.00[^]*Added late.*₺2,000.00[^]*Late changes ₺3,000.00[^]*Remaining ₺0.00/,
+  );
 
   await app.open(await owner.addViewer(ali));
   await expect(staff.figure('Brought forward')).toHaveText('₺3,000');
   await app.press('Pay slips');
   await app.press(/^2 Jan 2026/);
-  await expect(app.top).toContainText(/5 days.*Earned in this period₺5,000.00.*Left₺0.00/);
+  await expect(app.top).toContainText(/5 days.*Earned in this period₺5,000.00.*Remaining₺0.00/);
 });
 
 test('a second user is told of the first pay day, and neither Put back pays twice unseen', async ({ app, owner }) => {

@@ -87,6 +87,6 @@ export const sitesOn = async (owner, date) =>
 /** From Home. */
 export const openSite = (app, name) =>
   app
-    .control('group', 'Sites')
+    .control('group', 'Projects')
     .getByRole('button', { name: new RegExp(`^${name}`) })
     .click();

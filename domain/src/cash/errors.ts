@@ -12,5 +12,5 @@ export const cashErrors = {
   count_before_account: [400, 'The account was added on %{added_on}, and cannot be counted for an earlier day.'],
   too_many_before_count: [409, 'Too much has been entered before this count since it was made. Count again.'],
   stands_before_count: [403, 'This stands before the count of %{date}. Ask the office to change it.'],
-  cannot_hold: [400, 'Only a sub-user without Edit on Cash can hold a cash box.'],
+  cannot_hold: [400, 'Only a user without Edit on Cash can hold a cash box.'],
 } as const;

@@ -1,8 +1,8 @@
 export const givenErrors = {
   item_of_other_project: [400, 'This work item belongs to another project.'],
-  other_contractors_work: [400, 'This work is assigned to another contractor.'],
-  work_of_other_project: [400, 'This work belongs to another project.'],
-  paid_work_cannot_move: [409, 'Work with payments cannot be moved to another contractor.'],
+  other_contractors_work: [400, 'This job is assigned to another contractor.'],
+  work_of_other_project: [400, 'This job belongs to another project.'],
+  paid_work_cannot_move: [409, 'A job with payments cannot be moved to another contractor.'],
   invalid_percent: [400, 'Enter a percentage from 0 to 100.'],
   progress_past_agreed: [409, 'This is more work than was agreed. Revise the agreed amount first.'],
   agreed_below_progress: [409, 'More work than this is recorded as done by %{date}. Correct the progress first.'],

@@ -15,10 +15,10 @@ export const memberErrors = {
   code_expired: [400, 'This code has expired. Ask the owner for a new one.'],
   code_for_other_email: [400, 'This code was made for another e-mail address.'],
   signup_closed: [403, 'This server takes no new companies. Ask the owner for an invitation.'],
-  email_taken: [409, 'This e-mail already has an account. Sign in, or use another address.'],
+  email_taken: [409, 'This e-mail already has a login. Sign in, or use another address.'],
   owner_is_fixed: [409, 'The owner always has full access.'],
   invite_not_accepted: [409, 'This invitation was never accepted. Make a new one.'],
-  member_revoked: [409, 'This member has no access any more.'],
+  member_revoked: [409, 'This user has no access any more.'],
   currency_in_use: [409, 'The currency cannot change once there is an amount in it.'],
   password_of_login: [
     409,

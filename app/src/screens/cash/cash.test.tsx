@@ -62,7 +62,7 @@ test("a holder gives an advance from Home, and is asked about the office's entry
   await press('Save');
   await screen.findByText(new RegExp(`entered by ${owner.email}`));
   await press('Save as a second one');
-  await screen.findByText('The firm owes Cemil ₺350');
+  await screen.findByText('The company owes Cemil ₺350');
 });
 
 test('an account is counted, and the count is undone', async () => {

@@ -62,11 +62,11 @@ test('with the cache gone, a holder keeps an advance and an expense on the site 
   await press('Ali');
   await type('Amount', '700');
   await press('Keep');
-  await screen.findByText(/1 cash entry/);
+  await screen.findByText(/1 cash movement/);
   await press('Expense');
   await type('Amount', '300');
   await press('Keep');
-  await screen.findByText(/2 cash entries/);
+  await screen.findByText(/2 cash movements/);
 
   await act(async () => network.mockRestore());
   await press('Review');

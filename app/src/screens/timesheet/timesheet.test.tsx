@@ -55,7 +55,7 @@ test("Home opens a site with its own crew, and another site's half day becomes a
   await fire(await screen.findByText('1 not entered'), 'press');
   await screen.findByRole('button', { name: 'Project: Lale' });
   await press('Everyone', 'checkbox');
-  await press(/On other sites/);
+  await press(/On other projects/);
   await press('Other half here');
   await press('Save');
   await screen.findByText('Lale: 2 written, 0 skipped.');

@@ -60,7 +60,7 @@ test('two projects of one name are told apart in every sheet', async () => {
   const sheets = await allTimeSheets(owner);
   const column = (sheet, heading) => utils.sheet_to_json(sheets[sheet]).map((row) => row[heading]);
   expect(column('Project balances', 'Name')).toEqual(['Villa · Deniz Konut', 'Villa · Ege']);
-  expect(column('Days', 'Site')).toEqual(['Villa · Ege']);
+  expect(column('Days', 'Project')).toEqual(['Villa · Ege']);
   for (const sheet of ['Work items', 'Given jobs', 'Movements'])
     expect(column(sheet, 'Project')).toEqual(['Villa · Ege']);
 });

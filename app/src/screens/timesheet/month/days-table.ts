@@ -15,8 +15,8 @@ export function daysTable({ t, language }: Locale, entries: readonly Entry[], pr
   return listTable(t('workbook.parts.days'), rows, [
     [t('common.date'), (entry) => entry.date, 'day'],
     [t('workbook.columns.person'), (entry) => entry.staff_name],
-    [t('workbook.columns.site'), (entry) => entry.project_name],
-    [t('workbook.columns.secondSite'), (entry) => entry.second_project_name],
+    [t('common.project'), (entry) => entry.project_name],
+    [t('timesheet.secondProject'), (entry) => entry.second_project_name],
     [t('statement.columns.dayType'), (entry) => kinds[entry.day_type]],
     [t('statement.totals.worked_days'), (entry) => dayValues[entry.day_type], 'number'],
     hasMoney && [t('statement.columns.wage'), (entry) => entry.wage_snapshot, 'money'],
