@@ -2651,21 +2651,20 @@ UNION ALL
 create view private.pay_mark_rows as
  SELECT s.id AS staff_id,
     ( SELECT json_build_object('amount', sum(changes_behind.amount) FILTER (WHERE author.place = 1)::text, 'by', COALESCE(json_agg(DISTINCT named.name) FILTER (WHERE named.name IS NOT NULL), '[]'::json)) AS json_build_object
-           FROM private.changes_behind(s.company_id, s.id, slip.up_to, NULL::date, NULL::bigint, slip.written, private.end_of_day()) changes_behind(id, source, date, seq, kind, description, amount, facts, presence, authors),
+           FROM private.changes_behind(s.company_id, s.id, slip.up_to, NULL::date, NULL::bigint, slip.written, day_end()) changes_behind(id, source, date, seq, kind, description, amount, facts, presence, authors),
             LATERAL unnest(changes_behind.authors) WITH ORDINALITY author(id, place),
-            LATERAL ( SELECT (( SELECT jsonb_object_agg(author_names.user_id, author_names.name) AS jsonb_object_agg
-                           FROM author_names)) ->> author.id::text AS name) named
+            LATERAL ( SELECT (( SELECT my_authors() AS my_authors)) ->> author.id::text AS name) named
          HAVING count(*) > 0) AS late,
     ( SELECT json_build_object('amount', second.amount::text, 'date', second.date, 'by', ARRAY( SELECT author_names.name
                    FROM author_names
-                  WHERE author_names.user_id = ANY (ARRAY[private.author_of(s.company_id, first.id), private.author_of(s.company_id, second.id)])
+                  WHERE author_names.user_id = ANY (ARRAY[first.created_by, second.created_by])
                   ORDER BY author_names.name)) AS json_build_object
            FROM cash_movements second,
-            LATERAL ( SELECT cash_movements.id
+            LATERAL ( SELECT cash_movements.created_by
                    FROM cash_movements
                   WHERE cash_movements.company_id = s.company_id AND cash_movements.ref_id = s.id AND cash_movements.date >= (second.date - 3) AND cash_movements.date <= (second.date + 3) AND cash_movements.advance AND cash_movements.cash_effect = second.cash_effect AND cash_movements.seq < second.seq
                  OFFSET 0) first
-          WHERE second.company_id = s.company_id AND second.ref_id = s.id AND second.advance AND second.direction = 'out'::text AND second.date > LEAST(slip.up_to, (( SELECT today() AS today)) - 92) AND second.seq > COALESCE(slip.written, 0::bigint) AND private.author_of(s.company_id, first.id) <> private.author_of(s.company_id, second.id)
+          WHERE second.company_id = s.company_id AND second.ref_id = s.id AND second.advance AND second.direction = 'out'::text AND second.date > LEAST(slip.up_to, (( SELECT today() AS today)) - 92) AND second.seq > COALESCE(slip.written, 0::bigint) AND first.created_by <> second.created_by
           ORDER BY second.date DESC
          LIMIT 1) AS twin_advance
    FROM staff s
@@ -2931,6 +2930,7 @@ create view run_payments with (security_invoker=true) as
     amount,
     advance,
     already_counted,
+    created_by,
     seq
    FROM cash_movements
   WHERE pay_run_id IS NOT NULL AND kind = 'staff_payment'::text AND direction = 'out'::text AND ( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view);
@@ -3506,7 +3506,7 @@ begin
     where t.entity = 'cash_movements' order by latest.change_id desc limit most;
 end $function$;
 
-CREATE OR REPLACE FUNCTION public.held_history(change bigint)
+CREATE OR REPLACE FUNCTION public.held_history(change bigint, whole boolean)
  RETURNS SETOF history_rows
  LANGUAGE plpgsql
  STABLE SECURITY DEFINER
@@ -3516,7 +3516,7 @@ declare
   company constant uuid := my_company();
   box constant uuid := my_box();
   authors constant jsonb := my_authors();
-  seen constant text[] := my_topics();
+  seen constant text[] := case when whole then '{}' else my_topics() end;
   forms constant jsonb := my_history_columns() -> 'cash_movements' || jsonb_build_object(
     'cash_account_id', 'named', 'already_counted', 'plain', 'before_count', 'plain',
     'ref_id', case when can_view('timesheet', 'staff') then 'named' else 'plain' end);
@@ -3961,7 +3961,7 @@ begin
                  union all
                  select date, cash_effect from cash_movements
                  where company_id = company and ref_id = p.staff_id and (date, seq) > (counted.date, counted.seq)) lines) later
-  where p.staff_id not in (select staff_id from private.slips where company_id = company and pay_run_id = run);
+  where not exists (select from private.slips where company_id = company and pay_run_id = run);
 end $procedure$;
 
 CREATE OR REPLACE FUNCTION private.add_to_adjusted(adjustments staff_adjustments[], sign integer)
@@ -4063,12 +4063,6 @@ BEGIN ATOMIC
              'void'
             FROM companies ON CONFLICT(company_id) DO UPDATE SET prompt = excluded.prompt;
 END;
-
-CREATE OR REPLACE FUNCTION private.author_of(company uuid, target uuid)
- RETURNS uuid
- LANGUAGE sql
- STABLE
-RETURN (SELECT h.user_id FROM history h WHERE ((h.company_id = author_of.company) AND ((h.row_id >= author_of.target) AND (h.row_id <= author_of.target))) ORDER BY h.row_id, h.change_id, h.seq LIMIT 1);
 
 CREATE OR REPLACE FUNCTION private.balance_of(company uuid, account uuid)
  RETURNS numeric
@@ -4432,12 +4426,6 @@ begin
   delete from private.codes where company_id = new.company_id and member_id = new.id;
   return null;
 end $function$;
-
-CREATE OR REPLACE FUNCTION private.end_of_day()
- RETURNS bigint
- LANGUAGE sql
- IMMUTABLE
-RETURN '9223372036854775807'::bigint;
 
 CREATE OR REPLACE FUNCTION private.end_oldest_sessions()
  RETURNS trigger
@@ -5281,7 +5269,7 @@ AS $function$
     begin
       if tg_op = 'DELETE' then company := (select company_id from old_rows limit 1);
       else company := (select company_id from new_rows limit 1); end if;
-      select up_to, private.end_of_day() from pay_runs where company_id = company order by up_to desc limit 1 into last_date, last_seq;
+      select up_to, day_end() from pay_runs where company_id = company order by up_to desc limit 1 into last_date, last_seq;
       if last_date is null then return null; end if;
       moment := nextval('save_order');
       case tg_op when 'INSERT' then insert into private.paid_changes select *, 1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text
@@ -5326,7 +5314,7 @@ AS $function$
     begin
       if tg_op = 'DELETE' then company := (select company_id from old_rows limit 1);
       else company := (select company_id from new_rows limit 1); end if;
-      select up_to, private.end_of_day() from pay_runs where company_id = company order by up_to desc limit 1 into last_date, last_seq;
+      select up_to, day_end() from pay_runs where company_id = company order by up_to desc limit 1 into last_date, last_seq;
       if last_date is null then return null; end if;
       moment := nextval('save_order');
       case tg_op when 'INSERT' then insert into private.paid_changes select *, 1, moment, (select my_user_id()) from (select company_id, staff_id, id, source, date, seq, kind, description, amount, facts::text

@@ -231,7 +231,7 @@ from members m left join private.users u on u.id = m.user_id
 where m.company_id = (select my_company()) and m.status <> 'revoked' and m.cash_account_id is not null
   and ((select can_view('cash')) or m.cash_account_id = (select my_box()));
 
--- The place in a day of a count that stands after all its movements.
+-- A place after every `seq` of a day, such as that of a count which stands after all its movements.
 create function day_end() returns bigint language sql immutable return 1000000000000000;
 
 create view cash_account_rows with (security_invoker) as

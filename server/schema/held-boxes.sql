@@ -63,15 +63,15 @@ begin
     where t.entity = 'cash_movements' order by latest.change_id desc limit most;
 end $$;
 
--- What one change did to the holder's box, in the shape of `history_rows`, without what their modules show them anyway.
--- Its payments and collections come as one row, with only what they added to the box or took from it.
-create function held_history(change bigint) returns setof history_rows
+-- What one change did to the holder's box, in the shape of `history_rows`. Unless it is to be `whole`, it leaves out what
+-- their modules show them anyway. Its payments and collections come as one row, with only what they added or took.
+create function held_history(change bigint, whole boolean) returns setof history_rows
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 declare
   company constant uuid := my_company();
   box constant uuid := my_box();
   authors constant jsonb := my_authors();
-  seen constant text[] := my_topics();
+  seen constant text[] := case when whole then '{}' else my_topics() end;
   forms constant jsonb := my_history_columns() -> 'cash_movements' || jsonb_build_object(
     'cash_account_id', 'named', 'already_counted', 'plain', 'before_count', 'plain',
     'ref_id', case when can_view('timesheet', 'staff') then 'named' else 'plain' end);

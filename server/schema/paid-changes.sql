@@ -31,9 +31,6 @@ begin
   call private.after_changes(target, 'note_paid_' || target);
 end $$;
 
--- Comes after every `seq` of its date.
-create function private.end_of_day() returns bigint language sql immutable return 9223372036854775807;
-
 -- Each table's row as a slip's line. Undone runs count too, since they can be put back.
 do $$
 declare
@@ -51,7 +48,7 @@ declare
            json_build_object('direction', direction, 'advance', advance, 'category', null, 'already_counted', null,
                              'party_name', null, 'job', null) as facts
     from %s where kind = 'staff_payment'$line$;
-  last_cut_off constant text := 'select up_to, private.end_of_day() from pay_runs where company_id = company order by up_to desc';
+  last_cut_off constant text := 'select up_to, day_end() from pay_runs where company_id = company order by up_to desc';
 begin
   call private.note_paid_changes('timesheet_entries', day, last_cut_off);
   call private.note_paid_changes('staff_adjustments', adjustment, last_cut_off);

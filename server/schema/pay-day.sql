@@ -15,7 +15,7 @@ grant select (company_id, id, up_to, seq, paid_date, only_advances, standing_sin
 
 -- A payment that was edited into something else has left its run.
 create view run_payments with (security_invoker) as
-select id, pay_run_id, staff_id, cash_account_id, date, amount, advance, already_counted, seq from cash_movements
+select id, pay_run_id, staff_id, cash_account_id, date, amount, advance, already_counted, created_by, seq from cash_movements
 where pay_run_id is not null and kind = 'staff_payment' and direction = 'out' and (select can_view('staff'));
 
 create view run_payment_rows with (security_invoker) as

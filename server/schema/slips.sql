@@ -31,7 +31,7 @@ begin
                  union all
                  select date, cash_effect from cash_movements
                  where company_id = company and ref_id = p.staff_id and (date, seq) > (counted.date, counted.seq)) lines) later
-  where p.staff_id not in (select staff_id from private.slips where company_id = company and pay_run_id = run);
+  where not exists (select from private.slips where company_id = company and pay_run_id = run);
 end $$;
 
 -- Advances settle no days, so they stand in the way only of other advances.
@@ -158,30 +158,25 @@ begin
                where s.company_id = company and slip.up_to >= first_day;
 end $$;
 
--- Who first saved a row.
-create function private.author_of(company uuid, target uuid) returns uuid language sql stable
-return (select h.user_id from history h where h.company_id = company and h.row_id between target and target
-        order by h.row_id, h.change_id, h.seq limit 1);
-
 -- What pay day points out about a person since their last slip: changes to paid days, and an advance that may be there twice.
 create view private.pay_mark_rows as
 select s.id as staff_id,
        (select json_build_object('amount', sum(amount) filter (where place = 1)::text,
                                  'by', coalesce(json_agg(distinct name) filter (where name is not null), '[]'))
-        from private.changes_behind(s.company_id, s.id, slip.up_to, null, null, slip.written, private.end_of_day()),
+        from private.changes_behind(s.company_id, s.id, slip.up_to, null, null, slip.written, day_end()),
              unnest(authors) with ordinality author (id, place),
-             lateral (select (select jsonb_object_agg(user_id, name) from author_names) ->> author.id::text as name) named
+             lateral (select (select my_authors()) ->> author.id::text as name) named
         having count(*) > 0) as late,
        (select json_build_object('amount', second.amount::text, 'date', second.date, 'by', array(
                  select name from author_names
-                 where user_id in (private.author_of(s.company_id, first.id), private.author_of(s.company_id, second.id)) order by name))
+                 where user_id in (first.created_by, second.created_by) order by name))
         from cash_movements second,
-             lateral (select id from cash_movements
+             lateral (select created_by from cash_movements
                       where company_id = s.company_id and ref_id = s.id and date between second.date - 3 and second.date + 3
                         and advance and cash_effect = second.cash_effect and seq < second.seq offset 0) first
         where second.company_id = s.company_id and second.ref_id = s.id and second.advance and second.direction = 'out'
           and second.date > least(slip.up_to, (select today()) - 92) and second.seq > coalesce(slip.written, 0)
-          and private.author_of(s.company_id, first.id) <> private.author_of(s.company_id, second.id)
+          and first.created_by <> second.created_by
         order by second.date desc limit 1) as twin_advance
 from staff s left join lateral private.standing_slip(s.company_id, s.id, 'infinity') slip on true
 where s.company_id = (select my_company()) and (select can_view('staff'));

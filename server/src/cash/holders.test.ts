@@ -171,6 +171,21 @@ test("a holder's History pages through their days and their box together", async
   }
 });
 
+test("the box's History is whole for a holder who also sees Staff, and nothing stands in theirs twice", async () => {
+  const { box, cemil, expense, advance } = await onSite({ staff: 'view' });
+  for (const movement of [expense, advance]) await cemil.post('/cash-movements', movement);
+  for (const filter of [`cash_account_id=${box.id}`, 'entity=cash_movements']) {
+    const amounts = (rows) => rows.map(({ after }) => after.amount);
+    const changes = (await cemil.get(`/history/changes?${filter}`)).items;
+    expect(amounts((await cemil.get(`/history?${filter}`)).items)).toEqual(['500.00', '150.00', '10000.00']);
+    expect(amounts(changes.flatMap(({ parts }) => parts.flatMap(({ rows }) => rows)))).toEqual([
+      '500.00',
+      '150.00',
+      '10000.00',
+    ]);
+  }
+});
+
 test('only a sub-user without Edit on Cash holds a box, and loses it at the next request', async () => {
   const { owner, box, cemil, ali } = await onSite();
   for (const invite of [

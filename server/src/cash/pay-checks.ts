@@ -37,15 +37,13 @@ export const payCheckEndpoints: Endpoint[] = [
       db,
       sql`select staff_id, date, amount, is_same_run, seq,
                  (select name from cash_accounts where id = cash_account_id) as account_name,
-                 (select jsonb_object_agg(user_id, name) from author_names)
-                   ->> (select user_id::text from history h where h.row_id between paid.id and paid.id
-                        order by h.row_id, h.change_id limit 1) as created_by_name
+                 (select my_authors()) ->> created_by::text as created_by_name
           from (select distinct on (id) * from (
-                  select p.id, staff_id, date, amount, cash_account_id, p.seq, true as is_same_run
+                  select p.id, staff_id, date, amount, cash_account_id, created_by, p.seq, true as is_same_run
                   from pay_runs r, lateral (select * from run_payments where pay_run_id = r.id offset 0) p
                   where r.up_to = ${query.up_to} and p.cash_account_id = ${query.cash_account_id}
                   union all
-                  select id, staff_id, date, amount, cash_account_id, seq, false from cash_movements
+                  select id, staff_id, date, amount, cash_account_id, created_by, seq, false from cash_movements
                   where date = ${query.date} and kind = 'staff_payment' and direction = 'out') either
                 order by id, is_same_run desc) paid
           where ${matching({ staff_id: query.staff_id })}`,

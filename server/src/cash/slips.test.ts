@@ -117,6 +117,16 @@ test('a slip notes a payment that has changed or gone, and the next one lists th
   ]);
 });
 
+test('putting one payment back writes no slip for someone whom another was moved to', async () => {
+  const { owner, ahmet, baris, pay, slips } = await firm();
+  const run = await pay('2026-12-31', [ahmet, baris], '5000');
+  await owner.patch(pathOf(run.items[0]), { ref_id: (await owner.addStaff({ name: 'Cem' })).id });
+  const signed = await slips(run);
+  await owner.delete(pathOf(run.items[1]));
+  expect((await undo(owner, await lastChange(owner))).status).toBe(200);
+  expect(await slips(run)).toEqual(signed);
+});
+
 test("a worker's login pages through their own slips, without those that were undone", async () => {
   const { owner, ahmet, baris, pay } = await firm();
   const viewer = await owner.addViewer(ahmet);

@@ -58,7 +58,7 @@ export interface Relations {
   project_cost_rows: 'project_id' | 'contract' | 'other_income' | 'labour' | 'contractors' | 'expenses' | 'categories' | 'margin' | 'seq';
   project_totals: 'company_id' | 'project_id' | 'total' | 'collected';
   run_payment_rows: 'id' | 'pay_run_id' | 'staff_id' | 'name' | 'iban' | 'date' | 'amount' | 'seq' | 'cash_account_id' | 'account_name' | 'already_counted';
-  run_payments: 'id' | 'pay_run_id' | 'staff_id' | 'cash_account_id' | 'date' | 'amount' | 'advance' | 'already_counted' | 'seq';
+  run_payments: 'id' | 'pay_run_id' | 'staff_id' | 'cash_account_id' | 'date' | 'amount' | 'advance' | 'already_counted' | 'created_by' | 'seq';
   staff: 'company_id' | 'id' | 'name' | 'start_date' | 'active' | 'seq' | 'version' | 'created_at' | 'phone' | 'iban' | 'needs_wage' | 'confirm_wage_from';
   staff_adjustments: 'company_id' | 'id' | 'staff_id' | 'date' | 'kind' | 'amount' | 'effect' | 'description' | 'seq' | 'version' | 'created_at';
   staff_contacts: 'id' | 'phone' | 'iban';

@@ -25,6 +25,8 @@ async function heldRows(
 ): Promise<Row[]> {
   const { rowIds, staff_id, change_id, entity, action, cash_account_id = rights.cash_account_id } = filter;
   if (cash_account_id !== rights.cash_account_id || (entity && entity !== 'cash_movements')) return [];
+  // No module's history can be filtered by account without `cash`, so then every row must come from here.
+  const isWhole = filter.cash_account_id !== undefined;
   const { start, end } = boundsOf(filter);
   const rows: Row[] = [];
   let last = before;
@@ -33,7 +35,7 @@ async function heldRows(
       select array(select id::text from held_changes(least(${last}::bigint, ${end}, ${change_id}::bigint + 1), ${most}, ${rowIds?.[0]}) id
                    where id >= greatest(${start}, ${change_id}::bigint)) as ids`);
     const picked = await db.all<Row>(sql`
-      select h.*, ${undoState} as undo from undo_obstacles(${ids}), held_history(change) h
+      select h.*, ${undoState} as undo from undo_obstacles(${ids}), held_history(change, ${isWhole}) h
       where ${matching({ row_id: rowIds?.[0], action })}
         and ${staff_id ? sql`${staff_id} in (h.before ->> 'staff_id', h.after ->> 'staff_id')` : sql`true`}`);
     rows.push(...picked);
