@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { openEmptyDatabase } from '../../testing/databases';
 import { inTransaction } from '../db/database';
 import { applyMigrations, migrate } from '../upkeep/migrate';
@@ -21,8 +21,7 @@ test("the upgrade keeps a person's newest login, names the others, and finds the
     insert into private.sessions (token_hash, company_id, member_id) select name, company_id, id from members where status = 'active'`);
 
   const lines = [];
-  const printing = vi.spyOn(console, 'log').mockImplementation((line) => lines.push(line));
-  await migrate(database).finally(() => printing.mockRestore());
+  await migrate(database, (line) => lines.push(line));
   expect(await query(`select name from members where status <> 'revoked'`)).toEqual([{ name: 'new' }]);
   expect(await query('select token_hash from private.sessions')).toEqual([{ token_hash: 'new' }]);
   expect(lines.filter((line) => line.includes('@'))).toEqual([expect.stringContaining('"old@example.com"')]);

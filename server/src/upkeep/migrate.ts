@@ -41,8 +41,8 @@ export async function compareHistory(applied: Applied[]): Promise<Comparison> {
 }
 
 /** A script tells the operator something by ending with rows that have a `notice`. */
-async function apply(db: Queries, { name, checksum, text }: Script): Promise<void> {
-  for (const { notice } of await db.script<{ notice?: string }>(text)) if (notice) console.log(notice);
+async function apply(db: Queries, { name, checksum, text }: Script, log = noLog): Promise<void> {
+  for (const { notice } of await db.script<{ notice?: string }>(text)) if (notice) log(notice);
   await db.run(sql`insert into private.migrations values (${name}, ${checksum})`);
 }
 
@@ -71,7 +71,7 @@ async function migrateTables(db: Queries, migrations: Script[], log: Log): Promi
   await clearSchema(db);
   for (const migration of migrations.filter(({ name }) => name > lastWithDefinitions)) {
     log(`Applying ${migration.name}`);
-    await apply(db, migration);
+    await apply(db, migration, log);
   }
 }
 
@@ -85,7 +85,7 @@ export async function upgrade(db: Queries, { missing, schema }: Comparison, log 
     await migrateTables(db, missing, log);
     log(`Applying ${schema.name}`);
     await db.run(sql`delete from private.migrations where starts_with(name, ${schemaPrefix})`);
-    await apply(db, schema);
+    await apply(db, schema, log);
   });
 }
 
