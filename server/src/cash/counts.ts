@@ -3,6 +3,7 @@ import type { NewMovement } from '@timesheet/domain/cash/contract';
 import { countRoutes, type CountChange } from '@timesheet/domain/cash/counts';
 import type { Money } from '@timesheet/domain/money/decimal';
 import sql from 'sql-template-tag';
+import { currentChange } from '../db/current-change';
 import type { Queries } from '../db/database';
 import { latestDateFirst } from '../db/paging';
 import { Table } from '../db/table';
@@ -25,7 +26,7 @@ async function addCount(
     throw Refusal.at('expected_balance', 'balance_moved', { balance: book.balance });
 
   const saved = await (book.replaces ? counts.update(db, book.replaces, { balance }) : counts.create(db, count));
-  return { ...saved, ...(await db.one<{ change_id: string }>(sql`select current_change() as change_id`)) };
+  return { ...saved, ...(await currentChange(db)) };
 }
 
 /** A movement that waited on a device stands at the time that it was kept, unless its sender says otherwise. */

@@ -92,13 +92,16 @@ export class Table<R extends Route, Name extends keyof Relations, View extends V
     return current;
   }
 
+  /** An `effective_date` is not written: it tells the triggers from which day the other columns hold. */
   async update<Given extends Columns>(
     db: Queries,
     id: string,
     changed: Only<Given, Relations[Name]>,
   ): Promise<RowOf<R>> {
-    const { version, ...columns }: Columns = changed;
+    const { version, effective_date, ...columns }: Columns = changed;
     await this.getUnchanged(db, id, version);
+    if (effective_date)
+      await db.run(sql`select date_changes(${effective_date}, ${given(columns).map(([name]) => name)})`);
     const changes = given(columns).map(([name, value]) => sql`${identifier(name)} = ${value}`);
     const count = await db.run(
       sql`update ${this.table} set ${join([...changes, sql`version = version`])} where id = ${id}`,

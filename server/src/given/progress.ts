@@ -9,7 +9,6 @@ import { measureOfWork, withTermsOn } from '@timesheet/domain/given/progress';
 import type { Money } from '@timesheet/domain/money/decimal';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
-import { dated } from '../db/effective-date';
 import { latestDateFirst, oldestFirst, pageOf } from '../db/paging';
 import { Table } from '../db/table';
 import { Refusal } from '../refusal';
@@ -42,11 +41,7 @@ async function revising(
     throw new Refusal('agreed_moved', { params: { agreed: job.agreed_amount } });
   }
   const quantity = measureOfWork(job, revise_to, 'quantity');
-  await assignments.update(
-    db,
-    job.id,
-    await dated(db, { agreed_amount: revise_to, quantity, effective_date: entry.date }),
-  );
+  await assignments.update(db, job.id, { agreed_amount: revise_to, quantity, effective_date: entry.date });
   await db.script('set constraints all immediate');
   return entry;
 }

@@ -5,7 +5,6 @@ import {
   measuredJobsRoute,
   progressRoutes,
 } from '@timesheet/domain/given/contract';
-import { dated } from '../db/effective-date';
 import { Table } from '../db/table';
 import { crudEndpoints, endpoint, type Endpoint } from '../http/endpoint';
 import { assignJobs, assignments, listAssignments } from './assignments';
@@ -13,14 +12,13 @@ import { listGivenProjects } from './given-projects';
 import { addProgress, changeProgress, listMeasuredJobs, listProgress, progressEntries } from './progress';
 
 const contractors = new Table(contractorRoutes.list, 'contractors', 'contractor_rows');
-const { list, createMany, update, ...plainRoutes } = assignmentRoutes;
+const { list, createMany, ...plainRoutes } = assignmentRoutes;
 const { list: progressList, create: progressCreate, update: progressUpdate, ...plainProgressRoutes } = progressRoutes;
 
 export const givenEndpoints: Endpoint[] = [
   ...crudEndpoints(contractors, contractorRoutes),
   ...crudEndpoints(assignments, plainRoutes),
   endpoint(list, ({ db, query }) => listAssignments(db, query)),
-  endpoint(update, async ({ db, id, body }) => assignments.update(db, id, await dated(db, body))),
   endpoint(createMany, async ({ db, body }) => ({ items: await assignJobs(db, body) })),
   endpoint(givenProjectRoutes.list, ({ db, query }) => listGivenProjects(db, query)),
   ...crudEndpoints(progressEntries, plainProgressRoutes),

@@ -1,6 +1,6 @@
 import type { Received } from '@timesheet/domain/api/route';
 import type { BalanceMove, historyRoutes, Undone, UndoPreview } from '@timesheet/domain/history/contract';
-import type { Money } from '@timesheet/domain/money/decimal';
+import { zero, type Money } from '@timesheet/domain/money/decimal';
 import sql from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import { Refusal } from '../refusal';
@@ -55,9 +55,12 @@ export async function previewUndo(db: Queries, change: string): Promise<UndoPrev
   await db.script('rollback to savepoint preview');
   const items = [...new Map([...before, ...after]).values()]
     .map(({ type, id, name, date }) => ({
-      ...{ type, id, name, date: date ?? undefined },
-      before: before.get(id)?.balance ?? '0.00',
-      after: after.get(id)?.balance ?? '0.00',
+      type,
+      id,
+      name,
+      date: date ?? undefined,
+      before: before.get(id)?.balance ?? zero,
+      after: after.get(id)?.balance ?? zero,
     }))
     .filter((move) => move.before !== move.after);
   return { items, to_reprice, repeats: repeats.length > 0 ? repeats : undefined };
@@ -69,7 +72,7 @@ export async function undo(
 ): Promise<Undone> {
   if (expected_balances) {
     const balances = await readBalances(db);
-    if (expected_balances.some(({ id, balance }) => (balances.get(id)?.balance ?? '0.00') !== balance)) {
+    if (expected_balances.some(({ id, balance }) => (balances.get(id)?.balance ?? zero) !== balance)) {
       throw new Refusal('balance_moved');
     }
   }

@@ -24,12 +24,19 @@ type ContextOf<R extends Route> = R['access'] extends 'public' ? PublicContext :
 export interface Endpoint {
   route: Route;
   handle(request: object): Promise<unknown>;
+  needsOnlyRevision?: true;
 }
 
 export const endpoint = <R extends Route>(
   route: R,
   handle: (request: Received<R> & ContextOf<R>) => Promise<AnswerOf<R>>,
 ): Endpoint => ({ route, handle });
+
+/** For what any member may ask and every open screen does. It takes no input, and its request opens no transaction. */
+export const revisionEndpoint = <R extends Route & { access: 'member'; query?: never; body?: never }>(
+  route: R,
+  handle: (request: Pick<Caller, 'revision'>) => Promise<AnswerOf<R>>,
+): Endpoint => ({ route, handle, needsOnlyRevision: true });
 
 type Action = keyof CrudRoutes;
 type Request = MemberContext & { id: string; query: PageRequest & { version?: number }; body: Columns };

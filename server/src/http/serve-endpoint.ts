@@ -2,7 +2,7 @@ import { allows } from '@timesheet/domain/access/permissions';
 import { check } from '@timesheet/domain/api/field-errors';
 import { id, limits } from '@timesheet/domain/api/fields';
 import { statusOf, type Route } from '@timesheet/domain/api/route';
-import { revisionHeader, revisionRoutes } from '@timesheet/domain/revision/contract';
+import { revisionHeader } from '@timesheet/domain/revision/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Database } from '../db/database';
@@ -70,29 +70,23 @@ const rowsIn = (body: unknown): number =>
       .map((rows) => rows.length),
   );
 
-async function answerStranger(
-  request: FastifyRequest,
-  { route, handle }: Endpoint,
-  { database, admission }: Serving,
-): Promise<string> {
+type Answerer = (endpoint: Endpoint, request: FastifyRequest, reply: FastifyReply, serving: Serving) => Promise<string>;
+
+const answerStranger: Answerer = async ({ route, handle }, request, _reply, { database, admission }) => {
   const [input, key] = [inputOf(route, request), keyOf(request)];
   const keyed = key ? keyedRequest(key, route, input) : undefined;
   await admission.requireFormat();
   return answerOf(route, () => handle({ ...input, database, keyed, network: networkOf(request.ip) }));
-}
+};
 
-async function answerMember(
-  request: FastifyRequest,
-  reply: FastifyReply,
-  endpoint: Endpoint,
-  { admission, allowance }: Serving,
-): Promise<string> {
+const answerFromRevision: Answerer = async ({ route, handle }, request, reply, { admission }) => {
+  const revision = await admission.readRevision(request);
+  reply.header(revisionHeader, revision);
+  return answerOf(route, () => handle({ revision }));
+};
+
+const answerMember: Answerer = (endpoint, request, reply, { admission, allowance }) => {
   const { route } = endpoint;
-  if (route === revisionRoutes.get) {
-    const revision = await admission.readRevision(request);
-    reply.header(revisionHeader, revision);
-    return answerOf(route, () => endpoint.handle({ caller: { revision } }));
-  }
   return admission.transact(request, async (db, caller) => {
     reply.header(revisionHeader, caller.revision);
     if (!allows(caller, route.access)) throw new Refusal('not_permitted');
@@ -105,13 +99,14 @@ async function answerMember(
     if (route.method === 'GET' || !key) return perform();
     return onceForKey(db, key, route, input, perform, allowance.hasRoomForAnswer(caller));
   });
-}
+};
 
 /** The path of every request: session, body, turn, permission, input, idempotency key, allowance, handler, answer. */
 export function serveEndpoint(api: FastifyInstance, endpoint: Endpoint, serving: Serving): void {
   const { admission } = serving;
   const { route } = endpoint;
   const isPublic = route.access === 'public';
+  const answerer = isPublic ? answerStranger : endpoint.needsOnlyRevision ? answerFromRevision : answerMember;
   api.route({
     method: route.method,
     url: route.path,
@@ -121,9 +116,7 @@ export function serveEndpoint(api: FastifyInstance, endpoint: Endpoint, serving:
     serializerCompiler: () => JSON.stringify,
     ...(!isPublic && { bodyLimit: limits.bodyBytes, onRequest: (request, reply) => admission.admit(request, reply) }),
     handler: async (request, reply) => {
-      const answer = await (isPublic
-        ? answerStranger(request, endpoint, serving)
-        : answerMember(request, reply, endpoint, serving));
+      const answer = await answerer(endpoint, request, reply, serving);
       return reply.code(statusOf(route)).header('cache-control', 'no-store').type('application/json').send(answer);
     },
   });

@@ -4,11 +4,9 @@ import type { Undone } from '@timesheet/domain/history/contract';
 import type { Money } from '@timesheet/domain/money/decimal';
 import type { Repricing, wageRoutes } from '@timesheet/domain/staff/contract';
 import sql from 'sql-template-tag';
+import { currentChange } from '../db/current-change';
 import type { Queries } from '../db/database';
 import { Refusal } from '../refusal';
-
-export const currentChange = (db: Queries): Promise<{ change_id: string }> =>
-  db.one(sql`select current_change()::text as change_id`);
 
 export function checkTotal({ new_total }: Repricing, expected: Money | undefined): void {
   if (expected !== undefined && expected !== new_total) throw new Refusal('total_moved', { params: { new_total } });

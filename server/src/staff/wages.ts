@@ -4,9 +4,10 @@ import type { Money } from '@timesheet/domain/money/decimal';
 import type { Wage } from '@timesheet/domain/staff/contract';
 import { raiseRoute, type NewWage, type RaiseResult } from '@timesheet/domain/staff/raise';
 import sql from 'sql-template-tag';
+import { currentChange } from '../db/current-change';
 import type { Queries } from '../db/database';
 import { Refusal } from '../refusal';
-import { checkTotal, currentChange, repriceCovered } from './repricing';
+import { checkTotal, repriceCovered } from './repricing';
 
 type NewWages = Pick<NewWage, 'staff_id' | 'amount'>[];
 
