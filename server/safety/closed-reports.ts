@@ -11,7 +11,6 @@ const aboutToday = {
   '/timesheet/crew': 'A form, which offers the people of today',
   '/timesheet/sites': 'A form, which offers the people of today',
   '/timesheet/days': 'A form, which offers a wage for days that have no entry',
-  '/timesheet/last-changes': 'A form, which names who entered a day',
   '/timesheet/missed-days': 'A reminder, which follows who is active',
   '/history': 'The period is when changes were made',
   '/history/changes': 'The period is when changes were made',

@@ -4,10 +4,9 @@ import { newEmail, password } from '../testing/api-client';
 /** Fields that steer a write, and are not stored. */
 export const steersTheWrite = (field) =>
   field.startsWith('expected_') ||
-  field === 'confirm_wage_from' ||
-  field === 'kept_at' ||
-  ['effective_date', 'revise_to'].includes(field) ||
-  ['version', 'replaces_version', 'replaces_id', 'overwrite', 'move_start_date', 'reprice', 'preview'].includes(field);
+  /^(replaces_.*|version|overwrite|move_start_date|reprice|preview|effective_date|revise_to|kept_at|confirm_wage_from)$/.test(
+    field,
+  );
 
 /** Lists inside a row that change other rows, with the test that reads those back. */
 export const changesOtherRows = { later: 'raise.test.ts' };

@@ -5,12 +5,12 @@ import { cents, money, total } from './ledger-model';
 const least = (a, b) => (a < b ? a : b);
 const aboveZero = (amount) => (amount > 0n ? amount : 0n);
 
-export const progressOf = (ledger, job, day = '9999') =>
+const progressOf = (ledger, job, day = '9999') =>
   total(
     ledger.all('progress', { assignment_id: job.id }).map(({ date, amount }) => (date <= day ? cents(amount) : 0n)),
   );
 
-export const agreedOn = (job, day) =>
+const agreedOn = (job, day) =>
   cents(job.agreed_amount) - total(job.revisions.filter(({ date }) => date > day).map(({ amount }) => amount));
 
 /** Whether progress, with `more` of it, passes the agreed amount on `since` or any later day. */

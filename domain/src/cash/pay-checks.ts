@@ -3,6 +3,7 @@ import { view } from '../access/permissions';
 import { day, id, out } from '../api/fields';
 import { idFilters, pageOf, paging, route, shortRows } from '../api/route';
 import { addDays, monthOf, periodOfMonth, type Day } from '../calendar/dates';
+import { payRunReaders } from './pay-runs';
 
 const start = z.object({
   up_to: out.day,
@@ -43,7 +44,7 @@ export const payCheckRoutes = {
     method: 'GET',
     path: '/pay-day/start',
     summary: 'Read the cut-off and date that a new pay day starts with',
-    access: { allOf: [view('cash'), view('staff')] },
+    access: payRunReaders,
     response: start,
   }),
   marks: route({
@@ -57,7 +58,7 @@ export const payCheckRoutes = {
     method: 'GET',
     path: '/pay-day/earlier',
     summary: 'List the payments that a pay day could repeat: those of its date, and of its cut-off and account',
-    access: { allOf: [view('cash'), view('staff')] },
+    access: payRunReaders,
     query: z.object({ ...paging, up_to: day, date: day, cash_account_id: id, ...idFilters('staff_id') }),
     response: pageOf(earlierPayment),
     rowBytes: shortRows,

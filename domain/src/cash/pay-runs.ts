@@ -3,7 +3,7 @@ import { view, type Access } from '../access/permissions';
 import { out } from '../api/fields';
 import { pageOf, paging, route } from '../api/route';
 
-const access: Access = { allOf: [view('cash'), view('staff')] };
+export const payRunReaders: Access = { allOf: [view('cash'), view('staff')] };
 
 const run = z.object({
   id: out.id,
@@ -39,7 +39,7 @@ export const payRunRoutes = {
     method: 'GET',
     path: '/pay-runs',
     summary: 'List the pay days that still have payments, newest first',
-    access,
+    access: payRunReaders,
     query: z.object(paging),
     response: pageOf(run),
   }),
@@ -47,7 +47,7 @@ export const payRunRoutes = {
     method: 'GET',
     path: '/pay-runs/:id',
     summary: 'Read a pay day with its payments as they now stand',
-    access,
+    access: payRunReaders,
     response: wholeRun,
   }),
 };

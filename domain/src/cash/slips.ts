@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { view, viewOrOwn } from '../access/permissions';
+import { viewOrOwn } from '../access/permissions';
 import { out } from '../api/fields';
 import { pageOf, paging, route } from '../api/route';
 import { subtract, sum, type Money } from '../money/decimal';
 import { statementLine } from '../statements/contract';
 import { workedDays } from '../timesheet/rules';
-import { runPayment } from './pay-runs';
+import { payRunReaders, runPayment } from './pay-runs';
 
 const line = statementLine
   .pick({ date: true, kind: true, description: true, amount: true, entry: true, movement: true })
@@ -46,7 +46,7 @@ export const slipRoutes = {
     method: 'GET',
     path: '/pay-runs/:id/slips',
     summary: "Read a pay day's slips, one a person, as they were when it was paid",
-    access: { allOf: [view('cash'), view('staff')] },
+    access: payRunReaders,
     response: runSlips,
   }),
   ofPerson: route({

@@ -1,6 +1,6 @@
 // A server's address as people type it, and the links that carry an invitation.
 
-export const appScheme = 'timesheet://';
+const appScheme = 'timesheet://';
 
 const addressParts =
   /^(?:(https?):\/\/)?([a-z\d](?:[a-z\d.-]*[a-z\d])?|\[[\da-f:]+\])(:\d{1,5})?(\/[^\s?#]*)?([?#]\S*)?$/i;

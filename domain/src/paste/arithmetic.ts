@@ -2,7 +2,7 @@ import { readTypedNumber } from '../money/typed-number';
 
 // These floats only find which columns belong together. What is saved is worked out and checked exactly.
 
-export const decimalMarks = ['.', ','] as const;
+const decimalMarks = ['.', ','] as const;
 
 /** A column's cells in some rows, once for each decimal mark. Anything but a number is zero. */
 export type Figures = [number[], number[]];

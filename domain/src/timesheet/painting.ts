@@ -8,7 +8,7 @@ import { fallsOn, type Weekdays } from './working-days';
 export type Brush = DayType | 'erase' | Pick<Mark, 'overtime_hours' | 'overtime_rate'>;
 
 /** `project_id` is where a new day goes. It is set by `onProject` as soon as the day is painted. */
-export type PaintedDay = Tick & { project_id?: string | null };
+export type PaintedDay = Tick;
 
 /** The unsaved days of one month, by staff id. The name is kept for a person who is deleted meanwhile. */
 export type Paint = Partial<Record<string, { name: string; days: Record<Day, PaintedDay> }>>;

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { lastChange, undo } from '../../testing/api-client';
 import { useServer } from '../../testing/use-server';
-import { hashSecret } from '../members/secrets';
 
 const server = useServer();
 const days = ['2025-09-01', '2025-09-02', '2025-09-03'];
@@ -83,14 +82,7 @@ test('a foreman can do nothing else to a person, by a route or in the database',
 
   const looker = await owner.addSubuser({ timesheet: 'view', staff: 'view' });
   for (const routine of [`add_by_name('A', '2025-09-01')`, `bring_back('${sinan.id}')`]) {
-    const attempt = server.database.connect((db) =>
-      db
-        .script(
-          `begin; set local role timesheet_runtime; set local app.token_hash = '${hashSecret(looker.token)}'; select ${routine}`,
-        )
-        .finally(() => db.script('rollback')),
-    );
-    await expect(attempt).rejects.toThrow('not_permitted');
+    await expect(server.asRuntime(looker.token, `select ${routine}`)).rejects.toThrow('not_permitted');
   }
 });
 
