@@ -100,7 +100,7 @@ test("a payment cannot name another contractor's job, or a job with another proj
     kind: 'contractor_payment',
     ref_id: usta.id,
   };
-  const wrongContractor = { code: 'other_contractors_work', message: 'This work is assigned to another contractor.' };
+  const wrongContractor = { code: 'other_contractors_work', message: 'This job is assigned to another contractor.' };
 
   await expectRefused('POST', '/cash-movements', { ...payment, assignment_id: theirs.id }, 400, wrongContractor);
   await expectRefused('POST', '/cash-movements', { ...payment, assignment_id: mine.id, project_id: blockA.id }, 400, {
