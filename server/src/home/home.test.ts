@@ -67,7 +67,7 @@ test('the latest entries are the ten written last, overwrites included', async (
   expect(dates.slice(0, 3)).toEqual(['2024-03-10', '2023-01-01', '2024-03-21']);
 });
 
-test('the demo firm has six months of work and a login for each role', async () => {
+test('the demo firm has six months of work, a login for each role, and a held box that was counted', async () => {
   const logins = await fillDemo(server.origin);
   const members = await Promise.all(
     logins.map(async ({ email, password }) =>
@@ -80,6 +80,9 @@ test('the demo firm has six months of work and a login for each role', async () 
     'subuser',
     'staff_viewer',
   ]);
+
+  const { cash_account_id } = await members[1].get('/me');
+  expect((await members[1].get('/cash-counts')).items).toMatchObject([{ cash_account_id, difference: '-115.00' }]);
 
   const home = await members[0].get('/home');
   expect(home.cash_chart.slice(0, 5).filter(({ income, expense }) => income > 0 && expense > 0)).toHaveLength(5);
