@@ -23,6 +23,17 @@ test('work is measured on site, and what is due for it is paid', async () => {
   expect(await owner.get(`/assignments/${job.id}`)).toMatchObject({ paid: '72200.00', due: '0.00' });
 });
 
+test('History does not say that a measured job was only Assigned before Done', async () => {
+  const owner = await signUp();
+  const job = await owner.assign(await owner.addContractor(), '1000');
+  await owner.post('/progress-entries', { assignment_id: job.id, date: owner.today, amount: '400' });
+  await owner.patch(`/assignments/${job.id}`, { status: 'done' });
+  await openApp(owner, '/history');
+
+  await screen.findByText('Status: Done');
+  expect(screen.queryByText(/Assigned/)).toBeNull();
+});
+
 test('the warnings about an agreed amount follow it when a price fills it', async () => {
   const owner = await signUp();
   const usta = await owner.addContractor();

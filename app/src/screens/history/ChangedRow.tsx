@@ -19,7 +19,8 @@ export function ChangedRow({ row }: { row: HistoryRow }): ReactElement {
       )}
       {differences.map(({ label, before, after }) => (
         <Text key={label} variant="caption" color="muted">
-          {label}: {before} → <Text variant="label">{after}</Text>
+          {label}: {before && `${before} → `}
+          <Text variant="label">{after}</Text>
         </Text>
       ))}
     </Column>

@@ -9,7 +9,7 @@ interface DescribedRow {
   subject: string;
   /** What an added or deleted row held. */
   details: string;
-  differences: { label: string; before: string; after: string }[];
+  differences: { label: string; before?: string; after: string }[];
 }
 
 export function describeRow(locale: Locale, row: HistoryRow): DescribedRow {
@@ -31,7 +31,9 @@ export function describeRow(locale: Locale, row: HistoryRow): DescribedRow {
   const differences = compared.flatMap((field) => {
     const [before, after] = [valueOf(field, row.before), valueOf(field, row.after)];
     const differs = before !== after || (before !== '' && String(row.before?.[field]) !== String(row.after?.[field]));
-    return differs ? [{ label: labelOf(field), before: before || '–', after: after || '–' }] : [];
+    // A job that is stored as assigned reads In progress once it is measured, and its row does not tell which it was.
+    const isKnown = field !== 'status' || row.before?.status !== 'assigned';
+    return differs ? [{ label: labelOf(field), ...(isKnown && { before: before || '–' }), after: after || '–' }] : [];
   });
 
   const isDated =
