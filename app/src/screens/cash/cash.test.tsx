@@ -65,6 +65,21 @@ test("a holder gives an advance from Home, and is asked about the office's entry
   await screen.findByText('The company owes Cemil ₺350');
 });
 
+test('on the day that its account was added, pay day offers the opening balance only in the review', async () => {
+  const owner = await signUp();
+  await owner.addAccount({ opening_balance: '5000' });
+  await owner.mark(await owner.addStaff(), '2024-03-01');
+  await openApp(owner, '/pay-day');
+  await screen.findByRole('button', { name: /^From: Kasa/ });
+  expect(screen.queryByText('Already in the opening balance')).toBeNull();
+
+  await press('Pay');
+  await press(/^Already in the opening balance/, 'checkbox');
+  await press('Pay ₺1,000.00');
+  await screen.findByText('₺1,000 paid to 1 person.');
+  expect((await owner.get('/home')).total_cash).toBe('5000.00');
+});
+
 test('an account is counted, and the count is undone', async () => {
   const owner = await signUp();
   const kasa = await owner.addAccount({ opening_balance: '248380' });

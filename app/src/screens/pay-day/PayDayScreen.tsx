@@ -85,7 +85,7 @@ function PayDayForm({ route, navigation }: ScreenProps<'PayDay'>): ReactElement 
         header={
           <>
             <PaySettings payDay={payDay} onPickAccount={() => setSheet('account')} />
-            {account && counting !== 'none' && (
+            {account && counting === 'ask' && (
               <Card>
                 <CountedChoice {...{ account, counting }} value={isCounted} onChange={payDay.setIsCounted} />
               </Card>

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { nameOf } from '@/hooks/useSearch';
+import { CountedChoice } from '@/screens/cash';
 import { call } from '@/services/api';
 import { PeriodGaps } from './PeriodGaps';
 import type { PayDay } from './usePayDay';
@@ -17,7 +18,7 @@ import { useRepeats } from './useRepeats';
 /** The last look before anyone is paid. */
 export function ReviewSheet({ payDay, onClose }: { payDay: PayDay; onClose(): void }): ReactElement {
   const { t, money, day, quantity } = useLocale();
-  const { account, ticked, total, saver } = payDay;
+  const { account, counting, isCounted, ticked, total, saver } = payDay;
   const repeats = useRepeats(payDay);
   const overpaid = ticked
     .map((line) => ({ name: line.name, excess: excessOf(line, line.amount) }))
@@ -44,13 +45,16 @@ export function ReviewSheet({ payDay, onClose }: { payDay: PayDay; onClose(): vo
       <Facts
         facts={[
           { label: t('cash.account'), value: account?.name ?? '' },
-          payDay.isCounted === true && { label: t('cash.opening'), value: t('cash.counted.short') },
+          counting === 'ask' && isCounted === true && { label: t('cash.opening'), value: t('cash.counted.short') },
           { label: t('common.date'), value: day(payDay.date) },
           { label: t('payDay.upTo'), value: day(payDay.upTo) },
           { label: t('payDay.people'), value: quantity(ticked.length) },
           { label: t('common.total'), value: money(total) },
         ]}
       />
+      {account && counting === 'offer' && (
+        <CountedChoice {...{ account, counting }} value={isCounted} onChange={payDay.setIsCounted} />
+      )}
       {payDay.rule.way !== 'advance' && <PeriodGaps upTo={payDay.upTo} />}
       {lacking.length > 0 && (
         <Notice kind="warning" message={`${t('payDay.noIban')}: ${lacking.map(nameOf).join(', ')}`} />
