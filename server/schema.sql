@@ -88,6 +88,7 @@ CREATE TRIGGER book_assignments AFTER INSERT ON assignments REFERENCING NEW TABL
 CREATE TRIGGER bump_version BEFORE UPDATE ON assignments FOR EACH ROW EXECUTE FUNCTION private.bump_version();
 CREATE TRIGGER carry_payments AFTER UPDATE ON assignments FOR EACH ROW EXECUTE FUNCTION private.carry_payments();
 CREATE TRIGGER finish_job BEFORE UPDATE ON assignments FOR EACH ROW WHEN ((new.status = 'done'::text) <> (old.status = 'done'::text)) EXECUTE FUNCTION private.finish_job();
+CREATE TRIGGER keep_done_day BEFORE UPDATE ON assignments FOR EACH ROW WHEN (old.status = 'done'::text AND new.status = 'done'::text) EXECUTE FUNCTION private.keep_done_day();
 CREATE TRIGGER place_assignment BEFORE INSERT OR UPDATE ON assignments FOR EACH ROW EXECUTE FUNCTION private.place_assignment();
 CREATE TRIGGER price_assignment BEFORE INSERT OR UPDATE ON assignments FOR EACH ROW EXECUTE FUNCTION private.price_assignment();
 CREATE TRIGGER record_assignments_delete AFTER DELETE ON assignments REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.record_assignments();
@@ -4954,6 +4955,21 @@ begin
     perform refuse('account_closed', 'balance', jsonb_build_object('name', account.name));
   end if;
   return null;
+end $function$;
+
+CREATE OR REPLACE FUNCTION private.keep_done_day()
+ RETURNS trigger
+ LANGUAGE plpgsql
+ SECURITY DEFINER
+ SET search_path TO 'public', 'pg_temp'
+AS $function$
+declare
+  done_since constant date := coalesce(old.done_on, old.date);
+begin
+  if private.given_date() <> done_since and nullif(current_setting('app.dated_fields', true), '')::text[] <@ '{status,version}' then
+    perform refuse('already_done', 'effective_date', jsonb_build_object('date', done_since));
+  end if;
+  return new;
 end $function$;
 
 CREATE OR REPLACE PROCEDURE private.keep_history(IN tracked private.tracked_tables)

@@ -87,3 +87,17 @@ begin
 end $$;
 create trigger finish_job before update on assignments for each row
   when ((new.status = 'done') <> (old.status = 'done')) execute function private.finish_job();
+
+-- A date that comes with no new terms could only be meant for Done, whose day does not move.
+create function private.keep_done_day() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  done_since constant date := coalesce(old.done_on, old.date);
+begin
+  if private.given_date() <> done_since and nullif(current_setting('app.dated_fields', true), '')::text[] <@ '{status,version}' then
+    perform refuse('already_done', 'effective_date', jsonb_build_object('date', done_since));
+  end if;
+  return new;
+end $$;
+create trigger keep_done_day before update on assignments for each row
+  when (old.status = 'done' and new.status = 'done') execute function private.keep_done_day();

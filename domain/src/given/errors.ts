@@ -7,6 +7,10 @@ export const givenErrors = {
   progress_past_agreed: [409, 'This is more work than was agreed. Revise the agreed amount first.'],
   agreed_below_progress: [409, 'More work than this is recorded as done by %{date}. Correct the progress first.'],
   dated_after_progress: [409, 'This job has progress from %{date}, so it cannot begin later.'],
+  already_done: [
+    409,
+    'This job has been Done since %{date}. To change that day, make it In progress from that date, then Done again.',
+  ],
   progress_moved: [409, "This job's progress has changed since it was shown."],
   agreed_moved: [409, "This job's agreed amount has changed since it was shown."],
   has_progress: [409, 'A job with progress cannot be deleted. Delete its progress first.'],

@@ -2,6 +2,7 @@ import type { Day } from '../calendar/dates';
 import type { Entry, NewEntry } from './contract';
 import { entryFields, isException, type Tick } from './crew-draft';
 import { canSplit, fullDay, markOf, replacing, wasMadeOver, withDayType, type DayType, type Mark } from './rules';
+import { carriedOn, type Habit } from './waiting-days';
 import { fallsOn, type Weekdays } from './working-days';
 
 /** Each changes only what it names: the day type, the overtime, or whether the day is painted at all. */
@@ -68,8 +69,23 @@ export function paintCells(paint: Paint, cells: readonly PaintCell[], brush: Bru
   return Object.fromEntries(people);
 }
 
-/** Puts the days that have no place yet on a project, or with `all` every day. People without such days stay the same objects. */
-export function onProject(paint: Paint, project_id: string | null, all = false): Paint {
+/** The project of a person's new day. */
+export type Placing = (staffId: string, date: Day) => string | null;
+
+/** Where each person usually worked before a date, from their `habits` at the month's start and its saved days since. */
+export function usualProjects(habits: readonly (Habit & { id: string })[], people: readonly PaintedPerson[]): Placing {
+  const habitOf = new Map(habits.map((habit) => [habit.id, habit]));
+  const entriesOf = new Map(people.map(({ id, entries }) => [id, entries]));
+  return (staffId, date) => {
+    const habit = habitOf.get(staffId);
+    const earlier = [...(entriesOf.get(staffId)?.values() ?? [])].filter((entry) => entry.date < date);
+    earlier.sort((one, other) => one.date.localeCompare(other.date));
+    return habit ? carriedOn(habit, earlier).usual_project_id : null;
+  };
+}
+
+/** Puts the days that have no place yet on their project, or with `all` every day. People without such days stay the same objects. */
+export function onProject(paint: Paint, placeOf: Placing, all = false): Paint {
   const moves = (day: PaintedDay): boolean => all || day.project_id === undefined;
   return Object.fromEntries(
     Object.entries(paint).map(([id, person]) => {
@@ -79,7 +95,9 @@ export function onProject(paint: Paint, project_id: string | null, all = false):
         id,
         {
           ...person,
-          days: Object.fromEntries(days.map(([date, day]) => [date, moves(day) ? { ...day, project_id } : day])),
+          days: Object.fromEntries(
+            days.map(([date, day]) => [date, moves(day) ? { ...day, project_id: placeOf(id, date) } : day]),
+          ),
         },
       ];
     }),

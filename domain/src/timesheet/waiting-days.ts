@@ -16,7 +16,7 @@ export interface WaitingDay {
 export type CrewMemberHere = CrewMember & { waitsIn?: { site: string | null } };
 
 type PlacedMark = Mark & Sites & Pick<Entry, 'id' | 'version' | 'note'>;
-type Habit = Pick<CrewMember, 'usual_project_id' | 'last_worked_on'>;
+export type Habit = Pick<CrewMember, 'usual_project_id' | 'last_worked_on'>;
 type SiteNames = ReadonlyMap<string | null, string>;
 
 /** What a device stores of a date's crew. It holds no money, and later releases must read it. */
@@ -44,7 +44,7 @@ const entryOf = (person: Pick<CrewMember, 'id' | 'name'>, date: Day, day: Placed
 });
 
 /** The twin of the server's `habitBefore`: a day on loan moves nobody, and a second day does. `days` are oldest first. */
-function carriedOn(habit: Habit, days: readonly (Mark & Sites & { date: Day })[]): Habit {
+export function carriedOn(habit: Habit, days: readonly (Mark & Sites & { date: Day })[]): Habit {
   const worked = days.filter(({ day_type, date }) => day_type !== 'absent' && date > (habit.last_worked_on ?? ''));
   const usual = habit.usual_project_id;
   const [third, second, first] = [usual, usual, usual, ...worked.map(({ project_id }) => project_id)].slice(-3);

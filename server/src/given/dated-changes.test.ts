@@ -100,6 +100,25 @@ test('Done has a date, so a retention that was paid then is not paid ahead, and 
   expect((await statement('2026-12-31')).standing).toMatchObject({ retention: '0.00', due: '0.00' });
 });
 
+test('the day of Done does not move by a date alone, and does when Done is taken back first', async () => {
+  const { change, measure, statement } = await formwork({ retention_percent: 5 });
+  await measure('2026-11-30', '200000');
+  await change({ status: 'done', effective_date: '2026-12-20' });
+
+  for (const body of [{ effective_date: '2026-12-10' }, { status: 'done', effective_date: '2026-12-28' }]) {
+    const refusal = await change(body);
+    expect(refusal).toMatchObject(refusedAt('effective_date', 'already_done'));
+    expect(refusal.body.params).toEqual({ date: '2026-12-20' });
+  }
+  expect((await change({ status: 'done', effective_date: '2026-12-20' })).status).toBe(200);
+  expect((await change({ agreed_amount: '210000', effective_date: '2026-12-22' })).status).toBe(200);
+
+  await change({ status: 'in_progress', effective_date: '2026-12-20' });
+  await change({ status: 'done', effective_date: '2026-12-28' });
+  expect((await statement('2026-12-27')).standing).toMatchObject({ retention: '10000.00' });
+  expect((await statement('2026-12-28')).standing).toMatchObject({ retention: '0.00' });
+});
+
 test("progress moves its job's date back, and a payment from before the job is an advance", async () => {
   const { owner, job, change, measure, pay, statement, now } = await formwork({ date: '2027-01-11' });
   await pay('5000', { date: '2026-10-15', assignment_id: job.id });

@@ -1,6 +1,7 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import { absolute, signOf, subtract, zero, type Money } from '@timesheet/domain/money/decimal';
-import { adjustmentRoutes } from '@timesheet/domain/staff/contract';
+import { adjustmentRoutes, type Adjustment } from '@timesheet/domain/staff/contract';
+import { languages } from '@timesheet/domain/text/language';
 import type { PersonDay } from '@timesheet/domain/timesheet/contract';
 import { withChange } from '@timesheet/domain/timesheet/crew-draft';
 import { fullDay, markOf, previewAmount, type Mark } from '@timesheet/domain/timesheet/rules';
@@ -8,13 +9,17 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Facts } from '@/components/Facts';
 import { FormSheet } from '@/components/form/FormSheet';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { useAll } from '@/hooks/useApi';
+import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
-import { useToday } from '@/hooks/useMe';
+import { useMe, useToday } from '@/hooks/useMe';
 import { useSaveForm } from '@/hooks/useSaveForm';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { describeMark } from '@/utils/describe-mark';
+import { localeFor } from '@/utils/locale';
 import { MarkFields } from './MarkFields';
 
 interface Props {
@@ -23,11 +28,19 @@ interface Props {
   onClose(): void;
 }
 
-/** Puts a day of closed books right with a bonus or deduction of today, worked out from what the day should have been. */
-export function DifferenceSheet({ day: { staff_id, name, entry, daily_wage }, date, onClose }: Props): ReactElement {
+/** A day's differences are known by their descriptions, which begin with that day in their author's language. */
+function useAddedFor(staff_id: string, date: Day): Adjustment[] {
+  const { currency, time_zone } = useMe().company;
+  const beginnings = languages.map((language) => `${localeFor(language, currency, time_zone).day(date)}: `);
+  const later = useAll(call(adjustmentRoutes.list, { query: { staff_id, from: date } })).data ?? [];
+  return later.filter(({ description }) => beginnings.some((beginning) => description.startsWith(beginning)));
+}
+
+function DifferenceForm({ day: { staff_id, name, entry, daily_wage }, date, onClose }: Props): ReactElement {
   const locale = useLocale();
   const { t, money } = locale;
   const today = useToday();
+  const added = useAddedFor(staff_id, date);
   const saved = entry?.amount ?? zero;
 
   function differenceFor(mark: Mark): { kind: 'bonus' | 'deduction'; amount: Money } {
@@ -57,6 +70,16 @@ export function DifferenceSheet({ day: { staff_id, name, entry, daily_wage }, da
       onClose={onClose}
     >
       <Text color="muted">{t('timesheet.entry.shouldHaveBeen', { name, date: locale.day(date) })}</Text>
+      {added.map((earlier) => (
+        <Notice
+          key={earlier.id}
+          kind="warning"
+          message={t('timesheet.entry.differenceAdded', {
+            date: locale.day(earlier.date),
+            what: `${t(`adjustmentKinds.${earlier.kind}`)} ${money(earlier.amount)}`,
+          })}
+        />
+      ))}
       <MarkFields
         mark={mark}
         onChange={(change) => form.setValue('mark', withChange(mark, change), { shouldDirty: true })}
@@ -65,3 +88,6 @@ export function DifferenceSheet({ day: { staff_id, name, entry, daily_wage }, da
     </FormSheet>
   );
 }
+
+/** Puts a day of closed books right with a bonus or deduction of today, worked out from what the day should have been. */
+export const DifferenceSheet = holdingFigures(DifferenceForm);

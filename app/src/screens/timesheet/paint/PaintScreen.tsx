@@ -1,6 +1,6 @@
 import { id as idField, month as monthField } from '@timesheet/domain/api/fields';
 import { monthOf, type Month } from '@timesheet/domain/calendar/dates';
-import { onProject, type Brush } from '@timesheet/domain/timesheet/painting';
+import type { Brush } from '@timesheet/domain/timesheet/painting';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
@@ -26,46 +26,48 @@ import { PaidNotice } from '../PaidNotice';
 import { summarise } from '../wording';
 import { Brushes } from './Brushes';
 import { PaintGrid } from './PaintGrid';
-import { usePainting } from './usePainting';
+import { usePainting, usually, type Place } from './usePainting';
 import { usePaintSave } from './usePaintSave';
 
 export function PaintScreen({ route, navigation }: ScreenProps<'Paint'>): ReactElement | null {
   const thisMonth = monthOf(useToday());
+  const { project_id } = route.params;
   const month = monthField.safeParse(route.params.month).data ?? thisMonth;
   if (!useDrafts(({ prefix }) => prefix !== undefined)) return null;
   return (
     <HeldPaintForm
       key={month}
       month={month}
-      projectId={idField.safeParse(route.params.project_id).data ?? null}
-      onChosen={(id) => navigation.setParams({ project_id: id ?? undefined })}
+      place={project_id === 'none' ? null : (idField.safeParse(project_id).data ?? usually)}
+      onChosen={(place) => navigation.setParams({ project_id: place === usually ? undefined : (place ?? 'none') })}
     />
   );
 }
 
 interface Props {
   month: Month;
-  projectId: string | null;
-  onChosen(id: string | null): void;
+  place: Place;
+  onChosen(place: Place): void;
 }
 
-function PaintForm({ month, projectId, onChosen }: Props): ReactElement {
+function PaintForm({ month, place, onChosen }: Props): ReactElement {
   const locale = useLocale().brief;
   const { t } = locale;
   const isWide = useIsWide();
   const projects = useProjectOptions(t('common.noProject'));
-  const painting = usePainting(month, projectId);
+  const options = [{ value: usually, label: t('timesheet.paint.usualProject') }, ...projects];
+  const painting = usePainting(month, place);
   const form = usePaintSave(painting, useNavigate().back);
   const { totals, replacing, byProject, leftOut, unsplit } = form;
   const [brush, setBrush] = useState<Brush>('full');
 
-  const nameOf = (id: string | null): string => projects.find(({ value }) => value === id)?.label ?? '';
+  const nameOf = (id: Place): string => options.find(({ value }) => value === id)?.label ?? '';
   const places = joinFacts(
     ...[...byProject].map(([id, count]) => `${nameOf(id)}: ${t('timesheet.pastDays.entries', { count })}`),
   );
 
   /** Some paint a site and then the next, and some choose the project last. */
-  async function chooseProject(id: string | null): Promise<void> {
+  async function chooseProject(id: Place): Promise<void> {
     const reply =
       [...byProject.keys()].some((other) => other !== id) &&
       (await ask({
@@ -74,7 +76,7 @@ function PaintForm({ month, projectId, onChosen }: Props): ReactElement {
         confirmLabel: t('timesheet.paint.keepPlaces'),
         alternativeLabel: t('timesheet.paint.moveAll', { project: nameOf(id) }),
       }));
-    if (reply === 'alternative') painting.begin()((paint) => onProject(paint, id, true));
+    if (reply === 'alternative') painting.moveAllTo(id);
     if (reply !== 'cancel') onChosen(id);
   }
 
@@ -134,8 +136,8 @@ function PaintForm({ month, projectId, onChosen }: Props): ReactElement {
           {projects.length > 1 && (
             <PickerChip
               title={t('timesheet.paint.project')}
-              options={projects}
-              value={projectId}
+              options={options}
+              value={place}
               onPick={(id) => afterDismissal(() => void chooseProject(id))}
             />
           )}

@@ -1,7 +1,13 @@
 import { daysOf, periodOfMonth, type Day, type Month } from '@timesheet/domain/calendar/dates';
 import { staffRoutes } from '@timesheet/domain/staff/contract';
 import { timesheetRoutes, type Entry } from '@timesheet/domain/timesheet/contract';
-import { onProject, type Paint, type PaintedPerson } from '@timesheet/domain/timesheet/painting';
+import {
+  onProject,
+  usualProjects,
+  type Paint,
+  type PaintedPerson,
+  type Placing,
+} from '@timesheet/domain/timesheet/painting';
 import { useCallback, useMemo, useState } from 'react';
 import { useAll, type Loadable } from '@/hooks/useApi';
 import { useMe, useToday } from '@/hooks/useMe';
@@ -11,6 +17,10 @@ import { setDraft, useDrafts } from '@/services/drafts';
 
 const noPaint: Paint = {};
 const mostSteps = 100;
+
+/** Where new days go: a project's id, `null` for none, or `usually` for each person's own. */
+export type Place = string | null;
+export const usually = 'usual';
 
 export interface Painting {
   month: Month;
@@ -24,16 +34,18 @@ export interface Painting {
   paint: Paint;
   /** Begins a stroke. Its function may be called again and again, and each time starts from the paint before the stroke. */
   begin(): (change: (paint: Paint) => Paint) => void;
+  moveAllTo(place: Place): void;
   stepBack: (() => void) | undefined;
   clear(): void;
 }
 
 /** A month's people and saved days, with the paint on them. The paint is a draft, and so outlasts the screen. */
-export function usePainting(month: Month, projectId: string | null): Painting {
+export function usePainting(month: Month, place: Place): Painting {
   const today = useToday();
   const closedThrough = useMe().company.closed_through ?? '';
   const staff = useAll(call(staffRoutes.list));
   const entries = useAll(call(timesheetRoutes.list, { query: periodOfMonth(month) }));
+  const crew = useAll(call(timesheetRoutes.crew, { query: { date: `${month}-01`, inactive: 'true' } }));
   const paint = useDrafts(({ drafts }) => drafts[`paint/${month}`]) ?? noPaint;
   const [paintAtFirst] = useState(paint);
   const [showsLeavers, setShowsLeavers] = useState(false);
@@ -57,6 +69,9 @@ export function usePainting(month: Month, projectId: string | null): Painting {
     [month, closedThrough, today],
   );
 
+  const usual = useMemo(() => usualProjects(crew.data ?? [], everyone), [crew.data, everyone]);
+  const placing = useCallback((chosen: Place): Placing => (chosen === usually ? usual : () => chosen), [usual]);
+
   const store = useCallback(
     (next: Paint) => setDraft(`paint/${month}`, Object.keys(next).length > 0 ? next : undefined),
     [month],
@@ -64,14 +79,15 @@ export function usePainting(month: Month, projectId: string | null): Painting {
   const begin: Painting['begin'] = useCallback(() => {
     const before = useDrafts.getState().drafts[`paint/${month}`] ?? noPaint;
     setSteps((earlier) => [...earlier.slice(-mostSteps), before]);
-    return (change) => store(onProject(change(before), projectId));
-  }, [month, store, projectId]);
+    return (change) => store(onProject(change(before), placing(place)));
+  }, [month, store, placing, place]);
 
   const last = steps.at(-1);
   return {
-    query: staff.data ? entries : staff,
+    query: [staff, crew].find(({ data }) => !data) ?? entries,
     ...{ month, everyone, people, openDates, paint, begin },
     showLeavers: () => setShowsLeavers(true),
+    moveAllTo: (chosen) => begin()((before) => onProject(before, placing(chosen), true)),
     stepBack:
       last &&
       (() => {
