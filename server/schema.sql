@@ -7991,7 +7991,7 @@ begin
   select company_id, user_id, key, request, answer, my_modules('view') from private.me;
 end $function$;
 
-CREATE OR REPLACE FUNCTION public.reprice(people uuid[], first_day date, last_days date[], preview boolean)
+CREATE OR REPLACE FUNCTION public.reprice(people uuid[], first_days date[], last_days date[], preview boolean)
  RETURNS TABLE(changed integer, old_total numeric, new_total numeric)
  LANGUAGE plpgsql
  SECURITY DEFINER
@@ -8006,7 +8006,7 @@ begin
     with days as (
       select e.id, e.amount, wage.amount as wage, wage.amount <> e.wage_snapshot as differs,
              entry_amount(wage.amount, e.day_type, e.overtime_hours, e.overtime_rate) as new_amount
-      from unnest(people, last_days) wanted (person, last_day),
+      from unnest(people, first_days, last_days) wanted (person, first_day, last_day),
            lateral (select * from timesheet_entries
                     where company_id = company and staff_id = person and date between first_day and last_day offset 0) e,
            wage_on(company, person, e.date) wage

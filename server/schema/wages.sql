@@ -68,8 +68,8 @@ call private.after_changes('wages', 'bump_wage_earner');
 call private.undoable('wages', '{create,update}');
 call private.undoable('staff', '{update}', beside => 'wages');
 
--- The only way that a snapshot changes. Each person has a last day of their own.
-create function reprice(people uuid[], first_day date, last_days date[], preview boolean)
+-- The only way that a snapshot changes. Each person has a period of their own.
+create function reprice(people uuid[], first_days date[], last_days date[], preview boolean)
 returns table (changed int, old_total numeric, new_total numeric)
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
@@ -81,7 +81,7 @@ begin
     with days as (
       select e.id, e.amount, wage.amount as wage, wage.amount <> e.wage_snapshot as differs,
              entry_amount(wage.amount, e.day_type, e.overtime_hours, e.overtime_rate) as new_amount
-      from unnest(people, last_days) wanted (person, last_day),
+      from unnest(people, first_days, last_days) wanted (person, first_day, last_day),
            lateral (select * from timesheet_entries
                     where company_id = company and staff_id = person and date between first_day and last_day offset 0) e,
            wage_on(company, person, e.date) wage

@@ -38,7 +38,10 @@ beforeAll(async () => {
 
   await owner.mark(person, owner.today, { day_type: 'double', project_id: block.id });
   await owner.patch(`/staff/${person.id}`, { daily_wage: '1468.02' });
-  await server.asRuntime(owner.token, `select reprice('{${person.id}}', '${owner.today}', '{${owner.today}}', false)`);
+  await server.asRuntime(
+    owner.token,
+    `select reprice('{${person.id}}', '{${owner.today}}', '{${owner.today}}', false)`,
+  );
   await owner.pay(account, person, '511.11');
   await owner.pay(account, contractor, '622.22', { kind: 'contractor_payment', assignment_id: job.id });
   await owner.pay(account, villa, '733.33', { kind: 'collection' });

@@ -113,3 +113,15 @@ test('undoing a raise offers to reprice the days that were entered at it', async
   );
   expect((await owner.get(`/staff/${person.id}`)).balance).toBe('2000.00');
 });
+
+test("repricing a raise that gave someone their first wage leaves the others' earlier days alone", async () => {
+  const owner = await server.signUp();
+  const person = await owner.addStaff();
+  await owner.mark(person, ['2025-09-02', '2025-09-16']);
+  await owner.patch(`/staff/${person.id}`, { daily_wage: '1100', wage_from: '2025-09-01' });
+  const newcomer = await owner.post('/staff', { name: 'Yeni', start_date: '2025-09-01', needs_wage: true });
+  const wages = [person, newcomer].map(({ id }) => ({ staff_id: id, amount: '2000' }));
+  const { change_id } = await owner.post('/wages/bulk', { from: '2025-09-15', wages });
+  await owner.post('/wages/reprice', { change_id });
+  expect((await owner.get(`/staff/${person.id}`)).balance).toBe('3000.00');
+});

@@ -22,30 +22,33 @@ export async function reprice(
   staffId: string,
   { from, to, preview, expected_total }: Period & { preview: boolean; expected_total?: Money },
 ): Promise<Repricing> {
-  const totals = await db.one<Repricing>(sql`select * from reprice(${[staffId]}, ${from}, ${[to]}, ${preview})`);
+  const totals = await db.one<Repricing>(sql`select * from reprice(${[staffId]}, ${[from]}, ${[to]}, ${preview})`);
   return answer(db, totals, preview, expected_total);
 }
 
-/** A person whose wages changed, with the date of the last one that did. */
+/** A person whose wages changed, with the first day that this reaches and the date of the last wage that changed. */
 export interface ChangedWages {
   staff_id: string;
+  earliest: Day;
   latest: Day;
 }
 
-/** Reprices the open days from a date until each person's first wage that did not change. */
-export const repriceCovered = (db: Queries, from: Day, people: ChangedWages[], preview: boolean): Promise<Repricing> =>
+/** Reprices each person's open days, from their earliest until their first wage that did not change. */
+export const repriceCovered = (db: Queries, people: ChangedWages[], preview: boolean): Promise<Repricing> =>
   db.one(sql`
     select totals.*
     from (select array_agg(person) as people,
+                 array_agg(greatest(earliest, (select closed_through + 1 from companies))) as first_days,
                  array_agg(coalesce((select min(from_date) - 1 from wages where staff_id = person and from_date > latest), 'infinity')) as last_days
-          from unnest(${people.map(({ staff_id }) => staff_id)}::uuid[], ${people.map(({ latest }) => latest)}::date[]) changed (person, latest)) wanted,
-         reprice(people, greatest(${from}::date, (select closed_through + 1 from companies)), last_days, ${preview}) totals`);
+          from unnest(${people.map(({ staff_id }) => staff_id)}::uuid[], ${people.map(({ earliest }) => earliest)}::date[],
+                      ${people.map(({ latest }) => latest)}::date[]) changed (person, earliest, latest)) wanted,
+         reprice(people, first_days, last_days, ${preview}) totals`);
 
 const beforeAnyDay = '1900-01-01';
 
 /** Nothing if the change touched no wage of anyone who is still there. */
 async function repriceUnder(db: Queries, change: string, preview: boolean): Promise<Repricing | undefined> {
-  const people = await db.all<ChangedWages & { earliest: Day }>(sql`
+  const people = await db.all<ChangedWages>(sql`
     select staff_id, max(from_date) as latest,
            case when exists (select from wages w where w.staff_id = changed.staff_id
                                and coalesce(w.from_date, '-infinity') < min(changed.from_date))
@@ -55,8 +58,7 @@ async function repriceUnder(db: Queries, change: string, preview: boolean): Prom
           where change_id = ${change} and entity = 'wages' and before ->> 'amount' is distinct from after ->> 'amount'
             and exists (select from history_parts where change_id = ${change} and entity = 'wages') offset 0) changed
     where (select can_edit('staff')) and exists (select from staff where id = staff_id offset 0) group by staff_id`);
-  const [from] = people.map(({ earliest }) => earliest).sort();
-  return from ? repriceCovered(db, from, people, preview) : undefined;
+  return people.length > 0 ? repriceCovered(db, people, preview) : undefined;
 }
 
 export async function repriceChange(

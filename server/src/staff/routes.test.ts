@@ -195,7 +195,7 @@ describe('who sees and changes what', () => {
     expect(await server.asRuntime(token, 'select * from wage_rows')).toEqual([]);
     expect(await server.asRuntime(token, 'update wages set amount = 1 returning id')).toEqual([]);
     await expect(
-      server.asRuntime(token, `select * from reprice('{${person.id}}', '2020-01-01', '{2100-01-01}', true)`),
+      server.asRuntime(token, `select * from reprice('{${person.id}}', '{2020-01-01}', '{2100-01-01}', true)`),
     ).rejects.toThrow('not_permitted');
   });
 

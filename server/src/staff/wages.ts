@@ -67,8 +67,8 @@ export async function raiseWages(db: Queries, body: Received<typeof raiseRoute>[
   if (preview) await db.run(sql`savepoint preview`);
   await changeWages(db, wages, from, { keepsFirst: true });
   const latest = await changeLaterWages(db, wages, from);
-  const people = wages.map(({ staff_id }) => ({ staff_id, latest: latest.get(staff_id) ?? from }));
-  const totals = await repriceCovered(db, from, body.reprice ? people : [], preview);
+  const people = wages.map(({ staff_id }) => ({ staff_id, earliest: from, latest: latest.get(staff_id) ?? from }));
+  const totals = await repriceCovered(db, body.reprice ? people : [], preview);
   checkTotal(totals, body.expected_total);
   if (preview) await db.run(sql`rollback to savepoint preview`);
   return { written: wages.length, ...totals, ...(!preview && (await currentChange(db))) };
