@@ -5,6 +5,7 @@ import type { Day } from '@timesheet/domain/calendar/dates';
 import { movementRoutes, type Movement, type NewMovement } from '@timesheet/domain/cash/contract';
 import { isPaymentKind, type PaymentKind } from '@timesheet/domain/cash/rules';
 import sql from 'sql-template-tag';
+import type { Caller } from '../db/as-member';
 import type { Queries } from '../db/database';
 import { insertRows } from '../db/insert-rows';
 import { namingUnknownIds, type Link } from '../db/links';
@@ -105,14 +106,15 @@ export async function addMovement(db: Queries, rights: Rights, added: NewMovemen
 
 export async function addMovements(
   db: Queries,
-  rights: Rights,
+  caller: Caller,
   { movements: added, up_to }: Bulk,
 ): Promise<SavedMovements> {
   const pathTo: PathTo = (index, field) => `movements.${index}.${field}`;
   const stray = added.findIndex(({ kind, direction }) => kind !== 'staff_payment' || direction !== 'out');
   if (up_to && stray >= 0) throw Refusal.at(pathTo(stray, 'kind'), 'not_for_this_kind');
+  if (up_to && up_to > caller.today) throw Refusal.at('up_to', 'future_date');
   const pay_run_id = up_to && (await payRuns.insert(db, { up_to }));
-  const saved = await checkAndInsert(db, rights, added, pathTo, (rows) =>
+  const saved = await checkAndInsert(db, caller, added, pathTo, (rows) =>
     namingRows(
       'movements',
       added,

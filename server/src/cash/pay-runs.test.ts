@@ -50,6 +50,12 @@ test('a pay day is kept with its cut-off, follows edits, and leaves the list whe
   );
 });
 
+test('a cut-off after today is refused, since it would mark days as paid that have not come', async () => {
+  const { owner, payment } = await firm();
+  const refusal = await owner.send('POST', '/cash-movements/bulk', { movements: [payment], up_to: '2027-01-07' });
+  expect(refusal.body.fields).toEqual({ up_to: 'future_date' });
+});
+
 test("a slip holds one person's days since the last cut-off, adds up, and is the same later", async () => {
   const { owner, ahmet, kasa, run, slips } = await firm();
   await run('2026-11-30', '2026-12-02', ['900', '1000']);
