@@ -10,7 +10,8 @@ export function useDiscardGuard(hasUnsavedInput: () => boolean, saver?: Saver): 
   const { t } = useLocale();
   const navigation = useNavigation();
 
-  const mayBeSaved = saver?.error?.isIndefinite === true;
+  // Nothing was sent if it was a check before the save that got no answer.
+  const mayBeSaved = saver?.sent !== undefined && saver.error?.isIndefinite === true;
   const needsQuestion = (): boolean => mayBeSaved || hasUnsavedInput();
 
   const mayDiscard = async (): Promise<boolean> =>

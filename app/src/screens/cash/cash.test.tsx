@@ -23,6 +23,19 @@ test('an account is added, takes an expense, and the expense is corrected', asyn
   await waitFor(async () => expect((await owner.get('/cash-movements')).items).toMatchObject([{ amount: '200.00' }]));
 });
 
+test('an expense that was never sent is not said to be maybe saved', async () => {
+  const owner = await signUp();
+  const account = await owner.addAccount();
+  await openApp(owner, `/cash/${account.id}`);
+  await press('Expense');
+  await type('Amount', '250');
+  await owner.fault({ mode: '500', method: 'GET', path: '/cash-movements?' });
+  await press('Save');
+  await screen.findByRole('button', { name: 'Retry' });
+  await press('Close');
+  expect(await screen.findByText('Discard what you entered?')).toBeOnTheScreen();
+});
+
 test('a person is paid all that they are owed', async () => {
   const owner = await signUp();
   const [ahmet] = [await owner.addStaff(), await owner.addAccount()];
