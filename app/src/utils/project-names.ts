@@ -1,3 +1,4 @@
+import { groupBy } from '@timesheet/domain/group-by';
 import type { Project } from '@timesheet/domain/taken/contract';
 import { foldText } from '@timesheet/domain/text/search';
 import { joinFacts } from './join-facts';
@@ -5,9 +6,7 @@ import type { Locale } from './locale';
 
 /** Adds to a name that projects share what tells them apart: the client, then the start date, and failing those a number. */
 export function withDistinctNames({ day }: Locale, projects: Project[]): Project[] {
-  const byName = new Map<string, Project[]>();
-  for (const project of projects)
-    byName.set(foldText(project.name), [...(byName.get(foldText(project.name)) ?? []), project]);
+  const byName = groupBy(projects, ({ name }) => foldText(name));
   return projects.map((project) => {
     const { id, name, client_name, start_date } = project;
     const namesakes = byName.get(foldText(name)) ?? [];

@@ -1,3 +1,5 @@
+import { groupBy } from '../group-by';
+
 type Fits = (text: string) => boolean;
 
 function cutToFit(text: string, fits: Fits): string {
@@ -39,11 +41,7 @@ export function shortNames(names: readonly string[], fits: Fits): Map<string, st
   const uses = new Map<string, number>();
   for (const word of distinct.flatMap((name) => name.split(' '))) uses.set(word, (uses.get(word) ?? 0) + 1);
 
-  const alike = new Map<string, string[]>();
-  for (const name of distinct) {
-    const short = abbreviate(name, uses, fits);
-    alike.set(short, [...(alike.get(short) ?? []), name]);
-  }
+  const alike = groupBy(distinct, (name) => abbreviate(name, uses, fits));
 
   const shown = new Map(distinct.filter(fits).map((name) => [name, name]));
   const taken = new Set(shown.values());

@@ -1,5 +1,6 @@
-import type { RunPayment, WholePayRun } from '@timesheet/domain/cash/pay-runs';
+import type { WholePayRun } from '@timesheet/domain/cash/pay-runs';
 import type { Slips } from '@timesheet/domain/cash/slips';
+import { groupBy } from '@timesheet/domain/group-by';
 import { sum } from '@timesheet/domain/money/decimal';
 import { groupIban } from '@timesheet/domain/staff/iban';
 import { sortByName } from '@timesheet/domain/text/search';
@@ -12,15 +13,14 @@ import type { Locale } from '@/utils/locale';
 export type AccountRun = WholePayRun & { account_id: string };
 
 /** A payment that has been moved to another account must leave the bank's list. */
-export function byAccount(run: WholePayRun): AccountRun[] {
-  const paidFrom = (id: string): RunPayment[] => run.payments.filter(({ cash_account_id }) => cash_account_id === id);
-  return [...new Map(run.payments.map((payment) => [payment.cash_account_id, payment.account_name]))].map(
-    ([account_id, account_name]) => {
-      const payments = paidFrom(account_id);
-      return { ...run, account_id, account_name, payments, total: sum(payments.map(({ amount }) => amount)) };
-    },
-  );
-}
+export const byAccount = (run: WholePayRun): AccountRun[] =>
+  [...groupBy(run.payments, ({ cash_account_id }) => cash_account_id)].map(([account_id, payments]) => ({
+    ...run,
+    account_id,
+    account_name: payments[0].account_name,
+    payments,
+    total: sum(payments.map(({ amount }) => amount)),
+  }));
 
 const byName = <Row extends { name: string }>(rows: Row[], { language }: Locale): Row[] =>
   sortByName(rows, nameOf, language);

@@ -1,4 +1,5 @@
 import { payCheckRoutes, repeatedBy, type EarlierPayment } from '@timesheet/domain/cash/pay-checks';
+import { groupBy } from '@timesheet/domain/group-by';
 import { sum } from '@timesheet/domain/money/decimal';
 import { useAll } from '@/hooks/useApi';
 import { useFirstFresh } from '@/hooks/useFirstFresh';
@@ -23,8 +24,8 @@ export function useRepeats({ upTo, date, account, ticked }: PayDay): string[] | 
   const repeated = repeatedBy(earlier, ticked, date);
   const keyOf = (payment: EarlierPayment): string =>
     [payment.account_name, payment.date, payment.created_by_name].join();
-  return [...new Map(repeated.map((payment) => [keyOf(payment), payment]))].map(([key, sample]) => {
-    const payments = repeated.filter((payment) => keyOf(payment) === key);
+  return [...groupBy(repeated, keyOf).values()].map((payments) => {
+    const [sample] = payments;
     return t('payDay.repeats', {
       count: new Set(payments.map(({ staff_id }) => staff_id)).size,
       amount: money(sum(payments.map(({ amount }) => amount))),

@@ -1,4 +1,5 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
+import { groupBy } from '@timesheet/domain/group-by';
 import { staffRoutes, wageRoutes, type Wage } from '@timesheet/domain/staff/contract';
 import { raised, wagesAround, type RaiseKind, type WagesAround } from '@timesheet/domain/staff/raise';
 import { useMemo, useState } from 'react';
@@ -35,12 +36,7 @@ export interface RaiseLines {
   refill(): void;
 }
 
-/** Each person's stay in date order. */
-function byPerson(wages: readonly Wage[] = []): Map<string, Wage[]> {
-  const lists = new Map<string, Wage[]>();
-  for (const wage of wages) lists.set(wage.staff_id, [...(lists.get(wage.staff_id) ?? []), wage]);
-  return lists;
-}
+const byPerson = (wages: readonly Wage[] = []): Map<string, Wage[]> => groupBy(wages, ({ staff_id }) => staff_id);
 
 /** A raise is worked out from the wages that the form opened with, so a refresh never raises a raise. */
 export function useRaiseLines(): RaiseLines {

@@ -1,6 +1,7 @@
 import { view } from '@timesheet/domain/access/permissions';
+import { groupBy } from '@timesheet/domain/group-by';
 import { zero, type Money } from '@timesheet/domain/money/decimal';
-import { wageRoutes, type Wage } from '@timesheet/domain/staff/contract';
+import { wageRoutes } from '@timesheet/domain/staff/contract';
 import { wageOn } from '@timesheet/domain/staff/rules';
 import { totalsOf, type SaveTotals } from '@timesheet/domain/timesheet/crew-draft';
 import {
@@ -40,11 +41,7 @@ interface PaintSave {
 /** The wage that a painted day will be paid at, for those who may see wages. */
 function useWageOf(): (cell: PaintCell) => Money | null {
   const wages = useAll(useCan(view('staff')) && call(wageRoutes.list)).data;
-  const byPerson = useMemo(() => {
-    const own = new Map<string, Wage[]>();
-    for (const wage of wages ?? []) own.set(wage.staff_id, [...(own.get(wage.staff_id) ?? []), wage]);
-    return own;
-  }, [wages]);
+  const byPerson = useMemo(() => groupBy(wages ?? [], ({ staff_id }) => staff_id), [wages]);
   return ({ person, date }) =>
     person.entries.get(date)?.wage_snapshot ??
     wageOn(byPerson.get(person.id) ?? [], date)?.amount ??
