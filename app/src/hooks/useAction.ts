@@ -22,14 +22,13 @@ interface Action {
   undo(body: Sent<typeof historyRoutes.undo>['body'], options: ActionOptions<Undone>): Promise<void>;
   /** A toast for a save, with Undo if it changed anything. The button still works after the screen has closed. */
   announce(message: string, saved: { change_id?: string | null; written?: number }): void;
-  isRunning: boolean;
   canRun: boolean;
 }
 
 /** A write that has no form: a change of status, an undo. A refusal shows as a toast, and a lost reply in the app's list. */
 export function useAction(): Action {
   const { t, day, money, problem } = useLocale();
-  const { save, letGo, isSaving, canSave } = useSave();
+  const { save, letGo, canSave } = useSave();
 
   function explain(error: ApiError): string {
     const { name, date } = error.code === 'changed_since' ? (error.params ?? {}) : {};
@@ -83,9 +82,5 @@ export function useAction(): Action {
     if (undone?.to_reprice) await offerReprice(undone.to_reprice);
   };
 
-  return {
-    ...{ run, undo, announce },
-    isRunning: isSaving,
-    canRun: canSave,
-  };
+  return { run, undo, announce, canRun: canSave };
 }

@@ -161,11 +161,11 @@ async function sendListed(intent: Intent, earlier: Write | undefined): Promise<W
 }
 
 /** Sends a listed write at its user's tap, unless another window has settled or discarded it. */
-export async function retry(listed: Write, body = listed.body): Promise<Write | undefined> {
+export async function retry(listed: Write): Promise<Write | undefined> {
   const stored = await draftShelf().get(nameOf(listed));
   if (!stored || stored.state === 'saved' || stored.state === 'unknown') return undefined;
   const { label, subject, input, isOfDraft, isKept } = stored;
-  return sendListed({ ...requestOf({ ...stored, body }), label, subject, input, isOfDraft, isKept }, stored);
+  return sendListed({ ...requestOf(stored), label, subject, input, isOfDraft, isKept }, stored);
 }
 
 /** Sends a draft from the review, unless another window has saved or changed it. */

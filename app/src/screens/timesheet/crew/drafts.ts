@@ -13,7 +13,7 @@ const noTicks: Ticks = {};
 
 export const ticksAt = (drafts: Drafts, place: Place): Ticks => drafts[crewDraftName(place)]?.ticks ?? noTicks;
 export const draftAt = (place: Place): CrewDraft | undefined => useDrafts.getState().drafts[crewDraftName(place)];
-export const discardDraft = (place: Place): void => setDraft(crewDraftName(place), undefined);
+const discardDraft = (place: Place): void => setDraft(crewDraftName(place), undefined);
 
 /** A tap draws its own row and the totals again, and not the list. */
 export const useTicks = (place: Place): Ticks => useDrafts(({ drafts }) => ticksAt(drafts, place));

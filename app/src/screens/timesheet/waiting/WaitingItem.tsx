@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { IconButton } from '@/components/Button';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
@@ -16,7 +16,6 @@ interface Props {
   isLocked: boolean;
   onOpen?(): void;
   onDiscard(): void;
-  children?: ReactNode;
 }
 
 /** One row of the review. */
@@ -71,7 +70,6 @@ export function WaitingItem(props: Props): ReactElement {
           {obstacle}
         </Text>
       )}
-      {props.children}
     </Column>
   );
 }

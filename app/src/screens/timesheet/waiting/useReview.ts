@@ -32,8 +32,6 @@ interface Review {
   /** The books on the waiting dates. */
   query: Loadable<unknown> | undefined;
   days: ReviewedDay[];
-  /** How many writes Save would send. */
-  count: number;
   isSending: boolean;
   canSend: boolean;
   send(): Promise<void>;
@@ -68,7 +66,7 @@ export function useReview({ days: drafts, kept }: Waiting): Review {
   });
   const sendable = days.flatMap(({ draft, plan }) => (plan?.entries.length ? { draft, plan } : []));
 
-  async function sendDays(): Promise<(() => Promise<Write | undefined>)[] | undefined> {
+  async function daySenders(): Promise<(() => Promise<Write | undefined>)[] | undefined> {
     const early = sendable.flatMap(({ draft, plan }) => plan.early.map((person) => ({ ...person, date: draft.date })));
     const all = sendable.flatMap(({ plan }) => plan.entries);
     const names = early.map(({ name, date }) => `${name} ${locale.day(date, 'short')}`);
@@ -96,7 +94,7 @@ export function useReview({ days: drafts, kept }: Waiting): Review {
   }
 
   async function send(): Promise<void> {
-    const ofDays = await sendDays();
+    const ofDays = await daySenders();
     if (!ofDays) return;
     setDatesAtSave(allDates);
     setIsSending(true);
@@ -112,12 +110,11 @@ export function useReview({ days: drafts, kept }: Waiting): Review {
     showToast({ message: message ?? t('waiting.saved', { saved, count: ofDays.length + kept.length }) });
   }
 
-  const count = sendable.length + kept.length;
   // The days are checked against fresh books. If those cannot be had, the rest need not wait.
   const isChecking = needsBooks && (query.isLoading || (query.error !== null && query.data !== undefined));
   return {
-    ...{ days, count, isSending, send },
+    ...{ days, isSending, send },
     query: needsBooks && isOnline ? query : undefined,
-    canSend: isOnline && !isSending && !isChecking && count > 0,
+    canSend: isOnline && !isSending && !isChecking && sendable.length + kept.length > 0,
   };
 }
