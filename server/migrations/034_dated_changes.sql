@@ -6,6 +6,8 @@ alter table assignments add column effective_date date, add column effective_amo
 alter table work_items add column effective_date date, add column effective_amount numeric(12, 2);
 alter table taken_projects add column effective_date date;
 
+create index on assignments (company_id, date, seq);
+
 -- The days on which a job stood as Done before it was taken up again.
 alter table assignments add column was_done datemultirange not null default '{}';
 

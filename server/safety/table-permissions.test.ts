@@ -22,6 +22,10 @@ const names = orViewer(sees('staff', 'timesheet'));
 const projectNames = sees('taken', 'given', 'timesheet');
 const writtenBy = (rule) => ({ insert: rule, update: rule, delete: rule });
 const each = (relations, rules) => Object.fromEntries(relations.split(' ').map((relation) => [relation, rules]));
+const statement = (book, select) => ({
+  ...each(`${book}_statement ${book}_statement_oldest_first ${book}_statement_newest_first`, { select }),
+  [`private.${book}_statement`]: {},
+});
 
 /** What is not named here is refused to everyone. */
 const matrix = {
@@ -46,9 +50,10 @@ const matrix = {
   ...each('account_totals account_holders cash_account_rows movement_rows count_totals cash_count_rows', {
     select: orHolder(sees('cash')),
   }),
-  ...each('account_openings book_totals count_changes count_change_rows', { select: sees('cash') }),
+  account_openings: { select: orHolder(sees('cash')) },
+  ...each('book_totals count_changes count_change_rows', { select: sees('cash') }),
   movement_parties: { select: (who) => sees('cash')(who) || (who.isHolder === true && sees('timesheet')(who)) },
-  ...each('private.count_lines private.held_lines', {}),
+  ...each('private.count_lines private.held_lines private.opening_lines', {}),
   opening_balances: {},
   opening_check_rows: { select: sees('staff') },
   staff_contacts: { select: staffMoney },
@@ -76,10 +81,12 @@ const matrix = {
   notes: { select: sees('notes'), ...writtenBy(edits('notes')), only: 'linked_id is null' },
   note_rows: { select: sees('notes') },
   wage_rows: { select: staffMoney },
-  ...each('statement_lines statement_lines_oldest_first statement_lines_newest_first', {
-    select: orHolder(orViewer(sees('staff', 'cash', 'given', 'taken'))),
-  }),
-  ...each('private.named_movements private.movement_lines private.all_lines private.my_lines', {}),
+  ...statement('staff', staffMoney),
+  ...statement('cash', sees('cash')),
+  ...statement('held', orHolder(nobody)),
+  ...statement('given', sees('given')),
+  ...statement('taken', sees('taken')),
+  ...each('private.named_movements private.movement_lines', {}),
   ...each('history history_rows', { select: seesHistory }),
   history_parts: { select: seesHistory },
   history_subjects: { select: sees('timesheet', 'staff', 'cash') },

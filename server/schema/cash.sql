@@ -209,12 +209,9 @@ where company_id = (select my_company()) and ref_id is not null
   and (array[party_module(kind)] <@ (select my_modules('view')) or staff_id = (select my_staff_id()));
 
 create view private.named_movements as
-select m.*, case m.kind
-  when 'staff_payment' then (select name from staff where company_id = m.company_id and id = m.ref_id)
-  when 'contractor_payment' then (select name from contractors where company_id = m.company_id and id = m.ref_id)
-  when 'collection' then (select name from taken_projects where company_id = m.company_id and id = m.ref_id) end as party_name,
-  (select a.name from cash_movements other
-   join cash_accounts a on a.company_id = other.company_id and a.id = other.cash_account_id
+select m.*, (select name from private.names where company_id = m.company_id and id = m.ref_id) as party_name,
+  (select (select name from private.names where company_id = other.company_id and id = other.cash_account_id)
+   from cash_movements other
    where other.company_id = m.company_id and other.transfer_pair_id = m.transfer_pair_id and other.id <> m.id) as other_account
 from cash_movements m;
 
@@ -248,8 +245,8 @@ create view movement_rows with (security_invoker) as
 select m.id, m.cash_account_id, m.direction, m.amount, m.date, m.kind, m.ref_id,
        case when m.ref_id is not null then (select p.name from movement_parties p where p.id = m.id) end as party_name,
        m.project_id, m.assignment_id, m.transfer_pair_id,
-       (select other.cash_account_id from cash_movements other
-        where other.transfer_pair_id = m.transfer_pair_id and other.id <> m.id) as other_account_id,
+       case m.kind when 'transfer' then (select other.cash_account_id from cash_movements other
+                                         where other.transfer_pair_id = m.transfer_pair_id and other.id <> m.id) end as other_account_id,
        m.description, m.already_counted, m.advance, m.category, m.before_count, coalesce(m.early_seq, m.seq)::float8 as place,
        m.kind = 'transfer' and exists (select from cash_movements other where other.transfer_pair_id = m.transfer_pair_id
                                        and other.id <> m.id and other.already_counted offset 0) as other_counted,

@@ -28,10 +28,15 @@ end $$;
 create trigger guard_opening_balance after update or delete on cash_accounts for each row
   execute function private.guard_opening_balance();
 
--- The opening balance of such an account is a line of its book. `amount` is worked back by what is already counted.
-create view account_openings with (security_invoker) as
+-- The opening balance of such an account is a line of its book, and any other has no `date`. `amount` is worked back by
+-- what is already counted.
+create view private.opening_lines as
 select company_id, id, opens_on as date, seq,
        (opening_balance - (select t.counted from account_totals t
                            where t.company_id = a.company_id and t.cash_account_id = a.id))::numeric as amount
-from cash_accounts a where opens_on is not null;
+from cash_accounts a;
+
+create view account_openings with (security_barrier) as
+select id, date, amount from private.opening_lines
+where company_id = (select my_company()) and ((select can_view('cash')) or id = (select my_box()));
 grant select on account_openings to timesheet_runtime;

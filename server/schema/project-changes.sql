@@ -32,7 +32,7 @@ declare
 begin
   if is_taken_back or new.client_id <> old.client_id then
     perform private.require_open(company, min(date), case when is_taken_back then 'status' else 'client_id' end)
-    from private.all_lines where company_id = company and module = 'taken' and subject_id = new.id and stands;
+    from private.taken_statement where company_id = company and subject_id = new.id and stands;
   end if;
 
   if is_taken_back then

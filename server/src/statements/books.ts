@@ -3,7 +3,7 @@ import type { AccountTotals, ClientTotals, ContractorTotals, StaffTotals } from 
 import sql, { type Sql } from 'sql-template-tag';
 import { holds } from '../db/table';
 
-/** What one line adds to a total, as SQL over `statement_lines`. A count is answered as a number, money as text. */
+/** What one line adds to a total, as SQL over its statement's view. A count is answered as a number, money as text. */
 export type Total = { money: Sql } | { count: Sql };
 
 /** All that tells one statement from another. */
@@ -49,13 +49,13 @@ export const accountBook = (id: string): Book<AccountTotals> => ({
   subjects: sql`select ${id}::uuid`,
   totals: { money_in: { money: sql`greatest(amount, 0)` }, money_out: { money: sql`greatest(-amount, 0)` } },
   kept: sql`
-    select a.opening_balance - t.counted - dated.amount as opening, a.balance,
+    select o.amount - dated.amount as opening, account_balance(o.amount, t.money_in, t.money_out, 0) as balance,
            t.money_in + greatest(dated.amount, 0) as money_in, t.money_out + greatest(-dated.amount, 0) as money_out
-    from cash_account_rows a, account_totals t, (select coalesce(sum(amount), 0) as amount from account_openings where id = ${id}) dated
-    where a.id = ${id} and t.cash_account_id = ${id}`,
+    from account_openings o, account_totals t, lateral (select case when o.date is null then 0 else o.amount end as amount) dated
+    where o.id = ${id} and t.cash_account_id = ${id}`,
   days: sql`
     select date, kind, amount, lines from book_totals where cash_account_id = ${id}
-    union all select date, 'opening', amount, 1 from account_openings where id = ${id} and amount <> 0`,
+    union all select date, 'opening', amount, 1 from account_openings where id = ${id} and date is not null and amount <> 0`,
 });
 
 /** A holder's book is read by its lines, since the kept sums count the single payments of a save. */

@@ -6,8 +6,7 @@ import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import type { Queries } from '../db/database';
 import type { Relations } from '../db/relations';
 
-const linesOf = (module: Module): Sql =>
-  sql`statement_lines where module = '${raw(module)}' and subject_id = subject.id`;
+const linesOf = (module: Module): Sql => sql`${raw(module)}_statement where subject_id = subject.id`;
 
 /** As a statement closes on that day: today's kept balance, less the lines since. */
 const balanceOn = (module: Module, date: Day): Sql =>
@@ -32,8 +31,9 @@ export async function readClosingBalances(db: Queries, rights: Rights, date: Day
 }
 
 /** An advance on one project settles no other, so a client's balance has two sides. */
-export const readClientSides = (db: Queries, id: string, date: Day = 'infinity'): Promise<ClientSides> =>
+export const readClientSides = (db: Queries, id: string, date?: Day): Promise<ClientSides> =>
   db.one(sql`
     select coalesce(sum(balance) filter (where balance > 0), 0.00) as receivable,
            coalesce(-sum(balance) filter (where balance < 0), 0.00) as received_ahead
-    from (select ${balanceOn('taken', date)} as balance from taken_project_rows subject where client_id = ${id} offset 0) projects`);
+    from (select ${date ? balanceOn('taken', date) : sql`balance`} as balance
+          from taken_project_rows subject where client_id = ${id} offset 0) projects`);

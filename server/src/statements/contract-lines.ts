@@ -9,7 +9,7 @@ export const contractLineEndpoints: Endpoint[] = (['given', 'taken'] as const).m
     const lines = sql`
       select id, date, seq, kind, description, amount::numeric(30, 2), source_id, subject_id, project_id,
              facts ->> 'quantity' as quantity, facts ->> 'unit' as unit, facts ->> 'unit_price' as unit_price
-      from statement_lines where module = '${raw(module)}' and source <> 'movement' and ${matching(filters)}`;
+      from ${raw(module)}_statement_oldest_first where source <> 'movement' and ${matching(filters)}`;
     return pageOf<ContractLine>(db, lines, { by: ['date', 'seq'] }, { limit, cursor });
   }),
 );

@@ -163,7 +163,7 @@ it.each(['oldest', 'newest'])('reads only a page of a long history, %s first', a
       owner.token,
       `
       explain (analyze, format json)
-      select * from statement_lines_${order}_first where module = '${module}' and subject_id = '${id}' limit 51`,
+      select * from ${module}_statement_${order}_first where subject_id = '${id}' limit 51`,
     );
     const rowsRead = [...JSON.stringify(plan).matchAll(/"Actual Rows":(\d+)/g)].map(([, rows]) => Number(rows));
     expect(rowsRead).toContain(51);
@@ -192,7 +192,7 @@ describe('who reads it', () => {
       [await server.signUp(), 404],
     ]) {
       expect((await member.send('GET', path)).status).toBe(status);
-      for (const view of ['statement_lines', 'statement_lines_oldest_first', 'statement_lines_newest_first']) {
+      for (const view of ['staff_statement', 'staff_statement_oldest_first', 'staff_statement_newest_first']) {
         expect(await server.asRuntime(member.token, `select * from ${view}`)).toEqual([]);
       }
     }

@@ -10,30 +10,25 @@ import type { Book, Total } from './books';
 import { matchesSearch } from './search';
 
 type Figures<Totals> = Omit<Statement<Totals>, keyof Page<never>>;
-type Line = Omit<StatementLine, 'balance'> & { seq: string };
+type Line = Omit<StatementLine, 'balance' | keyof typeof noFacts> & { seq: string; facts: unknown };
+
+/** A line's facts stand under the name of its source. */
+const noFacts = { entry: null, movement: null, count: null, work_item: null };
 
 const orders = {
-  oldest: { view: raw('statement_lines_oldest_first'), by: raw('date, seq'), after: raw('>'), upTo: raw('<=') },
+  oldest: { view: '_oldest_first', by: raw('date, seq'), after: raw('>'), upTo: raw('<=') },
   newest: {
-    view: raw('statement_lines_newest_first'),
+    view: '_newest_first',
     by: raw('date desc, seq desc'),
     after: raw('<'),
     upTo: raw('>='),
   },
 };
 
-/**
- * A book's lines that meet a condition, or the first `most` of each subject's. The module stands in the text, so that
- * the plan leaves out every other module's tables, and the limit keeps the subject a condition inside the view.
- */
-const linesOf = (
-  book: Book<unknown>,
-  condition: Sql,
-  view = raw('statement_lines'),
-  most: number | null = null,
-): Sql => sql`
+/** A book's lines that meet a condition, or the first `most` of each subject's. The limit keeps the subject inside the view. */
+const linesOf = (book: Book<unknown>, condition: Sql, view = '', most: number | null = null): Sql => sql`
   select line.* from (${book.subjects}) subject (id),
-    lateral (select * from ${view} where module = '${raw(book.module)}' and subject_id = subject.id
+    lateral (select * from ${raw(`${book.module}_statement${view}`)} where subject_id = subject.id
              and ${book.only ?? sql`true`} and ${condition} limit ${most}) line`;
 
 const countedLinesOf = (book: Book<unknown>, condition: Sql): Sql =>
@@ -106,16 +101,12 @@ function findLines(db: Queries, book: Book<unknown>, query: StatementQuery): Pro
   ];
   // A search passes over many lines, so it works out the facts of only those that it finds.
   const facts = query.search
-    ? sql`(select facts from statement_lines where module = '${raw(book.module)}' and subject_id = line.subject_id
+    ? sql`(select facts from ${raw(book.module)}_statement where subject_id = line.subject_id
            and date = line.date and seq = line.seq and id = line.id limit 1)`
     : sql`facts`;
   return db.all(sql`
     select id, date, seq, kind, description, amount, source, source_id, project_id,
-           (select name from taken_projects p where p.id = line.project_id) as project_name,
-           case source when 'entry' then ${facts} end as entry,
-           case source when 'movement' then ${facts} end as movement,
-           case source when 'count' then ${facts} end as count,
-           case source when 'work_item' then ${facts} end as work_item
+           (select name from taken_projects p where p.id = line.project_id) as project_name, ${facts} as facts
     from (${linesOf(book, join(conditions, ' and '), view, limit + 1)} order by ${by} limit ${limit + 1}) line
     order by ${by}`);
 }
@@ -124,15 +115,20 @@ function findLines(db: Queries, book: Book<unknown>, query: StatementQuery): Pro
 async function runningSums(db: Queries, book: Book<unknown>, query: StatementQuery, lines: Line[]): Promise<Money[]> {
   const last = lines.at(-1);
   if (!last) return [];
+  const { from, to, limit: _limit, order: _order, ...hiding } = query;
+  // A first page without filters has every such line itself.
+  let sum: Money = '0.00';
+  if (!Object.values(hiding).some(Boolean)) return lines.map(({ amount }) => (sum = add(sum, amount)));
+
   const { by, upTo } = orders[query.order];
-  const period = matching({ from: query.from, to: query.to });
-  const dates = sql`select unnest(${[...new Set(lines.map(({ date }) => date))]}::date[])`;
+  const period = matching({ from, to });
+  const dates = sql`${[...new Set(lines.map(({ date }) => date))]}::date[]`;
   // Only a day that has a line on the page needs its own lines read.
   const amounts = book.days
-    ? sql`select id, date, seq, amount from (${dates}) shown (day), lateral (${linesOf(book, sql`date = shown.day`)}) line
+    ? sql`select id, date, seq, amount from (${linesOf(book, sql`date = any (${dates})`)}) line
           union all
           select null, date, null, sum(amount) from (${book.days}) day
-          where ${period} and date ${upTo} ${last.date} group by date having date not in (${dates})`
+          where ${period} and date ${upTo} ${last.date} group by date having date not in (select unnest(${dates}))`
     : linesOf(book, sql`${period} and (date, seq) ${upTo} (${last.date}, ${last.seq})`);
   // `is true` makes it a look-up in a hash, where a join would compare every line with each on the page.
   const rows = await db.all<{ sum: Money }>(sql`
@@ -159,7 +155,9 @@ export async function readStatement<Totals>(
   const last = found.length > lines.length && lines.at(-1);
   return {
     ...figures,
-    items: lines.map((line, index) => ({ ...line, balance: balanceAfter(line, sums[index] as Money) })),
+    items: lines.map((line, index) =>
+      Object.assign(line, noFacts, { [line.source]: line.facts, balance: balanceAfter(line, sums[index] as Money) }),
+    ),
     next_cursor: last ? `${last.date}_${last.seq}` : null,
   };
 }
