@@ -63,9 +63,9 @@ begin
     where t.entity = 'cash_movements' order by latest.change_id desc limit most;
 end $$;
 
--- What one change did to the holder's box, in the shape of `history_rows`. Unless it is to be `whole`, it leaves out what
--- their modules show them anyway. Its payments and collections come as one row, with only what they added or took.
-create function held_history(change bigint, whole boolean) returns setof history_rows
+-- What changes did to the holder's box, in the shape of `history_rows`. Unless it is to be `whole`, it leaves out what
+-- their modules show them anyway. A change's payments and collections come as one row, with only what they added or took.
+create function held_history(changes bigint[], whole boolean) returns setof history_rows
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 declare
   company constant uuid := my_company();
@@ -78,29 +78,30 @@ declare
 begin
   return query
     with sides as (
-      select h.seq, h.at, h.user_id, h.row_id, h.action, h.undoes, side.*,
-             shown_to_holder(content ->> 'kind', (content ->> 'advance')::boolean is true) as is_shown
-      from history h, lateral (values (-1, h.before), (1, h.after)) side (sign, content)
-      where h.company_id = company and h.change_id = change and h.entity = 'cash_movements' and h.topic <> all (seen)
-        and content ->> 'cash_account_id' = box::text
+      select h.change_id, h.seq, h.at, h.user_id, h.row_id, h.action, h.undoes, side.*, m.date, m.kind, m.cash_effect,
+             shown_to_holder(m.kind, m.advance is true) as is_shown
+      from history h, lateral (values (-1, h.before), (1, h.after)) side (sign, content),
+           json_to_record(content) m (cash_account_id uuid, date date, kind text, advance boolean, cash_effect numeric)
+      where h.company_id = company and h.change_id = any (changes) and h.entity = 'cash_movements' and h.topic <> all (seen)
+        and m.cash_account_id = box
     ), shown as (
-      select seq, at, user_id, row_id, action, undoes,
+      select change_id, seq, at, user_id, row_id, action, undoes,
              (array_agg(content) filter (where sign = -1))[1] as before, (array_agg(content) filter (where sign = 1))[1] as after
-      from sides where is_shown group by seq, at, user_id, row_id, action, undoes
+      from sides where is_shown group by change_id, seq, at, user_id, row_id, action, undoes
     ), summed as (
-      select min(seq) as seq, at, user_id, (array_agg(row_id order by seq))[1] as row_id, action, undoes,
-             min(content ->> 'date') as date, min(content ->> 'kind') as kind,
-             sum(case action when 'update' then sign else 1 end * (content ->> 'cash_effect')::numeric) as effect
-      from sides where not is_shown and seq not in (select seq from shown) group by at, user_id, action, undoes
+      select change_id, min(seq) as seq, at, user_id, (array_agg(row_id order by seq))[1] as row_id, action, undoes,
+             min(date) as date, min(kind) as kind, sum(case action when 'update' then sign else 1 end * cash_effect) as effect
+      from sides where not is_shown and seq not in (select seq from shown) group by change_id, at, user_id, action, undoes
     ), listed as (
       select * from shown
       union all
-      select seq, at, user_id, row_id, action, undoes, case when action = 'delete' then content end, case when action <> 'delete' then content end
+      select change_id, seq, at, user_id, row_id, action, undoes,
+             case when action = 'delete' then content end, case when action <> 'delete' then content end
       from summed, json_build_object('cash_account_id', box, 'date', date, 'kind', kind, 'amount', abs(effect),
                                      'direction', case when effect > 0 then 'in' else 'out' end) content
       where effect <> 0
     )
-    select h.seq::text, change, h.seq, h.at, h.user_id, authors ->> h.user_id::text, 'cash_movements', h.row_id, h.action, h.undoes,
+    select h.seq::text, h.change_id, h.seq, h.at, h.user_id, authors ->> h.user_id::text, 'cash_movements', h.row_id, h.action, h.undoes,
            earlier.fields, later.fields,
            (select coalesce(json_object_agg(n.id, n.name), '{}') from private.names n
             where n.company_id = company and n.id = any (earlier.links || later.links))

@@ -35,9 +35,10 @@ async function heldRows(
       select array(select id::text from held_changes(least(${last}::bigint, ${end}, ${change_id}::bigint + 1), ${most}, ${rowIds?.[0]}) id
                    where id >= greatest(${start}, ${change_id}::bigint)) as ids`);
     const picked = await db.all<Row>(sql`
-      select h.*, ${undoState} as undo from undo_obstacles(${ids}), held_history(change, ${isWhole}) h
+      select h.*, ${undoState} as undo from undo_obstacles(${ids}) join held_history(${ids}, ${isWhole}) h on h.change_id = change
       where ${matching({ row_id: rowIds?.[0], action })}
-        and ${staff_id ? sql`${staff_id} in (h.before ->> 'staff_id', h.after ->> 'staff_id')` : sql`true`}`);
+        and ${staff_id ? sql`${staff_id} in (h.before ->> 'staff_id', h.after ->> 'staff_id')` : sql`true`}
+      order by h.change_id desc, h.seq`);
     rows.push(...picked);
     if (ids.length < most) break;
     last = ids.at(-1) as string;
