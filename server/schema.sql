@@ -11,9 +11,6 @@ create table account_totals (
 );
 alter table account_totals add constraint account_totals_company_id_cash_account_id_fkey FOREIGN KEY (company_id, cash_account_id) REFERENCES cash_accounts(company_id, id) ON DELETE CASCADE;
 alter table account_totals add constraint account_totals_pkey PRIMARY KEY (company_id, cash_account_id);
-CREATE TRIGGER revise_delete AFTER DELETE ON account_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_insert AFTER INSERT ON account_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_update AFTER UPDATE ON account_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER weigh_insert AFTER INSERT ON account_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table account_totals enable row level security;
 create policy reading on account_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view) OR (cash_account_id = ( SELECT my_box() AS my_box)))));
@@ -79,6 +76,7 @@ alter table assignments add constraint guard_measured_job TRIGGER DEFERRABLE;
 CREATE INDEX assignments_company_id_contractor_id_date_seq_idx ON public.assignments USING btree (company_id, contractor_id, date, seq);
 CREATE INDEX assignments_company_id_contractor_id_seq_idx ON public.assignments USING btree (company_id, contractor_id, seq);
 CREATE INDEX assignments_company_id_contractor_id_taken_project_id_seq_idx ON public.assignments USING btree (company_id, contractor_id, taken_project_id, seq);
+CREATE INDEX assignments_company_id_date_seq_idx ON public.assignments USING btree (company_id, date, seq);
 CREATE INDEX assignments_company_id_seq_idx ON public.assignments USING btree (company_id, seq);
 CREATE INDEX assignments_company_id_taken_project_id_seq_idx ON public.assignments USING btree (company_id, taken_project_id, seq);
 CREATE INDEX assignments_company_id_work_item_id_idx ON public.assignments USING btree (company_id, work_item_id) WHERE (work_item_id IS NOT NULL);
@@ -104,8 +102,8 @@ CREATE TRIGGER total_given_items_delete AFTER DELETE ON assignments REFERENCING 
 CREATE TRIGGER total_given_items_insert AFTER INSERT ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_given_items();
 CREATE TRIGGER total_given_items_update AFTER UPDATE ON assignments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_given_items();
 CREATE TRIGGER total_given_update AFTER UPDATE ON assignments REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_given();
-CREATE TRIGGER weigh_insert AFTER INSERT ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('536');
-CREATE TRIGGER weigh_update AFTER UPDATE ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('536');
+CREATE TRIGGER weigh_insert AFTER INSERT ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('596');
+CREATE TRIGGER weigh_update AFTER UPDATE ON assignments REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('596');
 alter table assignments enable row level security;
 create policy adding on assignments for insert with check (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('given'::text) AS can_edit)));
 create policy changing on assignments for update using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_edit('given'::text) AS can_edit)));
@@ -128,11 +126,7 @@ create table book_totals (
 alter table book_totals add constraint book_totals_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id) ON DELETE CASCADE;
 alter table book_totals add constraint book_totals_pkey PRIMARY KEY (company_id, cash_account_id, date, kind, direction);
 CREATE INDEX book_totals_company_id_cash_account_id_kind_date_idx ON public.book_totals USING btree (company_id, cash_account_id, kind, date);
-CREATE TRIGGER revise_delete AFTER DELETE ON book_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_insert AFTER INSERT ON book_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_update AFTER UPDATE ON book_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER weigh_insert AFTER INSERT ON book_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('368');
-CREATE TRIGGER weigh_update AFTER UPDATE ON book_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('368');
 alter table book_totals enable row level security;
 create policy reading on book_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view)));
 grant select on book_totals to timesheet_runtime;
@@ -263,7 +257,6 @@ alter table cash_movements add constraint cash_movements_category_check CHECK (c
 alter table cash_movements add constraint cash_movements_company_id_assignment_id_fkey FOREIGN KEY (company_id, assignment_id) REFERENCES assignments(company_id, id);
 alter table cash_movements add constraint cash_movements_company_id_cash_account_id_fkey FOREIGN KEY (company_id, cash_account_id) REFERENCES cash_accounts(company_id, id);
 alter table cash_movements add constraint cash_movements_company_id_contractor_id_fkey FOREIGN KEY (company_id, contractor_id) REFERENCES contractors(company_id, id);
-alter table cash_movements add constraint cash_movements_company_id_pay_run_id_fkey FOREIGN KEY (company_id, pay_run_id) REFERENCES pay_runs(company_id, id);
 alter table cash_movements add constraint cash_movements_company_id_project_id_fkey FOREIGN KEY (company_id, project_id) REFERENCES taken_projects(company_id, id);
 alter table cash_movements add constraint cash_movements_company_id_staff_id_fkey FOREIGN KEY (company_id, staff_id) REFERENCES staff(company_id, id);
 alter table cash_movements add constraint cash_movements_direction_check CHECK (direction = ANY (ARRAY['in'::text, 'out'::text]));
@@ -400,9 +393,6 @@ create table contractor_totals (
 );
 alter table contractor_totals add constraint contractor_totals_company_id_contractor_id_fkey FOREIGN KEY (company_id, contractor_id) REFERENCES contractors(company_id, id) ON DELETE CASCADE;
 alter table contractor_totals add constraint contractor_totals_pkey PRIMARY KEY (company_id, contractor_id);
-CREATE TRIGGER revise_delete AFTER DELETE ON contractor_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_insert AFTER INSERT ON contractor_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_update AFTER UPDATE ON contractor_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER weigh_insert AFTER INSERT ON contractor_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table contractor_totals enable row level security;
 create policy reading on contractor_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
@@ -448,11 +438,7 @@ create table cost_totals (
 );
 alter table cost_totals add constraint cost_totals_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id) ON DELETE CASCADE;
 alter table cost_totals add constraint cost_totals_company_id_project_id_part_key UNIQUE NULLS NOT DISTINCT (company_id, project_id, part);
-CREATE TRIGGER revise_delete AFTER DELETE ON cost_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_insert AFTER INSERT ON cost_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_update AFTER UPDATE ON cost_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER weigh_insert AFTER INSERT ON cost_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('146');
-CREATE TRIGGER weigh_update AFTER UPDATE ON cost_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('146');
 alter table cost_totals enable row level security;
 create policy reading on cost_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND
 CASE part
@@ -502,9 +488,6 @@ CREATE TRIGGER cost_count_totals_delete AFTER DELETE ON count_totals REFERENCING
 CREATE TRIGGER cost_count_totals_insert AFTER INSERT ON count_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.cost_count_totals();
 CREATE TRIGGER cost_count_totals_update AFTER UPDATE ON count_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.cost_count_totals();
 CREATE TRIGGER guard_difference AFTER UPDATE ON count_totals FOR EACH ROW WHEN (new.difference <> old.difference) EXECUTE FUNCTION private.guard_difference();
-CREATE TRIGGER revise_delete AFTER DELETE ON count_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_insert AFTER INSERT ON count_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_update AFTER UPDATE ON count_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER total_differences_delete AFTER DELETE ON count_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.total_differences();
 CREATE TRIGGER total_differences_insert AFTER INSERT ON count_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_differences();
 CREATE TRIGGER total_differences_update AFTER UPDATE ON count_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.total_differences();
@@ -520,9 +503,6 @@ create table given_item_totals (
 );
 alter table given_item_totals add constraint given_item_totals_company_id_work_item_id_fkey FOREIGN KEY (company_id, work_item_id) REFERENCES work_items(company_id, id) ON DELETE CASCADE;
 alter table given_item_totals add constraint given_item_totals_pkey PRIMARY KEY (company_id, work_item_id);
-CREATE TRIGGER revise_delete AFTER DELETE ON given_item_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_insert AFTER INSERT ON given_item_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_update AFTER UPDATE ON given_item_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER weigh_insert AFTER INSERT ON given_item_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table given_item_totals enable row level security;
 create policy reading on given_item_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
@@ -552,9 +532,6 @@ alter table given_totals add constraint given_totals_pkey PRIMARY KEY (company_i
 CREATE INDEX given_totals_company_id_project_id_seq_idx ON public.given_totals USING btree (company_id, project_id, seq);
 CREATE INDEX given_totals_company_id_seq_idx ON public.given_totals USING btree (company_id, seq);
 CREATE INDEX given_totals_company_id_seq_idx1 ON public.given_totals USING btree (company_id, seq) WHERE (left_to_pay > (0)::numeric);
-CREATE TRIGGER revise_delete AFTER DELETE ON given_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_insert AFTER INSERT ON given_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_update AFTER UPDATE ON given_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER weigh_insert AFTER INSERT ON given_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('350');
 alter table given_totals enable row level security;
 create policy reading on given_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
@@ -633,9 +610,6 @@ create table job_totals (
 );
 alter table job_totals add constraint job_totals_company_id_assignment_id_fkey FOREIGN KEY (company_id, assignment_id) REFERENCES assignments(company_id, id) ON DELETE CASCADE;
 alter table job_totals add constraint job_totals_pkey PRIMARY KEY (company_id, assignment_id);
-CREATE TRIGGER revise_delete AFTER DELETE ON job_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_insert AFTER INSERT ON job_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_update AFTER UPDATE ON job_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER weigh_insert AFTER INSERT ON job_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table job_totals enable row level security;
 create policy reading on job_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)));
@@ -806,7 +780,7 @@ create table pay_runs (
 );
 alter table pay_runs add constraint pay_runs_company_id_fkey FOREIGN KEY (company_id) REFERENCES companies(id) ON DELETE CASCADE;
 alter table pay_runs add constraint pay_runs_pkey PRIMARY KEY (company_id, id);
-CREATE INDEX pay_runs_company_id_paid_date_paid_seq_idx ON public.pay_runs USING btree (company_id, paid_date, paid_seq);
+CREATE INDEX pay_runs_company_id_paid_date_paid_seq_idx ON public.pay_runs USING btree (company_id, paid_date, paid_seq) WHERE (paid_date IS NOT NULL);
 CREATE INDEX pay_runs_company_id_seq_idx ON public.pay_runs USING btree (company_id, seq);
 CREATE INDEX pay_runs_company_id_up_to_idx ON public.pay_runs USING btree (company_id, up_to);
 CREATE TRIGGER revise_delete AFTER DELETE ON pay_runs REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
@@ -1099,9 +1073,6 @@ create table project_totals (
 );
 alter table project_totals add constraint project_totals_company_id_project_id_fkey FOREIGN KEY (company_id, project_id) REFERENCES taken_projects(company_id, id) ON DELETE CASCADE;
 alter table project_totals add constraint project_totals_pkey PRIMARY KEY (company_id, project_id);
-CREATE TRIGGER revise_delete AFTER DELETE ON project_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_insert AFTER INSERT ON project_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_update AFTER UPDATE ON project_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER weigh_insert AFTER INSERT ON project_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table project_totals enable row level security;
 create policy reading on project_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['taken'::text]) AS can_view)));
@@ -1218,9 +1189,6 @@ create table staff_totals (
 );
 alter table staff_totals add constraint staff_totals_company_id_staff_id_fkey FOREIGN KEY (company_id, staff_id) REFERENCES staff(company_id, id) ON DELETE CASCADE;
 alter table staff_totals add constraint staff_totals_pkey PRIMARY KEY (company_id, staff_id);
-CREATE TRIGGER revise_delete AFTER DELETE ON staff_totals REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT WHEN (current_setting('app.erasing'::text, true) IS DISTINCT FROM 'on'::text OR CURRENT_USER = 'timesheet_runtime'::name) EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_insert AFTER INSERT ON staff_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
-CREATE TRIGGER revise_update AFTER UPDATE ON staff_totals REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.revise();
 CREATE TRIGGER weigh_insert AFTER INSERT ON staff_totals REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION private.weigh('74');
 alter table staff_totals enable row level security;
 create policy reading on staff_totals for select using (((company_id = ( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view) OR (staff_id = ( SELECT my_staff_id() AS my_staff_id)))));
@@ -1454,16 +1422,12 @@ create view account_holders with (security_barrier=true) as
   WHERE m.company_id = (( SELECT my_company() AS my_company)) AND m.status <> 'revoked'::text AND m.cash_account_id IS NOT NULL AND (( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view) OR m.cash_account_id = (( SELECT my_box() AS my_box)));
 grant select on account_holders to timesheet_runtime;
 
-create view account_openings with (security_invoker=true) as
- SELECT company_id,
-    id,
-    opens_on AS date,
-    seq,
-    opening_balance - (( SELECT t.counted
-           FROM account_totals t
-          WHERE t.company_id = a.company_id AND t.cash_account_id = a.id)) AS amount
-   FROM cash_accounts a
-  WHERE opens_on IS NOT NULL;
+create view account_openings with (security_barrier=true) as
+ SELECT id,
+    date,
+    amount
+   FROM private.opening_lines
+  WHERE company_id = (( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view) OR id = (( SELECT my_box() AS my_box)));
 grant select on account_openings to timesheet_runtime;
 
 create view assignment_rows with (security_invoker=true) as
@@ -1530,9 +1494,26 @@ grant select on assignment_rows to timesheet_runtime;
 create view author_names with (security_barrier=true) as
  SELECT m.user_id,
     COALESCE(max(m.name), max(u.email)) AS name
-   FROM members m
+   FROM private.me,
+    LATERAL ( SELECT members.company_id,
+            members.id,
+            members.user_id,
+            members.name,
+            members.role,
+            members.staff_id,
+            members.permissions,
+            members.status,
+            members.seq,
+            members.version,
+            members.created_at,
+            members.cash_account_id
+           FROM members
+          WHERE members.company_id = me.company_id
+         OFFSET 0) m
      JOIN private.users u ON u.id = m.user_id
-  WHERE m.company_id = (( SELECT my_company() AS my_company)) AND m.role <> 'staff_viewer'::text AND ((( SELECT my_modules('view'::text) AS my_modules)) <> '{}'::text[] OR (( SELECT my_box() AS my_box)) IS NOT NULL)
+  WHERE m.role <> 'staff_viewer'::text AND (me.cash_account_id IS NOT NULL OR (EXISTS ( SELECT
+           FROM module_levels(me.role, me.permissions) module_levels(module, level)
+          WHERE module_levels.level <> 'none'::text)))
   GROUP BY m.user_id;
 grant select on author_names to timesheet_runtime;
 
@@ -1577,6 +1558,68 @@ create view cash_count_rows with (security_invoker=true) as
     version
    FROM cash_counts c;
 grant select on cash_count_rows to timesheet_runtime;
+
+create view cash_statement with (security_barrier=true) as
+ SELECT subject_id,
+    project_id,
+    id,
+    source_id,
+    source,
+    date,
+    seq,
+    kind,
+    description,
+    named,
+    party_id,
+    amount,
+    day_type,
+    overtime_hours,
+    facts
+   FROM private.cash_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view);
+grant select on cash_statement to timesheet_runtime;
+
+create view cash_statement_newest_first with (security_barrier=true) as
+ SELECT subject_id,
+    project_id,
+    id,
+    source_id,
+    source,
+    date,
+    seq,
+    kind,
+    description,
+    named,
+    party_id,
+    amount,
+    day_type,
+    overtime_hours,
+    facts
+   FROM private.cash_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view)
+  ORDER BY date DESC, seq DESC;
+grant select on cash_statement_newest_first to timesheet_runtime;
+
+create view cash_statement_oldest_first with (security_barrier=true) as
+ SELECT subject_id,
+    project_id,
+    id,
+    source_id,
+    source,
+    date,
+    seq,
+    kind,
+    description,
+    named,
+    party_id,
+    amount,
+    day_type,
+    overtime_hours,
+    facts
+   FROM private.cash_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['cash'::text]) AS can_view)
+  ORDER BY date, seq;
+grant select on cash_statement_oldest_first to timesheet_runtime;
 
 create view client_rows with (security_invoker=true) as
  SELECT c.id,
@@ -1667,8 +1710,7 @@ create view entry_rows with (security_invoker=true) as
            FROM priced_entries p
           WHERE p.id = e.id) AS amount,
     created_by,
-    (( SELECT jsonb_object_agg(author_names.user_id, author_names.name) AS jsonb_object_agg
-           FROM author_names)) ->> created_by::text AS created_by_name,
+    (( SELECT my_authors() AS my_authors)) ->> created_by::text AS created_by_name,
     created_at,
     seq,
     written_seq,
@@ -1721,14 +1763,137 @@ create view given_project_rows with (security_invoker=true) as
    FROM given_totals t;
 grant select on given_project_rows to timesheet_runtime;
 
+create view given_statement with (security_barrier=true) as
+ SELECT subject_id,
+    project_id,
+    id,
+    source_id,
+    source,
+    date,
+    seq,
+    kind,
+    description,
+    named,
+    party_id,
+    amount,
+    day_type,
+    overtime_hours,
+    facts
+   FROM private.given_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view);
+grant select on given_statement to timesheet_runtime;
+
+create view given_statement_newest_first with (security_barrier=true) as
+ SELECT subject_id,
+    project_id,
+    id,
+    source_id,
+    source,
+    date,
+    seq,
+    kind,
+    description,
+    named,
+    party_id,
+    amount,
+    day_type,
+    overtime_hours,
+    facts
+   FROM private.given_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)
+  ORDER BY date DESC, seq DESC;
+grant select on given_statement_newest_first to timesheet_runtime;
+
+create view given_statement_oldest_first with (security_barrier=true) as
+ SELECT subject_id,
+    project_id,
+    id,
+    source_id,
+    source,
+    date,
+    seq,
+    kind,
+    description,
+    named,
+    party_id,
+    amount,
+    day_type,
+    overtime_hours,
+    facts
+   FROM private.given_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['given'::text]) AS can_view)
+  ORDER BY date, seq;
+grant select on given_statement_oldest_first to timesheet_runtime;
+
+create view held_statement with (security_barrier=true) as
+ SELECT subject_id,
+    project_id,
+    id,
+    source_id,
+    source,
+    date,
+    seq,
+    kind,
+    description,
+    named,
+    party_id,
+    amount,
+    day_type,
+    overtime_hours,
+    facts
+   FROM private.held_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND subject_id = (( SELECT my_box() AS my_box));
+grant select on held_statement to timesheet_runtime;
+
+create view held_statement_newest_first with (security_barrier=true) as
+ SELECT subject_id,
+    project_id,
+    id,
+    source_id,
+    source,
+    date,
+    seq,
+    kind,
+    description,
+    named,
+    party_id,
+    amount,
+    day_type,
+    overtime_hours,
+    facts
+   FROM private.held_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND subject_id = (( SELECT my_box() AS my_box))
+  ORDER BY date DESC, seq DESC;
+grant select on held_statement_newest_first to timesheet_runtime;
+
+create view held_statement_oldest_first with (security_barrier=true) as
+ SELECT subject_id,
+    project_id,
+    id,
+    source_id,
+    source,
+    date,
+    seq,
+    kind,
+    description,
+    named,
+    party_id,
+    amount,
+    day_type,
+    overtime_hours,
+    facts
+   FROM private.held_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND subject_id = (( SELECT my_box() AS my_box))
+  ORDER BY date, seq;
+grant select on held_statement_oldest_first to timesheet_runtime;
+
 create view history_rows with (security_barrier=true) as
  SELECT h.seq::text AS id,
     h.change_id,
     h.seq,
     h.at,
     h.user_id AS changed_by,
-    (( SELECT jsonb_object_agg(author_names.user_id, author_names.name) AS jsonb_object_agg
-           FROM author_names)) ->> h.user_id::text AS changed_by_name,
+    (( SELECT my_authors() AS my_authors)) ->> h.user_id::text AS changed_by_name,
     h.entity,
     h.row_id,
     h.action,
@@ -1821,9 +1986,12 @@ create view movement_rows with (security_invoker=true) as
     project_id,
     assignment_id,
     transfer_pair_id,
-    ( SELECT other.cash_account_id
-           FROM cash_movements other
-          WHERE other.transfer_pair_id = m.transfer_pair_id AND other.id <> m.id) AS other_account_id,
+        CASE kind
+            WHEN 'transfer'::text THEN ( SELECT other.cash_account_id
+               FROM cash_movements other
+              WHERE other.transfer_pair_id = m.transfer_pair_id AND other.id <> m.id)
+            ELSE NULL::uuid
+        END AS other_account_id,
     description,
     already_counted,
     advance,
@@ -1854,8 +2022,7 @@ create view note_rows with (security_invoker=true) as
            FROM contractors
           WHERE contractors.id = n.contractor_id)) AS linked_name,
     created_by,
-    (( SELECT jsonb_object_agg(author_names.user_id, author_names.name) AS jsonb_object_agg
-           FROM author_names)) ->> created_by::text AS created_by_name,
+    (( SELECT my_authors() AS my_authors)) ->> created_by::text AS created_by_name,
     created_at,
     seq,
     version
@@ -2014,189 +2181,26 @@ create view priced_work_items with (security_barrier=true) as
   WHERE company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['taken'::text]) AS can_view);
 grant select on priced_work_items to timesheet_runtime;
 
-create view private.all_lines as
- SELECT 'staff'::text AS module,
-    timesheet_entries.staff_id AS subject_id,
-    true AS stands,
-    timesheet_entries.amount::numeric AS amount,
-    timesheet_entries.project_id,
-    timesheet_entries.company_id,
-    timesheet_entries.id,
-    timesheet_entries.id AS source_id,
-    'entry'::text AS source,
-    timesheet_entries.date,
-    timesheet_entries.seq,
-    'entry'::text AS kind,
-    ''::text AS description,
-    NULL::text AS named,
-    NULL::uuid AS party_id,
-    timesheet_entries.day_type,
-    timesheet_entries.overtime_hours::numeric AS overtime_hours,
-    json_build_object('day_type', timesheet_entries.day_type, 'overtime_hours', timesheet_entries.overtime_hours, 'overtime_rate', timesheet_entries.overtime_rate, 'wage_snapshot', timesheet_entries.wage_snapshot::text) AS facts
-   FROM timesheet_entries
-UNION ALL
- SELECT 'staff'::text AS module,
-    staff_adjustments.staff_id AS subject_id,
-    true AS stands,
-    staff_adjustments.effect AS amount,
+create view private.cash_statement as
+ SELECT NULL::uuid AS subject_id,
+    false AS stands,
+    NULL::numeric AS amount,
     NULL::uuid AS project_id,
-    staff_adjustments.company_id,
-    staff_adjustments.id,
-    staff_adjustments.id AS source_id,
-    'adjustment'::text AS source,
-    staff_adjustments.date,
-    staff_adjustments.seq,
-    staff_adjustments.kind,
-    staff_adjustments.description,
-    NULL::text AS named,
+    NULL::uuid AS company_id,
+    NULL::uuid AS id,
+    NULL::uuid AS source_id,
+    ''::text AS source,
+    NULL::date AS date,
+    NULL::bigint AS seq,
+    ''::text AS kind,
+    ''::text AS description,
+    ''::text AS named,
     NULL::uuid AS party_id,
-    NULL::text AS day_type,
+    ''::text AS day_type,
     NULL::numeric AS overtime_hours,
     NULL::json AS facts
-   FROM staff_adjustments
 UNION ALL
- SELECT 'staff'::text AS module,
-    movement_lines.ref_id AS subject_id,
-    movement_lines.kind = 'staff_payment'::text AS stands,
-    movement_lines.cash_effect AS amount,
-    movement_lines.project_id,
-    movement_lines.company_id,
-    movement_lines.id,
-    movement_lines.source_id,
-    movement_lines.source,
-    movement_lines.date,
-    movement_lines.seq,
-    movement_lines.kind,
-    movement_lines.description,
-    movement_lines.job AS named,
-    NULL::uuid AS party_id,
-    NULL::text AS day_type,
-    NULL::numeric AS overtime_hours,
-    movement_lines.for_party AS facts
-   FROM private.movement_lines
-UNION ALL
- SELECT 'cash'::text AS module,
-    count_lines.cash_account_id AS subject_id,
-    true AS stands,
-    count_lines.difference AS amount,
-    NULL::uuid AS project_id,
-    count_lines.company_id,
-    count_lines.id,
-    count_lines.id AS source_id,
-    'count'::text AS source,
-    count_lines.date,
-    count_lines.place AS seq,
-    'count'::text AS kind,
-    ''::text AS description,
-    NULL::text AS named,
-    NULL::uuid AS party_id,
-    NULL::text AS day_type,
-    NULL::numeric AS overtime_hours,
-    count_lines.facts
-   FROM private.count_lines
-UNION ALL
- SELECT 'cash'::text AS module,
-    movement_lines.cash_account_id AS subject_id,
-    movement_lines.early_seq IS NOT NULL AS stands,
-    movement_lines.cash_effect AS amount,
-    movement_lines.project_id,
-    movement_lines.company_id,
-    movement_lines.id,
-    movement_lines.source_id,
-    movement_lines.source,
-    movement_lines.date,
-    movement_lines.early_seq AS seq,
-    movement_lines.kind,
-    movement_lines.description,
-    movement_lines.other_account AS named,
-    movement_lines.ref_id AS party_id,
-    NULL::text AS day_type,
-    NULL::numeric AS overtime_hours,
-    movement_lines.for_account AS facts
-   FROM private.movement_lines
-UNION ALL
- SELECT 'held'::text AS module,
-    count_lines.cash_account_id AS subject_id,
-    true AS stands,
-    count_lines.difference AS amount,
-    NULL::uuid AS project_id,
-    count_lines.company_id,
-    count_lines.id,
-    count_lines.id AS source_id,
-    'count'::text AS source,
-    count_lines.date,
-    count_lines.place AS seq,
-    'count'::text AS kind,
-    ''::text AS description,
-    NULL::text AS named,
-    NULL::uuid AS party_id,
-    NULL::text AS day_type,
-    NULL::numeric AS overtime_hours,
-    count_lines.facts
-   FROM private.count_lines
-UNION ALL
- SELECT 'held'::text AS module,
-    account_openings.id AS subject_id,
-    account_openings.amount <> 0::numeric AS stands,
-    account_openings.amount,
-    NULL::uuid AS project_id,
-    account_openings.company_id,
-    account_openings.id,
-    account_openings.id AS source_id,
-    'account'::text AS source,
-    account_openings.date,
-    account_openings.seq,
-    'opening'::text AS kind,
-    ''::text AS description,
-    NULL::text AS named,
-    NULL::uuid AS party_id,
-    NULL::text AS day_type,
-    NULL::numeric AS overtime_hours,
-    NULL::json AS facts
-   FROM account_openings
-UNION ALL
- SELECT 'held'::text AS module,
-    held_lines.cash_account_id AS subject_id,
-    held_lines.early_seq IS NOT NULL AND held_lines.stands AS stands,
-    held_lines.amount,
-    held_lines.project_id,
-    held_lines.company_id,
-    held_lines.id,
-    held_lines.id AS source_id,
-    'movement'::text AS source,
-    held_lines.date,
-    held_lines.early_seq AS seq,
-    held_lines.kind,
-    held_lines.description,
-    held_lines.other_account AS named,
-    held_lines.party_id,
-    NULL::text AS day_type,
-    NULL::numeric AS overtime_hours,
-    held_lines.facts
-   FROM private.held_lines
-UNION ALL
- SELECT 'held'::text AS module,
-    held_lines.cash_account_id AS subject_id,
-    held_lines.early_seq IS NULL AND held_lines.stands AS stands,
-    held_lines.amount,
-    held_lines.project_id,
-    held_lines.company_id,
-    held_lines.id,
-    held_lines.id AS source_id,
-    'movement'::text AS source,
-    held_lines.date,
-    held_lines.seq,
-    held_lines.kind,
-    held_lines.description,
-    held_lines.other_account AS named,
-    held_lines.party_id,
-    NULL::text AS day_type,
-    NULL::numeric AS overtime_hours,
-    held_lines.facts
-   FROM private.held_lines
-UNION ALL
- SELECT 'cash'::text AS module,
-    movement_lines.cash_account_id AS subject_id,
+ SELECT movement_lines.cash_account_id AS subject_id,
     movement_lines.early_seq IS NULL AS stands,
     movement_lines.cash_effect AS amount,
     movement_lines.project_id,
@@ -2215,17 +2219,54 @@ UNION ALL
     movement_lines.for_account AS facts
    FROM private.movement_lines
 UNION ALL
- SELECT 'cash'::text AS module,
-    account_openings.id AS subject_id,
-    account_openings.amount <> 0::numeric AS stands,
-    account_openings.amount,
+ SELECT movement_lines.cash_account_id AS subject_id,
+    movement_lines.early_seq IS NOT NULL AS stands,
+    movement_lines.cash_effect AS amount,
+    movement_lines.project_id,
+    movement_lines.company_id,
+    movement_lines.id,
+    movement_lines.source_id,
+    movement_lines.source,
+    movement_lines.date,
+    movement_lines.early_seq AS seq,
+    movement_lines.kind,
+    movement_lines.description,
+    movement_lines.other_account AS named,
+    movement_lines.ref_id AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    movement_lines.for_account AS facts
+   FROM private.movement_lines
+UNION ALL
+ SELECT count_lines.cash_account_id AS subject_id,
+    true AS stands,
+    count_lines.difference AS amount,
     NULL::uuid AS project_id,
-    account_openings.company_id,
-    account_openings.id,
-    account_openings.id AS source_id,
+    count_lines.company_id,
+    count_lines.id,
+    count_lines.id AS source_id,
+    'count'::text AS source,
+    count_lines.date,
+    count_lines.place AS seq,
+    'count'::text AS kind,
+    ''::text AS description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    count_lines.facts
+   FROM private.count_lines
+UNION ALL
+ SELECT opening_lines.id AS subject_id,
+    opening_lines.date IS NOT NULL AND opening_lines.amount <> 0::numeric AS stands,
+    opening_lines.amount,
+    NULL::uuid AS project_id,
+    opening_lines.company_id,
+    opening_lines.id,
+    opening_lines.id AS source_id,
     'account'::text AS source,
-    account_openings.date,
-    account_openings.seq,
+    opening_lines.date,
+    opening_lines.seq,
     'opening'::text AS kind,
     ''::text AS description,
     NULL::text AS named,
@@ -2233,10 +2274,41 @@ UNION ALL
     NULL::text AS day_type,
     NULL::numeric AS overtime_hours,
     NULL::json AS facts
-   FROM account_openings
+   FROM private.opening_lines;
+
+create view private.count_lines as
+ SELECT company_id,
+    id,
+    cash_account_id,
+    date,
+    place,
+    count_seq,
+    difference,
+    ( SELECT json_build_object('balance', c.balance::text, 'created_by_name', (( SELECT my_authors() AS my_authors)) ->> c.created_by::text) AS json_build_object
+           FROM cash_counts c
+          WHERE c.company_id = t.company_id AND c.id = t.id) AS facts
+   FROM count_totals t;
+
+create view private.given_statement as
+ SELECT NULL::uuid AS subject_id,
+    false AS stands,
+    NULL::numeric AS amount,
+    NULL::uuid AS project_id,
+    NULL::uuid AS company_id,
+    NULL::uuid AS id,
+    NULL::uuid AS source_id,
+    ''::text AS source,
+    NULL::date AS date,
+    NULL::bigint AS seq,
+    ''::text AS kind,
+    ''::text AS description,
+    ''::text AS named,
+    NULL::uuid AS party_id,
+    ''::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    NULL::json AS facts
 UNION ALL
- SELECT 'given'::text AS module,
-    movement_lines.ref_id AS subject_id,
+ SELECT movement_lines.ref_id AS subject_id,
     movement_lines.kind = 'contractor_payment'::text AS stands,
     movement_lines.cash_effect AS amount,
     movement_lines.project_id,
@@ -2255,8 +2327,7 @@ UNION ALL
     movement_lines.for_party AS facts
    FROM private.movement_lines
 UNION ALL
- SELECT 'given'::text AS module,
-    a.contractor_id AS subject_id,
+ SELECT a.contractor_id AS subject_id,
     true AS stands,
     a.agreed_amount - (( SELECT COALESCE(sum(r.amount), 0::numeric) AS "coalesce"
            FROM assignment_revisions r
@@ -2278,8 +2349,7 @@ UNION ALL
            FROM job_terms_on(a.*, '-infinity'::date) first(agreed_amount, quantity, unit_price)) AS facts
    FROM assignments a
 UNION ALL
- SELECT 'given'::text AS module,
-    a.contractor_id AS subject_id,
+ SELECT a.contractor_id AS subject_id,
     r.amount <> 0::numeric AS stands,
     r.amount,
     a.taken_project_id AS project_id,
@@ -2297,114 +2367,7 @@ UNION ALL
     NULL::numeric AS overtime_hours,
     r.revised AS facts
    FROM assignment_revisions r
-     JOIN assignments a ON a.company_id = r.company_id AND a.id = r.assignment_id
-UNION ALL
- SELECT 'taken'::text AS module,
-    movement_lines.ref_id AS subject_id,
-    movement_lines.kind = 'collection'::text AS stands,
-    - movement_lines.cash_effect AS amount,
-    movement_lines.project_id,
-    movement_lines.company_id,
-    movement_lines.id,
-    movement_lines.source_id,
-    movement_lines.source,
-    movement_lines.date,
-    movement_lines.seq,
-    movement_lines.kind,
-    movement_lines.description,
-    movement_lines.job AS named,
-    NULL::uuid AS party_id,
-    NULL::text AS day_type,
-    NULL::numeric AS overtime_hours,
-    movement_lines.for_party AS facts
-   FROM private.movement_lines
-UNION ALL
- SELECT 'taken'::text AS module,
-    w.project_id AS subject_id,
-    booked.date IS NOT NULL AS stands,
-    w.total - (( SELECT COALESCE(sum(r.amount), 0::numeric) AS "coalesce"
-           FROM work_item_revisions r
-          WHERE r.company_id = w.company_id AND r.work_item_id = w.id)) AS amount,
-    w.project_id,
-    w.company_id,
-    w.id,
-    w.id AS source_id,
-    'work_item'::text AS source,
-    booked.date,
-    w.seq,
-    'work_item'::text AS kind,
-    w.description,
-    NULL::text AS named,
-    NULL::uuid AS party_id,
-    NULL::text AS day_type,
-    NULL::numeric AS overtime_hours,
-    COALESCE(( SELECT r.former
-           FROM work_item_revisions r
-          WHERE r.company_id = w.company_id AND r.work_item_id = w.id
-          ORDER BY r.date, r.seq
-         LIMIT 1), item_facts(w.quantity, w.unit, w.unit_price)) AS facts
-   FROM work_items w
-     JOIN taken_projects p ON p.company_id = w.company_id AND p.id = w.project_id,
-    LATERAL booked_on(p.company_id, p.id, p.status, w.date) booked(date)
-UNION ALL
- SELECT 'taken'::text AS module,
-    w.project_id AS subject_id,
-    booked.date IS NOT NULL AND r.amount <> 0::numeric AS stands,
-    r.amount,
-    w.project_id,
-    w.company_id,
-    r.id,
-    w.id AS source_id,
-    'work_item'::text AS source,
-    booked.date,
-    r.seq,
-    'revision'::text AS kind,
-    w.description,
-    NULL::text AS named,
-    NULL::uuid AS party_id,
-    NULL::text AS day_type,
-    NULL::numeric AS overtime_hours,
-    r.revised AS facts
-   FROM work_item_revisions r
-     JOIN work_items w ON w.company_id = r.company_id AND w.id = r.work_item_id
-     JOIN taken_projects p ON p.company_id = w.company_id AND p.id = w.project_id,
-    LATERAL booked_on(p.company_id, p.id, p.status, GREATEST(r.date, w.date)) booked(date)
-UNION ALL
- SELECT 'taken'::text AS module,
-    project_change_lines.project_id AS subject_id,
-    project_change_lines.amount <> 0::numeric AS stands,
-    project_change_lines.amount,
-    project_change_lines.project_id,
-    project_change_lines.company_id,
-    project_change_lines.id,
-    project_change_lines.project_id AS source_id,
-    'project'::text AS source,
-    project_change_lines.date,
-    project_change_lines.seq,
-        CASE
-            WHEN project_change_lines.receivable THEN 'resumption'::text
-            ELSE 'cancellation'::text
-        END AS kind,
-    ''::text AS description,
-    NULL::text AS named,
-    NULL::uuid AS party_id,
-    NULL::text AS day_type,
-    NULL::numeric AS overtime_hours,
-    NULL::json AS facts
-   FROM private.project_change_lines;
-
-create view private.count_lines as
- SELECT company_id,
-    id,
-    cash_account_id,
-    date,
-    place,
-    count_seq,
-    difference,
-    ( SELECT json_build_object('balance', c.balance::text, 'created_by_name', (( SELECT my_authors() AS my_authors)) ->> c.created_by::text) AS json_build_object
-           FROM cash_counts c
-          WHERE c.company_id = t.company_id AND c.id = t.id) AS facts
-   FROM count_totals t;
+     JOIN assignments a ON a.company_id = r.company_id AND a.id = r.assignment_id;
 
 create view private.held_lines as
  SELECT company_id,
@@ -2446,6 +2409,101 @@ create view private.held_lines as
             ELSE NULL::text
         END, 'created_by_name', (( SELECT my_authors() AS my_authors)) ->> created_by::text) AS facts
    FROM private.named_movements m;
+
+create view private.held_statement as
+ SELECT NULL::uuid AS subject_id,
+    false AS stands,
+    NULL::numeric AS amount,
+    NULL::uuid AS project_id,
+    NULL::uuid AS company_id,
+    NULL::uuid AS id,
+    NULL::uuid AS source_id,
+    ''::text AS source,
+    NULL::date AS date,
+    NULL::bigint AS seq,
+    ''::text AS kind,
+    ''::text AS description,
+    ''::text AS named,
+    NULL::uuid AS party_id,
+    ''::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    NULL::json AS facts
+UNION ALL
+ SELECT held_lines.cash_account_id AS subject_id,
+    held_lines.early_seq IS NULL AND held_lines.stands AS stands,
+    held_lines.amount,
+    held_lines.project_id,
+    held_lines.company_id,
+    held_lines.id,
+    held_lines.id AS source_id,
+    'movement'::text AS source,
+    held_lines.date,
+    held_lines.seq,
+    held_lines.kind,
+    held_lines.description,
+    held_lines.other_account AS named,
+    held_lines.party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    held_lines.facts
+   FROM private.held_lines
+UNION ALL
+ SELECT held_lines.cash_account_id AS subject_id,
+    held_lines.early_seq IS NOT NULL AND held_lines.stands AS stands,
+    held_lines.amount,
+    held_lines.project_id,
+    held_lines.company_id,
+    held_lines.id,
+    held_lines.id AS source_id,
+    'movement'::text AS source,
+    held_lines.date,
+    held_lines.early_seq AS seq,
+    held_lines.kind,
+    held_lines.description,
+    held_lines.other_account AS named,
+    held_lines.party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    held_lines.facts
+   FROM private.held_lines
+UNION ALL
+ SELECT count_lines.cash_account_id AS subject_id,
+    true AS stands,
+    count_lines.difference AS amount,
+    NULL::uuid AS project_id,
+    count_lines.company_id,
+    count_lines.id,
+    count_lines.id AS source_id,
+    'count'::text AS source,
+    count_lines.date,
+    count_lines.place AS seq,
+    'count'::text AS kind,
+    ''::text AS description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    count_lines.facts
+   FROM private.count_lines
+UNION ALL
+ SELECT opening_lines.id AS subject_id,
+    opening_lines.date IS NOT NULL AND opening_lines.amount <> 0::numeric AS stands,
+    opening_lines.amount,
+    NULL::uuid AS project_id,
+    opening_lines.company_id,
+    opening_lines.id,
+    opening_lines.id AS source_id,
+    'account'::text AS source,
+    opening_lines.date,
+    opening_lines.seq,
+    'opening'::text AS kind,
+    ''::text AS description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    NULL::json AS facts
+   FROM private.opening_lines;
 
 create view private.me as
  SELECT m.company_id,
@@ -2541,31 +2599,6 @@ create view private.movement_lines as
                   WHERE a.company_id = m.company_id AND a.id = m.assignment_id) AS job_date
            FROM private.named_movements m) movements;
 
-create view private.my_lines as
- SELECT module,
-    subject_id,
-    project_id,
-    id,
-    source_id,
-    source,
-    date,
-    seq,
-    kind,
-    description,
-    named,
-    party_id,
-    amount,
-    day_type,
-    overtime_hours,
-    facts
-   FROM private.all_lines
-  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND
-        CASE
-            WHEN module = ANY ((( SELECT my_modules('view'::text) AS my_modules))::text[]) THEN true
-            WHEN module = 'held'::text THEN subject_id = (( SELECT my_box() AS my_box))
-            ELSE module = 'staff'::text AND subject_id = (( SELECT my_staff_id() AS my_staff_id))
-        END;
-
 create view private.named_movements as
  SELECT company_id,
     id,
@@ -2593,23 +2626,25 @@ create view private.named_movements as
     first_change,
     before_count,
     early_seq,
-        CASE kind
-            WHEN 'staff_payment'::text THEN ( SELECT staff.name
-               FROM staff
-              WHERE staff.company_id = m.company_id AND staff.id = m.ref_id)
-            WHEN 'contractor_payment'::text THEN ( SELECT contractors.name
-               FROM contractors
-              WHERE contractors.company_id = m.company_id AND contractors.id = m.ref_id)
-            WHEN 'collection'::text THEN ( SELECT taken_projects.name
-               FROM taken_projects
-              WHERE taken_projects.company_id = m.company_id AND taken_projects.id = m.ref_id)
-            ELSE NULL::text
-        END AS party_name,
-    ( SELECT a.name
+    ( SELECT names.name
+           FROM private.names
+          WHERE names.company_id = m.company_id AND names.id = m.ref_id) AS party_name,
+    ( SELECT ( SELECT names.name
+                   FROM private.names
+                  WHERE names.company_id = other.company_id AND names.id = other.cash_account_id) AS name
            FROM cash_movements other
-             JOIN cash_accounts a ON a.company_id = other.company_id AND a.id = other.cash_account_id
           WHERE other.company_id = m.company_id AND other.transfer_pair_id = m.transfer_pair_id AND other.id <> m.id) AS other_account
    FROM cash_movements m;
+
+create view private.opening_lines as
+ SELECT company_id,
+    id,
+    opens_on AS date,
+    seq,
+    opening_balance - (( SELECT t.counted
+           FROM account_totals t
+          WHERE t.company_id = a.company_id AND t.cash_account_id = a.id)) AS amount
+   FROM cash_accounts a;
 
 create view private.pay_lines as
  SELECT timesheet_entries.company_id,
@@ -2806,6 +2841,191 @@ create view private.slip_rows as
            FROM pay_runs r
           WHERE r.company_id = s.company_id AND r.id = s.pay_run_id);
 
+create view private.staff_statement as
+ SELECT NULL::uuid AS subject_id,
+    false AS stands,
+    NULL::numeric AS amount,
+    NULL::uuid AS project_id,
+    NULL::uuid AS company_id,
+    NULL::uuid AS id,
+    NULL::uuid AS source_id,
+    ''::text AS source,
+    NULL::date AS date,
+    NULL::bigint AS seq,
+    ''::text AS kind,
+    ''::text AS description,
+    ''::text AS named,
+    NULL::uuid AS party_id,
+    ''::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    NULL::json AS facts
+UNION ALL
+ SELECT timesheet_entries.staff_id AS subject_id,
+    true AS stands,
+    timesheet_entries.amount::numeric AS amount,
+    timesheet_entries.project_id,
+    timesheet_entries.company_id,
+    timesheet_entries.id,
+    timesheet_entries.id AS source_id,
+    'entry'::text AS source,
+    timesheet_entries.date,
+    timesheet_entries.seq,
+    'entry'::text AS kind,
+    ''::text AS description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    timesheet_entries.day_type,
+    timesheet_entries.overtime_hours::numeric AS overtime_hours,
+    json_build_object('day_type', timesheet_entries.day_type, 'overtime_hours', timesheet_entries.overtime_hours, 'overtime_rate', timesheet_entries.overtime_rate, 'wage_snapshot', timesheet_entries.wage_snapshot::text) AS facts
+   FROM timesheet_entries
+UNION ALL
+ SELECT staff_adjustments.staff_id AS subject_id,
+    true AS stands,
+    staff_adjustments.effect AS amount,
+    NULL::uuid AS project_id,
+    staff_adjustments.company_id,
+    staff_adjustments.id,
+    staff_adjustments.id AS source_id,
+    'adjustment'::text AS source,
+    staff_adjustments.date,
+    staff_adjustments.seq,
+    staff_adjustments.kind,
+    staff_adjustments.description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    NULL::json AS facts
+   FROM staff_adjustments
+UNION ALL
+ SELECT movement_lines.ref_id AS subject_id,
+    movement_lines.kind = 'staff_payment'::text AS stands,
+    movement_lines.cash_effect AS amount,
+    movement_lines.project_id,
+    movement_lines.company_id,
+    movement_lines.id,
+    movement_lines.source_id,
+    movement_lines.source,
+    movement_lines.date,
+    movement_lines.seq,
+    movement_lines.kind,
+    movement_lines.description,
+    movement_lines.job AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    movement_lines.for_party AS facts
+   FROM private.movement_lines;
+
+create view private.taken_statement as
+ SELECT NULL::uuid AS subject_id,
+    false AS stands,
+    NULL::numeric AS amount,
+    NULL::uuid AS project_id,
+    NULL::uuid AS company_id,
+    NULL::uuid AS id,
+    NULL::uuid AS source_id,
+    ''::text AS source,
+    NULL::date AS date,
+    NULL::bigint AS seq,
+    ''::text AS kind,
+    ''::text AS description,
+    ''::text AS named,
+    NULL::uuid AS party_id,
+    ''::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    NULL::json AS facts
+UNION ALL
+ SELECT movement_lines.ref_id AS subject_id,
+    movement_lines.kind = 'collection'::text AS stands,
+    - movement_lines.cash_effect AS amount,
+    movement_lines.project_id,
+    movement_lines.company_id,
+    movement_lines.id,
+    movement_lines.source_id,
+    movement_lines.source,
+    movement_lines.date,
+    movement_lines.seq,
+    movement_lines.kind,
+    movement_lines.description,
+    movement_lines.job AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    movement_lines.for_party AS facts
+   FROM private.movement_lines
+UNION ALL
+ SELECT w.project_id AS subject_id,
+    booked.date IS NOT NULL AS stands,
+    w.total - (( SELECT COALESCE(sum(r.amount), 0::numeric) AS "coalesce"
+           FROM work_item_revisions r
+          WHERE r.company_id = w.company_id AND r.work_item_id = w.id)) AS amount,
+    w.project_id,
+    w.company_id,
+    w.id,
+    w.id AS source_id,
+    'work_item'::text AS source,
+    booked.date,
+    w.seq,
+    'work_item'::text AS kind,
+    w.description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    COALESCE(( SELECT r.former
+           FROM work_item_revisions r
+          WHERE r.company_id = w.company_id AND r.work_item_id = w.id
+          ORDER BY r.date, r.seq
+         LIMIT 1), item_facts(w.quantity, w.unit, w.unit_price)) AS facts
+   FROM work_items w
+     JOIN taken_projects p ON p.company_id = w.company_id AND p.id = w.project_id,
+    LATERAL booked_on(p.company_id, p.id, p.status, w.date) booked(date)
+UNION ALL
+ SELECT w.project_id AS subject_id,
+    booked.date IS NOT NULL AND r.amount <> 0::numeric AS stands,
+    r.amount,
+    w.project_id,
+    w.company_id,
+    r.id,
+    w.id AS source_id,
+    'work_item'::text AS source,
+    booked.date,
+    r.seq,
+    'revision'::text AS kind,
+    w.description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    r.revised AS facts
+   FROM work_item_revisions r
+     JOIN work_items w ON w.company_id = r.company_id AND w.id = r.work_item_id
+     JOIN taken_projects p ON p.company_id = w.company_id AND p.id = w.project_id,
+    LATERAL booked_on(p.company_id, p.id, p.status, GREATEST(r.date, w.date)) booked(date)
+UNION ALL
+ SELECT project_change_lines.project_id AS subject_id,
+    project_change_lines.amount <> 0::numeric AS stands,
+    project_change_lines.amount,
+    project_change_lines.project_id,
+    project_change_lines.company_id,
+    project_change_lines.id,
+    project_change_lines.project_id AS source_id,
+    'project'::text AS source,
+    project_change_lines.date,
+    project_change_lines.seq,
+        CASE
+            WHEN project_change_lines.receivable THEN 'resumption'::text
+            ELSE 'cancellation'::text
+        END AS kind,
+    ''::text AS description,
+    NULL::text AS named,
+    NULL::uuid AS party_id,
+    NULL::text AS day_type,
+    NULL::numeric AS overtime_hours,
+    NULL::json AS facts
+   FROM private.project_change_lines;
+
 create view private.topics as
  SELECT concat_ws(':'::text, tracked_tables.entity, kind.kind) AS topic,
     tracked_tables.entity,
@@ -2997,9 +3217,8 @@ create view staff_rows with (security_barrier=true) as
   ORDER BY s.seq;
 grant select on staff_rows to timesheet_runtime;
 
-create view statement_lines with (security_barrier=true) as
- SELECT module,
-    subject_id,
+create view staff_statement with (security_barrier=true) as
+ SELECT subject_id,
     project_id,
     id,
     source_id,
@@ -3014,12 +3233,12 @@ create view statement_lines with (security_barrier=true) as
     day_type,
     overtime_hours,
     facts
-   FROM private.my_lines;
-grant select on statement_lines to timesheet_runtime;
+   FROM private.staff_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view) OR subject_id = (( SELECT my_staff_id() AS my_staff_id)));
+grant select on staff_statement to timesheet_runtime;
 
-create view statement_lines_newest_first with (security_barrier=true) as
- SELECT module,
-    subject_id,
+create view staff_statement_newest_first with (security_barrier=true) as
+ SELECT subject_id,
     project_id,
     id,
     source_id,
@@ -3034,13 +3253,13 @@ create view statement_lines_newest_first with (security_barrier=true) as
     day_type,
     overtime_hours,
     facts
-   FROM private.my_lines
+   FROM private.staff_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view) OR subject_id = (( SELECT my_staff_id() AS my_staff_id)))
   ORDER BY date DESC, seq DESC;
-grant select on statement_lines_newest_first to timesheet_runtime;
+grant select on staff_statement_newest_first to timesheet_runtime;
 
-create view statement_lines_oldest_first with (security_barrier=true) as
- SELECT module,
-    subject_id,
+create view staff_statement_oldest_first with (security_barrier=true) as
+ SELECT subject_id,
     project_id,
     id,
     source_id,
@@ -3055,9 +3274,10 @@ create view statement_lines_oldest_first with (security_barrier=true) as
     day_type,
     overtime_hours,
     facts
-   FROM private.my_lines
+   FROM private.staff_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND (( SELECT can_view(VARIADIC ARRAY['staff'::text]) AS can_view) OR subject_id = (( SELECT my_staff_id() AS my_staff_id)))
   ORDER BY date, seq;
-grant select on statement_lines_oldest_first to timesheet_runtime;
+grant select on staff_statement_oldest_first to timesheet_runtime;
 
 create view taken_project_rows with (security_invoker=true) as
  SELECT p.id,
@@ -3078,6 +3298,68 @@ create view taken_project_rows with (security_invoker=true) as
      LEFT JOIN clients c ON c.company_id = p.company_id AND c.id = p.client_id
      LEFT JOIN project_totals t ON t.company_id = p.company_id AND t.project_id = p.id;
 grant select on taken_project_rows to timesheet_runtime;
+
+create view taken_statement with (security_barrier=true) as
+ SELECT subject_id,
+    project_id,
+    id,
+    source_id,
+    source,
+    date,
+    seq,
+    kind,
+    description,
+    named,
+    party_id,
+    amount,
+    day_type,
+    overtime_hours,
+    facts
+   FROM private.taken_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['taken'::text]) AS can_view);
+grant select on taken_statement to timesheet_runtime;
+
+create view taken_statement_newest_first with (security_barrier=true) as
+ SELECT subject_id,
+    project_id,
+    id,
+    source_id,
+    source,
+    date,
+    seq,
+    kind,
+    description,
+    named,
+    party_id,
+    amount,
+    day_type,
+    overtime_hours,
+    facts
+   FROM private.taken_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['taken'::text]) AS can_view)
+  ORDER BY date DESC, seq DESC;
+grant select on taken_statement_newest_first to timesheet_runtime;
+
+create view taken_statement_oldest_first with (security_barrier=true) as
+ SELECT subject_id,
+    project_id,
+    id,
+    source_id,
+    source,
+    date,
+    seq,
+    kind,
+    description,
+    named,
+    party_id,
+    amount,
+    day_type,
+    overtime_hours,
+    facts
+   FROM private.taken_statement
+  WHERE stands AND company_id = (( SELECT my_company() AS my_company)) AND ( SELECT can_view(VARIADIC ARRAY['taken'::text]) AS can_view)
+  ORDER BY date, seq;
+grant select on taken_statement_oldest_first to timesheet_runtime;
 
 create view wage_rows with (security_invoker=true) as
  SELECT w.id,
@@ -3188,8 +3470,8 @@ begin
           set_config('enable_bitmapscan', 'off', true), set_config('enable_material', 'off', true),
           set_config('max_parallel_workers_per_gather', '0', true);
   if writing then
-    perform private.lock_company(company), set_config('app.writing_company', company::text, true),
-            set_config('app.writing_user', my_user_id()::text, true) from my_company() company;
+    perform private.lock_company(me.company_id), set_config('app.writing_company', me.company_id::text, true),
+            set_config('app.writing_user', me.user_id::text, true) from private.me;
   end if;
   return query
     select me.user_id, u.email, me.company_id, me.role, me.staff_id, levels_of(me.role, me.permissions),
@@ -3507,7 +3789,7 @@ begin
     where t.entity = 'cash_movements' order by latest.change_id desc limit most;
 end $function$;
 
-CREATE OR REPLACE FUNCTION public.held_history(change bigint, whole boolean)
+CREATE OR REPLACE FUNCTION public.held_history(changes bigint[], whole boolean)
  RETURNS SETOF history_rows
  LANGUAGE plpgsql
  STABLE SECURITY DEFINER
@@ -3524,29 +3806,30 @@ declare
 begin
   return query
     with sides as (
-      select h.seq, h.at, h.user_id, h.row_id, h.action, h.undoes, side.*,
-             shown_to_holder(content ->> 'kind', (content ->> 'advance')::boolean is true) as is_shown
-      from history h, lateral (values (-1, h.before), (1, h.after)) side (sign, content)
-      where h.company_id = company and h.change_id = change and h.entity = 'cash_movements' and h.topic <> all (seen)
-        and content ->> 'cash_account_id' = box::text
+      select h.change_id, h.seq, h.at, h.user_id, h.row_id, h.action, h.undoes, side.*, m.date, m.kind, m.cash_effect,
+             shown_to_holder(m.kind, m.advance is true) as is_shown
+      from history h, lateral (values (-1, h.before), (1, h.after)) side (sign, content),
+           json_to_record(content) m (cash_account_id uuid, date date, kind text, advance boolean, cash_effect numeric)
+      where h.company_id = company and h.change_id = any (changes) and h.entity = 'cash_movements' and h.topic <> all (seen)
+        and m.cash_account_id = box
     ), shown as (
-      select seq, at, user_id, row_id, action, undoes,
+      select change_id, seq, at, user_id, row_id, action, undoes,
              (array_agg(content) filter (where sign = -1))[1] as before, (array_agg(content) filter (where sign = 1))[1] as after
-      from sides where is_shown group by seq, at, user_id, row_id, action, undoes
+      from sides where is_shown group by change_id, seq, at, user_id, row_id, action, undoes
     ), summed as (
-      select min(seq) as seq, at, user_id, (array_agg(row_id order by seq))[1] as row_id, action, undoes,
-             min(content ->> 'date') as date, min(content ->> 'kind') as kind,
-             sum(case action when 'update' then sign else 1 end * (content ->> 'cash_effect')::numeric) as effect
-      from sides where not is_shown and seq not in (select seq from shown) group by at, user_id, action, undoes
+      select change_id, min(seq) as seq, at, user_id, (array_agg(row_id order by seq))[1] as row_id, action, undoes,
+             min(date) as date, min(kind) as kind, sum(case action when 'update' then sign else 1 end * cash_effect) as effect
+      from sides where not is_shown and seq not in (select seq from shown) group by change_id, at, user_id, action, undoes
     ), listed as (
       select * from shown
       union all
-      select seq, at, user_id, row_id, action, undoes, case when action = 'delete' then content end, case when action <> 'delete' then content end
+      select change_id, seq, at, user_id, row_id, action, undoes,
+             case when action = 'delete' then content end, case when action <> 'delete' then content end
       from summed, json_build_object('cash_account_id', box, 'date', date, 'kind', kind, 'amount', abs(effect),
                                      'direction', case when effect > 0 then 'in' else 'out' end) content
       where effect <> 0
     )
-    select h.seq::text, change, h.seq, h.at, h.user_id, authors ->> h.user_id::text, 'cash_movements', h.row_id, h.action, h.undoes,
+    select h.seq::text, h.change_id, h.seq, h.at, h.user_id, authors ->> h.user_id::text, 'cash_movements', h.row_id, h.action, h.undoes,
            earlier.fields, later.fields,
            (select coalesce(json_object_agg(n.id, n.name), '{}') from private.names n
             where n.company_id = company and n.id = any (earlier.links || later.links))
@@ -3915,6 +4198,7 @@ CREATE OR REPLACE FUNCTION private.add_costs(costs cost_totals[], sign integer)
  LANGUAGE plpgsql
 AS $function$
 begin
+  if cardinality(costs) = 0 then return; end if;
   insert into cost_totals as t
   select company_id, project_id, part, sign * sum(amount) from unnest(costs) group by company_id, project_id, part
   on conflict (company_id, project_id, part) do update set amount = t.amount + excluded.amount;
@@ -3941,28 +4225,34 @@ CREATE OR REPLACE PROCEDURE private.add_slips(IN company uuid, IN run uuid, IN c
 AS $procedure$
 declare
   moment constant bigint := nextval('save_order');
+  earned_later jsonb;
+  last_earned date;
 begin
+  if exists (select from private.slips where company_id = company and pay_run_id = run) then return; end if;
+  -- One pass by date takes a third of the time of a look-up for each person.
+  select jsonb_object_agg(staff_id, amount), max(date) into earned_later, last_earned
+  from (select staff_id, sum(amount) as amount, max(date) as date from private.pay_lines
+        where company_id = company and source <> 'movement' and date > cut_off group by staff_id) people;
+
   insert into private.slips
   select company, run, p.staff_id, s.name, s.iban, p.id, p.date, p.seq, p.amount, start.pay_run_id,
          coalesce(start.up_to + 1, date_trunc('month', cut_off::timestamp)::date), cut_off, counted.date, counted.seq,
-         t.balance - later.uncounted, t.balance - later.after_the_day, moment, settles
+         t.balance - coalesce((earned_later -> p.staff_id::text)::numeric, 0) - later.paid, t.balance - later.after_the_day,
+         moment, settles
   from (select distinct on (staff_id) staff_id, id, date, seq, amount from cash_movements
         where company_id = company and pay_run_id = run and kind = 'staff_payment' and direction = 'out'
         order by staff_id, date desc, seq desc) p
   left join lateral private.standing_slip(company, p.staff_id, cut_off) start on true,
   lateral (select name, iban from staff where company_id = company and id = p.staff_id offset 0) s,
   lateral (select balance from staff_totals where company_id = company and staff_id = p.staff_id offset 0) t,
-  lateral (select greatest(p.date, start.paid_date) as date,
+  lateral (select greatest(p.date, start.paid_date) as date, greatest(p.date, start.paid_date, cut_off) as last_day,
                   case when start.paid_date > p.date then start.paid_seq else p.seq end as seq) counted,
-  lateral (select coalesce(sum(amount), 0) as uncounted,
-                  coalesce(sum(amount) filter (where date > greatest(counted.date, cut_off)), 0) as after_the_day
-           from (select date, amount from timesheet_entries where company_id = company and staff_id = p.staff_id and date > cut_off
-                 union all
-                 select date, effect from staff_adjustments where company_id = company and staff_id = p.staff_id and date > cut_off
-                 union all
-                 select date, cash_effect from cash_movements
-                 where company_id = company and ref_id = p.staff_id and (date, seq) > (counted.date, counted.seq)) lines) later
-  where not exists (select from private.slips where company_id = company and pay_run_id = run);
+  lateral (select coalesce(sum(amount) filter (where source = 'movement'), 0) as paid,
+                  coalesce(sum(amount) filter (where date > counted.last_day), 0) as after_the_day
+           from private.pay_lines
+           where company_id = company and staff_id = p.staff_id
+             and case source when 'movement' then (date, seq) > (counted.date, counted.seq)
+                             else last_earned > counted.last_day and date > counted.last_day end) later;
 end $procedure$;
 
 CREATE OR REPLACE FUNCTION private.add_to_adjusted(adjustments staff_adjustments[], sign integer)
@@ -4098,7 +4388,7 @@ declare
 begin
   if is_taken_back or new.client_id <> old.client_id then
     perform private.require_open(company, min(date), case when is_taken_back then 'status' else 'client_id' end)
-    from private.all_lines where company_id = company and module = 'taken' and subject_id = new.id and stands;
+    from private.taken_statement where company_id = company and subject_id = new.id and stands;
   end if;
 
   if is_taken_back then
@@ -5116,6 +5406,28 @@ begin
   perform pg_advisory_xact_lock(hashtextextended(company::text, 0));
 end $function$;
 
+CREATE OR REPLACE PROCEDURE private.make_statement(IN book text, IN readers text, IN lines text)
+ LANGUAGE plpgsql
+AS $procedure$
+declare
+  mine constant text := format('select subject_id, project_id, id, source_id, source, date, seq, kind, description, named,
+                                       party_id, amount, day_type, overtime_hours, facts
+                                from private.%s_statement where stands and company_id = (select my_company()) and (%s)', book, readers);
+begin
+  execute format($views$
+    create view private.%1$s_statement as
+    select null::uuid as subject_id, false as stands, null::numeric as amount, null::uuid as project_id, null::uuid as company_id,
+           null::uuid as id, null::uuid as source_id, '' as source, null::date as date, null::bigint as seq, '' as kind,
+           '' as description, '' as named, null::uuid as party_id, '' as day_type, null::numeric as overtime_hours,
+           null::json as facts
+    union all %2$s;
+    create view %1$s_statement with (security_barrier) as %3$s;
+    create view %1$s_statement_oldest_first with (security_barrier) as %3$s order by date, seq;
+    create view %1$s_statement_newest_first with (security_barrier) as %3$s order by date desc, seq desc;
+    grant select on %1$s_statement, %1$s_statement_oldest_first, %1$s_statement_newest_first to timesheet_runtime;
+  $views$, book, lines, mine);
+end $procedure$;
+
 CREATE OR REPLACE FUNCTION private.move_opening_balance()
  RETURNS trigger
  LANGUAGE plpgsql
@@ -5505,9 +5817,12 @@ CREATE OR REPLACE FUNCTION private.place_progress()
  SET search_path TO 'public', 'pg_temp'
 AS $function$
 begin
-  if (new.date, new.assignment_id) is distinct from (old.date, old.assignment_id) and can_edit('given') then
+  -- An update that finds no row would still run all of the table's triggers.
+  if (new.date, new.assignment_id) is distinct from (old.date, old.assignment_id)
+     and exists (select from assignments where company_id = new.company_id and id = new.assignment_id and date > new.date)
+     and can_edit('given') then
     update assignments set date = new.date, done_on = case status when 'done' then coalesce(done_on, date) end
-    where company_id = new.company_id and id = new.assignment_id and date > new.date;
+    where company_id = new.company_id and id = new.assignment_id;
   end if;
 
   if private.undoing() is null then
@@ -7705,14 +8020,20 @@ CREATE OR REPLACE FUNCTION private.total_given()
  SET search_path TO 'public', 'pg_temp'
 AS $function$
 declare
-  changed constant text := case tg_op when 'INSERT' then 'new_rows' when 'DELETE' then 'old_rows'
-                                      else '(table old_rows union all table new_rows)' end;
+  companies uuid[];
+  payees uuid[];
   touched record;
 begin
-  for touched in execute format('select company_id, array_agg(distinct contractor_id) as payees
-    from %s rows where contractor_id is not null group by company_id', changed)
-  loop
-    call private.total_contractors(touched.company_id, touched.payees);
+  if tg_op <> 'DELETE' then
+    select array_agg(company_id), array_agg(contractor_id) into companies, payees from new_rows where contractor_id is not null;
+  end if;
+  if tg_op <> 'INSERT' then
+    select companies || array_agg(company_id), payees || array_agg(contractor_id) into companies, payees from old_rows
+    where contractor_id is not null;
+  end if;
+  if payees is null then return null; end if;
+  for touched in select company, array_agg(distinct payee) as ids from unnest(companies, payees) pairs (company, payee) group by company loop
+    call private.total_contractors(touched.company, touched.ids);
   end loop;
   return null;
 end $function$;
@@ -7940,11 +8261,10 @@ declare
   run pay_runs;
 begin
   for added in
-    select distinct on (company_id, pay_run_id) company_id, pay_run_id, date, seq,
-           bool_and(advance) over (partition by company_id, pay_run_id) as only_advances
-    from new_rows where pay_run_id is not null order by company_id, pay_run_id, date desc, seq desc
+    select company_id, pay_run_id, max(date) as date, max(seq) as seq, bool_and(advance) as only_advances
+    from new_rows where pay_run_id is not null group by company_id, pay_run_id
   loop
-    select * into run from pay_runs where company_id = added.company_id and id = added.pay_run_id;
+    select * into strict run from pay_runs where company_id = added.company_id and id = added.pay_run_id;
     run.only_advances := coalesce(run.only_advances, added.only_advances);
     if run.standing_since is null and private.undoing() is not null then
       call private.refuse_paid_since(run);

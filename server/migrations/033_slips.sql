@@ -1,12 +1,15 @@
 alter table pay_runs
-  -- Its last payment, in a statement's order.
+  -- No payment of it comes after these, in a statement's order.
   add column paid_date date,
   add column paid_seq bigint,
   add column only_advances boolean,
   -- When it was made or put back, in `save_order`. Null while it is undone.
   add column standing_since bigint,
   add column undone_on date;
-create index on pay_runs (company_id, paid_date, paid_seq);
+create index on pay_runs (company_id, paid_date, paid_seq) where paid_date is not null;
+
+-- The key looked the same run up for each payment. `write_slips` does so once, and a run goes only with its company.
+alter table cash_movements drop constraint cash_movements_company_id_pay_run_id_fkey;
 
 -- A slip's figures as they were when it was paid. It has no key to its person or payment, which it outlasts.
 create table private.slips (

@@ -30,7 +30,8 @@ begin
       and c.oid <> 'private.revisions'::regclass
   loop
     execute format(definition, 'insert', target, overhead);
-    if exists (select from pg_attribute where attrelid = target and attlen = -1 and atttypid <> 'numeric'::regtype) then
+    if target::text !~ '_totals$'
+       and exists (select from pg_attribute where attrelid = target and attlen = -1 and atttypid <> 'numeric'::regtype) then
       execute format(definition, 'update', target, overhead);
     end if;
   end loop;

@@ -4,6 +4,7 @@ grant select (company_id, project_id, part, amount) on cost_totals to timesheet_
 
 create function private.add_costs(costs cost_totals[], sign int) returns void language plpgsql as $$
 begin
+  if cardinality(costs) = 0 then return; end if;
   insert into cost_totals as t
   select company_id, project_id, part, sign * sum(amount) from unnest(costs) group by company_id, project_id, part
   on conflict (company_id, project_id, part) do update set amount = t.amount + excluded.amount;

@@ -131,14 +131,20 @@ end $$;
 create function private.total_given() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
-  changed constant text := case tg_op when 'INSERT' then 'new_rows' when 'DELETE' then 'old_rows'
-                                      else '(table old_rows union all table new_rows)' end;
+  companies uuid[];
+  payees uuid[];
   touched record;
 begin
-  for touched in execute format('select company_id, array_agg(distinct contractor_id) as payees
-    from %s rows where contractor_id is not null group by company_id', changed)
-  loop
-    call private.total_contractors(touched.company_id, touched.payees);
+  if tg_op <> 'DELETE' then
+    select array_agg(company_id), array_agg(contractor_id) into companies, payees from new_rows where contractor_id is not null;
+  end if;
+  if tg_op <> 'INSERT' then
+    select companies || array_agg(company_id), payees || array_agg(contractor_id) into companies, payees from old_rows
+    where contractor_id is not null;
+  end if;
+  if payees is null then return null; end if;
+  for touched in select company, array_agg(distinct payee) as ids from unnest(companies, payees) pairs (company, payee) group by company loop
+    call private.total_contractors(touched.company, touched.ids);
   end loop;
   return null;
 end $$;

@@ -67,7 +67,7 @@ end;
 -- The earlier side is checked by itself, because an edit can turn an expense into someone's payment.
 create view history_rows with (security_barrier) as
 select h.seq::text as id, h.change_id, h.seq, h.at, h.user_id as changed_by,
-       (select jsonb_object_agg(user_id, name) from author_names) ->> h.user_id::text as changed_by_name,
+       (select my_authors()) ->> h.user_id::text as changed_by_name,
        h.entity, h.row_id, h.action, h.undoes, earlier.fields as before, later.fields as after,
        (select coalesce(json_object_agg(n.id, n.name), '{}') from private.names n
         where n.company_id = h.company_id and n.id = any (earlier.links || later.links)) as names

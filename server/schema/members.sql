@@ -48,10 +48,10 @@ where m.company_id = (select my_company()) and (select my_role()) = 'owner';
 -- What to call the person who made a change.
 create view author_names with (security_barrier) as
 select m.user_id, coalesce(max(m.name), max(u.email)) as name
-from members m
+from private.me, lateral (select * from members where company_id = me.company_id offset 0) m
 join private.users u on u.id = m.user_id
-where m.company_id = (select my_company()) and m.role <> 'staff_viewer'
-  and ((select my_modules('view')) <> '{}' or (select my_box()) is not null)
+where m.role <> 'staff_viewer'
+  and (me.cash_account_id is not null or exists (select from module_levels(me.role, me.permissions) where level <> 'none'))
 group by m.user_id;
 grant select on member_logins, author_names to timesheet_runtime;
 

@@ -22,7 +22,7 @@ create view note_rows with (security_invoker) as
 select n.id, n.body, n.linked_type, n.linked_id,
        coalesce((select name from staff where id = n.staff_id), (select name from taken_projects where id = n.project_id),
                 (select name from contractors where id = n.contractor_id)) as linked_name,
-       n.created_by, (select jsonb_object_agg(user_id, name) from author_names) ->> n.created_by::text as created_by_name,
+       n.created_by, (select my_authors()) ->> n.created_by::text as created_by_name,
        n.created_at, n.seq, n.version
 from notes n;
 grant select on note_rows to timesheet_runtime;

@@ -14,9 +14,12 @@ call private.undoable('assignment_revisions', '{create,update}', beside => 'prog
 create function private.place_progress() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  if (new.date, new.assignment_id) is distinct from (old.date, old.assignment_id) and can_edit('given') then
+  -- An update that finds no row would still run all of the table's triggers.
+  if (new.date, new.assignment_id) is distinct from (old.date, old.assignment_id)
+     and exists (select from assignments where company_id = new.company_id and id = new.assignment_id and date > new.date)
+     and can_edit('given') then
     update assignments set date = new.date, done_on = case status when 'done' then coalesce(done_on, date) end
-    where company_id = new.company_id and id = new.assignment_id and date > new.date;
+    where company_id = new.company_id and id = new.assignment_id;
   end if;
 
   if private.undoing() is null then

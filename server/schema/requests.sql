@@ -35,8 +35,8 @@ begin
           set_config('enable_bitmapscan', 'off', true), set_config('enable_material', 'off', true),
           set_config('max_parallel_workers_per_gather', '0', true);
   if writing then
-    perform private.lock_company(company), set_config('app.writing_company', company::text, true),
-            set_config('app.writing_user', my_user_id()::text, true) from my_company() company;
+    perform private.lock_company(me.company_id), set_config('app.writing_company', me.company_id::text, true),
+            set_config('app.writing_user', me.user_id::text, true) from private.me;
   end if;
   return query
     select me.user_id, u.email, me.company_id, me.role, me.staff_id, levels_of(me.role, me.permissions),

@@ -27,7 +27,7 @@ begin
   return query select private.revision_of(me.company_id, private.today_of(me.company_id)), me.session_is_idle from private.me;
 end $$;
 
--- A new table joins by itself. History only follows the others, and the owner sees a code's expiry and who is paused.
+-- A new table joins by itself. History and totals only follow the others, and the owner sees a code's expiry and who is paused.
 do $$
 declare
   target regclass;
@@ -35,7 +35,8 @@ begin
   for target in
     select c.oid from pg_class c join pg_attribute a on a.attrelid = c.oid and a.attname = 'company_id'
     where c.relkind = 'r' and private.is_ours(c.oid)
-      and (c.relnamespace = 'public'::regnamespace and c.relname not like 'history%' or c.oid in ('private.codes'::regclass, 'private.paused_members'::regclass))
+      and (c.relnamespace = 'public'::regnamespace and c.relname !~ '^history|_totals$'
+           or c.oid in ('private.codes'::regclass, 'private.paused_members'::regclass))
   loop
     call private.after_changes(target, 'revise');
   end loop;

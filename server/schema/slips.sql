@@ -10,28 +10,34 @@ end;
 create procedure private.add_slips(company uuid, run uuid, cut_off date, settles boolean) language plpgsql as $$
 declare
   moment constant bigint := nextval('save_order');
+  earned_later jsonb;
+  last_earned date;
 begin
+  if exists (select from private.slips where company_id = company and pay_run_id = run) then return; end if;
+  -- One pass by date takes a third of the time of a look-up for each person.
+  select jsonb_object_agg(staff_id, amount), max(date) into earned_later, last_earned
+  from (select staff_id, sum(amount) as amount, max(date) as date from private.pay_lines
+        where company_id = company and source <> 'movement' and date > cut_off group by staff_id) people;
+
   insert into private.slips
   select company, run, p.staff_id, s.name, s.iban, p.id, p.date, p.seq, p.amount, start.pay_run_id,
          coalesce(start.up_to + 1, date_trunc('month', cut_off::timestamp)::date), cut_off, counted.date, counted.seq,
-         t.balance - later.uncounted, t.balance - later.after_the_day, moment, settles
+         t.balance - coalesce((earned_later -> p.staff_id::text)::numeric, 0) - later.paid, t.balance - later.after_the_day,
+         moment, settles
   from (select distinct on (staff_id) staff_id, id, date, seq, amount from cash_movements
         where company_id = company and pay_run_id = run and kind = 'staff_payment' and direction = 'out'
         order by staff_id, date desc, seq desc) p
   left join lateral private.standing_slip(company, p.staff_id, cut_off) start on true,
   lateral (select name, iban from staff where company_id = company and id = p.staff_id offset 0) s,
   lateral (select balance from staff_totals where company_id = company and staff_id = p.staff_id offset 0) t,
-  lateral (select greatest(p.date, start.paid_date) as date,
+  lateral (select greatest(p.date, start.paid_date) as date, greatest(p.date, start.paid_date, cut_off) as last_day,
                   case when start.paid_date > p.date then start.paid_seq else p.seq end as seq) counted,
-  lateral (select coalesce(sum(amount), 0) as uncounted,
-                  coalesce(sum(amount) filter (where date > greatest(counted.date, cut_off)), 0) as after_the_day
-           from (select date, amount from timesheet_entries where company_id = company and staff_id = p.staff_id and date > cut_off
-                 union all
-                 select date, effect from staff_adjustments where company_id = company and staff_id = p.staff_id and date > cut_off
-                 union all
-                 select date, cash_effect from cash_movements
-                 where company_id = company and ref_id = p.staff_id and (date, seq) > (counted.date, counted.seq)) lines) later
-  where not exists (select from private.slips where company_id = company and pay_run_id = run);
+  lateral (select coalesce(sum(amount) filter (where source = 'movement'), 0) as paid,
+                  coalesce(sum(amount) filter (where date > counted.last_day), 0) as after_the_day
+           from private.pay_lines
+           where company_id = company and staff_id = p.staff_id
+             and case source when 'movement' then (date, seq) > (counted.date, counted.seq)
+                             else last_earned > counted.last_day and date > counted.last_day end) later;
 end $$;
 
 -- Advances settle no days, so they stand in the way only of other advances.
@@ -57,11 +63,10 @@ declare
   run pay_runs;
 begin
   for added in
-    select distinct on (company_id, pay_run_id) company_id, pay_run_id, date, seq,
-           bool_and(advance) over (partition by company_id, pay_run_id) as only_advances
-    from new_rows where pay_run_id is not null order by company_id, pay_run_id, date desc, seq desc
+    select company_id, pay_run_id, max(date) as date, max(seq) as seq, bool_and(advance) as only_advances
+    from new_rows where pay_run_id is not null group by company_id, pay_run_id
   loop
-    select * into run from pay_runs where company_id = added.company_id and id = added.pay_run_id;
+    select * into strict run from pay_runs where company_id = added.company_id and id = added.pay_run_id;
     run.only_advances := coalesce(run.only_advances, added.only_advances);
     if run.standing_since is null and private.undoing() is not null then
       call private.refuse_paid_since(run);

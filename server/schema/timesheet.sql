@@ -71,7 +71,7 @@ select e.id, e.staff_id,
        (select p.wage_snapshot from priced_entries p where p.id = e.id),
        (select p.amount from priced_entries p where p.id = e.id),
        e.created_by,
-       (select jsonb_object_agg(user_id, name) from author_names) ->> e.created_by::text as created_by_name,
+       (select my_authors()) ->> e.created_by::text as created_by_name,
        e.created_at, e.seq, e.written_seq, e.version
 from timesheet_entries e;
 grant select on priced_entries, entry_notes, entry_rows to timesheet_runtime;

@@ -92,7 +92,10 @@ async function checkAndInsert(
   const rows = (await placeKept(db, added)).map((movement, index) => {
     checkLabels(movement, (field) => pathTo(index, field));
     const { ref_id: _party, expected_balance: _balance, expected_earned: _earned, ...columns } = movement;
-    return { ...columns, ...partyColumns(movement, (field) => pathTo(index, field)) };
+    return Object.assign(
+      columns,
+      partyColumns(movement, (field) => pathTo(index, field)),
+    );
   });
   await checkExpectedBalances(db, rights, added, pathTo);
   const links = added.flatMap((movement, index) => linksOf(movement, (field) => pathTo(index, field)));
@@ -120,7 +123,7 @@ export async function addMovements(
       added,
       insertMovements(
         db,
-        rows.map((row) => ({ ...row, pay_run_id })),
+        rows.map((row) => Object.assign(row, { pay_run_id })),
       ),
     ),
   );

@@ -110,3 +110,13 @@ test('someone who is paid twice in a run gets one slip, with the first payment a
     },
   ]);
 });
+
+test("the database refuses a payment in a run that does not exist, or that is another company's", async () => {
+  const { owner, kasa, ahmet } = await firm();
+  const { pay_run_id: foreign } = await (await firm()).run('2026-11-30', '2026-12-02', ['1000']);
+  for (const run of [foreign, kasa.id]) {
+    const insert = `insert into cash_movements (cash_account_id, direction, amount, date, kind, staff_id, pay_run_id)
+                    values ('${kasa.id}', 'out', 1, '2027-01-05', 'staff_payment', '${ahmet.id}', '${run}')`;
+    await expect(server.asRuntime(owner.token, insert)).rejects.toThrow('query returned no rows');
+  }
+});

@@ -50,5 +50,5 @@ export async function insertRows<Name extends keyof Relations, Given extends obj
       insert into ${target} (${raw(names.map(pg.escapeIdentifier).join(', '))})
       select ${raw(values.join(', '))} from json_populate_recordset(null::${target}, ${JSON.stringify(rows)})
       returning id, seq)
-    select array_agg(id order by seq) as ids, current_change() as change_id from added`);
+    select json_agg(id order by seq) as ids, current_change() as change_id from added`);
 }

@@ -22,32 +22,33 @@ export interface Link {
   path: string;
 }
 
-/** The links that may be at fault if their column is refused. A column with one id needs no look-up. */
-async function suspects(db: Queries, links: Link[], column: LinkColumn): Promise<Link[]> {
-  const inColumn = links.filter((link) => link.column === column && link.id);
-  const ids = [...new Set(inColumn.map(({ id }) => id))];
-  if (ids.length < 2) return inColumn;
-  const table = raw(pg.escapeIdentifier(tablesOfColumns[column]));
-  const found = await db.all<{ id: string }>(sql`select id from ${table} where id = any (${ids})`);
+const idsOf = (links: Link[]): Link['id'][] => [...new Set(links.map(({ id }) => id))];
+const linksIn = (links: Link[], column: string | undefined): Link[] =>
+  links.filter((link) => link.column === column && link.id);
+
+/** Those of one column's links that are at fault. One id needs no look-up. */
+async function unknownAmong(db: Queries, links: Link[]): Promise<Link[]> {
+  const [first] = links;
+  if (!first || idsOf(links).length === 1) return links;
+  await db.script('rollback to savepoint linking');
+  const table = raw(pg.escapeIdentifier(tablesOfColumns[first.column]));
+  const found = await db.all<{ id: string }>(sql`select id from ${table} where id = any (${idsOf(links)})`);
   const known = new Set<Link['id']>(found.map(({ id }) => id));
-  return inColumn.filter(({ id }) => !known.has(id));
+  return links.filter(({ id }) => !known.has(id));
 }
 
-/**
- * Runs a write, and if a foreign key refuses it, points at the ids that do not exist. They are looked up first,
- * because under row security the error names no value, and it ends the transaction.
- */
+/** Runs a write, and if a foreign key refuses it, points at the ids that do not exist. Under row security its error names none. */
 export async function namingUnknownIds<Result>(
   db: Queries,
   links: Link[],
   write: () => Promise<Result>,
 ): Promise<Result> {
-  const doubtful: Link[] = [];
-  for (const column of new Set(links.map((link) => link.column))) doubtful.push(...(await suspects(db, links, column)));
+  const mayLookUp = Object.keys(tablesOfColumns).some((column) => idsOf(linksIn(links, column)).length > 1);
+  if (mayLookUp) await db.script('savepoint linking');
   try {
     return await write();
   } catch (error) {
-    const unknown = doubtful.filter(({ column }) => column === brokenLinkOf(error));
+    const unknown = await unknownAmong(db, linksIn(links, brokenLinkOf(error)));
     if (unknown.length === 0) throw error;
     throw new Refusal('not_found', { fields: Object.fromEntries(unknown.map(({ path }) => [path, 'not_found'])) });
   }

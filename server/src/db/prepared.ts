@@ -5,12 +5,14 @@ import type pg from 'pg';
 /** Twice the SQL of everyday use. A plan takes up to about a kilobyte for each character. */
 const mostCharacters = 200_000;
 
-const prepared = new WeakMap<pg.PoolClient, { names: Set<string>; characters: number }>();
+const prepared = new WeakMap<pg.PoolClient, { names: Map<string, string>; characters: number }>();
 
 export function preparedName(client: pg.PoolClient, text: string): string {
+  const { names = new Map<string, string>(), characters = 0 } = prepared.get(client) ?? {};
+  const known = names.get(text);
+  if (known) return known;
   const name = createHash('sha1').update(text).digest('base64');
-  const { names = new Set<string>(), characters = 0 } = prepared.get(client) ?? {};
-  if (!names.has(name)) prepared.set(client, { names: names.add(name), characters: characters + text.length });
+  prepared.set(client, { names: names.set(text, name), characters: characters + text.length });
   return name;
 }
 

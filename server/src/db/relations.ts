@@ -3,7 +3,7 @@
 /** The columns of each table and view. */
 export interface Relations {
   account_holders: 'cash_account_id' | 'name' | 'seq';
-  account_openings: 'company_id' | 'id' | 'date' | 'seq' | 'amount';
+  account_openings: 'id' | 'date' | 'amount';
   account_totals: 'company_id' | 'cash_account_id' | 'money_in' | 'money_out' | 'counted';
   assignment_revisions: 'company_id' | 'id' | 'assignment_id' | 'date' | 'amount' | 'seq' | 'former' | 'revised';
   assignment_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'work_item_id' | 'client_price' | 'item_agreed' | 'description' | 'agreed_amount' | 'quantity' | 'unit' | 'unit_price' | 'retention_percent' | 'paid' | 'balance' | 'left_to_pay' | 'progress' | 'done' | 'retention' | 'due' | 'measured_quantity' | 'earlier_terms' | 'date' | 'status' | 'seq' | 'version';
@@ -15,6 +15,9 @@ export interface Relations {
   cash_count_rows: 'id' | 'cash_account_id' | 'date' | 'balance' | 'difference' | 'first_difference' | 'place' | 'at_day_end' | 'created_by' | 'created_by_name' | 'created_at' | 'seq' | 'version';
   cash_counts: 'company_id' | 'id' | 'cash_account_id' | 'date' | 'balance' | 'first_difference' | 'place' | 'created_by' | 'seq' | 'version' | 'created_at';
   cash_movements: 'company_id' | 'id' | 'cash_account_id' | 'direction' | 'amount' | 'cash_effect' | 'date' | 'kind' | 'staff_id' | 'contractor_id' | 'project_id' | 'assignment_id' | 'ref_id' | 'transfer_pair_id' | 'description' | 'seq' | 'version' | 'created_at' | 'already_counted' | 'advance' | 'category' | 'pay_run_id' | 'created_by' | 'first_change' | 'before_count' | 'early_seq';
+  cash_statement: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  cash_statement_newest_first: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  cash_statement_oldest_first: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   client_rows: 'id' | 'name' | 'phone' | 'tax_no' | 'balance' | 'receivable' | 'received_ahead' | 'seq' | 'version';
   clients: 'company_id' | 'id' | 'name' | 'phone' | 'tax_no' | 'seq' | 'version' | 'created_at';
   companies: 'id' | 'company_id' | 'name' | 'owner_id' | 'currency' | 'time_zone' | 'closed_through' | 'address' | 'phone' | 'tax_no' | 'version' | 'created_at' | 'working_days' | 'needs_name';
@@ -29,7 +32,13 @@ export interface Relations {
   entry_rows: 'id' | 'staff_id' | 'staff_name' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'project_name' | 'second_project_id' | 'second_project_name' | 'note' | 'wage_snapshot' | 'amount' | 'created_by' | 'created_by_name' | 'created_at' | 'seq' | 'written_seq' | 'version';
   given_item_totals: 'company_id' | 'work_item_id' | 'agreed';
   given_project_rows: 'id' | 'contractor_id' | 'contractor_name' | 'taken_project_id' | 'project_name' | 'agreed' | 'paid' | 'balance' | 'left_to_pay' | 'paid_ahead' | 'done' | 'retention' | 'due' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'first_jobs' | 'status' | 'seq';
+  given_statement: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  given_statement_newest_first: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  given_statement_oldest_first: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   given_totals: 'company_id' | 'id' | 'contractor_id' | 'project_id' | 'agreed' | 'paid' | 'balance' | 'jobs' | 'jobs_in_progress' | 'jobs_done' | 'payments' | 'seq' | 'left_to_pay' | 'paid_ahead' | 'progress' | 'done' | 'retention';
+  held_statement: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  held_statement_newest_first: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  held_statement_oldest_first: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   history: 'company_id' | 'change_id' | 'seq' | 'at' | 'user_id' | 'entity' | 'row_id' | 'action' | 'before' | 'after' | 'undoes' | 'topic' | 'former_topic' | 'follows';
   history_parts: 'company_id' | 'change_id' | 'first_seqs' | 'entity' | 'topic' | 'action' | 'row_count';
   history_rows: 'id' | 'change_id' | 'seq' | 'at' | 'changed_by' | 'changed_by_name' | 'entity' | 'row_id' | 'action' | 'undoes' | 'before' | 'after' | 'names';
@@ -63,12 +72,15 @@ export interface Relations {
   staff_adjustments: 'company_id' | 'id' | 'staff_id' | 'date' | 'kind' | 'amount' | 'effect' | 'description' | 'seq' | 'version' | 'created_at';
   staff_contacts: 'id' | 'phone' | 'iban';
   staff_rows: 'id' | 'name' | 'start_date' | 'active' | 'needs_wage' | 'confirm_wage_from' | 'daily_wage' | 'earned' | 'balance' | 'phone' | 'iban' | 'seq' | 'version';
+  staff_statement: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  staff_statement_newest_first: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  staff_statement_oldest_first: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   staff_totals: 'company_id' | 'staff_id' | 'earned' | 'adjusted' | 'paid' | 'balance' | 'full_days' | 'half_days' | 'double_days' | 'absent_days' | 'overtime_hours';
-  statement_lines: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
-  statement_lines_newest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
-  statement_lines_oldest_first: 'module' | 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   taken_project_rows: 'id' | 'client_id' | 'client_name' | 'name' | 'status' | 'start_date' | 'total' | 'collected' | 'balance' | 'seq' | 'version';
   taken_projects: 'company_id' | 'id' | 'client_id' | 'name' | 'status' | 'start_date' | 'seq' | 'version' | 'created_at' | 'effective_date';
+  taken_statement: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  taken_statement_newest_first: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
+  taken_statement_oldest_first: 'subject_id' | 'project_id' | 'id' | 'source_id' | 'source' | 'date' | 'seq' | 'kind' | 'description' | 'named' | 'party_id' | 'amount' | 'day_type' | 'overtime_hours' | 'facts';
   timesheet_entries: 'company_id' | 'id' | 'staff_id' | 'date' | 'day_type' | 'overtime_hours' | 'overtime_rate' | 'project_id' | 'wage_snapshot' | 'amount' | 'created_by' | 'seq' | 'written_seq' | 'version' | 'created_at' | 'second_project_id' | 'note';
   wage_rows: 'id' | 'staff_id' | 'amount' | 'from_date' | 'to_date' | 'is_first' | 'has_entries' | 'last_entry' | 'date' | 'seq' | 'version';
   wages: 'company_id' | 'id' | 'staff_id' | 'from_date' | 'amount' | 'seq' | 'version' | 'created_at';
