@@ -108,6 +108,39 @@ test('500 offers Retry, for a list and for a save', async ({ app, owner }) => {
   await expectSavedOnce(app, owner);
 });
 
+test('a page that loads several things tells an error once, with a Retry only if it can help', async ({
+  app,
+  owner,
+  page,
+}) => {
+  const person = await owner.addStaff();
+  await owner.mark(person);
+  await app.openSettled(owner, `/staff/${person.id}`);
+  await expect(app.text('Earned')).toBeVisible();
+
+  // The balance on screen is now old, and the lines are missing.
+  await owner.fault({ mode: '500', path: `/staff/${person.id}`, times: 99 });
+  await owner.post('/notes', { body: 'Order sand' });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
+  await expect(app.text(/could not be refreshed/)).toHaveCount(1);
+  await app.control('tab', 'Summary').click();
+  await expect(app.text('Something went wrong on the server.')).toHaveCount(1);
+  await expect(app.button('Retry')).toHaveCount(1);
+  await owner.fault({ times: 0 });
+  await app.press('Retry');
+  await expect(app.text('Full day')).toBeVisible();
+  await expect(app.button('Retry')).toHaveCount(0);
+
+  await owner.fault({ mode: '403', path: `/staff/${person.id}/statement`, times: 99 });
+  await app.control('tab', 'Payments').click();
+  await expect(app.text('Not permitted.')).toHaveCount(1);
+  await expect(app.button('Retry')).toHaveCount(0);
+
+  await app.open(owner, `/contractors/${person.id}`);
+  await expect(app.text('This does not exist')).toHaveCount(1);
+  await expect(app.button('Retry')).toHaveCount(0);
+});
+
 test('a slow save shows a spinner, gives up after 15 seconds and offers Retry', async ({ app, owner, page }) => {
   await startAccount(app, owner);
   await owner.fault({ mode: 'timeout', method: 'POST' });

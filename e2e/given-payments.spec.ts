@@ -66,7 +66,7 @@ test('a project with several jobs is paid as a whole from its page', async ({ ap
   await app.press('Pay it all: ₺4,000.00');
   await given.saveSheet();
 
-  await expect(app.text('Settled')).toBeVisible();
+  await expect(app.text(/^Settled$/)).toBeVisible();
   await expect(given.row('Usta')).toContainText(wholeAmounts('All projects: Owed ₺500'));
   expect((await owner.get('/cash-movements')).items).toMatchObject([{ project_id: project.id, assignment_id: null }]);
 });
@@ -84,7 +84,9 @@ test('editing or deleting a payment updates the given project, the contractor, t
 
   async function expectEverywhere(left, cash, movements) {
     await expect(given.balance).toHaveText(left);
+    await given.showTab('Jobs');
     await expect(given.row('Usta')).toContainText(wholeAmounts(left));
+    await given.showTab('Payments');
     await app.mainTab('Home').click();
     await expect(app.button(/To contractors/)).toContainText(wholeAmounts(left));
     await app.mainTab('Cash').click();

@@ -36,7 +36,7 @@ test('measured work is priced, recorded, paid for and signed', async ({ app, own
   await pay('70000');
 
   await app.open(owner, `/contractors/${usta.id}`);
-  await expect(given.row('Plaster')).toContainText(wholeAmounts('850 m² × ₺190'));
+  await expect(given.row('Plaster')).toContainText(wholeAmounts('₺161,500 · Owed ₺91,500'));
   await expect(app.top.getByText(/221,000|Due now/)).toHaveCount(0);
   await app.press('Progress of Plaster');
   await app.fill({ 'Work done (m²)': '400' });
@@ -83,9 +83,9 @@ test('a month is measured afterwards and closed at that, and a second contractor
   await app.fill({ 'Work done (m²)': '650', Date: measured });
   await expect(app.text(/Saving moves it back to this day/)).toBeVisible();
   await given.saveSheet();
-  await expect(given.status('Plaster', 'In progress')).toBeChecked();
+  await expect(given.row('Plaster')).toContainText('In progress');
 
-  await given.status('Plaster', 'Done').click();
+  await app.press('Finish: Plaster');
   await expect(app.text('The agreed amount becomes ₺130,000.00, which is ₺40,000.00 less.')).toBeVisible();
   await app.fill({ Date: done });
   await given.saveSheet();

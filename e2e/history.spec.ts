@@ -34,7 +34,7 @@ test('a large save is one item, and a foreman sees no money in it', async ({ app
   await expect(history.changes).toContainText(['300 timesheet entries added']);
   await expect(history.changes).toHaveCount(1);
 
-  await app.press('Show all 300');
+  await app.press(/^300 timesheet entries/);
   await expect(app.text(/^Ahmet/).nth(5)).toBeVisible();
   await expect(app.page.getByText('₺')).toHaveCount(0);
 });
@@ -47,6 +47,7 @@ test('the filter finds one kind, and closed books refuse to put back', async ({ 
   await app.open(owner, '/history');
   await expect(history.changes.first()).toContainText('Books closed');
 
+  await app.press('Filters');
   await app.pick('Show', 'Payments');
   await expect(history.changes).toHaveText([/Expense deleted/, /Expense added/]);
   await history.askToPutBack('deleted');
@@ -60,6 +61,7 @@ test('a deleted project returns with its items, after the client that it needs',
   await owner.delete(`/taken-projects/${project.id}`);
   await owner.delete(`/clients/${project.client_id}`);
   await app.open(owner, '/history');
+  await app.press('Filters');
   await app.page.getByRole('checkbox', { name: 'Deletions' }).click();
   await expect(history.changes).toHaveText([/Client deleted/, /Project deleted.*Wall.*10 m².*₺2,500\.00/]);
 
@@ -97,6 +99,7 @@ test('filters follow a person, an account and a period, and Undo asks about the 
   await owner.pay(await owner.addAccount(), ahmet, '500');
   await app.open(owner, '/history');
 
+  await app.press('Filters');
   await app.pick('Person or account', 'Kasa');
   await expect(history.changes).toHaveText([/Staff payment added/, /Cash account added/]);
   await app.pick('Period', 'Last year');

@@ -28,7 +28,7 @@ test('offline, a statement of which only the newest lines are loaded is refused'
   const person = await owner.addStaff();
   await owner.mark(person, daysOf({ from: '2025-01-01', to: '2025-06-01' }));
   await app.open(owner, `/staff/${person.id}?tab=summary`);
-  await expect(app.text('Balance (Owed)')).toBeVisible();
+  await expect(app.top.getByTestId('totals')).toBeVisible();
   await loseServer(app);
   await app.press('Export');
   await app.press(/^PDF/);

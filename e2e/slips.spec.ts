@@ -48,7 +48,7 @@ test('a foreman changes paid days: he is told, the owner sees it, and only the n
   );
 
   await app.open(await owner.addViewer(ali));
-  await expect(staff.figure('Brought forward')).toHaveText('₺3,000');
+  await expect(staff.figure('Brought forward (Owed)')).toHaveText('₺3,000');
   await app.press('Pay slips');
   await app.press(/^2 Jan 2026/);
   await expect(app.top).toContainText(/5 days.*Earned in this period₺5,000.00.*Remaining₺0.00/);
@@ -151,5 +151,6 @@ test('a closed day says who entered it, and its difference is added today; Histo
     { kind: 'bonus', amount: '1500.00', date: owner.today },
   ]);
   await app.open(foreman, '/history');
+  await app.press(/^Timesheet entry added/);
   await expect(app.text('Cannot be undone: Ali · 2 Dec 2025 has changed since.')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { addDays } from '@timesheet/domain/calendar/dates';
 import { Cash } from './pages/cash';
 import { Members } from './pages/members';
 import { expect, test } from './support/fixtures';
@@ -75,4 +76,84 @@ test('money forms and the cash book fit a small screen, and an expense takes fiv
   await new Members(app).startInvitation('Cemil');
   await expect(app.text('Edit: Timesheet, Notes')).toBeVisible();
   await expect(app.top.getByRole('radio')).toHaveCount(0);
+});
+
+test('every list shows 5 lines on a small phone and 10 on a laptop, where buttons keep their width', async ({
+  app,
+  owner,
+  page,
+}) => {
+  const [kasa, site, ahmet, usta] = await Promise.all([
+    owner.addAccount(),
+    owner.addProject(),
+    owner.addStaff(),
+    owner.addContractor(),
+  ]);
+  for (let number = 1; number <= 12; number++) {
+    await owner.addStaff({ name: `İşçi ${number}`, active: number > 1 });
+    await owner.assign(await owner.addContractor({ name: `Usta ${number}` }), '45000');
+    await owner.assign(usta, '120000', { taken_project_id: site.id });
+    await owner.mark(ahmet, addDays(owner.today, -number), { project_id: site.id, overtime_hours: 2 });
+    await owner.pay(kasa, ahmet, '500');
+    await owner.pay(kasa, usta, '25000', { kind: 'contractor_payment', project_id: site.id });
+    await owner.pay(kasa, site, '150000', { kind: 'collection' });
+  }
+  const lines = app.top.getByRole('button').filter({ hasText: /₺|added/ });
+  const pages = {
+    '/staff': [],
+    [`/staff/${ahmet.id}?tab=payments`]: ['Summary'],
+    '/given': [],
+    [`/given/${usta.id}/${site.id}`]: ['Payments', 'Summary'],
+    [`/contractors/${usta.id}`]: ['Payments', 'Summary'],
+    [`/projects/${site.id}?tab=collections`]: ['Summary'],
+    [`/clients/${site.client_id}?tab=summary`]: [],
+    '/history': [],
+  };
+
+  for (const [path, tabs] of Object.entries(pages)) {
+    await app.open(owner, path);
+    const widths = new Set();
+    for (const tab of [undefined, ...tabs]) {
+      if (tab) await app.control('tab', tab).click();
+      for (const [width, height, least] of [
+        [360, 640, 5],
+        [1366, 680, 10],
+      ]) {
+        await page.setViewportSize({ width, height });
+        await expect(page.getByRole('navigation').getByRole('tab', { name: 'More' })).toHaveCount(width > 900 ? 0 : 1);
+        await expect.poll(() => inSight(lines), `${path} ${tab} at ${width}`).toBeGreaterThanOrEqual(least);
+      }
+      widths.add(
+        (
+          await app
+            .text(/^(Date|Paid ahead)$/)
+            .first()
+            .locator('..')
+            .boundingBox()
+        ).width,
+      );
+    }
+    expect(widths.size).toBe(1);
+  }
+
+  await app.open(owner, `/staff/${ahmet.id}`);
+  await app.press('Pay');
+  for (const button of [page.getByRole('button', { name: 'Enter past days', includeHidden: true }), app.button('Save')])
+    expect((await button.boundingBox()).width).toBeLessThan(200);
+});
+
+test.describe('in Turkish at 320 px', () => {
+  test.use({ locale: 'tr-TR', viewport: { width: 320, height: 568 } });
+
+  test('no title is cut', async ({ app, owner }) => {
+    const person = await owner.addStaff({ name: 'Abdurrahman Karaosmanoğlu' });
+    for (const path of ['/timesheet', '/timesheet/month', '/given', '/users', '/history', `/staff/${person.id}`]) {
+      await app.open(owner, path);
+      await expect(app.top.getByRole('progressbar')).toHaveCount(0);
+      const hidden = await app.title.evaluate(
+        (title) => title.scrollWidth - title.clientWidth + title.scrollHeight - title.clientHeight,
+      );
+      expect(hidden, path).toBeLessThan(3);
+    }
+  });
 });

@@ -36,6 +36,7 @@ test('the list sorts by alphabet, keeps the inactive apart, and searches everyon
   await app.fill({ Search: 'isik' });
   await expect(staff.rows).toHaveText([/^IŞIKInactive.*₺900Owed/]);
   await app.press('Clear');
+  await app.press('Filters');
   await staff.choose('Inactive (1)');
   await expect(staff.rows).toHaveText([/^IŞIK/]);
 });

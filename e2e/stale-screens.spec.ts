@@ -96,7 +96,9 @@ test("typing one chosen date leaves the other, and no figure stands under anothe
 
   const from = await app.field('From').inputValue();
   await app.fill({ To: '2020-01-01' });
-  await expect(app.text('The end is before the start.').first()).toBeVisible();
+  await expect(app.top.getByRole('progressbar')).toHaveCount(0);
+  await expect(app.text('The end is before the start.')).toHaveCount(1);
+  await expect(app.button('Retry')).toHaveCount(0);
   await expect(app.field('From')).toHaveValue(from);
 });
 

@@ -14,7 +14,7 @@ test('11. Summary export', { tag: '@desktop' }, async ({ app, owner }) => {
   const { name, sheets } = await new Summary(app).exportWorkbook();
   expect(name).toBe('Staff statement - A.xlsx');
   expect(sheets[0].rows).toEqual([
-    ['Date', 'Day type', 'Days', 'Overtime hours', 'Overtime rate', 'Project', 'Daily wage', 'Amount'],
+    ['Date', 'Day type', 'Days', 'Overtime hours', 'Overtime rate', 'Project', 'Daily wage', 'Earned'],
     [serialOf('2025-10-01'), 'Full day', 1, 2, 2, null, 1000, 1500],
     [serialOf('2025-10-02'), 'Half day', 0.5, 0, null, 'Block A', 1000, 500],
     [serialOf('2025-10-03'), 'Absent', 0, 0, null, null, 1000, 0],

@@ -10,7 +10,7 @@ export class History {
 
   /** One that cannot be put back is refused before any question. */
   askToPutBack(text) {
-    return this.changes.filter({ hasText: text }).getByRole('button', { name: 'Put back' }).click();
+    return this.changes.filter({ hasText: text }).getByRole('button', { name: 'Put back', exact: true }).click();
   }
 
   async putBack(text) {
@@ -23,7 +23,7 @@ export class History {
 
   /** Leaves the question open. */
   async askToUndo(text) {
-    await this.changes.filter({ hasText: text }).getByRole('button', { name: 'Undo' }).click();
+    await this.changes.filter({ hasText: text }).getByRole('button', { name: 'Undo', exact: true }).click();
     return this.app.page.getByRole('dialog', { name: 'Undo this?' });
   }
 }

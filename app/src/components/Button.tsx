@@ -1,14 +1,21 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { inkOn, radius, size, space, type Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { useIsWide, useTheme } from '@/hooks/useTheme';
+import { desktopStyles } from './desktop-styles';
 import { Icon, type IconName } from './Icon';
+import { Column } from './layout/Stack';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** In a wide window a footer's buttons stand at its end. */
+export const InFooter = createContext(false);
+
 interface ButtonProps {
   label: string;
+  /** When the label alone does not say what the button is for. */
+  accessibleName?: string;
   onPress(): void;
   /** `solid` for a screen's one main action. */
   look?: 'solid' | 'tinted' | 'plain';
@@ -23,6 +30,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibleName = label,
   onPress,
   look = 'solid',
   tone = 'blue',
@@ -33,16 +41,26 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const shades = useTheme()[tone];
+  const isWide = useIsWide();
+  const isAtEnd = useContext(InFooter) && isWide;
   const isSolid = look === 'solid';
   const color = isSolid ? inkOn(tone) : tone;
   const backgroundColor = { solid: shades.solid, tinted: shades.tint, plain: undefined }[look];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibleName}
       aria-busy={busy}
       aria-expanded={expanded}
       {...{ onPress, disabled }}
-      style={[styles.button, isSolid && styles.tall, { backgroundColor }, style]}
+      style={[
+        styles.button,
+        isSolid && styles.tall,
+        { backgroundColor },
+        isWide && desktopStyles.naturalWidth,
+        isAtEnd && styles.atEnd,
+        isAtEnd && isSolid && styles.main,
+        style,
+      ]}
     >
       {busy ? (
         <Spinner color={shades[isSolid ? 'tint' : 'text']} />
@@ -54,6 +72,12 @@ export function Button({
       </Text>
     </Touchable>
   );
+}
+
+/** Several buttons: under each other on a phone, and side by side in a wide window. */
+export function Buttons({ children }: { children: ReactNode }): ReactElement {
+  const isAtEnd = useContext(InFooter);
+  return <Column style={useIsWide() && [styles.beside, isAtEnd && styles.toEnd]}>{children}</Column>;
 }
 
 interface IconButtonProps {
@@ -101,6 +125,10 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.m,
   },
+  beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  toEnd: { justifyContent: 'flex-end' },
+  atEnd: { alignSelf: 'flex-end' },
+  main: { minWidth: 128 },
   label: { flexShrink: 1 },
   tall: { minHeight: space.xxl, paddingHorizontal: space.l },
   iconButton: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space } from '@/constants/theme';
-import { Cells } from './Columns';
+import { Amounts, type Amount } from './Amounts';
 import { View } from './elements';
 import { Icon } from './Icon';
-import { Column, Row } from './layout/Stack';
+import { Column } from './layout/Stack';
 import { Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,19 +14,19 @@ interface Props {
   /** A second line under the title. */
   remark?: string;
   /** Labelled amounts, side by side under the rest. */
-  figures?: readonly { label: string; value: string }[];
+  figures?: readonly Amount[];
   /** Right-aligned: an amount. */
   value?: string;
   /** Under the value: what it means. */
   valueNote?: string;
   valueColor?: TextColor;
-  /** In a list with columns, in place of the value. */
-  cells?: readonly string[] | false;
   /** As low as a thumb allows, for a list that is read many lines at a time. */
   dense?: boolean;
   leading?: ReactNode;
   /** Never a control when the row itself has `onPress`. */
   trailing?: ReactNode;
+  /** Buttons of its own, at its end. */
+  controls?: ReactNode;
   onPress?(): void;
 }
 
@@ -38,10 +38,10 @@ export function ListRow({
   value,
   valueNote,
   valueColor,
-  cells,
   dense,
   leading,
   trailing,
+  controls,
   onPress,
 }: Props): ReactElement {
   const content = (
@@ -56,43 +56,36 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-        {!!remark && <Text variant="caption">{remark}</Text>}
-        {figures && (
-          <Row wrap style={styles.figures}>
-            {figures.map((figure) => (
-              <View key={figure.label} style={styles.figure}>
-                <Text variant="small" color="muted">
-                  {figure.label}
-                </Text>
-                <Text variant="label">{figure.value}</Text>
-              </View>
-            ))}
-          </Row>
+        {!!remark && (
+          <Text variant={dense ? 'small' : 'caption'} numberOfLines={dense ? 1 : undefined}>
+            {remark}
+          </Text>
         )}
+        {figures && <Amounts amounts={figures} style={styles.figures} />}
       </Column>
-      {cells && <Cells cells={cells} />}
-      {!cells && !!(value || valueNote) && (
+      {!!(value || valueNote) && (
         <View>
           <Text variant="strong" color={valueColor} align="right" tabular>
             {value}
           </Text>
           {!!valueNote && (
-            <Text variant="caption" color="muted" align="right" tabular>
+            <Text variant={dense ? 'small' : 'caption'} color="muted" align="right" tabular={!dense}>
               {valueNote}
             </Text>
           )}
         </View>
       )}
-      {trailing ?? (onPress && !value && !figures && <Icon name="chevron-forward" size={18} />)}
+      {trailing ?? (onPress && !value && !figures && !dense && <Icon name="chevron-forward" size={18} />)}
     </>
   );
-  const style = [styles.row, dense && styles.dense];
-  return onPress ? (
-    <Touchable onPress={onPress} style={style}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={style}>{content}</View>
+  const style = [styles.row, dense && styles.dense, !!controls && styles.beforeControls];
+  const row = onPress ? <Touchable {...{ onPress, style }}>{content}</Touchable> : <View style={style}>{content}</View>;
+  if (!controls) return row;
+  return (
+    <View style={styles.withControls}>
+      {row}
+      {controls}
+    </View>
   );
 }
 
@@ -107,7 +100,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.l,
     outlineOffset: -2,
   },
-  dense: { paddingVertical: space.xs },
+  dense: { minHeight: 48, paddingVertical: 3 },
+  beforeControls: { flex: 1, paddingRight: space.xs },
+  withControls: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
   figures: { marginTop: space.xs },
-  figure: { flexGrow: 1, minWidth: '30%' },
 });

@@ -4,33 +4,47 @@ import { space } from '@/constants/theme';
 import type { Loadable } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
+import type { ApiError } from '@/services/api-error';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { useFailure } from './failures';
 import { Notice } from './Notice';
 import { Spinner } from './Spinner';
 
 /** What stands in for data that is not there, or warns that the data on screen could not be refreshed. */
 export function LoadState({ query }: { query: Loadable<unknown> }): ReactElement | null {
-  const { t, problem } = useLocale();
   const isOnline = useOnline();
+  const isMissing = query.data === undefined;
   const error = isOnline && query.error && !query.isLoading && query.error;
-  const retry = { label: t('common.retry'), onPress: query.reload };
+  if (error || (isMissing && !isOnline)) return <Failure {...{ error, isMissing }} onReload={query.reload} />;
+  return isMissing ? <Spinner style={styles.spinner} /> : null;
+}
 
-  if (query.data !== undefined) {
-    if (!error) return null;
+interface FailureProps {
+  /** Without one, the device is offline. */
+  error: ApiError | false | null;
+  isMissing: boolean;
+  onReload(): void;
+}
+
+function Failure({ error, isMissing, onReload }: FailureProps): ReactElement | null {
+  const { t, problem } = useLocale();
+  const refusal = error && !error.mayPass ? (Object.values(error.fields)[0] ?? error.code) : undefined;
+  const { tells, reloadAll } = useFailure(refusal ?? 'outage', isMissing ? 'gap' : 'data', onReload);
+  if (!tells) return null;
+  if (!error) return <EmptyState icon="cloud-offline-outline" tone="orange" message={t('common.notLoadedOffline')} />;
+
+  const retry = !refusal && { label: t('common.retry'), onPress: reloadAll };
+  const reason = problem({ code: refusal ?? error.code, params: error.params });
+  if (!isMissing) {
     return (
-      <Notice kind="warning" message={t('common.notRefreshed')}>
-        <Button look="plain" tone="orange" {...retry} />
+      <Notice kind="warning" message={refusal ? reason : t('common.notRefreshed')}>
+        {retry && <Button look="plain" tone="orange" {...retry} />}
       </Notice>
     );
   }
-  if (!isOnline)
-    return <EmptyState icon="cloud-offline-outline" tone="orange" message={t('common.notLoadedOffline')} />;
-  if (error) {
-    const message = error.code === 'no_answer' || error.code === 'timeout' ? t('common.notLoaded') : problem(error);
-    return <EmptyState icon="alert-circle-outline" tone="red" message={message} action={retry} />;
-  }
-  return <Spinner style={styles.spinner} />;
+  const message = error.code === 'no_answer' || error.code === 'timeout' ? t('common.notLoaded') : reason;
+  return <EmptyState icon="alert-circle-outline" tone="red" message={message} action={retry} />;
 }
 
 /** Draws its children once the data is there, and the loading, offline or error state until then. */

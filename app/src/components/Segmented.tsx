@@ -24,14 +24,12 @@ interface Props<Value> {
   onChange(value: Value): void;
   /** The segments switch between the views of a page. */
   tabs?: boolean;
-  /** A choice is saved without a Save, so an arrow only moves to it, and Space or Enter chooses. */
-  savesAtOnce?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function Segmented<Value extends string | number>(props: Props<Value>): ReactElement {
-  const { label, segments, value, onChange, tabs, savesAtOnce, disabled, style } = props;
+  const { label, segments, value, onChange, tabs, disabled, style } = props;
   const theme = useTheme();
   const styles = useStyles();
   const tabStop = segments.find((segment) => segment.value === value) ?? segments[0];
@@ -45,7 +43,6 @@ export function Segmented<Value extends string | number>(props: Props<Value>): R
             {...(tabs ? { role: 'tab', 'aria-selected': isChosen } : { role: 'radio', 'aria-checked': isChosen })}
             aria-label={segment.accessibleName}
             disabled={disabled}
-            savesAtOnce={savesAtOnce}
             isTabStop={segment.value === tabStop?.value}
             onPress={() => {
               haptics.selected();

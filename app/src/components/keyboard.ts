@@ -5,7 +5,6 @@ interface Control {
   role: Role;
   isTabStop: boolean;
   /** Choosing it writes to the books, so an arrow key only moves to it. */
-  savesAtOnce?: boolean;
 }
 
 // Phones move focus by themselves. The web's versions of these are in keyboard.web.ts.

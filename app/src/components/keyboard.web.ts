@@ -4,18 +4,16 @@ import type * as phone from './keyboard';
 
 const arrowSteps: Record<string, number | undefined> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
-function focusNeighbour(event: KeyboardEvent<HTMLElement>): HTMLElement | undefined {
+function chooseNeighbour(event: KeyboardEvent<HTMLElement>): void {
   const step = arrowSteps[event.key];
   // With Alt, an arrow is the browser's Back or Forward.
-  if (!step || event.altKey || event.metaKey) return undefined;
+  if (!step || event.altKey || event.metaKey) return;
   event.preventDefault();
   const choices = [...(event.currentTarget.parentElement?.children ?? [])] as HTMLElement[];
   const neighbour = choices.at((choices.indexOf(event.currentTarget) + step) % choices.length);
   neighbour?.focus();
-  return neighbour;
+  neighbour?.click();
 }
-
-const chooseNeighbour = (event: KeyboardEvent<HTMLElement>): void => focusNeighbour(event)?.click();
 
 /** A held Enter would go on to press whatever takes focus next, such as the Pay of a review. */
 function ignoreHeldEnter(event: KeyboardEvent): void {
@@ -24,10 +22,10 @@ function ignoreHeldEnter(event: KeyboardEvent): void {
 
 export const noTabStop = { tabIndex: -1 };
 
-export const keyProps: typeof phone.keyProps = ({ role, isTabStop, savesAtOnce }) => ({
+export const keyProps: typeof phone.keyProps = ({ role, isTabStop }) => ({
   onKeyDownCapture: ignoreHeldEnter,
   ...(!isTabStop && noTabStop),
-  ...((role === 'radio' || role === 'tab') && { onKeyDown: savesAtOnce ? focusNeighbour : chooseNeighbour }),
+  ...((role === 'radio' || role === 'tab') && { onKeyDown: chooseNeighbour }),
 });
 
 export const focusWithin: typeof phone.focusWithin = (box) =>

@@ -2,7 +2,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { appInvitationLink } from '@timesheet/domain/members/addresses';
-import { Linking, Modal, Platform, TextInput } from 'react-native';
+import { Dimensions, Linking, Modal, Platform, TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useArrival } from '@/navigation/arrival';
 import { refreshMe } from '@/services/api';
@@ -150,4 +150,24 @@ test('a screen keeps clear of a notch at its side, and opens in a time zone that
   expect(screen.getByText(/Code valid until/)).toBeOnTheScreen();
   const page = screen.root.findAll(({ props }) => props.role === 'main').at(-1);
   expect(page).toHaveStyle({ paddingLeft: 47, paddingRight: 47 });
+});
+
+// `adjustsFontSizeToFit` is no help: an iPhone ignores `minimumFontScale`, and goes down to 4 points.
+test('with large text a title is set smaller and capped, and the words beside it give way', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: 390, fontScale: 1.5 } });
+  await openApp(await signUp(), '/timesheet');
+  const title = await screen.findByRole('heading', { name: 'Timesheet' });
+  expect(title).toHaveStyle({ fontSize: 17 });
+  expect(title.props).toMatchObject({ numberOfLines: 3, maxFontSizeMultiplier: 1.2 });
+  expect(screen.getByRole('button', { name: 'Month sheet' })).not.toHaveTextContent(/Month/);
+  await act(() => Dimensions.set({ window }));
+});
+
+test('a minus in a sentence is joined to its amount', async () => {
+  const owner = await signUp();
+  const kasa = await owner.addAccount();
+  await owner.pay(kasa, undefined, '750', { kind: 'other_expense' });
+  await openApp(owner, `/cash/${kasa.id}`);
+  expect(await screen.findByText('Balance −\u2060₺750.00')).toBeOnTheScreen();
 });

@@ -92,8 +92,9 @@ export const size = {
   content: 760,
   wideContent: 1120,
   sheet: 520,
+  tightBelow: 360,
   wideFrom: 900,
-  tableFrom: 1200,
+  desktopFrom: 1200,
 } as const;
 
 export const fonts = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;

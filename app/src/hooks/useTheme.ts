@@ -30,5 +30,16 @@ function watchWindow(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
+/** Wide enough for all that belongs to one row to stand side by side. */
+export const useIsDesktop = (): boolean =>
+  useSyncExternalStore(watchWindow, () => Dimensions.get('window').width >= size.desktopFrom);
+
+/** A small phone, or large text, leaves fewer letters to a line than the screens are drawn for. */
+export const useIsTight = (): boolean =>
+  useSyncExternalStore(watchWindow, () => {
+    const { width, fontScale } = Dimensions.get('window');
+    return width / fontScale < size.tightBelow;
+  });
+
 /** Wide enough for the side rail and for columns. */
 export const useIsWide = (): boolean => useSyncExternalStore(watchWindow, isWide);

@@ -32,6 +32,11 @@ export class ApiError extends Error {
     return this.code === 'not_found' || this.code === 'not_permitted';
   }
 
+  /** The same read may succeed a little later. */
+  get mayPass(): boolean {
+    return this.isIndefinite || this.code === 'too_many_attempts';
+  }
+
   /** The request may or may not have taken effect, and sending it again is the way to find out. */
   get isIndefinite(): boolean {
     return ['timeout', 'no_answer', 'being_sent', 'server_error', 'database_unavailable'].includes(this.code);

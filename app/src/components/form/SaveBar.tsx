@@ -44,7 +44,7 @@ export function SaveBar({
         hasFieldError={Object.keys(formState?.errors ?? {}).length > 0}
         onRetry={submit}
       />
-      <Row>
+      <Row style={styles.row}>
         {summary && (
           <Column grow gap="none" aria-live="polite">
             <Text variant="heading">{summary.title}</Text>
@@ -74,4 +74,8 @@ export function SaveBar({
   );
 }
 
-const styles = StyleSheet.create({ alone: { flex: 1 }, beside: { minWidth: 128 } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  alone: { flex: 1 },
+  beside: { minWidth: 128 },
+});

@@ -1,8 +1,12 @@
+import { allows } from '@timesheet/domain/access/permissions';
+import { errors, isErrorCode } from '@timesheet/domain/api/errors';
+import type { Me } from '@timesheet/domain/members/contract';
 import { useState, type ReactElement } from 'react';
 import { useLocale } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { ApiError } from '@/services/api-error';
 import { confirm, showToast } from '@/services/overlays';
+import { useSession } from '@/services/session';
 import { isSettledWell, type Write } from '@/services/write';
 import { dismiss, retry } from '@/services/writes';
 import type { Locale } from '@/utils/locale';
@@ -28,6 +32,13 @@ function describeState({ t, day, problem }: Locale, write: Write): string {
   return sentences.filter(Boolean).join(' ');
 }
 
+/** Books can be reopened and access given back, but what was refused for its own content will be refused again. */
+function canRetry({ problem, route }: Write, me: Me | null): boolean {
+  if (!problem || !isErrorCode(problem.code)) return true;
+  if (problem.code === 'not_permitted') return route.access === 'public' || (!!me && allows(me, route.access));
+  return ![400, 404, 413].includes(errors[problem.code][0]) && problem.code !== 'stale_version';
+}
+
 export async function discardWrite(locale: Locale, write: Write): Promise<void> {
   const { t } = locale;
   const question = {
@@ -43,6 +54,7 @@ export function WriteNotice({ write }: { write: Write }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const isOnline = useOnline();
+  const me = useSession((session) => session.me);
   const [isBusy, setIsBusy] = useState(false);
   const message = describeState(locale, write);
   const isSettled = write.state === 'saved' || write.state === 'unknown';
@@ -68,13 +80,15 @@ export function WriteNotice({ write }: { write: Write }): ReactElement {
             disabled={isBusy}
             onPress={() => act((one) => discardWrite(locale, one))}
           />
-          <Button
-            look="plain"
-            tone={tone}
-            label={t('common.retry')}
-            disabled={isBusy || !isOnline}
-            onPress={() => act(retry)}
-          />
+          {canRetry(write, me) && (
+            <Button
+              look="plain"
+              tone={tone}
+              label={t('common.retry')}
+              disabled={isBusy || !isOnline}
+              onPress={() => act(retry)}
+            />
+          )}
         </Row>
       )}
     </Notice>

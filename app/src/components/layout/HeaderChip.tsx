@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { Tone } from '@/constants/theme';
+import { useIsTight } from '@/hooks/useTheme';
 import { IconButton } from '../Button';
 import { Chip } from '../Chip';
 import type { IconName } from '../Icon';
-
-const wordsFitFrom = 340;
 
 interface Props {
   label: string;
@@ -16,6 +14,5 @@ interface Props {
 
 /** A header's action in words, or as its icon where a small phone or large text would leave the title no room. */
 export function HeaderChip({ icon, ...props }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < wordsFitFrom ? <IconButton icon={icon} {...props} /> : <Chip {...props} />;
+  return useIsTight() ? <IconButton icon={icon} {...props} /> : <Chip {...props} />;
 }

@@ -6,7 +6,7 @@ import { Screen, ScreenScroll } from './Screen';
 /** A detail page whose row is still loading, or could not be loaded. */
 export function PendingScreen({ title, query }: { title: string; query: Loadable<unknown> }): ReactElement {
   return (
-    <Screen title={title}>
+    <Screen wide title={title}>
       <ScreenScroll>
         <LoadState query={query} />
       </ScreenScroll>

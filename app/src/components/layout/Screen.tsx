@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useId, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View as NativeView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from '@/components/elements';
 import { size, space } from '@/constants/theme';
 import { themedStyles, useIsWide } from '@/hooks/useTheme';
+import { InFooter } from '../Button';
+import { desktopStyles } from '../desktop-styles';
+import { FailureScope } from '../failures';
 import { useScreenFocus } from '../keyboard';
 import { ToastHost } from '../overlays/ToastHost';
 import { Header } from './Header';
@@ -27,6 +30,10 @@ interface Props {
   title: string;
   /** Round buttons on the right of the header. */
   actions?: ReactNode;
+  /** The views of a page. They stay in the header, so that they keep their place. */
+  tabs?: ReactNode;
+  /** A list's main actions: at the bottom of a phone, and in the header of a wide window, whose height the rows need. */
+  buttons?: ReactNode;
   /** Stays at the bottom, above the keyboard: the main action. */
   footer?: ReactNode;
   /** Uses more of a wide window, for columns. */
@@ -38,13 +45,17 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, actions, footer, wide, fullWidth, headerWidth, children }: Props): ReactElement {
+export function Screen(props: Props): ReactElement {
+  const { title, actions, tabs, buttons, wide, fullWidth, headerWidth, children } = props;
+  const id = useId();
+  const isWide = useIsWide();
+  const footer = props.footer || (!isWide && buttons);
   const themed = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const bottom = useContext(TabBarHeight) + insets.bottom;
   // In a wide window the side rail, or the empty margin, already clears the notch.
-  const sides = { paddingLeft: useIsWide() ? 0 : insets.left, paddingRight: insets.right };
+  const sides = { paddingLeft: isWide ? 0 : insets.left, paddingRight: insets.right };
   const focus = useScreenFocus();
   const hasFooter = Boolean(footer);
   const footerBox = useRef<NativeView>(null);
@@ -58,17 +69,25 @@ export function Screen({ title, actions, footer, wide, fullWidth, headerWidth, c
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
       <View role="main" {...focus} style={[styles.fill, styles.noRing, sides, { paddingBottom: bottom }]}>
-        <Header title={title} actions={actions} maxWidth={fullWidth ? undefined : (headerWidth ?? maxWidth)} />
+        <Header
+          {...{ title, actions, tabs }}
+          buttons={isWide && buttons}
+          maxWidth={fullWidth ? undefined : (headerWidth ?? maxWidth)}
+        />
         {hasFooter && <SkipToFooter footer={footerBox} />}
         <OfflineBanner />
         <UnresolvedWrites />
         <View style={styles.fill}>
-          <UnderBars value={underBars}>{children}</UnderBars>
+          <UnderBars value={underBars}>
+            <FailureScope value={id}>{children}</FailureScope>
+          </UnderBars>
         </View>
         <ToastHost />
         {hasFooter && (
           <NativeView ref={footerBox} style={themed.footer}>
-            <Column style={[styles.readable, styles.footerContent, { maxWidth }]}>{footer}</Column>
+            <Column style={[styles.readable, styles.footerContent, { maxWidth }]}>
+              <InFooter value>{footer}</InFooter>
+            </Column>
           </NativeView>
         )}
       </View>
@@ -82,17 +101,18 @@ export function useScreenScrolling(): Pick<
   'style' | 'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl'
 > {
   const { top, bottom, maxWidth } = useContext(UnderBars);
+  const isWide = useIsWide();
   return useMemo(
     () => ({
-      style: { marginTop: -top, marginBottom: -bottom },
+      style: [isWide && desktopStyles.steadyWidth, { marginTop: -top, marginBottom: -bottom }],
       contentContainerStyle: [
         styles.readable,
-        { maxWidth, paddingTop: top + space.m, paddingBottom: bottom + space.m },
+        { maxWidth, paddingTop: top + space.m - space.xs, paddingBottom: bottom + space.m },
       ],
       keyboardShouldPersistTaps: 'handled',
       refreshControl: <PullToRefresh top={top} />,
     }),
-    [top, bottom, maxWidth],
+    [top, bottom, maxWidth, isWide],
   );
 }
 

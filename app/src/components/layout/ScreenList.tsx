@@ -1,6 +1,5 @@
 import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
-import { ColumnHeadings, type ListColumns } from '@/components/Columns';
 import { View } from '@/components/elements';
 import { space } from '@/constants/theme';
 import type { Loadable } from '@/hooks/useApi';
@@ -8,6 +7,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { CardSlice } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { LoadState } from '../Loaded';
+import { TableHeadings, type TableColumn } from '../Table';
 import { Blocks, useScreenScrolling } from './Screen';
 
 interface Props<Row> extends Pick<FlatListProps<Row>, 'extraData' | 'initialNumToRender' | 'onScrollToIndexFailed'> {
@@ -18,9 +18,10 @@ interface Props<Row> extends Pick<FlatListProps<Row>, 'extraData' | 'initialNumT
   /** Scrolls away above the rows. */
   header?: ReactNode;
   footer?: ReactNode;
-  columns?: ListColumns | false;
-  /** Over rows that are a table's, in place of `columns`. */
-  tableHeadings?: ReactNode;
+  /** For rows that are a table's. */
+  columns?: readonly TableColumn<never>[] | false;
+  /** Over the first row, in place of `columns`. */
+  totals?: ReactNode;
   /** Shown when the list has loaded and has no rows. */
   empty: ReactNode;
   /** What was typed into its search field. With it, no rows means that nothing matches. */
@@ -30,13 +31,13 @@ interface Props<Row> extends Pick<FlatListProps<Row>, 'extraData' | 'initialNumT
 
 /** A screen's long list, drawn as one card and only as far as it is seen. */
 export function ScreenList<Row extends { id: string }>(props: Props<Row>): ReactElement {
-  const { query, rows = [], renderRow, header, footer, columns, tableHeadings, empty, search, ...listProps } = props;
+  const { query, rows = [], renderRow, header, footer, columns, totals, empty, search, ...listProps } = props;
   const { t } = useLocale();
   const noRows = search ? <EmptyState icon="search" message={t('common.nothingFound')} /> : <View>{empty}</View>;
-  const headings = rows.length > 0 && (tableHeadings || (columns && <ColumnHeadings {...columns} />));
+  const headings = rows.length > 0 && (columns ? <TableHeadings columns={columns} /> : totals);
   return (
     <FlatList
-      initialNumToRender={10}
+      initialNumToRender={columns ? 12 : 10}
       maxToRenderPerBatch={4}
       windowSize={4}
       {...useScreenScrolling()}
@@ -55,7 +56,11 @@ export function ScreenList<Row extends { id: string }>(props: Props<Row>): React
               <LoadState query={query} />
             </Blocks>
           </View>
-          {headings}
+          {!!headings && (
+            <CardSlice isFirst isLast={false}>
+              {headings}
+            </CardSlice>
+          )}
         </>
       }
       ListEmptyComponent={query.data === undefined ? null : noRows}

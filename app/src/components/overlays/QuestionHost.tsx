@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Modal } from 'react-native-paper';
-import { radius, space } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, useIsWide } from '@/hooks/useTheme';
 import { useOverlays } from '@/services/overlays';
 import { Button } from '../Button';
 import { Column } from '../layout/Stack';
@@ -14,6 +14,7 @@ import { Overlay } from './Overlay';
 export function QuestionHost({ sheetId }: { sheetId?: string }): ReactElement | null {
   const { t } = useLocale();
   const styles = useStyles();
+  const isWide = useIsWide();
   const { height } = useWindowDimensions();
   const question = useOverlays((overlays) => (overlays.sheets.at(-1) === sheetId ? overlays.question : undefined));
   if (!question) return null;
@@ -25,7 +26,7 @@ export function QuestionHost({ sheetId }: { sheetId?: string }): ReactElement | 
         visible
         dismissable={false}
         overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={styles.dialog}
+        contentContainerStyle={[styles.dialog, isWide && styles.wide]}
       >
         <Column gap="m" style={styles.content}>
           <Text variant="title" role="heading" aria-level={2}>
@@ -36,8 +37,8 @@ export function QuestionHost({ sheetId }: { sheetId?: string }): ReactElement | 
               <Text color="muted">{question.message}</Text>
             </ScrollView>
           )}
-          {/* Cancel comes first for the keyboard, and last for the eye. */}
-          <Column style={styles.buttons}>
+          {/* Cancel comes first for the keyboard, and on a phone last for the eye. */}
+          <Column style={isWide ? styles.beside : styles.buttons}>
             <Button look="plain" label={question.cancelLabel ?? t('common.cancel')} onPress={cancel} />
             {!!question.alternativeLabel && (
               <Button look="tinted" label={question.alternativeLabel} onPress={() => question.reply('alternative')} />
@@ -56,6 +57,8 @@ export function QuestionHost({ sheetId }: { sheetId?: string }): ReactElement | 
 
 const useStyles = themedStyles((theme) => ({
   dialog: { width: '88%', maxWidth: 400, alignSelf: 'center', borderRadius: radius.xl, backgroundColor: theme.raised },
+  wide: { maxWidth: size.sheet },
   content: { padding: space.l, paddingBottom: space.m },
+  beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   buttons: { flexDirection: 'column-reverse' },
 }));

@@ -5,9 +5,10 @@ import { RevealContext } from '@/components/form/useReveal';
 import { isStrayTap } from '@/components/stray-taps';
 import { radius, size, space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
-import { themedStyles, useIsWide } from '@/hooks/useTheme';
+import { themedStyles, useIsTight, useIsWide } from '@/hooks/useTheme';
 import { showToast, useOverlays } from '@/services/overlays';
-import { IconButton } from '../Button';
+import { IconButton, InFooter } from '../Button';
+import { FailureScope } from '../failures';
 import { focusMark } from '../keyboard';
 import { OfflineBanner } from '../layout/OfflineBanner';
 import { Row } from '../layout/Stack';
@@ -37,6 +38,7 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isTight = useIsTight();
   const isInFront = useIsInFront();
   const id = useId();
   const scroll = useRef<ScrollView>(null);
@@ -70,7 +72,13 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }, isWide && styles.floating]}>
           <Row style={styles.header}>
-            <Text variant="title" role="heading" aria-level={2} numberOfLines={2} style={styles.title}>
+            <Text
+              variant={isTight ? 'heading' : 'title'}
+              role="heading"
+              aria-level={2}
+              numberOfLines={3}
+              style={styles.title}
+            >
               {title}
             </Text>
             {actions}
@@ -79,21 +87,25 @@ export function Sheet({ title, onClose, actions, footer, list, children }: Sheet
           <OfflineBanner />
           <View {...focusMark('fields')} style={styles.body}>
             <InSheetContext value>
-              {list ? (
-                children
-              ) : (
-                <ScrollView ref={scroll} keyboardShouldPersistTaps="handled">
-                  <View ref={content} collapsable={false} style={styles.content}>
-                    <RevealContext value={reveal}>{children}</RevealContext>
-                  </View>
-                </ScrollView>
-              )}
+              <InFooter value={false}>
+                <FailureScope value={id}>
+                  {list ? (
+                    children
+                  ) : (
+                    <ScrollView ref={scroll} keyboardShouldPersistTaps="handled">
+                      <View ref={content} collapsable={false} style={styles.content}>
+                        <RevealContext value={reveal}>{children}</RevealContext>
+                      </View>
+                    </ScrollView>
+                  )}
+                </FailureScope>
+              </InFooter>
             </InSheetContext>
             <ToastHost sheetId={id} />
           </View>
           {!!footer && (
             <View {...focusMark('fields')} style={styles.footer}>
-              {footer}
+              <InFooter value>{footer}</InFooter>
             </View>
           )}
         </View>

@@ -2,7 +2,7 @@ import { view } from '@timesheet/domain/access/permissions';
 import { accountRoutes, type CashAccount } from '@timesheet/domain/cash/contract';
 import { signOf, sum } from '@timesheet/domain/money/decimal';
 import { useState, type ReactElement } from 'react';
-import { BalanceCard } from '@/components/BalanceCard';
+import { Balance } from '@/components/Balance';
 import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/Icon';
@@ -53,9 +53,10 @@ function AccountList(): ReactElement {
 
   return (
     <Screen
+      wide
       title={t('tabs.cash')}
       actions={add && <IconButton icon="add" {...add} />}
-      footer={
+      buttons={
         accounts.length > 0 &&
         canOpen('PayDay') && <Button icon="cash-outline" label={t('payDay.title')} onPress={() => open('PayDay')} />
       }
@@ -66,7 +67,7 @@ function AccountList(): ReactElement {
         renderRow={renderRow}
         header={
           accounts.length > 0 && (
-            <BalanceCard label={t('cash.total')} balance={sum(accounts.map(({ balance }) => balance))} />
+            <Balance label={t('cash.total')} balance={sum(accounts.map(({ balance }) => balance))} />
           )
         }
         empty={

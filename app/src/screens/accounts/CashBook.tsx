@@ -2,6 +2,7 @@ import { accountRoutes } from '@timesheet/domain/cash/contract';
 import { subtract, zero } from '@timesheet/domain/money/decimal';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Balance } from '@/components/Balance';
 import { Button, IconButton } from '@/components/Button';
 import { PendingScreen } from '@/components/layout/PendingScreen';
 import { Screen } from '@/components/layout/Screen';
@@ -11,7 +12,6 @@ import { useAction } from '@/hooks/useAction';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
-import { useIsWide } from '@/hooks/useTheme';
 import {
   AccountSheet,
   CashShortcuts,
@@ -19,13 +19,14 @@ import {
   holderOf,
   NewMovementSheet,
   SavedCountSheet,
+  useBalanceNotes,
   useBox,
   type OwnKind,
 } from '@/screens/cash';
 import { BookList, SummaryExport, useSummary } from '@/screens/statements';
 import { call } from '@/services/api';
 import { afterDismissal } from '@/services/overlays';
-import { BookBalance } from './BookBalance';
+import { describeCare } from './describe-account';
 
 const newMovements = [
   { kind: 'other_income', tone: 'green' },
@@ -41,8 +42,8 @@ export function CashBook({ id, onDeleted }: { id: string; onDeleted?(): void }):
   const isHeld = account !== undefined && holderOf(locale, account) !== undefined;
   const summary = useSummary({ type: 'account', id, name: account?.name ?? '', isHeld });
   const canEdit = useCan(accountRoutes.update.access);
+  const { belowZero, waiting } = useBalanceNotes(account);
   const isOwn = useBox() === id;
-  const isWide = useIsWide();
   const [sheet, setSheet] = useState<OwnKind | 'account' | 'count' | 'topUp'>();
   const action = useAction();
   const reopen = (): void => void action.run(call(accountRoutes.update, { id, body: { active: true } }));
@@ -80,36 +81,44 @@ export function CashBook({ id, onDeleted }: { id: string; onDeleted?(): void }):
       title={account.name}
       actions={
         <>
-          {isWide && buttons}
           {canEdit && (
             <IconButton icon="create-outline" label={t('cash.editAccount')} onPress={() => setSheet('account')} />
           )}
           <SummaryExport summary={summary} />
         </>
       }
-      footer={isOwn ? account.active && <CashShortcuts /> : !isWide && buttons}
+      buttons={!isOwn && buttons}
+      footer={isOwn && account.active && <CashShortcuts />}
     >
       <BookList
         summary={summary}
         openingNote={workedBack.opening === workedBack.amount ? undefined : t('cash.counted.workedBack', workedBack)}
         renderLineSheet={(line, closeLine) => line.count && <SavedCountSheet id={line.source_id} onClose={closeLine} />}
-        balance={
-          <BookBalance account={account}>
-            {canEdit && account.active && (
-              <Row>
-                {isHeld && <Button look="tinted" label={t('cash.box.topUp')} onPress={() => setSheet('topUp')} />}
-                <Button look="tinted" label={t('cash.count.action')} onPress={() => setSheet('count')} />
-              </Row>
+        head={(tools) => (
+          <>
+            {!account.active && (
+              <Notice message={t('cash.isClosed')}>
+                {canEdit && <Button look="plain" label={t('cash.reopen')} disabled={!action.canRun} onPress={reopen} />}
+              </Notice>
             )}
-          </BookBalance>
-        }
-        header={
-          !account.active && (
-            <Notice message={t('cash.isClosed')}>
-              {canEdit && <Button look="plain" label={t('cash.reopen')} disabled={!action.canRun} onPress={reopen} />}
-            </Notice>
-          )
-        }
+            <Balance
+              label={t('cash.balance')}
+              balance={account.balance}
+              caption={describeCare(locale.brief, account)}
+              warnings={[belowZero, waiting]}
+              tools={tools}
+              action={
+                canEdit &&
+                account.active && (
+                  <Row>
+                    {isHeld && <Button look="tinted" label={t('cash.box.topUp')} onPress={() => setSheet('topUp')} />}
+                    <Button look="tinted" label={t('cash.count.action')} onPress={() => setSheet('count')} />
+                  </Row>
+                )
+              }
+            />
+          </>
+        )}
       />
       {sheet === 'account' && <AccountSheet {...{ account, onDeleted }} onCount={countInstead} onClose={close} />}
       {sheet === 'count' && <CountSheet account={account} onClose={close} />}

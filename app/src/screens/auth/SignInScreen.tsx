@@ -1,8 +1,7 @@
 import { authRoutes } from '@timesheet/domain/members/contract';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button';
+import { Button, Buttons } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
-import { Column } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
 import type { ScreenProps } from '@/navigation/routes';
@@ -20,11 +19,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     request: (body) => call(authRoutes.signIn, { body }),
   });
   const links = (
-    <Column>
+    <Buttons>
       <Button look="tinted" label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
       <Button look="tinted" label={t('auth.haveCode')} onPress={() => navigation.navigate('Join')} />
       <Button look="plain" label={t('auth.forgot')} onPress={() => navigation.navigate('NewPassword')} />
-    </Column>
+    </Buttons>
   );
   return (
     <AuthPage

@@ -95,4 +95,4 @@ export function CashShortcuts(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: 128 } });

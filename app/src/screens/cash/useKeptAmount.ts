@@ -3,7 +3,7 @@ import { absolute, negate, sum, type Money } from '@timesheet/domain/money/decim
 import { useListedWrites } from '@/hooks/useListedWrites';
 
 /** What the movements that wait on this device come to in an account. One that may have been saved is left out. */
-export function useKeptAmount(accountId: string): Money {
+export function useKeptAmount(accountId: string | undefined): Money {
   const amounts = useListedWrites()
     .filter(({ isKept, route }) => isKept && route.path === movementRoutes.create.path)
     .filter(({ state }) => state === 'waiting' || state === 'unsaved')

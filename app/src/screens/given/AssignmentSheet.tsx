@@ -25,7 +25,7 @@ export function AssignmentSheet({ id, onMeasure, onClose }: Props): ReactElement
       rowId={id}
       canEdit={useCan(assignmentRoutes.update.access)}
       form={(job) => <AssignmentForm job={job} onMeasure={onMeasure} onClose={onClose} />}
-      facts={(job) => <JobFacts job={job} whole withProject withStatus />}
+      facts={(job) => <JobFacts job={job} whole />}
       onClose={onClose}
     />
   );

@@ -2,6 +2,7 @@ import type { Contractor } from '@timesheet/domain/given/contract';
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { IconButton } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
@@ -17,21 +18,23 @@ export function ContactFacts({ contractor: { trade, phone } }: { contractor: Con
     void Linking.openURL(`tel:${dialled(number)}`).catch(() => showToast({ message: t('given.cannotCall') }));
   if (!trade && !phone) return null;
   return (
-    <Row wrap style={styles.row}>
-      {!!trade && (
-        <Text variant="strong" style={styles.shrinks}>
-          {trade}
-        </Text>
-      )}
-      {!!phone && (
-        <Row style={styles.shrinks}>
-          <Text selectable style={styles.shrinks}>
-            {phone}
+    <Card>
+      <Row wrap style={styles.row}>
+        {!!trade && (
+          <Text variant="strong" style={styles.shrinks}>
+            {trade}
           </Text>
-          <IconButton icon="call" tone="green" label={t('given.call', { phone })} onPress={() => ring(phone)} />
-        </Row>
-      )}
-    </Row>
+        )}
+        {!!phone && (
+          <Row style={styles.shrinks}>
+            <Text selectable style={styles.shrinks}>
+              {phone}
+            </Text>
+            <IconButton icon="call" tone="green" label={t('given.call', { phone })} onPress={() => ring(phone)} />
+          </Row>
+        )}
+      </Row>
+    </Card>
   );
 }
 

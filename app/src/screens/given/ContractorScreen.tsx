@@ -29,8 +29,8 @@ export function ContractorScreen({ route, navigation }: ScreenProps<'Contractor'
             <IconButton icon="create-outline" label={t('given.editContractor')} onPress={() => setIsEditing(true)} />
           )
         }
-        facts={<ContactFacts contractor={contractor} />}
-        details={<LoadState query={query} />}
+        details={<ContactFacts contractor={contractor} />}
+        state={<LoadState query={query} />}
       />
       {isEditing && (
         <ContractorSheet contractor={contractor} onClose={() => setIsEditing(false)} onDeleted={navigation.goBack} />

@@ -1,12 +1,12 @@
 import { contractorRoutes, type Contractor } from '@timesheet/domain/given/contract';
-import { sum } from '@timesheet/domain/money/decimal';
 import { useState, type ReactElement } from 'react';
-import { balanceColumns, BalanceRow } from '@/components/BalanceRow';
+import { balanceColumns, BalanceRow, moneyColumn } from '@/components/BalanceRow';
 import { IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { FilterBar } from '@/components/FilterBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
-import { SearchField } from '@/components/SearchField';
+import { TableRow, type TableColumn } from '@/components/Table';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useSearch } from '@/hooks/useSearch';
@@ -21,7 +21,7 @@ const nameAndTrade = ({ name, trade }: Contractor): string => `${name} ${trade}`
 
 export function ContractorsScreen(): ReactElement {
   const locale = useLocale().brief;
-  const { t, money } = locale;
+  const { t } = locale;
   const isWide = useIsWide();
   const { open } = useNavigate();
   const contractors = useContractors();
@@ -31,38 +31,37 @@ export function ContractorsScreen(): ReactElement {
     label: t('given.addContractor'),
     onPress: () => setIsAdding(true),
   };
+  const factsOf = ({ trade, due }: Contractor): string =>
+    joinFacts(trade, due && writeFigure(locale, dueFigure(locale, due)));
+  const columns: TableColumn<Contractor>[] | false = isWide && [
+    { kind: 'main', title: t('common.name'), text: ({ name }) => name },
+    { kind: 'wordy', title: t('given.trade'), text: factsOf },
+    ...(['agreed', 'paid'] as const).map((name) =>
+      moneyColumn(locale, t(`statement.totals.${name}`), (row) => row[name], found),
+    ),
+    ...balanceColumns(locale, ({ balance }) => balance, found),
+  ];
 
   return (
     <Screen wide title={t('more.Contractors')} actions={add && <IconButton icon="add" {...add} />}>
       <ScreenList
         query={contractors}
         rows={found}
-        columns={
-          isWide && {
-            title: t('common.name'),
-            columns: [
-              ...(['agreed', 'paid'] as const).map((name) => ({
-                title: t(`statement.totals.${name}`),
-                total: money(sum(found.map((row) => row[name]))),
-              })),
-              ...balanceColumns(
-                locale,
-                found.map(({ balance }) => balance),
-              ),
-            ],
-          }
-        }
-        header={!!contractors.data?.length && <SearchField value={search} onChange={setSearch} />}
-        renderRow={({ id, name, trade, agreed, paid, balance, due }) => (
-          <BalanceRow
-            kind="contractor_payment"
-            title={name}
-            subtitle={joinFacts(trade, due && writeFigure(locale, dueFigure(locale, due)))}
-            balance={balance}
-            cells={isWide && [money(agreed), money(paid)]}
-            onPress={() => open('Contractor', { id })}
-          />
-        )}
+        columns={columns}
+        header={!!contractors.data?.length && <FilterBar search={search} onSearch={setSearch} />}
+        renderRow={(row) => {
+          const onPress = (): void => open('Contractor', { id: row.id });
+          if (columns) return <TableRow {...{ columns, row, onPress }} />;
+          return (
+            <BalanceRow
+              kind="contractor_payment"
+              title={row.name}
+              subtitle={factsOf(row)}
+              balance={row.balance}
+              onPress={onPress}
+            />
+          );
+        }}
         search={search}
         empty={<EmptyState icon="hammer-outline" tone="orange" message={t('given.noContractors')} action={add} />}
       />

@@ -1,74 +1,75 @@
-import { noProject, type GivenProject } from '@timesheet/domain/given/contract';
+import { noProject, type GivenProject, type GivenTotals } from '@timesheet/domain/given/contract';
 import { coveredByOthers, shareOfBalance } from '@timesheet/domain/given/rules';
-import { absolute, signOf } from '@timesheet/domain/money/decimal';
+import { signOf } from '@timesheet/domain/money/decimal';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Column, Row } from '@/components/layout/Stack';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { radius, space } from '@/constants/theme';
+import { balanceColumns, BalanceRow, moneyColumn } from '@/components/BalanceRow';
+import { TableRow, type TableColumn } from '@/components/Table';
 import { useLocale } from '@/hooks/useLocale';
 import { useNavigate } from '@/navigation/useNavigate';
 import { joinFacts } from '@/utils/join-facts';
+import type { Locale } from '@/utils/locale';
 import { coveredFigure, dueFigure, writeFigure } from '@/utils/work-figures';
-import { Amounts } from './Amounts';
-import { JobProgress } from './JobProgress';
-import { StatusBadge } from './StatusBadge';
 
-/** Who does what on which project, how far it is, and what was agreed, paid and is left. */
-export function GivenProjectRow({ project }: { project: GivenProject }): ReactElement {
-  const locale = useLocale().brief;
-  const { t } = locale;
-  const { open } = useNavigate();
-  const { contractor_id, first_jobs, due } = project;
-  const [balance, covered] = [shareOfBalance(project), coveredByOthers(project)];
-  const unnamedJobs = project.jobs - first_jobs.length;
-  const jobs = first_jobs.join(', ') + (unnamedJobs > 0 ? ` +${unnamedJobs}` : '');
-  const isAhead = signOf(balance) < 0;
-  const notes = joinFacts(
-    signOf(covered) !== 0 && writeFigure(locale, coveredFigure(locale, covered)),
+const placeOf = ({ t }: Locale, project: GivenProject): string => project.project_name ?? t('common.noProject');
+
+function jobsOf({ t }: Locale, { jobs, first_jobs }: GivenProject): string {
+  const unnamed = jobs - first_jobs.length;
+  return first_jobs.join(', ') + (unnamed > 0 ? ` +${unnamed}` : '') || t('given.onlyPayments');
+}
+
+/** How far the work is, and what of it is due. */
+function stateOf(locale: Locale, project: GivenProject): string {
+  const { jobs, jobs_done: done, status, due } = project;
+  return joinFacts(
+    jobs > 1 && done < jobs ? locale.t('given.progress', { done, jobs }) : status && locale.t(`given.status.${status}`),
     due && signOf(due) > 0 && writeFigure(locale, dueFigure(locale, due)),
-  );
-  return (
-    <Touchable
-      style={styles.row}
-      onPress={() => open('GivenProject', { contractor_id, project_id: project.taken_project_id ?? noProject })}
-    >
-      <Row style={styles.top}>
-        <Column grow gap="none">
-          <Text variant="strong" numberOfLines={3}>
-            {joinFacts(project.project_name ?? t('common.noProject'), project.contractor_name)}
-          </Text>
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {jobs || t('given.onlyPayments')}
-          </Text>
-        </Column>
-        {project.status && <StatusBadge status={project.status} />}
-      </Row>
-      <JobProgress project={project} />
-      <Amounts
-        amounts={[
-          { label: t('given.agreed'), amount: project.agreed },
-          { label: t('given.paid'), amount: project.paid },
-          {
-            label: t(isAhead ? 'balance.payee.ahead' : 'balance.payee.owed'),
-            amount: absolute(balance),
-            warns: isAhead,
-          },
-        ]}
-      />
-      {!!notes && <Text variant="caption">{notes}</Text>}
-    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    gap: space.s,
-    paddingHorizontal: space.m,
-    paddingVertical: space.m - space.xs,
-    borderRadius: radius.l,
-    outlineOffset: -2,
-  },
-  top: { alignItems: 'flex-start' },
-});
+/** Without this, what was agreed less what was paid would not give what is owed. */
+function coverOf(locale: Locale, project: GivenProject): string | false {
+  const covered = coveredByOthers(project);
+  return signOf(covered) !== 0 && writeFigure(locale, coveredFigure(locale, covered));
+}
+
+/** What is owed has no total here, since it stands right above the headings. */
+export function givenColumns(locale: Locale, totals?: GivenTotals | null): TableColumn<GivenProject>[] {
+  const { t, money } = locale;
+  return [
+    {
+      kind: 'main',
+      title: joinFacts(t('common.project'), t('given.contractor')),
+      text: (project) => joinFacts(placeOf(locale, project), project.contractor_name),
+    },
+    { kind: 'fact', title: t('given.jobs'), text: (project) => jobsOf(locale, project) },
+    { kind: 'fact', title: t('common.status'), text: (row) => joinFacts(stateOf(locale, row), coverOf(locale, row)) },
+    ...(['agreed', 'paid'] as const).map((name) => ({
+      ...moneyColumn<GivenProject>(locale, t(`statement.totals.${name}`), (project) => project[name]),
+      total: totals ? money(totals[name]) : undefined,
+    })),
+    ...balanceColumns<GivenProject>(locale, shareOfBalance),
+  ];
+}
+
+interface Props {
+  project: GivenProject;
+  columns: TableColumn<GivenProject>[] | false;
+}
+
+/** Who does what on which project, how far it is, and what is left to pay. */
+export function GivenProjectRow({ project, columns }: Props): ReactElement {
+  const locale = useLocale().brief;
+  const { open } = useNavigate();
+  const { contractor_id, contractor_name, taken_project_id } = project;
+  const onPress = (): void => open('GivenProject', { contractor_id, project_id: taken_project_id ?? noProject });
+  if (columns) return <TableRow {...{ columns, onPress }} row={project} />;
+  return (
+    <BalanceRow
+      kind="contractor_payment"
+      title={placeOf(locale, project)}
+      subtitle={joinFacts(contractor_name, stateOf(locale, project), jobsOf(locale, project))}
+      balance={shareOfBalance(project)}
+      onPress={onPress}
+    />
+  );
+}

@@ -13,7 +13,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
 import { wordBalance } from '@/utils/balance';
-import { JobProgress } from './JobProgress';
 import { WorkAccount } from './WorkAccount';
 
 export function GivenProjectScreen({ route }: ScreenProps<'GivenProject'>): ReactElement {
@@ -30,7 +29,7 @@ export function GivenProjectScreen({ route }: ScreenProps<'GivenProject'>): Reac
 
   if (!contractor || !project) {
     return (
-      <Screen title={contractor?.name ?? t('more.GivenProjects')}>
+      <Screen wide title={contractor?.name ?? t('more.GivenProjects')}>
         <ScreenScroll>
           {loadState}
           {contractor && rows.data && (
@@ -49,19 +48,16 @@ export function GivenProjectScreen({ route }: ScreenProps<'GivenProject'>): Reac
     <WorkAccount
       contractor={contractor}
       project={project}
-      facts={<JobProgress project={project} />}
+      state={loadState}
       details={
-        <>
-          {loadState}
-          <RowsCard>
-            <ListRow
-              leading={<IconTile name="hammer" tone="orange" />}
-              title={contractor.name}
-              subtitle={t('given.wholeBalance', { balance: wordBalance(locale, contractor.balance).text })}
-              onPress={() => open('Contractor', { id: contractor.id })}
-            />
-          </RowsCard>
-        </>
+        <RowsCard>
+          <ListRow
+            leading={<IconTile name="hammer" tone="orange" />}
+            title={contractor.name}
+            subtitle={t('given.wholeBalance', { balance: wordBalance(locale, contractor.balance).text })}
+            onPress={() => open('Contractor', { id: contractor.id })}
+          />
+        </RowsCard>
       }
     />
   );

@@ -11,18 +11,16 @@ import { wordBalance } from '@/utils/balance';
 import { joinFacts } from '@/utils/join-facts';
 import { coveredFigure, writeFigure } from '@/utils/work-figures';
 import { StatusBadge } from './StatusBadge';
-import { wordMeasures, wordTerms } from './word-work';
+import { wordDone, wordTerms } from './word-work';
 
 interface Props {
   job: Assignment;
-  /** Shows a long description in full, and the client's price, which a list that the contractor may see leaves out. */
+  /** Adds its project, its status and the client's price, and shows a long description in full. */
   whole?: boolean;
-  withProject?: boolean;
-  withStatus?: boolean;
 }
 
 /** A job with its agreed amount, its progress, and what was paid for it by name and otherwise. */
-export function JobFacts({ job, whole, withProject, withStatus }: Props): ReactElement {
+export function JobFacts({ job, whole }: Props): ReactElement {
   const exact = useLocale();
   const locale = whole ? exact : exact.brief;
   const { t, money, day } = locale;
@@ -42,11 +40,7 @@ export function JobFacts({ job, whole, withProject, withStatus }: Props): ReactE
             {job.description}
           </Text>
           <Text variant="caption" color="muted">
-            {joinFacts(
-              withProject && (job.project_name ?? t('common.noProject')),
-              day(job.date),
-              wordTerms(locale, job),
-            )}
+            {joinFacts(whole && (job.project_name ?? t('common.noProject')), day(job.date), wordTerms(locale, job))}
           </Text>
         </Column>
         <Column gap="none">
@@ -62,10 +56,7 @@ export function JobFacts({ job, whole, withProject, withStatus }: Props): ReactE
       </Row>
       {signOf(job.progress) > 0 && (
         <Text variant="caption">
-          {joinFacts(
-            writeFigure(locale, { label: t('given.workDone'), value: job.done }),
-            wordMeasures(locale, job, job.done, job.done === job.progress ? job.measured_quantity : undefined),
-          )}
+          {joinFacts(writeFigure(locale, { label: t('given.workDone'), value: job.done }), wordDone(locale, job))}
         </Text>
       )}
       {!!payments && <Text variant="caption">{joinFacts(payments, left)}</Text>}
@@ -79,7 +70,7 @@ export function JobFacts({ job, whole, withProject, withStatus }: Props): ReactE
           </Text>
         </Row>
       )}
-      {withStatus && <StatusBadge status={job.status} />}
+      {whole && <StatusBadge status={job.status} />}
     </Column>
   );
 }

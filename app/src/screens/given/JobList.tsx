@@ -5,10 +5,11 @@ import { ScreenList } from '@/components/layout/ScreenList';
 import { usePages } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useProjectNamer } from '@/hooks/useProjects';
+import { useIsWide } from '@/hooks/useTheme';
 import { call } from '@/services/api';
 import { AssignmentSheet } from './AssignmentSheet';
 import { FinishSheet } from './FinishSheet';
-import { JobRow } from './JobRow';
+import { jobColumns, JobRow } from './JobRow';
 import { ProgressSheet } from './ProgressSheet';
 
 interface Props {
@@ -16,11 +17,14 @@ interface Props {
   /** A project's id or `noProject`. Without it, the list runs across all projects. */
   projectId?: string;
   header: ReactNode;
+  footer: ReactNode;
 }
 
 /** A contractor's assignments, as a screen's whole scrolling body. */
-export function JobList({ contractorId, projectId, header }: Props): ReactElement {
-  const { t } = useLocale();
+export function JobList({ contractorId, projectId, header, footer }: Props): ReactElement {
+  const locale = useLocale().brief;
+  const { t } = locale;
+  const columns = useIsWide() && jobColumns(locale, !projectId);
   const jobs = usePages(
     call(assignmentRoutes.list, { query: { contractor_id: contractorId, taken_project_id: projectId } }),
   );
@@ -30,13 +34,13 @@ export function JobList({ contractorId, projectId, header }: Props): ReactElemen
   return (
     <>
       <ScreenList
-        initialNumToRender={4}
         query={jobs}
         rows={jobs.data}
-        header={header}
+        {...{ header, footer, columns }}
         renderRow={(job) => (
           <JobRow
             job={named(job)}
+            columns={columns}
             withProject={!projectId}
             onOpen={() => setOpened({ id: job.id, sheet: 'job' })}
             onMeasure={() => setOpened({ id: job.id, sheet: 'progress' })}

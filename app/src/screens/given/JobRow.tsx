@@ -2,84 +2,108 @@ import { assignmentRoutes, type Assignment, type AssignmentStatus } from '@times
 import { unmeasuredRest } from '@timesheet/domain/given/progress';
 import { signOf } from '@timesheet/domain/money/decimal';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Chip } from '@/components/Chip';
-import { Row } from '@/components/layout/Stack';
-import { Segmented } from '@/components/Segmented';
-import { Touchable } from '@/components/Touchable';
-import { radius, space } from '@/constants/theme';
+import { moneyColumn } from '@/components/BalanceRow';
+import { Button } from '@/components/Button';
+import { ListRow } from '@/components/ListRow';
+import { TableRow, type TableColumn } from '@/components/Table';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { call } from '@/services/api';
-import { JobFacts } from './JobFacts';
-import { statusChoices, statusTones } from './statuses';
+import { wordBalance } from '@/utils/balance';
+import { joinFacts } from '@/utils/join-facts';
+import type { Locale } from '@/utils/locale';
+import { writeFigure } from '@/utils/work-figures';
+import { wordDone, wordTerms } from './word-work';
+
+const placeOf = ({ t }: Locale, job: Assignment): string => job.project_name ?? t('common.noProject');
+
+const stateOf = (locale: Locale, job: Assignment): string =>
+  joinFacts(locale.t(`given.status.${job.status}`), signOf(job.progress) > 0 && wordDone(locale, job));
+
+export function jobColumns(locale: Locale, withProject: boolean): TableColumn<Assignment>[] {
+  const { t } = locale;
+  return [
+    {
+      kind: 'main',
+      title: t('given.job'),
+      text: (job) => joinFacts(job.description, withProject && placeOf(locale, job), wordTerms(locale, job)),
+    },
+    { kind: 'date', title: t('common.date'), text: ({ date }) => locale.day(date) },
+    { kind: 'fact', title: t('common.status'), text: (job) => stateOf(locale, job) },
+    moneyColumn(locale, t('statement.totals.agreed'), (job) => job.agreed_amount),
+    moneyColumn(locale, t('balance.payee.owed'), (job) => job.left_to_pay),
+    { kind: 'controls', title: '' },
+  ];
+}
 
 interface Props {
   job: Assignment;
+  columns: TableColumn<Assignment>[] | false;
   withProject: boolean;
   onOpen(): void;
   onMeasure(): void;
   onFinish(): void;
 }
 
-/** A job in a list. Its status changes in one tap, unless Done would count work that was not measured. */
-export function JobRow({ job: listed, withProject, onOpen, onMeasure, onFinish }: Props): ReactElement {
+/** A job in a list. It starts and finishes in one tap, unless Done would count work that was not measured. */
+export function JobRow({ job: listed, columns, withProject, onOpen, onMeasure, onFinish }: Props): ReactElement {
   const locale = useLocale().brief;
+  const { t } = locale;
   const canEdit = useCan(assignmentRoutes.update.access);
   const { run, canRun } = useAction();
   // Until the list has reloaded, the last answer holds the version that the next tap must send.
   const [saved, setSaved] = useState(listed);
   const job = saved.version > listed.version ? saved : listed;
   const name = job.description.slice(0, 80);
-  const awaitsProgress = canEdit && job.status !== 'done' && (job.unit_price !== null || job.retention_percent > 0);
-  const isMeasured = awaitsProgress || signOf(job.progress) > 0;
+  const isOpen = canEdit && job.status !== 'done';
+  const isMeasured = (isOpen && (job.unit_price !== null || job.retention_percent > 0)) || signOf(job.progress) > 0;
 
   function change(status: AssignmentStatus): void {
-    if (status === job.status) return;
     if (status === 'done' && unmeasuredRest(job)) return onFinish();
     void run(call(assignmentRoutes.update, { id: job.id, body: { status, version: job.version } }), {
       onDone: setSaved,
     });
   }
 
-  return (
+  const step = (status: 'in_progress' | 'done'): ReactElement => (
+    <Button
+      look="plain"
+      tone={status === 'done' ? 'green' : 'blue'}
+      label={t(`given.steps.${status}`)}
+      accessibleName={`${t(`given.steps.${status}`)}: ${name}`}
+      disabled={!canRun}
+      onPress={() => change(status)}
+    />
+  );
+  const controls = (isOpen || isMeasured) && (
     <>
-      <Touchable onPress={onOpen} style={styles.facts}>
-        <JobFacts job={job} withProject={withProject} withStatus={!canEdit} />
-      </Touchable>
-      {(canEdit || isMeasured) && (
-        <Row wrap style={styles.actions}>
-          {canEdit && (
-            <Segmented
-              savesAtOnce
-              label={locale.t('given.statusOf', { name })}
-              segments={statusChoices(locale, job).map((choice) => ({
-                ...choice,
-                tone: choice.value === 'assigned' ? undefined : statusTones[choice.value],
-              }))}
-              value={job.status}
-              onChange={change}
-              disabled={!canRun}
-              style={styles.status}
-            />
-          )}
-          {isMeasured && (
-            <Chip
-              icon="trending-up"
-              label={locale.t('progress.title')}
-              accessibleName={locale.t('progress.of', { name })}
-              onPress={onMeasure}
-            />
-          )}
-        </Row>
+      {isMeasured ? (
+        <Button
+          look="plain"
+          label={t('progress.title')}
+          accessibleName={t('progress.of', { name })}
+          onPress={onMeasure}
+        />
+      ) : (
+        job.status === 'assigned' && step('in_progress')
       )}
+      {isOpen && step('done')}
     </>
   );
+  if (columns) return <TableRow {...{ columns, controls }} row={job} onPress={onOpen} />;
+  return (
+    <ListRow
+      dense
+      title={job.description}
+      subtitle={joinFacts(
+        writeFigure(locale, { label: t('statement.totals.agreed'), value: job.agreed_amount }),
+        job.left_to_pay !== job.agreed_amount && wordBalance(locale, job.left_to_pay).text,
+        withProject && placeOf(locale, job),
+        stateOf(locale, job),
+      )}
+      controls={controls}
+      onPress={onOpen}
+    />
+  );
 }
-
-const styles = StyleSheet.create({
-  facts: { paddingHorizontal: space.m, paddingVertical: space.m - space.xs, borderRadius: radius.l, outlineOffset: -2 },
-  actions: { marginHorizontal: space.m, marginBottom: space.m - space.xs },
-  status: { flexGrow: 1, flexShrink: 1, flexBasis: 300, maxWidth: 360 },
-});

@@ -1,9 +1,14 @@
 import { assignmentRoutes, noProject, type Contractor, type GivenProject } from '@timesheet/domain/given/contract';
+import { coveredByOthers, shareOfBalance } from '@timesheet/domain/given/rules';
 import { noteRoutes } from '@timesheet/domain/notes/contract';
+import { signOf, zero } from '@timesheet/domain/money/decimal';
 import type { StatementLine } from '@timesheet/domain/statements/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { Balance, type Head } from '@/components/Balance';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Screen } from '@/components/layout/Screen';
+import { MoneyLines } from '@/components/MoneyLines';
 import { useDetailTabs } from '@/hooks/useDetailTabs';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
@@ -13,11 +18,11 @@ import { useCanPay } from '@/screens/cash';
 import { NotesList } from '@/screens/notes';
 import { PartyPayments, SummaryExport, SummaryList, useSummary } from '@/screens/statements';
 import { joinFacts } from '@/utils/join-facts';
+import { coveredFigure, dueFigure, workFigures, writeFigure } from '@/utils/work-figures';
 import { AssignmentSheet } from './AssignmentSheet';
 import { ContractorPaymentSheet } from './ContractorPaymentSheet';
 import { JobList } from './JobList';
 import { progressTables } from './progress-table';
-import { WorkBalance } from './WorkBalance';
 
 interface Props {
   contractor: Contractor;
@@ -25,9 +30,9 @@ interface Props {
   project?: GivenProject;
   /** Round buttons in the header. */
   actions?: ReactNode;
-  /** Under the balance, in its card. */
-  facts: ReactNode;
-  /** Between that card and the tabs. */
+  /** Says that the balance could not be refreshed. */
+  state: ReactNode;
+  /** Under the jobs. */
   details: ReactNode;
 }
 
@@ -36,7 +41,7 @@ const renderLineSheet = (line: StatementLine, close: () => void): ReactNode => (
 );
 
 /** The page of a contractor or of one of their projects: balance, jobs, payments and Summary. */
-export function WorkAccount({ contractor, project, actions, facts, details }: Props): ReactElement {
+export function WorkAccount({ contractor, project, actions, state, details }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const { open } = useNavigate();
@@ -54,29 +59,51 @@ export function WorkAccount({ contractor, project, actions, facts, details }: Pr
 
   const { id, name } = contractor;
   const projectId = project && (project.taken_project_id ?? noProject);
-  const title = project ? (project.project_name ?? t('common.noProject')) : name;
+  const place = project && (project.project_name ?? t('common.noProject'));
   const subject = project
-    ? ({ type: 'given', id, projectId: project.taken_project_id, name: joinFacts(name, title) } as const)
+    ? ({ type: 'given', id, projectId: project.taken_project_id, name: joinFacts(name, place) } as const)
     : ({ type: 'contractor', id, name } as const);
   const summary = useSummary(subject);
   const assign = (): void => open('Assign', { contractor_id: id, project_id: projectId });
 
-  const header = (
+  const { brief } = locale;
+  const work = project ?? contractor;
+  const covered = project ? coveredByOthers(project) : zero;
+  // The Summary has its own totals.
+  const sums =
+    tab !== 'summary' && t('given.agreedAndPaid', { agreed: brief.money(work.agreed), paid: brief.money(work.paid) });
+  const head: Head = (tools) => (
     <>
-      <WorkBalance
-        work={project ?? contractor}
+      {state}
+      <Balance
+        kind="contractor_payment"
+        balance={project ? shareOfBalance(project) : contractor.balance}
+        caption={joinFacts(
+          project && name,
+          work.due ? writeFigure(brief, dueFigure(brief, work.due)) : sums,
+          signOf(covered) !== 0 && writeFigure(brief, coveredFigure(brief, covered)),
+        )}
         action={canPay && <Button label={t('given.pay')} onPress={() => setIsPaying(true)} />}
-      >
-        {facts}
-      </WorkBalance>
+        tools={tools}
+      />
+    </>
+  );
+  const underJobs = (
+    <>
+      {!!work.due && (
+        <Card testID="work-done">
+          <MoneyLines brief figures={workFigures(locale, work)} />
+        </Card>
+      )}
       {details}
-      {tabs}
     </>
   );
 
   return (
     <Screen
-      title={title}
+      wide
+      title={place ?? name}
+      tabs={tabs}
       actions={
         <>
           {actions}
@@ -94,14 +121,14 @@ export function WorkAccount({ contractor, project, actions, facts, details }: Pr
           />
         </>
       }
-      footer={
+      buttons={
         tab === 'jobs' && canAssign && <Button look="tinted" icon="add" label={t('given.assign')} onPress={assign} />
       }
     >
-      {tab === 'jobs' && <JobList contractorId={id} projectId={projectId} header={header} />}
-      {tab === 'payments' && <PartyPayments subject={subject} header={header} />}
-      {tab === 'summary' && <SummaryList summary={summary} header={header} renderLineSheet={renderLineSheet} />}
-      {tab === 'notes' && <NotesList link={{ type: 'contractor', id }} header={header} />}
+      {tab === 'jobs' && <JobList contractorId={id} projectId={projectId} header={head()} footer={underJobs} />}
+      {tab === 'payments' && <PartyPayments subject={subject} header={head()} />}
+      {tab === 'summary' && <SummaryList summary={summary} head={head} renderLineSheet={renderLineSheet} />}
+      {tab === 'notes' && <NotesList link={{ type: 'contractor', id }} header={head()} />}
       {isPaying && (
         <ContractorPaymentSheet contractor={contractor} projectId={projectId} onClose={() => setIsPaying(false)} />
       )}

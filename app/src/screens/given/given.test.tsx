@@ -36,8 +36,8 @@ test('a given project opens from the list, and its job is done in one tap', asyn
   const job = await owner.assign(await owner.addContractor(), '500');
   await openApp(owner, '/given');
 
-  await press(/No project · Usta Sıva/);
-  await press('Done', 'radio');
+  await press(/Usta Sıva · Assigned/);
+  await press('Finish: Plastering');
   await waitFor(async () => expect((await owner.get(`/assignments/${job.id}`)).status).toBe('done'));
-  expect(await screen.findByRole('radio', { name: 'Done', checked: true })).toBeOnTheScreen();
+  expect(await screen.findByText(/ · Done$/)).toBeOnTheScreen();
 });

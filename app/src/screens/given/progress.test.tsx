@@ -30,7 +30,7 @@ test('History does not say that a measured job was only Assigned before Done', a
   await owner.patch(`/assignments/${job.id}`, { status: 'done' });
   await openApp(owner, '/history');
 
-  await screen.findByText('Status: Done');
+  await screen.findByText(/Status: Done/);
   expect(screen.queryByText(/Assigned/)).toBeNull();
 });
 

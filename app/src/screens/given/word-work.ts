@@ -21,3 +21,7 @@ export function wordMeasures(locale: Locale, job: Assignment, value: Money, meas
   const [quantity, percent] = [measured ?? measureOfWork(job, value, 'quantity'), measureOfWork(job, value, 'percent')];
   return joinFacts(quantity && describeQuantity(locale, quantity, job.unit), percent && wordPercent(locale, percent));
 }
+
+/** How much of a job is done, in its own measures. */
+export const wordDone = (locale: Locale, job: Assignment): string =>
+  wordMeasures(locale, job, job.done, job.done === job.progress ? job.measured_quantity : undefined);

@@ -1,74 +1,61 @@
-import type { Change, ChangePart } from '@timesheet/domain/history/contract';
+import type { Change } from '@timesheet/domain/history/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Chip } from '@/components/Chip';
-import { IconTile } from '@/components/Icon';
-import { Column, Row } from '@/components/layout/Stack';
-import { Text } from '@/components/Text';
-import { space } from '@/constants/theme';
+import { Button, IconButton } from '@/components/Button';
+import { View } from '@/components/elements';
+import { ListRow } from '@/components/ListRow';
+import { TableRow, type TableColumn } from '@/components/Table';
 import { useLocale } from '@/hooks/useLocale';
 import { joinFacts } from '@/utils/join-facts';
-import { ChangedRow } from './ChangedRow';
-import { describePart, describeRow, rowCount, undoWording } from './describe-change';
+import type { Locale } from '@/utils/locale';
+import { describeAuthor, describeChange, describeSince, outlineRows, undoWording } from './describe-change';
 
-const tiles = {
-  create: { name: 'add', tone: 'green' },
-  update: { name: 'create', tone: 'blue' },
-  delete: { name: 'trash', tone: 'red' },
-  undo: { name: 'arrow-undo', tone: 'orange' },
-} as const;
+export const changeColumns = (locale: Locale): TableColumn<Change>[] => [
+  { kind: 'time', title: locale.t('common.date'), text: ({ at }) => locale.instant(at) },
+  {
+    kind: 'main',
+    title: locale.t('history.change'),
+    text: (change) => joinFacts(describeChange(locale, change), describeSince(locale, change)),
+  },
+  { kind: 'wordy', title: locale.t('common.description'), text: (change) => outlineRows(locale, change) },
+  { kind: 'time', title: locale.t('history.by'), text: (change) => change.changed_by_name },
+  { kind: 'controls', title: '' },
+];
 
 interface Props {
   change: Change;
+  columns: TableColumn<Change>[] | false;
   canUndo: boolean;
   onUndo(): void;
-  onShowAll(): void;
+  onOpen(): void;
 }
-
-const isCutShort = ({ count, rows }: ChangePart): boolean => count > rows.length;
 
 /** Everything that one request did, at the same height whether it saved three rows or five hundred. */
-export function ChangeItem({ change, canUndo, onUndo, onShowAll }: Props): ReactElement {
+export function ChangeItem({ change, columns, canUndo, onUndo, onOpen }: Props): ReactElement {
   const locale = useLocale();
-  const { t, instant } = locale;
-  const { parts, undo, in_the_way } = change;
-  const hasMore = parts.some(isCutShort);
-  const total = rowCount(change);
-  const wording = undoWording(change);
-
+  const undo =
+    change.undo === 'possible' &&
+    ({
+      icon: 'arrow-undo',
+      tone: 'orange',
+      look: 'plain',
+      label: locale.t(undoWording(change).button),
+      disabled: !canUndo,
+      onPress: onUndo,
+    } as const);
   return (
-    <Row role="article" style={styles.item}>
-      <IconTile {...tiles[change.undoes ? 'undo' : (parts[0]?.action ?? 'update')]} />
-      <Column grow>
-        {parts.map((part) => (
-          <Column key={part.entity + part.action} gap="xs">
-            <Text variant="strong">{describePart(locale, part)}</Text>
-            {part.rows.map((row) => (
-              <ChangedRow key={row.id} row={row} />
-            ))}
-          </Column>
-        ))}
-        <Text variant="small" color="muted">
-          {joinFacts(change.changed_by_name, instant(change.at), undo === 'done' && t(wording.since))}
-        </Text>
-        {in_the_way && (
-          <Text variant="small" color="muted">
-            {t('history.inTheWay', { what: describeRow(locale, in_the_way).subject })}
-          </Text>
-        )}
-        {(hasMore || undo === 'possible') && (
-          <Row wrap>
-            {hasMore && <Chip label={t('history.showAll', { total })} onPress={onShowAll} />}
-            {undo === 'possible' && (
-              <Chip icon="arrow-undo" tone="orange" label={t(wording.button)} disabled={!canUndo} onPress={onUndo} />
-            )}
-          </Row>
-        )}
-      </Column>
-    </Row>
+    <View role="article">
+      {columns ? (
+        <TableRow columns={columns} row={change} controls={undo && <Button {...undo} />} onPress={onOpen} />
+      ) : (
+        <ListRow
+          dense
+          title={describeChange(locale, change)}
+          subtitle={outlineRows(locale, change)}
+          remark={describeAuthor(locale, change)}
+          controls={undo && <IconButton {...undo} />}
+          onPress={onOpen}
+        />
+      )}
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { alignItems: 'flex-start', gap: space.m - space.xs, padding: space.m },
-});

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Column } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
-import { describeRow } from './describe-change';
+import { describeRow, leadTo } from './describe-change';
 
 /** Which row it was, and what it held or its old and new values. */
 export function ChangedRow({ row }: { row: HistoryRow }): ReactElement {
@@ -11,16 +11,16 @@ export function ChangedRow({ row }: { row: HistoryRow }): ReactElement {
   const { subject, details, differences } = describeRow(locale, row);
   return (
     <Column gap="none">
-      {!!subject && <Text numberOfLines={2}>{subject}</Text>}
+      {!!subject && <Text>{subject}</Text>}
       {!!details && (
-        <Text variant="caption" color="muted" numberOfLines={4}>
+        <Text variant="caption" color="muted">
           {details}
         </Text>
       )}
-      {differences.map(({ label, before, after }) => (
-        <Text key={label} variant="caption" color="muted">
-          {label}: {before && `${before} → `}
-          <Text variant="label">{after}</Text>
+      {differences.map((difference) => (
+        <Text key={difference.label} variant="caption" color="muted">
+          {leadTo(difference)}
+          <Text variant="label">{difference.after}</Text>
         </Text>
       ))}
     </Column>

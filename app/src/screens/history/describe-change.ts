@@ -12,6 +12,10 @@ interface DescribedRow {
   differences: { label: string; before?: string; after: string }[];
 }
 
+/** What stands before the new value: "Amount: ₺500.00 → ". */
+export const leadTo = ({ label, before }: DescribedRow['differences'][number]): string =>
+  before ? `${label}: ${before} → ` : `${label}: `;
+
 export function describeRow(locale: Locale, row: HistoryRow): DescribedRow {
   const { subject, details, others } = layoutOf(row);
   const labelOf = (field: FieldName): string => locale.t(fieldNamed(field).label);
@@ -90,3 +94,20 @@ const undoing = {
 /** A deletion is put back, and any other save is undone. */
 export const undoWording = (change: Change): typeof puttingBack | typeof undoing =>
   change.put_back ? puttingBack : undoing;
+
+export const describeSince = ({ t }: Locale, change: Change): string | false =>
+  change.undo === 'done' && t(undoWording(change).since);
+
+export const describeAuthor = (locale: Locale, change: Change): string =>
+  joinFacts(describeSince(locale, change), locale.instant(change.at), change.changed_by_name);
+
+/** The rows that came with a change, in one line that may be cut. */
+export const outlineRows = (locale: Locale, { parts }: Change): string =>
+  parts
+    .flatMap((part) => part.rows)
+    .map((row) => {
+      const { subject, details, differences } = describeRow(locale, row);
+      return joinFacts(subject, ...differences.map((difference) => leadTo(difference) + difference.after), details);
+    })
+    .filter(Boolean)
+    .join('; ');

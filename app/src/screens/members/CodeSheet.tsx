@@ -2,7 +2,7 @@ import { invitationLink } from '@timesheet/domain/members/addresses';
 import { memberRoutes } from '@timesheet/domain/members/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, Buttons } from '@/components/Button';
 import { SaveBar } from '@/components/form/SaveBar';
 import { Row } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
@@ -47,16 +47,18 @@ export function CodeSheet({ issued, onClose }: { issued: MemberWithCode; onClose
   const buttons = (
     <>
       <CopyOutcome isCopied={isCopied} />
-      {shareText && <Button icon="share-outline" label={t('members.code.share')} onPress={share} />}
-      <Row wrap>
-        <Button
-          look={shareText ? 'tinted' : 'solid'}
-          label={t('members.code.copyLink')}
-          onPress={() => copy(link)}
-          style={styles.copy}
-        />
-        <Button look="tinted" label={t('members.code.copy')} onPress={() => copy(code)} style={styles.copy} />
-      </Row>
+      <Buttons>
+        {shareText && <Button icon="share-outline" label={t('members.code.share')} onPress={share} />}
+        <Row wrap>
+          <Button
+            look={shareText ? 'tinted' : 'solid'}
+            label={t('members.code.copyLink')}
+            onPress={() => copy(link)}
+            style={styles.copy}
+          />
+          <Button look="tinted" label={t('members.code.copy')} onPress={() => copy(code)} style={styles.copy} />
+        </Row>
+      </Buttons>
     </>
   );
   return (

@@ -1,7 +1,6 @@
 import { memberRoutes, type Member } from '@timesheet/domain/members/contract';
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/Button';
-import { Column } from '@/components/layout/Stack';
+import { Button, Buttons } from '@/components/Button';
 import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { call } from '@/services/api';
@@ -49,7 +48,7 @@ export function MemberActions({ member, shown, onStatusChanged }: Props): ReactE
     });
 
   return (
-    <Column>
+    <Buttons>
       {!isRevoked && (
         <Button
           look="tinted"
@@ -61,6 +60,6 @@ export function MemberActions({ member, shown, onStatusChanged }: Props): ReactE
       )}
       <Button look="tinted" tone={isRevoked ? 'blue' : 'red'} label={label} disabled={!canRun} onPress={changeStatus} />
       {issued && <CodeSheet issued={issued} onClose={() => setIssued(undefined)} />}
-    </Column>
+    </Buttons>
   );
 }

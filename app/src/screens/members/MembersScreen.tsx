@@ -61,7 +61,7 @@ export function MembersScreen(): ReactElement {
   return (
     <Screen
       title={t('more.Members')}
-      footer={<Button icon="person-add" label={t('members.invite')} onPress={() => setIsInviting(true)} />}
+      buttons={<Button icon="person-add" label={t('members.invite')} onPress={() => setIsInviting(true)} />}
     >
       <ScreenScroll>
         <LoadState query={query} />

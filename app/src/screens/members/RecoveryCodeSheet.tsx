@@ -1,6 +1,6 @@
 import { authRoutes } from '@timesheet/domain/members/contract';
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/Button';
+import { Button, Buttons } from '@/components/Button';
 import { SaveBar } from '@/components/form/SaveBar';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
@@ -29,8 +29,10 @@ export function RecoveryCodeSheet({ onClose }: { onClose(): void }): ReactElemen
   const footer = code ? (
     <>
       <CopyOutcome isCopied={isCopied} />
-      <Button look="tinted" label={t('members.code.copy')} onPress={async () => setIsCopied(await copyText(code))} />
-      <Button label={t('common.done')} onPress={onClose} />
+      <Buttons>
+        <Button look="tinted" label={t('members.code.copy')} onPress={async () => setIsCopied(await copyText(code))} />
+        <Button label={t('common.done')} onPress={onClose} />
+      </Buttons>
     </>
   ) : (
     <SaveBar form={form} label={t(hasCode ? 'members.newCode' : 'settings.recovery.make')} />

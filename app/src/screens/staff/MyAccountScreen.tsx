@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/Button';
 import { SectionTitle } from '@/components/Card';
 import { Screen, ScreenScroll } from '@/components/layout/Screen';
-import { Row } from '@/components/layout/Stack';
 import { LoadState } from '@/components/Loaded';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
@@ -13,7 +12,7 @@ import { useNavigate } from '@/navigation/useNavigate';
 import { PartyPayments } from '@/screens/statements';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
-import { PersonCard } from './PersonCard';
+import { PersonBalance } from './PersonBalance';
 import { PersonMonth } from './PersonMonth';
 import { PersonSlips } from './slips/PersonSlips';
 
@@ -32,11 +31,7 @@ export function MyAccountScreen(): ReactElement {
       {person && (
         <>
           <SectionTitle title={joinFacts(person.name, company.name)} />
-          <PersonCard person={person}>
-            <Row>
-              <PersonSlips staffId={person.id} />
-            </Row>
-          </PersonCard>
+          <PersonBalance person={person} action={<PersonSlips staffId={person.id} />} />
           <PersonMonth staffId={person.id} month={month} onMonthChange={setMonth} />
           <SectionTitle title={t('common.payments')} />
         </>

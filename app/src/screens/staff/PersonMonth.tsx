@@ -1,13 +1,16 @@
 import { periodOfMonth, type Day, type Month } from '@timesheet/domain/calendar/dates';
-import { signOf } from '@timesheet/domain/money/decimal';
 import { statementRoutes, type StaffTotals, type Statement } from '@timesheet/domain/statements/contract';
 import { timesheetRoutes } from '@timesheet/domain/timesheet/contract';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Figures } from '@/components/Card';
+import { Column } from '@/components/layout/Stack';
 import { Loaded, LoadState } from '@/components/Loaded';
 import { useAll, useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
+import { useIsDesktop } from '@/hooks/useTheme';
+import { dayFigures, moneyFigures } from '@/screens/statements';
 import { EntrySheet } from '@/screens/timesheet';
 import { call } from '@/services/api';
 import { MonthCalendar } from './MonthCalendar';
@@ -25,38 +28,37 @@ export function PersonMonth({ staffId, month, onMonthChange }: Props): ReactElem
   const statement = useApi(call(statementRoutes.staff, { id: staffId, query: { ...period, limit: 1 } }));
   const canAdd = useCan(timesheetRoutes.save.access);
   const [opened, setOpened] = useState<Day>();
+  const isBeside = useIsDesktop();
   return (
-    <>
-      <MonthCalendar {...{ month, onMonthChange, canAdd }} entries={entries.data} onOpen={setOpened} />
-      {entries.data && !entries.error ? (
-        <Loaded query={statement}>{(loaded) => <MonthFigures statement={loaded} />}</Loaded>
-      ) : (
-        <LoadState query={entries} />
-      )}
+    <Column gap="m" style={isBeside && styles.beside}>
+      <Column style={isBeside && styles.calendar}>
+        <MonthCalendar {...{ month, onMonthChange, canAdd }} entries={entries.data} onOpen={setOpened} />
+      </Column>
+      <Column grow={isBeside}>
+        {(!entries.data || entries.error) && <LoadState query={entries} />}
+        {(entries.data || statement.error) && (
+          <Loaded query={statement}>{(loaded) => <MonthFigures statement={loaded} />}</Loaded>
+        )}
+      </Column>
       {opened && <EntrySheet staffId={staffId} date={opened} onClose={() => setOpened(undefined)} />}
-    </>
+    </Column>
   );
 }
 
-/** The amounts start from what was brought forward, so that they add up to the last. */
+/** As in the Summary of that month. */
 function MonthFigures({ statement }: { statement: Statement<StaffTotals> }): ReactElement {
-  const { t, money, quantity } = useLocale().brief;
-  const { totals, opening_balance, closing_balance } = statement;
-  const days = { label: t('timesheet.month.days'), value: quantity(totals.worked_days) };
-  const overtime = { label: t('marks.overtime'), value: t('timesheet.month.hours', { hours: totals.overtime_hours }) };
-  const amounts = [
-    { label: t('statement.broughtForward'), value: money(opening_balance) },
-    ...(['earned', 'adjusted', 'paid'] as const)
-      .filter((name) => name !== 'adjusted' || signOf(totals.adjusted) !== 0)
-      .map((name) => ({ label: t(`statement.totals.${name}`), value: money(totals[name]) })),
-    { label: t('statement.closing'), value: money(closing_balance) },
-  ];
-
-  if (totals.overtime_hours === 0) return <Figures figures={[days, ...amounts]} />;
+  const locale = useLocale().brief;
+  const { money, quantity } = locale;
+  const days = dayFigures(locale, statement.totals).slice(0, statement.totals.overtime_hours > 0 ? 2 : 1);
+  const amounts = moneyFigures(locale, { type: 'staff' }, statement, false);
   return (
-    <>
-      <Figures figures={[days, overtime]} />
-      <Figures figures={amounts} />
-    </>
+    <Figures
+      figures={[
+        ...days.map(({ label, value }) => ({ label, value: quantity(value) })),
+        ...amounts.map(({ label, value }) => ({ label, value: money(value) })),
+      ]}
+    />
   );
 }
+
+const styles = StyleSheet.create({ beside: { flexDirection: 'row', alignItems: 'flex-start' }, calendar: { flex: 2 } });

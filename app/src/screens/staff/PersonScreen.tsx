@@ -1,7 +1,8 @@
-import { edit } from '@timesheet/domain/access/permissions';
+import { edit, view } from '@timesheet/domain/access/permissions';
 import type { Period } from '@timesheet/domain/calendar/dates';
 import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
 import { useState, type ReactElement } from 'react';
+import type { Head } from '@/components/Balance';
 import { Button, IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { PendingScreen } from '@/components/layout/PendingScreen';
@@ -9,6 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
 import { LoadState } from '@/components/Loaded';
 import { useApi } from '@/hooks/useApi';
+import { useDetailTabs } from '@/hooks/useDetailTabs';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import type { ScreenProps } from '@/navigation/routes';
@@ -18,8 +20,8 @@ import { LinkLoginSheet } from '@/screens/members';
 import { OpeningChecks, SummaryExport, useSummary } from '@/screens/statements';
 import { call } from '@/services/api';
 import { EditPersonSheet } from './EditPersonSheet';
-import { PersonCard } from './PersonCard';
-import { PersonTabs } from './PersonTabs';
+import { PersonBalance } from './PersonBalance';
+import { PersonTab } from './PersonTab';
 import { RepriceSheet } from './RepriceSheet';
 import { PersonSlips } from './slips/PersonSlips';
 import { WageChecks } from './wage-checks/WageChecks';
@@ -42,21 +44,40 @@ function PersonPage({ person, state }: { person: Person; state: ReactElement }):
   const isOwner = useCan('owner');
   const [sheet, setSheet] = useState<'edit' | 'pay' | 'wages' | 'login' | { reprice: Period }>();
   const close = (): void => setSheet(undefined);
+  const seesDays = useCan(view('timesheet'));
+  const [tab, tabs] = useDetailTabs([
+    seesDays && { value: 'timesheet', label: t('tabs.timesheet') },
+    { value: 'payments', label: t('common.payments') },
+    { value: 'summary', label: t('common.summary') },
+    useCan(view('notes')) && { value: 'notes', label: t('common.notes') },
+  ]);
 
-  const card = (
+  // What is known about the person stands on the first tab, and leaves the others to their lines.
+  const isFirstTab = tab === (seesDays ? 'timesheet' : 'payments');
+  const head: Head = (tools) => (
     <>
       {state}
       <WageChecks staffId={id} />
       <OpeningChecks staffId={id} />
-      <PersonCard person={person} action={canPay && <Button label={t('staff.pay')} onPress={() => setSheet('pay')} />}>
-        <Row wrap>
-          {!person.needs_wage && (
-            <Chip icon="pricetag-outline" label={t('wages.title')} onPress={() => setSheet('wages')} />
-          )}
-          <PersonSlips staffId={id} />
-          {isOwner && <Chip icon="key-outline" label={t('members.linkLogin')} onPress={() => setSheet('login')} />}
-        </Row>
-      </PersonCard>
+      <PersonBalance
+        person={person}
+        isBrief={!isFirstTab}
+        action={canPay && <Button label={t('staff.pay')} onPress={() => setSheet('pay')} />}
+        tools={
+          isFirstTab ? (
+            <Row wrap>
+              {!person.needs_wage && (
+                <Chip icon="pricetag-outline" label={t('wages.title')} onPress={() => setSheet('wages')} />
+              )}
+              <PersonSlips staffId={id} />
+              {isOwner && <Chip icon="key-outline" label={t('members.linkLogin')} onPress={() => setSheet('login')} />}
+              {tools}
+            </Row>
+          ) : (
+            tools
+          )
+        }
+      />
     </>
   );
   const actions = (
@@ -66,8 +87,8 @@ function PersonPage({ person, state }: { person: Person; state: ReactElement }):
     </>
   );
   return (
-    <Screen title={name} actions={actions}>
-      <PersonTabs person={person} summary={summary} card={card} />
+    <Screen wide title={name} {...{ actions, tabs }}>
+      <PersonTab {...{ tab, person, summary, head }} />
       {sheet === 'edit' && (
         <EditPersonSheet
           person={person}

@@ -1,15 +1,17 @@
 import { edit } from '@timesheet/domain/access/permissions';
-import { sum, zero } from '@timesheet/domain/money/decimal';
+import { zero } from '@timesheet/domain/money/decimal';
 import { staffRoutes, type Person } from '@timesheet/domain/staff/contract';
 import { useState, type ReactElement } from 'react';
-import { balanceColumns, BalanceRow } from '@/components/BalanceRow';
+import { StyleSheet } from 'react-native';
+import { balanceColumns, BalanceRow, moneyColumn } from '@/components/BalanceRow';
 import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { FilterBar, FilterButton } from '@/components/FilterBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
-import { Column, Row } from '@/components/layout/Stack';
-import { SearchField } from '@/components/SearchField';
+import { Row } from '@/components/layout/Stack';
 import { Segmented } from '@/components/Segmented';
+import { TableRow, type TableColumn } from '@/components/Table';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
@@ -19,18 +21,20 @@ import { useNavigate } from '@/navigation/useNavigate';
 import { usePasteSheet } from '@/screens/paste';
 import { call } from '@/services/api';
 import { joinFacts } from '@/utils/join-facts';
+import type { Locale } from '@/utils/locale';
 import { AddPersonSheet } from './AddPersonSheet';
 import { WageChecks } from './wage-checks/WageChecks';
 
 export function StaffListScreen(): ReactElement {
   const locale = useLocale().brief;
-  const { t, money } = locale;
+  const { t } = locale;
   const isWide = useIsWide();
   const { open, canOpen } = useNavigate();
   const query = useAll(call(staffRoutes.list));
   const people = query.data ?? [];
   const { search, setSearch, found } = useSearch(query.data, nameOf);
   const [group, setGroup] = useState<'active' | 'inactive'>('active');
+  const [showsFilters, setShowsFilters] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
   const add = useCan(edit('staff')) && { label: t('staff.add'), onPress: () => setIsAdding(true) };
   const paste = usePasteSheet();
@@ -40,11 +44,17 @@ export function StaffListScreen(): ReactElement {
   const hasGroups = inactiveCount > 0 && !search;
   const rows = hasGroups ? found.filter(({ active }) => active === (group === 'active')) : found;
 
+  const columns = isWide && staffColumns(locale, rows);
+
   const header = people.length > 0 && (
     <>
       <WageChecks />
-      <SearchField value={search} onChange={setSearch} />
-      {hasGroups && (
+      <FilterBar search={search} onSearch={setSearch}>
+        {hasGroups && (
+          <FilterButton count={group === 'active' ? 0 : 1} isOpen={showsFilters} onToggle={setShowsFilters} />
+        )}
+      </FilterBar>
+      {hasGroups && showsFilters && (
         <Segmented<typeof group>
           label={t('common.status')}
           value={group}
@@ -69,15 +79,18 @@ export function StaffListScreen(): ReactElement {
           </>
         )
       }
-      footer={
+      buttons={
         people.length > 0 &&
         (add || canOpen('PayDay')) && (
           <Row>
             {add && <Button look="tinted" label={t('raise.open')} onPress={() => open('Raise')} />}
             {canOpen('PayDay') && (
-              <Column grow>
-                <Button icon="cash-outline" label={t('payDay.title')} onPress={() => open('PayDay')} />
-              </Column>
+              <Button
+                icon="cash-outline"
+                label={t('payDay.title')}
+                onPress={() => open('PayDay')}
+                style={styles.main}
+              />
             )}
           </Row>
         )
@@ -87,20 +100,11 @@ export function StaffListScreen(): ReactElement {
         query={query}
         rows={rows}
         header={header}
-        columns={
-          isWide && {
-            title: t('staff.name'),
-            columns: [
-              { title: t('staff.dailyWage'), total: money(sum(rows.map(({ daily_wage }) => daily_wage ?? zero))) },
-              { title: t('statement.totals.earned'), total: money(sum(rows.map(({ earned }) => earned ?? zero))) },
-              ...balanceColumns(
-                locale,
-                rows.map(({ balance }) => balance ?? zero),
-              ),
-            ],
-          }
-        }
-        renderRow={(person) => <PersonRow {...{ person, isWide }} onPress={() => open('Person', { id: person.id })} />}
+        columns={columns}
+        renderRow={(person) => {
+          const onPress = (): void => open('Person', { id: person.id });
+          return columns ? <TableRow {...{ columns, onPress }} row={person} /> : <PersonRow {...{ person, onPress }} />;
+        }}
         search={search}
         empty={
           <>
@@ -128,22 +132,30 @@ export function StaffListScreen(): ReactElement {
   );
 }
 
-function PersonRow({ person, isWide, onPress }: { person: Person; isWide: boolean; onPress(): void }): ReactElement {
-  const { t, money } = useLocale().brief;
-  const { name, active, daily_wage, earned, balance } = person;
-  const subtitle = joinFacts(
-    !active && t('staff.inactive'),
-    person.needs_wage && t('wageCheck.needsWage'),
-    isWide ? person.phone : !person.needs_wage && daily_wage && t('staff.perDay', { wage: money(daily_wage) }),
-  );
+const statusOf = ({ t }: Locale, { active, needs_wage }: Person): string =>
+  joinFacts(!active && t('staff.inactive'), needs_wage && t('wageCheck.needsWage'));
+
+const staffColumns = (locale: Locale, people: Person[]): TableColumn<Person>[] => [
+  { kind: 'main', title: locale.t('staff.name'), text: (person) => joinFacts(person.name, statusOf(locale, person)) },
+  { kind: 'fact', title: locale.t('common.phone'), text: ({ phone }) => phone },
+  moneyColumn(locale, locale.t('staff.dailyWage'), ({ daily_wage }) => daily_wage ?? zero, people),
+  moneyColumn(locale, locale.t('statement.totals.earned'), ({ earned }) => earned ?? zero, people),
+  ...balanceColumns(locale, ({ balance }) => balance ?? zero, people),
+];
+
+function PersonRow({ person, onPress }: { person: Person; onPress(): void }): ReactElement {
+  const locale = useLocale().brief;
+  const { name, needs_wage, daily_wage, balance } = person;
+  const wage = !needs_wage && daily_wage && locale.t('staff.perDay', { wage: locale.money(daily_wage) });
   return (
     <BalanceRow
       title={name}
-      subtitle={subtitle}
-      cells={isWide && [money(daily_wage ?? zero), money(earned ?? zero)]}
+      subtitle={joinFacts(statusOf(locale, person), wage)}
       balance={balance ?? zero}
       kind="staff_payment"
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({ main: { flexGrow: 1, flexShrink: 1 } });

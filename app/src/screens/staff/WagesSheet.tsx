@@ -3,7 +3,7 @@ import { wageRoutes, type Person, type Wage } from '@timesheet/domain/staff/cont
 import { wageOn } from '@timesheet/domain/staff/rules';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, Buttons } from '@/components/Button';
 import { RowsCard } from '@/components/Card';
 import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
@@ -47,7 +47,7 @@ export function WagesSheet({ person, onClose }: { person: Person; onClose(): voi
   const current = wageOn(wages, today);
   const sinceStart = { from: person.start_date < today ? person.start_date : today, to: today };
   const footer = canEdit && query.data && (
-    <>
+    <Buttons>
       {wages.some((wage) => wage.has_entries) && (
         <Button
           look="tinted"
@@ -56,7 +56,7 @@ export function WagesSheet({ person, onClose }: { person: Person; onClose(): voi
         />
       )}
       <Button label={t('wages.add')} onPress={() => setStep({ to: 'add' })} />
-    </>
+    </Buttons>
   );
   return (
     <Sheet title={t('wages.title')} footer={footer} onClose={onClose}>

@@ -1,7 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { FilterBar } from '@/components/FilterBar';
+import { useState, type ReactElement } from 'react';
+import type { Head } from '@/components/Balance';
+import { FilterBar, FilterButton } from '@/components/FilterBar';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/hooks/useLocale';
+import { useIsWide } from '@/hooks/useTheme';
 import { openingLabel } from './figures';
 import { LineList, type LineListProps } from './LineList';
 import { NoLines } from './NoLines';
@@ -9,39 +11,39 @@ import { BookFilters } from './BookFilters';
 import { MatchedTotals, SummaryTotals } from './SummaryTotals';
 import { useLines, type Summary } from './useSummary';
 
-interface Props extends LineListProps {
+interface Props extends Omit<LineListProps, 'header'> {
   summary: Summary;
-  balance: ReactNode;
+  head: Head;
   /** Explains the opening balance of all time. */
   openingNote?: string;
 }
 
-/** An account's lines under its balance and search. The totals come out with the filters. */
-export function BookList({ summary, header, balance, openingNote, renderLineSheet }: Props): ReactElement {
+/** An account's lines under its balance and search. On a phone the totals come out with the filters. */
+export function BookList({ summary, head, openingNote, renderLineSheet }: Props): ReactElement {
   const locale = useLocale();
   const { subject, period, kind, category, project, search, choose } = summary;
   const { lines, filters } = useLines(summary);
   const [isOpen, setIsOpen] = useState(false);
-  const hasTotals = !filters && (isOpen || period !== undefined);
+  const isWide = useIsWide();
 
   return (
     <LineList
       {...{ subject, lines, renderLineSheet }}
-      isWhole={!filters && !hasTotals}
+      hasTotals={!filters && !period && (isWide || isOpen)}
       header={
         <>
-          {header}
-          <FilterBar
-            {...{ search, isOpen }}
-            lead={balance}
-            count={[period, kind, category, project].filter(Boolean).length}
-            onSearch={(typed) => choose({ search: typed })}
-            onToggle={setIsOpen}
-          >
-            <BookFilters summary={summary} />
-          </FilterBar>
+          {head(
+            <FilterBar search={search} onSearch={(typed) => choose({ search: typed })}>
+              <FilterButton
+                count={[period, kind, category, project].filter(Boolean).length}
+                isOpen={isOpen}
+                onToggle={setIsOpen}
+              />
+            </FilterBar>,
+          )}
+          {isOpen && <BookFilters summary={summary} />}
           {filters && <MatchedTotals id={subject.id} query={{ ...period, ...filters }} />}
-          {hasTotals && lines.firstPage && <SummaryTotals summary={summary} statement={lines.firstPage} />}
+          {!filters && period && lines.firstPage && <SummaryTotals summary={summary} statement={lines.firstPage} />}
         </>
       }
       footer={

@@ -1,21 +1,22 @@
 import { view } from '@timesheet/domain/access/permissions';
 import type { Statement, StatementLine } from '@timesheet/domain/statements/contract';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Amounts } from '@/components/Amounts';
 import { ScreenList } from '@/components/layout/ScreenList';
-import { TableHeadings, useHasTable } from '@/components/Table';
+import { space } from '@/constants/theme';
 import type { PagedList } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useProjectNamer } from '@/hooks/useProjects';
 import { useIsWide } from '@/hooks/useTheme';
 import { MovementSheet } from '@/screens/cash';
-import { bookHeadings } from './book-table';
-import { lineColumns } from './line-columns';
+import { lineColumns, moneyColumns } from './line-columns';
 import { LineRow } from './LineRow';
 import type { Subject } from './subject';
 
 export interface LineListProps {
-  /** Scrolls away above the lines: the balance card and the tabs. */
+  /** Scrolls away above the lines: the balance and the filters. */
   header?: ReactNode;
   /** The sheet for a line that is not a movement. A line for which it gives nothing cannot be pressed. */
   renderLineSheet?(line: StatementLine, close: () => void): ReactNode;
@@ -24,8 +25,10 @@ export interface LineListProps {
 interface Props extends LineListProps {
   subject: Subject;
   lines: PagedList<Statement>;
-  /** No filter hides any line of the period. */
-  isWhole?: boolean;
+  /** Shows the period's totals over the lines. No filter may hide any of them. */
+  hasTotals?: boolean;
+  /** Holds only some kinds of line, so the columns of the others are left out. */
+  isExcerpt?: boolean;
   empty: ReactNode;
   footer?: ReactNode;
 }
@@ -34,15 +37,25 @@ interface Props extends LineListProps {
 export function LineList({
   subject,
   lines,
-  isWhole = false,
+  hasTotals = false,
+  isExcerpt,
   header,
   footer,
   empty,
   renderLineSheet,
 }: Props): ReactElement {
   const locale = useLocale();
-  const hasColumns = useIsWide();
-  const hasTable = useHasTable() && subject.type === 'account';
+  const isWide = useIsWide();
+  const { firstPage, data: items } = lines;
+  const amounts = useMemo(() => {
+    if (!firstPage || !items) return [];
+    const all = moneyColumns(locale, { ...firstPage, items });
+    return isExcerpt ? all.filter(({ amountOf }) => items.some(amountOf)) : all;
+  }, [locale, firstPage, items, isExcerpt]);
+  const columns = useMemo(
+    () => isWide && lineColumns(locale, subject, amounts, hasTotals),
+    [isWide, locale, subject, amounts, hasTotals],
+  );
   const [opened, setOpened] = useState<StatementLine>();
   const canSeeMovements = useCan(view('cash')) || subject.type === 'account';
   const named = useProjectNamer(lines.data?.some((line) => line.project_name) ?? false);
@@ -55,26 +68,29 @@ export function LineList({
   return (
     <>
       <ScreenList
-        // As many as show at first: a party's cards leave room for few.
-        initialNumToRender={hasTable ? 12 : subject.type === 'account' ? 7 : 5}
+        initialNumToRender={isWide ? 12 : 8}
         query={lines}
-        rows={lines.data}
+        rows={items}
         header={header}
-        columns={hasColumns && lines.firstPage && lineColumns(locale, lines.firstPage, isWhole)}
-        tableHeadings={
-          hasTable && lines.firstPage && <TableHeadings {...bookHeadings(locale, lines.firstPage, isWhole)} />
+        columns={columns}
+        totals={
+          hasTotals && (
+            <Amounts
+              testID="totals"
+              amounts={amounts.map(({ label, value }) => ({ label, value: locale.money(value) }))}
+              style={styles.totals}
+            />
+          )
         }
         empty={empty}
         footer={footer}
         renderRow={(line) => (
-          <LineRow
-            {...{ subject, hasColumns, hasTable }}
-            line={named(line)}
-            onOpen={sheetOf(line) ? setOpened : undefined}
-          />
+          <LineRow {...{ subject, columns }} line={named(line)} onOpen={sheetOf(line) ? setOpened : undefined} />
         )}
       />
       {opened && sheetOf(opened)}
     </>
   );
 }
+
+const styles = StyleSheet.create({ totals: { paddingHorizontal: space.m, paddingVertical: space.s - 2 } });

@@ -16,6 +16,7 @@ export function PartyPayments({ subject, ...list }: LineListProps & { subject: S
   const message = t(paymentKindOf[subject.type] === 'collection' ? 'statement.noCollections' : 'statement.noPayments');
   return (
     <LineList
+      isExcerpt
       {...list}
       subject={subject}
       lines={lines}

@@ -1,40 +1,36 @@
 import type { Period } from '@timesheet/domain/calendar/dates';
 import { bookRoutes, type Statement } from '@timesheet/domain/statements/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card } from '@/components/Card';
-import { Column } from '@/components/layout/Stack';
+import { Card, Figures } from '@/components/Card';
+import { View } from '@/components/elements';
 import { LoadState } from '@/components/Loaded';
 import { MoneyLines } from '@/components/MoneyLines';
-import { Text } from '@/components/Text';
 import { useApi } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
+import { useIsWide } from '@/hooks/useTheme';
 import { call } from '@/services/api';
-import { dayFigures, matchedFigures, moneyFigures } from './figures';
+import type { MoneyFigure } from '@/utils/work-figures';
+import { matchedFigures, moneyFigures } from './figures';
 import type { LineFilters, Summary } from './useSummary';
 
-export function SummaryTotals({ summary, statement }: { summary: Summary; statement: Statement }): ReactElement {
-  const locale = useLocale();
-  const figures = moneyFigures(locale, summary.subject, statement, !summary.period);
+/** Figures that lead to the last one: under each other, or in one line where the window is wide. */
+function Totals({ figures }: { figures: MoneyFigure[] }): ReactElement {
+  const { money } = useLocale();
   return (
-    <>
-      <Card testID="totals">
-        <MoneyLines figures={figures} />
-      </Card>
-      {'earned' in statement.totals && (
-        <Card style={styles.days}>
-          {dayFigures(locale, statement.totals).map(({ label, value }) => (
-            <Column key={label} gap="none" style={styles.day}>
-              <Text variant="caption" color="muted">
-                {label}
-              </Text>
-              <Text variant="strong">{locale.quantity(value)}</Text>
-            </Column>
-          ))}
+    <View testID="totals">
+      {useIsWide() ? (
+        <Figures figures={figures.map(({ label, value }) => ({ label, value: money(value) }))} />
+      ) : (
+        <Card>
+          <MoneyLines figures={figures} />
         </Card>
       )}
-    </>
+    </View>
   );
+}
+
+export function SummaryTotals({ summary, statement }: { summary: Summary; statement: Statement }): ReactElement {
+  return <Totals figures={moneyFigures(useLocale(), summary.subject, statement, !summary.period)} />;
 }
 
 export function MatchedTotals({
@@ -48,14 +44,5 @@ export function MatchedTotals({
   const matched = useApi(call(bookRoutes.total, { id, query }));
   if (matched.error && !matched.data) return <LoadState query={matched} />;
   if (!matched.data?.count) return null;
-  return (
-    <Card testID="totals">
-      <MoneyLines figures={matchedFigures(locale, matched.data)} />
-    </Card>
-  );
+  return <Totals figures={matchedFigures(locale, matched.data)} />;
 }
-
-const styles = StyleSheet.create({
-  days: { flexDirection: 'row', flexWrap: 'wrap' },
-  day: { minWidth: '30%' },
-});

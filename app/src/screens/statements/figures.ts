@@ -3,8 +3,10 @@ import { absolute, negate, signOf, subtract, type Money } from '@timesheet/domai
 import type { MatchedTotals as Matched, StaffTotals, Statement } from '@timesheet/domain/statements/contract';
 import { dayTypes } from '@timesheet/domain/timesheet/rules';
 import { wordBalance } from '@/utils/balance';
+import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 import { coveredFigure, workFigures } from '@/utils/work-figures';
+import { moneyColumns } from './line-columns';
 import { paymentKindOf, type Subject } from './subject';
 
 interface Figure<Value> {
@@ -12,12 +14,10 @@ interface Figure<Value> {
   value: Value;
 }
 
-const moneyTotals = ['earned', 'adjusted', 'agreed', 'total', 'money_in', 'paid', 'collected', 'money_out'] as const;
-
 /** From the balance brought forward, through the period's totals, to the closing balance and what is due now. */
 export function moneyFigures(
   locale: Locale,
-  subject: Subject,
+  subject: Pick<Subject, 'type'>,
   statement: Statement,
   isAllTime: boolean,
 ): Figure<Money>[] {
@@ -45,15 +45,10 @@ export function moneyFigures(
     ];
   }
 
-  const totals: Partial<Record<(typeof moneyTotals)[number], Money>> = statement.totals;
   const hasOpening = !isAllTime || signOf(statement.opening_balance) !== 0;
   return [
     ...(hasOpening ? [balance(openingLabel(locale, isAllTime), statement.opening_balance)] : []),
-    ...moneyTotals.flatMap((name) => {
-      const value = totals[name];
-      const isShown = value !== undefined && (name !== 'adjusted' || signOf(value) !== 0);
-      return isShown ? [{ label: t(`statement.totals.${name}`), value }] : [];
-    }),
+    ...moneyColumns(locale, statement).map(({ label, value }) => ({ label, value })),
     ...closing(),
   ];
 }
@@ -63,12 +58,15 @@ export const openingLabel = ({ t }: Locale, isAllTime: boolean): string =>
 
 /** A person's worked days and overtime, then the days of each type that occurs. */
 export const dayFigures = ({ t }: Locale, totals: StaffTotals): Figure<number>[] => [
-  { label: t('statement.totals.worked_days'), value: totals.worked_days },
+  { label: t('statement.columns.days'), value: totals.worked_days },
   { label: t('statement.totals.overtime_hours'), value: totals.overtime_hours },
   ...dayTypes
     .map((type) => ({ label: t(`marks.${type}`), value: totals[`${type}_days`] }))
     .filter(({ value }) => value > 0),
 ];
+
+export const writeDays = ({ quantity }: Locale, days: Figure<number>[]): string =>
+  joinFacts(...days.map(({ label, value }) => `${label}: ${quantity(value)}`));
 
 /** The lines that a filter keeps have no balance, only sums. */
 export const matchedFigures = ({ t }: Locale, { count, money_in, money_out }: Matched): Figure<Money>[] => [

@@ -1,4 +1,5 @@
 export { BookList } from './BookList';
+export { dayFigures, moneyFigures } from './figures';
 export { PartyPayments } from './PartyPayments';
 export { SummaryExport } from './SummaryExport';
 export { SummaryList } from './SummaryList';

@@ -4,9 +4,9 @@ import { dayValues } from '@timesheet/domain/timesheet/rules';
 import type { Document, Fact, Format, Table } from '@/documents/document';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
-import { dayFigures, matchedFigures, moneyFigures, openingLabel } from './figures';
+import { dayFigures, matchedFigures, moneyFigures, openingLabel, writeDays } from './figures';
 import { wordPeriod } from '@/utils/periods';
-import { paymentKindOf } from './subject';
+import { moneyColumns } from './line-columns';
 import { filtersOf, type Summary } from './useSummary';
 import { wordLine } from './word-line';
 
@@ -22,7 +22,7 @@ function entriesTable({ t }: Locale, lines: StatementLine[], totals: StaffTotals
       { title: t('statement.columns.rate'), type: 'number' },
       { title: t('common.project') },
       { title: t('statement.columns.wage'), type: 'money' },
-      { title: t('common.amount'), type: 'money' },
+      { title: t('statement.totals.earned'), type: 'money' },
     ],
     rows: lines.flatMap(({ entry, date, project_name, amount }) => {
       if (!entry) return [];
@@ -51,7 +51,7 @@ function linesTable(locale: Locale, summary: Summary, statement: Statement): Tab
   const { t } = locale;
   const { subject, period } = summary;
   const { items, opening_balance, closing_balance } = statement;
-  const side = paymentKindOf[subject.type] ?? 'account';
+  const amounts = moneyColumns(locale, statement);
 
   const rows = items.map((line) => {
     const { title, detail } = wordLine(locale, subject, line);
@@ -59,21 +59,24 @@ function linesTable(locale: Locale, summary: Summary, statement: Statement): Tab
       line.entry &&
       line.entry.day_type !== 'absent' &&
       t('statement.atWage', { wage: locale.money(line.entry.wage_snapshot) });
-    const amounts = signOf(line.amount) < 0 ? [null, taken(line)] : [added(line), null];
-    return [line.date, joinFacts(title, wage, detail), ...amounts, line.balance];
+    return [line.date, joinFacts(title, wage, detail), ...amounts.map(({ amountOf }) => amountOf(line)), line.balance];
   });
-  const opening = [period?.from ?? null, openingLabel(locale, !period), null, null, opening_balance];
+  const opening = [period?.from ?? null, openingLabel(locale, !period), ...amounts.map(() => null), opening_balance];
   const table = {
     name: t('statement.sheet'),
     columns: [
       { title: t('common.date'), type: 'day' },
       { title: t('common.description') },
-      { title: t(`statement.added.${side}`), type: 'money' },
-      { title: t(`statement.taken.${side}`), type: 'money' },
+      ...amounts.map(({ label }) => ({ title: label, type: 'money' as const })),
       { title: t('statement.balance'), type: 'money' },
     ],
     rows: period || signOf(opening_balance) !== 0 ? [opening, ...rows] : rows,
-    totals: [{ text: t('common.total') }, null, sum(items.map(added)), sum(items.map(taken)), closing_balance],
+    totals: [
+      { text: t('common.total') },
+      null,
+      ...amounts.map(({ amountOf }) => sum(items.map((line) => amountOf(line) ?? zero))),
+      closing_balance,
+    ],
   } satisfies Table;
   if (!filtersOf(summary)) return table;
   // Balances would jump over the hidden lines, and look like wrong sums.
@@ -103,8 +106,8 @@ export function statementDocument(
     search.trim() && `“${search.trim()}”`,
   );
   const days = staffTotals ? dayFigures(locale, staffTotals) : [];
-  const inOneLine = joinFacts(...days.map(({ label, value }) => `${label}: ${locale.quantity(value)}`));
-  const dayFacts = staffTotals && format === 'pdf' ? [{ label: t('tabs.timesheet'), value: inOneLine }] : days;
+  const dayFacts =
+    staffTotals && format === 'pdf' ? [{ label: t('tabs.timesheet'), value: writeDays(locale, days) }] : days;
   const lines = linesTable(locale, summary, statement);
   const { items } = statement;
   const figures = filter

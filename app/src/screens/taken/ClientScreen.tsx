@@ -1,6 +1,6 @@
 import { clientRoutes } from '@timesheet/domain/taken/contract';
 import { useState, type ReactElement } from 'react';
-import { BalanceCard } from '@/components/BalanceCard';
+import { Balance, type Head } from '@/components/Balance';
 import { Button, IconButton } from '@/components/Button';
 import { PendingScreen } from '@/components/layout/PendingScreen';
 import { Screen } from '@/components/layout/Screen';
@@ -36,21 +36,21 @@ export function ClientScreen({ route, navigation }: ScreenProps<'Client'>): Reac
   if (!client) return <PendingScreen title={t('taken.client')} query={query} />;
 
   const { balance, remark } = clientBalances(locale, client);
-  const header = (
-    <>
-      <BalanceCard
-        kind="collection"
-        balance={balance}
-        caption={joinFacts(remark, client.phone, client.tax_no && `${t('taken.taxNumber')} ${client.tax_no}`)}
-        action={add && <Button look="tinted" icon="add" {...add} />}
-      />
-      {tabs}
-    </>
+  const head: Head = (tools) => (
+    <Balance
+      tools={tools}
+      kind="collection"
+      balance={balance}
+      caption={joinFacts(remark, client.phone, client.tax_no && `${t('taken.taxNumber')} ${client.tax_no}`)}
+      action={add && <Button look="tinted" icon="add" {...add} />}
+    />
   );
 
   return (
     <Screen
+      wide
       title={client.name}
+      tabs={tabs}
       actions={
         <>
           {canEdit && (
@@ -60,8 +60,8 @@ export function ClientScreen({ route, navigation }: ScreenProps<'Client'>): Reac
         </>
       }
     >
-      {tab === 'projects' && <ProjectList clientId={id} header={header} />}
-      {tab === 'summary' && <TakenSummary summary={summary} header={header} />}
+      {tab === 'projects' && <ProjectList clientId={id} header={head()} />}
+      {tab === 'summary' && <TakenSummary summary={summary} head={head} />}
       {addSheet}
       {isEditing && <ClientSheet client={client} onClose={() => setIsEditing(false)} onDeleted={navigation.goBack} />}
     </Screen>

@@ -3,15 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { BalanceRow } from '@/components/BalanceRow';
 import { IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { FilterBar } from '@/components/FilterBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
-import { SearchField } from '@/components/SearchField';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
+import { joinFacts } from '@/utils/join-facts';
 import { clientBalances } from './client-balances';
 import { ClientSheet } from './ClientSheet';
 
@@ -25,20 +26,23 @@ export function ClientsScreen(): ReactElement {
   const add = useCan(clientRoutes.create.access) && { label: t('taken.addClient'), onPress: () => setIsAdding(true) };
 
   return (
-    <Screen title={t('more.Clients')} actions={add && <IconButton icon="add" {...add} />}>
+    <Screen wide title={t('more.Clients')} actions={add && <IconButton icon="add" {...add} />}>
       <ScreenList
         query={clients}
         rows={found}
-        renderRow={(client) => (
-          <BalanceRow
-            kind="collection"
-            title={client.name}
-            subtitle={client.phone ?? undefined}
-            {...clientBalances(locale, client)}
-            onPress={() => open('Client', { id: client.id })}
-          />
-        )}
-        header={!!clients.data?.length && <SearchField value={search} onChange={setSearch} />}
+        renderRow={(client) => {
+          const { balance, remark } = clientBalances(locale, client);
+          return (
+            <BalanceRow
+              kind="collection"
+              title={client.name}
+              subtitle={joinFacts(remark, client.phone)}
+              balance={balance}
+              onPress={() => open('Client', { id: client.id })}
+            />
+          );
+        }}
+        header={!!clients.data?.length && <FilterBar search={search} onSearch={setSearch} />}
         search={search}
         empty={<EmptyState icon="briefcase-outline" tone="indigo" message={t('taken.noClients')} action={add} />}
       />

@@ -4,9 +4,9 @@ import { projectRoutes, type Project } from '@timesheet/domain/taken/contract';
 import { sortByStatus } from '@timesheet/domain/taken/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { FilterBar } from '@/components/FilterBar';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { ListRow } from '@/components/ListRow';
-import { SearchField } from '@/components/SearchField';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useSearch } from '@/hooks/useSearch';
@@ -52,7 +52,7 @@ export function ProjectList({ clientId, header, add }: Props): ReactElement {
     <ScreenList
       query={projects}
       rows={sortByStatus(found)}
-      header={header ?? (!!projects.data?.length && <SearchField value={search} onChange={setSearch} />)}
+      header={header ?? (!!projects.data?.length && <FilterBar search={search} onSearch={setSearch} />)}
       renderRow={(project) => (
         <ListRow
           title={project.name}

@@ -1,6 +1,7 @@
 import { view } from '@timesheet/domain/access/permissions';
 import { projectRoutes } from '@timesheet/domain/taken/contract';
 import { useState, type ReactElement } from 'react';
+import type { Head } from '@/components/Balance';
 import { IconButton } from '@/components/Button';
 import { PendingScreen } from '@/components/layout/PendingScreen';
 import { Screen, ScreenScroll } from '@/components/layout/Screen';
@@ -15,7 +16,7 @@ import { call } from '@/services/api';
 import { CollectionSheet } from './CollectionSheet';
 import { Costs } from './costs/Costs';
 import { CostsExport } from './costs/CostsExport';
-import { ProjectCard } from './ProjectCard';
+import { ProjectBalance } from './ProjectBalance';
 import { ProjectSheet } from './ProjectSheet';
 import { TakenSummary } from './TakenSummary';
 import { WorkItemList } from './WorkItemList';
@@ -39,16 +40,19 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): Re
   if (!project) return <PendingScreen title={t('common.project')} query={query} />;
 
   const close = (): void => setSheet(undefined);
-  const header = (
-    <>
-      <ProjectCard project={project} onCollect={() => setSheet('collect')} />
-      {tabs}
-    </>
+  const head: Head = (tools) => (
+    <ProjectBalance
+      {...{ project, tools }}
+      withSums={tab === 'items' || tab === 'collections'}
+      onCollect={() => setSheet('collect')}
+    />
   );
 
   return (
     <Screen
+      wide
       title={project.name}
+      tabs={tabs}
       actions={
         <>
           {canEdit && (
@@ -58,16 +62,16 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): Re
         </>
       }
     >
-      {tab === 'items' && <WorkItemList project={project} header={header} />}
-      {tab === 'collections' && <PartyPayments subject={summary.subject} header={header} />}
+      {tab === 'items' && <WorkItemList project={project} header={head()} />}
+      {tab === 'collections' && <PartyPayments subject={summary.subject} header={head()} />}
       {tab === 'costs' && (
         <ScreenScroll>
-          {header}
+          {head()}
           <Costs projectId={id} onOpenContract={() => navigation.setParams({ tab: 'items' })} />
         </ScreenScroll>
       )}
-      {tab === 'summary' && <TakenSummary summary={summary} header={header} />}
-      {tab === 'notes' && <NotesList link={{ type: 'project', id }} header={header} />}
+      {tab === 'summary' && <TakenSummary summary={summary} head={head} />}
+      {tab === 'notes' && <NotesList link={{ type: 'project', id }} header={head()} />}
       {sheet === 'edit' && <ProjectSheet project={project} onClose={close} onDeleted={navigation.goBack} />}
       {sheet === 'collect' && <CollectionSheet project={project} onClose={close} />}
     </Screen>

@@ -9,7 +9,7 @@ export function ProjectsScreen(): ReactElement {
   const { t } = useLocale();
   const [add, addSheet] = useAddProject();
   return (
-    <Screen title={t('more.Projects')} actions={add && <IconButton icon="add" {...add} />}>
+    <Screen wide title={t('more.Projects')} actions={add && <IconButton icon="add" {...add} />}>
       <ProjectList add={add} />
       {addSheet}
     </Screen>

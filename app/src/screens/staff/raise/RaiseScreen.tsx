@@ -3,7 +3,7 @@ import { raisedLater } from '@timesheet/domain/staff/raise';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AmountRow } from '@/components/AmountRow';
-import { Button } from '@/components/Button';
+import { Button, Buttons } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CheckRow } from '@/components/CheckRow';
 import { View } from '@/components/elements';
@@ -150,13 +150,15 @@ export function RaiseScreen({ navigation }: ScreenProps<'Raise'>): ReactElement 
           footer={
             <>
               <SaveError saver={saver} onRetry={form.submit} />
-              <Button
-                look="tinted"
-                label={t('raise.keep')}
-                disabled={!saver.canSave}
-                onPress={() => form.save(false)}
-              />
-              <Button label={t('raise.reprice')} disabled={!saver.canSave} onPress={() => form.save(true)} />
+              <Buttons>
+                <Button
+                  look="tinted"
+                  label={t('raise.keep')}
+                  disabled={!saver.canSave}
+                  onPress={() => form.save(false)}
+                />
+                <Button label={t('raise.reprice')} disabled={!saver.canSave} onPress={() => form.save(true)} />
+              </Buttons>
             </>
           }
         >

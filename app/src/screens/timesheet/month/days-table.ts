@@ -18,7 +18,7 @@ export function daysTable({ t, language }: Locale, entries: readonly Entry[], pr
     [t('common.project'), (entry) => entry.project_name],
     [t('timesheet.secondProject'), (entry) => entry.second_project_name],
     [t('statement.columns.dayType'), (entry) => kinds[entry.day_type]],
-    [t('statement.totals.worked_days'), (entry) => dayValues[entry.day_type], 'number'],
+    [t('statement.columns.days'), (entry) => dayValues[entry.day_type], 'number'],
     hasMoney && [t('statement.columns.wage'), (entry) => entry.wage_snapshot, 'money'],
     [t('statement.totals.overtime_hours'), (entry) => entry.overtime_hours || null, 'number'],
     [t('statement.columns.rate'), (entry) => (entry.overtime_hours ? entry.overtime_rate : null), 'number'],

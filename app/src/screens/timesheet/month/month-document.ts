@@ -59,6 +59,17 @@ const overtimeFigure = ({ t }: Locale): Figure => [
   (figures) => figures.overtime_hours,
 ];
 
+/** A statement's own names, as far as it has the figure. */
+const moneyTitles = {
+  brought_forward: 'statement.broughtForward',
+  earned: 'statement.totals.earned',
+  adjustments: 'statement.totals.adjusted',
+  paid: 'statement.totals.paid',
+  remaining: 'statement.closing',
+  paid_since: 'timesheet.month.paid_since',
+  to_pay: 'timesheet.month.to_pay',
+} as const;
+
 /** `rates` stand between the time worked and the money. */
 function figuresOf(locale: Locale, sheet: MonthSheet, rates: Figure[] = []): Figure[] {
   const { t } = locale;
@@ -70,10 +81,7 @@ function figuresOf(locale: Locale, sheet: MonthSheet, rates: Figure[] = []): Fig
     ...rates,
     ...moneyColumns
       .filter((column) => totals[column] !== null)
-      .map((column): Figure => [
-        { title: t(`timesheet.month.${column}`), type: 'money' },
-        (figures) => figures[column],
-      ]),
+      .map((column): Figure => [{ title: t(moneyTitles[column]), type: 'money' }, (figures) => figures[column]]),
     ...(sheet.project_id === null ? [signature] : []),
   ];
 }

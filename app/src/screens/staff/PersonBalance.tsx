@@ -3,7 +3,7 @@ import type { Person, Wage } from '@timesheet/domain/staff/contract';
 import { groupIban } from '@timesheet/domain/staff/iban';
 import { wageOn } from '@timesheet/domain/staff/rules';
 import type { ReactElement, ReactNode } from 'react';
-import { BalanceCard } from '@/components/BalanceCard';
+import { Balance } from '@/components/Balance';
 import { useLocale } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useMe';
 import { joinFacts } from '@/utils/join-facts';
@@ -12,11 +12,13 @@ import { useWages } from './wages';
 interface Props {
   person: Person;
   action?: ReactNode;
-  children?: ReactNode;
+  tools?: ReactNode;
+  /** Leaves out all but the present wage. */
+  isBrief?: boolean;
 }
 
 /** The balance, over the present wage and any that is still to come. */
-export function PersonCard({ person, action, children }: Props): ReactElement {
+export function PersonBalance({ person, action, tools, isBrief }: Props): ReactElement {
   const { t, day, money } = useLocale().brief;
   const today = useToday();
   const wages = useWages(person.id).data ?? [];
@@ -37,10 +39,8 @@ export function PersonCard({ person, action, children }: Props): ReactElement {
         : t('staff.perDay', { wage: money(person.daily_wage ?? zero) }),
   );
   const contacts = joinFacts(person.phone, person.iban && groupIban(person.iban));
-  const caption = [present, coming && dated('perDayFrom', coming), contacts].filter(Boolean).join('\n');
-  return (
-    <BalanceCard kind="staff_payment" balance={person.balance ?? zero} caption={caption} action={action}>
-      {children}
-    </BalanceCard>
-  );
+  const caption = isBrief
+    ? present
+    : [present, coming && dated('perDayFrom', coming), contacts].filter(Boolean).join('\n');
+  return <Balance kind="staff_payment" balance={person.balance ?? zero} {...{ caption, action, tools }} />;
 }

@@ -1,11 +1,10 @@
-import { view } from '@timesheet/domain/access/permissions';
 import { monthOf } from '@timesheet/domain/calendar/dates';
 import { adjustmentRoutes, type Person } from '@timesheet/domain/staff/contract';
 import type { StatementLine } from '@timesheet/domain/statements/contract';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { Head } from '@/components/Balance';
 import { Button } from '@/components/Button';
 import { ScreenScroll } from '@/components/layout/Screen';
-import { useDetailTabs } from '@/hooks/useDetailTabs';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useToday } from '@/hooks/useMe';
 import { useNavigate } from '@/navigation/useNavigate';
@@ -16,34 +15,19 @@ import { AdjustmentForm, AdjustmentSheet } from './AdjustmentSheet';
 import { PersonMonth } from './PersonMonth';
 
 interface Props {
+  tab: 'timesheet' | 'payments' | 'summary' | 'notes' | undefined;
   person: Person;
   summary: Summary;
-  /** Stands above the tabs, and scrolls with them. */
-  card: ReactNode;
+  head: Head;
 }
 
-export function PersonTabs({ person, summary, card }: Props): ReactElement {
+export function PersonTab({ tab, person, summary, head }: Props): ReactElement {
   const { t } = useLocale();
   const { open, canOpen } = useNavigate();
   const [month, setMonth] = useState(monthOf(useToday()));
   const [isAdjusting, setIsAdjusting] = useState(false);
   const canAdjust = useCan(adjustmentRoutes.create.access);
-  const [tab, tabs] = useDetailTabs([
-    useCan(view('timesheet')) && { value: 'timesheet', label: t('tabs.timesheet') },
-    { value: 'payments', label: t('common.payments') },
-    { value: 'summary', label: t('common.summary') },
-    useCan(view('notes')) && { value: 'notes', label: t('common.notes') },
-  ]);
 
-  const header = (
-    <>
-      {card}
-      {tabs}
-      {tab === 'payments' && canAdjust && (
-        <Button look="tinted" icon="add" label={t('adjustments.add')} onPress={() => setIsAdjusting(true)} />
-      )}
-    </>
-  );
   const renderLineSheet = (line: StatementLine, close: () => void): ReactElement =>
     line.source === 'entry' ? (
       <EntrySheet staffId={person.id} date={line.date} onClose={close} />
@@ -55,7 +39,7 @@ export function PersonTabs({ person, summary, card }: Props): ReactElement {
     case 'timesheet':
       return (
         <ScreenScroll>
-          {header}
+          {head()}
           <PersonMonth staffId={person.id} month={month} onMonthChange={setMonth} />
           {canOpen('PastDays') && (
             <Button
@@ -68,13 +52,21 @@ export function PersonTabs({ person, summary, card }: Props): ReactElement {
         </ScreenScroll>
       );
     case 'summary':
-      return <SummaryList summary={summary} header={header} renderLineSheet={renderLineSheet} />;
+      return <SummaryList summary={summary} head={head} renderLineSheet={renderLineSheet} />;
     case 'notes':
-      return <NotesList link={{ type: 'staff', id: person.id }} header={header} />;
+      return <NotesList link={{ type: 'staff', id: person.id }} header={head()} />;
     default:
       return (
         <>
-          <PartyPayments subject={summary.subject} header={header} renderLineSheet={renderLineSheet} />
+          <PartyPayments
+            subject={summary.subject}
+            header={head(
+              canAdjust && (
+                <Button look="tinted" icon="add" label={t('adjustments.add')} onPress={() => setIsAdjusting(true)} />
+              ),
+            )}
+            renderLineSheet={renderLineSheet}
+          />
           {isAdjusting && <AdjustmentForm person={person} onClose={() => setIsAdjusting(false)} />}
         </>
       );
