@@ -37,10 +37,15 @@ export function useLooseEnds(): void {
   useEffect(() => {
     if (!isOnline) return undefined;
     const asked = new Set<string>();
-    const finish = (): void => void Promise.allSettled([endSessions(), clearDeletedCompanies(asked)]);
-    finish();
     // A phone that is signed out always counts as online, and so hears of no reconnection.
     const timer = setInterval(finish, tryAgainAfter);
+    function finish(): void {
+      Promise.all([endSessions(), clearDeletedCompanies(asked)]).then(
+        () => clearInterval(timer),
+        () => undefined,
+      );
+    }
+    finish();
     return () => clearInterval(timer);
   }, [isOnline, wasEnded]);
 }

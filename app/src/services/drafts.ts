@@ -7,6 +7,7 @@ import { create } from 'zustand';
 import { moveOldDrafts } from './old-drafts';
 import { useSession, type Session } from './session';
 import { watchStorage } from './storage-events';
+import { keysUnder } from './stored-keys';
 import type { Write } from './write';
 
 export interface CrewDraft extends WaitingDay {
@@ -86,9 +87,6 @@ export const crewDrafts = (drafts: Drafts): CrewDraft[] =>
 export const paintedMonths = (drafts: Drafts): Month[] =>
   namesUnder(drafts, 'paint').map((name) => name.slice('paint/'.length));
 
-const keysUnder = async (prefix: string): Promise<string[]> =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-
 export async function discardAllDrafts(): Promise<void> {
   const { prefix } = useDrafts.getState();
   inMemory.clear();
@@ -103,11 +101,20 @@ export async function discardCompanyDrafts(company: string): Promise<void> {
   await AsyncStorage.multiRemove(await keysUnder(`drafts/${company}/`));
 }
 
+/** What is stored for that date and site already is newer, and wins. */
+async function addToStored(prefix: string, { date, site, ticks, names }: CrewDraft): Promise<void> {
+  const key = prefix + crewDraftName({ date, site });
+  const newer = JSON.parse((await AsyncStorage.getItem(key)) ?? 'null') as CrewDraft | null;
+  const draft: CrewDraft = { date, site, ticks: { ...ticks, ...newer?.ticks }, names: { ...names, ...newer?.names } };
+  await AsyncStorage.setItem(key, JSON.stringify(draft));
+}
+
 async function read(prefix: string | undefined): Promise<void> {
   useDrafts.setState({ prefix: undefined, drafts: {} });
   if (!prefix) return;
-  await moveOldDrafts(prefix, await keysUnder(prefix));
-  const stored = await AsyncStorage.multiGet(await keysUnder(prefix));
+  const keys = await keysUnder(prefix);
+  const hasMoved = await moveOldDrafts(prefix, keys, (draft) => addToStored(prefix, draft));
+  const stored = await AsyncStorage.multiGet(hasMoved ? await keysUnder(prefix) : keys);
   const drafts = Object.fromEntries(
     stored.map(([key, value]) => [key.slice(prefix.length), JSON.parse(value ?? 'null')]),
   );

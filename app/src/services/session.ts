@@ -6,6 +6,7 @@ import type { Me } from '@timesheet/domain/members/contract';
 import { create } from 'zustand';
 import { noteLooseEnd } from './loose-ends';
 import { whileUnstacked } from './overlays';
+import { keysUnder } from './stored-keys';
 import { tokenStore } from './token-store';
 
 export interface Session {
@@ -45,7 +46,7 @@ export const userStorage = {
 };
 
 async function wipeUserStorage(): Promise<void> {
-  await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(userPrefix)));
+  await AsyncStorage.multiRemove(await keysUnder(userPrefix));
 }
 
 async function readSession(): Promise<Session> {
