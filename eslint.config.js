@@ -33,7 +33,7 @@ const appImports = (files, ...patterns) => ({
 });
 
 const onlyFaces = (faces) => ({
-  regex: `^(@/screens/(?!(${faces.join('|')})$)|(\\.\\./)+screens/)`,
+  regex: `^(@/screens/(?!(${faces.join('|')})(/first-page)?$)|(\\.\\./)+screens/)`,
   message: `Of the screen folders, this file may import: ${faces.map((face) => `@/screens/${face}`).join(', ') || 'none'}.`,
 });
 

@@ -57,9 +57,10 @@ test('"pay it all" is refused once the balance has moved, even if the form has r
   expect(await movementsOf(owner)).toEqual(['out 400.00 Ahmet', 'out 600.00 Ahmet']);
 });
 
-test('a double tap pays once', async ({ app, owner }) => {
+test('a double tap pays once, and waits for no read', async ({ app, owner, page }) => {
   await new Cash(app).startPayment(owner, (await owedOneDay(owner)).ahmet);
   await app.fill({ Amount: '500' });
+  await page.route('**/api/**', (route) => route.request().method() === 'POST' && route.continue());
   await app.button('Save').dblclick();
   await expect(app.text('Ahmet: ₺500.00 paid.')).toBeVisible();
   expect(await movementsOf(owner)).toEqual(['out 500.00 Ahmet']);

@@ -40,7 +40,7 @@ test('a payment whose reply is lost is recorded once across a reload, and the ap
 });
 
 test('one that was not made outlasts its form, and is sent by Retry alone', async ({ app, owner, page }) => {
-  await payUnanswered(app, owner, '500');
+  const { ahmet, kasa } = await payUnanswered(app, owner, '500');
   await app.press('Close');
   await expect(app.text('The app will find out')).toBeVisible();
   await app.press('Close the form');
@@ -49,9 +49,13 @@ test('one that was not made outlasts its form, and is sent by Retry alone', asyn
   await expect(app.text(said('was not saved'))).toBeVisible();
   expect(await movementsOf(owner)).toEqual([]);
 
+  // One like it, which leaves the balance as it was, is pointed out once.
+  for (const direction of ['out', 'in']) await owner.pay(kasa, ahmet, '500', { direction });
+  await app.press('Retry');
+  await expect(app.text(said('was not saved\\. One like it'))).toBeVisible();
   await app.press('Retry');
   await expect(app.text(said('was saved'))).toBeVisible();
-  expect(await movementsOf(owner)).toEqual(['out 500.00 Ahmet']);
+  expect(await movementsOf(owner)).toEqual(['out 500.00 Ahmet', 'in 500.00 Ahmet', 'out 500.00 Ahmet']);
 });
 
 test('a Retry that is refused says why, and Discard drops it', async ({ app, owner, page }) => {

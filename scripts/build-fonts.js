@@ -17,13 +17,13 @@ async function readSources(...folders) {
   return (await Promise.all(files.map(({ parentPath, name }) => readFile(join(parentPath, name), 'utf8')))).join('\n');
 }
 
-/** Every name that the source could spell, also by joining its strings, as in `${icon}-outline`. */
-function namesSpeltIn(source, names) {
-  const pieces = new Set(source.match(/(?<=['"`}])(-|[a-z\d-]{2,})(?=['"`]|\$\{)/g));
-  const isSpelt = (rest) =>
-    pieces.has(rest) || [...rest].some((_, at) => pieces.has(rest.slice(0, at)) && isSpelt(rest.slice(at)));
-  return names.filter(isSpelt);
-}
+const stringsIn = async (folder) => (await readSources(folder)).match(/(?<=['"])[a-z\d-]+(?=['"])/g);
+
+/** An icon's name is written out whole. Only the navigation joins one, as `${icon}-outline`. */
+const iconNames = async () => [
+  ...(await stringsIn('app/src')),
+  ...(await stringsIn('app/src/navigation')).map((name) => `${name}-outline`),
+];
 
 async function cut(font, name, text) {
   const { default: subsetFont } = await import('subset-font');
@@ -40,7 +40,8 @@ export async function buildFonts() {
     await cut(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`, `Inter_${weight}`, typed + signs);
 
   const all = JSON.parse(await readFile(resolve(`${iconFiles}/glyphmaps/Ionicons.json`), 'utf8'));
-  const icons = Object.fromEntries(namesSpeltIn(source, Object.keys(all)).map((name) => [name, all[name]]));
+  const named = new Set(await iconNames());
+  const icons = Object.fromEntries(Object.entries(all).filter(([name]) => named.has(name)));
   await writeFile(join(output, 'Ionicons.json'), JSON.stringify(icons));
   await cut(`${iconFiles}/Fonts/Ionicons.ttf`, 'Ionicons', String.fromCodePoint(...Object.values(icons)));
 }

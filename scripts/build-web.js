@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, gzip } from 'node:zlib';
 import { buildFonts } from './build-fonts.js';
 import { expoEnvironment } from './expo-environment.js';
 import { whenStale } from './when-stale.js';
@@ -12,10 +12,7 @@ const output = 'dist/web';
 async function compressAhead(file) {
   const content = await readFile(file);
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
-  await writeFile(
-    `${file}.br`,
-    await promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
-  );
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
 }
 
 /** The app waits for its fonts, and would ask for them only once its script has run. */

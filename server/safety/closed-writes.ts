@@ -28,7 +28,7 @@ const lists = {
 
 /** Checks that a sender may add, settings that would end the test, and fields that only a shape below can fill. */
 const isNeverSent = (field) =>
-  /^(expected_|replaces_|linked_|confirm_)|^(version|closed_through|currency|iban|ref_id|category|overtime_hours|needs_wage|kept_at)$/.test(
+  /^(expected_|replaces_|linked_|confirm_)|^(version|closed_through|currency|iban|ref_id|category|overtime_hours|needs_wage|kept_at|ask_first)$/.test(
     field,
   );
 

@@ -4,7 +4,7 @@ import { newEmail, password } from '../testing/api-client';
 /** Fields that steer a write, and are not stored. */
 export const steersTheWrite = (field) =>
   field.startsWith('expected_') ||
-  /^(replaces_.*|version|overwrite|move_start_date|reprice|preview|effective_date|revise_to|kept_at|confirm_wage_from)$/.test(
+  /^(replaces_.*|version|overwrite|move_start_date|reprice|preview|effective_date|revise_to|kept_at|ask_first|confirm_wage_from)$/.test(
     field,
   );
 

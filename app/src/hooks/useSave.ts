@@ -8,7 +8,7 @@ import { haptics } from '@/services/haptics';
 import { confirm } from '@/services/overlays';
 import { useSession } from '@/services/session';
 import { earlierWrite, letGo } from '@/services/unresolved-writes';
-import { isInDoubt, type Intent, type Request } from '@/services/write';
+import { answered, isInDoubt, type Intent, type Request } from '@/services/write';
 import { keep, newKey, submit } from '@/services/writes';
 import { describeWrite } from '@/utils/describe-write';
 import { farDateQuestion } from '@/utils/far-date';
@@ -35,6 +35,8 @@ export interface SaveOptions<Answer> extends SaveOutcomes<Answer> {
   onKept?(): void;
   /** The write that brings what an earlier try saved up to date with this one. */
   amend?(saved: Answer): Call<Answer>;
+  /** For a write that the server sends back. Gives the fields that the user's answers add, or nothing if they stop. */
+  ask?(): Promise<object | undefined>;
 }
 
 /** It may ask the user first, or the server after `showBusy`. Nothing is sent for `undefined`. */
@@ -114,6 +116,8 @@ export function useSave(): Saver {
       const { code, current } = ApiError.from(error);
       if (code === 'key_reused' && current && options.amend)
         return write(options.amend(current as Answer), subject, input, options);
+      const answers = code === 'needs_answer' && (await options.ask?.());
+      if (answers) return write({ ...request, body: answered(request, answers) }, subject, input, options);
       if (code === 'key_reused' || code === 'already_saved') own.foundSaved.add(subject);
       throw error;
     }
@@ -160,7 +164,7 @@ export function useSave(): Saver {
       setIsSaving(false);
       holdFigures([...own.subjects].map((one) => earlierWrite(one)).some((one) => one && isInDoubt(one)));
     }
-    if (!error) return;
+    if (!error || error.code === 'needs_answer') return;
     const retryDelete = sent?.route.method === 'DELETE' ? () => void save(given, options) : undefined;
     setFailure({ error, sent, retryDelete });
     if (sent && !error.isIndefinite) options.onRefused?.(error, sent);

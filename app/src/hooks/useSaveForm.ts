@@ -18,11 +18,12 @@ export interface SaveForm<Values extends FieldValues> extends UseFormReturn<Valu
 
 interface SaveFormOptions<Values extends FieldValues, Answer> extends Omit<
   SaveOptions<Answer>,
-  'subject' | 'input' | 'draft'
+  'subject' | 'input' | 'draft' | 'ask'
 > {
   defaults: Values;
   /** Name the form's fields as the body's, and each error lands beside its field. Nothing is sent for `undefined`. */
   request(values: Values, showBusy: () => void, isKept: boolean): ReturnType<MakeRequest<Answer>>;
+  ask?(values: Values): Promise<object | undefined>;
 }
 
 /** A form whose rules are its route's contract. A refusal keeps all input. */
@@ -48,6 +49,7 @@ export function useSaveForm<Values extends FieldValues, Answer>(
       onKept,
       title: options.title,
       amend: options.amend,
+      ask: async () => options.ask?.(input),
       onSaved(answer) {
         isSaved.current = true;
         return options.onSaved?.(answer);

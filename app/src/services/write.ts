@@ -54,6 +54,13 @@ export const requestOf = ({ route: { method, path, access }, id, query, body }: 
 export const isSameRequest = (one: Request, other: Request): boolean =>
   JSON.stringify(requestOf(one)) === JSON.stringify(requestOf(other));
 
+/** The body of a write that is not to be sent back for a question again. */
+export const answered = ({ body }: Request, answers?: object): object => ({
+  ...(body as object),
+  ask_first: undefined,
+  ...answers,
+});
+
 /** Such a write lasts only while the app runs. */
 export const hasSecret = ({ body }: Request): boolean =>
   Object.keys(body ?? {}).some((field) => /(^|_)(password|code)$/.test(field));

@@ -19,7 +19,17 @@ import {
   storedWrites,
   useHeldWrites,
 } from './unresolved-writes';
-import { hasSecret, isInDoubt, isSameRequest, nameOf, requestOf, type Intent, type Request, type Write } from './write';
+import {
+  answered,
+  hasSecret,
+  isInDoubt,
+  isSameRequest,
+  nameOf,
+  requestOf,
+  type Intent,
+  type Request,
+  type Write,
+} from './write';
 
 // Browsers offer `randomUUID` only over HTTPS, and an office network may have none.
 export const newKey = (): string =>
@@ -161,11 +171,13 @@ async function sendListed(intent: Intent, earlier: Write | undefined): Promise<W
 }
 
 /** Sends a listed write at its user's tap, unless another window has settled or discarded it. */
-export async function retry(listed: Write): Promise<Write | undefined> {
+export async function retry(listed: Write, answers?: object): Promise<Write | undefined> {
   const stored = await draftShelf().get(nameOf(listed));
   if (!stored || stored.state === 'saved' || stored.state === 'unknown') return undefined;
   const { label, subject, input, isOfDraft, isKept } = stored;
-  return sendListed({ ...requestOf(stored), label, subject, input, isOfDraft, isKept }, stored);
+  // Its user has read why it was sent back.
+  const body = answers || listed.problem?.code === 'needs_answer' ? answered(stored, answers) : stored.body;
+  return sendListed({ ...requestOf({ ...stored, body }), label, subject, input, isOfDraft, isKept }, stored);
 }
 
 /** Sends a draft from the review, unless another window has saved or changed it. */

@@ -77,6 +77,11 @@ const beforeCount = z
   .optional()
   .meta({ description: 'Stands before a count of its own day that was saved earlier' });
 
+const askFirst = z
+  .boolean()
+  .optional()
+  .meta({ description: 'Refuses it if one like it stands, or if a count of its day found a difference' });
+
 const movementFields = {
   cash_account_id: id,
   direction: z.enum(directions),
@@ -123,7 +128,7 @@ export const movementRoutes = {
       amount: positiveMoney.optional(),
       ...period,
     },
-    create: newMovement,
+    create: newMovement.extend({ ask_first: askFirst }),
     update: changesTo({
       ...movementFields,
       other_account_id: id.meta({ description: "For a transfer: the other leg's account" }),
@@ -158,6 +163,7 @@ export const movementRoutes = {
           .optional()
           .meta({ description: 'In the opening balance of each account that was added on or after its date' }),
         before_count: beforeCount,
+        ask_first: askFirst,
       })
       .refine(
         (transfer) => transfer.from_account_id !== transfer.to_account_id,

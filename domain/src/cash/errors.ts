@@ -3,6 +3,7 @@ export const cashErrors = {
   not_for_this_kind: [400, 'This kind of movement does not take this.'],
   transfer_has_two_legs: [400, 'A transfer is made between two accounts, and stays a transfer.'],
   balance_moved: [409, 'The balance has changed since you opened this. Check the fresh amount.'],
+  needs_answer: [409, 'One like it, or a count of its day, is in the cash book. Check there before you send it again.'],
   account_not_empty: [409, 'Only an account at zero can be closed. Transfer what it holds first.'],
   account_closed: [409, '%{name} is closed. Reopen it to change its balance.'],
   counted_after_opening: [

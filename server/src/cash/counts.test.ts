@@ -104,6 +104,24 @@ test('a later movement of its day stands after the count, unless it is said or w
   expect(await book('from=2027-01-31')).toEqual(lines);
 });
 
+test('with ask_first a movement or transfer is sent back once a count of its day and account has a difference', async () => {
+  const { owner, kasa, spend, count } = await monthEnd();
+  const bank = await owner.addAccount({ name: 'Banka' });
+  const asking = { amount: '5', date: '2027-01-31', ask_first: true };
+  const expense = { ...asking, kind: 'other_expense', direction: 'out' };
+  await count('248380');
+  await spend('1', { ask_first: true });
+
+  await count('248000');
+  for (const [path, body] of [
+    ['/cash-movements', { ...expense, cash_account_id: kasa.id }],
+    ['/transfers', { ...asking, from_account_id: bank.id, to_account_id: kasa.id }],
+  ])
+    expect(await owner.send('POST', path, body)).toMatchObject(refused(409, 'needs_answer'));
+  await owner.post('/cash-movements', { ...expense, cash_account_id: bank.id });
+  await spend('5', { date: '2027-01-30', ask_first: true });
+});
+
 test('a count of a past day stands at its end, and takes its part from the next count', async () => {
   const { owner, spend, count, cash, differences } = await monthEnd();
   await count('248000');

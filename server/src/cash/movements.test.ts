@@ -62,6 +62,22 @@ describe('payments', () => {
     expect(await movements()).toEqual([retry.body]);
   });
 
+  test('with ask_first a repeat is sent back, after a stale balance, and anything else is saved', async () => {
+    const { owner, payment, movements } = await cashBooks(server);
+    const send = (fields) => owner.send('POST', '/cash-movements', { ...payment, ask_first: true, ...fields });
+    const expense = { kind: 'other_expense', ref_id: null };
+    const [bank, veli] = [await owner.addAccount({ name: 'Ziraat' }), await owner.addStaff({ name: 'Veli' })];
+    const others = [{ amount: '501' }, { date: addDays(owner.today, -1) }, { ref_id: veli.id }];
+    for (const fields of [{}, ...others, expense, { ...expense, cash_account_id: bank.id }])
+      expect((await send(fields)).status).toBe(201);
+
+    for (const fields of [{}, { cash_account_id: bank.id }, expense])
+      expect(await send(fields)).toMatchObject(refused(409, 'needs_answer'));
+    expect(await send({ expected_balance: '0' })).toMatchObject(refused(409, 'balance_moved'));
+    expect(await movements()).toHaveLength(6);
+    expect((await send({ ask_first: undefined })).status).toBe(201);
+  });
+
   test('an amount filled in from a balance that has moved is refused with the fresh one, for every party', async () => {
     const { owner, ahmet, payment, movements } = await cashBooks(server);
     const [usta, project] = [await owner.addContractor(), await owner.addProject()];

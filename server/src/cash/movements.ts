@@ -13,10 +13,12 @@ import { latestDateFirst } from '../db/paging';
 import { namingRows } from '../db/refusals';
 import { Table } from '../db/table';
 import { Refusal } from '../refusal';
+import { refuseIfInQuestion } from './ask-first';
 import { placeKept } from './counts';
 import { checkExpectedBalances } from './expected-balances';
 import { payRuns } from './pay-runs';
 
+type Single = Received<typeof movementRoutes.create>['body'];
 type Changes = Received<typeof movementRoutes.update>['body'];
 type Bulk = Received<typeof movementRoutes.createMany>['body'];
 type Transfer = Received<typeof movementRoutes.transfer>['body'];
@@ -102,8 +104,12 @@ async function checkAndInsert(
   return namingUnknownIds(db, links, () => insert(rows));
 }
 
-export async function addMovement(db: Queries, rights: Rights, added: NewMovement): Promise<Movement> {
-  const { items } = await checkAndInsert(db, rights, [added], bareField, (rows) => insertMovements(db, rows));
+export async function addMovement(db: Queries, rights: Rights, { ask_first, ...added }: Single): Promise<Movement> {
+  const { items } = await checkAndInsert(db, rights, [added], bareField, async (rows) => {
+    // After the balance's check, or its user would be asked again with the fresh one.
+    if (ask_first) await refuseIfInQuestion(db, added, [added.cash_account_id]);
+    return insertMovements(db, rows);
+  });
   return items[0] as Movement;
 }
 
@@ -144,10 +150,11 @@ async function countedIn(db: Queries, isCounted: boolean | undefined, ids: strin
 
 export async function addTransfer(
   db: Queries,
-  { from_account_id, to_account_id, already_counted, ...transfer }: Transfer,
+  { from_account_id, to_account_id, already_counted, ask_first, ...transfer }: Transfer,
 ): Promise<SavedMovements> {
   const counted = await countedIn(db, already_counted, [from_account_id, to_account_id], transfer.date);
   const leg = { ...transfer, kind: 'transfer', transfer_pair_id: randomUUID() } as const;
+  if (ask_first) await refuseIfInQuestion(db, leg, [from_account_id, to_account_id]);
   const legs: MovementRow[] = [
     { ...leg, cash_account_id: from_account_id, direction: 'out', already_counted: counted.includes(from_account_id) },
     { ...leg, cash_account_id: to_account_id, direction: 'in', already_counted: counted.includes(to_account_id) },

@@ -10,7 +10,7 @@ import { call, type Call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { bodyOf, flowOf, newValues, type MovementValues } from './movement-values';
 import { MovementFields } from './MovementFields';
-import { afterQuestions, asKept } from './questions';
+import { askAboutNew, sendingFields } from './questions';
 import { rememberAccount, useOfferedAccount } from './useAccounts';
 import { useCounting } from './useCounting';
 import { useMovementValues } from './useMovementValues';
@@ -18,12 +18,13 @@ import { useOffer } from './useOffer';
 
 export type OwnKind = Exclude<MovementKind, PaymentKind>;
 
-function requestFor(values: MovementValues, ref_id: string | undefined): Call {
-  if (values.kind !== 'transfer') return call(movementRoutes.create, { body: { ...bodyOf(values), ref_id } });
+function requestFor(values: MovementValues, ref_id: string | undefined, isKept: boolean): Call {
+  if (values.kind !== 'transfer')
+    return call(movementRoutes.create, { body: { ...bodyOf(values), ...sendingFields(isKept), ref_id } });
   const { from_account_id, to_account_id } = values;
   const { amount, date, description, already_counted } = bodyOf(values);
   return call(movementRoutes.transfer, {
-    body: { from_account_id, to_account_id, amount, date, description, already_counted },
+    body: { from_account_id, to_account_id, amount, date, description, already_counted, ask_first: true },
   });
 }
 
@@ -46,11 +47,8 @@ function NewMovementForm({ kind, accountId, person, start, onClose }: Props): Re
   const form: SaveForm<MovementValues> = useSaveForm({
     defaults: { ...newValues(kind, useToday(), accountId), advance: person !== undefined, ...start },
     title,
-    request(typed, showBusy, isKept) {
-      const { values } = count(typed);
-      const request = requestFor(values, person?.id);
-      return isKept ? asKept(request) : afterQuestions(locale, request, values, showBusy);
-    },
+    request: (typed, _showBusy, isKept) => requestFor(count(typed).values, person?.id, isKept),
+    ask: (typed) => askAboutNew(locale, count(typed).values, person?.id),
     onKept: kind === 'other_expense' || person ? onClose : undefined,
     onSaved() {
       if (!accountId && kind !== 'transfer') rememberAccount(form.getValues('cash_account_id'));

@@ -1,14 +1,14 @@
-// What a movement is asked about before it is sent. Both questions read the server afresh, since they are about what
+// What a movement is asked about before it is saved. Both questions read the server afresh, since they are about what
 // someone else has just done.
-import { check } from '@timesheet/domain/api/field-errors';
 import { movementRoutes, type Movement, type NewMovement } from '@timesheet/domain/cash/contract';
 import { countRoutes } from '@timesheet/domain/cash/counts';
 import { standsBefore, type Flow } from '@timesheet/domain/cash/effects';
 import { hasMoved, isPaymentKind } from '@timesheet/domain/cash/rules';
 import { signOf, type Money } from '@timesheet/domain/money/decimal';
-import { call, send, type Call } from '@/services/api';
+import { call, send } from '@/services/api';
 import { ask, confirm, type Question } from '@/services/overlays';
 import { isInDoubt, type Write } from '@/services/write';
+import { dismiss, retry } from '@/services/writes';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
 import { wordDifference } from './describe-movement';
@@ -90,37 +90,37 @@ export async function askAboutMovement(
   return reply === 'alternative' ? { before_count: true } : {};
 }
 
-/** A movement that waits on the device is asked about in the review, and stands at the time that it was kept. */
-export const asKept = <Answer>(request: Call<Answer>): Call<Answer> => ({
-  ...request,
-  body: { ...(request.body as NewMovement), kept_at: new Date().toISOString() },
-});
+/**
+ * What a new movement's body adds. The server sends one back if there may be a question, so the usual one needs no read.
+ * One that waits on the device is asked about in the review, and stands at the time that it was kept.
+ */
+export const sendingFields = (isKept: boolean): { kept_at: string } | { ask_first: true } =>
+  isKept ? { kept_at: new Date().toISOString() } : { ask_first: true };
 
-/** Whether the review is to send a kept write. Its user may find that someone else has entered it meanwhile. */
-export async function askAboutKept(locale: Locale, write: Write): Promise<'send' | 'discard' | 'wait'> {
-  if (write.route.path !== movementRoutes.create.path || isInDoubt(write)) return 'send';
-  const question = await repeatQuestion(locale, write.body as NewMovement);
-  if (!question) return 'send';
-  const reply = await ask({
-    ...question,
-    message: `${question.message}\n\n${locale.t('cash.yours', { what: write.label })}`,
-    alternativeLabel: locale.t('writes.discard'),
-  });
-  return ({ confirm: 'send', alternative: 'discard', cancel: 'wait' } as const)[reply];
+/** For a new movement that the server has sent back. */
+export async function askAboutNew(
+  locale: Locale,
+  values: MovementValues,
+  ref_id?: string,
+): Promise<object | undefined> {
+  const flow = flowOf(values);
+  return flow && askAboutMovement(locale, { ...flow, ref_id });
 }
 
-/** A new movement's request with the user's answers in it. One that its contract refuses goes on, to show why. */
-export async function afterQuestions<Answer>(
-  locale: Locale,
-  request: Call<Answer>,
-  values: MovementValues,
-  showBusy: () => void,
-): Promise<Call<Answer> | undefined> {
-  const body = request.body as Partial<NewMovement>;
-  const flow = flowOf(values);
-  if (!flow || (request.route.body && check(request.route.body, body).fields)) return request;
-  showBusy();
-  const { ref_id, expected_balance, expected_earned } = body;
-  const answers = await askAboutMovement(locale, { ...flow, ref_id, expected_balance, expected_earned });
-  return answers && { ...request, body: { ...body, ...answers } };
+/** Sends a kept write from the review, unless its user finds that someone else has entered it meanwhile. */
+export async function sendKept(locale: Locale, write: Write): Promise<Write | undefined> {
+  if (write.route.path !== movementRoutes.create.path || isInDoubt(write)) return retry(write);
+  const movement = write.body as NewMovement;
+  const question = await repeatQuestion(locale, movement);
+  const reply =
+    question &&
+    (await ask({
+      ...question,
+      message: `${question.message}\n\n${locale.t('cash.yours', { what: write.label })}`,
+      alternativeLabel: locale.t('writes.discard'),
+    }));
+  if (reply === 'alternative') await dismiss(write);
+  if (reply && reply !== 'confirm') return undefined;
+  // One that was kept after a try without an answer stands at the time of that try.
+  return retry(write, { kept_at: movement.kept_at ?? new Date(write.doubtedSince).toISOString() });
 }

@@ -10,7 +10,7 @@ import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { call } from '@/services/api';
 import { showToast } from '@/services/overlays';
 import { bodyOf, newValues, workValue, type MovementValues } from './movement-values';
-import { afterQuestions, asKept } from './questions';
+import { askAboutNew, sendingFields } from './questions';
 import { rememberAccount, useOfferedAccount } from './useAccounts';
 import { useCheckedBalance, type Standing } from './useCheckedBalance';
 import { useCounting } from './useCounting';
@@ -44,20 +44,19 @@ export function usePaymentForm(
   const form: SaveForm<MovementValues> = useSaveForm({
     defaults: { ...newValues(kind, useToday()), advance: props.advance === true },
     title: `${t(`movementKinds.${kind}`)}: ${party.name}`,
-    async request(typed, showBusy, isKept) {
+    async request(typed, _showBusy, isKept) {
       const { values } = count(typed);
+      const body = { ...bodyOf(values), ...sendingFields(isKept), ref_id: party.id };
       // The balance on screen is only the last known one, so it is not checked.
-      if (isKept) return asKept(call(movementRoutes.create, { body: { ...bodyOf(values), ref_id: party.id } }));
-      const request = call(movementRoutes.create, {
-        body: { ...bodyOf(values), ...checked.fieldsFor(values.amount), ref_id: party.id },
-      });
+      if (isKept) return call(movementRoutes.create, { body });
+      const request = call(movementRoutes.create, { body: { ...body, ...checked.fieldsFor(values.amount) } });
       if (choices?.[values.direction].works.length && values.work === null)
         return void form.setError('work', { type: 'required' }, { shouldFocus: true });
       const isInvalid = check(movementRoutes.create.body, request.body).fields !== undefined;
       const asksFirst = beforeSave && !isInvalid && values.direction === usualDirection(kind);
-      if (asksFirst && !(await beforeSave())) return undefined;
-      return afterQuestions(locale, request, values, showBusy);
+      return asksFirst && !(await beforeSave()) ? undefined : request;
     },
+    ask: (typed) => askAboutNew(locale, count(typed).values, party.id),
     onSaved(saved: Movement) {
       const { cash_account_id, direction, amount } = saved;
       rememberAccount(cash_account_id);

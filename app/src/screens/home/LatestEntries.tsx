@@ -5,7 +5,7 @@ import { DayMark } from '@/components/DayMark';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { useLocale } from '@/hooks/useLocale';
-import { EntrySheet } from '@/screens/timesheet';
+import { EntrySheet } from '@/screens/timesheet/first-page';
 import { describeOvertime, describeSites } from '@/utils/describe-mark';
 import { joinFacts } from '@/utils/join-facts';
 

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
 import { useNavigate } from '@/navigation/useNavigate';
-import { describeDebt, useAccounts, useBox } from '@/screens/cash';
+import { describeDebt, useAccounts, useBox } from '@/screens/cash/first-page';
 
 /** The total cash can hide an account that is below zero. */
 export function OverdrawnAccounts(): ReactNode {

@@ -9,8 +9,8 @@ import { IconTile } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useMe, useToday } from '@/hooks/useMe';
-import { AccountSheet } from '@/screens/cash';
-import { AddPersonSheet } from '@/screens/staff';
+import { AccountSheet } from '@/screens/cash/first-page';
+import { AddPersonSheet } from '@/screens/staff/first-page';
 import { ProjectSheet } from '@/screens/taken';
 
 export function SetupPrompts({ home }: { home: Home }): ReactElement {

@@ -1,3 +1,2 @@
+export * from './first-page';
 export { LinkLoginSheet } from './LinkLoginSheet';
-export { RecoveryOffer } from './RecoveryOffer';
-export { PausedMembers } from './PausedMembers';

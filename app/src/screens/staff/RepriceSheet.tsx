@@ -17,7 +17,7 @@ import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useMe } from '@/hooks/useMe';
 import { useSave } from '@/hooks/useSave';
-import { PaidNotice } from '@/screens/timesheet';
+import { PaidNotice } from '@/screens/timesheet/first-page';
 import { call } from '@/services/api';
 import { wordBalance } from '@/utils/balance';
 import { previewReprice, repricingFacts } from './wages';

@@ -1,3 +1,2 @@
-export { AddPersonSheet } from './AddPersonSheet';
+export * from './first-page';
 export { slipDocument } from './slips/slip-document';
-export { WageChecks } from './wage-checks/WageChecks';

@@ -1,3 +1,4 @@
+export * from './first-page';
 export { BookList } from './BookList';
 export { dayFigures, moneyFigures } from './figures';
 export { PartyPayments } from './PartyPayments';
@@ -5,4 +6,3 @@ export { SummaryExport } from './SummaryExport';
 export { SummaryList } from './SummaryList';
 export { useSummary, type Summary } from './useSummary';
 export { kindOf } from './word-line';
-export { OpeningChecks } from './OpeningChecks';

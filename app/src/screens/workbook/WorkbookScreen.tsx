@@ -15,6 +15,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useMe, useToday } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
 import { periodOf, type When } from '@/utils/periods';
+import { monthEndDocument } from './month-end';
 import { parts, type Part } from './parts';
 
 export function WorkbookScreen(): ReactElement {
@@ -35,9 +36,7 @@ export function WorkbookScreen(): ReactElement {
     const { signal } = (making.current = new AbortController());
     setProgress(0);
     const cancelled = new Promise<undefined>((resolve) => signal.addEventListener('abort', () => resolve(undefined)));
-    const made = import('./month-end').then(({ monthEndDocument }) =>
-      monthEndDocument({ locale, me, today, period, signal, onProgress: setProgress }, companyName),
-    );
+    const made = monthEndDocument({ locale, me, today, period, signal, onProgress: setProgress }, companyName);
     return Promise.race([made, cancelled]);
   }
 

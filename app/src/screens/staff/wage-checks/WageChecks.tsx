@@ -8,7 +8,7 @@ import { Notice } from '@/components/Notice';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useWageChecks } from '@/hooks/useWageChecks';
-import { listSome } from '@/screens/timesheet';
+import { listSome } from '@/screens/timesheet/first-page';
 import { RepriceSheet } from '../RepriceSheet';
 import { ConfirmWageSheet } from './ConfirmWageSheet';
 import { FirstWageSheet } from './FirstWageSheet';

@@ -6,14 +6,14 @@ import { describeClosedBooks } from '@/hooks/useClosedBooks';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan, useMe } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
-import { askAboutKept } from '@/screens/cash';
+import { sendKept } from '@/screens/cash/first-page';
 import { call } from '@/services/api';
 import { ApiError } from '@/services/api-error';
 import { crewDraftName, type CrewDraft } from '@/services/drafts';
 import { haptics } from '@/services/haptics';
 import { showToast } from '@/services/overlays';
 import { isSettledWell, type Write } from '@/services/write';
-import { dismiss, retry, sendDraft } from '@/services/writes';
+import { dismiss, sendDraft } from '@/services/writes';
 import { useSiteNames } from '../crew/useSite';
 import { requestToSave } from '../saving';
 import { describePlace, listSome } from '../wording';
@@ -87,19 +87,13 @@ export function useReview({ days: drafts, kept }: Waiting): Review {
     });
   }
 
-  async function sendKept(write: Write): Promise<Write | undefined> {
-    const reply = await askAboutKept(locale, write);
-    if (reply === 'discard') await dismiss(write);
-    return reply === 'send' ? retry(write) : undefined;
-  }
-
   async function send(): Promise<void> {
     const ofDays = await daySenders();
     if (!ofDays) return;
     setDatesAtSave(allDates);
     setIsSending(true);
     let [saved, message]: [number, string?] = [0];
-    for (const sendOne of [...ofDays, ...kept.map((write) => () => sendKept(write))]) {
+    for (const sendOne of [...ofDays, ...kept.map((write) => () => sendKept(locale, write))]) {
       const write = await sendOne().catch((error) => void (message = locale.problem(ApiError.from(error))));
       if (write?.state === 'saved') saved++;
       if (write && isSettledWell(write)) await dismiss(write);

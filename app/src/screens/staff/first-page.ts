@@ -1,0 +1,2 @@
+export { AddPersonSheet } from './AddPersonSheet';
+export { WageChecks } from './wage-checks/WageChecks';

@@ -1,0 +1,1 @@
+export { OpeningChecks } from './OpeningChecks';
