@@ -136,7 +136,7 @@ test('the review asks about a start date, and keeps what closed books or a lost 
   expect(await sitesOn(owner, closed)).toEqual([]);
 });
 
-test("0.2.0's draft and crew are there when this release first opens, while every request hangs", async ({
+test("0.2.0's draft and crew are there when this release first opens, and a day is saved while every read hangs", async ({
   app,
   owner,
   page,
@@ -161,13 +161,20 @@ test("0.2.0's draft and crew are there when this release first opens, while ever
   };
   await page.goto('/api/health');
   await page.evaluate((values) => Object.assign(localStorage, values), stored);
-  await page.route('**/api/**', () => undefined);
+  await page.route('**/api/**', (route) => route.request().method() === 'POST' && route.continue());
+  // The stored crew does not know of this day, which must stand.
+  await owner.mark(people['Okul 2'], owner.today, { day_type: 'double', project_id: sites.Okul.id });
   await page.goto('/');
   await expect(app.text('1 day waits on this phone.')).toBeVisible();
   await openSite(app, 'Depo');
   await new Crew(app).tick('Everyone');
   await expect(app.text(offlineBanner)).toHaveCount(0);
   await app.press('Keep');
+  await openSite(app, 'Okul');
+  await new Crew(app).tick('Everyone');
+  await app.press('Save');
+  await expect(app.text(/^Okul: 1 written/)).toBeVisible();
+  await expect(app.text(offlineBanner)).toHaveCount(0);
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.reload();
@@ -175,7 +182,12 @@ test("0.2.0's draft and crew are there when this release first opens, while ever
   await app.press('Save');
   await expect(app.text('2 of 2 saved.')).toBeVisible();
   expect(await sitesOn(owner, yesterday)).toEqual(['Okul 1 half Okul']);
-  expect(await sitesOn(owner, owner.today)).toEqual(['Depo 1 full Depo', 'Depo 2 full Depo']);
+  expect(await sitesOn(owner, owner.today)).toEqual([
+    'Depo 1 full Depo',
+    'Depo 2 full Depo',
+    'Okul 1 full Okul',
+    'Okul 2 double Okul',
+  ]);
 });
 
 test('a save that is refused for a lost permission says that it was not saved, and the day stays listed', async ({

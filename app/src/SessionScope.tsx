@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { hiddenModules } from '@timesheet/domain/access/permissions';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -24,6 +25,11 @@ function usePermissionsNotice(): void {
   }, [me, t]);
 }
 
+/** The first screen is drawn once, with the stored answers. */
+function Restored({ children }: { children: ReactNode }): ReactNode {
+  return useIsRestoring() ? null : children;
+}
+
 function Cache({ scope, children }: { scope: string; children: ReactNode }): ReactElement {
   const [client] = useState(createQueryClient);
   const [persistence] = useState(() => persistenceFor(scope));
@@ -39,7 +45,7 @@ function Cache({ scope, children }: { scope: string; children: ReactNode }): Rea
 
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistence}>
-      {children}
+      <Restored>{children}</Restored>
     </PersistQueryClientProvider>
   );
 }

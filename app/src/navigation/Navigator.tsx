@@ -1,21 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import {
-  createContext,
-  startTransition,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-  type ComponentType,
-  type ReactElement,
-} from 'react';
+import { createContext, useContext, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { TabBarHeight } from '@/components/layout/Screen';
 import { navigationTheme } from '@/constants/library-themes';
 import { size } from '@/constants/theme';
+import { useAfterQuiet } from '@/hooks/useAfterQuiet';
 import { MeContext, useMe } from '@/hooks/useMe';
 import { useIsWide, useTheme } from '@/hooks/useTheme';
 import { CrashBoundary } from '@/screens/crash';
@@ -57,12 +49,8 @@ const otherTabsAfter = 1000;
 function TabbedScreens(): ReactElement {
   const reachable = reachableScreens(useMe());
   const isWide = useIsWide();
-  // The other tabs are drawn out of sight, in slices that a tap can interrupt, so that they open at once.
-  const [lazy, setLazy] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setLazy(false)), otherTabsAfter);
-    return () => clearTimeout(timer);
-  }, []);
+  // The other tabs are drawn out of sight, so that they open at once.
+  const lazy = !useAfterQuiet(otherTabsAfter);
   return (
     <TabBarHeight value={isWide ? 0 : size.tabBar}>
       <Tabs.Navigator

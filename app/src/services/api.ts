@@ -11,6 +11,7 @@ import { discardAllDrafts } from './drafts';
 import { dropLooseEnd, noteLooseEnd } from './loose-ends';
 import { noteServedBuild } from './releases';
 import { forgetSession, rememberMe, useSession } from './session';
+import { writesFirst } from './traffic';
 import type { Request } from './write';
 
 /** A request that has not been sent yet. */
@@ -46,14 +47,17 @@ export async function send<Answer>(
   { idempotencyKey, token = useSession.getState().token, server = apiUrl(), onRevision }: SendOptions = {},
 ): Promise<Answer> {
   try {
-    const { data, status, headers } = await client.request<Answer>({
-      baseURL: server,
-      method: route.method,
-      url: pathOf(route, { id }),
-      params: query,
-      data: route.method === 'POST' ? (body ?? {}) : body,
-      headers: { Authorization: token ? `Bearer ${token}` : undefined, 'Idempotency-Key': idempotencyKey },
-    });
+    const { data, status, headers } = await writesFirst(idempotencyKey !== undefined, (signal) =>
+      client.request<Answer>({
+        signal,
+        baseURL: server,
+        method: route.method,
+        url: pathOf(route, { id }),
+        params: query,
+        data: route.method === 'POST' ? (body ?? {}) : body,
+        headers: { Authorization: token ? `Bearer ${token}` : undefined, 'Idempotency-Key': idempotencyKey },
+      }),
+    );
     // A Wi-Fi network's sign-in page answers every address with 200.
     if (status !== 204 && typeof data !== 'object') throw new ApiError('no_answer');
     noteServedBuild(headers[buildHeader]);

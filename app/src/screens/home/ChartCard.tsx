@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
+import { useAfterQuiet } from '@/hooks/useAfterQuiet';
 import { useLocale } from '@/hooks/useLocale';
 import { useOnline } from '@/hooks/useOnline';
 import { useTheme } from '@/hooks/useTheme';
@@ -22,14 +23,15 @@ export function ChartCard({ title, legend, description, groups, height, children
   const [width, setWidth] = useState(0);
   const [chart, setChart] = useState<{ Bars: ComponentType<BarsProps> }>();
   const isOnline = useOnline();
+  const isDue = useAfterQuiet(100);
   const { line } = useTheme();
   const { t } = useLocale();
   const isEmpty = groups.flat().every(({ value }) => value === 0);
 
   useEffect(() => {
     // Without a connection the browser cannot fetch it, and tries again when there is one.
-    import('./Bars').then(setChart, () => undefined);
-  }, [isOnline]);
+    if (isDue) import('./Bars').then(setChart, () => undefined);
+  }, [isDue, isOnline]);
 
   return (
     <Card>

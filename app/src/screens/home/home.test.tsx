@@ -14,6 +14,8 @@ test('Home shows the cards, both charts and the latest entries, and More leads o
   expect(await screen.findByRole('button', { name: 'Owed to staff' })).toHaveTextContent(wholeAmounts(/₺1,500/));
   expect(screen.getByRole('button', { name: /Ahmet/ })).toHaveTextContent(wholeAmounts(/₺2,000/));
 
+  // The charts wait for a quiet moment, as the other tabs do.
+  await screen.findByText('Given projects', { includeHiddenElements: true });
   // A chart starts timers that it never cancels, and they must not outlive the test.
   jest.useFakeTimers();
   for (const name of [wholeAmounts(/Out ₺500/), /Last 30 days · 2 days/]) {

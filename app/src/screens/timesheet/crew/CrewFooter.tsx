@@ -2,6 +2,7 @@ import type { PersonDay } from '@timesheet/domain/timesheet/contract';
 import { totalsOf, willBeWritten, type Ticks } from '@timesheet/domain/timesheet/crew-draft';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { SaveBar } from '@/components/form/SaveBar';
+import { useIsOverdue } from '@/hooks/useIsOverdue';
 import { useLocale } from '@/hooks/useLocale';
 import { PaidNotice } from '../PaidNotice';
 import { summarise } from '../wording';
@@ -31,6 +32,7 @@ const Totals = memo(function Totals({
   const locale = useLocale().brief;
   const totals = totalsOf(crew, ({ id }) => ticks[id]);
   const people = locale.t('marks.people', { count: totals.written });
+  const isLinkBad = useIsOverdue(isFromRoster);
   // The roster lacks the saved day that such a tick changes.
   const needsBooks = isFromRoster && Object.values(ticks).some((tick) => tick?.replaces_version);
   const days = crew.flatMap((person) => (willBeWritten(person, ticks[person.id]) ? { staff_id: person.id, date } : []));
@@ -40,7 +42,7 @@ const Totals = memo(function Totals({
       <SaveBar
         form={form}
         disabled={totals.written + totals.skipped === 0 || needsBooks}
-        isLinkBad={isFromRoster}
+        isLinkBad={isLinkBad}
         summary={summarise(locale, totals, people)}
       />
     </>

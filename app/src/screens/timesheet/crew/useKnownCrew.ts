@@ -18,7 +18,7 @@ export interface KnownCrew {
   isFromRoster: boolean;
 }
 
-/** A date's crew. Offline or on a slow link, a date that was never loaded opens from the roster. */
+/** A date's crew. A day that was never loaded opens from the roster: a new day at once, an earlier one if its answer is slow. */
 export function useKnownCrew(date: Day): KnownCrew {
   const crew = useAll(call(timesheetRoutes.crew, { query: { date } }));
   const roster = useRoster((stored) => (crew.data || crew.error?.isGone ? undefined : stored.roster));
@@ -26,7 +26,7 @@ export function useKnownCrew(date: Day): KnownCrew {
   const isOnline = useOnline();
   const isOverdue = useIsOverdue(roster !== undefined);
   const known = useMemo(() => roster && crewFromRoster(roster, date, names), [roster, date, names]);
-  const isFromRoster = known !== undefined && (!isOnline || isOverdue || crew.error !== null);
+  const isFromRoster = roster !== undefined && (date >= roster.date || !isOnline || isOverdue || crew.error !== null);
   return { query: isFromRoster ? { ...crew, data: known } : crew, isFromRoster };
 }
 

@@ -18,7 +18,7 @@ import { useNavigate } from '@/navigation/useNavigate';
 import { afterDismissal } from '@/services/overlays';
 import { joinFacts } from '@/utils/join-facts';
 import { DateBar } from '../crew/DateBar';
-import { useWaitingDays } from '../crew/drafts';
+import { chooseSite, useWaitingDays } from '../crew/drafts';
 import { RowAction } from '../crew/RowAction';
 import { useKnownCrew } from '../crew/useKnownCrew';
 import { useSiteNames } from '../crew/useSite';
@@ -78,7 +78,10 @@ export function SiteDays({ date, onDate }: Props): ReactElement | null {
                   site.unsent > 0 && t('waiting.people', { count: site.unsent }),
                   site.waiting > 0 && t('timesheet.crew.notEntered', { count: site.waiting }),
                 )}
-                onPress={() => open('Crew', { date, project_id: site.project_id ?? 'none' })}
+                onPress={() => {
+                  chooseSite(site.project_id);
+                  open('Crew', { date });
+                }}
               />
             </Column>
             {canMove && saved(site) > 0 && projects.some(({ value }) => value !== site.project_id) && (
