@@ -13,7 +13,7 @@ import { Column } from '@/components/layout/Stack';
 import { MoneyLines } from '@/components/MoneyLines';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { useApi } from '@/hooks/useApi';
+import { useAll, useApi } from '@/hooks/useApi';
 import { holdingFigures } from '@/hooks/useHeldFigures';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
@@ -27,9 +27,11 @@ import { wordMeasures, wordTerms } from './word-work';
 export function ProgressSheet({ jobId, onClose }: { jobId: string; onClose(): void }): ReactElement {
   const { t } = useLocale();
   const query = useApi(call(assignmentRoutes.get, { id: jobId }));
+  // An entry for an earlier day is worked out from the others, so the form waits for them too.
+  const entries = useAll(call(progressRoutes.list, { query: { assignment_id: jobId } }));
   return (
     <RecordSheet
-      query={query}
+      query={entries.data ? query : { ...entries, data: undefined }}
       title={() => t('progress.title')}
       canEdit={useCan(progressRoutes.create.access)}
       form={(job) => <NewProgress latest={query.data ?? job} onClose={onClose} />}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { addDays } from '@timesheet/domain/calendar/dates';
 import { openApp, signUp } from '../../../testing/open-app';
-import { press, type } from '../../../testing/user';
+import { pickDate, press, type } from '../../../testing/user';
 
 test('work is measured on site, and what is due for it is paid', async () => {
   const owner = await signUp();
@@ -46,4 +47,28 @@ test('the warnings about an agreed amount follow it when a price fills it', asyn
   await screen.findByText(/^This revises the agreed/);
   expect(screen.getByText('Given for ₺10,000.00 more than it earns.')).toBeTruthy();
   expect(screen.queryByText(/^Quantity × price is/)).toBeNull();
+});
+
+test('a total for an earlier day waits for the entries that it is worked out from', async () => {
+  const owner = await signUp();
+  const usta = await owner.addContractor();
+  const daysAgo = (days) => addDays(owner.today, -days);
+  const job = await owner.assign(usta, '5000', { description: 'Plaster', date: daysAgo(30) });
+  const measure = (date, amount) => owner.post('/progress-entries', { assignment_id: job.id, date, amount });
+  await measure(daysAgo(20), '400');
+  await measure(daysAgo(5), '300');
+  await openApp(owner, `/contractors/${usta.id}`);
+  await owner.fault({ mode: '500', method: 'GET', path: '/progress-entries', times: 99 });
+
+  await press('Progress of Plaster');
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  await owner.fault({ times: 0 });
+  await press('Retry');
+  await press('In total', 'radio');
+  await type('Work done in total (₺)', '1000');
+  await pickDate(/^Date/, daysAgo(10));
+  await press('Save');
+  await screen.findByText(/^Plaster: /);
+  expect((await owner.get(`/assignments/${job.id}`)).progress).toBe('1300.00');
 });
