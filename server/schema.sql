@@ -8329,7 +8329,7 @@ begin
       from unnest(people, first_days, last_days) wanted (person, first_day, last_day),
            lateral (select * from timesheet_entries
                     where company_id = company and staff_id = person and date between first_day and last_day offset 0) e,
-           wage_on(company, person, e.date) wage
+           lateral (select amount from wage_on(company, person, e.date) offset 0) wage
     ), repriced as (
       update timesheet_entries e set wage_snapshot = days.wage
       from days where e.company_id = company and e.id = days.id and days.differs and not preview
