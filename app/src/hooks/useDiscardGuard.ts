@@ -10,8 +10,7 @@ export function useDiscardGuard(hasUnsavedInput: () => boolean, saver?: Saver): 
   const { t } = useLocale();
   const navigation = useNavigation();
 
-  // Nothing was sent if it was a check before the save that got no answer.
-  const mayBeSaved = saver?.sent !== undefined && saver.error?.isIndefinite === true;
+  const mayBeSaved = saver?.mayBeSaved === true;
   const needsQuestion = (): boolean => mayBeSaved || hasUnsavedInput();
 
   const mayDiscard = async (): Promise<boolean> =>

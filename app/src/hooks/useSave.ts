@@ -56,6 +56,8 @@ export interface Saver {
   error: ApiError | undefined;
   /** The request that the error is about. */
   sent: Request | undefined;
+  /** A write got no answer. A read that a question needed leaves nothing in doubt. */
+  mayBeSaved: boolean;
   /** Sends the failed request again, if it was a delete. A form sends its own input again. */
   retryDelete?(): void;
   /** Takes a refusal off the screen. An unanswered write stays. */
@@ -72,10 +74,12 @@ export function useSave(): Saver {
   const isOnline = useOnline();
   const holdFigures = useFigureHold();
   const [isSaving, setIsSaving] = useState(false);
-  const [failure, setFailure] = useState<Pick<Saver, 'error' | 'sent' | 'retryDelete'>>();
+  const [failure, setFailure] = useState<Pick<Saver, 'error' | 'sent' | 'mayBeSaved' | 'retryDelete'>>();
   const [own] = useState(() => ({ id: newKey(), subjects: new Set<string>(), foundSaved: new Set<string>() }));
   const isUnderWay = useRef(false);
   useEffect(() => () => own.subjects.forEach(letGo), [own]);
+  const hasDoubt = (): boolean =>
+    [...own.subjects].map((one) => earlierWrite(one)).some((one) => one && isInDoubt(one));
 
   async function made<Answer>(given: Call<Answer> | MakeRequest<Answer>, subject: string): Promise<Call | undefined> {
     const request = typeof given === 'function' ? await given(() => setIsSaving(true)) : given;
@@ -162,11 +166,11 @@ export function useSave(): Saver {
     } finally {
       isUnderWay.current = false;
       setIsSaving(false);
-      holdFigures([...own.subjects].map((one) => earlierWrite(one)).some((one) => one && isInDoubt(one)));
+      holdFigures(hasDoubt());
     }
     if (!error || error.code === 'needs_answer') return;
     const retryDelete = sent?.route.method === 'DELETE' ? () => void save(given, options) : undefined;
-    setFailure({ error, sent, retryDelete });
+    setFailure({ error, sent, retryDelete, mayBeSaved: hasDoubt() });
     if (sent && !error.isIndefinite) options.onRefused?.(error, sent);
   }
 
@@ -176,6 +180,7 @@ export function useSave(): Saver {
     canSave: isOnline && !isSaving,
     error: failure?.error,
     sent: failure?.sent,
+    mayBeSaved: failure?.mayBeSaved === true,
     retryDelete: failure?.retryDelete,
     clearError: () => setFailure((last) => (last?.error?.isIndefinite ? last : undefined)),
     letGo() {

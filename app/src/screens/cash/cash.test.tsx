@@ -23,9 +23,11 @@ test('an account is added, takes an expense, and the expense is corrected', asyn
   await waitFor(async () => expect((await owner.get('/cash-movements')).items).toMatchObject([{ amount: '200.00' }]));
 });
 
-test('an expense that was never sent is not said to be maybe saved', async () => {
+test('an expense whose question could not be loaded is not said to be maybe saved', async () => {
   const owner = await signUp();
   const account = await owner.addAccount();
+  const expense = { kind: 'other_expense', direction: 'out', amount: '250', date: owner.today };
+  await owner.post('/cash-movements', { ...expense, cash_account_id: account.id });
   await openApp(owner, `/cash/${account.id}`);
   await press('Expense');
   await type('Amount', '250');

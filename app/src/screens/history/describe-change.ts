@@ -60,7 +60,7 @@ function closingOf({ before, after }: HistoryRow): 'closed' | 'reopened' | undef
 }
 
 /** "Staff payment deleted", or "25 timesheet entries added". */
-export function describePart({ t }: Locale, { entity, action, count, rows: [first] }: ChangePart): string {
+function describePart({ t }: Locale, { entity, action, count, rows: [first] }: ChangePart): string {
   const closing = first && closingOf(first);
   if (closing) return t(`history.books.${closing}`);
 
