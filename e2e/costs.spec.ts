@@ -22,7 +22,7 @@ test(
 
     await app.open(owner, '/projects');
     await expect(app.button(/^Costs with no project/)).toContainText(wholeAmounts('₺30,000'));
-    await app.press(wholeAmounts(/^Block A.*Costs so far ₺245,000/));
+    await app.press(wholeAmounts(/^Block A.*₺500,000.*₺245,000/));
     await expect(app.button(/^Wall/)).toContainText('Usta Sıva');
     expect(readPdf(await exportAs(app, 'PDF')).text).not.toMatch(/255,000|60,000|Labour/);
 

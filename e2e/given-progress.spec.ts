@@ -36,7 +36,7 @@ test('measured work is priced, recorded, paid for and signed', async ({ app, own
   await pay('70000');
 
   await app.open(owner, `/contractors/${usta.id}`);
-  await expect(given.row('Plaster')).toContainText(wholeAmounts('₺161,500 · Owed ₺91,500'));
+  await expect(given.row('Plaster')).toContainText(wholeAmounts('Owed ₺91,500'));
   await expect(app.top.getByText(/221,000|Due now/)).toHaveCount(0);
   await app.press('Progress of Plaster');
   await app.fill({ 'Work done (m²)': '400' });

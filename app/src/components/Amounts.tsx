@@ -25,4 +25,4 @@ export function Amounts({ amounts, ...view }: { amounts: readonly Amount[] } & V
   );
 }
 
-const styles = StyleSheet.create({ amount: { flexGrow: 1, minWidth: '26%' } });
+const styles = StyleSheet.create({ amount: { flexGrow: 1, minWidth: '30%' } });

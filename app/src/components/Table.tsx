@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   headings: { gap: space.xs, paddingVertical: space.s },
   moneyTitle: { width: moneyWidth },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingHorizontal: space.m },
-  row: { minHeight: size.touch, borderRadius: radius.l, outlineOffset: -2 },
+  row: { minHeight: size.touch, paddingVertical: 2, borderRadius: radius.l, outlineOffset: -2 },
   withControls: { flexDirection: 'row', paddingRight: space.m },
   beforeControls: { flex: 1, paddingRight: space.s },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },

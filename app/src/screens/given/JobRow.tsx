@@ -96,11 +96,11 @@ export function JobRow({ job: listed, columns, withProject, onOpen, onMeasure, o
     <ListRow
       dense
       title={job.description}
-      subtitle={joinFacts(
-        writeFigure(locale, { label: t('statement.totals.agreed'), value: job.agreed_amount }),
-        job.left_to_pay !== job.agreed_amount && wordBalance(locale, job.left_to_pay).text,
-        withProject && placeOf(locale, job),
-        stateOf(locale, job),
+      subtitle={joinFacts(withProject && placeOf(locale, job), t(`given.status.${job.status}`))}
+      remark={joinFacts(
+        signOf(job.left_to_pay) === 0 &&
+          writeFigure(locale, { label: t('statement.totals.agreed'), value: job.agreed_amount }),
+        wordBalance(locale, job.left_to_pay).text,
       )}
       controls={controls}
       onPress={onOpen}

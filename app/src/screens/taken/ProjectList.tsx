@@ -7,9 +7,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { FilterBar } from '@/components/FilterBar';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { ListRow } from '@/components/ListRow';
+import { TableRow, type TableColumn } from '@/components/Table';
 import { useAll } from '@/hooks/useApi';
 import { useLocale } from '@/hooks/useLocale';
 import { useSearch } from '@/hooks/useSearch';
+import { useIsWide } from '@/hooks/useTheme';
 import { describeUnpriced, useWageChecks } from '@/hooks/useWageChecks';
 import { useNavigate } from '@/navigation/useNavigate';
 import { call } from '@/services/api';
@@ -38,33 +40,50 @@ export function ProjectList({ clientId, header, add }: Props): ReactElement {
 
   const checks = useWageChecks().data?.items ?? [];
 
-  function figuresOf({ id, total, collected }: Project): { label: string; value: string }[] {
+  const unpricedOf = ({ id }: Project): string | undefined => describeUnpriced(locale, checks, { project_id: id });
+  const factsOf = ({ status, client_name }: Project): string =>
+    joinFacts(status !== 'active' && t(`taken.statuses.${status}`), !clientId && client_name);
+
+  function spentOn({ id }: Project): string | undefined {
     const row = costs.get(id);
     const spent = row && totalCosts(row);
-    return [
-      { label: t('costs.contract'), value: money(total ?? zero) },
-      ...(spent ? [{ label: t('costs.soFar'), value: money(spent) }] : []),
-      { label: t('taken.collected'), value: money(collected ?? zero) },
-    ];
+    return spent ? money(spent) : undefined;
   }
+
+  const amounts: TableColumn<Project>[] = [
+    { kind: 'money', title: t('costs.contract'), text: ({ total }) => money(total ?? zero) },
+    ...(found.some(spentOn) ? [{ kind: 'money', title: t('costs.soFar'), text: spentOn } as const] : []),
+    { kind: 'money', title: t('taken.collected'), text: ({ collected }) => money(collected ?? zero) },
+  ];
+  const columns: TableColumn<Project>[] | false = useIsWide() && [
+    { kind: 'main', title: t('common.project'), text: ({ name }) => name },
+    {
+      kind: 'wordy',
+      title: t(clientId ? 'common.status' : 'taken.client'),
+      text: (project) => joinFacts(factsOf(project), unpricedOf(project)),
+    },
+    ...amounts,
+  ];
 
   return (
     <ScreenList
       query={projects}
       rows={sortByStatus(found)}
       header={header ?? (!!projects.data?.length && <FilterBar search={search} onSearch={setSearch} />)}
-      renderRow={(project) => (
-        <ListRow
-          title={project.name}
-          subtitle={joinFacts(
-            project.status !== 'active' && t(`taken.statuses.${project.status}`),
-            !clientId && project.client_name,
-          )}
-          remark={describeUnpriced(locale, checks, { project_id: project.id })}
-          figures={figuresOf(project)}
-          onPress={() => open('Project', { id: project.id })}
-        />
-      )}
+      columns={columns}
+      renderRow={(project) => {
+        const onPress = (): void => open('Project', { id: project.id });
+        if (columns) return <TableRow {...{ columns, onPress }} row={project} />;
+        const figures = amounts.map(({ title, text }) => ({ label: title, value: text?.(project) || '–' }));
+        return (
+          <ListRow
+            title={project.name}
+            subtitle={factsOf(project)}
+            remark={unpricedOf(project)}
+            {...{ figures, onPress }}
+          />
+        );
+      }}
       footer={unplaced && <UnplacedCosts costs={unplaced} />}
       search={search}
       empty={<EmptyState icon="business-outline" tone="indigo" message={t('taken.noProjects')} action={add} />}
