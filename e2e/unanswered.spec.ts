@@ -61,15 +61,21 @@ test('one that was not made outlasts its form, and is sent by Retry alone', asyn
 test('a Retry that is refused says why, and Discard drops it', async ({ app, owner, page }) => {
   const { ahmet, kasa } = await payUnanswered(app, owner, '500');
   await page.reload();
-  await owner.pay(kasa, ahmet, '1000');
+  const other = await owner.pay(kasa, ahmet, '1000');
   await app.press('Retry');
   await expect(app.text(said('was not saved\\. .*balance'))).toBeVisible();
+  await owner.delete(`/cash-movements/${other.id}`);
+  await owner.delete(`/cash-accounts/${kasa.id}`);
+  // With its account gone, no Retry can help.
+  await app.press('Retry');
+  await expect(app.text(said('was not saved\\. .*not exist'))).toBeVisible();
+  await expect(app.button('Retry')).toHaveCount(0);
   await app.press('Discard');
   await expect(app.sheets).toHaveCount(1);
   await app.press('Discard');
   await expect(app.sheets).toHaveCount(0);
   await expect(app.text(/was not saved/)).toHaveCount(0);
-  expect(await movementsOf(owner)).toEqual(['out 1000.00 Ahmet']);
+  expect(await movementsOf(owner)).toEqual([]);
 });
 
 test('an Undo whose reply is lost is found to be made', async ({ app, owner }) => {
