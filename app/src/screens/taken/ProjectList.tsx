@@ -42,7 +42,7 @@ export function ProjectList({ clientId, header, add }: Props): ReactElement {
 
   const unpricedOf = ({ id }: Project): string | undefined => describeUnpriced(locale, checks, { project_id: id });
   const factsOf = ({ status, client_name }: Project): string =>
-    joinFacts(status !== 'active' && t(`taken.statuses.${status}`), !clientId && client_name);
+    joinFacts((clientId || status !== 'active') && t(`taken.statuses.${status}`), !clientId && client_name);
 
   function spentOn({ id }: Project): string | undefined {
     const row = costs.get(id);
