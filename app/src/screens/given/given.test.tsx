@@ -39,5 +39,5 @@ test('a given project opens from the list, and its job is done in one tap', asyn
   await press(/Usta Sıva · Assigned/);
   await press('Finish: Plastering');
   await waitFor(async () => expect((await owner.get(`/assignments/${job.id}`)).status).toBe('done'));
-  expect(await screen.findByText(/ · Done$/)).toBeOnTheScreen();
+  expect(await screen.findByText('Done')).toBeOnTheScreen();
 });
