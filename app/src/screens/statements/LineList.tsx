@@ -68,7 +68,6 @@ export function LineList({
   return (
     <>
       <ScreenList
-        initialNumToRender={isWide ? 12 : 8}
         query={lines}
         rows={items}
         header={header}
