@@ -43,13 +43,15 @@ test('money forms and the cash book fit a small screen, and an expense takes fiv
   await app.press('Expense');
   await expectToFit();
   await expect(app.field('Amount')).toBeFocused();
-  await page.keyboard.type('750');
+  await page.keyboard.type('1250750');
+  await expect(app.text('= ₺1,250,750.00')).toBeVisible();
+  expect(await app.field('Amount').evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
   await app.pick('Project', 'Block A');
   await app.control('checkbox', 'Food').click();
   await cash.saveAndClose();
   expect(await page.evaluate(() => window.taps)).toBe(5);
   const [food] = (await owner.get('/cash-movements')).items;
-  expect(food).toMatchObject({ amount: '750.00', category: 'food', project_id: site.id });
+  expect(food).toMatchObject({ amount: '1250750.00', category: 'food', project_id: site.id });
 
   await app.press('Advance');
   await app.press(/^Ahmet/);

@@ -3,12 +3,15 @@ import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { Icon, type IconName } from '../Icon';
+import { Row } from '../layout/Stack';
 import { Text } from '../Text';
 import { InPairContext } from './FieldPair';
 
 interface Props {
   ref?: Ref<View>;
   label?: string;
+  /** Stands on the label's line, so that it takes no room from the control and moves nothing. */
+  aside?: string;
   hint?: string;
   error?: string;
   warning?: string;
@@ -18,13 +21,17 @@ interface Props {
 }
 
 /** A control with its label above it, and its error or hint below. */
-export function FieldFrame({ ref, label, hint, error, warning, answers, children }: Props): ReactElement {
+export function FieldFrame({ ref, label, aside, hint, error, warning, answers, children }: Props): ReactElement {
+  const styles = useStyles();
   return (
-    <View ref={ref} style={useStyles().frame}>
+    <View ref={ref} style={styles.frame}>
       {!!label && (
-        <Text variant="label" color="muted">
-          {label}
-        </Text>
+        <Row gap="xs">
+          <Text variant="label" color="muted" numberOfLines={aside ? 1 : undefined} style={styles.label}>
+            {label}
+          </Text>
+          {!!aside && <Text variant="label">{aside}</Text>}
+        </Row>
       )}
       {children}
       {!!(error ?? hint) && (
@@ -70,6 +77,7 @@ export function ValueBox({ text, icon, isEmpty, hasError }: BoxProps): ReactElem
 
 const useStyles = themedStyles((theme) => ({
   frame: { gap: space.xs },
+  label: { flexShrink: 1 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,8 +2,6 @@ import type { Money } from '@timesheet/domain/money/decimal';
 import { readTypedNumber, writeTypedNumber, type NumberKind } from '@timesheet/domain/money/typed-number';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { Text } from '@/components/Text';
-import { space } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { Chip } from '../Chip';
 import { selectOnFocus } from '../keyboard';
@@ -48,7 +46,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
 
   const reading = decimal || value === '' ? undefined : readTypedNumber(text, kind, language);
   const problem = reading && 'problem' in reading && (!isTyping || error) ? reading : undefined;
-  const understood = decimal && !compact && text !== settledText ? `= ${show(decimal)}` : undefined;
+  const understood = decimal && text !== settledText ? `= ${show(decimal)}` : undefined;
 
   function type(next: string): void {
     const read = readTypedNumber(next, kind, language);
@@ -69,6 +67,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
     <FieldFrame
       answers={readings}
       label={compact ? undefined : label}
+      aside={understood}
       hint={hint}
       warning={warning}
       error={problem ? locale.problem({ code: problem.problem }) : error}
@@ -85,17 +84,9 @@ export function NumberInput(props: NumberInputProps): ReactElement {
         onBlur={() => setTyped(undefined)}
         error={Boolean(problem ?? error)}
         style={compact && styles.compact}
-        // Inside the box, so that nothing below it moves when the field is left.
-        affix={
-          !!understood && (
-            <Text variant="caption" color="muted" style={styles.understood}>
-              {understood}
-            </Text>
-          )
-        }
       />
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({ compact: { textAlign: 'right' }, understood: { paddingRight: space.m } });
+const styles = StyleSheet.create({ compact: { textAlign: 'right' } });
