@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { wholeAmounts } from '@timesheet/server/testing/whole-amounts';
 import { BarChart } from 'react-native-gifted-charts';
 import { openApp, signUp } from '../../../testing/open-app';
@@ -26,4 +26,22 @@ test('Home shows the cards, both charts and the latest entries, and More leads o
 
   await press('More', 'tab');
   expect(await screen.findByRole('button', { name: 'Given projects' })).toBeOnTheScreen();
+});
+
+test("a crew's first day starts from any active project, and later ones from those that are worked", async () => {
+  const owner = await signUp();
+  await owner.addStaff();
+  for (const name of ['Depo', 'Okul']) await owner.addProject({ name });
+  await owner.addProject({ name: 'Villa', status: 'offer' });
+  await openApp(owner);
+
+  await screen.findByRole('button', { name: /Okul/ });
+  expect(screen.queryByRole('button', { name: /Villa/ })).toBeNull();
+  await press('Previous day');
+  await press(/Depo/);
+  await press('Everyone', 'checkbox');
+  await press('Save');
+  await screen.findByText(/^Depo: 1 written/);
+  await press('Next day');
+  await waitFor(() => expect(screen.queryByRole('button', { name: /Okul/ })).toBeNull());
 });

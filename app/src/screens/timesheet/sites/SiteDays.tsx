@@ -13,7 +13,7 @@ import { useClosedBooks } from '@/hooks/useClosedBooks';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { useOnline } from '@/hooks/useOnline';
-import { useProjectOptions } from '@/hooks/useProjects';
+import { useProjectOptions, useProjects } from '@/hooks/useProjects';
 import { useNavigate } from '@/navigation/useNavigate';
 import { afterDismissal } from '@/services/overlays';
 import { joinFacts } from '@/utils/join-facts';
@@ -49,7 +49,16 @@ export function SiteDays({ date, onDate }: Props): ReactElement | null {
   const move = useMoveDay(date);
   const projects = useProjectOptions();
   const order = [...names.keys(), null];
-  const sites = sitesOfCrew(withWaitingDays(query.data ?? [], date, waitingDays, names), date).sort(
+  const crew = withWaitingDays(query.data ?? [], date, waitingDays, names);
+  const worked = sitesOfCrew(crew, date);
+  // Nobody has a usual site before the crew's first day, which would else be saved with none.
+  const isFirstDay = crew.length > 0 && crew.every(({ last_worked_on }) => last_worked_on === null);
+  const offered = useProjects()
+    .filter(
+      ({ id, status }) => isFirstDay && status === 'active' && worked.every(({ project_id }) => project_id !== id),
+    )
+    .map(({ id }) => ({ project_id: id, entered: 0, waiting: 0, unsent: 0 }));
+  const sites = [...worked, ...offered].sort(
     (one, other) => order.indexOf(one.project_id) - order.indexOf(other.project_id),
   );
   const hasSites = sites.some(({ project_id }) => project_id !== null);
