@@ -35,6 +35,11 @@ test('the first account is made on the spot, the last one used is offered, and m
   await cash.saveAndClose({ Amount: '1000' });
   await expect(cash.balance).toHaveText('₺2,000');
   expect(await movementsOf(owner)).toEqual(['out 3000.00 Ahmet', 'in 1000.00 Ahmet']);
+
+  // The account that wages leave says nothing about expenses.
+  await app.mainTab('Home').click();
+  await app.press('Expense');
+  await expect(app.button('Account: Choose…')).toBeVisible();
 });
 
 test('"pay it all" is refused once the balance has moved, even if the form has refreshed since', async ({

@@ -44,6 +44,7 @@ function NewMovementForm({ kind, accountId, person, start, onClose }: Props): Re
   const { t } = locale;
   const count = useCounting();
   const title = person ? `${t('cash.advance')}: ${person.name}` : t(`movementKinds.${kind}`);
+  const accountField = kind === 'transfer' ? 'from_account_id' : 'cash_account_id';
   const form: SaveForm<MovementValues> = useSaveForm({
     defaults: { ...newValues(kind, useToday(), accountId), advance: person !== undefined, ...start },
     title,
@@ -51,13 +52,12 @@ function NewMovementForm({ kind, accountId, person, start, onClose }: Props): Re
     ask: (typed) => askAboutNew(locale, count(typed).values, person?.id),
     onKept: kind === 'other_expense' || person ? onClose : undefined,
     onSaved() {
-      if (!accountId && kind !== 'transfer') rememberAccount(form.getValues('cash_account_id'));
+      if (!accountId) rememberAccount(kind, form.getValues(accountField));
       showToast({ message: t('common.saved') });
       onClose();
     },
   });
-  useOffer(form, 'cash_account_id', useOfferedAccount());
-  useOffer(form, 'from_account_id', useOfferedAccount(start?.to_account_id));
+  useOffer(form, accountField, useOfferedAccount(kind, start?.to_account_id));
   const change = { after: flowOf(useMovementValues(form)) };
   return (
     <FormSheet form={form} title={title} onClose={onClose}>

@@ -40,12 +40,15 @@ function PaymentForm(props: PaymentProps): ReactElement {
     expected: props.expected,
     amount: change.after?.amount,
   });
+  const title = props.advance
+    ? `${t('cash.advance')}: ${party.name}`
+    : t(`payment.title.${usual}`, { name: party.name });
   const offer = (label: string, amount: Money): ReactElement => (
     <Chip label={label} onPress={() => form.fillIn({ balance, earned: party.earned }, amount)} />
   );
 
   return (
-    <FormSheet form={form} title={t(`payment.title.${usual}`, { name: party.name })} onClose={onClose}>
+    <FormSheet form={form} title={title} onClose={onClose}>
       <PartyBalance
         {...{ kind, balance, change }}
         onceActive={isBack ? undefined : props.expected}

@@ -59,7 +59,7 @@ export function usePaymentForm(
     ask: (typed) => askAboutNew(locale, count(typed).values, party.id),
     onSaved(saved: Movement) {
       const { cash_account_id, direction, amount } = saved;
-      rememberAccount(cash_account_id);
+      rememberAccount(kind, cash_account_id);
       showToast({ message: t(`payment.saved.${direction}`, { name: party.name, amount: money(amount) }) });
       onClose();
       props.afterSave?.(saved);
@@ -76,7 +76,7 @@ export function usePaymentForm(
     if (!getFieldState('work').isDirty) resetField('work', { defaultValue: null });
   }, [direction, getFieldState, resetField]);
   useOffer(form, 'work', meant && workValue(meant), direction);
-  useOffer(form, 'cash_account_id', useOfferedAccount());
+  useOffer(form, 'cash_account_id', useOfferedAccount(kind));
   return {
     ...form,
     keep: kind === 'staff_payment' && isAdvance ? form.keep : undefined,

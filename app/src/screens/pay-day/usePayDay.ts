@@ -44,7 +44,7 @@ export function usePayDay(params: ScreenParams['PayDay'] = {}): PayDay {
   const { upTo, date } = dates;
   const payLines = usePayLines(dates);
   const saver = useSave();
-  const offeredAccount = useOfferedAccount(other_than);
+  const offeredAccount = useOfferedAccount('pay_day', other_than);
   const [accountId = offeredAccount, setAccountId] = useState<string>();
   const account = useAccounts().accounts.find(({ id }) => id === accountId);
   const [answer, setIsCounted] = useState<boolean | null>(counted ? true : null);
@@ -102,7 +102,7 @@ export function usePayDay(params: ScreenParams['PayDay'] = {}): PayDay {
       title: `${t('payDay.title')} (${money(total)})`,
       onSaved({ change_id, pay_run_id = '' }) {
         // The account for the rest is the exception, and not the one to offer next time.
-        if (accountId && !other_than) rememberAccount(accountId);
+        if (accountId && !other_than) rememberAccount('pay_day', accountId);
         setPaid({ id: pay_run_id, change_id });
       },
       onRefused({ code }) {
