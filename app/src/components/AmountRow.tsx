@@ -10,7 +10,8 @@ import { Text } from './Text';
 interface Props {
   name: string;
   caption: string;
-  /** Stands under the whole row. */
+  /** These stand under the whole row, since the field leaves the caption little room on a phone. */
+  note?: string | false;
   warning?: string;
   isTicked: boolean;
   onTick(isTicked: boolean): void;
@@ -19,7 +20,7 @@ interface Props {
 }
 
 /** A person who can be ticked, with a figure that can be typed over. */
-export function AmountRow({ name, caption, warning, isTicked, onTick, amount }: Props): ReactElement {
+export function AmountRow({ name, caption, note, warning, isTicked, onTick, amount }: Props): ReactElement {
   return (
     <>
       <Row style={styles.row}>
@@ -30,8 +31,13 @@ export function AmountRow({ name, caption, warning, isTicked, onTick, amount }: 
           </View>
         )}
       </Row>
+      {!!note && (
+        <Text variant="caption" color="muted" align="right" style={styles.under}>
+          {note}
+        </Text>
+      )}
       {!!warning && (
-        <Text variant="caption" color="orange" style={styles.warning}>
+        <Text variant="caption" color="orange" style={styles.under}>
           {warning}
         </Text>
       )}
@@ -41,6 +47,6 @@ export function AmountRow({ name, caption, warning, isTicked, onTick, amount }: 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', minHeight: 64, paddingHorizontal: space.m, paddingVertical: space.s },
-  warning: { paddingHorizontal: space.m, paddingBottom: space.s },
+  under: { paddingHorizontal: space.m, paddingBottom: space.s },
   amount: { width: '42%', minWidth: 124, maxWidth: 180 },
 });

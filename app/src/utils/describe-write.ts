@@ -1,4 +1,4 @@
-import type { MovementKind } from '@timesheet/domain/cash/rules';
+import type { ExpenseCategory, MovementKind } from '@timesheet/domain/cash/rules';
 import type { TextKey } from '@/locales';
 import type { Request } from '@/services/write';
 import type { Locale } from './locale';
@@ -31,12 +31,14 @@ const longestText = 40;
 
 /** "Expense (Nails, ₺750.00, 6 Jan)", from a body that has passed its contract. */
 export function describeWrite({ t, money, day }: Locale, { route, body }: Request, title?: string): string {
-  const { kind, name, description, amount, date } = (body ?? {}) as Partial<Record<string, string>>;
+  const { kind, name, description, category, amount, date } = (body ?? {}) as Partial<Record<string, string>>;
   const resource = route.path.split('/')[1] ?? '';
   const key =
     resource === 'cash-movements' && kind ? (`movementKinds.${kind as MovementKind}` as const) : nouns[resource];
   const noun = title ?? t(key ?? 'writes.change', { count: 1 });
   if (route.method === 'DELETE') return t('writes.deletion', { what: noun });
-  const facts = [(name ?? description)?.slice(0, longestText), amount && money(amount), date && day(date, 'short')];
+  const what =
+    (name ?? description)?.slice(0, longestText) || (category && t(`cash.categories.${category as ExpenseCategory}`));
+  const facts = [what, amount && money(amount), date && day(date, 'short')];
   return facts.some(Boolean) ? `${noun} (${facts.filter(Boolean).join(', ')})` : noun;
 }

@@ -55,10 +55,10 @@ export const PayRow = memo(function PayRow({ line, mark, upTo, problem, change }
       name={line.name}
       caption={joinFacts(
         wordBalance(locale, line.balance).text,
-        explain(locale, line, upTo),
         !line.active && t('staff.inactive'),
         line.hasMoved && t('payDay.changed'),
       )}
+      note={explain(locale, line, upTo)}
       warning={mark && warn(locale, mark)}
       isTicked={line.isTicked}
       onTick={(isTicked) => change(isThis, { isTicked, isTickChosen: true })}

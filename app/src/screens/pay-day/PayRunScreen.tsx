@@ -22,7 +22,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import type { ScreenProps } from '@/navigation/routes';
 import { useNavigate } from '@/navigation/useNavigate';
-import { useUndoBehindCount } from '@/screens/cash';
+import { useAccounts, useUndoBehindCount } from '@/screens/cash';
 import { OpeningChecks } from '@/screens/statements';
 import { call, send } from '@/services/api';
 import { showToast } from '@/services/overlays';
@@ -47,10 +47,12 @@ export function PayRunScreen({ route, navigation }: ScreenProps<'PayRun'>): Reac
   const run = query.data;
   const payments = useSearch(run?.payments, nameOf).found;
   const rows = useAll(run && canOpen('PayDay') && call(payDayRoutes.list, { query: { up_to: run.up_to } })).data;
+  const banks = useAccounts().accounts.filter(({ type }) => type === 'bank');
   if (!run) return <PendingScreen title={t('payDay.title')} query={query} />;
 
   const owed = (rows ?? []).map(({ to_pay }) => to_pay).filter((amount) => signOf(amount) > 0);
   const accounts = byAccount(run);
+  const isBank = (accountId: string): boolean => banks.some((bank) => bank.id === accountId);
   const slips = (staffId?: string) => () =>
     exporter.run('pdf', async () => slipsDocument(locale, await send(call(slipRoutes.ofRun, { id })), staffId));
   const files = [
@@ -139,10 +141,13 @@ export function PayRunScreen({ route, navigation }: ScreenProps<'PayRun'>): Reac
         {...{ query, header }}
         rows={payments}
         empty={null}
-        renderRow={({ staff_id, name, iban, amount, account_name }) => (
+        renderRow={({ staff_id, name, iban, amount, account_name, cash_account_id }) => (
           <ListRow
             title={name}
-            subtitle={joinFacts(accounts.length > 1 && account_name, iban ? groupIban(iban) : t('payDay.noIban'))}
+            subtitle={joinFacts(
+              accounts.length > 1 && account_name,
+              isBank(cash_account_id) && (iban ? groupIban(iban) : t('payDay.noIban')),
+            )}
             value={money(amount)}
             trailing={
               exporter.canExport && (

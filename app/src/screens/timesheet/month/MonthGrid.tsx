@@ -86,7 +86,7 @@ function MeasuredGrid({ month, rows, onOpen, frame }: Props & { frame: Frame }):
           <DayHeadings columns={columns} today={today} width={widths.cell} />
         </ScrollView>
         {isWide && (
-          <View style={[styles.corner, { width: widths.totals }]}>
+          <View style={[styles.corner, { width: widths.totals, paddingLeft: 0 }]}>
             <Text variant="label" color="muted" align="right">
               {locale.t('common.total')}
             </Text>
