@@ -48,7 +48,7 @@ export function ListRow({
     <>
       {leading}
       <Column grow gap="none">
-        <Text variant="strong" numberOfLines={dense ? 1 : 2}>
+        <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
         {!!subtitle && (
