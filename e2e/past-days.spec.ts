@@ -38,12 +38,13 @@ test('past days are previewed at their own wages, narrowed, and saved without th
   ]);
 });
 
-test('closed dates are not promised, unticked ones belong to one person, and an overwritten day keeps its project', async ({
+test('closed dates are not promised, unticked ones belong to one person, a new day is on the usual project, and an overwritten one keeps its own', async ({
   app,
   owner,
 }) => {
   const [ali] = await addCrew(owner, 'Ali', 'Barış');
   await owner.mark(ali, '2024-03-03', { project_id: (await owner.addProject()).id, day_type: 'half' });
+  await owner.mark(ali, '2024-02-28', { project_id: (await owner.addProject({ name: 'Depo' })).id });
   await owner.patch('/company', { closed_through: '2024-03-01' });
   await app.open(owner, '/timesheet/past-days');
   const pastDays = new PastDays(app);
@@ -56,7 +57,8 @@ test('closed dates are not promised, unticked ones belong to one person, and an 
   await expect
     .poll(() => savedEntries(owner, 'date', 'project_name'))
     .toEqual([
-      ['2024-03-02', null],
+      ['2024-02-28', 'Depo'],
+      ['2024-03-02', 'Depo'],
       ['2024-03-03', 'Block A'],
     ]);
 });

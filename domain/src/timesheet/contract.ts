@@ -93,6 +93,12 @@ const crewMember = personDay.extend({
 });
 export type CrewMember = z.output<typeof crewMember>;
 
+const datedDay = personDay.extend({
+  date: out.day,
+  usual_project_id: out.id.nullable().meta({ description: "As in the crew of the period's first day" }),
+});
+export type DatedDay = z.output<typeof datedDay>;
+
 const siteDay = z.object({
   project_id: out.id.nullable(),
   project_name: out.text.nullable(),
@@ -203,7 +209,7 @@ export const timesheetRoutes = {
       .object({ staff_id: id, from: day, to: day })
       .refine(({ from, to }) => from <= to, fails('ends_before_start', 'to'))
       .refine((dates) => lengthInDays(dates) <= longestSaveInDays, fails('range_too_long', 'to')),
-    response: z.object({ items: z.array(personDay.extend({ date: out.day })) }),
+    response: z.object({ items: z.array(datedDay) }),
   }),
   month: route({
     method: 'GET',

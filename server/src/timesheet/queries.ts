@@ -3,6 +3,7 @@ import type { Day, Period } from '@timesheet/domain/calendar/dates';
 import {
   timesheetRoutes,
   type CrewMember,
+  type DatedDay,
   type Entry,
   type LastChange,
   type PersonDay,
@@ -77,13 +78,12 @@ export async function crewOn(
   return { ...page, items: await withEntries(db, page.items, { from: date, to: date }) };
 }
 
-export async function daysOfPerson(
-  db: Queries,
-  query: Period & { staff_id: string },
-): Promise<(BareDay & PersonDay)[]> {
+export async function daysOfPerson(db: Queries, query: Period & { staff_id: string }): Promise<DatedDay[]> {
   const dates = sql`select ${query.from}::date + generate_series(0, ${query.to}::date - ${query.from}::date)`;
-  const days = await db.all<BareDay>(
-    sql`select ${personOnDay} from ${peopleOn(dates)} where s.id = ${query.staff_id} order by day.date`,
+  const usual = sql`select usual_project_id from staff s, lateral (${habitBefore(query.from)}) habit where s.id = ${query.staff_id}`;
+  const days = await db.all<Omit<DatedDay, 'entry'>>(
+    sql`select ${personOnDay}, (${usual}) as usual_project_id
+        from ${peopleOn(dates)} where s.id = ${query.staff_id} order by day.date`,
   );
   if (days.length === 0) throw new Refusal('not_found');
   return withEntries(db, days, query);

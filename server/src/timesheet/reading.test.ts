@@ -27,15 +27,17 @@ test('the crew is the active people, each with the wage that a save would pay an
   ]);
 });
 
-test("a person's days carry the wage of each date, for at most 366 days", async () => {
+test("a person's days carry the wage of each date and their usual project, for at most 366 days", async () => {
   const owner = await server.signUp();
   const person = await owner.addStaff();
   await owner.patch(`/staff/${person.id}`, { daily_wage: '1200', wage_from: '2024-03-15' });
+  const { id: project_id } = await owner.addProject();
+  await owner.mark(person, '2024-03-01', { project_id });
   await owner.mark(person, '2024-03-15');
   const days = (api, first) => api.send('GET', `/timesheet/days?staff_id=${person.id}&from=${first}&to=2024-03-15`);
 
   expect((await days(owner, '2024-03-14')).body.items).toMatchObject([
-    { date: '2024-03-14', daily_wage: '1000.00', entry: null },
+    { date: '2024-03-14', daily_wage: '1000.00', entry: null, usual_project_id: project_id },
     { date: '2024-03-15', daily_wage: '1200.00', entry: { amount: '1200.00' } },
   ]);
   expect((await days(owner, '2023-03-16')).body.items).toHaveLength(366);

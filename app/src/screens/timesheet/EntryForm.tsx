@@ -1,6 +1,6 @@
 import { mergeEdits } from '@timesheet/domain/api/differences';
 import type { Day } from '@timesheet/domain/calendar/dates';
-import { timesheetRoutes, type Entry, type PersonDay } from '@timesheet/domain/timesheet/contract';
+import { timesheetRoutes, type DatedDay, type Entry } from '@timesheet/domain/timesheet/contract';
 import { withChange } from '@timesheet/domain/timesheet/crew-draft';
 import {
   canSplit,
@@ -37,7 +37,7 @@ import { describeWage } from './wording';
 
 interface Props {
   title: string;
-  day: PersonDay;
+  day: DatedDay;
   date: Day;
   projectId?: string;
   onClose(): void;
@@ -52,7 +52,7 @@ export function EntryForm({ title, day, date, projectId, onClose }: Props): Reac
 
   const valuesOf = (entry: Entry | null): Sites & { mark: Mark; note: string } => ({
     mark: markOf(entry ?? fullDay),
-    project_id: entry ? entry.project_id : (projectId ?? null),
+    project_id: entry ? entry.project_id : (projectId ?? day.usual_project_id),
     second_project_id: entry?.second_project_id ?? null,
     note: entry?.note ?? '',
   });

@@ -1,7 +1,7 @@
 import type { Day } from '@timesheet/domain/calendar/dates';
 import { historyRoutes } from '@timesheet/domain/history/contract';
 import { adjustmentRoutes } from '@timesheet/domain/staff/contract';
-import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/contract';
+import { timesheetRoutes, type DatedDay } from '@timesheet/domain/timesheet/contract';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { DayMark } from '@/components/DayMark';
@@ -21,7 +21,7 @@ import { describeDay } from './wording';
 interface Props {
   staffId: string;
   date: Day;
-  /** The project that a new entry starts with. */
+  /** The project that a new entry starts with, in place of the person's usual one. */
   projectId?: string;
   onClose(): void;
 }
@@ -30,7 +30,7 @@ interface Props {
 export function EntrySheet({ staffId, date, projectId, onClose }: Props): ReactElement {
   const locale = useLocale();
   const query = useApi(call(timesheetRoutes.days, { query: { staff_id: staffId, from: date, to: date } }));
-  const titleOf = (day: PersonDay | undefined): string => joinFacts(day?.name, locale.day(date, 'withWeekday'));
+  const titleOf = (day: DatedDay | undefined): string => joinFacts(day?.name, locale.day(date, 'withWeekday'));
   const shown = query.data?.items[0];
   const canEdit = useCan(timesheetRoutes.save.access);
   const canSeeHistory = useCan(historyRoutes.list.access);

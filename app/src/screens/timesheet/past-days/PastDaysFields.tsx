@@ -23,8 +23,10 @@ import type { SaveForm } from '@/hooks/useSaveForm';
 import { nameOf, useSearch } from '@/hooks/useSearch';
 import { themedStyles } from '@/hooks/useTheme';
 import { call } from '@/services/api';
+import { joinFacts } from '@/utils/join-facts';
 import { MarkFields } from '../MarkFields';
-import type { PastDaysValues } from './values';
+import { usually } from '../paint/usePainting';
+import { movesDays, type PastDaysValues } from './values';
 
 interface Props {
   form: SaveForm<PastDaysValues>;
@@ -32,6 +34,8 @@ interface Props {
   weekdays: Weekdays;
   /** What is wrong with the range. */
   problem: ErrorCode | undefined;
+  /** The person's usual project, once it is known. */
+  usualId: string | null | undefined;
   /** How many of the dates already have an entry, and how many of those a save would replace. */
   standing: number;
   replaced: number;
@@ -40,12 +44,16 @@ interface Props {
 const dirty = { shouldDirty: true };
 const rangeNames = ['thisWeek', 'lastWeek', 'thisMonth', 'lastMonth'] as const;
 
-export function PastDaysFields({ form, values, weekdays, problem, standing, replaced }: Props): ReactElement {
+export function PastDaysFields({ form, values, weekdays, problem, usualId, standing, replaced }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const styles = useStyles();
   const ranges = usualRanges(useToday());
   const projects = useProjectOptions(t('common.noProject'));
+  const usual = {
+    value: usually,
+    label: joinFacts(t('timesheet.pastDays.asUsual'), projects.find(({ value }) => value === usualId)?.label),
+  };
   const people = useSearch(useAll(call(staffRoutes.list)).data, nameOf)
     .found.map(({ id, name, active }) => ({
       value: id,
@@ -86,7 +94,7 @@ export function PastDaysFields({ form, values, weekdays, problem, standing, repl
           onChange={(change) => form.setValue('mark', withChange(values.mark, change), dirty)}
         />
         {projects.length > 1 && (
-          <PickField form={form} name="project_id" label={t('common.project')} options={projects} />
+          <PickField form={form} name="project_id" label={t('common.project')} options={[usual, ...projects]} />
         )}
       </Card>
       <SectionTitle title={t('timesheet.pastDays.preview')} />
@@ -104,7 +112,7 @@ export function PastDaysFields({ form, values, weekdays, problem, standing, repl
           />
           {values.overwrite && projects.length > 1 && (
             <Text variant="caption" color="muted">
-              {t(values.project_id ? 'timesheet.pastDays.movedToProject' : 'timesheet.pastDays.ownProject')}
+              {t(movesDays(values) ? 'timesheet.pastDays.movedToProject' : 'timesheet.pastDays.ownProject')}
             </Text>
           )}
         </Card>

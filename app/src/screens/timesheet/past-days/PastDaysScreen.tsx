@@ -22,6 +22,7 @@ import { useSaveForm, type SaveForm } from '@/hooks/useSaveForm';
 import { useWorkingDays } from '@/hooks/useWorkingDays';
 import type { ScreenProps } from '@/navigation/routes';
 import { call } from '@/services/api';
+import { usually } from '../paint/usePainting';
 import { PaidNotice } from '../PaidNotice';
 import { describeDropped, refusedRows, requestToSave } from '../saving';
 import { useLastChanges } from '../useLastChanges';
@@ -29,7 +30,7 @@ import { useRowScrolling } from '../useRowScrolling';
 import { describeChange, describeResult, summarise } from '../wording';
 import { PastDaysFields } from './PastDaysFields';
 import { PreviewRow } from './PreviewRow';
-import { toggled, type PastDaysValues } from './values';
+import { movesDays, toggled, type PastDaysValues } from './values';
 
 export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): ReactElement {
   const locale = useLocale().brief;
@@ -51,14 +52,15 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
       ...(month ? monthSoFar(month, today) : usualRanges(today).thisWeek),
       weekdays: null,
       mark: fullDay,
-      project_id: null,
+      project_id: usually,
       overwrite: false,
       unticked: [],
     } as PastDaysValues,
     request({ project_id }) {
       const [person] = rows;
       if (!person) return undefined;
-      const entries = rows.flatMap((row) => entriesOfRow(row, tickOf(row), row.date, project_id));
+      const site = project_id === usually ? person.usual_project_id : project_id;
+      const entries = rows.flatMap((row) => entriesOfRow(row, tickOf(row), row.date, site));
       const includes = ({ date }: NewEntry): boolean => date < person.start_date;
       const facts = { name: person.name, date: locale.day(person.start_date), count: entries.filter(includes).length };
       const rest = totalsOf(rows, (row) => (row.date < person.start_date ? undefined : tickOf(row)));
@@ -108,7 +110,7 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
       : {
           ...mark,
           ...(overwrite && row.entry && replacing(seenEntries.get(row.date))),
-          place: values.project_id ? 'moved' : undefined,
+          place: movesDays(values) ? 'moved' : undefined,
         };
   }
   const totals = totalsOf(rows, tickOf);
@@ -135,6 +137,7 @@ export function PastDaysScreen({ route, navigation }: ScreenProps<'PastDays'>): 
         header={
           <PastDaysFields
             {...{ form, values, weekdays, problem }}
+            usualId={query.data?.items[0]?.usual_project_id}
             standing={rows.filter(({ entry, date }) => entry && !isClosed(date)).length}
             replaced={rows.filter((row) => row.entry && wasMadeOver(tickOf(row) ?? {}, row.entry)).length}
           />
