@@ -1,5 +1,5 @@
 import type { Home } from '@timesheet/domain/home/contract';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { View } from '@/components/elements';
 import { Row } from '@/components/layout/Stack';
@@ -25,7 +25,11 @@ function Key({ color, label }: { color: string; label: string }): ReactElement {
 }
 
 /** The legend gives the figures of the chosen month. */
-export function CashChart({ months }: { months: NonNullable<Home['cash_chart']> }): ReactElement {
+export const CashChart = memo(function CashChart({
+  months,
+}: {
+  months: NonNullable<Home['cash_chart']>;
+}): ReactElement {
   const { t, money, month: monthName } = useLocale().brief;
   const { green, red } = useTheme();
   const [chosen, setChosen] = useState(months.length - 1);
@@ -67,9 +71,13 @@ export function CashChart({ months }: { months: NonNullable<Home['cash_chart']> 
       </Row>
     </ChartCard>
   );
-}
+});
 
-export function DaysChart({ days }: { days: NonNullable<Home['timesheet_chart']> }): ReactElement {
+export const DaysChart = memo(function DaysChart({
+  days,
+}: {
+  days: NonNullable<Home['timesheet_chart']>;
+}): ReactElement {
   const { t, day } = useLocale();
   const { blue } = useTheme();
   const total = t('marks.days', { count: days.reduce((sum, worked) => sum + worked.days, 0) });
@@ -95,7 +103,7 @@ export function DaysChart({ days }: { days: NonNullable<Home['timesheet_chart']>
       </Row>
     </ChartCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dot: { width: space.s, height: space.s, borderRadius: radius.pill },

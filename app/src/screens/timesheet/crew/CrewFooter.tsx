@@ -16,10 +16,11 @@ interface Props {
   form: CrewSave;
 }
 
-/** The totals follow a tap by a frame, so that the row under the thumb answers first. */
+/** The totals follow a tap by a frame, so that the row under the thumb answers first. The first tick wakes Save at once. */
 export function CrewFooter(props: Props): ReactElement {
-  const ticks = useDeferredValue(useTicks(props.place));
-  return <Totals {...props} ticks={ticks} />;
+  const ticks = useTicks(props.place);
+  const earlier = useDeferredValue(ticks);
+  return <Totals {...props} ticks={Object.values(earlier).some(Boolean) ? earlier : ticks} />;
 }
 
 const Totals = memo(function Totals({
