@@ -7,13 +7,6 @@ const config = getDefaultConfig(__dirname);
 // The app's config is written into cached modules.
 config.cacheVersion = JSON.stringify(extra);
 
-// On the web a module is run when it is first used, and not at launch.
-const { getTransformOptions } = config.transformer;
-config.transformer.getTransformOptions = async (entries, options, ...rest) => {
-  const { transform } = await getTransformOptions(entries, options, ...rest);
-  return { transform: { ...transform, inlineRequires: options.platform === 'web' } };
-};
-
 /** Large and never used, as pairs of the importer and what it imports. */
 const unused = [
   // Paper's Material icon font.
