@@ -4,8 +4,9 @@ import { longestSaveInDays } from '@timesheet/domain/timesheet/rules';
 import type { WaitingDay } from '@timesheet/domain/timesheet/waiting-days';
 import { runsOf, type Weekdays } from '@timesheet/domain/timesheet/working-days';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
+import { Row } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
 import { UnpricedDays } from '@/components/UnpricedDays';
 import { useApi } from '@/hooks/useApi';
@@ -61,7 +62,7 @@ export function MissedDays({ to }: { to?: Day }): ReactElement {
     <>
       {dates.length > 0 && (
         <Notice kind="warning" message={t('timesheet.missed', { count: dates.length })}>
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.dates}>
+          <Row wrap gap="none" style={styles.dates}>
             {[...dates].reverse().map((date) => (
               <Button
                 key={date}
@@ -71,7 +72,7 @@ export function MissedDays({ to }: { to?: Day }): ReactElement {
                 onPress={() => open('Crew', { date })}
               />
             ))}
-          </ScrollView>
+          </Row>
         </Notice>
       )}
       {sites.map((site) => (
@@ -106,4 +107,4 @@ export function TimesheetGaps({ from, to }: { from?: Day; to: Day }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ dates: { flexGrow: 0 } });
+const styles = StyleSheet.create({ dates: { flexShrink: 1 } });

@@ -22,11 +22,7 @@ interface Props {
 export function WaitingItem(props: Props): ReactElement {
   const { title, caption, warnings = [], lastTry, isLocked, onOpen, onDiscard } = props;
   const { t, problem } = useLocale();
-  const refusal =
-    lastTry?.problem &&
-    [t('waiting.refused'), problem(lastTry.problem), lastTry.problem.code === 'books_closed' && t('waiting.askOwner')]
-      .filter(Boolean)
-      .join(' ');
+  const refusal = lastTry?.problem && `${t('waiting.refused')} ${problem(lastTry.problem)}`;
   const obstacle = props.obstacle ?? refusal ?? (lastTry?.state === 'unanswered' && problem({ code: 'no_answer' }));
   return (
     <Column role="group" aria-label={title} gap="none">

@@ -60,7 +60,7 @@ export function useReview({ days: drafts, kept }: Waiting): Review {
   const days = drafts.map((draft): ReviewedDay => {
     if (!canMark) return { draft, obstacle: locale.problem({ code: 'not_permitted' }) };
     const closed = describeClosedBooks(locale, closedThrough, draft.date);
-    if (closed) return { draft, obstacle: `${closed} ${t('waiting.askOwner')}` };
+    if (closed) return { draft, obstacle: closed };
     const crew = query.data?.[dates.indexOf(draft.date)];
     return { draft, plan: crew && planDay(draft, crew, drafts) };
   });
