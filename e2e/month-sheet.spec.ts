@@ -114,7 +114,7 @@ test('overtime stays inside its cell at every width', async ({ app, owner, page 
   for (const [day, fields] of overtime.slice(1).entries()) await owner.mark(ali, `2024-03-0${day + 1}`, fields);
   for (const path of [march, '/timesheet/paint/2024-03']) {
     await app.open(owner, path);
-    for (const width of [320, 360, 390, 900, 1280, 1340, 1520, 1920]) {
+    for (const width of [320, 360, 390, 900, 1280, 1340, 1366, 1520, 1920]) {
       await page.setViewportSize({ width, height: 800 });
       await expect(app.button(/^Ali, .* h × /)).toHaveCount(7);
       const spilling = () =>

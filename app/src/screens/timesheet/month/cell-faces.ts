@@ -18,7 +18,7 @@ interface Face {
 const faces = new Map<string, Face>();
 
 const gap = { across: 1, down: 3 };
-const overtimeLetterWidth = 6;
+const overtimeLetterWidth = 6.6;
 
 /** In a narrow cell, the overtime's rate gets a line of its own. */
 export function faceOf(code: string, locale: Locale, cellWidth: number): Face {
