@@ -10,6 +10,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLocale } from '@/hooks/useLocale';
 import { useCan } from '@/hooks/useMe';
 import { call } from '@/services/api';
+import { showToast } from '@/services/overlays';
 import { wordBalance } from '@/utils/balance';
 import { joinFacts } from '@/utils/join-facts';
 import type { Locale } from '@/utils/locale';
@@ -59,10 +60,22 @@ export function JobRow({ job: listed, columns, withProject, onOpen, onMeasure, o
   const isOpen = canEdit && job.status !== 'done';
   const isMeasured = (isOpen && (job.unit_price !== null || job.retention_percent > 0)) || signOf(job.progress) > 0;
 
+  const setStatus = (
+    { id, version }: Assignment,
+    status: AssignmentStatus,
+    onDone: (changed: Assignment) => void,
+  ): Promise<void> => run(call(assignmentRoutes.update, { id, body: { status, version } }), { onDone });
+
   function change(status: AssignmentStatus): void {
     if (status === 'done' && unmeasuredRest(job)) return onFinish();
-    void run(call(assignmentRoutes.update, { id: job.id, body: { status, version: job.version } }), {
-      onDone: setSaved,
+    void setStatus(job, status, (changed) => {
+      setSaved(changed);
+      // Done makes the retention and all unpaid work due, and its button stands next to Progress.
+      if (status !== 'done') return;
+      showToast({
+        message: `${name}: ${t('given.status.done')}`,
+        action: { label: t('common.undo'), onPress: () => void setStatus(changed, job.status, setSaved) },
+      });
     });
   }
 

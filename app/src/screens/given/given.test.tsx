@@ -40,4 +40,6 @@ test('a given project opens from the list, and its job is done in one tap', asyn
   await press('Finish: Plastering');
   await waitFor(async () => expect((await owner.get(`/assignments/${job.id}`)).status).toBe('done'));
   expect(await screen.findByText('Done')).toBeOnTheScreen();
+  await press('Undo');
+  await waitFor(async () => expect((await owner.get(`/assignments/${job.id}`)).status).toBe('assigned'));
 });
