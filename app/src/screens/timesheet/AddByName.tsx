@@ -80,7 +80,7 @@ export function AddByName({ search, date, found, onPick }: Props): ReactElement 
               subtitle={person.active ? undefined : t('timesheet.month.left')}
               trailing={
                 <Button
-                  look="plain"
+                  look="tinted"
                   label={t(person.active ? 'staff.tick' : 'staff.bringBack')}
                   disabled={!person.active && !saver.canSave}
                   onPress={() => (person.active ? pick(person) : bringBack(person))}
@@ -92,7 +92,7 @@ export function AddByName({ search, date, found, onPick }: Props): ReactElement 
       )}
       <SaveError saver={saver} onRetry={() => retry?.()} />
       <Button
-        look={found.length > 0 ? 'plain' : 'tinted'}
+        look={found.length + offered.length > 0 ? 'plain' : 'tinted'}
         icon="person-add-outline"
         label={t('staff.addNamed', { name })}
         busy={saver.isSaving}

@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { timesheetRoutes, type PersonDay } from '@timesheet/domain/timesheet/contract';
 import { tickOnly } from '@timesheet/domain/timesheet/crew-draft';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -34,6 +35,9 @@ export function CrewTools({ place, crew, canEdit, search, setSearch }: Props): R
   const changeSite = useSiteChange(place);
   const add = useProjectAdder();
   const [isSearching, setIsSearching] = useState(false);
+  // The tab stays drawn, so the next day would open under an empty search.
+  useFocusEffect(useCallback(() => () => setIsSearching(false), []));
+  const isOpen = isSearching || search !== '';
   const last = useApi(
     canEdit &&
       call(timesheetRoutes.lastCrew, { query: { before: date, project_id: site ?? undefined, usual: 'true' } }),
@@ -62,15 +66,15 @@ export function CrewTools({ place, crew, canEdit, search, setSearch }: Props): R
         )}
         <Chip label={t('timesheet.crew.sameAsLastTime')} disabled={!last?.date} onPress={repeatLastCrew} />
         <IconButton
-          icon={isSearching ? 'close' : 'search'}
-          label={t(isSearching ? 'timesheet.crew.closeSearch' : 'common.search')}
+          icon={isOpen ? 'close' : 'search'}
+          label={t(isOpen ? 'timesheet.crew.closeSearch' : 'common.search')}
           onPress={() => {
             setSearch('');
-            setIsSearching(!isSearching);
+            setIsSearching(!isOpen);
           }}
         />
       </Row>
-      {(isSearching || search !== '') && <SearchField autoFocus value={search} onChange={setSearch} />}
+      {isOpen && <SearchField autoFocus value={search} onChange={setSearch} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { daysOf, periodOfMonth, type Day, type Month } from '@timesheet/domain/calendar/dates';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useToday } from '@/hooks/useMe';
 import { gridWidthIn, smallestCell } from '../month/grid-layout';
 
 export const wideNameWidth = 160;
@@ -18,8 +19,10 @@ export interface Weeks {
 
 /** A narrow window shows a week at a time, so that a sideways drag paints and need not scroll. */
 export function useWeeks(month: Month): Weeks {
-  const [first, setFirst] = useState(0);
   const days = useMemo(() => daysOf(periodOfMonth(month)), [month]);
+  const weekOf = (date: Day): number => Math.floor(Math.max(days.indexOf(date), 0) / daysAPage) * daysAPage;
+  // As the month sheet does, it opens on today.
+  const [first, setFirst] = useState(weekOf(useToday()));
   const last = days.length - daysAPage;
   const showsAll = gridWidthIn(useWindowDimensions().width, true) >= wideNameWidth + days.length * smallestCell;
   const dates = useMemo(
@@ -36,7 +39,7 @@ export function useWeeks(month: Month): Weeks {
           later: first < last ? () => setFirst(first + daysAPage) : undefined,
         },
     show(date) {
-      if (!dates.includes(date)) setFirst(Math.floor(days.indexOf(date) / daysAPage) * daysAPage);
+      if (!dates.includes(date)) setFirst(weekOf(date));
     },
   };
 }
