@@ -35,7 +35,11 @@ export function ContractorsScreen(): ReactElement {
     joinFacts(trade, due && writeFigure(locale, dueFigure(locale, due)));
   const columns: TableColumn<Contractor>[] | false = isWide && [
     { kind: 'main', title: t('common.name'), text: ({ name }) => name },
-    { kind: 'wordy', title: t('given.trade'), text: factsOf },
+    {
+      kind: 'wordy',
+      title: joinFacts(t('given.trade'), found.some(({ due }) => due) && t('given.due')),
+      text: factsOf,
+    },
     ...(['agreed', 'paid'] as const).map((name) =>
       moneyColumn(locale, t(`statement.totals.${name}`), (row) => row[name], found),
     ),

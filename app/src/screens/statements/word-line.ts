@@ -92,5 +92,7 @@ export function wordLine(
 ): WordedLine {
   const { title, detail } = wordFacts(locale, subject, line, hasFactColumns);
   const author = subject.type === 'account' && subject.isHeld && (line.movement ?? line.count)?.created_by_name;
-  return { title, detail: joinFacts(detail, author && locale.t('cash.enteredBy', { name: author })) };
+  // Alone under Description, a bare name would pass for the party.
+  const byLine = author && hasFactColumns ? locale.t('cash.enteredBy', { name: author }) : author;
+  return { title, detail: joinFacts(detail, byLine) };
 }

@@ -17,12 +17,7 @@ export function UnplacedCosts({ costs }: { costs: ProjectCosts }): ReactElement 
   return (
     <>
       <RowsCard>
-        <ListRow
-          title={t('costs.unplaced')}
-          subtitle={t('costs.unplacedHint')}
-          value={money(total)}
-          onPress={() => setIsOpen(true)}
-        />
+        <ListRow title={t('costs.unplaced')} value={money(total)} onPress={() => setIsOpen(true)} />
       </RowsCard>
       {isOpen && (
         <Sheet title={t('costs.unplaced')} onClose={() => setIsOpen(false)}>
