@@ -20,7 +20,7 @@ test('a cell adds, edits and deletes a day, and never overwrites someone else un
   expect(await savedEntries(owner)).toEqual([['Ali', '2000.00']]);
   await app.press('Save');
 
-  await app.press('Ali, 2 Mar: Double day · 1 h × 1');
+  await app.press('Ali, 2 Mar: Double day · 1 h OT × 1');
   await app.press('Delete');
   await expect(app.text('Their balance falls by ₺2,125.00.')).toBeVisible();
   await app.press('Delete');
@@ -116,10 +116,10 @@ test('overtime stays inside its cell at every width', async ({ app, owner, page 
     await app.open(owner, path);
     for (const width of [320, 360, 390, 900, 1280, 1340, 1366, 1520, 1920]) {
       await page.setViewportSize({ width, height: 800 });
-      await expect(app.button(/^Ali, .* h × /)).toHaveCount(7);
+      await expect(app.button(/^Ali, .* h OT × /)).toHaveCount(7);
       const spilling = () =>
         app
-          .button(/^Ali, .* h × /)
+          .button(/^Ali, .* h OT × /)
           .evaluateAll((cells) =>
             cells.filter((cell) => cell.scrollHeight > cell.clientHeight).map((cell) => cell.textContent),
           );

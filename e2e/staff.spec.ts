@@ -76,7 +76,7 @@ test('a calendar day is added by keyboard, changed and deleted, and the totals f
   await staff.openPerson(owner, person);
   await expect(app.button('Next month')).toBeDisabled();
   await app.press('Previous month');
-  await expect(staff.day(`${lastMonth}-10`)).toHaveAccessibleName(/Full day · 2 h × 2$/);
+  await expect(staff.day(`${lastMonth}-10`)).toHaveAccessibleName(/Full day · 2 h OT × 2$/);
 
   const day = staff.day(`${lastMonth}-11`);
   await staff.day(`${lastMonth}-10`).press('Tab');

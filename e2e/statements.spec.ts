@@ -190,6 +190,10 @@ test("a given project's PDF has that project alone and no client's price; the cl
   expect(taken).toContain('Wall · 10 m² × ₺777.70 · Block A ₺7,777.00');
   expect(taken).toContain('Balance (To collect) ₺5,777.00');
   expect(taken).not.toMatch(/Usta|3,000|Kasa/);
+
+  await app.open(owner, `/projects/${project.id}?tab=summary`);
+  await expect(app.control('heading', 'Block A')).toBeVisible();
+  expect((await summary.exportPdf()).text).toContain(project.client_name);
 });
 
 test('an export that fails says so, and Retry makes the file', async ({ app, owner }) => {

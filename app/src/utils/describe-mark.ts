@@ -3,11 +3,11 @@ import type { Mark } from '@timesheet/domain/timesheet/rules';
 import { joinFacts } from './join-facts';
 import type { Locale } from './locale';
 
-/** "2 h × 2", or nothing when there is no overtime. */
+/** "2 h OT × 2", or nothing when there is no overtime. */
 export const describeOvertime = ({ t }: Locale, { overtime_hours, overtime_rate }: Mark): string =>
   overtime_hours > 0 ? t('marks.overtimeShort', { hours: overtime_hours, rate: overtime_rate }) : '';
 
-/** "Full day · 2 h × 2". */
+/** "Full day · 2 h OT × 2". */
 export const describeMark = (locale: Locale, mark: Mark): string =>
   joinFacts(locale.t(`marks.${mark.day_type}`), describeOvertime(locale, mark));
 

@@ -13,6 +13,7 @@ export const foldText = (text: string): string =>
 
 /** True when every typed word is somewhere in the text. */
 export function matchesSearch(text: string, search: string): boolean {
+  if (!search) return true;
   const folded = foldText(text);
   return foldText(search)
     .split(' ')

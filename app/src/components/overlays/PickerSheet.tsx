@@ -76,6 +76,8 @@ export function PickerSheet<Value extends string | null>({
       )}
       <FlatList
         data={found}
+        maxToRenderPerBatch={4}
+        windowSize={4}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

@@ -32,6 +32,8 @@ test('a staff viewer lands on their own month', async () => {
 
   expect(await screen.findByRole('button', { name: /^Today, .*Half day/ })).toBeOnTheScreen();
   await expectBalance('₺500');
+  await press(/^Today, .*Half day/);
+  expect(await screen.findByText(/^Entered · /)).toBeOnTheScreen();
 });
 
 test('a paid day says so, and its slip opens from the person', async () => {

@@ -119,6 +119,7 @@ export function statementDocument(
     subject: subject.name,
     holdsDays: staffTotals && { staff_id: subject.id, to: period?.to },
     facts: [
+      ...(subject.type === 'project' && subject.client ? [{ label: t('taken.client'), value: subject.client }] : []),
       { label: t('statement.period'), value: wordPeriod(locale, period) },
       ...dayFacts,
       ...(filter ? [{ label: t('statement.onlyLines'), value: filter }] : []),

@@ -5,7 +5,8 @@ import type { Call } from '@/services/api';
 /** Whose statement it is. A given project is one contractor's work on one project, or on none. */
 export type Subject =
   | { type: 'account'; id: string; name: string; isHeld?: boolean }
-  | { type: 'staff' | 'contractor' | 'client' | 'project'; id: string; name: string }
+  | { type: 'staff' | 'contractor' | 'client'; id: string; name: string }
+  | { type: 'project'; id: string; name: string; client?: string | null }
   | { type: 'given'; id: string; projectId: string | null; name: string };
 
 /** A cash account has no other party, and so no words for its balance. */

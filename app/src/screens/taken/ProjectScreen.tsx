@@ -27,7 +27,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): Re
   const query = useApi(call(projectRoutes.get, { id }));
   const project = query.data;
   const canEdit = useCan(projectRoutes.update.access);
-  const summary = useSummary({ type: 'project', id, name: project?.name ?? '' });
+  const summary = useSummary({ type: 'project', id, name: project?.name ?? '', client: project?.client_name });
   const [sheet, setSheet] = useState<'edit' | 'collect'>();
   const [tab, tabs] = useDetailTabs([
     { value: 'items', label: t('taken.items') },

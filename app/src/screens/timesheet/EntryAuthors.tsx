@@ -19,7 +19,7 @@ export function EntryAuthors({ entry }: { entry: Entry }): ReactElement {
   const first = rows.at(-1) ?? { changed_by_name: entry.created_by_name, at: entry.created_at };
   return (
     <Text variant="caption" color="muted">
-      {word('enteredBy', first)}
+      {first.changed_by_name ? word('enteredBy', first) : joinFacts(t('timesheet.entry.entered'), instant(first.at))}
       {latest && latest !== first && `\n${word('changedBy', latest)}`}
     </Text>
   );

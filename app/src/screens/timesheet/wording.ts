@@ -9,7 +9,7 @@ import type { Locale } from '@/utils/locale';
 
 export const mostListed = 12;
 
-/** "Full day · 2 h × 2 · Block A + Block B". */
+/** "Full day · 2 h OT × 2 · Block A + Block B". */
 export const describeDay = (
   locale: Locale,
   entry: Mark & Pick<Entry, 'project_name' | 'second_project_name'>,
