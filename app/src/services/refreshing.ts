@@ -74,6 +74,8 @@ export async function together<Answer>(
 
   round.unanswered++;
   try {
+    // Starting a request takes time too, so what is known is drawn before it is refreshed.
+    if (query?.state.data !== undefined) await new Promise((drawn) => setTimeout(drawn));
     return await ask(onRevision);
   } finally {
     await new Promise<void>((letGo) => {
