@@ -59,6 +59,15 @@ describe('answers that are asked for together', () => {
     expect(await drawnAfter(2480)).toEqual([1, 2]);
   });
 
+  test('are asked for at once if they are missing, and after the screen is drawn if they are known', async () => {
+    const [known, missing] = [jest.fn(async () => 1), jest.fn(async () => 2)];
+    client.setQueryData(['a'], 0, { updatedAt: 1 });
+    show('a', known);
+    show('b', missing);
+    expect([known.mock.calls.length, missing.mock.calls.length]).toEqual([0, 1]);
+    expect(await drawnAfter(1)).toEqual([1, 2]);
+  });
+
   test('do not wait for one that has failed', async () => {
     show('a', after(10, 1));
     show('b', () => Promise.reject(new Error('refused')));
@@ -77,7 +86,7 @@ describe('answers that are asked for together', () => {
     expect(await drawnAfter(100)).toEqual([1, undefined]);
     show('b', ask);
     expect(await drawnAfter(199)).toEqual([1, undefined]);
-    expect(await drawnAfter(1)).toEqual([3, 2]);
+    expect(await drawnAfter(2)).toEqual([3, 2]);
     expect(await drawnAfter(10_000)).toEqual([3, 2]);
   });
 });
