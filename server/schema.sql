@@ -1978,9 +1978,11 @@ create view movement_rows with (security_invoker=true) as
     kind,
     ref_id,
         CASE
-            WHEN ref_id IS NOT NULL THEN ( SELECT p.name
+            WHEN ref_id IS NOT NULL THEN COALESCE(( SELECT s.name
+               FROM staff s
+              WHERE s.id = m.staff_id), ( SELECT p.name
                FROM movement_parties p
-              WHERE p.id = m.id)
+              WHERE p.id = m.id))
             ELSE NULL::text
         END AS party_name,
     project_id,
@@ -4220,18 +4222,20 @@ begin
   on conflict on constraint book_totals_pkey do update set lines = t.lines + excluded.lines, amount = t.amount + excluded.amount;
 end $function$;
 
-CREATE OR REPLACE PROCEDURE private.add_slips(IN company uuid, IN run uuid, IN cut_off date, IN settles boolean)
+CREATE OR REPLACE PROCEDURE private.add_slips(IN company uuid, IN run uuid, IN cut_off date, IN first_day date, IN settles boolean)
  LANGUAGE plpgsql
 AS $procedure$
 declare
   moment constant bigint := nextval('save_order');
   earned_later jsonb;
-  last_earned date;
+  -- As a rule nothing stands after a new run, and then nobody's later lines need a look-up.
+  is_followed constant boolean := private.undoing() is not null
+    or exists (select from private.pay_lines where company_id = company and date > first_day);
 begin
   if exists (select from private.slips where company_id = company and pay_run_id = run) then return; end if;
   -- One pass by date takes a third of the time of a look-up for each person.
-  select jsonb_object_agg(staff_id, amount), max(date) into earned_later, last_earned
-  from (select staff_id, sum(amount) as amount, max(date) as date from private.pay_lines
+  select jsonb_object_agg(staff_id, amount) into earned_later
+  from (select staff_id, sum(amount) as amount from private.pay_lines
         where company_id = company and source <> 'movement' and date > cut_off group by staff_id) people;
 
   insert into private.slips
@@ -4250,9 +4254,8 @@ begin
   lateral (select coalesce(sum(amount) filter (where source = 'movement'), 0) as paid,
                   coalesce(sum(amount) filter (where date > counted.last_day), 0) as after_the_day
            from private.pay_lines
-           where company_id = company and staff_id = p.staff_id
-             and case source when 'movement' then (date, seq) > (counted.date, counted.seq)
-                             else last_earned > counted.last_day and date > counted.last_day end) later;
+           where is_followed and company_id = company and staff_id = p.staff_id
+             and case source when 'movement' then (date, seq) > (counted.date, counted.seq) else date > counted.last_day end) later;
 end $procedure$;
 
 CREATE OR REPLACE FUNCTION private.add_to_adjusted(adjustments staff_adjustments[], sign integer)
@@ -5288,8 +5291,10 @@ declare
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )$recording$, naming, $recording$
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -5927,8 +5932,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -5947,8 +5954,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -5972,8 +5981,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6006,8 +6017,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'description' from written where after is not null
@@ -6029,8 +6042,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'description' from written where after is not null
@@ -6057,8 +6072,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'description' from written where after is not null
@@ -6094,8 +6111,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6117,8 +6136,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6145,8 +6166,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6182,8 +6205,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6202,8 +6227,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6227,8 +6254,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6261,8 +6290,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6281,8 +6312,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6306,8 +6339,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6340,8 +6375,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6363,8 +6400,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6391,8 +6430,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6428,8 +6469,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6451,8 +6494,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6479,8 +6524,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6516,8 +6563,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6539,8 +6588,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6567,8 +6618,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6604,8 +6657,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6624,8 +6679,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6649,8 +6706,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6683,8 +6742,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6703,8 +6764,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6728,8 +6791,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6762,8 +6827,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6782,8 +6849,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6807,8 +6876,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6841,8 +6912,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6864,8 +6937,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6892,8 +6967,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -6929,8 +7006,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6949,8 +7028,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -6974,8 +7055,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -7008,8 +7091,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -7031,8 +7116,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -7059,8 +7146,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'name' from written where after is not null
@@ -7096,8 +7185,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -7116,8 +7207,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -7141,8 +7234,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -7175,8 +7270,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -7195,8 +7292,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -7220,8 +7319,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -7254,8 +7355,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -7274,8 +7377,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -7299,8 +7404,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
@@ -7333,8 +7440,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'description' from written where after is not null
@@ -7356,8 +7465,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'description' from written where after is not null
@@ -7384,8 +7495,10 @@ AS $function$
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     ), named as (
       insert into private.names select company_id, id, after ->> 'description' from written where after is not null
@@ -8261,7 +8374,7 @@ declare
   run pay_runs;
 begin
   for added in
-    select company_id, pay_run_id, max(date) as date, max(seq) as seq, bool_and(advance) as only_advances
+    select company_id, pay_run_id, min(date) as first_day, max(date) as date, max(seq) as seq, bool_and(advance) as only_advances
     from new_rows where pay_run_id is not null group by company_id, pay_run_id
   loop
     select * into strict run from pay_runs where company_id = added.company_id and id = added.pay_run_id;
@@ -8274,7 +8387,7 @@ begin
     set standing_since = coalesce(standing_since, nextval('save_order')), undone_on = null, only_advances = run.only_advances,
         paid_date = greatest(paid_date, added.date), paid_seq = greatest(paid_seq, added.seq)
     where company_id = run.company_id and id = run.id;
-    call private.add_slips(run.company_id, run.id, run.up_to, not run.only_advances);
+    call private.add_slips(run.company_id, run.id, run.up_to, added.first_day, not run.only_advances);
   end loop;
   return null;
 end $function$;

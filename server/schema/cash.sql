@@ -243,7 +243,9 @@ join account_totals t on t.company_id = a.company_id and t.cash_account_id = a.i
 
 create view movement_rows with (security_invoker) as
 select m.id, m.cash_account_id, m.direction, m.amount, m.date, m.kind, m.ref_id,
-       case when m.ref_id is not null then (select p.name from movement_parties p where p.id = m.id) end as party_name,
+       -- Where the member may read the person, that is the shorter way.
+       case when m.ref_id is not null then coalesce((select s.name from staff s where s.id = m.staff_id),
+                                                    (select p.name from movement_parties p where p.id = m.id)) end as party_name,
        m.project_id, m.assignment_id, m.transfer_pair_id,
        case m.kind when 'transfer' then (select other.cash_account_id from cash_movements other
                                          where other.transfer_pair_id = m.transfer_pair_id and other.id <> m.id) end as other_account_id,

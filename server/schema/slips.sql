@@ -7,16 +7,18 @@ begin atomic
 end;
 
 -- One slip a person, for their last payment of the run. It works back from the kept balance, so it reads only later rows.
-create procedure private.add_slips(company uuid, run uuid, cut_off date, settles boolean) language plpgsql as $$
+create procedure private.add_slips(company uuid, run uuid, cut_off date, first_day date, settles boolean) language plpgsql as $$
 declare
   moment constant bigint := nextval('save_order');
   earned_later jsonb;
-  last_earned date;
+  -- As a rule nothing stands after a new run, and then nobody's later lines need a look-up.
+  is_followed constant boolean := private.undoing() is not null
+    or exists (select from private.pay_lines where company_id = company and date > first_day);
 begin
   if exists (select from private.slips where company_id = company and pay_run_id = run) then return; end if;
   -- One pass by date takes a third of the time of a look-up for each person.
-  select jsonb_object_agg(staff_id, amount), max(date) into earned_later, last_earned
-  from (select staff_id, sum(amount) as amount, max(date) as date from private.pay_lines
+  select jsonb_object_agg(staff_id, amount) into earned_later
+  from (select staff_id, sum(amount) as amount from private.pay_lines
         where company_id = company and source <> 'movement' and date > cut_off group by staff_id) people;
 
   insert into private.slips
@@ -35,9 +37,8 @@ begin
   lateral (select coalesce(sum(amount) filter (where source = 'movement'), 0) as paid,
                   coalesce(sum(amount) filter (where date > counted.last_day), 0) as after_the_day
            from private.pay_lines
-           where company_id = company and staff_id = p.staff_id
-             and case source when 'movement' then (date, seq) > (counted.date, counted.seq)
-                             else last_earned > counted.last_day and date > counted.last_day end) later;
+           where is_followed and company_id = company and staff_id = p.staff_id
+             and case source when 'movement' then (date, seq) > (counted.date, counted.seq) else date > counted.last_day end) later;
 end $$;
 
 -- Advances settle no days, so they stand in the way only of other advances.
@@ -63,7 +64,7 @@ declare
   run pay_runs;
 begin
   for added in
-    select company_id, pay_run_id, max(date) as date, max(seq) as seq, bool_and(advance) as only_advances
+    select company_id, pay_run_id, min(date) as first_day, max(date) as date, max(seq) as seq, bool_and(advance) as only_advances
     from new_rows where pay_run_id is not null group by company_id, pay_run_id
   loop
     select * into strict run from pay_runs where company_id = added.company_id and id = added.pay_run_id;
@@ -76,7 +77,7 @@ begin
     set standing_since = coalesce(standing_since, nextval('save_order')), undone_on = null, only_advances = run.only_advances,
         paid_date = greatest(paid_date, added.date), paid_seq = greatest(paid_seq, added.seq)
     where company_id = run.company_id and id = run.id;
-    call private.add_slips(run.company_id, run.id, run.up_to, not run.only_advances);
+    call private.add_slips(run.company_id, run.id, run.up_to, added.first_day, not run.only_advances);
   end loop;
   return null;
 end $$;

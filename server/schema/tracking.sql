@@ -42,8 +42,10 @@ declare
       -- A payment that an edit moves to another person or account stands in the history of both.
       insert into history_subjects (company_id, subject_id, topic, change_id, seq, action, needs)
       select company_id, subject, topic, change, seq, deed, needs
-      from (select company_id, topic, seq, unnest(array[person, account, former_person, former_account]) as subject,
-                   unnest(array[null, 'cash', 'staff', 'cash']) as needs from written) ties
+      from (select company_id, person, topic, seq, null from written
+            union all select company_id, account, topic, seq, 'cash' from written
+            union all select company_id, former_person, topic, seq, 'staff' from written
+            union all select company_id, former_account, topic, seq, 'cash' from written) ties (company_id, subject, topic, seq, needs)
       where subject is not null
     )$recording$, naming, $recording$
     insert into history_parts (company_id, change_id, first_seqs, entity, topic, action, row_count)
