@@ -122,13 +122,13 @@ async function runningSums(db: Queries, book: Book<unknown>, query: StatementQue
 
   const { by, upTo } = orders[query.order];
   const period = matching({ from, to });
-  const dates = sql`${[...new Set(lines.map(({ date }) => date))]}::date[]`;
+  const dates = sql`select unnest(${[...new Set(lines.map(({ date }) => date))]}::date[])`;
   // Only a day that has a line on the page needs its own lines read.
   const amounts = book.days
-    ? sql`select id, date, seq, amount from (${linesOf(book, sql`date = any (${dates})`)}) line
+    ? sql`select id, date, seq, amount from (${dates}) shown (day), lateral (${linesOf(book, sql`date = shown.day`)}) line
           union all
           select null, date, null, sum(amount) from (${book.days}) day
-          where ${period} and date ${upTo} ${last.date} group by date having date not in (select unnest(${dates}))`
+          where ${period} and date ${upTo} ${last.date} group by date having date not in (${dates})`
     : linesOf(book, sql`${period} and (date, seq) ${upTo} (${last.date}, ${last.seq})`);
   // `is true` makes it a look-up in a hash, where a join would compare every line with each on the page.
   const rows = await db.all<{ sum: Money }>(sql`
