@@ -68,6 +68,8 @@ describe('the cash book', () => {
       'Usta Sıva',
     ]);
     expect(items[4]).toMatchObject({ project_name: null, movement: { job: null } });
+    for (const book of ['staff', 'held', 'given', 'taken'])
+      expect(await server.asRuntime(cashier.token, `select * from ${book}_statement`)).toEqual([]);
     expect((await (await owner.addSubuser({ staff: 'edit' })).send('GET', path)).status).toBe(403);
   });
 });
