@@ -4233,7 +4233,7 @@ declare
     or exists (select from private.pay_lines where company_id = company and date > first_day);
 begin
   if exists (select from private.slips where company_id = company and pay_run_id = run) then return; end if;
-  -- One pass by date takes a third of the time of a look-up for each person.
+  -- One pass by date is quicker than a look-up for each person.
   select jsonb_object_agg(staff_id, amount) into earned_later
   from (select staff_id, sum(amount) as amount from private.pay_lines
         where company_id = company and source <> 'movement' and date > cut_off group by staff_id) people;
@@ -5410,6 +5410,20 @@ AS $function$
 begin
   perform pg_advisory_xact_lock(hashtextextended(company::text, 0));
 end $function$;
+
+CREATE OR REPLACE PROCEDURE private.make_cash_book(IN book text, IN readers text, IN movements text)
+ LANGUAGE plpgsql
+AS $procedure$
+begin
+  call private.make_statement(book, readers, movements || $lines$
+    union all
+    select cash_account_id, true, difference, null, company_id, id, id, 'count', date, place, 'count', '', null, null, null, null, facts
+    from private.count_lines
+    union all
+    select id, date is not null and amount <> 0, amount, null, company_id, id, id, 'account', date, seq, 'opening', '',
+           null, null, null, null, null
+    from private.opening_lines$lines$);
+end $procedure$;
 
 CREATE OR REPLACE PROCEDURE private.make_statement(IN book text, IN readers text, IN lines text)
  LANGUAGE plpgsql

@@ -16,7 +16,7 @@ declare
     or exists (select from private.pay_lines where company_id = company and date > first_day);
 begin
   if exists (select from private.slips where company_id = company and pay_run_id = run) then return; end if;
-  -- One pass by date takes a third of the time of a look-up for each person.
+  -- One pass by date is quicker than a look-up for each person.
   select jsonb_object_agg(staff_id, amount) into earned_later
   from (select staff_id, sum(amount) as amount from private.pay_lines
         where company_id = company and source <> 'movement' and date > cut_off group by staff_id) people;

@@ -56,38 +56,37 @@ call private.make_statement('staff', $$(select can_view('staff')) or subject_id 
          kind, description, job, null, null, null, for_party
   from private.movement_lines$$);
 
-call private.make_statement('cash', $$(select can_view('cash'))$$, $$
+-- Whoever reads a cash book sees the same counts and opening line beside its `movements`.
+create procedure private.make_cash_book(book text, readers text, movements text) language plpgsql as $$
+begin
+  call private.make_statement(book, readers, movements || $lines$
+    union all
+    select cash_account_id, true, difference, null, company_id, id, id, 'count', date, place, 'count', '', null, null, null, null, facts
+    from private.count_lines
+    union all
+    select id, date is not null and amount <> 0, amount, null, company_id, id, id, 'account', date, seq, 'opening', '',
+           null, null, null, null, null
+    from private.opening_lines$lines$);
+end $$;
+
+call private.make_cash_book('cash', $$(select can_view('cash'))$$, $$
   select cash_account_id, early_seq is null, cash_effect, project_id, company_id, id, source_id, source, date, seq,
          kind, description, other_account, ref_id, null, null, for_account
   from private.movement_lines
   union all
   select cash_account_id, early_seq is not null, cash_effect, project_id, company_id, id, source_id, source, date, early_seq,
          kind, description, other_account, ref_id, null, null, for_account
-  from private.movement_lines
-  union all
-  select cash_account_id, true, difference, null, company_id, id, id, 'count', date, place, 'count', '', null, null, null, null, facts
-  from private.count_lines
-  union all
-  select id, date is not null and amount <> 0, amount, null, company_id, id, id, 'account', date, seq, 'opening', '',
-         null, null, null, null, null
-  from private.opening_lines$$);
+  from private.movement_lines$$);
 
 -- The same book as its holder reads it.
-call private.make_statement('held', $$subject_id = (select my_box())$$, $$
+call private.make_cash_book('held', $$subject_id = (select my_box())$$, $$
   select cash_account_id, early_seq is null and stands, amount, project_id, company_id, id, id, 'movement', date, seq,
          kind, description, other_account, party_id, null, null, facts
   from private.held_lines
   union all
   select cash_account_id, early_seq is not null and stands, amount, project_id, company_id, id, id, 'movement', date, early_seq,
          kind, description, other_account, party_id, null, null, facts
-  from private.held_lines
-  union all
-  select cash_account_id, true, difference, null, company_id, id, id, 'count', date, place, 'count', '', null, null, null, null, facts
-  from private.count_lines
-  union all
-  select id, date is not null and amount <> 0, amount, null, company_id, id, id, 'account', date, seq, 'opening', '',
-         null, null, null, null, null
-  from private.opening_lines$$);
+  from private.held_lines$$);
 
 call private.make_statement('given', $$(select can_view('given'))$$, $$
   select ref_id, kind = 'contractor_payment', cash_effect, project_id, company_id, id, source_id, source, date, seq,

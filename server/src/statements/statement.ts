@@ -1,5 +1,5 @@
 import type { Page } from '@timesheet/domain/api/route';
-import { add, subtract, type Money } from '@timesheet/domain/money/decimal';
+import { add, subtract, zero, type Money } from '@timesheet/domain/money/decimal';
 import type { MatchedTotals, Statement, StatementLine, StatementQuery } from '@timesheet/domain/statements/contract';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Queries } from '../db/database';
@@ -117,7 +117,7 @@ async function runningSums(db: Queries, book: Book<unknown>, query: StatementQue
   if (!last) return [];
   const { from, to, limit: _limit, order: _order, ...hiding } = query;
   // A first page without filters has every such line itself.
-  let sum: Money = '0.00';
+  let sum = zero;
   if (!Object.values(hiding).some(Boolean)) return lines.map(({ amount }) => (sum = add(sum, amount)));
 
   const { by, upTo } = orders[query.order];
